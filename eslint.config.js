@@ -1,0 +1,64 @@
+const { defineConfig, globalIgnores } = require('eslint/config');
+const expo = require('eslint-config-expo/flat');
+const importSort = require('eslint-plugin-simple-import-sort');
+const globals = require('globals');
+const typescript = require('typescript-eslint');
+
+const localDateGetters = {
+  selector:
+    'CallExpression[callee.property.name=/^(get(FullYear|Month|Date|Day|Hours|Minutes|TimezoneOffset)|toLocale(Date|Time)?String)$/]',
+  message: 'On Hermes, Date keeps the old offset after a zone change. Use diary/time.',
+};
+
+const webBranch = {
+  selector: "BinaryExpression[left.property.name='OS'][right.value='web']",
+  message: 'The dev entry hands browser stand-ins in.',
+};
+
+const iconBarrel = {
+  name: 'lucide-react-native',
+  allowTypeImports: true,
+  message: 'Import icons singly.',
+};
+
+const rawControls = {
+  name: 'react-native',
+  importNames: ['Text', 'TextInput', 'Pressable', 'Button', 'Modal', 'Alert'],
+  message: 'Use the labelled, themed one in ui/.',
+};
+
+module.exports = defineConfig([
+  globalIgnores(['build', 'dev/dist', '**/.expo', 'android', 'ios']),
+  expo,
+  {
+    plugins: { 'simple-import-sort': importSort },
+    rules: {
+      'simple-import-sort/imports': 'error',
+      // The type check covers these, and they parse every dependency.
+      'import/namespace': 'off',
+      'import/no-named-as-default': 'off',
+      'import/no-named-as-default-member': 'off',
+    },
+  },
+  { files: ['**/*.js'], languageOptions: { globals: globals.node } },
+  {
+    files: ['index.tsx', '{src,dev,bench}/**/*.{ts,tsx}'],
+    extends: [typescript.configs.recommendedTypeCheckedOnly],
+    languageOptions: { parserOptions: { project: 'tsconfig.json', tsconfigRootDir: __dirname } },
+    rules: {
+      '@typescript-eslint/no-explicit-any': 'error',
+      '@typescript-eslint/no-non-null-assertion': 'error',
+      // React Navigation types its plain functions as methods.
+      '@typescript-eslint/unbound-method': 'off',
+    },
+  },
+  {
+    files: ['src/**/*.{ts,tsx}'],
+    rules: {
+      'no-restricted-syntax': ['error', localDateGetters, webBranch],
+      'no-restricted-imports': ['error', { paths: [iconBarrel, rawControls] }],
+      'react/jsx-no-literals': ['error', { allowedStrings: [''] }],
+    },
+  },
+  { files: ['src/ui/**'], rules: { 'no-restricted-imports': ['error', { paths: [iconBarrel] }] } },
+]);

@@ -1,0 +1,14 @@
+module.exports = {
+  testTimeout: 120_000,
+  projects: [
+    {
+      displayName: 'node',
+      roots: ['<rootDir>/test', '<rootDir>/src'],
+      testMatch: ['<rootDir>/test/**/*.test.ts'],
+      transform: { '\\.[jt]s$': '@swc/jest' },
+      transformIgnorePatterns: [
+        '/node_modules/(?!(kysely|p-limit|yocto-queue|echarts|zrender|hono|fast-check)/)',
+      ],
+    },
+  ],
+};
