@@ -1,0 +1,116 @@
+import { sql, type SqlBool } from 'kysely';
+
+import type { Day, Span } from '../diary/day';
+import type { Diary, Profile } from '../diary/model';
+import type { Instant } from '../diary/time';
+import type { Db } from './schema';
+
+// SQLite uses a partial or expression index only for a query that repeats its words.
+const TIME_TAKEN = sql<number>`julianday(takenAt)`;
+const TIME_MEASURED = sql`julianday(coalesce(measuredAt, date || 'T12:00'))`;
+const TO_CONFIRM = sql<SqlBool>`outcome = 'unconfirmed' and amount > 0`;
+const TO_EXTEND = sql<SqlBool>`endDate is not generatedThrough`;
+const OPEN = sql<SqlBool>`not done`;
+// The plus keeps SQLite from scanning the whole table to spare itself a sort.
+const AS_ENTERED = sql`+rowid`;
+
+const doses = (db: Db) => db.selectFrom('doses').selectAll();
+const schedules = (db: Db) => db.selectFrom('schedules').selectAll().orderBy(AS_ENTERED);
+const readings = (db: Db) => db.selectFrom('readings').selectAll();
+const readingsInOrder = (db: Db) => readings(db).orderBy(TIME_MEASURED).orderBy(AS_ENTERED);
+const within = ({ from, to }: Span) => sql<SqlBool>`date between ${from} and ${to}`;
+
+export const storedProfile = (db: Db) => db.selectFrom('profile').selectAll().executeTakeFirst();
+
+export const housekeeping = (db: Db) =>
+  db.selectFrom('housekeeping').selectAll().executeTakeFirstOrThrow();
+
+export const doseOn = (db: Db, day: Day) => doses(db).where('date', '=', day).executeTakeFirst();
+
+export const hasDoses = async (db: Db) => (await doses(db).limit(1).execute()).length > 0;
+
+export const dosesIn = (db: Db, span: Span) =>
+  doses(db).where(within(span)).orderBy('date').execute();
+
+export const dosesFrom = (db: Db, day: Day) =>
+  doses(db).where('date', '>=', day).orderBy('date').execute();
+
+export const missedDoses = (db: Db, today: Day, limit: number) =>
+  doses(db)
+    .where(TO_CONFIRM)
+    .where('date', '<', today)
+    .orderBy('date', 'desc')
+    .limit(limit)
+    .execute();
+
+/** Looks half a day ahead, for a clock that was set back a little. */
+export const lastTakenByTime = (db: Db, now: Instant) =>
+  doses(db)
+    .where('takenAt', 'is not', null)
+    .where(TIME_TAKEN, '<', sql<number>`julianday(${now}) + 0.5`)
+    .orderBy(TIME_TAKEN, 'desc')
+    .limit(1)
+    .executeTakeFirst();
+
+export const lastTakenByDay = (db: Db, through: Day) =>
+  doses(db)
+    .where('outcome', '=', 'taken')
+    .where('date', '<=', through)
+    .orderBy('date', 'desc')
+    .limit(1)
+    .executeTakeFirst();
+
+export const schedulesReaching = (db: Db, day: Day) =>
+  schedules(db)
+    .where((is) => is('endDate', 'is', null).or('endDate', '>=', day))
+    .execute();
+
+export const schedulesToExtend = (db: Db, through: Day) =>
+  schedules(db).where(TO_EXTEND).where('generatedThrough', '<', through).execute();
+
+export const lastEndedSchedule = (db: Db, today: Day) =>
+  schedules(db)
+    .clearOrderBy()
+    .where('endDate', '<', today)
+    .orderBy('endDate', 'desc')
+    .limit(1)
+    .executeTakeFirst();
+
+export const readingWithId = (db: Db, id: string) =>
+  readings(db).where('id', '=', id).executeTakeFirst();
+
+export const readingsIn = (db: Db, span: Span) => readingsInOrder(db).where(within(span)).execute();
+
+export const latestReadings = (db: Db, limit: number) =>
+  readings(db)
+    .orderBy(TIME_MEASURED, 'desc')
+    .orderBy(sql`rowid`, 'desc')
+    .limit(limit)
+    .execute();
+
+/** The latest first. There is more than one only in a diary restored from another program's file. */
+export const openChecks = (db: Db) =>
+  db.selectFrom('checks').selectAll().where(OPEN).orderBy('date', 'desc').execute();
+
+export const reportPresets = (db: Db) =>
+  db.selectFrom('presets').selectAll().orderBy(AS_ENTERED).execute();
+
+/** The first day with a dose or a reading. */
+export async function firstDay(db: Db): Promise<Day | null> {
+  const { rows } = await sql<{ day: Day | null }>`
+    select min(day) as day
+    from (select min(date) as day from doses union all select min(date) from readings)
+  `.execute(db);
+  return rows[0]?.day ?? null;
+}
+
+export async function wholeDiary(db: Db, profile: Profile): Promise<Diary> {
+  return {
+    profile,
+    doses: await doses(db).orderBy('date').execute(),
+    schedules: await schedules(db).execute(),
+    readings: await readingsInOrder(db).execute(),
+    checks: await db.selectFrom('checks').selectAll().orderBy(AS_ENTERED).execute(),
+    presets: await reportPresets(db),
+  };
+}

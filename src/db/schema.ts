@@ -1,0 +1,40 @@
+import type { Kysely } from 'kysely';
+
+import type {
+  Check,
+  Dose,
+  Housekeeping,
+  Profile,
+  Reading,
+  ReportPreset,
+  Schedule,
+} from '../diary/model';
+
+/** Columns are named as the records' fields are. */
+export type Tables = {
+  profile: Profile;
+  doses: Dose;
+  schedules: Schedule;
+  readings: Reading;
+  checks: Check;
+  presets: ReportPreset;
+  housekeeping: Housekeeping;
+};
+
+export type Db = Kysely<Tables>;
+
+const fromJson = (text: unknown): unknown => JSON.parse(String(text));
+
+/** The columns that SQLite has no type for. */
+export const DECODERS: Record<string, (stored: unknown) => unknown> = {
+  late: Boolean,
+  done: Boolean,
+  reminderEnabled: Boolean,
+  reminderShowsAmount: Boolean,
+  checkReminderEnabled: Boolean,
+  askIfPlanCurrent: Boolean,
+  cycle: fromJson,
+  sections: fromJson,
+  snoozes: fromJson,
+  undo: fromJson,
+};

@@ -1,0 +1,140 @@
+import type { EChartsCoreOption } from 'echarts/core';
+import type { ComponentType } from 'react';
+
+import type { Day } from './diary/day';
+import type { WallTime } from './diary/time';
+
+type Unsubscribe = () => void;
+
+export type SqlValue = string | number | null;
+
+export type Database = {
+  /** Runs one statement on the one connection, opening the file first if need be. */
+  execute: (sql: string, parameters: readonly SqlValue[]) => Promise<object[]>;
+  /** Closes the file and keeps it under another name. The next `execute` starts a new one. */
+  setAside: () => Promise<void>;
+  eraseSetAside: () => Promise<void>;
+};
+
+export type Clock = { epochMs: () => number; zone: () => string };
+
+export type NotificationAction = 'taken' | 'snooze';
+
+export type Notification = {
+  /** Scheduling an id again replaces the pending one. */
+  id: string;
+  channel: 'doses' | 'checks';
+  /** One moment, both on the wall clock and as an instant. */
+  at: WallTime & { epochMs: number };
+  title: string;
+  body: string;
+  actions: NotificationAction[];
+};
+
+/** As it was shown, which may be older than the diary. */
+export type DeliveredNotification = { id: string; title: string; shownAtMs: number };
+
+export type NotificationAnswer = DeliveredNotification & { action: NotificationAction | 'open' };
+
+/** What the system lets through, worst first. */
+export type ReminderBlock = 'permission' | 'dosesMuted' | 'checksMuted' | 'inexact';
+
+export type Reminders = {
+  /** Makes the channels and action buttons, under these names. */
+  prepare: (names: Record<Notification['channel'] | NotificationAction, string>) => Promise<void>;
+  askPermission: () => Promise<void>;
+  blocks: () => Promise<ReminderBlock[]>;
+  /** Asks again where the system allows that, else opens the page that lifts the block. */
+  openSettings: (block: ReminderBlock | 'failed') => Promise<void>;
+  schedule: (notification: Notification) => Promise<void>;
+  pendingIds: () => Promise<string[]>;
+  cancel: (id: string) => Promise<void>;
+  delivered: () => Promise<DeliveredNotification[]>;
+  dismiss: (id: string) => Promise<void>;
+  /** Also gives the answer that started the app. One answer may come twice. */
+  onAnswer: (listener: (answer: NotificationAnswer) => void) => Unsubscribe;
+};
+
+export type PickedFile = { name: string; size: number; bytes: () => Promise<Uint8Array> };
+
+export type TextFile = { name: string; mimeType: string; text: string };
+
+export type Files = {
+  /** Null when cancelled. */
+  pick: () => Promise<PickedFile | null>;
+  /** Writes a new file where the patient chooses, and reads it back. Null when cancelled. */
+  saveToFolder: (file: TextFile) => Promise<Uint8Array | null>;
+  /** Resolves alike whether or not anything was sent. */
+  share: (file: TextFile) => Promise<void>;
+  /** Removes picked, shared and printed files. */
+  sweepCache: () => Promise<void>;
+  /** The app's own folder for safety copies. */
+  copies: {
+    list: () => Promise<string[]>;
+    read: (name: string) => Promise<Uint8Array>;
+    write: (name: string, text: string) => Promise<void>;
+    remove: (name: string) => Promise<void>;
+  };
+};
+
+/** In points. */
+export type Paper = { width: number; height: number; margin: number };
+
+/** `name` has no extension. The page sets `paper`'s size and margin in its own `@page` rule. */
+export type Printable = { name: string; html: string; paper: Paper };
+
+export type Pdf = { preview: () => Promise<void>; share: () => Promise<void> };
+
+/** It only draws. The screen registers the chart types that the option uses, and takes the taps. */
+export type ChartSurfaceProps = { option: EChartsCoreOption; width: number; height: number };
+
+/** Values are YYYY-MM-DD for a day and HH:mm for a time. */
+export type PickRequest = {
+  mode: 'day' | 'time';
+  label: string;
+  value: string;
+  min?: Day;
+  max?: Day;
+  locale: string;
+  uses24Hours: boolean;
+  firstWeekday: number;
+};
+
+export type PickerWheelProps = PickRequest & { onChange: (value: string) => void };
+
+/** The system's own dialog, giving null when cancelled, or a control for the app's dialog. */
+export type Picker =
+  | { open: (request: PickRequest) => Promise<string | null> }
+  | { Wheel: ComponentType<PickerWheelProps> };
+
+export type Locale = {
+  /** BCP 47 tags, most wanted first. */
+  languageTags: string[];
+  region: string | null;
+  /** Null leaves it to the language and region. */
+  uses24Hours: boolean | null;
+  /** Monday is 1 and Sunday is 7. */
+  firstWeekday: number;
+};
+
+/** Everything that the app needs of the device it runs on. */
+export type Device = {
+  database: Database;
+  clock: Clock;
+  reminders: Reminders;
+  files: Files;
+  picker: Picker;
+  makePdf: (printable: Printable) => Promise<Pdf>;
+  ChartSurface: ComponentType<ChartSurfaceProps>;
+  newId: () => string;
+  locale: () => Locale;
+  textScale: () => number;
+  /** The patient has come back to the app. */
+  onForeground: (listener: () => void) => Unsubscribe;
+  /** Shows a short message, and has a screen reader say it. */
+  toast: (message: string) => void;
+  /** Has a screen reader say something. */
+  announce: (message: string) => void;
+  successHaptic: () => void;
+  dial: (phoneNumber: string) => Promise<void>;
+};

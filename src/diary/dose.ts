@@ -1,0 +1,75 @@
+import type { Day } from './day';
+import type { Change, Dose, Medicine, Quantity, Stamp } from './model';
+import type { Now } from './time';
+
+/** "none" is a day that holds only a note. */
+export type DoseState = 'planned' | 'taken' | 'missed' | 'notTaken' | 'skip' | 'none';
+
+export function doseState(dose: Dose, today: Day): DoseState {
+  if (dose.outcome !== 'unconfirmed') return dose.outcome;
+  if (dose.amount === null) return 'none';
+  if (dose.amount === 0) return 'skip';
+  return dose.date < today ? 'missed' : 'planned';
+}
+
+/** Something was planned or taken, as opposed to no record or a note alone. */
+export const holdsDose = (dose: Dose | undefined): boolean =>
+  dose !== undefined && (dose.amount !== null || dose.takenAmount !== null);
+
+/** Unconfirmed, from today on: the patient may yet act on its amount. */
+export const isComing = (dose: Dose, today: Day): boolean =>
+  dose.outcome === 'unconfirmed' && dose.date >= today;
+
+const quantity = ({ drug, unit, strength }: Medicine, amount: number | null): Quantity | null =>
+  amount === null ? null : { drug, unit, strength, amount };
+
+export const plannedQuantity = (dose: Dose): Quantity | null => quantity(dose, dose.amount);
+
+/** What was taken where that differs, else what was planned. */
+export const actualQuantity = (dose: Dose): Quantity | null =>
+  quantity(dose, dose.takenAmount ?? dose.amount);
+
+export const UNCONFIRMED = {
+  outcome: 'unconfirmed',
+  takenAt: null,
+  takenAmount: null,
+  late: false,
+} as const satisfies Partial<Dose>;
+
+export function newDose(date: Day, medicine: Medicine, amount: number | null, stamp: Stamp): Dose {
+  return {
+    id: stamp.newId(),
+    date,
+    amount,
+    drug: medicine.drug,
+    unit: medicine.unit,
+    strength: medicine.strength,
+    scheduleId: null,
+    outcome: 'unconfirmed',
+    takenAt: null,
+    takenAmount: null,
+    late: false,
+    note: null,
+    createdAt: stamp.now.instant,
+    updatedAt: stamp.now.instant,
+  };
+}
+
+export const updated = (dose: Dose, fields: Partial<Dose>, now: Now): Dose => ({
+  ...dose,
+  ...fields,
+  updatedAt: now.instant,
+});
+
+/** Takes unconfirmed doses off the plan. A day's note outlives its dose. */
+export function unplanDoses(
+  doses: readonly Dose[],
+  now: Now,
+): Required<Pick<Change, 'doses' | 'removedDoses'>> {
+  return {
+    removedDoses: doses.filter(({ note }) => note === null).map(({ date }) => date),
+    doses: doses
+      .filter(({ note }) => note !== null)
+      .map((dose) => updated(dose, { amount: null, scheduleId: null }, now)),
+  };
+}

@@ -1,0 +1,79 @@
+import { medicineOf, sameTablets } from './amount';
+import type { Day } from './day';
+import { holdsDose, isComing, newDose, UNCONFIRMED, updated } from './dose';
+import { refuseBadAmount } from './limits';
+import type { Change, Dose, Quantity, RuleContext } from './model';
+import { refuseUnless } from './refusal';
+import { withAddition } from './text';
+
+export type DoseEdit = {
+  /** The day of the record being edited, or null for a new one. */
+  from: Day | null;
+  date: Day;
+  /** Null leaves the stored amount exactly as it is. */
+  planned: Quantity | null;
+  note: string | null;
+  /** The answer to "was it taken?", for a dose entered on a past day. */
+  wasTaken?: boolean;
+};
+
+/** The record being edited, and any other that is on the chosen day. */
+export type EditedDays = { original: Dose | undefined; occupant: Dose | undefined };
+
+export type DoseQuestion = 'changeTaken' | 'replaceOccupant' | 'wasTaken';
+
+function entersPastDose(edit: DoseEdit, original: Dose | undefined, today: Day): boolean {
+  const amount = edit.planned?.amount ?? original?.amount;
+  const wasDueThere = original?.date === edit.date && !!original.amount;
+  const answered = !!original && original.outcome !== 'unconfirmed';
+  return edit.date < today && !!amount && !wasDueThere && !answered;
+}
+
+/** What to ask before saving, in order. */
+export function doseQuestions(edit: DoseEdit, days: EditedDays, today: Day): DoseQuestion[] {
+  const { original, occupant } = days;
+  const changesDose = edit.planned !== null || (holdsDose(original) && edit.from !== edit.date);
+  const questions: DoseQuestion[] = [];
+  if (changesDose && original?.outcome === 'taken') questions.push('changeTaken');
+  if (changesDose && holdsDose(occupant)) questions.push('replaceOccupant');
+  if (entersPastDose(edit, original, today)) questions.push('wasTaken');
+  return questions;
+}
+
+function withPlanned(dose: Dose, planned: Quantity, { profile, now }: RuleContext): Dose {
+  refuseBadAmount(planned, profile);
+  refuseUnless(!isComing(dose, now.day) || sameTablets(planned, profile), 'medicineChanged');
+  const { amount } = planned;
+  const changed = { ...dose, ...medicineOf(planned), amount, scheduleId: null };
+  if (dose.takenAmount !== null) {
+    refuseUnless(planned.unit === dose.unit && sameTablets(planned, dose), 'medicineChanged');
+    return dose.takenAmount === amount ? { ...changed, takenAmount: null } : changed;
+  }
+  if (amount > 0) return changed;
+  refuseUnless(dose.outcome !== 'taken', 'takenCannotBeSkip');
+  return { ...changed, ...UNCONFIRMED };
+}
+
+export function editDose(edit: DoseEdit, days: EditedDays, context: RuleContext): Change {
+  const { original, occupant } = days;
+  const { profile, now } = context;
+  const { date, planned } = edit;
+  const moves = original !== undefined && original.date !== date;
+  refuseUnless(!moves || original.outcome === 'unconfirmed' || date <= now.day, 'futureDay');
+
+  const note = withAddition(occupant?.note ?? null, edit.note);
+  const removedDoses = moves ? [original.date] : [];
+  const blank = () => newDose(date, profile, null, context);
+  if (!planned && !holdsDose(original)) {
+    if (original && edit.note === null) return { removedDoses: [original.date] };
+    refuseUnless(edit.note !== null && note !== null, 'amountMissing');
+    return { removedDoses, doses: [updated(occupant ?? original ?? blank(), { date, note }, now)] };
+  }
+
+  // Replacing a Taken dose would invite taking that day's dose again.
+  refuseUnless(occupant?.outcome !== 'taken', 'dayAlreadyTaken');
+  let dose = updated(original ?? blank(), { date, note, ...(moves && { scheduleId: null }) }, now);
+  if (planned) dose = withPlanned(dose, planned, context);
+  if (edit.wasTaken && entersPastDose(edit, original, now.day)) dose.outcome = 'taken';
+  return { removedDoses, doses: [dose] };
+}

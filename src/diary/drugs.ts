@@ -1,0 +1,61 @@
+import list from './drugs.json';
+import type { Unit } from './model';
+
+type Substance = (typeof list.substances)[number];
+
+export type DrugName = { name: string; substance: Substance; unit: Unit };
+
+/** Lower case and without accents, for comparing what people type. */
+export const fold = (text: string): string =>
+  text
+    .normalize('NFD')
+    .replace(/[\u0300-\u036f]/g, '')
+    .toLowerCase()
+    .trim();
+
+const NAMES = list.substances.flatMap((substance) => {
+  const { name, spellings, brands, brandsInOtherUnit } = substance;
+  return [name, ...brands, ...brandsInOtherUnit, ...spellings].map((each) => {
+    const inTablets = (substance.unit === 'tablet') !== brandsInOtherUnit.some((b) => b === each);
+    const unit: Unit = inTablets ? 'tablet' : 'mg';
+    return { name: each, folded: fold(each), substance, unit };
+  });
+});
+
+const BY_NAME = new Map<string, DrugName>(
+  NAMES.flatMap((drug) => [
+    [drug.folded, drug],
+    [drug.name, drug],
+  ]),
+);
+
+export const findDrug = (name: string): DrugName | undefined =>
+  BY_NAME.get(name) ?? BY_NAME.get(fold(name));
+
+export const proposedUnit = (name: string): Unit => findDrug(name)?.unit ?? 'mg';
+
+const substanceKey = (name: string) => findDrug(name)?.substance.name ?? fold(name);
+
+/** Brands of one substance are comparable. Names off the list match only themselves. */
+export const sameSubstance = (a: string, b: string): boolean =>
+  a === b || substanceKey(a) === substanceKey(b);
+
+/** With nothing typed, the substances. Otherwise every matching name, those that start so first. */
+export function searchDrugs(typed: string): DrugName[] {
+  const query = fold(typed);
+  if (query === '') return NAMES.filter(({ name, substance }) => name === substance.name);
+  const starting = NAMES.filter(({ folded }) => folded.startsWith(query));
+  const others = NAMES.filter(
+    ({ folded }) => folded.indexOf(query) > 0 || query.startsWith(`${folded} `),
+  );
+  return [...starting, ...others];
+}
+
+/** The direct oral anticoagulant that was typed, if any: INR does not apply to those. */
+export function findNonAntagonist(typed: string): string | undefined {
+  const query = fold(typed);
+  if (query.length < 3) return undefined;
+  return list.notAntagonists.find(
+    (name) => fold(name).startsWith(query) || query.includes(fold(name)),
+  );
+}

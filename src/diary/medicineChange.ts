@@ -1,0 +1,73 @@
+import { isComing, unplanDoses, updated } from './dose';
+import { sameSubstance } from './drugs';
+import type { Change, Dose, Medicine, Profile, RuleContext } from './model';
+import { checkedProfile } from './profile';
+import { endSchedules, type PlanAhead } from './schedule';
+
+function profileWith(profile: Profile, { drug, unit, strength }: Medicine): Profile {
+  const sameDrug = sameSubstance(drug, profile.drug);
+  const sameStrength = profile.strength === null || strength === profile.strength;
+  // A limit raised for six 1 mg tablets must not let six 5 mg tablets through.
+  const highestTablets = sameDrug && sameStrength ? profile.highestTablets : null;
+  const highestMg = sameDrug ? profile.highestMg : null;
+  return checkedProfile({ ...profile, drug, unit, strength, highestTablets, highestMg });
+}
+
+export type MedicineSwitch = {
+  change: Change;
+  /** The coming doses that go, for the patient to confirm. */
+  removed: Dose[];
+};
+
+/**
+ * New tablets from today on. No amount is recalculated: what was planned in the former tablets,
+ * or for the former drug, goes. History and Skips stay.
+ */
+export function switchMedicine(
+  next: Medicine,
+  ahead: PlanAhead,
+  { profile, now }: RuleContext,
+): MedicineSwitch {
+  const { drug, strength } = next;
+  const lapses = (planned: Medicine) =>
+    drug !== profile.drug ||
+    !sameSubstance(planned.drug, drug) ||
+    (planned.unit === 'tablet' && planned.strength !== strength);
+
+  const coming = ahead.doses.filter((dose) => isComing(dose, now.day) && dose.amount);
+  const removed = coming.filter(lapses);
+  const unplanned = unplanDoses(removed, now);
+  const ended = endSchedules(ahead.schedules.filter(lapses), now.day);
+  // What stays was planned in mg, and will be taken from the new box.
+  const keptDoses = coming.filter((dose) => !lapses(dose));
+  const keptPlans = ahead.schedules.filter((schedule) => !lapses(schedule));
+  return {
+    removed,
+    change: {
+      profile: profileWith(profile, next),
+      removedDoses: unplanned.removedDoses,
+      removedSchedules: ended.removedSchedules,
+      doses: [...unplanned.doses, ...keptDoses.map((dose) => updated(dose, { strength }, now))],
+      schedules: [...ended.schedules, ...keptPlans.map((plan) => ({ ...plan, strength }))],
+    },
+  };
+}
+
+/**
+ * "I entered it wrong", or a first strength that also holds for the doses so far: every record
+ * made with the profile's drug and strength gets the right ones, and keeps its amount.
+ */
+export function correctMedicine(
+  next: Medicine,
+  history: PlanAhead,
+  { profile, now }: RuleContext,
+): Change {
+  const isMistaken = ({ drug, strength }: Medicine) =>
+    drug === profile.drug && strength === profile.strength;
+  const right = { drug: next.drug, strength: next.strength };
+  return {
+    profile: profileWith(profile, next),
+    doses: history.doses.filter(isMistaken).map((dose) => updated(dose, right, now)),
+    schedules: history.schedules.filter(isMistaken).map((plan) => ({ ...plan, ...right })),
+  };
+}

@@ -1,0 +1,138 @@
+import { medicineOf, sameQuantity, sameTablets } from './amount';
+import { addDays, byDate, type Day, daysIn, later } from './day';
+import { holdsDose, plannedQuantity, unplanDoses } from './dose';
+import { refuseBadAmount } from './limits';
+import type { Change, Dose, Medicine, Quantity, RuleContext, Schedule } from './model';
+import { refuseFarDay, refuseUnless } from './refusal';
+import {
+  covers,
+  DAYS_AHEAD,
+  endSchedules,
+  LONGEST_CYCLE,
+  overlap,
+  type Period,
+  type PlanAhead,
+  scheduledDose,
+  unconfirmedOf,
+} from './schedule';
+
+/** A cell that was never filled in is null. */
+export type ScheduleDraft = Medicine & Period & { cycle: readonly (number | null)[] };
+
+export type ScheduleAnswers = {
+  existing: 'replace' | 'keep';
+  /** Whether the doses that it enters on past days were taken. */
+  pastTaken: boolean;
+};
+
+/** `next` is null where the day loses its dose. */
+export type Difference = { old: Dose; next: Quantity | null };
+
+export type ScheduleOutcome = {
+  change: Change;
+  /** False when "keep existing" leaves the new plan no day. */
+  applied: boolean;
+  differences: Difference[];
+  /** Entered by hand, perhaps as a pause before surgery, so they stay. */
+  keptSkips: Dose[];
+  endedPlans: Schedule[];
+  /** The past days that get a dose to take. */
+  pastDays: Day[];
+  /** The first dose that is left after the new plan's end. */
+  follows: Dose | undefined;
+};
+
+/** The draft's cycle, once all of the draft is sound. */
+export function checkDraft(draft: ScheduleDraft, { profile, now }: RuleContext): number[] {
+  const { startDate, endDate, cycle } = draft;
+  refuseUnless(cycle.length >= 1 && cycle.length <= LONGEST_CYCLE, 'cycleLength');
+  refuseUnless(endDate === null || endDate >= startDate, 'endBeforeStart');
+  refuseFarDay(startDate, now.day);
+  refuseFarDay(endDate ?? startDate, now.day);
+  refuseUnless(sameTablets(draft, profile), 'medicineChanged');
+  return cycle.map((amount) => {
+    refuseUnless(amount !== null, 'cycleIncomplete');
+    refuseBadAmount({ ...medicineOf(draft), amount }, profile);
+    return amount;
+  });
+}
+
+/**
+ * The last day that a new schedule has to be compared on. Older schedules must be generated
+ * that far first, or the new one would take days that are theirs.
+ */
+export function comparedThrough(draft: Period, { schedules, doses }: PlanAhead, today: Day): Day {
+  const ownReach = draft.endDate
+    ? addDays(draft.endDate, 1)
+    : addDays(later(draft.startDate, today), DAYS_AHEAD);
+  return schedules
+    .map(({ endDate, generatedThrough }) => (endDate ? addDays(endDate, 1) : generatedThrough))
+    .reduce(later, later(ownReach, doses.at(-1)?.date ?? ownReach));
+}
+
+const isSkipByHand = (dose: Dose) => dose.amount === 0 && dose.scheduleId === null;
+
+export function applySchedule(
+  draft: ScheduleDraft,
+  answers: ScheduleAnswers,
+  ahead: PlanAhead,
+  context: RuleContext,
+): ScheduleOutcome {
+  const { now } = context;
+  const { startDate, endDate } = draft;
+  const schedule: Schedule = {
+    ...medicineOf(draft),
+    id: context.newId(),
+    startDate,
+    endDate,
+    cycle: checkDraft(draft, context),
+    generatedThrough: endDate ?? comparedThrough(draft, ahead, now.day),
+    createdAt: now.instant,
+  };
+  const replacing = answers.existing === 'replace';
+
+  const existing = byDate(ahead.doses);
+  const doses: Dose[] = [];
+  const differences: Difference[] = [];
+  const keptSkips: Dose[] = [];
+  const pastDays: Day[] = [];
+  for (const day of daysIn({ from: startDate, to: schedule.generatedThrough })) {
+    const old = existing.get(day);
+    if (old && old.outcome !== 'unconfirmed') continue;
+    if (old && isSkipByHand(old)) {
+      keptSkips.push(old);
+      continue;
+    }
+    const was = old && plannedQuantity(old);
+    if (was && !replacing) continue;
+    const dose = scheduledDose(schedule, day, old, context);
+    const next = plannedQuantity(dose);
+    if (was && next && !sameQuantity(was, next)) differences.push({ old, next });
+    if (day < now.day && dose.amount) {
+      pastDays.push(day);
+      if (answers.pastTaken) dose.outcome = 'taken';
+    }
+    doses.push(dose);
+  }
+
+  const endsOthers = replacing && (endDate === null || endDate >= now.day);
+  const endedPlans = endsOthers ? ahead.schedules.filter((older) => overlap(older, schedule)) : [];
+  const afterEnd = ahead.doses.filter((dose) => holdsDose(dose) && !covers(schedule, dose.date));
+  const dropped = new Set(unconfirmedOf(endedPlans, afterEnd));
+  const ended = endSchedules(endedPlans, startDate);
+  const unplanned = unplanDoses([...dropped], now);
+  return {
+    change: {
+      removedSchedules: ended.removedSchedules,
+      removedDoses: unplanned.removedDoses,
+      schedules: [...ended.schedules, schedule],
+      doses: [...doses, ...unplanned.doses],
+    },
+    applied: replacing || doses.length > 0,
+    differences: [...differences, ...[...dropped].map((old) => ({ old, next: null }))],
+    keptSkips,
+    endedPlans,
+    pastDays,
+    follows: afterEnd.find((dose) => !dropped.has(dose)),
+  };
+}

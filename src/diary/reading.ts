@@ -1,0 +1,85 @@
+import { completeChecks, replaceCheck } from './check';
+import type { Day } from './day';
+import type { Change, Check, Inr, Reading, Stamp, TargetRange } from './model';
+import { refuseFarDay, refuseProblem, refuseUnless } from './refusal';
+import { textOrNull } from './text';
+import { correctedInstant, epochOf, type Time } from './time';
+
+/** An INR of 1.0, in the hundredths that readings are stored in. */
+export const INR_ONE = 100;
+
+export type InrProblem = 'inrUnreadable' | 'inrTooPrecise' | 'inrTooLow' | 'inrTooHigh';
+
+export function inrProblem(value: number): InrProblem | null {
+  if (!Number.isInteger(value)) return 'inrTooPrecise';
+  if (value < 0.5 * INR_ONE) return 'inrTooLow';
+  return value > 10 * INR_ONE ? 'inrTooHigh' : null;
+}
+
+/** A plain number as a stored INR, or why it cannot be one. */
+export function exactInr(plain: number): number | InrProblem {
+  const value = Math.round(plain * INR_ONE);
+  return value / INR_ONE === plain ? (inrProblem(value) ?? value) : 'inrTooPrecise';
+}
+
+/** Reads "2,5", "2.5" or "3". The sign has its own control. */
+export function parseInr(typed: string): number | InrProblem {
+  const text = typed.trim();
+  return /^(\d+|\d*[.,]\d+)$/.test(text)
+    ? exactInr(Number(text.replace(',', '.')))
+    : 'inrUnreadable';
+}
+
+export type RangePosition = 'low' | 'in' | 'high';
+
+/** Both bounds are in range, but ">3.0" lies above 3.0. */
+export function rangePosition({ value, sign }: Inr, range: TargetRange): RangePosition {
+  const nudged = value + (sign === '>' ? 0.5 : sign === '<' ? -0.5 : 0);
+  if (nudged < range.targetLow) return 'low';
+  return nudged > range.targetHigh ? 'high' : 'in';
+}
+
+export type ReadingEntry = Inr & {
+  /** The reading being edited, or null for a new one. */
+  id: string | null;
+  date: Day;
+  time: Time | null;
+  comment: string | null;
+  /** Null leaves the appointment as it is. */
+  nextCheck: Day | null;
+};
+
+export function enterReading(
+  entry: ReadingEntry,
+  original: Reading | undefined,
+  openChecks: readonly Check[],
+  stamp: Stamp,
+): Change {
+  const { now } = stamp;
+  const { date, time, value, sign, nextCheck } = entry;
+  refuseUnless(entry.id === null || original, 'noReading');
+  refuseProblem(inrProblem(value));
+  const recorded = original?.measuredAt ?? null;
+  const measuredAt = time && correctedInstant(recorded, { day: date, time }, now.zone);
+  const isNewDay = original?.date !== date;
+  if (isNewDay || measuredAt !== recorded) {
+    refuseUnless(measuredAt ? epochOf(measuredAt) <= now.epochMs : date <= now.day, 'futureTime');
+    refuseFarDay(date, now.day);
+  }
+  const reading: Reading = {
+    id: original?.id ?? stamp.newId(),
+    date,
+    measuredAt,
+    value,
+    sign,
+    comment: textOrNull(entry.comment),
+    createdAt: original?.createdAt ?? now.instant,
+  };
+
+  const done = isNewDay ? completeChecks(openChecks, date) : [];
+  if (nextCheck === null) return { readings: [reading], checks: done };
+  refuseUnless(nextCheck > date, 'checkNotAfterReading');
+  const stillOpen = openChecks.filter((check) => !done.some(({ id }) => id === check.id));
+  const { checks, removedChecks } = replaceCheck(stillOpen, nextCheck, reading.id, stamp);
+  return { readings: [reading], checks: [...done, ...checks], removedChecks };
+}

@@ -1,0 +1,140 @@
+import { type Measure, medicineOf, totalOf } from './amount';
+import { addDays, byDate, type Day, daysBetween, daysIn, earlier, later, weekOf } from './day';
+import { holdsDose, newDose, unplanDoses, updated } from './dose';
+import type { Change, Dose, Medicine, Schedule, Stamp } from './model';
+import type { Now } from './time';
+
+export const LONGEST_CYCLE = 28;
+export const WEEK = 7;
+
+/** How far past today, and past any day being looked at, a plan's doses exist. */
+export const DAYS_AHEAD = 90;
+
+type Cycle = Pick<Schedule, 'startDate' | 'cycle'>;
+export type Period = Pick<Schedule, 'startDate' | 'endDate'>;
+
+export function amountOn({ startDate, cycle }: Cycle, day: Day): number {
+  const amount = cycle.at(daysBetween(startDate, day) % cycle.length);
+  if (amount === undefined) throw new Error('A schedule has an empty cycle');
+  return amount;
+}
+
+/** The same cycle, turned so that it starts on another day. */
+export const cycleFrom = (schedule: Cycle, day: Day): number[] =>
+  schedule.cycle.map((_, index) => amountOn(schedule, addDays(day, index)));
+
+/** One turn of a plan, as it is shown: a week by weekday, any other from its next day on. */
+export function planDays(plan: Cycle, today: Day, firstWeekday: number) {
+  const next = later(today, plan.startDate);
+  const from = plan.cycle.length === WEEK ? weekOf(next, firstWeekday).from : next;
+  return cycleFrom(plan, from).map((amount, index) => ({ day: addDays(from, index), amount }));
+}
+
+const reaches = ({ endDate }: Period, day: Day) => endDate === null || endDate >= day;
+
+export const covers = (period: Period, day: Day): boolean =>
+  period.startDate <= day && reaches(period, day);
+
+export const overlap = (a: Period, b: Period): boolean =>
+  reaches(a, b.startDate) && reaches(b, a.startDate);
+
+/** For a seven-day cycle only. */
+export function weeklyTotal(plan: Medicine & Pick<Schedule, 'cycle'>): Measure | null {
+  if (plan.cycle.length !== WEEK) return null;
+  return totalOf(plan.cycle.map((amount) => ({ ...medicineOf(plan), amount })));
+}
+
+/** The schedule's dose for a day, keeping the identity and note of the record that is there. */
+export function scheduledDose(schedule: Schedule, day: Day, there: Dose | undefined, stamp: Stamp) {
+  const amount = amountOn(schedule, day);
+  const dose = there
+    ? updated(there, { ...medicineOf(schedule), amount }, stamp.now)
+    : newDose(day, schedule, amount, stamp);
+  dose.scheduleId = schedule.id;
+  return dose;
+}
+
+/** Fills the empty days after each schedule's last generated one. The oldest schedule goes first. */
+export function extendSchedules(
+  schedules: readonly Schedule[],
+  existing: readonly Dose[],
+  through: Day,
+  stamp: Stamp,
+): Change {
+  const days = byDate(existing);
+  const doses: Dose[] = [];
+  const extended = schedules.map((schedule) => {
+    const to = earlier(schedule.endDate ?? through, through);
+    for (const day of daysIn({ from: addDays(schedule.generatedThrough, 1), to })) {
+      if (holdsDose(days.get(day))) continue;
+      const dose = scheduledDose(schedule, day, days.get(day), stamp);
+      days.set(day, dose);
+      doses.push(dose);
+    }
+    return { ...schedule, generatedThrough: to };
+  });
+  return { schedules: extended, doses };
+}
+
+/** Ends schedules on the eve of a day. Those that had not begun by then go altogether. */
+export function endSchedules(
+  schedules: readonly Schedule[],
+  from: Day,
+): Required<Pick<Change, 'schedules' | 'removedSchedules'>> {
+  const endDate = addDays(from, -1);
+  return {
+    removedSchedules: schedules.filter(({ startDate }) => startDate >= from).map(({ id }) => id),
+    schedules: schedules
+      .filter(({ startDate }) => startDate < from)
+      .map((schedule) => ({
+        ...schedule,
+        endDate,
+        generatedThrough: earlier(schedule.generatedThrough, endDate),
+      })),
+  };
+}
+
+export const unconfirmedOf = (schedules: readonly Schedule[], doses: readonly Dose[]): Dose[] =>
+  doses.filter(
+    (dose) => dose.outcome === 'unconfirmed' && schedules.some(({ id }) => id === dose.scheduleId),
+  );
+
+/** The schedules that reach a day, oldest first, and every record from that day on. */
+export type PlanAhead = { schedules: readonly Schedule[]; doses: readonly Dose[] };
+
+/** Also stops any schedule that was only filling this one's gaps, or it would take over. */
+export function stopSchedule(schedule: Schedule, from: Day, ahead: PlanAhead, now: Now): Change {
+  const stopped = ahead.schedules.filter((other) => overlap(other, schedule));
+  return {
+    ...endSchedules(stopped, from),
+    ...unplanDoses(unconfirmedOf(stopped, ahead.doses), now),
+  };
+}
+
+/** The schedule that gives today's dose, else the next to begin. */
+export function currentPlan(schedules: readonly Schedule[], today: Day): Schedule | undefined {
+  const coming = schedules.filter(({ startDate }) => startDate > today);
+  return (
+    schedules.find((schedule) => covers(schedule, today)) ??
+    coming.sort((a, b) => daysBetween(b.startDate, a.startDate))[0]
+  );
+}
+
+/** The last day of the unbroken run of schedules that covers a day. Null if none does or it has no end. */
+export function plannedUntil(schedules: readonly Schedule[], day: Day): Day | null {
+  const endDate = schedules.find((schedule) => covers(schedule, day))?.endDate;
+  if (!endDate) return null;
+  const next = addDays(endDate, 1);
+  return schedules.some((other) => covers(other, next)) ? plannedUntil(schedules, next) : endDate;
+}
+
+/** The last day of a plan that ends within two days, or has ended, with no dose to follow it. */
+export function planRunsOut({ schedules, doses }: PlanAhead, lastEnded: Day | null, today: Day) {
+  const days = byDate(doses);
+  if (!schedules.some((schedule) => covers(schedule, today))) {
+    return holdsDose(days.get(today)) ? null : lastEnded;
+  }
+  const last = plannedUntil(schedules, today);
+  const soon = last !== null && daysBetween(today, last) <= 2;
+  return soon && !holdsDose(days.get(addDays(last, 1))) ? last : null;
+}

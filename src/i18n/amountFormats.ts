@@ -1,0 +1,73 @@
+import { FRACTION_GLYPHS, type Measure, WHOLE } from '../diary/amount';
+import type { Inr, Medicine, TargetRange } from '../diary/model';
+import { INR_ONE } from '../diary/reading';
+import type { ShownAmount } from '../diary/shownAmount';
+import type { Catalogue } from './en';
+
+export function amountFormats(tag: string, t: Catalogue) {
+  // Only the separator is asked of Intl: it would round, and a stored value must read exactly.
+  const separator = new Intl.NumberFormat(tag).format(0.5).includes(',') ? ',' : '.';
+  const localised = (digits: string) => digits.replace('.', separator);
+  const number = (value: number) => localised(String(value));
+  const mg = (value: number) => `${number(value)}\u00a0${t.amounts.mg}`;
+
+  function figure({ value, unit }: Measure): string {
+    const glyph = unit === 'tablet' && FRACTION_GLYPHS[(value % 1) * 8];
+    return glyph ? `${Math.floor(value) || ''}${glyph}` : number(value);
+  }
+
+  const unitWord = ({ value, unit }: Measure) =>
+    unit === 'mg' ? t.amounts.mg : t.amounts.tablets(value);
+
+  /** For totals and limits, where 0 is a number and not Skip. */
+  const measure = (shown: Measure) =>
+    shown.unit === 'mg' ? mg(shown.value) : `${figure(shown)} ${unitWord(shown)}`;
+
+  function spokenMeasure({ value, unit }: Measure): string {
+    if (unit === 'mg') return t.amounts.spokenMg(number(value), value);
+    const quarters = (value % 1) * 4;
+    return quarters === 1 || quarters === 2 || quarters === 3
+      ? t.amounts.spokenFraction(Math.floor(value), quarters)
+      : `${number(value)} ${t.amounts.tablets(value)}`;
+  }
+
+  const worded =
+    (word: (shown: Measure) => string) => (shown: Measure & { outdated?: boolean }) => {
+      if (shown.outdated) return t.amounts.outdated;
+      return shown.value === 0 ? t.states.skip : word(shown);
+    };
+
+  /** The line beneath an amount, if it needs one. */
+  function amountDetail(shown: ShownAmount): string | null {
+    const { formerTablets } = shown;
+    if (shown.outdated) return t.amounts.outdatedWhy;
+    if (shown.value === 0) return null;
+    const count = formerTablets && measure({ value: formerTablets.count, unit: 'tablet' });
+    const parts = [
+      shown.formerDrug,
+      shown.mg !== null && mg(shown.mg),
+      count && t.amounts.tabletsOf(count, mg(formerTablets.strengthMg)),
+    ];
+    return parts.filter(Boolean).join(', ') || null;
+  }
+
+  const inrValue = (value: number) => localised((value / INR_ONE).toFixed(value % 10 ? 2 : 1));
+
+  return {
+    number,
+    mg,
+    figure,
+    unitWord,
+    measure,
+    amount: worded(measure),
+    spokenAmount: worded(spokenMeasure),
+    amountDetail,
+    medicine: ({ drug, strength }: Pick<Medicine, 'drug' | 'strength'>) =>
+      strength === null ? drug : t.amounts.drugWithStrength(drug, mg(strength / WHOLE)),
+    inrValue,
+    inr: ({ value, sign }: Inr) => `${sign ?? ''}${inrValue(value)}`,
+    range: (range: TargetRange) => `${inrValue(range.targetLow)}–${inrValue(range.targetHigh)}`,
+  };
+}
+
+export type AmountFormats = ReturnType<typeof amountFormats>;

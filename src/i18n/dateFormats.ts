@@ -1,0 +1,51 @@
+import type { Locale } from '../device';
+import type { Day, Span } from '../diary/day';
+import type { Time } from '../diary/time';
+
+const DAY_STYLES = {
+  /** Thursday 7 January */
+  long: { weekday: 'long', day: 'numeric', month: 'long' },
+  /** Thu 7 Jan */
+  short: { weekday: 'short', day: 'numeric', month: 'short' },
+  /** Thu 7 Jan 2027 */
+  full: { weekday: 'short', day: 'numeric', month: 'short', year: 'numeric' },
+  /** 7 Jan 2027 */
+  date: { day: 'numeric', month: 'short', year: 'numeric' },
+  dayMonth: { day: 'numeric', month: 'short' },
+  month: { month: 'long', year: 'numeric' },
+  shortMonth: { month: 'short', year: 'numeric' },
+  weekday: { weekday: 'long' },
+  shortWeekday: { weekday: 'short' },
+} satisfies Record<string, Intl.DateTimeFormatOptions>;
+
+export type DayStyle = keyof typeof DAY_STYLES;
+
+/** Days and times carry no zone, so they are formatted as UTC and never shift. */
+export function dateFormats(tag: string, { uses24Hours, firstWeekday }: Locale) {
+  // Making a formatter costs far more than using one.
+  const formatters: Record<string, Intl.DateTimeFormat> = {};
+  function format(name: string, options: Intl.DateTimeFormatOptions, iso: string) {
+    formatters[name] ??= new Intl.DateTimeFormat(tag, { ...options, timeZone: 'UTC' });
+    return formatters[name].format(Date.parse(iso));
+  }
+
+  const hours24 =
+    uses24Hours ?? format('hour', { hour: 'numeric' }, '2000-01-01T13:00:00Z').includes('13');
+  const timeStyle: Intl.DateTimeFormatOptions = hours24
+    ? { hour: '2-digit', minute: '2-digit', hourCycle: 'h23' }
+    : { hour: 'numeric', minute: '2-digit', hourCycle: 'h12' };
+  const day = (value: Day, style: DayStyle) => format(style, DAY_STYLES[style], value);
+
+  return {
+    firstWeekday,
+    uses24Hours: hours24,
+    day,
+    /** Three letters at most, for a narrow column. */
+    shortWeekday: (value: Day) => day(value, 'shortWeekday').slice(0, 3).replace('.', ''),
+    span: ({ from, to }: Span) =>
+      from === to ? day(from, 'date') : `${day(from, 'date')} – ${day(to, 'date')}`,
+    time: (time: Time) => format('time', timeStyle, `2000-01-01T${time}:00Z`),
+  };
+}
+
+export type DateFormats = ReturnType<typeof dateFormats>;

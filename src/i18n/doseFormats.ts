@@ -1,0 +1,58 @@
+import type { Day } from '../diary/day';
+import { doseState } from '../diary/dose';
+import type { Dose, Medicine, Reading, Schedule } from '../diary/model';
+import { showDose } from '../diary/shownAmount';
+import { dayOfInstant, type Instant, timeOfInstant } from '../diary/time';
+import type { AmountFormats } from './amountFormats';
+import type { DateFormats, DayStyle } from './dateFormats';
+import type { Catalogue } from './en';
+
+export function doseFormats(t: Catalogue, f: DateFormats & AmountFormats) {
+  const instant = (at: Instant, style: DayStyle) =>
+    `${f.day(dayOfInstant(at), style)}, ${f.time(timeOfInstant(at))}`;
+
+  /** "Planned", "Taken at 18:04", "Missed" and so on. */
+  function state(dose: Dose, today: Day): string {
+    const { takenAt } = dose;
+    if (!takenAt) return t.states[doseState(dose, today)];
+    return dayOfInstant(takenAt) === dose.date
+      ? t.states.takenAt(f.time(timeOfInstant(takenAt)))
+      : t.states.takenOn(instant(takenAt, 'short'));
+  }
+
+  /** The line beneath a state, if it needs one. */
+  function stateDetail(dose: Dose, today: Day): string | null {
+    if (dose.late) return t.states.late;
+    return doseState(dose, today) === 'missed' ? t.states.notConfirmed : null;
+  }
+
+  function doseAmount(dose: Dose | undefined, current: Medicine, today: Day): string {
+    const shown = dose && showDose(dose, current, today);
+    return shown ? f.amount(shown) : t.states.none;
+  }
+
+  /** A day as a screen reader says it: its date, amount and state. */
+  function spokenDay(day: Day, dose: Dose | undefined, current: Medicine, today: Day): string {
+    const shown = dose && showDose(dose, current, today);
+    return [
+      f.day(day, 'long'),
+      shown?.value && f.spokenAmount(shown),
+      dose ? state(dose, today) : t.states.none,
+      dose && stateDetail(dose, today),
+      dose?.note && t.states.hasNote,
+    ]
+      .filter(Boolean)
+      .join(', ');
+  }
+
+  const measured = ({ date, measuredAt }: Reading) =>
+    measuredAt ? instant(measuredAt, 'date') : f.day(date, 'date');
+
+  const datedDose = (dose: Dose, current: Medicine, today: Day) =>
+    t.common.labelled(f.day(dose.date, 'full'), doseAmount(dose, current, today));
+
+  const planPeriod = ({ startDate, endDate }: Schedule) =>
+    endDate ? f.span({ from: startDate, to: endDate }) : t.plan.from(f.day(startDate, 'date'));
+
+  return { instant, state, stateDetail, doseAmount, datedDose, planPeriod, spokenDay, measured };
+}

@@ -1,0 +1,111 @@
+import type { RefusalReason } from '../../diary/refusal';
+
+export const basics = {
+  common: {
+    appName: 'Anticoagulant Diary',
+    save: 'Save',
+    saved: 'Saved',
+    cancel: 'Cancel',
+    back: 'Back',
+    ok: 'OK',
+    continue: 'Continue',
+    delete: 'Delete',
+    undo: 'Undo',
+    notSet: 'Not set',
+    tryAgain: 'Try again',
+    done: 'Done',
+    showMore: (count: number) => `Show more (${count})`,
+    becomes: (old: string, next: string) => `${old} becomes ${next}`,
+    labelled: (label: string, value: string) => `${label}: ${value}`,
+    clear: (label: string) => `Clear: ${label}`,
+    increase: (label: string) => `Increase: ${label}`,
+    decrease: (label: string) => `Decrease: ${label}`,
+    discardTitle: 'Leave without saving?',
+    discard: 'Discard changes',
+    keepEditing: 'Keep editing',
+    disclaimer:
+      'This diary gives no dosing advice. Take only the doses that your doctor or clinic prescribed.',
+    onlyOnThisPhone:
+      'Your diary is only on this phone. Nothing is sent anywhere, so making backups is up to you.',
+  },
+  tabs: { Today: 'Today', Calendar: 'Calendar', Inr: 'INR', Chart: 'Chart', More: 'More' },
+  amounts: {
+    mg: 'mg',
+    /** The word after a count, which may be a fraction. */
+    tablets: (count: number): string => (count > 0 && count <= 1 ? 'tablet' : 'tablets'),
+    /** For a calendar cell: four letters at most. */
+    tabletsShort: 'tab.',
+    spokenMg: (figure: string, value: number) => `${figure} milligram${value === 1 ? '' : 's'}`,
+    spokenFraction(whole: number, quarters: 1 | 2 | 3): string {
+      const alone = { 1: 'a quarter of', 2: 'half', 3: 'three quarters of' }[quarters];
+      const added = { 1: 'a quarter', 2: 'a half', 3: 'three quarter' }[quarters];
+      const count = ['', 'one', 'two', 'three', 'four'][whole] ?? whole;
+      return whole === 0 ? `${alone} a tablet` : `${count} and ${added} tablets`;
+    },
+    tabletsOf: (tablets: string, strength: string) => `${tablets} of ${strength}`,
+    drugWithStrength: (drug: string, strength: string) => `${drug}, ${strength} tablets`,
+    outdated: 'Enter again',
+    outdatedWhy: 'This was planned for other tablets than you have now.',
+    amount: 'Amount',
+    other: 'Other amount',
+    typeIn: { tablet: 'Number of tablets', mg: 'Amount in mg' },
+    highest: (limit: string) => `At most ${limit}.`,
+  },
+  states: {
+    planned: 'Planned',
+    taken: 'Taken',
+    takenAt: (time: string) => `Taken at ${time}`,
+    takenOn: (dayAndTime: string) => `Taken on ${dayAndTime}`,
+    missed: 'Missed',
+    notConfirmed: 'Not confirmed',
+    notTaken: 'Not taken',
+    /** Also for a calendar cell: five letters at most. */
+    skip: 'Skip',
+    none: 'No dose',
+    late: 'Confirmed late',
+    hasNote: 'Has a note',
+  },
+  failures: {
+    title: 'That did not work',
+    unexpected: 'Your diary is unchanged. Try again, and check that the phone has free space.',
+    read: 'The diary could not be read just now.',
+    crashTitle: 'This screen stopped working',
+    crash: 'Everything that you saved is still in your diary.',
+    crashWayBack: 'Back to the diary',
+  },
+  refusals: {
+    amountUnreadable: 'Enter one amount, such as 5, 2.5 or 1 1/2.',
+    amountAmbiguous: 'This could mean a decimal or thousands. Write it as 1.5 or as 1500.',
+    amountInexact: 'An amount can have four decimals at most.',
+    amountOverLimit:
+      'This is over your highest daily dose. If it is right, raise “Highest daily dose” under More.',
+    amountMissing: 'Set an amount or write a note.',
+    strengthInvalid: 'Enter the mg in one tablet, as printed on the box.',
+    limitInvalid: 'Enter an amount above 0, up to 40 tablets or 2000 mg.',
+    drugMissing: 'Enter the name of your drug.',
+    medicineChanged: 'Your drug or tablets have changed. Enter the amount again.',
+    inrUnreadable: 'Enter a number, such as 2.5.',
+    inrTooPrecise: 'An INR has two decimals at most.',
+    inrTooLow: 'An INR below 0.5 cannot be entered.',
+    inrTooHigh:
+      'An INR above 10 cannot be entered. Check the decimal point. A higher result is recorded as >10.',
+    rangeInverted: 'The lower limit must be below the upper limit.',
+    dayOutOfReach: 'Choose a date from 1940 to ten years ahead.',
+    futureDay: 'A day that has not come yet cannot be confirmed.',
+    futureTime: 'That time has not come yet.',
+    timeBeforeDose: 'That time is before the day of this dose.',
+    noDose: 'This day has no such dose any more.',
+    skipNotConfirmable: 'This day is a Skip, so there is no dose to confirm.',
+    takenCannotBeSkip: 'A taken dose cannot become a Skip. Undo its confirmation first.',
+    dayAlreadyTaken: 'That day’s dose is already taken. To change it, open that day in Calendar.',
+    cycleLength: 'A cycle has 1 to 28 days.',
+    cycleIncomplete: 'Set an amount for every day. For a day with no dose, press − to get Skip.',
+    endBeforeStart: 'The last day cannot be before the first.',
+    planNotApplied: 'The new plan was not applied: each of its days already has a dose.',
+    noPlan: 'This plan has ended by that day.',
+    noReading: 'This result is no longer in the diary.',
+    checkInPast: 'The next check cannot be in the past.',
+    checkNotAfterReading: 'The next check must be after the day of this result.',
+    notSetUp: 'Finish setting up first.',
+  } satisfies Record<RefusalReason, string>,
+};

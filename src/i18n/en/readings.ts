@@ -1,0 +1,40 @@
+export const readings = {
+  inr: {
+    name: 'INR',
+    add: 'Add',
+    empty: 'No INR results yet',
+    emptyHint: 'Add each result when you get it.',
+    target: (range: string) => `Target ${range}`,
+    badge: { in: 'In range', high: 'Out of range: High', low: 'Out of range: Low' },
+    deleteTitle: 'Delete this result?',
+    deleted: 'Result deleted',
+  },
+  inrEditor: {
+    title: 'INR result',
+    value: 'INR value',
+    sign: 'Sign on the meter',
+    signs: { none: 'None', '>': '> Above', '<': '< Below' },
+    date: 'Date',
+    time: 'Time',
+    comment: 'Comment (optional)',
+    commentPrompt: 'This result is out of range. Is there anything that your clinic should know?',
+    suggestions: ['Vitamin K rich food', 'Illness', 'Missed dose', 'New medication'],
+    saved: 'Result saved',
+  },
+  chart: {
+    empty: 'Add doses or INR results to see trends',
+  },
+  check: {
+    title: 'Next check',
+    hint: 'Enter the date that your clinic gave you.',
+    overdue: 'Overdue',
+    inDays: (count: number): string =>
+      count === 0 ? 'Today' : count === 1 ? 'Tomorrow' : `In ${count} days`,
+    inWeeks: 'Weeks until the next check',
+    weeks: (count: number) => `${count} ${count === 1 ? 'week' : 'weeks'}`,
+    saved: 'Next check saved',
+    remove: 'Remove this check',
+    removeTitle: 'Remove the next check?',
+    removed: 'Check removed',
+  },
+};

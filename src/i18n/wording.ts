@@ -1,0 +1,33 @@
+import type { Locale } from '../device';
+import { type Language, LANGUAGES } from '../diary/model';
+import { amountFormats } from './amountFormats';
+import { dateFormats } from './dateFormats';
+import { doseFormats } from './doseFormats';
+import { type Catalogue, en } from './en';
+
+/** Only the language in use is evaluated. */
+const CATALOGUES: Partial<Record<Language, () => Promise<Catalogue>>> = {
+  en: () => Promise.resolve(en),
+};
+
+const languageOf = (tag: string) => LANGUAGES.find((language) => language === tag.split('-')[0]);
+
+function createWording(language: Language, t: Catalogue, locale: Locale) {
+  const tag = locale.region ? `${language}-${locale.region}` : language;
+  const formats = { ...dateFormats(tag, locale), ...amountFormats(tag, t) };
+  return { language, locale, tag, t, f: { ...formats, ...doseFormats(t, formats) } };
+}
+
+/** `t` holds the texts and `f` the formats of amounts, dates and numbers. */
+export type Wording = ReturnType<typeof createWording>;
+
+export const englishWording = (locale: Locale): Wording => createWording('en', en, locale);
+
+/** Gives the current wording back when nothing has changed, so that no screen redraws. */
+export async function wordingFor(chosen: Language | null, locale: Locale, current?: Wording) {
+  const language = chosen ?? locale.languageTags.map(languageOf).find(Boolean) ?? 'en';
+  if (current?.language === language && JSON.stringify(current.locale) === JSON.stringify(locale)) {
+    return current;
+  }
+  return createWording(language, (await CATALOGUES[language]?.()) ?? en, locale);
+}

@@ -1,0 +1,124 @@
+import pLimit from 'p-limit';
+import { createStore } from 'zustand/vanilla';
+
+import { connect } from '../db/connection';
+import { NewerDatabase, prepareDatabase } from '../db/migrations';
+import * as query from '../db/queries';
+import { saveChange } from '../db/saveChange';
+import type { Db } from '../db/schema';
+import type { Device } from '../device';
+import { type Change, NO_HOUSEKEEPING, type Profile } from '../diary/model';
+import { refuseUnless } from '../diary/refusal';
+import { MINUTE_MS, type Now, nowAt } from '../diary/time';
+import { englishWording, wordingFor } from '../i18n/wording';
+import { EMPTY_OVERVIEW, readOverview } from './overview';
+import { keepAheadOf } from './planAhead';
+import type { AppState, AppStore, Turn } from './state';
+
+const touchesDiary = (change: Change) => Object.keys(change).some((key) => key !== 'housekeeping');
+
+export function createAppStore(device: Device): AppStore {
+  const connection = connect(device.database);
+  const inTurn = pLimit(1);
+  const readClock = () => nowAt(device.clock.epochMs(), device.clock.zone());
+  const state = createStore<AppState>(() => ({
+    phase: 'opening',
+    now: readClock(),
+    wording: englishWording(device.locale()),
+    textScale: device.textScale(),
+    profile: null,
+    overview: EMPTY_OVERVIEW,
+    housekeeping: NO_HOUSEKEEPING,
+    revision: 0,
+    stale: false,
+  }));
+
+  async function beginTurn(db: Db, now: Now): Promise<Turn> {
+    const { profile } = state.getState();
+    const turn = {
+      db,
+      now,
+      newId: device.newId,
+      isSetUp: profile !== null,
+      get profile() {
+        refuseUnless(profile, 'notSetUp');
+        return profile;
+      },
+    };
+    await keepAheadOf(turn, now.day);
+    return turn;
+  }
+
+  const wordingOf = (profile: Profile | null) =>
+    wordingFor(profile?.language ?? null, device.locale(), state.getState().wording);
+
+  const read: AppStore['read'] = (work) =>
+    inTurn(async () => work(await beginTurn(connection, readClock())));
+
+  const write: AppStore['write'] = (decide, onProgress) => {
+    // The time of the tap, however long the wait for a turn.
+    const now = readClock();
+    return inTurn(async () => {
+      const before = state.getState();
+      // What the screen needs is read before the commit, so an error always means "not saved".
+      const { change, ...shown } = await connection.transaction().execute(async (db) => {
+        const turn = await beginTurn(db, now);
+        const change = await decide(turn);
+        if (before.housekeeping.undo && touchesDiary(change)) {
+          change.housekeeping = { undo: null, ...change.housekeeping };
+        }
+        await saveChange(db, change, onProgress);
+        if (change.schedules) await keepAheadOf(turn, now.day);
+        const profile = change.profile ?? (change.removeAll ? null : before.profile);
+        const overview = await readOverview(db, now);
+        return { change, profile, overview, wording: await wordingOf(profile) };
+      });
+      const housekeeping = { ...before.housekeeping, ...change.housekeeping };
+      const revision = before.revision + 1;
+      state.setState({ ...shown, now, housekeeping, revision, phase: 'open', stale: false });
+      return change;
+    });
+  };
+
+  const catchUp = () => write(() => ({}));
+
+  async function open() {
+    try {
+      await prepareDatabase(connection);
+      const profile = (await query.storedProfile(connection)) ?? null;
+      state.setState({ profile, housekeeping: await query.housekeeping(connection) });
+      await catchUp();
+    } catch (error) {
+      const phase = error instanceof NewerDatabase ? 'newer' : 'damaged';
+      state.setState({ phase, profile: null, wording: await wordingOf(null) });
+    }
+  }
+
+  async function wake() {
+    state.setState({ now: readClock(), textScale: device.textScale() });
+    if (state.getState().phase !== 'open') return;
+    await catchUp().catch(() => state.setState({ stale: true }));
+  }
+
+  function keepAwake() {
+    const atNextMinute = () => setTimeout(tick, MINUTE_MS - (device.clock.epochMs() % MINUTE_MS));
+    let timer = atNextMinute();
+    function tick() {
+      const [was, now] = [state.getState().now, readClock()];
+      if (was.day === now.day && was.zone === now.zone) state.setState({ now });
+      else void wake();
+      timer = atNextMinute();
+    }
+    const stopListening = device.onForeground(() => {
+      clearTimeout(timer);
+      timer = atNextMinute();
+      void wake();
+    });
+    return () => {
+      clearTimeout(timer);
+      stopListening();
+    };
+  }
+
+  return { device, state, now: readClock, read, write, open, wake, keepAwake };
+}

@@ -1,0 +1,45 @@
+import type { StoreApi } from 'zustand/vanilla';
+
+import type { OnProgress } from '../db/saveChange';
+import type { Db } from '../db/schema';
+import type { Device } from '../device';
+import type { Change, Housekeeping, Profile, RuleContext } from '../diary/model';
+import type { Now } from '../diary/time';
+import type { Wording } from '../i18n/wording';
+import type { Overview } from './overview';
+
+export type AppState = {
+  phase: 'opening' | 'open' | 'damaged' | 'newer';
+  now: Now;
+  wording: Wording;
+  textScale: number;
+  /** Null until setup is done. */
+  profile: Profile | null;
+  overview: Overview;
+  housekeeping: Housekeeping;
+  /** Goes up with every save, so that screens read again. */
+  revision: number;
+  /** The diary could not be read again on a return to the app, or at midnight. */
+  stale: boolean;
+};
+
+/** One action's sole use of the database. Before setup, reading `profile` is refused. */
+export type Turn = RuleContext & { db: Db; isSetUp: boolean };
+
+export type AppStore = {
+  device: Device;
+  state: StoreApi<AppState>;
+  /** The clock itself, where the state's `now` may be up to a minute old. */
+  now: () => Now;
+  read: <Result>(work: (turn: Turn) => Promise<Result>) => Promise<Result>;
+  /** Saves the decided change in one transaction, and only then shows it. */
+  write: (
+    decide: (turn: Turn) => Change | Promise<Change>,
+    onProgress?: OnProgress,
+  ) => Promise<Change>;
+  open: () => Promise<void>;
+  /** Catches up with the clock, the zone and the phone's settings. */
+  wake: () => Promise<void>;
+  /** Keeps catching up, on each return to the app and at midnight, until told to stop. */
+  keepAwake: () => () => void;
+};

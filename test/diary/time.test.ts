@@ -1,0 +1,32 @@
+import { isDay, monthOf, weekOf } from '../../src/diary/day';
+import { correctedInstant, instantAt } from '../../src/diary/time';
+
+test.each([
+  ['2028-02-29', true],
+  ['2027-02-29', false],
+  ['2026-02-30', false],
+  ['2026-13-01', false],
+  ['2026-3-1', false],
+])('%s is a day: %s', (text, valid) => expect(isDay(text)).toBe(valid));
+
+test('weeks and months have the right ends', () => {
+  expect(weekOf('2027-03-07', 1)).toEqual({ from: '2027-03-01', to: '2027-03-07' });
+  expect(weekOf('2027-03-07', 7)).toEqual({ from: '2027-03-07', to: '2027-03-13' });
+  expect(monthOf('2028-02-10')).toEqual({ from: '2028-02-01', to: '2028-02-29' });
+});
+
+test.each([
+  ['2027-03-28', '2027-03-28T01:30:00.000Z'],
+  ['2027-10-31', '2027-10-31T01:30:00.000+01:00'],
+])('01:30 in London on %s is one instant that still reads 01:30', (day, instant) => {
+  expect(instantAt({ day, time: '01:30' }, 'Europe/London')).toBe(instant);
+});
+
+test('a time corrected after a journey keeps the offset it was recorded with', () => {
+  const corrected = correctedInstant(
+    '2027-03-04T18:04:00.000+05:30',
+    { day: '2027-03-04', time: '17:30' },
+    'Europe/London',
+  );
+  expect(corrected).toBe('2027-03-04T17:30:00.000+05:30');
+});

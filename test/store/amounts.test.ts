@@ -1,0 +1,167 @@
+import { editedAs, showDose } from '../../src/diary/shownAmount';
+import { confirmDose, undoDose } from '../../src/store/doses';
+import {
+  changeSettings,
+  previewMedicineSwitch,
+  saveMedicineCorrection,
+  saveMedicineSwitch,
+} from '../../src/store/profile';
+import { saveSchedule } from '../../src/store/schedules';
+import { patient, refusedAs, stored } from '../support/patient';
+
+const tablets = (strength, drug = 'Warfarin') => ({
+  drug,
+  unit: 'tablet',
+  strength: stored(strength),
+});
+
+describe('a change of unit', () => {
+  test('reads converted exactly, also after a note is edited, and converts back', async () => {
+    const app = await patient({ strength: 3 });
+    await app.enter('2027-03-04', 0.75);
+    await changeSettings(app.store, { unit: 'mg' });
+    await app.enter('2027-03-04', null, { note: 'With food' });
+    expect(await app.amountOn('2027-03-04')).toBe('2.25 mg');
+    expect(editedAs(await app.dose('2027-03-04'), app.state.profile, '2027-03-04')).toMatchObject({
+      amount: stored(2.25),
+      medicine: { unit: 'mg' },
+    });
+    await changeSettings(app.store, { unit: 'tablet' });
+    expect(await app.amountOn('2027-03-04')).toBe('¾ tablet');
+  });
+
+  test('leaves in mg what is no fraction of a tablet', async () => {
+    const app = await patient({ unit: 'mg' });
+    await app.plan([8, 7.5]);
+    await changeSettings(app.store, { unit: 'tablet' });
+    expect(await app.amountsFrom('2027-03-04', 2)).toEqual(['8 mg', '1½ tablets']);
+  });
+
+  test('keeps the unit of history when no strength is known', async () => {
+    const app = await patient({ strength: null });
+    await app.enter('2027-03-01', 1.5);
+    await changeSettings(app.store, { unit: 'mg' });
+    expect(await app.amountOn('2027-03-01')).toBe('1½ tablets');
+  });
+});
+
+describe('a first strength', () => {
+  test.each([
+    ['holds for earlier doses', saveMedicineCorrection, stored(5), '1 tablet'],
+    ['is for new tablets', saveMedicineSwitch, null, 'No dose'],
+  ])('that %s', async (_name, save, pastStrength, tomorrow) => {
+    const app = await patient({ strength: null });
+    await app.plan([1], { from: '2027-03-01' });
+    await save(app.store, tablets(5));
+    expect((await app.dose('2027-03-01')).strength).toBe(pastStrength);
+    expect(await app.amountOn('2027-03-05')).toBe(tomorrow);
+  });
+});
+
+describe('new tablets', () => {
+  test('never show a coming mg dose in the former tablets, before or after it is taken', async () => {
+    const app = await patient({ unit: 'mg', strength: 1 });
+    await app.plan([4]);
+    await saveMedicineSwitch(app.store, tablets(5));
+    await confirmDose(app.store, '2027-03-04');
+    for (const day of ['2027-03-04', '2027-03-05', '2028-03-05'])
+      expect(await app.amountOn(day)).toBe('4 mg');
+  });
+
+  test('remove the coming tablet doses, single ones too, and keep history, Skips and notes', async () => {
+    const app = await patient();
+    await app.plan([1], { from: '2027-03-03', to: '2027-03-06', pastTaken: true });
+    await app.enter('2027-03-05', 0);
+    await app.enter('2027-08-01', 2, { note: 'Dentist' });
+    const { removed } = await previewMedicineSwitch(app.store, tablets(2));
+    expect(removed.map(({ date }) => date)).toEqual(['2027-03-04', '2027-03-06', '2027-08-01']);
+
+    await saveMedicineSwitch(app.store, tablets(2));
+    expect(await app.amountsFrom('2027-03-03', 4)).toEqual(['5 mg', 'No dose', 'Skip', 'No dose']);
+    expect(await app.dose('2027-08-01')).toMatchObject({ amount: null, note: 'Dentist' });
+  });
+
+  test('of another drug remove the coming mg doses too, and the plan does not grow back', async () => {
+    const app = await patient({ unit: 'mg' });
+    await app.plan([5], { from: '2027-03-03' });
+    await saveMedicineSwitch(app.store, tablets(3, 'Marcumar'));
+    await app.returnAt('2027-12-01T12:00Z');
+    expect((await app.diary()).doses).toMatchObject([{ date: '2027-03-03', drug: 'Warfarin' }]);
+  });
+
+  test.each([
+    [5, tablets(2), '10 mg'],
+    [null, tablets(2), 'Enter again'],
+    [5, tablets(3, 'Marcumar'), 'Enter again'],
+  ])(
+    'hide the tablet count of a dose undone afterwards (strength %s)',
+    async (strength, next, shown) => {
+      const app = await patient({ strength });
+      await app.enter('2027-03-04', 2);
+      await confirmDose(app.store, '2027-03-04');
+      await saveMedicineSwitch(app.store, next);
+      await undoDose(app.store, '2027-03-04');
+      expect(await app.amountOn('2027-03-04')).toBe(shown);
+      expect(showDose(await app.dose('2027-03-04'), next, '2027-03-04').formerTablets).toBeNull();
+    },
+  );
+
+  test('refuse a plan that was drafted for the former ones', async () => {
+    const app = await patient();
+    const draft = app.draft([1]);
+    await saveMedicineSwitch(app.store, tablets(2));
+    await expect(saveSchedule(app.store, draft, { existing: 'replace' })).rejects.toMatchObject(
+      refusedAs('medicineChanged'),
+    );
+  });
+
+  test('"I entered it wrong" corrects history and the plan, and no amount', async () => {
+    const app = await patient();
+    await app.plan([1], { from: '2027-03-01', pastTaken: true });
+    await saveMedicineCorrection(app.store, tablets(2));
+    for (const day of ['2027-03-01', '2028-01-01']) {
+      expect(await app.dose(day)).toMatchObject({ amount: stored(1), strength: stored(2) });
+    }
+  });
+});
+
+describe('limits', () => {
+  test('six tablets are refused until the highest daily dose is raised, for those tablets only', async () => {
+    const app = await patient({ strength: 1 });
+    await expect(app.enter('2027-03-04', 6)).rejects.toMatchObject(refusedAs('amountOverLimit'));
+    await expect(app.plan([1, 6])).rejects.toMatchObject(refusedAs('amountOverLimit'));
+    await changeSettings(app.store, { highestTablets: stored(6) });
+    await app.enter('2027-03-04', 6);
+    expect(await app.amountOn('2027-03-04')).toBe('6 tablets');
+    await saveMedicineSwitch(app.store, tablets(5));
+    await expect(app.enter('2027-03-04', 6)).rejects.toMatchObject(refusedAs('amountOverLimit'));
+  });
+
+  test('a stored amount is not held to a limit lowered since', async () => {
+    const app = await patient();
+    await app.enter('2027-03-04', 3);
+    await changeSettings(app.store, { highestTablets: stored(2) });
+    await app.enter('2027-03-04', null, { note: 'Kept' });
+    expect(await app.dose('2027-03-04')).toMatchObject({ amount: stored(3), note: 'Kept' });
+  });
+
+  test.each([
+    ['Warfarin', 'mg', 1.25, '1.25 mg'],
+    ['Warfarin', 'mg', 5, '5 mg'],
+    ['Warfarin', 'mg', 0.5, '0.5 mg'],
+    ['Sintrom', 'tablet', 0.125, '⅛ tablet'],
+    ['Phenindione', 'mg', 100, '100 mg'],
+  ])('%s in %s: %s is saved and reads "%s"', async (drug, unit, amount, shown) => {
+    const app = await patient({ drug, unit });
+    await app.enter('2027-03-04', amount);
+    expect(await app.amountOn('2027-03-04')).toBe(shown);
+  });
+
+  test('an amount that is not exact at the stored scale is refused', async () => {
+    const app = await patient();
+    const planned = { ...app.quantity(1), amount: 3333.3 };
+    await expect(app.enter('2027-03-04', 1, { planned })).rejects.toMatchObject(
+      refusedAs('amountInexact'),
+    );
+  });
+});

@@ -1,0 +1,203 @@
+import { isDoubleTap, mayMeanYesterday, takenRecently } from '../../src/diary/confirming';
+import {
+  confirmDose,
+  editTakenTime,
+  readMissed,
+  reviewDoseEdit,
+  saveDose,
+  settleDoses,
+  undoDose,
+} from '../../src/store/doses';
+import { patient, refusedAs } from '../support/patient';
+
+async function withPlan(options) {
+  const app = await patient(options);
+  await app.plan([1]);
+  return app;
+}
+
+test('Missed is derived: after the clock visits 2037, every day reads as before', async () => {
+  const app = await withPlan();
+  const before = (await app.diary()).doses;
+  await app.returnAt('2037-01-01T12:00Z');
+  expect(await app.stateOn('2027-03-05')).toBe('Missed');
+  await app.returnAt('2027-03-04T12:00Z');
+  expect(await app.stateOn('2027-03-05')).toBe('Planned');
+  expect((await app.diary()).doses.slice(0, before.length)).toEqual(before);
+});
+
+test('a Skip cannot be confirmed, never becomes Missed, and is not an empty day', async () => {
+  const app = await patient();
+  await app.enter('2027-03-04', 0);
+  await expect(confirmDose(app.store, '2027-03-04')).rejects.toMatchObject(
+    refusedAs('skipNotConfirmable'),
+  );
+  await app.returnAt('2027-03-09T12:00Z');
+  expect(await app.stateOn('2027-03-04')).toBe('Skip');
+  expect(await app.amountsFrom('2027-03-04', 2)).toEqual(['Skip', 'No dose']);
+});
+
+test('nothing is confirmed in the future', async () => {
+  const { store } = await withPlan();
+  await expect(confirmDose(store, '2027-03-05')).rejects.toMatchObject(refusedAs('futureDay'));
+  await expect(settleDoses(store, ['2027-03-05'], 'taken')).rejects.toMatchObject(
+    refusedAs('futureDay'),
+  );
+  await confirmDose(store, '2027-03-04');
+  await expect(
+    editTakenTime(store, '2027-03-04', { day: '2027-03-04', time: '12:01' }),
+  ).rejects.toMatchObject(refusedAs('futureTime'));
+  await expect(
+    saveDose(store, { from: '2027-03-04', date: '2027-03-05', planned: null, note: null }),
+  ).rejects.toMatchObject(refusedAs('futureDay'));
+});
+
+test('two taps within a second confirm once, at the time of the first', async () => {
+  const app = await withPlan({ now: '2027-03-04T18:04:59.700Z' });
+  const first = confirmDose(app.store, '2027-03-04');
+  app.device.time.epochMs += 600;
+  await Promise.all([first, confirmDose(app.store, '2027-03-04')]);
+  expect(await app.stateOn('2027-03-04')).toBe('Taken at 18:04');
+  const { lastTaken } = app.state.overview;
+  expect(isDoubleTap(lastTaken, app.device.time.epochMs)).toBe(true);
+  expect(isDoubleTap(lastTaken, app.device.time.epochMs + 500)).toBe(false);
+});
+
+test('a time can be edited, and undo makes the dose Planned again', async () => {
+  const app = await withPlan();
+  await confirmDose(app.store, '2027-03-04');
+  await editTakenTime(app.store, '2027-03-04', { day: '2027-03-04', time: '08:15' });
+  expect(await app.stateOn('2027-03-04')).toBe('Taken at 08:15');
+  await undoDose(app.store, '2027-03-04');
+  expect(await app.stateOn('2027-03-04')).toBe('Planned');
+});
+
+test.each([
+  [
+    'just now',
+    (store) => confirmDose(store, '2027-03-04'),
+    { outcome: 'taken', late: true, takenAt: '2027-03-05T09:00:00.000+00:00' },
+  ],
+  [
+    'at another time',
+    (store) => confirmDose(store, '2027-03-04', { day: '2027-03-04', time: '21:00' }),
+    { outcome: 'taken', late: true, takenAt: '2027-03-04T21:00:00.000Z' },
+  ],
+  [
+    'as not taken',
+    (store) => settleDoses(store, ['2027-03-04'], 'notTaken'),
+    { outcome: 'notTaken', late: false, takenAt: null },
+  ],
+])('a Missed dose answered %s', async (_name, answer, record) => {
+  const app = await withPlan();
+  await app.returnAt('2027-03-05T09:00Z');
+  await answer(app.store);
+  expect(await app.dose('2027-03-04')).toMatchObject(record);
+  expect(await app.stateOn('2027-03-05')).toBe('Planned');
+});
+
+test.each([
+  ['00:10', true],
+  ['05:59', true],
+  ['06:00', false],
+])('at %s with yesterday unconfirmed, a tap asks which day: %s', async (time, asks) => {
+  const app = await withPlan();
+  await app.returnAt(`2027-03-05T${time}Z`);
+  expect(mayMeanYesterday(await app.dose('2027-03-04'), app.state.now)).toBe(asks);
+});
+
+test('the last dose taken goes by the time it was taken, and is recent for twelve hours', async () => {
+  const app = await withPlan();
+  await app.returnAt('2027-03-05T18:00Z');
+  await confirmDose(app.store, '2027-03-05');
+  await app.returnAt('2027-03-06T09:00Z');
+  await confirmDose(app.store, '2027-03-04');
+  const { lastTaken } = app.state.overview;
+  expect(lastTaken.date).toBe('2027-03-04');
+  expect(takenRecently(lastTaken, Date.parse('2027-03-06T20:59Z'))).toBe(true);
+  expect(takenRecently(lastTaken, Date.parse('2027-03-06T21:00Z'))).toBe(false);
+});
+
+test.each([
+  ['Europe/London', '2027-03-04T23:59:30Z', '2027-03-04', '2027-03-05'],
+  ['America/Santiago', '2027-09-04T23:59:30-04:00', '2027-09-04', '2027-09-05'],
+])('in %s an open app rolls over when the day ends', async (zone, now, day, nextDay) => {
+  const app = await withPlan({ zone, now });
+  jest.useFakeTimers();
+  const stop = app.store.keepAwake();
+  app.device.time.epochMs += 30_000;
+  await jest.advanceTimersByTimeAsync(31_000);
+  stop();
+  jest.useRealTimers();
+  expect(app.state.now.day).toBe(nextDay);
+  expect(app.state.overview.missed).toMatchObject([{ date: day }]);
+});
+
+test('past doses entered as taken get no time and no late flag', async () => {
+  const app = await patient();
+  await app.plan([1, 0], { from: '2027-03-02', pastTaken: true });
+  await app.enter('2027-02-01', 1, { wasTaken: true });
+  for (const day of ['2027-02-01', '2027-03-02']) {
+    expect(await app.dose(day)).toMatchObject({ outcome: 'taken', takenAt: null, late: false });
+  }
+  expect([await app.stateOn('2027-03-03'), await app.stateOn('2027-03-04')]).toEqual([
+    'Skip',
+    'Planned',
+  ]);
+});
+
+test('after five weeks away nothing is confirmed, and the days can be marked together', async () => {
+  const app = await withPlan();
+  await app.returnAt('2027-04-08T12:00Z');
+  const days = (await readMissed(app.store)).map(({ date }) => date);
+  expect(days).toHaveLength(35);
+  await settleDoses(app.store, days.slice(1), 'taken');
+  expect(await readMissed(app.store)).toMatchObject([{ date: '2027-04-07' }]);
+});
+
+describe('editing a dose', () => {
+  test.each([
+    ['a taken dose', '2027-03-04', '2027-03-04', 2, ['changeTaken']],
+    ['only the note of a taken dose', '2027-03-04', '2027-03-04', null, []],
+    ['onto an occupied day', '2027-03-05', '2027-03-06', null, ['replaceOccupant']],
+    ['onto a day that the plan has yet to reach', null, '2028-03-06', 2, ['replaceOccupant']],
+    ['on an empty past day', null, '2027-03-01', 1, ['wasTaken']],
+  ])('%s', async (_name, from, date, amount, questions) => {
+    const app = await withPlan();
+    await confirmDose(app.store, '2027-03-04');
+    const edit = { from, date, planned: amount && app.quantity(amount), note: 'A note' };
+    expect((await reviewDoseEdit(app.store, edit)).questions).toEqual(questions);
+  });
+
+  test('a move empties the first day and keeps the notes of both', async () => {
+    const app = await withPlan();
+    await app.enter('2027-03-06', 2, { note: 'Dentist' });
+    await saveDose(app.store, {
+      from: '2027-03-05',
+      date: '2027-03-06',
+      planned: null,
+      note: 'Moved',
+    });
+    expect(await app.amountsFrom('2027-03-05', 2)).toEqual(['No dose', '1 tablet']);
+    expect((await app.dose('2027-03-06')).note).toBe('Dentist; Moved');
+  });
+
+  test('a taken dose is never replaced by one still to take, nor turned into a Skip', async () => {
+    const app = await withPlan();
+    await confirmDose(app.store, '2027-03-04');
+    await expect(app.enter('2027-03-04', 2, { from: null })).rejects.toMatchObject(
+      refusedAs('dayAlreadyTaken'),
+    );
+    await expect(app.enter('2027-03-04', 0)).rejects.toMatchObject(refusedAs('takenCannotBeSkip'));
+  });
+});
+
+test('flying from Sydney to Los Angeles: Missed is Planned again, and Taken keeps its time', async () => {
+  const app = await withPlan({ zone: 'Australia/Sydney', now: '2027-03-04T12:00+11:00' });
+  await app.returnAt('2027-03-05T08:04+11:00');
+  await confirmDose(app.store, '2027-03-05');
+  await app.returnAt('2027-03-04T20:00-08:00', 'America/Los_Angeles');
+  expect(await app.stateOn('2027-03-04')).toBe('Planned');
+  expect(await app.stateOn('2027-03-05')).toBe('Taken at 08:04');
+  expect(app.state.overview.lastTaken.date).toBe('2027-03-05');
+});

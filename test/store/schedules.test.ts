@@ -1,0 +1,176 @@
+import { currentPlan, planRunsOut, weeklyTotal } from '../../src/diary/schedule';
+import { draftOf, newSheet, sheetRows, withLength } from '../../src/diary/sheet';
+import { confirmDose, deleteDose, readMonth } from '../../src/store/doses';
+import { previewSchedule, stopPlan } from '../../src/store/schedules';
+import { patient, refusedAs, stored } from '../support/patient';
+
+describe('a plan with no end', () => {
+  test.each([[[]], [['2027-07-01', '2028-04-05']]])(
+    'keeps its rhythm when opened on %j',
+    async (days) => {
+      const app = await patient({ now: '2027-03-01T12:00Z' });
+      await app.plan([1, 1, 0.5]);
+      for (const day of days) await app.returnAt(`${day}T12:00Z`);
+      expect((await readMonth(app.store, '2028-04-01')).doses).toHaveLength(30);
+      expect(await app.amountsFrom('2028-04-04', 3)).toEqual(['1 tablet', '½ tablet', '1 tablet']);
+    },
+  );
+
+  test('is kept 90 days ahead', async () => {
+    const app = await patient();
+    await app.plan([1]);
+    await app.returnAt('2027-03-10T12:00Z');
+    expect((await app.diary()).doses.at(-1).date).toBe('2027-06-08');
+  });
+
+  test.each(['2027-03-10', '2027-06-02', '2027-09-01'])(
+    'never brings back %s once deleted',
+    async (day) => {
+      const app = await patient();
+      await app.plan([1]);
+      await deleteDose(app.store, day);
+      await app.returnAt('2027-12-01T12:00Z');
+      expect(await app.amountsFrom(day, 2)).toEqual(['No dose', '1 tablet']);
+    },
+  );
+});
+
+describe('a sheet', () => {
+  const sintrom = { drug: 'Sintrom', unit: 'tablet', strength: stored(4) };
+  const sheet = {
+    ...newSheet(sintrom, '2027-03-04'),
+    cells: [0.5, 0.25, 0.5, 0.75, 0, 0.5, 0.5].map(stored),
+  };
+
+  test('of seven days started on a Thursday gives Thursday its own amount', () => {
+    expect(draftOf(sheet).cycle).toEqual([0.75, 0, 0.5, 0.5, 0.5, 0.25, 0.5].map(stored));
+    expect(weeklyTotal(draftOf(sheet))).toEqual({ value: 12, unit: 'mg' });
+  });
+
+  test('of another length labels each cell with its first date', () => {
+    const shorter = withLength(sheet, 2);
+    expect(sheetRows(shorter, 1).map(({ day }) => day)).toEqual(['2027-03-04', '2027-03-05']);
+    expect(draftOf(shorter).cycle).toEqual([0.75, 0].map(stored));
+  });
+
+  test('continues a plan in step, and only for the same tablets', () => {
+    const plan = { ...sintrom, startDate: '2027-03-02', cycle: [1, 1, 0.5].map(stored) };
+    const from = (medicine) => draftOf(newSheet(medicine, '2027-03-04', plan)).cycle;
+    expect(from(sintrom)).toEqual([0.5, 1, 1].map(stored));
+    expect(from({ ...sintrom, unit: 'mg' })).toEqual([2, 4, 4].map(stored));
+    expect(from({ ...sintrom, strength: stored(1) })).toEqual(Array(7).fill(null));
+  });
+});
+
+test.each([
+  ['cycleIncomplete', [1, null], {}],
+  ['cycleLength', [], {}],
+  ['cycleLength', Array(29).fill(1), {}],
+  ['endBeforeStart', [1], { to: '2027-03-03' }],
+  ['dayOutOfReach', [1], { to: '2207-03-03' }],
+])('a plan is refused as %s', async (reason, cycle, options) => {
+  const app = await patient();
+  await expect(app.plan(cycle, options)).rejects.toMatchObject(refusedAs(reason));
+  expect((await app.diary()).doses).toEqual([]);
+});
+
+describe('over an older plan', () => {
+  let app;
+  beforeEach(async () => {
+    app = await patient();
+    await app.plan([1], { from: '2027-03-01' });
+  });
+
+  test('the review lists only the days that differ, and a taken dose never changes', async () => {
+    await confirmDose(app.store, '2027-03-04');
+    const { differences } = await previewSchedule(app.store, app.draft([2, 1]), 'replace');
+    expect(differences.slice(0, 2)).toMatchObject([
+      { old: { date: '2027-03-06', amount: stored(1) }, next: { amount: stored(2) } },
+      { old: { date: '2027-03-08' } },
+    ]);
+    await app.plan([2, 1]);
+    expect(await app.amountsFrom('2027-03-04', 3)).toEqual(['1 tablet', '1 tablet', '2 tablets']);
+  });
+
+  test.each(['2027-03-04', '2027-05-01', '2028-01-01'])(
+    '"keep existing" from %s says that it was not applied',
+    async (from) => {
+      await expect(app.plan([2], { from, existing: 'keep' })).rejects.toMatchObject(
+        refusedAs('planNotApplied'),
+      );
+    },
+  );
+
+  test('"keep existing" fills the gaps and leaves the older plan in charge', async () => {
+    await deleteDose(app.store, '2027-03-05');
+    await app.plan([2], { existing: 'keep' });
+    expect(await app.amountsFrom('2027-03-04', 3)).toEqual(['1 tablet', '2 tablets', '1 tablet']);
+    expect(await app.amountOn('2029-01-01')).toBe('1 tablet');
+  });
+
+  test('a Skip entered by hand stays and is named, however far ahead', async () => {
+    await app.enter('2027-11-20', 0);
+    const { keptSkips } = await previewSchedule(app.store, app.draft([2]), 'replace');
+    expect(keptSkips).toMatchObject([{ date: '2027-11-20' }]);
+    await app.plan([2]);
+    expect(await app.amountsFrom('2027-11-19', 3)).toEqual(['2 tablets', 'Skip', '2 tablets']);
+  });
+
+  test("a plan's own Skips are replaced, and notes are kept", async () => {
+    await app.plan([0]);
+    await app.enter('2027-03-05', null, { note: 'Dentist' });
+    await app.plan([2]);
+    expect(await app.dose('2027-03-05')).toMatchObject({ amount: stored(2), note: 'Dentist' });
+  });
+
+  test('replacing ends it for good, and the review says what follows', async () => {
+    await app.enter('2027-04-01', 3);
+    const review = await previewSchedule(
+      app.store,
+      app.draft([2], '2027-03-05', '2027-03-06'),
+      'replace',
+    );
+    expect(review.follows.date).toBe('2027-04-01');
+    await app.plan([2], { from: '2027-03-05', to: '2027-03-06' });
+    await app.returnAt('2028-01-01T12:00Z');
+    expect((await app.diary()).doses.slice(3).map(({ date }) => date)).toEqual([
+      '2027-03-04',
+      '2027-03-05',
+      '2027-03-06',
+      '2027-04-01',
+    ]);
+  });
+
+  test('a plan wholly in the past does not end it', async () => {
+    await app.plan([2], { from: '2027-02-01', to: '2027-03-02' });
+    expect(await app.amountsFrom('2027-03-02', 2)).toEqual(['2 tablets', '1 tablet']);
+    expect(await app.amountOn('2028-01-01')).toBe('1 tablet');
+  });
+
+  test('stopping it also stops a plan that only filled its gaps', async () => {
+    await deleteDose(app.store, '2027-03-05');
+    await app.plan([2], { existing: 'keep' });
+    await stopPlan(
+      app.store,
+      currentPlan(app.state.overview.schedules, '2027-03-04').id,
+      '2027-03-07',
+    );
+    await app.returnAt('2028-01-01T12:00Z');
+    expect((await app.diary()).doses.at(-1).date).toBe('2027-03-06');
+  });
+});
+
+test.each([
+  ['2027-03-07', null],
+  ['2027-03-08', '2027-03-10'],
+  ['2027-03-10', '2027-03-10'],
+  ['2027-05-01', '2027-03-10'],
+])('on %s, Today names the end of the plan: %s', async (today, named) => {
+  const app = await patient();
+  await app.plan([1], { to: '2027-03-08' });
+  await app.plan([2], { from: '2027-03-09', to: '2027-03-10' });
+  await app.returnAt(`${today}T12:00Z`);
+  const { overview } = app.state;
+  expect(planRunsOut(overview, overview.lastEnded?.endDate ?? null, today)).toBe(named);
+  expect(await app.amountOn('2027-03-11')).toBe('No dose');
+});

@@ -1,0 +1,28 @@
+import { existsSync, renameSync, rmSync } from 'node:fs';
+import { DatabaseSync } from 'node:sqlite';
+
+/** Real SQLite. `before` sees each statement first, and may throw to make it fail. */
+export function testDatabase(path = ':memory:') {
+  let connection;
+  const database = {
+    before: (_sql) => {},
+    rowsRead: 0,
+    open: () => (connection ??= new DatabaseSync(path)),
+    async execute(sql, parameters) {
+      database.before(sql);
+      const rows = database
+        .open()
+        .prepare(sql)
+        .all(...parameters);
+      database.rowsRead += rows.length;
+      return rows;
+    },
+    async setAside() {
+      connection?.close();
+      connection = undefined;
+      if (existsSync(path)) renameSync(path, `${path}.aside`);
+    },
+    eraseSetAside: async () => rmSync(`${path}.aside`, { force: true }),
+  };
+  return database;
+}

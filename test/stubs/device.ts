@@ -1,0 +1,33 @@
+import { testDatabase } from './database';
+import { memoryFiles } from './files';
+import { recordingReminders } from './reminders';
+
+export const BRITISH = {
+  languageTags: ['en-GB'],
+  region: 'GB',
+  uses24Hours: null,
+  firstWeekday: 1,
+};
+
+/** What the store needs of a device, with a clock that the test sets. */
+export function testDevice({
+  now = '2027-03-04T12:00Z',
+  zone = 'Europe/London',
+  locale = BRITISH,
+  path,
+} = {}) {
+  const time = { epochMs: Date.parse(now), zone };
+  const clock = { epochMs: () => time.epochMs, zone: () => time.zone };
+  let ids = 0;
+  return {
+    time,
+    clock,
+    database: testDatabase(path),
+    reminders: recordingReminders(clock),
+    files: memoryFiles(),
+    newId: () => `${now}-${++ids}`,
+    locale: () => locale,
+    textScale: () => 1,
+    onForeground: () => () => {},
+  };
+}

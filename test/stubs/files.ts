@@ -1,0 +1,29 @@
+export function fileOf(content, name = 'diary.csv') {
+  const bytes = typeof content === 'string' ? new TextEncoder().encode(content) : content;
+  return { name, size: bytes.length, bytes: async () => bytes };
+}
+
+/** Files in memory. `onWrite` gives what really reaches the disk, and may throw. */
+export function memoryFiles() {
+  const files = {
+    onWrite: (text) => text,
+    kept: new Map(),
+    saved: [],
+    cached: [],
+    pick: async () => null,
+    async saveToFolder(file) {
+      const text = files.onWrite(file.text);
+      files.saved.push({ ...file, text });
+      return fileOf(text).bytes();
+    },
+    share: async (file) => void files.cached.push({ ...file, text: files.onWrite(file.text) }),
+    sweepCache: async () => void (files.cached = []),
+    copies: {
+      list: async () => [...files.kept.keys()],
+      read: (name) => fileOf(files.kept.get(name)).bytes(),
+      write: async (name, text) => void files.kept.set(name, files.onWrite(text)),
+      remove: async (name) => void files.kept.delete(name),
+    },
+  };
+  return files;
+}

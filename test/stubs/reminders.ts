@@ -1,0 +1,56 @@
+/** Records the calls it receives, and keeps what a phone would: the pending and the delivered. */
+export function recordingReminders(clock) {
+  const listeners = new Set();
+  const stub = {
+    calls: [],
+    pending: new Map(),
+    tray: new Map(),
+    /** Everything that was ever shown, in order. */
+    arrived: [],
+    blocked: [],
+    /** Sees each call first, and may throw to make it fail. */
+    before: (_name, _argument) => {},
+
+    deliverDue() {
+      const due = [...stub.pending.values()].filter(({ at }) => at.epochMs <= clock.epochMs());
+      for (const notification of due.sort((a, b) => a.at.epochMs - b.at.epochMs)) {
+        stub.pending.delete(notification.id);
+        if (notification.disarmed || stub.blocked.includes('permission')) continue;
+        const shown = { ...notification, shownAtMs: notification.at.epochMs };
+        stub.tray.set(shown.id, shown);
+        stub.arrived.push(shown);
+      }
+    },
+    /** Android cancels the alarms, yet goes on listing them. */
+    forceStop() {
+      for (const [id, each] of stub.pending) stub.pending.set(id, { ...each, disarmed: true });
+    },
+    answer({ id, title, shownAtMs }, action) {
+      for (const listener of listeners) listener({ id, title, shownAtMs, action });
+    },
+    onAnswer(listener) {
+      listeners.add(listener);
+      return () => listeners.delete(listener);
+    },
+  };
+
+  const methods = {
+    prepare() {},
+    askPermission() {},
+    openSettings() {},
+    blocks: () => stub.blocked,
+    schedule: (notification) => void stub.pending.set(notification.id, notification),
+    pendingIds: () => [...stub.pending.keys()],
+    cancel: (id) => void stub.pending.delete(id),
+    delivered: () => [...stub.tray.values()],
+    dismiss: (id) => void stub.tray.delete(id),
+  };
+  for (const [name, method] of Object.entries(methods)) {
+    stub[name] = async (argument) => {
+      stub.before(name, argument);
+      stub.calls.push([name, argument]);
+      return method(argument);
+    };
+  }
+  return stub;
+}

@@ -1,0 +1,92 @@
+import * as query from '../../src/db/queries';
+import { addDays, daysIn } from '../../src/diary/day';
+import { createAppStore } from '../../src/store/createStore';
+import { readDay, saveDose } from '../../src/store/doses';
+import { completeSetup } from '../../src/store/profile';
+import { saveReading } from '../../src/store/readings';
+import { saveSchedule } from '../../src/store/schedules';
+import { testDevice } from '../stubs/device';
+
+/** A plain number as it is stored. */
+export const stored = (value) => (value === null ? null : Math.round(value * 10_000));
+
+export const refusedAs = (reason) => ({ reason });
+
+/** The real store on real SQLite, with short ways to do and see things. It is noon on Thursday 4 March 2027. */
+export async function openApp(options = {}) {
+  const device = options.device ?? testDevice(options);
+  const app = {
+    device,
+    store: createAppStore(device),
+    get state() {
+      return app.store.state.getState();
+    },
+    async restart() {
+      app.store = createAppStore(device);
+      await app.store.open();
+    },
+    /** Time passes while the app is closed. */
+    passTo(now, zone = device.time.zone) {
+      Object.assign(device.time, { epochMs: Date.parse(now), zone });
+      device.reminders.deliverDue();
+    },
+    async returnAt(now, zone) {
+      await app.passTo(now, zone);
+      await app.store.wake();
+    },
+    quantity(amount) {
+      const { drug, unit, strength } = app.state.profile;
+      return { drug, unit, strength, amount: stored(amount) };
+    },
+    draft: (cycle, startDate = app.state.now.day, endDate = null) => {
+      const { drug, unit, strength } = app.state.profile;
+      return { drug, unit, strength, startDate, endDate, cycle: cycle.map(stored) };
+    },
+    plan: (cycle, { from, to, existing = 'replace', pastTaken = false } = {}) =>
+      saveSchedule(app.store, app.draft(cycle, from, to), { existing, pastTaken }),
+    enter: (date, amount, more) =>
+      saveDose(app.store, {
+        from: date,
+        date,
+        planned: amount === null ? null : app.quantity(amount),
+        note: null,
+        ...more,
+      }),
+    addInr: (date, value, more) =>
+      saveReading(app.store, {
+        id: null,
+        date,
+        time: null,
+        value: Math.round(value * 100),
+        sign: null,
+        comment: null,
+        nextCheck: null,
+        ...more,
+      }),
+    dose: async (day) => (await readDay(app.store, day)).dose,
+    diary: () => app.store.read(({ db, profile }) => query.wholeDiary(db, profile)),
+    /** The amount as the screens word it. */
+    async amountOn(day) {
+      const { wording, profile, now } = app.state;
+      return wording.f.doseAmount(await app.dose(day), profile, now.day).replace('\u00a0', ' ');
+    },
+    amountsFrom: (from, count) =>
+      Promise.all(daysIn({ from, to: addDays(from, count - 1) }).map(app.amountOn)),
+    stateOn: async (day) => app.state.wording.f.state(await app.dose(day), app.state.now.day),
+  };
+  await app.store.open();
+  return app;
+}
+
+/** As above, set up with warfarin in 5 mg tablets unless told otherwise. */
+export async function patient({
+  drug = 'Warfarin',
+  unit = 'tablet',
+  strength = 5,
+  settings,
+  ...options
+} = {}) {
+  const app = await openApp(options);
+  await completeSetup(app.store, { drug, unit, strength: stored(strength), ...settings });
+  return app;
+}
