@@ -1,0 +1,101 @@
+import { clear } from 'idb-keyval';
+import { useStore } from 'zustand';
+
+import type { ReminderBlock } from '../src/device';
+import { HOUR_MS, MINUTE_MS, nowAt } from '../src/diary/time';
+import { clock, controls, setClock } from './browser/controls';
+import { notifications } from './browser/reminders';
+import { SAMPLE_DAYS } from './sampleDiary';
+
+const DAY_MS = 24 * HOUR_MS;
+
+const SHIFTS = {
+  '−1 day': -DAY_MS,
+  '+10 min': 10 * MINUTE_MS,
+  '+1 hour': HOUR_MS,
+  '+1 day': DAY_MS,
+  '+7 days': 7 * DAY_MS,
+};
+
+const BLOCKS: [ReminderBlock, string][] = [
+  ['permission', 'Deny permission'],
+  ['dosesMuted', 'Mute the dose channel'],
+  ['inexact', 'Turn exact alarms off'],
+];
+
+async function eraseEverything() {
+  await clear();
+  localStorage.clear();
+  location.reload();
+}
+
+export function Panel() {
+  const { textScale, blocks } = useStore(controls);
+  const pending = useStore(notifications, (state) => state.pending);
+  const toggle = (block: ReminderBlock) =>
+    controls.setState({
+      blocks: blocks.includes(block) ? blocks.filter((each) => each !== block) : [...blocks, block],
+    });
+  return (
+    <aside id="panel" aria-label="Development panel">
+      <fieldset>
+        <legend>Clock</legend>
+        <input
+          type="datetime-local"
+          aria-label="Set the clock"
+          value={nowAt(clock.epochMs(), clock.zone()).instant.slice(0, 16)}
+          onChange={({ target }) => target.value && setClock(Date.parse(target.value))}
+        />
+        <button onClick={() => setClock(Date.now())}>Real time</button>
+        {Object.entries(SHIFTS).map(([label, ms]) => (
+          <button key={label} onClick={() => setClock(clock.epochMs() + ms)}>
+            {label}
+          </button>
+        ))}
+      </fieldset>
+      <fieldset>
+        <legend>Diary</legend>
+        {[...SAMPLE_DAYS.keys()].map((name) => (
+          <button key={name} onClick={() => location.assign(`?sample=${name}`)}>
+            Sample: {name}
+          </button>
+        ))}
+        <button onClick={() => void eraseEverything()}>Erase everything</button>
+      </fieldset>
+      <fieldset>
+        <legend>Text size</legend>
+        {[1, 1.25, 1.5, 2].map((scale) => (
+          <button
+            key={scale}
+            disabled={scale === textScale}
+            onClick={() => controls.setState({ textScale: scale })}
+          >
+            {scale * 100}%
+          </button>
+        ))}
+      </fieldset>
+      <fieldset>
+        <legend>Notifications</legend>
+        {BLOCKS.map(([block, label]) => (
+          <label key={block}>
+            <input
+              type="checkbox"
+              checked={blocks.includes(block)}
+              onChange={() => toggle(block)}
+            />
+            {label}
+          </label>
+        ))}
+        <ol>
+          {Object.values(pending)
+            .sort((a, b) => a.at.epochMs - b.at.epochMs)
+            .map(({ id, at, title }) => (
+              <li key={id} data-testid="pending-reminder">
+                {at.day} {at.time} {title}
+              </li>
+            ))}
+        </ol>
+      </fieldset>
+    </aside>
+  );
+}

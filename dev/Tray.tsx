@@ -1,0 +1,29 @@
+import { useStore } from 'zustand';
+
+import { answer, notifications, reminders } from './browser/reminders';
+
+/** Notifications that have fallen due, with their actions. */
+export function Tray() {
+  const delivered = useStore(notifications, (state) => state.delivered);
+  const names = useStore(notifications, (state) => state.names);
+  return (
+    <section id="tray" aria-label="Notifications">
+      {Object.values(delivered).map((shown) => (
+        <article key={shown.id} data-testid="notification">
+          <button onClick={() => answer(shown, 'open')}>
+            <b>{shown.title}</b>
+            {shown.body}
+          </button>
+          {shown.actions.map((action) => (
+            <button key={action} onClick={() => answer(shown, action)}>
+              <u>{names[action]}</u>
+            </button>
+          ))}
+          <button onClick={() => void reminders.dismiss(shown.id)}>
+            <u>Dismiss</u>
+          </button>
+        </article>
+      ))}
+    </section>
+  );
+}

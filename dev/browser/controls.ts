@@ -1,0 +1,23 @@
+import { persist } from 'zustand/middleware';
+import { createStore } from 'zustand/vanilla';
+
+import type { Clock, ReminderBlock } from '../../src/device';
+
+type Controls = { clockShiftMs: number; textScale: number; blocks: ReminderBlock[] };
+
+/** The stand-in phone's own settings. */
+export const controls = createStore<Controls>()(
+  persist((): Controls => ({ clockShiftMs: 0, textScale: 1, blocks: [] }), { name: 'controls' }),
+);
+
+export const clock: Clock = {
+  epochMs: () => Date.now() + controls.getState().clockShiftMs,
+  zone: () => new Intl.DateTimeFormat().resolvedOptions().timeZone,
+};
+
+export function setClock(epochMs: number): void {
+  controls.setState({ clockShiftMs: epochMs - Date.now() });
+}
+
+// For browser tests: a window as narrow as a phone has no panel.
+Object.assign(window, { controls });

@@ -1,0 +1,56 @@
+import { del, get, set } from 'idb-keyval';
+import initSqlJs, { type Database as SqlJsDatabase } from 'sql.js';
+import wasmUrl from 'sql.js/dist/sql-wasm-browser.wasm';
+
+import type { Database } from '../../src/device';
+
+const FILE = 'database';
+const SET_ASIDE = 'database set aside';
+
+/** With ?unsaved, changes stay in memory, so that the benchmark times the app alone. */
+const saves = !new URLSearchParams(location.search).has('unsaved');
+
+let opened: Promise<SqlJsDatabase> | undefined;
+let changed = false;
+const pragmas = new Set<string>();
+
+export const loadDatabase = (): Promise<SqlJsDatabase> =>
+  (opened ??= initSqlJs({ locateFile: () => wasmUrl }).then(
+    async (sqlite) => new sqlite.Database(await get<Uint8Array>(FILE)),
+  ));
+
+export async function eraseDatabase(): Promise<void> {
+  (await opened)?.close();
+  opened = undefined;
+  await del(FILE);
+}
+
+async function save(db: SqlJsDatabase) {
+  changed = false;
+  const bytes = db.export();
+  // Exporting reopens the database.
+  for (const pragma of pragmas) db.run(pragma);
+  await set(FILE, bytes);
+}
+
+export const database: Database = {
+  async execute(sql, parameters) {
+    const db = await loadDatabase();
+    const statement = db.prepare(sql, [...parameters]);
+    const rows = [];
+    try {
+      while (statement.step()) rows.push(statement.getAsObject());
+    } finally {
+      statement.free();
+    }
+    if (/^pragma \w+ = on/.test(sql)) pragmas.add(sql);
+    changed ||= /^\s*(insert|update|delete|create)/.test(sql);
+    if (sql === 'commit' && changed && saves) await save(db);
+    return rows;
+  },
+  async setAside() {
+    await set(SET_ASIDE, await get(FILE));
+    await eraseDatabase();
+  },
+  eraseSetAside: () => del(SET_ASIDE),
+};

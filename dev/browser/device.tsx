@@ -1,0 +1,58 @@
+import { lazy } from 'react';
+
+import type { Device, PickerWheelProps } from '../../src/device';
+import { clock, controls } from './controls';
+import { database } from './database';
+import { files } from './files';
+import { makePdf } from './pdf';
+import { reminders } from './reminders';
+
+const Wheel = ({ mode, label, value, min, max, onChange }: PickerWheelProps) => (
+  <input
+    className="wheel"
+    type={mode === 'day' ? 'date' : 'time'}
+    aria-label={label}
+    {...{ value, min, max }}
+    onChange={({ target }) => onChange(target.value)}
+  />
+);
+
+const showIn = (id: string) => (textContent: string) => {
+  const line = Object.assign(document.createElement('p'), { textContent });
+  document.getElementById(id)?.replaceChildren(line);
+  setTimeout(() => line.remove(), 2500);
+};
+
+export const browserDevice: Device = {
+  database,
+  clock,
+  reminders,
+  files,
+  picker: { Wheel },
+  makePdf,
+  ChartSurface: lazy(() => import('./ChartSurface')),
+  newId: () => crypto.randomUUID(),
+  locale() {
+    const wanted = new Intl.Locale(navigator.language);
+    return {
+      languageTags: [...navigator.languages],
+      region: wanted.region ?? null,
+      uses24Hours: null,
+      firstWeekday: 'getWeekInfo' in wanted ? wanted.getWeekInfo().firstDay : 1,
+    };
+  },
+  textScale: () => controls.getState().textScale,
+  onForeground(listener) {
+    const onVisible = () => document.hidden || listener();
+    document.addEventListener('visibilitychange', onVisible);
+    const stopWatchingPanel = controls.subscribe(listener);
+    return () => {
+      document.removeEventListener('visibilitychange', onVisible);
+      stopWatchingPanel();
+    };
+  },
+  toast: showIn('toast'),
+  announce: showIn('announcement'),
+  successHaptic: () => void ('vibrate' in navigator && navigator.vibrate(20)),
+  dial: (phoneNumber) => Promise.resolve(showIn('toast')(`Calling ${phoneNumber}`)),
+};

@@ -1,0 +1,40 @@
+import { del, get, keys, set } from 'idb-keyval';
+
+import type { Files, TextFile } from '../../src/device';
+
+const COPIES = 'copies/';
+
+export function download({ name, mimeType, text }: TextFile): Blob {
+  const blob = new Blob([text], { type: mimeType });
+  Object.assign(document.createElement('a'), {
+    href: URL.createObjectURL(blob),
+    download: name,
+  }).click();
+  return blob;
+}
+
+export const files: Files = {
+  pick: () =>
+    new Promise((resolve) => {
+      const input = Object.assign(document.createElement('input'), { type: 'file', hidden: true });
+      input.oncancel = input.onchange = () => {
+        input.remove();
+        resolve(input.files?.[0] ?? null);
+      };
+      document.body.append(input);
+      input.click();
+    }),
+  saveToFolder: (file) => download(file).bytes(),
+  share: (file) => Promise.resolve(void download(file)),
+  // A browser keeps no copy of what was picked or downloaded.
+  sweepCache: () => Promise.resolve(),
+  copies: {
+    list: async () =>
+      (await keys<string>())
+        .filter((key) => key.startsWith(COPIES))
+        .map((key) => key.slice(COPIES.length)),
+    read: async (name) => new TextEncoder().encode(await get<string>(COPIES + name)),
+    write: (name, text) => set(COPIES + name, text),
+    remove: (name) => del(COPIES + name),
+  },
+};

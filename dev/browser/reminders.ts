@@ -1,0 +1,78 @@
+import { createStore } from 'zustand/vanilla';
+
+import type { Notification, NotificationAnswer, Reminders } from '../../src/device';
+import { clock, controls } from './controls';
+
+type ById = Record<string, Notification>;
+type Notifications = { pending: ById; delivered: ById; names: Record<string, string> };
+
+const KEY = 'notifications';
+
+export const notifications = createStore<Notifications>(() => ({
+  pending: {},
+  delivered: {},
+  names: {},
+  ...(JSON.parse(sessionStorage.getItem(KEY) ?? '{}') as Partial<Notifications>),
+}));
+
+addEventListener('pagehide', () =>
+  sessionStorage.setItem(KEY, JSON.stringify(notifications.getState())),
+);
+
+function put(list: 'pending' | 'delivered', id: string, notification?: Notification) {
+  const others = Object.entries(notifications.getState()[list]).filter(([key]) => key !== id);
+  notifications.setState({
+    [list]: { ...Object.fromEntries(others), ...(notification && { [id]: notification }) },
+  });
+  return Promise.resolve();
+}
+
+function deliverDue() {
+  for (const notification of Object.values(notifications.getState().pending)) {
+    if (notification.at.epochMs > clock.epochMs()) continue;
+    void put('pending', notification.id);
+    void put('delivered', notification.id, notification);
+  }
+}
+
+// Before the app's own listeners, as a phone delivers whether or not the app is running.
+deliverDue();
+controls.subscribe(deliverDue);
+setInterval(deliverDue, 500);
+
+const listeners = new Set<(answer: NotificationAnswer) => void>();
+
+export function answer(
+  { id, title, at }: Notification,
+  action: NotificationAnswer['action'],
+): void {
+  void put('delivered', id);
+  for (const listener of listeners) listener({ id, title, shownAtMs: at.epochMs, action });
+}
+
+export const reminders: Reminders = {
+  prepare: (names) => Promise.resolve(notifications.setState({ names })),
+  askPermission: () => Promise.resolve(),
+  blocks: () => Promise.resolve(controls.getState().blocks),
+  openSettings(block) {
+    if (confirm(`System settings: lift the block “${block}”?`)) {
+      controls.setState(({ blocks }) => ({ blocks: blocks.filter((each) => each !== block) }));
+    }
+    return Promise.resolve();
+  },
+  schedule: (notification) => put('pending', notification.id, notification),
+  pendingIds: () => Promise.resolve(Object.keys(notifications.getState().pending)),
+  cancel: (id) => put('pending', id),
+  delivered: () =>
+    Promise.resolve(
+      Object.values(notifications.getState().delivered).map((each) => ({
+        ...each,
+        shownAtMs: each.at.epochMs,
+      })),
+    ),
+  dismiss: (id) => put('delivered', id),
+  onAnswer(listener) {
+    listeners.add(listener);
+    return () => listeners.delete(listener);
+  },
+};

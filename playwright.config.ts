@@ -1,0 +1,24 @@
+import { defineConfig } from '@playwright/test';
+
+import { chromiumOptions } from './dev/chromium';
+
+const port = Number(process.env.TEST_PORT ?? 8090);
+
+export default defineConfig({
+  testDir: 'test/browser',
+  outputDir: 'build/test-results',
+  fullyParallel: true,
+  forbidOnly: !!process.env.CI,
+  reporter: 'list',
+  timeout: 120_000,
+  expect: { timeout: 15_000 },
+  use: {
+    baseURL: `http://localhost:${port}`,
+    viewport: { width: 390, height: 844 },
+    locale: 'en-GB',
+    timezoneId: 'Europe/London',
+    actionTimeout: 15_000,
+    launchOptions: chromiumOptions(),
+  },
+  webServer: { command: `sirv dev/dist --port ${port} --quiet`, port },
+});

@@ -1,0 +1,38 @@
+import { StatusBar } from 'expo-status-bar';
+import { useEffect, useState } from 'react';
+import { ErrorBoundary } from 'react-error-boundary';
+import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
+import { useStore } from 'zustand';
+
+import type { Device } from './device';
+import { Navigation } from './navigation';
+import { CrashScreen } from './screens/CrashScreen';
+import { StoreContext } from './screens/shared/store';
+import { createAppStore } from './store/createStore';
+import { DialogHost } from './ui/DialogHost';
+import { EnvironmentProvider } from './ui/environment';
+
+export function App({ device }: { device: Device }) {
+  const [store] = useState(() => createAppStore(device));
+  const phase = useStore(store.state, (state) => state.phase);
+  const wording = useStore(store.state, (state) => state.wording);
+  const textScale = useStore(store.state, (state) => state.textScale);
+
+  useEffect(() => {
+    void store.open();
+    return store.keepAwake();
+  }, [store]);
+
+  return (
+    <StoreContext value={store}>
+      <SafeAreaProvider initialMetrics={initialWindowMetrics}>
+        <EnvironmentProvider device={device} wording={wording} textScale={textScale}>
+          <StatusBar style="auto" />
+          <ErrorBoundary FallbackComponent={CrashScreen}>
+            <DialogHost>{phase === 'open' && <Navigation />}</DialogHost>
+          </ErrorBoundary>
+        </EnvironmentProvider>
+      </SafeAreaProvider>
+    </StoreContext>
+  );
+}

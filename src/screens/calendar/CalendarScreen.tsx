@@ -1,0 +1,66 @@
+import ChevronLeft from 'lucide-react-native/icons/chevron-left';
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import { useState } from 'react';
+
+import { addMonths, type Day, diaryYears, isWithin } from '../../diary/day';
+import { readMonth } from '../../store/doses';
+import { Button, ButtonRow, IconButton } from '../../ui/Button';
+import { useWording } from '../../ui/environment';
+import { Column, Row } from '../../ui/layout';
+import { Screen } from '../../ui/Screen';
+import { Text } from '../../ui/Text';
+import { useRoutes } from '../routes';
+import { useToday } from '../shared/store';
+import { useQuery } from '../shared/useQuery';
+import { Legend } from './Legend';
+import { MonthDays } from './MonthDays';
+
+function Month() {
+  const { t, f } = useWording();
+  const today = useToday();
+  // Null follows today, also over the turn of a month.
+  const [chosen, setChosen] = useState<Day | null>(null);
+  const { data, failure } = useQuery(readMonth, chosen ?? today);
+
+  function turn(months: number) {
+    const day = addMonths(chosen ?? today, months);
+    if (isWithin(day, diaryYears(today))) setChosen(day);
+  }
+
+  return (
+    <Column gap="xs">
+      <Row gap="xs">
+        <IconButton glyph={ChevronLeft} label={t.calendar.previous} onPress={() => turn(-1)} />
+        <Text variant="heading" role="heading" aria-live="polite" centred fills>
+          {f.day(data?.month.from ?? today, 'month')}
+        </Text>
+        <IconButton glyph={ChevronRight} label={t.calendar.next} onPress={() => turn(1)} />
+      </Row>
+      {failure}
+      {data && <MonthDays {...data} />}
+      {data && !isWithin(today, data.month) && (
+        <Button kind="plain" label={t.calendar.thisMonth} onPress={() => setChosen(null)} />
+      )}
+    </Column>
+  );
+}
+
+export function CalendarScreen() {
+  const { t } = useWording();
+  const { navigate } = useRoutes();
+  return (
+    <Screen inTabs title={t.tabs.Calendar}>
+      <Month />
+      <Legend />
+      <ButtonRow>
+        <Button
+          grows
+          kind="main"
+          label={t.calendar.addSchedule}
+          onPress={() => navigate('ScheduleEditor')}
+        />
+        <Button grows label={t.calendar.addSingle} onPress={() => navigate('DoseEditor')} />
+      </ButtonRow>
+    </Screen>
+  );
+}

@@ -1,0 +1,28 @@
+import { useWording } from '../../ui/environment';
+import { Row } from '../../ui/layout';
+import { StateMark } from '../../ui/StateMark';
+import { Text } from '../../ui/Text';
+import { SPACE } from '../../ui/theme';
+import { useProfile } from '../shared/store';
+
+const MARKS = ['taken', 'planned', 'missed', 'notTaken', 'note'] as const;
+
+export function Legend() {
+  const { t } = useWording();
+  const { unit } = useProfile();
+  return (
+    <Row wraps aria-hidden gap="m" style={{ rowGap: SPACE.xs }}>
+      <Text variant="small" colour="soft">
+        {t.calendar.amountsIn[unit]}
+      </Text>
+      {MARKS.map((mark) => (
+        <Row key={mark} gap="xs">
+          <StateMark state={mark} size={16} />
+          <Text variant="small" colour="soft">
+            {t.states[mark === 'note' ? 'hasNote' : mark]}
+          </Text>
+        </Row>
+      ))}
+    </Row>
+  );
+}

@@ -1,0 +1,69 @@
+import { memo } from 'react';
+import { View } from 'react-native';
+
+import { dayOfMonth, daysBetween, daysIn, type Span, weekOf } from '../../diary/day';
+import type { Dose } from '../../diary/model';
+import { themed, useWording } from '../../ui/environment';
+import { ListBox } from '../../ui/layout';
+import { Text } from '../../ui/Text';
+import { SPACE } from '../../ui/theme';
+import { Touchable } from '../../ui/Touchable';
+import { useRoutes } from '../routes';
+import { DayCell, DayLine, useDayStyles, useDayViews } from '../shared/days';
+
+type Props = { month: Span; doses: Dose[] };
+
+/** A grid from edge to edge, or a list once the cells no longer fit. */
+export const MonthDays = memo(function MonthDays({ month, doses }: Props) {
+  const styles = useStyles();
+  const dayStyles = useDayStyles();
+  const { f } = useWording();
+  const { navigate } = useRoutes();
+  const { days, fitsCells } = useDayViews(month, doses, 0);
+  const items = days.map((view) => (
+    <Touchable
+      // By position, so that turning the month reuses the views.
+      key={dayOfMonth(view.day)}
+      label={view.spoken}
+      onPress={() => navigate('DoseEditor', { date: view.day })}
+      style={[fitsCells ? dayStyles.cell : dayStyles.line, view.isToday && dayStyles.today]}
+    >
+      {fitsCells ? (
+        <DayCell view={view} heading={String(dayOfMonth(view.day))} />
+      ) : (
+        <DayLine view={view} />
+      )}
+    </Touchable>
+  ));
+  if (!fitsCells) return <ListBox>{items}</ListBox>;
+
+  const firstWeek = weekOf(month.from, f.firstWeekday);
+  return (
+    <View style={styles.grid}>
+      {daysIn(firstWeek).map((day, column) => (
+        <View key={column} aria-hidden style={dayStyles.cell}>
+          <Text variant="small" colour="soft">
+            {f.shortWeekday(day)}
+          </Text>
+        </View>
+      ))}
+      {Array.from({ length: daysBetween(firstWeek.from, month.from) }, (_, column) => (
+        <View key={column} style={dayStyles.cell} />
+      ))}
+      {items}
+    </View>
+  );
+});
+
+const useStyles = themed((colours) => ({
+  grid: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    marginHorizontal: -SPACE.l,
+    paddingVertical: SPACE.xs,
+    borderTopWidth: 1,
+    borderBottomWidth: 1,
+    borderColor: colours.line,
+    backgroundColor: colours.box,
+  },
+}));

@@ -1,0 +1,54 @@
+import type { Day } from '../../diary/day';
+import { setNextCheck } from '../../store/readings';
+import { Button } from '../../ui/Button';
+import { useDialogs } from '../../ui/dialogs';
+import { useWording } from '../../ui/environment';
+import { Hint } from '../../ui/Text';
+import type { RouteProps } from '../routes';
+import { NextCheckFields } from '../shared/NextCheckFields';
+import { Page } from '../shared/Page';
+import { useAppState, useToday } from '../shared/store';
+import { useAction } from '../shared/useAction';
+import { useDraft } from '../shared/useDraft';
+import { useLeaveGuard } from '../shared/useLeaveGuard';
+
+export function NextCheckScreen({ route }: RouteProps<'NextCheck'>) {
+  const reading = route.params?.after;
+  const { t } = useWording();
+  const today = useToday();
+  const check = useAppState(({ overview }) => overview.check);
+  const { confirm } = useDialogs();
+  const run = useAction();
+  const { draft, edit, unsaved } = useDraft<{ date: Day | null }>({ date: check?.date ?? null });
+  const leave = useLeaveGuard(unsaved);
+
+  const save = () =>
+    run(async (store) => {
+      if (unsaved) await setNextCheck(store, draft.date, reading?.id);
+      leave();
+      return unsaved ? t.check.saved : null;
+    });
+
+  const remove = () =>
+    run(async (store) => {
+      if (!(await confirm({ title: t.check.removeTitle }, t.check.remove))) return null;
+      await setNextCheck(store, null);
+      leave();
+      return t.check.removed;
+    });
+
+  const footer = (
+    <Button kind="main" label={unsaved ? t.common.save : t.common.done} onPress={save} />
+  );
+  return (
+    <Page title={t.check.title} footer={footer}>
+      <Hint>{t.check.hint}</Hint>
+      <NextCheckFields
+        after={reading?.date ?? today}
+        value={draft.date}
+        onChange={(date) => edit({ date })}
+      />
+      {check && <Button kind="danger" label={t.check.remove} onPress={remove} />}
+    </Page>
+  );
+}

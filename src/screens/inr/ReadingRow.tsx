@@ -1,0 +1,48 @@
+import { memo, useState } from 'react';
+import { View } from 'react-native';
+import Swipeable from 'react-native-gesture-handler/ReanimatedSwipeable';
+
+import type { Reading } from '../../diary/model';
+import { rangePosition } from '../../diary/reading';
+import { Button } from '../../ui/Button';
+import { useWording } from '../../ui/environment';
+import { SPACE } from '../../ui/theme';
+import { Touchable } from '../../ui/Touchable';
+import { useRoutes } from '../routes';
+import { ReadingCard } from '../shared/ReadingCard';
+import { useProfile } from '../shared/store';
+import { useDeleteReading } from '../shared/useDeleteReading';
+
+/** A swipe of any length only reveals Delete. The editor has the same button. */
+export const ReadingRow = memo(function ReadingRow({ reading }: { reading: Reading }) {
+  const { t, f } = useWording();
+  const { navigate } = useRoutes();
+  const remove = useDeleteReading();
+  const [swiped, setSwiped] = useState(false);
+  const badge = t.inr.badge[rangePosition(reading, useProfile())];
+  const parts = [`${t.inr.name} ${f.inr(reading)}`, badge, f.measured(reading), reading.comment];
+  return (
+    <Swipeable
+      overshootRight={false}
+      onSwipeableOpenStartDrag={() => setSwiped(true)}
+      onSwipeableClose={() => setSwiped(false)}
+      renderRightActions={(_progress, _translation, { close }) => (
+        <View aria-hidden={!swiped} style={{ flexDirection: 'row', paddingLeft: SPACE.s }}>
+          <Button
+            kind="danger"
+            label={t.common.delete}
+            disabled={!swiped}
+            onPress={() => remove(reading).then(close)}
+          />
+        </View>
+      )}
+    >
+      <Touchable
+        label={parts.filter(Boolean).join(', ')}
+        onPress={() => !swiped && navigate('InrEditor', { reading })}
+      >
+        <ReadingCard reading={reading} />
+      </Touchable>
+    </Swipeable>
+  );
+});

@@ -1,0 +1,121 @@
+import { useState } from 'react';
+
+import { diaryYears, later } from '../../diary/day';
+import { parseInr, rangePosition, type ReadingEntry } from '../../diary/reading';
+import { accepted } from '../../diary/refusal';
+import { timeOfInstant } from '../../diary/time';
+import { saveReading } from '../../store/readings';
+import { Button } from '../../ui/Button';
+import { Choice } from '../../ui/chips';
+import { useWording } from '../../ui/environment';
+import { Column, Row } from '../../ui/layout';
+import { DayField, TimeField } from '../../ui/pickerFields';
+import { RangeBadge } from '../../ui/RangeBadge';
+import { Hint } from '../../ui/Text';
+import { TextField } from '../../ui/TextField';
+import type { RouteProps } from '../routes';
+import { NextCheckFields } from '../shared/NextCheckFields';
+import { Page } from '../shared/Page';
+import { useAppState, useProfile } from '../shared/store';
+import { useAction } from '../shared/useAction';
+import { useDeleteReading } from '../shared/useDeleteReading';
+import { useDraft } from '../shared/useDraft';
+import { useLeaveGuard } from '../shared/useLeaveGuard';
+import { CommentField } from './CommentField';
+
+type Draft = Omit<ReadingEntry, 'id' | 'value' | 'comment'> & {
+  typed: string;
+  comment: string;
+  timeStated: boolean;
+};
+
+const SIGNS = [null, '>', '<'] as const;
+
+export function InrEditorScreen({ route }: RouteProps<'InrEditor'>) {
+  const reading = route.params?.reading;
+  const { t, f } = useWording();
+  const words = t.inrEditor;
+  const profile = useProfile();
+  const now = useAppState((state) => state.now);
+  const check = useAppState(({ overview }) => overview.check);
+  const run = useAction();
+  const [checked, setChecked] = useState(false);
+  const { draft, edit, unsaved } = useDraft<Draft>({
+    typed: reading ? f.inrValue(reading.value) : '',
+    sign: reading?.sign ?? null,
+    date: reading?.date ?? now.day,
+    time: reading ? reading.measuredAt && timeOfInstant(reading.measuredAt) : now.time,
+    comment: reading?.comment ?? '',
+    timeStated: reading !== undefined,
+    nextCheck: null,
+  });
+  const leave = useLeaveGuard(unsaved);
+  const remove = useDeleteReading(leave);
+  const value = parseInr(draft.typed);
+  const position = typeof value === 'number' && rangePosition({ value, sign: draft.sign }, profile);
+
+  const save = () =>
+    run(async (store) => {
+      setChecked(true);
+      await saveReading(store, { ...draft, id: reading?.id ?? null, value: accepted(value) });
+      leave();
+      return words.saved;
+    });
+
+  return (
+    <Page title={words.title} onSave={save}>
+      <Column>
+        <TextField
+          kind="number"
+          autoFocus={!reading}
+          label={words.value}
+          value={draft.typed}
+          error={checked && typeof value === 'string' ? t.refusals[value] : null}
+          onChange={(typed) => edit({ typed })}
+        />
+        <Row wraps spread style={{ minHeight: 28 }}>
+          <Hint>{t.inr.target(f.range(profile))}</Hint>
+          {position && <RangeBadge position={position} />}
+        </Row>
+      </Column>
+      <Choice
+        label={words.sign}
+        options={SIGNS.map((sign) => ({ value: sign, label: words.signs[sign ?? 'none'] }))}
+        value={draft.sign}
+        onChange={(sign) => edit({ sign })}
+      />
+      <CommentField
+        highlighted={position === 'high' || position === 'low'}
+        value={draft.comment}
+        onChange={(comment) => edit({ comment })}
+      />
+      <DayField
+        label={words.date}
+        value={draft.date}
+        within={{ from: diaryYears(now.day).from, to: later(now.day, draft.date) }}
+        // The clock's time stands for a result of today only.
+        onChange={(date) =>
+          edit({ date, ...(!draft.timeStated && date !== now.day && { time: null }) })
+        }
+      />
+      <TimeField
+        label={words.time}
+        value={draft.time}
+        opensAt={now.time}
+        onChange={(time) => edit({ time, timeStated: true })}
+        onClear={() => edit({ time: null })}
+      />
+      {reading ? (
+        <Button kind="danger" label={t.common.delete} onPress={() => remove(reading)} />
+      ) : (
+        <NextCheckFields
+          after={draft.date}
+          value={draft.nextCheck}
+          emptyText={check && check.date > draft.date ? f.day(check.date, 'full') : undefined}
+          onChange={(nextCheck) => edit({ nextCheck })}
+          onClear={() => edit({ nextCheck: null })}
+        />
+      )}
+    </Page>
+  );
+}

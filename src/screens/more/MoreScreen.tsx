@@ -1,0 +1,62 @@
+import CalendarCheck from 'lucide-react-native/icons/calendar-check';
+import ClipboardList from 'lucide-react-native/icons/clipboard-list';
+import Gauge from 'lucide-react-native/icons/gauge';
+import Pill from 'lucide-react-native/icons/pill';
+import Target from 'lucide-react-native/icons/target';
+
+import { WHOLE } from '../../diary/amount';
+import { limitsFor } from '../../diary/limits';
+import { useWording } from '../../ui/environment';
+import { ListBox, Section } from '../../ui/layout';
+import { LinkRow } from '../../ui/rows';
+import { Screen } from '../../ui/Screen';
+import { Hint } from '../../ui/Text';
+import { useRoutes } from '../routes';
+import { useProfile } from '../shared/store';
+
+export function MoreScreen() {
+  const { t, f } = useWording();
+  const { navigate } = useRoutes();
+  const profile = useProfile();
+  const highest = f.measure({
+    value: limitsFor(profile, profile).highest / WHOLE,
+    unit: profile.unit,
+  });
+  return (
+    <Screen inTabs title={t.tabs.More}>
+      <Section title={t.more.treatment}>
+        <ListBox>
+          <LinkRow glyph={ClipboardList} label={t.plan.title} onPress={() => navigate('Plan')} />
+          <LinkRow
+            glyph={CalendarCheck}
+            label={t.unconfirmed.title}
+            onPress={() => navigate('Unconfirmed')}
+          />
+        </ListBox>
+      </Section>
+      <Section title={t.more.settings}>
+        <ListBox>
+          <LinkRow
+            glyph={Pill}
+            label={t.medicine.title}
+            detail={f.medicine(profile)}
+            onPress={() => navigate('Medicine')}
+          />
+          <LinkRow
+            glyph={Target}
+            label={t.range.title}
+            detail={f.range(profile)}
+            onPress={() => navigate('TargetRange')}
+          />
+          <LinkRow
+            glyph={Gauge}
+            label={t.limit.title}
+            detail={highest}
+            onPress={() => navigate('HighestDose')}
+          />
+        </ListBox>
+      </Section>
+      <Hint>{t.common.disclaimer}</Hint>
+    </Screen>
+  );
+}

@@ -1,0 +1,27 @@
+import { addDays, daysIn, earlier } from '../../diary/day';
+import type { ScheduleDraft } from '../../diary/newSchedule';
+import { useWording } from '../../ui/environment';
+import { ListBox, Section } from '../../ui/layout';
+import { AmountRow } from '../shared/AmountRow';
+
+const PREVIEW_DAYS = 14;
+
+export function Preview({ draft }: { draft: ScheduleDraft }) {
+  const { t, f } = useWording();
+  const { startDate, endDate, cycle } = draft;
+  const last = addDays(startDate, PREVIEW_DAYS - 1);
+  return (
+    <Section title={t.scheduleEditor.preview}>
+      <ListBox>
+        {daysIn({ from: startDate, to: earlier(endDate ?? last, last) }).map((day, index) => (
+          <AmountRow
+            key={day}
+            label={f.day(day, 'short')}
+            medicine={draft}
+            amount={cycle[index % cycle.length] ?? null}
+          />
+        ))}
+      </ListBox>
+    </Section>
+  );
+}

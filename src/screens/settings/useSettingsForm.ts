@@ -1,0 +1,28 @@
+import { useState } from 'react';
+
+import type { Settings } from '../../diary/model';
+import { changeSettings } from '../../store/profile';
+import { useWording } from '../../ui/environment';
+import { useAction } from '../shared/useAction';
+import { useDraft } from '../shared/useDraft';
+import { useLeaveGuard } from '../shared/useLeaveGuard';
+
+/** A form that saves some settings and closes. `read` may refuse what was typed. */
+export function useSettingsForm<Draft extends object>(
+  opening: Draft,
+  read: (draft: Draft) => Partial<Settings>,
+) {
+  const { t } = useWording();
+  const run = useAction();
+  const [checked, setChecked] = useState(false);
+  const { draft, edit, unsaved } = useDraft(opening);
+  const leave = useLeaveGuard(unsaved);
+  const save = () =>
+    run(async (store) => {
+      setChecked(true);
+      await changeSettings(store, read(draft));
+      leave();
+      return t.common.saved;
+    });
+  return { draft, edit, checked, save };
+}

@@ -1,0 +1,21 @@
+import type { Reading } from '../../diary/model';
+import { rangePosition } from '../../diary/reading';
+import { useWording } from '../../ui/environment';
+import { Box, Row } from '../../ui/layout';
+import { RangeBadge } from '../../ui/RangeBadge';
+import { Hint, Text } from '../../ui/Text';
+import { useProfile } from './store';
+
+export function ReadingCard({ reading }: { reading: Reading }) {
+  const { f } = useWording();
+  return (
+    <Box gap="xs">
+      <Row wraps spread>
+        <Text variant="title">{f.inr(reading)}</Text>
+        <RangeBadge position={rangePosition(reading, useProfile())} />
+      </Row>
+      <Hint>{f.measured(reading)}</Hint>
+      {reading.comment ? <Text>{reading.comment}</Text> : null}
+    </Box>
+  );
+}

@@ -1,0 +1,110 @@
+import { View } from 'react-native';
+
+import { byDate, type Day, daysIn, type Span } from '../../diary/day';
+import { type DoseState, doseState } from '../../diary/dose';
+import type { Dose } from '../../diary/model';
+import { showDose } from '../../diary/shownAmount';
+import { themed, useEnvironment, useWording } from '../../ui/environment';
+import { Row } from '../../ui/layout';
+import { StateMark } from '../../ui/StateMark';
+import { Hint, Text } from '../../ui/Text';
+import { SPACE } from '../../ui/theme';
+import { useProfile, useToday } from './store';
+
+export type DayView = {
+  day: Day;
+  dose: Dose | undefined;
+  isToday: boolean;
+  state: DoseState;
+  /** The bare amount, for a cell. */
+  figure: string;
+  /** Set when the figure is not in the unit that the patient counts in. */
+  otherUnit: string | null;
+  spoken: string;
+};
+
+const CELL_DIGIT_WIDTH = 10;
+
+/** Each day of a span, and whether seven of them fit across the screen, less its margins. */
+export function useDayViews(span: Span, doses: readonly Dose[], margins: number) {
+  const { wording, textScale, width } = useEnvironment();
+  const { t, f } = wording;
+  const profile = useProfile();
+  const today = useToday();
+  const records = byDate(doses);
+  const days = daysIn(span).map((day): DayView => {
+    const dose = records.get(day);
+    const shown = dose && showDose(dose, profile, today);
+    const counted = shown && shown.value > 0 && !shown.outdated ? shown : null;
+    const units = { mg: t.amounts.mg, tablet: t.amounts.tabletsShort };
+    return {
+      day,
+      dose,
+      isToday: day === today,
+      state: dose ? doseState(dose, today) : 'none',
+      figure: counted ? f.figure(counted) : !shown ? '' : shown.outdated ? '!' : t.states.skip,
+      otherUnit: counted && counted.unit !== profile.unit ? units[counted.unit] : null,
+      spoken: f.spokenDay(day, dose, profile, today),
+    };
+  });
+  const digits = Math.max(4, ...days.map((day) => (day.state === 'skip' ? 0 : day.figure.length)));
+  return { days, fitsCells: digits * CELL_DIGIT_WIDTH * textScale <= (width - margins) / 7 };
+}
+
+/** The inside of a cell in the calendar or the week strip. */
+export function DayCell({ view, heading }: { view: DayView; heading: string }) {
+  const { state, figure, otherUnit, isToday, dose } = view;
+  const styles = useDayStyles();
+  return (
+    <>
+      <Text variant="small" colour={isToday ? 'accent' : 'soft'}>
+        {heading}
+      </Text>
+      <View style={styles.figure}>
+        <Text variant={state === 'skip' ? 'tab' : 'strong'}>{figure}</Text>
+        {otherUnit ? <Text variant="small">{otherUnit}</Text> : null}
+      </View>
+      <View style={styles.marks}>
+        {state !== 'none' && <StateMark state={state} />}
+        {dose?.note ? <StateMark state="note" /> : null}
+      </View>
+    </>
+  );
+}
+
+/** The inside of a row, for when cells do not fit. */
+export function DayLine({ view: { day, dose, state } }: { view: DayView }) {
+  const { t, f } = useWording();
+  const profile = useProfile();
+  const today = useToday();
+  return (
+    <>
+      <Hint>{f.day(day, 'short')}</Hint>
+      <Text variant="strong">{f.doseAmount(dose, profile, today)}</Text>
+      {dose && state !== 'none' && state !== 'skip' && (
+        <Row>
+          <StateMark state={state} />
+          <Text>{f.state(dose, today)}</Text>
+        </Row>
+      )}
+      {dose?.note ? <Hint>{t.states.hasNote}</Hint> : null}
+    </>
+  );
+}
+
+export const useDayStyles = themed((colours) => ({
+  cell: {
+    // Just under a seventh, so that rounding never wraps the last cell.
+    width: '14.28%',
+    minWidth: 0,
+    alignItems: 'center',
+    paddingVertical: SPACE.xs,
+    borderWidth: 1.5,
+    borderRadius: 10,
+    borderColor: 'transparent',
+  },
+  line: { padding: SPACE.m },
+  today: { borderColor: colours.accent, backgroundColor: colours.accentTint },
+  figure: { flexGrow: 1, minHeight: 26, alignItems: 'center', justifyContent: 'center' },
+  marks: { flexDirection: 'row', minHeight: 18 },
+}));

@@ -1,0 +1,25 @@
+import { createContext, use } from 'react';
+import { useStore } from 'zustand';
+
+import type { Profile } from '../../diary/model';
+import type { AppState, AppStore } from '../../store/state';
+
+export const StoreContext = createContext<AppStore | null>(null);
+
+export function useAppStore(): AppStore {
+  const store = use(StoreContext);
+  if (!store) throw new Error('No StoreContext is above this component');
+  return store;
+}
+
+export const useAppState = <Part>(select: (state: AppState) => Part): Part =>
+  useStore(useAppStore().state, select);
+
+export const useToday = () => useAppState((state) => state.now.day);
+
+/** For the screens that exist only after setup. */
+export function useProfile(): Profile {
+  const profile = useAppState((state) => state.profile);
+  if (!profile) throw new Error('This screen needs a profile');
+  return profile;
+}

@@ -1,0 +1,48 @@
+import Clock from 'lucide-react-native/icons/clock';
+
+import { takenRecently } from '../../diary/confirming';
+import { daysBetween } from '../../diary/day';
+import { dayOfInstant, timeOfInstant } from '../../diary/time';
+import { themed, useWording } from '../../ui/environment';
+import { Icon } from '../../ui/Icon';
+import { Row } from '../../ui/layout';
+import { Text } from '../../ui/Text';
+import { RADIUS, SPACE } from '../../ui/theme';
+import { useAppState, useToday } from '../shared/store';
+
+/** Answers "did I take it?", and stands out while another dose would be a double one. */
+export function LastDose() {
+  const styles = useStyles();
+  const { t, f } = useWording();
+  const today = useToday();
+  const dose = useAppState(({ overview }) => overview.lastTaken);
+  const recent = useAppState(({ overview, now }) => takenRecently(overview.lastTaken, now.epochMs));
+
+  function when() {
+    if (!dose) return t.today.noneYet;
+    if (!dose.takenAt) return f.day(dose.date, 'full');
+    const daysAgo = daysBetween(dayOfInstant(dose.takenAt), today);
+    const nearDay = [t.today.todayAt, t.today.yesterdayAt][daysAgo];
+    return nearDay?.(f.time(timeOfInstant(dose.takenAt))) ?? f.instant(dose.takenAt, 'full');
+  }
+
+  const colour = recent ? 'attention' : 'soft';
+  return (
+    <Row style={recent ? styles.recent : styles.quiet}>
+      {recent && <Icon glyph={Clock} colour={colour} size={20} />}
+      <Text variant={recent ? 'strong' : 'body'} colour={colour}>
+        {t.common.labelled(t.today.lastDose, when())}
+      </Text>
+    </Row>
+  );
+}
+
+const useStyles = themed((colours) => ({
+  quiet: { paddingHorizontal: SPACE.xs },
+  recent: {
+    paddingHorizontal: SPACE.m,
+    paddingVertical: SPACE.s,
+    borderRadius: RADIUS,
+    backgroundColor: colours.attentionTint,
+  },
+}));

@@ -1,0 +1,38 @@
+import { addDays } from '../../diary/day';
+import { useWording } from '../../ui/environment';
+import { ListBox } from '../../ui/layout';
+import { LinkRow } from '../../ui/rows';
+import { useRoutes } from '../routes';
+import { useAppState, useToday } from '../shared/store';
+import { useConfirming } from '../shared/useConfirming';
+
+/** Older unconfirmed days stop being mentioned here, and stay under More. */
+const MENTIONED_FOR_DAYS = 60;
+
+/** Shows no amount, so that it cannot be read as a dose to take. */
+export function PastDays() {
+  const { t } = useWording();
+  const { navigate } = useRoutes();
+  const { tap } = useConfirming();
+  const today = useToday();
+  const missed = useAppState(({ overview }) => overview.missed);
+  const yesterdays = missed.find(({ date }) => date === addDays(today, -1));
+  const hasOthers = missed.some(
+    (dose) => dose !== yesterdays && dose.date >= addDays(today, -MENTIONED_FOR_DAYS),
+  );
+  if (!yesterdays && !hasOthers) return null;
+  return (
+    <ListBox>
+      {yesterdays && (
+        <LinkRow
+          label={t.common.labelled(t.today.yesterday, t.states.missed)}
+          detail={t.states.notConfirmed}
+          onPress={() => tap(yesterdays)}
+        />
+      )}
+      {hasOthers && (
+        <LinkRow label={t.unconfirmed.review} onPress={() => navigate('Unconfirmed')} />
+      )}
+    </ListBox>
+  );
+}

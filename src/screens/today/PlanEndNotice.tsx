@@ -1,0 +1,23 @@
+import { planRunsOut } from '../../diary/schedule';
+import { Button } from '../../ui/Button';
+import { useWording } from '../../ui/environment';
+import { Notice } from '../../ui/Notice';
+import { useRoutes } from '../routes';
+import { useAppState, useToday } from '../shared/store';
+
+export function PlanEndNotice() {
+  const { t, f } = useWording();
+  const { navigate } = useRoutes();
+  const today = useToday();
+  const lastDay = useAppState(({ overview }) =>
+    planRunsOut(overview, overview.lastEnded?.endDate ?? null, today),
+  );
+  if (!lastDay) return null;
+  const day = f.day(lastDay, 'long');
+  if (lastDay < today) return <Notice attention message={t.today.planEnded(day)} />;
+  return (
+    <Notice attention message={t.today.planEnds(day)}>
+      <Button label={t.plan.title} onPress={() => navigate('Plan')} />
+    </Notice>
+  );
+}

@@ -1,0 +1,30 @@
+import { useWording } from '../../ui/environment';
+import { Column } from '../../ui/layout';
+import { Screen } from '../../ui/Screen';
+import { useAppState, useToday } from '../shared/store';
+import { ReadFailure } from '../shared/useQuery';
+import { CheckAndInr } from './CheckAndInr';
+import { LastDose } from './LastDose';
+import { PastDays } from './PastDays';
+import { PlanEndNotice } from './PlanEndNotice';
+import { TodaysDose } from './TodaysDose';
+import { WeekStrip } from './WeekStrip';
+
+export function TodayScreen() {
+  const { t, f } = useWording();
+  const today = useToday();
+  const stale = useAppState((state) => state.stale);
+  return (
+    <Screen inTabs title={t.tabs.Today} subtitle={f.day(today, 'long')}>
+      <Column gap="m">
+        {stale && <ReadFailure />}
+        <TodaysDose />
+        <LastDose />
+        <PlanEndNotice />
+        <CheckAndInr />
+        <PastDays />
+        <WeekStrip />
+      </Column>
+    </Screen>
+  );
+}

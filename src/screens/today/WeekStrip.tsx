@@ -1,0 +1,40 @@
+import { weekOf } from '../../diary/day';
+import { useWording } from '../../ui/environment';
+import { Box, ListBox, Section, Spoken } from '../../ui/layout';
+import { SPACE } from '../../ui/theme';
+import { DayCell, DayLine, useDayStyles, useDayViews } from '../shared/days';
+import { useAppState, useToday } from '../shared/store';
+
+export function WeekStrip() {
+  const styles = useDayStyles();
+  const { t, f } = useWording();
+  const doses = useAppState(({ overview }) => overview.doses);
+  const week = weekOf(useToday(), f.firstWeekday);
+  const { days, fitsCells } = useDayViews(week, doses, 2 * (SPACE.l + SPACE.xs));
+  const items = days.map((view) => (
+    <Spoken
+      key={view.day}
+      label={view.spoken}
+      style={[fitsCells ? styles.cell : styles.line, view.isToday && styles.today]}
+    >
+      {fitsCells ? (
+        <DayCell view={view} heading={f.shortWeekday(view.day)} />
+      ) : (
+        <DayLine view={view} />
+      )}
+    </Spoken>
+  ));
+  return fitsCells ? (
+    <Box
+      role="group"
+      aria-label={t.today.thisWeek}
+      style={{ flexDirection: 'row', gap: 0, padding: SPACE.xs }}
+    >
+      {items}
+    </Box>
+  ) : (
+    <Section title={t.today.thisWeek}>
+      <ListBox>{items}</ListBox>
+    </Section>
+  );
+}

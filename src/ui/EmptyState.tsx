@@ -1,0 +1,40 @@
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+
+import { themed } from './environment';
+import { type Glyph, Icon } from './Icon';
+import { Column } from './layout';
+import { Text } from './Text';
+import { SPACE } from './theme';
+
+type Props = { glyph: Glyph; title: string; hint?: string; children?: ReactNode };
+
+export function EmptyState({ glyph, title, hint, children }: Props) {
+  const styles = useStyles();
+  return (
+    <Column gap="m" style={styles.empty}>
+      <View style={styles.disc}>
+        <Icon glyph={glyph} size={32} />
+      </View>
+      <Text variant="heading" centred>
+        {title}
+      </Text>
+      {hint ? (
+        <Text colour="soft" centred>
+          {hint}
+        </Text>
+      ) : null}
+      {children}
+    </Column>
+  );
+}
+
+const useStyles = themed((colours) => ({
+  empty: { flexGrow: 1, justifyContent: 'center', paddingVertical: SPACE.l },
+  disc: {
+    alignSelf: 'center',
+    padding: SPACE.l,
+    borderRadius: 48,
+    backgroundColor: colours.accentTint,
+  },
+}));

@@ -1,0 +1,89 @@
+import ChevronLeft from 'lucide-react-native/icons/chevron-left';
+import type { ReactNode } from 'react';
+import { KeyboardAvoidingView, ScrollView, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { IconButton } from './Button';
+import { themed, useEnvironment } from './environment';
+import { Column, Row } from './layout';
+import { Hint, Text } from './Text';
+import { SPACE } from './theme';
+
+export type ScreenProps = {
+  title: string;
+  subtitle?: string;
+  onBack?: () => void;
+  /** The main action. It stays in view, unless large text leaves too little room for that. */
+  footer?: ReactNode;
+  /** The tab bar beneath it keeps clear of the home bar. */
+  inTabs?: boolean;
+  /** The content is a list that scrolls by itself. */
+  ownScrolling?: boolean;
+  children?: ReactNode;
+};
+
+export function Screen(props: ScreenProps) {
+  const { title, subtitle, onBack, footer, inTabs, ownScrolling, children } = props;
+  const styles = useStyles();
+  const { largeText, wording } = useEnvironment();
+  const { top, bottom, left, right } = useSafeAreaInsets();
+  const back = onBack && (
+    <IconButton glyph={ChevronLeft} label={wording.t.common.back} onPress={onBack} />
+  );
+  const heading = (
+    <Row wraps spread style={styles.titles}>
+      <Text variant="title" role="heading">
+        {title}
+      </Text>
+      {subtitle !== undefined && <Hint>{subtitle}</Hint>}
+    </Row>
+  );
+  const scrollsWhole = largeText && !ownScrolling;
+  const paddingBottom = inTabs ? 0 : bottom;
+  return (
+    <View
+      style={[
+        styles.page,
+        { paddingTop: top, paddingBottom, paddingLeft: left, paddingRight: right },
+      ]}
+    >
+      <KeyboardAvoidingView behavior="padding" enabled={!inTabs} style={styles.page}>
+        {(back ?? !scrollsWhole) && (
+          <Row gap="xs" style={[styles.header, back && styles.headerWithBack]}>
+            {back}
+            {!scrollsWhole && <View style={styles.page}>{heading}</View>}
+          </Row>
+        )}
+        {ownScrolling ? (
+          children
+        ) : (
+          <ScrollView
+            testID="scroll"
+            keyboardShouldPersistTaps="handled"
+            contentContainerStyle={styles.content}
+          >
+            {scrollsWhole && heading}
+            {children}
+            {scrollsWhole && footer}
+          </ScrollView>
+        )}
+        {footer && !scrollsWhole ? <Column style={styles.footer}>{footer}</Column> : null}
+      </KeyboardAvoidingView>
+    </View>
+  );
+}
+
+const useStyles = themed((colours) => ({
+  page: { flex: 1, backgroundColor: colours.ground },
+  header: { minHeight: 56, paddingHorizontal: SPACE.l, paddingVertical: SPACE.xs },
+  headerWithBack: { paddingLeft: SPACE.xs },
+  titles: { rowGap: 0, alignItems: 'baseline' },
+  content: { flexGrow: 1, gap: SPACE.l, padding: SPACE.l, paddingTop: SPACE.xs },
+  footer: {
+    paddingHorizontal: SPACE.l,
+    paddingVertical: SPACE.m,
+    borderTopWidth: 1,
+    borderTopColor: colours.line,
+    backgroundColor: colours.box,
+  },
+}));

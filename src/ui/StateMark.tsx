@@ -1,0 +1,38 @@
+import { memo } from 'react';
+import Svg, { Path } from 'react-native-svg';
+
+import type { DoseState } from '../diary/dose';
+import { useEnvironment } from './environment';
+
+const RING = 'M12 4a8 8 0 1 0 .01 0z';
+
+// One path each, because a month draws thirty of them.
+const SHAPES = {
+  planned: RING,
+  taken: 'M4 13l5.5 5.5L20 6',
+  missed: 'M8 8.5a4 4 0 1 1 6 3.5c-1.3 .8-2 1.5-2 3M12 19.5v.1',
+  notTaken: 'M6 6l12 12M18 6L6 18',
+  skip: 'M6 12h12',
+  none: '',
+  note: 'M5 4h14v11l-5 5H5zM9 9h6M9 13h3',
+};
+
+type Props = { state: DoseState | 'note'; size?: number };
+
+/** A shape for each state, so that none rests on colour. */
+export const StateMark = memo(function StateMark({ state, size = 18 }: Props) {
+  const { colours, largeText } = useEnvironment();
+  const side = largeText ? size * 1.35 : size;
+  return (
+    <Svg aria-hidden width={side} height={side} viewBox="0 0 24 24" style={{ flexShrink: 0 }}>
+      <Path
+        d={SHAPES[state]}
+        fill="none"
+        stroke={state === 'taken' ? colours.accent : colours.soft}
+        strokeWidth={state === 'taken' ? 3.2 : 2.2}
+        strokeLinecap="round"
+        strokeLinejoin="round"
+      />
+    </Svg>
+  );
+});

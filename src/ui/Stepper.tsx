@@ -1,0 +1,47 @@
+import Minus from 'lucide-react-native/icons/minus';
+import Plus from 'lucide-react-native/icons/plus';
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+
+import { IconButton } from './Button';
+import { useEnvironment } from './environment';
+import { Row } from './layout';
+
+type Props = {
+  label: string;
+  /** The value one step down or up, or null at the end. */
+  next: (direction: 1 | -1) => number | null;
+  spoken: (value: number) => string;
+  onChange: (value: number) => void;
+  children: ReactNode;
+};
+
+export function Stepper({ label, next, spoken, onChange, children }: Props) {
+  const { device, wording } = useEnvironment();
+  const { increase, decrease } = wording.t.common;
+
+  function button(direction: 1 | -1) {
+    const value = next(direction);
+    return (
+      <IconButton
+        kind="outlined"
+        glyph={direction > 0 ? Plus : Minus}
+        label={direction > 0 ? increase(label) : decrease(label)}
+        disabled={value === null}
+        onPress={() => {
+          if (value === null) return;
+          onChange(value);
+          device.announce(spoken(value));
+        }}
+      />
+    );
+  }
+
+  return (
+    <Row gap="xs">
+      {button(-1)}
+      <View style={{ flex: 1 }}>{children}</View>
+      {button(1)}
+    </Row>
+  );
+}

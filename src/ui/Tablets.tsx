@@ -1,0 +1,31 @@
+import Svg, { Path } from 'react-native-svg';
+
+import { PIECE_SIZE, tabletPieces } from '../diary/tabletPicture';
+import { useEnvironment } from './environment';
+import { Row } from './layout';
+
+export function Tablets({ count }: { count: number }) {
+  const { colours } = useEnvironment();
+  const pieces = tabletPieces(count);
+  const scale = pieces.length > 2 ? 0.9 : 1.3;
+  return (
+    <Row wraps gap="xs" aria-hidden>
+      {pieces.map(({ width, outline }, index) => (
+        <Svg
+          key={index}
+          width={width * scale}
+          height={PIECE_SIZE * scale}
+          viewBox={`0 0 ${width} ${PIECE_SIZE}`}
+        >
+          <Path
+            d={outline}
+            fill={colours.tablet}
+            stroke={colours.soft}
+            strokeWidth={1.8}
+            strokeLinejoin="round"
+          />
+        </Svg>
+      ))}
+    </Row>
+  );
+}

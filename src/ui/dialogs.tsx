@@ -1,0 +1,67 @@
+import type { ReactNode } from 'react';
+import { ScrollView } from 'react-native';
+
+import { Button, type ButtonKind } from './Button';
+import { useShowDialog } from './DialogHost';
+import { useWording } from './environment';
+import { Column } from './layout';
+import { Heading, Text } from './Text';
+import { SPACE } from './theme';
+
+type BodyProps = {
+  title: string;
+  children?: ReactNode;
+  buttons?: ReactNode;
+  cancelLabel?: string;
+  onCancel: () => void;
+};
+
+export function DialogBody({ title, children, buttons, cancelLabel, onCancel }: BodyProps) {
+  const { t } = useWording();
+  return (
+    <ScrollView
+      testID="dialog"
+      keyboardShouldPersistTaps="handled"
+      onAccessibilityEscape={onCancel}
+      contentContainerStyle={{ gap: SPACE.m, padding: SPACE.l, paddingTop: SPACE.xl }}
+    >
+      <Heading>{title}</Heading>
+      {children}
+      <Column style={{ marginTop: SPACE.xs }}>
+        {buttons}
+        <Button
+          kind={buttons ? 'plain' : 'main'}
+          label={cancelLabel ?? (buttons ? t.common.cancel : t.common.ok)}
+          onPress={onCancel}
+        />
+      </Column>
+    </ScrollView>
+  );
+}
+
+type Message = { title: string; message?: string; cancelLabel?: string };
+
+type Answer<Value> = { label: string; value: Value; kind?: ButtonKind };
+
+export function useDialogs() {
+  const show = useShowDialog();
+
+  /** Null when cancelled. */
+  const ask = <const Value,>({ message, ...words }: Message, answers?: Answer<Value>[]) =>
+    show<Value>(words.title, (close) => (
+      <DialogBody
+        {...words}
+        onCancel={() => close(null)}
+        buttons={answers?.map(({ value, ...button }) => (
+          <Button key={button.label} onPress={() => close(value)} {...button} />
+        ))}
+      >
+        {message ? <Text>{message}</Text> : null}
+      </DialogBody>
+    ));
+
+  const confirm = async (message: Message, label: string, kind: ButtonKind = 'danger') =>
+    (await ask(message, [{ label, kind, value: true }])) === true;
+
+  return { ask, confirm, tell: (message: Message) => ask<never>(message) };
+}

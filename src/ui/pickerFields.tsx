@@ -1,0 +1,93 @@
+import Calendar from 'lucide-react-native/icons/calendar';
+import Clock from 'lucide-react-native/icons/clock';
+import X from 'lucide-react-native/icons/x';
+import { StyleSheet } from 'react-native';
+
+import type { Day, Span } from '../diary/day';
+import type { Time } from '../diary/time';
+import { IconButton } from './Button';
+import { useEnvironment, useWording } from './environment';
+import { Field, type FieldProps, useFieldStyles } from './Field';
+import { type Glyph, Icon } from './Icon';
+import { Row } from './layout';
+import { Text } from './Text';
+import { SPACE } from './theme';
+import { Touchable } from './Touchable';
+import { usePicker } from './usePicker';
+
+type Shared<Value> = FieldProps & {
+  onChange: (value: Value) => unknown;
+  /** Given for a field that may be left empty. */
+  onClear?: () => void;
+  emptyText?: string;
+};
+
+/** A field that may be empty says where its picker opens. */
+type Valued<Value> = { value: Value; opensAt?: never } | { value: Value | null; opensAt: Value };
+
+type PickedProps<Value> = Shared<Value> & {
+  glyph: Glyph;
+  text: string | null;
+  pick: () => Promise<Value | null>;
+};
+
+function PickedField<Value>(props: PickedProps<Value>) {
+  const { glyph, text, pick, onChange, onClear, emptyText, label, hint, error } = props;
+  const { frame, wrong } = useFieldStyles();
+  const { largeText, wording } = useEnvironment();
+  const { common } = wording.t;
+  const shown = text ?? emptyText ?? common.notSet;
+  async function choose() {
+    const picked = await pick();
+    if (picked !== null) onChange(picked);
+  }
+  return (
+    <Field label={label} hint={hint} error={error}>
+      <Row gap="xs">
+        <Touchable
+          label={common.labelled(label, shown)}
+          onPress={choose}
+          style={[frame, !!error && wrong, styles.picked]}
+        >
+          {!largeText && <Icon glyph={glyph} size={20} />}
+          <Text colour={text ? 'text' : 'soft'}>{shown}</Text>
+        </Touchable>
+        {onClear && text !== null && (
+          <IconButton glyph={X} label={common.clear(label)} onPress={onClear} />
+        )}
+      </Row>
+    </Field>
+  );
+}
+
+export function DayField(props: Shared<Day> & Valued<Day> & { within?: Partial<Span> }) {
+  const { f } = useWording();
+  const { pickDay } = usePicker();
+  const start = props.opensAt === undefined ? props.value : (props.value ?? props.opensAt);
+  return (
+    <PickedField
+      {...props}
+      glyph={Calendar}
+      text={props.value && f.day(props.value, 'full')}
+      pick={() => pickDay(props.label, start, props.within)}
+    />
+  );
+}
+
+export function TimeField(props: Shared<Time> & Valued<Time>) {
+  const { f } = useWording();
+  const { pickTime } = usePicker();
+  const start = props.opensAt === undefined ? props.value : (props.value ?? props.opensAt);
+  return (
+    <PickedField
+      {...props}
+      glyph={Clock}
+      text={props.value && f.time(props.value)}
+      pick={() => pickTime(props.label, start)}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  picked: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: SPACE.s },
+});

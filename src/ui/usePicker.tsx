@@ -1,0 +1,60 @@
+import { type ComponentType, useState } from 'react';
+
+import type { PickerWheelProps, PickRequest } from '../device';
+import { type Day, isDay, type Span } from '../diary/day';
+import { isTime, type Time } from '../diary/time';
+import { Button } from './Button';
+import { useShowDialog } from './DialogHost';
+import { DialogBody } from './dialogs';
+import { useEnvironment, useWording } from './environment';
+
+const fits = (value: string, { mode, min, max }: PickRequest) =>
+  mode === 'time'
+    ? isTime(value)
+    : isDay(value) && value >= (min ?? value) && value <= (max ?? value);
+
+type WheelDialogProps = {
+  Wheel: ComponentType<PickerWheelProps>;
+  request: PickRequest;
+  close: (value: string | null) => void;
+};
+
+function WheelDialog({ Wheel, request, close }: WheelDialogProps) {
+  const { t } = useWording();
+  const [value, setValue] = useState(request.value);
+  const disabled = !fits(value, request);
+  return (
+    <DialogBody
+      title={request.label}
+      onCancel={() => close(null)}
+      buttons={
+        <Button kind="main" label={t.common.ok} disabled={disabled} onPress={() => close(value)} />
+      }
+    >
+      <Wheel {...request} value={value} onChange={setValue} />
+    </DialogBody>
+  );
+}
+
+/** The device's own date and time pickers. Each gives null when cancelled. */
+export function usePicker() {
+  const { device, wording } = useEnvironment();
+  const show = useShowDialog();
+
+  function pick(asked: Pick<PickRequest, 'mode' | 'label' | 'value' | 'min' | 'max'>) {
+    const { picker } = device;
+    const { uses24Hours, firstWeekday } = wording.f;
+    const request = { ...asked, locale: wording.tag, uses24Hours, firstWeekday };
+    if ('open' in picker) return picker.open(request);
+    return show<string>(asked.label, (close) => (
+      <WheelDialog Wheel={picker.Wheel} request={request} close={close} />
+    ));
+  }
+
+  return {
+    pickDay: (label: string, value: Day, { from, to }: Partial<Span> = {}) =>
+      pick({ mode: 'day', label, value, min: from, max: to }) as Promise<Day | null>,
+    pickTime: (label: string, value: Time) =>
+      pick({ mode: 'time', label, value }) as Promise<Time | null>,
+  };
+}

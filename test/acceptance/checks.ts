@@ -1,0 +1,78 @@
+import type { Driver } from './driver';
+import { addReading, addSchedule, setRange, setUp, tapTodaysDose } from './steps';
+
+export const CHECKS: Record<string, (app: Driver) => Promise<void>> = {
+  async 'a fresh install leads to an empty Today'(app) {
+    await setUp(app);
+    await app.see('No dose planned for today');
+  },
+
+  async 'a repeating schedule fills the calendar'(app) {
+    await setUp(app);
+    await addSchedule(app);
+    await app.tap('Calendar');
+    await app.seeControl('Thursday 4 March, 1 tablet, Planned');
+    await app.seeControl('Friday 5 March, 1 tablet, Planned');
+    await app.seeControl('Saturday 6 March, half a tablet, Planned');
+    await app.seeControl('Sunday 7 March, 1 tablet, Planned');
+    await app.see('½');
+  },
+
+  async 'a tap confirms the dose at the time on the clock'(app) {
+    await setUp(app);
+    await addSchedule(app);
+    await app.setClock('2027-03-04T17:04:00Z');
+    await tapTodaysDose(app);
+    await app.see('Taken at 17:04');
+  },
+
+  async "yesterday's dose shows Missed, and confirming it flags it late"(app) {
+    await setUp(app);
+    await addSchedule(app);
+    await app.setClock('2027-03-05T09:00:00Z');
+    await app.restart();
+    await app.tap('Yesterday: Missed: Not confirmed');
+    await app.tap('Just now');
+    await app.tap('Calendar');
+    await app.tap(/^Thursday 4 March, 1 tablet, Taken on Fri 5 Mar, 09:0.*/);
+    await app.see('Confirmed late');
+  },
+
+  async 'a badge follows the target range'(app) {
+    await setUp(app);
+    await app.tap('INR');
+    await addReading(app, '3.6');
+    await addReading(app, '3.5');
+    await app.seeControl(/^INR 3\.5, Out of range: High.*/);
+    await app.tap(/^INR 3\.6, Out of range: High.*/);
+    await app.see(/^This result is out of range\..*/);
+    await app.seeControl('Vitamin K rich food');
+    await app.tap('Back');
+
+    await setRange(app, '2.5', '3.5');
+    await app.tap('INR');
+    await app.seeControl(/^INR 3\.5, In range.*/);
+    await app.seeControl(/^INR 3\.6, Out of range: High.*/);
+
+    await setRange(app, '3.0', '4.0');
+    await app.tap('INR');
+    await app.seeControl(/^INR 3\.6, In range.*/);
+  },
+
+  async 'a swipe deletes nothing without a confirmation'(app) {
+    await setUp(app);
+    await app.tap('INR');
+    await addReading(app, '2.4');
+    await addReading(app, '2.6');
+    await app.swipeLeft(/^INR 2\.4.*/, 0.4);
+    await app.tap('Delete');
+    await app.tap('Cancel');
+    await app.swipeLeft(/^INR 2\.6.*/, 0.95);
+    await app.seeControl('Delete');
+    await app.dontSee('Delete this result?');
+    await app.restart();
+    await app.tap('INR');
+    await app.seeControl(/^INR 2\.4.*/);
+    await app.seeControl(/^INR 2\.6.*/);
+  },
+};

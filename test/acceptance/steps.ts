@@ -1,0 +1,48 @@
+import type { Driver } from './driver';
+
+export const THURSDAY_NOON = '2027-03-04T12:00:00Z';
+
+export async function setUp(
+  app: Driver,
+  { drug = 'Warfarin', strength = '', denyNotifications = false } = {},
+) {
+  await app.install(THURSDAY_NOON, { denyNotifications });
+  await app.tap('Get started');
+  await app.type('Search by the name on the box', drug.toLowerCase());
+  await app.tap(new RegExp(`^${drug}: .*`));
+  await app.tap('Tablets');
+  if (strength) await app.type('Tablet strength in mg (optional)', strength);
+  await app.tap('Finish setup');
+}
+
+export async function stepUp(app: Driver, label, tablets) {
+  for (let quarter = 0; quarter < tablets * 4; quarter++) await app.tap(`Increase: ${label}`);
+}
+
+/** From Today with no plan: 1, 1, ½ from today on. */
+export async function addSchedule(app: Driver) {
+  await app.tap('Add schedule');
+  for (let length = 7; length > 3; length--) await app.tap('Decrease: Repeats every');
+  await stepUp(app, 'Thu 4 Mar', 1);
+  await stepUp(app, 'Fri 5 Mar', 1);
+  await stepUp(app, 'Sat 6 Mar', 0.5);
+  await app.tap('Save');
+  await app.see('Planned');
+}
+
+export const tapTodaysDose = (app: Driver) => app.tap(/^(Warfarin|Sintrom), .*/);
+
+/** From the INR tab. */
+export async function addReading(app: Driver, value) {
+  await app.tap('Add');
+  await app.type('INR value', value);
+  await app.tap('Save');
+}
+
+export async function setRange(app: Driver, low, high) {
+  await app.tap('More');
+  await app.tap(/^Target INR range: .*/);
+  await app.type('Lower limit', low);
+  await app.type('Upper limit', high);
+  await app.tap('Save');
+}

@@ -1,0 +1,102 @@
+import { readFile } from 'node:fs/promises';
+
+import { expect, test as base } from '@playwright/test';
+
+import { printedPages } from './print';
+
+const ROLES = ['button', 'tab', 'radio', 'switch', 'checkbox'];
+
+/** The acceptance checks' driver in Chromium, and a little more for the browser's own tests. */
+export function browserDriver(page) {
+  const control = (name) =>
+    ROLES.map((role) => page.getByRole(role, { name, exact: true, disabled: false }))
+      .reduce((all, one) => all.or(one))
+      .and(page.locator('[role=dialog] *, body:not(:has([role=dialog])) :not(#tray *)'));
+  const text = (wording) =>
+    page
+      .getByText(wording, { exact: true })
+      .and(page.locator(':not([aria-hidden=true] *)'))
+      .filter({ visible: true });
+  const setControls = (values) =>
+    page.evaluate((values) => window.controls.setState(values), values);
+
+  const app = {
+    page,
+    control,
+    setControls,
+    taps: 0,
+    async install(now, { denyNotifications = false, sample = '', textScale = 1 } = {}) {
+      await page.goto('/metadata.json');
+      const state = {
+        clockShiftMs: Date.parse(now) - Date.now(),
+        textScale,
+        blocks: denyNotifications ? ['permission'] : [],
+      };
+      await page.evaluate(async (state) => {
+        await new Promise((done) => (indexedDB.deleteDatabase('keyval-store').onsuccess = done));
+        sessionStorage.clear();
+        localStorage.setItem('controls', JSON.stringify({ state, version: 0 }));
+      }, state);
+      await page.goto(sample ? `/?sample=${sample}` : '/');
+    },
+    restart: () => page.reload(),
+    setClock: (now) => setControls({ clockShiftMs: Date.parse(now) - Date.now() }),
+    async tap(label) {
+      app.taps++;
+      await control(label).click();
+    },
+    type: (label, typed) => page.getByRole('textbox', { name: label, exact: true }).fill(typed),
+    /** Answers the date or time picker that is open. */
+    async pick(value) {
+      await page.locator('.wheel').fill(value);
+      await page.getByRole('dialog').getByRole('button').first().click();
+    },
+    async swipeLeft(label, fraction) {
+      await control(label).hover();
+      const { x, y, width, height } = await control(label).boundingBox();
+      await page.mouse.move(x + width - 5, y + height / 2);
+      await page.mouse.down();
+      await page.mouse.move(x + width * (1 - fraction), y + height / 2, { steps: 20 });
+      await page.mouse.up();
+    },
+    see: (wording) => expect(text(wording).first()).toBeVisible(),
+    dontSee: (wording) => expect(text(wording)).toHaveCount(0),
+    seeControl: (label) => expect(control(label).first()).toBeVisible(),
+    seeNotifications: (count) => expect(page.getByTestId('notification')).toHaveCount(count),
+    async tapToOpenSettings(label) {
+      await Promise.all([
+        page.waitForEvent('dialog').then((dialog) => dialog.dismiss()),
+        app.tap(label),
+      ]);
+    },
+    async tapToPick(label, { name, text }) {
+      const [chooser] = await Promise.all([page.waitForEvent('filechooser'), app.tap(label)]);
+      await chooser.setFiles({
+        name,
+        mimeType: 'application/octet-stream',
+        buffer: Buffer.from(text),
+      });
+    },
+    async tapToDownload(label) {
+      const [download] = await Promise.all([page.waitForEvent('download'), app.tap(label)]);
+      return {
+        name: download.suggestedFilename(),
+        text: await readFile(await download.path(), 'utf8'),
+      };
+    },
+    async tapToReceive(label) {
+      const { name, text } = await app.tapToDownload(label);
+      return name.endsWith('.html') ? (await printedPages(page.context(), text)).join(' ') : text;
+    },
+  };
+  return app;
+}
+
+export const test = base.extend({
+  app: async ({ page }, provide) => {
+    const errors = [];
+    page.on('pageerror', (error) => errors.push(error));
+    await provide(browserDriver(page));
+    expect(errors).toEqual([]);
+  },
+});
