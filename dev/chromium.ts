@@ -1,13 +1,17 @@
+import { env } from 'node:process';
+
 import which from 'which';
 
 const NAMES = ['chromium', 'chromium-browser', 'google-chrome'];
 
 /** Playwright's launch options for the Chromium on PATH, or the one that CHROMIUM_PATH names. */
 export function chromiumOptions(): { executablePath: string; args: string[] } {
+  // Expo's global types declare every environment variable as `any`.
+  const configuredPath = env.CHROMIUM_PATH as string | undefined;
   const executablePath =
-    process.env.CHROMIUM_PATH ??
-    NAMES.map((name): string | null => which.sync(name, { nothrow: true })).find(Boolean);
-  if (!executablePath)
-    throw new Error('Chromium is not on PATH. Install it, or set CHROMIUM_PATH.');
+    configuredPath ?? NAMES.map((name) => which.sync(name, { nothrow: true })).find(Boolean);
+  if (!executablePath) {
+    throw new Error(`CHROMIUM_PATH is unset and PATH has none of: ${NAMES.join(', ')}`);
+  }
   return { executablePath, args: ['--disable-gpu', '--disable-quic'] };
 }

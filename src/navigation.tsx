@@ -9,10 +9,12 @@ import { DoseEditorScreen } from './screens/doseEditor/DoseEditorScreen';
 import { InrEditorScreen } from './screens/inrEditor/InrEditorScreen';
 import { MoreScreen } from './screens/more/MoreScreen';
 import { PlanScreen } from './screens/plan/PlanScreen';
+import { ReminderResponseListener } from './screens/ReminderResponseListener';
 import type { Routes, Tabs } from './screens/routes';
 import { ScheduleEditorScreen } from './screens/scheduleEditor/ScheduleEditorScreen';
 import { HighestDoseScreen } from './screens/settings/HighestDoseScreen';
 import { MedicineScreen } from './screens/settings/MedicineScreen';
+import { RemindersScreen } from './screens/settings/RemindersScreen';
 import { TargetRangeScreen } from './screens/settings/TargetRangeScreen';
 import { SetupDetailsScreen } from './screens/setup/SetupDetailsScreen';
 import { SetupDrugScreen } from './screens/setup/SetupDrugScreen';
@@ -40,17 +42,20 @@ const suspended = ({ children }: { children: ReactElement }) => <Suspense>{child
 
 function TabScreens() {
   return (
-    <Tab.Navigator
-      tabBar={(props) => <TabBar {...props} />}
-      screenLayout={suspended}
-      screenOptions={{ headerShown: false }}
-    >
-      <Tab.Screen name="Today" component={TodayScreen} />
-      <Tab.Screen name="Calendar" component={CalendarScreen} />
-      <Tab.Screen name="Inr" component={InrScreen} />
-      <Tab.Screen name="Chart" component={ChartScreen} />
-      <Tab.Screen name="More" component={MoreScreen} />
-    </Tab.Navigator>
+    <>
+      <ReminderResponseListener />
+      <Tab.Navigator
+        tabBar={(props) => <TabBar {...props} />}
+        screenLayout={suspended}
+        screenOptions={{ headerShown: false }}
+      >
+        <Tab.Screen name="Today" component={TodayScreen} />
+        <Tab.Screen name="Calendar" component={CalendarScreen} />
+        <Tab.Screen name="Inr" component={InrScreen} />
+        <Tab.Screen name="Chart" component={ChartScreen} />
+        <Tab.Screen name="More" component={MoreScreen} />
+      </Tab.Navigator>
+    </>
   );
 }
 
@@ -69,7 +74,11 @@ export function Navigation() {
         {isSetUp ? (
           <>
             <Stack.Screen name="Tabs" component={TabScreens} />
-            <Stack.Screen name="DoseEditor" component={DoseEditorScreen} />
+            <Stack.Screen
+              name="DoseEditor"
+              component={DoseEditorScreen}
+              getId={({ params }) => params?.date}
+            />
             <Stack.Screen name="Unconfirmed" component={UnconfirmedScreen} />
             <Stack.Screen name="ScheduleEditor" component={ScheduleEditorScreen} />
             <Stack.Screen name="Plan" component={PlanScreen} />
@@ -78,6 +87,7 @@ export function Navigation() {
             <Stack.Screen name="Medicine" component={MedicineScreen} />
             <Stack.Screen name="TargetRange" component={TargetRangeScreen} />
             <Stack.Screen name="HighestDose" component={HighestDoseScreen} />
+            <Stack.Screen name="Reminders" component={RemindersScreen} />
           </>
         ) : (
           <>

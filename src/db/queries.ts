@@ -43,6 +43,9 @@ export const missedDoses = (db: Db, today: Day, limit: number) =>
     .limit(limit)
     .execute();
 
+export const selectNextDueDose = (db: Db, day: Day) =>
+  doses(db).where(TO_CONFIRM).where('date', '>', day).orderBy('date').limit(1).execute();
+
 /** Looks half a day ahead, for a clock that was set back a little. */
 export const lastTakenByTime = (db: Db, now: Instant) =>
   doses(db)

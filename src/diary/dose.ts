@@ -16,6 +16,9 @@ export function doseState(dose: Dose, today: Day): DoseState {
 export const holdsDose = (dose: Dose | undefined): boolean =>
   dose !== undefined && (dose.amount !== null || dose.takenAmount !== null);
 
+/** Planned or Missed. */
+export const isDue = (dose: Dose): boolean => dose.outcome === 'unconfirmed' && !!dose.amount;
+
 /** Unconfirmed, from today on: the patient may yet act on its amount. */
 export const isComing = (dose: Dose, today: Day): boolean =>
   dose.outcome === 'unconfirmed' && dose.date >= today;

@@ -24,6 +24,7 @@ export type Routes = {
   Medicine: undefined;
   TargetRange: undefined;
   HighestDose: undefined;
+  Reminders: undefined;
 };
 
 export type RouteProps<Name extends keyof Routes> = NativeStackScreenProps<Routes, Name>;

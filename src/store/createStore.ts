@@ -13,6 +13,7 @@ import { MINUTE_MS, type Now, nowAt } from '../diary/time';
 import { englishWording, wordingFor } from '../i18n/wording';
 import { EMPTY_OVERVIEW, readOverview } from './overview';
 import { keepAheadOf } from './planAhead';
+import { createReminderSync } from './reminders/sync';
 import type { AppState, AppStore, Turn } from './state';
 
 const touchesDiary = (change: Change) => Object.keys(change).some((key) => key !== 'housekeeping');
@@ -31,6 +32,9 @@ export function createAppStore(device: Device): AppStore {
     housekeeping: NO_HOUSEKEEPING,
     revision: 0,
     stale: false,
+    reminderProblem: null,
+    nextReminder: null,
+    testReminderAt: null,
   }));
 
   async function beginTurn(db: Db, now: Now): Promise<Turn> {
@@ -55,7 +59,9 @@ export function createAppStore(device: Device): AppStore {
   const read: AppStore['read'] = (work) =>
     inTurn(async () => work(await beginTurn(connection, readClock())));
 
-  const write: AppStore['write'] = (decide, onProgress) => {
+  const reminders = createReminderSync({ device, state, read });
+
+  const save: AppStore['write'] = (decide, onProgress) => {
     // The time of the tap, however long the wait for a turn.
     const now = readClock();
     return inTurn(async () => {
@@ -80,7 +86,19 @@ export function createAppStore(device: Device): AppStore {
     });
   };
 
-  const catchUp = () => write(() => ({}));
+  const write: AppStore['write'] = async (decide, onProgress) => {
+    const { wording } = state.getState();
+    const change = await save(decide, onProgress);
+    void reminders.sync(change.removeAll ? 'diaryReplaced' : 'save');
+    // The channels and action buttons are named in the app's language.
+    if (state.getState().wording !== wording) void reminders.sync('foreground');
+    return change;
+  };
+
+  async function catchUp() {
+    await save(() => ({}));
+    void reminders.sync('foreground');
+  }
 
   async function open() {
     try {
@@ -120,5 +138,5 @@ export function createAppStore(device: Device): AppStore {
     };
   }
 
-  return { device, state, now: readClock, read, write, open, wake, keepAwake };
+  return { device, state, now: readClock, read, write, reminders, open, wake, keepAwake };
 }

@@ -17,7 +17,7 @@ async function plannedDoseOn(turn: Turn, day: Day) {
 }
 
 export const readDay = (store: AppStore, day: Day) =>
-  store.read(async (turn) => ({ day, dose: await plannedDoseOn(turn, day) }));
+  store.read(async (turn) => ({ dose: await plannedDoseOn(turn, day) }));
 
 export const readMonth = (store: AppStore, day: Day) =>
   store.read(async (turn) => {

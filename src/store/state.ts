@@ -2,9 +2,9 @@ import type { StoreApi } from 'zustand/vanilla';
 
 import type { OnProgress } from '../db/saveChange';
 import type { Db } from '../db/schema';
-import type { Device } from '../device';
+import type { Device, ReminderBlock } from '../device';
 import type { Change, Housekeeping, Profile, RuleContext } from '../diary/model';
-import type { Now } from '../diary/time';
+import type { Instant, Now, WallTime } from '../diary/time';
 import type { Wording } from '../i18n/wording';
 import type { Overview } from './overview';
 
@@ -21,10 +21,21 @@ export type AppState = {
   revision: number;
   /** The diary could not be read again on a return to the app, or at midnight. */
   stale: boolean;
+  reminderProblem: ReminderBlock | 'failed' | null;
+  nextReminder: WallTime | null;
+  testReminderAt: Instant | null;
 };
 
 /** One action's sole use of the database. Before setup, reading `profile` is refused. */
 export type Turn = RuleContext & { db: Db; isSetUp: boolean };
+
+export type SyncTrigger = 'save' | 'foreground' | 'diaryReplaced';
+
+export type ReminderSync = {
+  /** Makes the device's notifications match the diary. A failure sets `reminderProblem`. */
+  sync: (trigger: SyncTrigger) => Promise<void>;
+  waitUntilIdle: () => Promise<void>;
+};
 
 export type AppStore = {
   device: Device;
@@ -37,6 +48,7 @@ export type AppStore = {
     decide: (turn: Turn) => Change | Promise<Change>,
     onProgress?: OnProgress,
   ) => Promise<Change>;
+  reminders: ReminderSync;
   open: () => Promise<void>;
   /** Catches up with the clock, the zone and the phone's settings. */
   wake: () => Promise<void>;

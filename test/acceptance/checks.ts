@@ -26,6 +26,26 @@ export const CHECKS: Record<string, (app: Driver) => Promise<void>> = {
     await app.see('Taken at 17:04');
   },
 
+  async 'a reminder arrives, unless the dose was confirmed first'(app) {
+    await setUp(app);
+    await addSchedule(app);
+    await app.setClock('2027-03-04T17:58:00Z');
+    await app.seeNotifications(0);
+    await app.setClock('2027-03-04T18:00:00Z');
+    await app.seeNotifications(1);
+    await tapTodaysDose(app);
+    await app.seeNotifications(0);
+
+    await app.setClock('2027-03-05T17:58:00Z');
+    await app.see('Planned');
+    await tapTodaysDose(app);
+    await app.tap('More');
+    await app.tap('Reminders: 18:00');
+    await app.see('Sat 6 Mar, 18:00');
+    await app.setClock('2027-03-05T18:00:00Z');
+    await app.seeNotifications(0);
+  },
+
   async "yesterday's dose shows Missed, and confirming it flags it late"(app) {
     await setUp(app);
     await addSchedule(app);
@@ -74,5 +94,11 @@ export const CHECKS: Record<string, (app: Driver) => Promise<void>> = {
     await app.tap('INR');
     await app.seeControl(/^INR 2\.4.*/);
     await app.seeControl(/^INR 2\.6.*/);
+  },
+
+  async 'with permission denied, a banner says so and links to the system settings'(app) {
+    await setUp(app, { denyNotifications: true });
+    await app.see(/^Reminders are off.*/);
+    await app.tapToOpenSettings('Open system settings');
   },
 };

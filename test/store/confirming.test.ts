@@ -8,16 +8,10 @@ import {
   settleDoses,
   undoDose,
 } from '../../src/store/doses';
-import { patient, refusedAs } from '../support/patient';
-
-async function withPlan(options) {
-  const app = await patient(options);
-  await app.plan([1]);
-  return app;
-}
+import { createPatientWithPlan, patient, refusedAs } from '../support/patient';
 
 test('Missed is derived: after the clock visits 2037, every day reads as before', async () => {
-  const app = await withPlan();
+  const app = await createPatientWithPlan();
   const before = (await app.diary()).doses;
   await app.returnAt('2037-01-01T12:00Z');
   expect(await app.stateOn('2027-03-05')).toBe('Missed');
@@ -38,7 +32,7 @@ test('a Skip cannot be confirmed, never becomes Missed, and is not an empty day'
 });
 
 test('nothing is confirmed in the future', async () => {
-  const { store } = await withPlan();
+  const { store } = await createPatientWithPlan();
   await expect(confirmDose(store, '2027-03-05')).rejects.toMatchObject(refusedAs('futureDay'));
   await expect(settleDoses(store, ['2027-03-05'], 'taken')).rejects.toMatchObject(
     refusedAs('futureDay'),
@@ -53,7 +47,7 @@ test('nothing is confirmed in the future', async () => {
 });
 
 test('two taps within a second confirm once, at the time of the first', async () => {
-  const app = await withPlan({ now: '2027-03-04T18:04:59.700Z' });
+  const app = await createPatientWithPlan({ now: '2027-03-04T18:04:59.700Z' });
   const first = confirmDose(app.store, '2027-03-04');
   app.device.time.epochMs += 600;
   await Promise.all([first, confirmDose(app.store, '2027-03-04')]);
@@ -64,7 +58,7 @@ test('two taps within a second confirm once, at the time of the first', async ()
 });
 
 test('a time can be edited, and undo makes the dose Planned again', async () => {
-  const app = await withPlan();
+  const app = await createPatientWithPlan();
   await confirmDose(app.store, '2027-03-04');
   await editTakenTime(app.store, '2027-03-04', { day: '2027-03-04', time: '08:15' });
   expect(await app.stateOn('2027-03-04')).toBe('Taken at 08:15');
@@ -89,7 +83,7 @@ test.each([
     { outcome: 'notTaken', late: false, takenAt: null },
   ],
 ])('a Missed dose answered %s', async (_name, answer, record) => {
-  const app = await withPlan();
+  const app = await createPatientWithPlan();
   await app.returnAt('2027-03-05T09:00Z');
   await answer(app.store);
   expect(await app.dose('2027-03-04')).toMatchObject(record);
@@ -101,13 +95,13 @@ test.each([
   ['05:59', true],
   ['06:00', false],
 ])('at %s with yesterday unconfirmed, a tap asks which day: %s', async (time, asks) => {
-  const app = await withPlan();
+  const app = await createPatientWithPlan();
   await app.returnAt(`2027-03-05T${time}Z`);
   expect(mayMeanYesterday(await app.dose('2027-03-04'), app.state.now)).toBe(asks);
 });
 
 test('the last dose taken goes by the time it was taken, and is recent for twelve hours', async () => {
-  const app = await withPlan();
+  const app = await createPatientWithPlan();
   await app.returnAt('2027-03-05T18:00Z');
   await confirmDose(app.store, '2027-03-05');
   await app.returnAt('2027-03-06T09:00Z');
@@ -122,7 +116,7 @@ test.each([
   ['Europe/London', '2027-03-04T23:59:30Z', '2027-03-04', '2027-03-05'],
   ['America/Santiago', '2027-09-04T23:59:30-04:00', '2027-09-04', '2027-09-05'],
 ])('in %s an open app rolls over when the day ends', async (zone, now, day, nextDay) => {
-  const app = await withPlan({ zone, now });
+  const app = await createPatientWithPlan({ zone, now });
   jest.useFakeTimers();
   const stop = app.store.keepAwake();
   app.device.time.epochMs += 30_000;
@@ -147,7 +141,7 @@ test('past doses entered as taken get no time and no late flag', async () => {
 });
 
 test('after five weeks away nothing is confirmed, and the days can be marked together', async () => {
-  const app = await withPlan();
+  const app = await createPatientWithPlan();
   await app.returnAt('2027-04-08T12:00Z');
   const days = (await readMissed(app.store)).map(({ date }) => date);
   expect(days).toHaveLength(35);
@@ -163,14 +157,14 @@ describe('editing a dose', () => {
     ['onto a day that the plan has yet to reach', null, '2028-03-06', 2, ['replaceOccupant']],
     ['on an empty past day', null, '2027-03-01', 1, ['wasTaken']],
   ])('%s', async (_name, from, date, amount, questions) => {
-    const app = await withPlan();
+    const app = await createPatientWithPlan();
     await confirmDose(app.store, '2027-03-04');
     const edit = { from, date, planned: amount && app.quantity(amount), note: 'A note' };
     expect((await reviewDoseEdit(app.store, edit)).questions).toEqual(questions);
   });
 
   test('a move empties the first day and keeps the notes of both', async () => {
-    const app = await withPlan();
+    const app = await createPatientWithPlan();
     await app.enter('2027-03-06', 2, { note: 'Dentist' });
     await saveDose(app.store, {
       from: '2027-03-05',
@@ -183,7 +177,7 @@ describe('editing a dose', () => {
   });
 
   test('a taken dose is never replaced by one still to take, nor turned into a Skip', async () => {
-    const app = await withPlan();
+    const app = await createPatientWithPlan();
     await confirmDose(app.store, '2027-03-04');
     await expect(app.enter('2027-03-04', 2, { from: null })).rejects.toMatchObject(
       refusedAs('dayAlreadyTaken'),
@@ -193,7 +187,10 @@ describe('editing a dose', () => {
 });
 
 test('flying from Sydney to Los Angeles: Missed is Planned again, and Taken keeps its time', async () => {
-  const app = await withPlan({ zone: 'Australia/Sydney', now: '2027-03-04T12:00+11:00' });
+  const app = await createPatientWithPlan({
+    zone: 'Australia/Sydney',
+    now: '2027-03-04T12:00+11:00',
+  });
   await app.returnAt('2027-03-05T08:04+11:00');
   await confirmDose(app.store, '2027-03-05');
   await app.returnAt('2027-03-04T20:00-08:00', 'America/Los_Angeles');

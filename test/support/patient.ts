@@ -22,17 +22,26 @@ export async function openApp(options = {}) {
       return app.store.state.getState();
     },
     async restart() {
+      await app.store.reminders.waitUntilIdle();
       app.store = createAppStore(device);
       await app.store.open();
     },
     /** Time passes while the app is closed. */
-    passTo(now, zone = device.time.zone) {
+    async passTo(now, zone = device.time.zone) {
+      await app.store.reminders.waitUntilIdle();
       Object.assign(device.time, { epochMs: Date.parse(now), zone });
       device.reminders.deliverDue();
     },
     async returnAt(now, zone) {
       await app.passTo(now, zone);
       await app.store.wake();
+    },
+    /** The pending notifications whose id starts with `idPrefix`, ordered by trigger time. */
+    async listPending(idPrefix = '') {
+      await app.store.reminders.waitUntilIdle();
+      return [...device.reminders.pending.values()]
+        .filter(({ id }) => id.startsWith(idPrefix))
+        .sort((a, b) => a.at.epochMs - b.at.epochMs);
     },
     quantity(amount) {
       const { drug, unit, strength } = app.state.profile;
@@ -88,5 +97,12 @@ export async function patient({
 } = {}) {
   const app = await openApp(options);
   await completeSetup(app.store, { drug, unit, strength: stored(strength), ...settings });
+  return app;
+}
+
+/** `patient(options)` plus an open-ended schedule of one tablet a day from today. */
+export async function createPatientWithPlan(options) {
+  const app = await patient(options);
+  await app.plan([1]);
   return app;
 }

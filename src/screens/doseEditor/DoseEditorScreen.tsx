@@ -12,7 +12,6 @@ export function DoseEditorScreen({ route }: RouteProps<'DoseEditor'>) {
   const opened = route.params?.date;
   const { data, failure } = useQuery(readDay, opened ?? today);
   if (!opened) return <DoseForm day={today} dose={undefined} />;
-  // A notification can hand this screen another day while the last one's record is still here.
-  if (data?.day !== opened) return <Page title={t.doseEditor.title}>{failure}</Page>;
-  return <DoseForm key={opened} day={opened} dose={data.dose} />;
+  if (!data) return <Page title={t.doseEditor.title}>{failure}</Page>;
+  return <DoseForm day={opened} dose={data.dose} />;
 }

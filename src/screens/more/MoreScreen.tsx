@@ -1,3 +1,4 @@
+import Bell from 'lucide-react-native/icons/bell';
 import CalendarCheck from 'lucide-react-native/icons/calendar-check';
 import ClipboardList from 'lucide-react-native/icons/clipboard-list';
 import Gauge from 'lucide-react-native/icons/gauge';
@@ -47,6 +48,12 @@ export function MoreScreen() {
             label={t.range.title}
             detail={f.range(profile)}
             onPress={() => navigate('TargetRange')}
+          />
+          <LinkRow
+            glyph={Bell}
+            label={t.reminders.title}
+            detail={profile.reminderEnabled ? f.time(profile.reminderTime) : t.reminders.off}
+            onPress={() => navigate('Reminders')}
           />
           <LinkRow
             glyph={Gauge}

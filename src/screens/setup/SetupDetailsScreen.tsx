@@ -4,6 +4,7 @@ import { proposedUnit } from '../../diary/drugs';
 import { DEFAULT_SETTINGS } from '../../diary/profile';
 import { accepted } from '../../diary/refusal';
 import { completeSetup } from '../../store/profile';
+import { requestReminderPermission } from '../../store/reminders/actions';
 import { Button } from '../../ui/Button';
 import { useWording } from '../../ui/environment';
 import { ListBox, Section } from '../../ui/layout';
@@ -39,6 +40,7 @@ export function SetupDetailsScreen({ route }: RouteProps<'SetupDetails'>) {
       const strength = accepted(readStrength(draft.strength));
       const range = accepted(readRange(draft));
       await completeSetup(store, { drug, unit, strength, ...range, reminderEnabled, reminderTime });
+      await requestReminderPermission(store);
     });
 
   return (

@@ -1,14 +1,20 @@
 import { useRef } from 'react';
 
 import { Refusal } from '../../diary/refusal';
-import type { Catalogue } from '../../i18n/en';
 import type { AppStore } from '../../store/state';
 import { useDialogs } from '../../ui/dialogs';
 import { useWording } from '../../ui/environment';
 import { useAppStore } from './store';
 
-const explain = (error: unknown, t: Catalogue) =>
-  error instanceof Refusal ? t.refusals[error.reason] : t.failures.unexpected;
+export function useReportFailure() {
+  const { t } = useWording();
+  const { tell } = useDialogs();
+  return (error: unknown) =>
+    tell({
+      title: t.failures.title,
+      message: error instanceof Refusal ? t.refusals[error.reason] : t.failures.unexpected,
+    });
+}
 
 /** What an action gives back is shown as a toast, so it gives nothing when it was cancelled. */
 type Work = (store: AppStore) => Promise<string | null | void>;
@@ -19,8 +25,7 @@ type Work = (store: AppStore) => Promise<string | null | void>;
  */
 export function useAction() {
   const store = useAppStore();
-  const { t } = useWording();
-  const { tell } = useDialogs();
+  const reportFailure = useReportFailure();
   const busy = useRef(false);
   return async (work: Work) => {
     if (busy.current) return;
@@ -29,7 +34,7 @@ export function useAction() {
       const toast = await work(store);
       if (toast) store.device.toast(toast);
     } catch (error) {
-      await tell({ title: t.failures.title, message: explain(error, t) });
+      await reportFailure(error);
     } finally {
       busy.current = false;
     }

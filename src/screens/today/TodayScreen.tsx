@@ -1,6 +1,7 @@
 import { useWording } from '../../ui/environment';
 import { Column } from '../../ui/layout';
 import { Screen } from '../../ui/Screen';
+import { ReminderBanner } from '../shared/ReminderBanner';
 import { useAppState, useToday } from '../shared/store';
 import { ReadFailure } from '../shared/useQuery';
 import { CheckAndInr } from './CheckAndInr';
@@ -20,6 +21,7 @@ export function TodayScreen() {
         {stale && <ReadFailure />}
         <TodaysDose />
         <LastDose />
+        <ReminderBanner />
         <PlanEndNotice />
         <CheckAndInr />
         <PastDays />

@@ -1,0 +1,25 @@
+import BellOff from 'lucide-react-native/icons/bell-off';
+
+import { Button } from '../../ui/Button';
+import { useWording } from '../../ui/environment';
+import { Notice } from '../../ui/Notice';
+import { useAppState } from './store';
+import { useAction } from './useAction';
+
+export function ReminderBanner() {
+  const { t } = useWording();
+  const run = useAction();
+  const problem = useAppState((state) => state.reminderProblem);
+  if (!problem) return null;
+  return (
+    <Notice attention glyph={BellOff} message={t.reminders.problems[problem]}>
+      {problem === 'failed' && (
+        <Button label={t.common.tryAgain} onPress={() => run(({ wake }) => wake())} />
+      )}
+      <Button
+        label={t.reminders.openSettings}
+        onPress={() => run(({ device }) => device.reminders.openSettings(problem))}
+      />
+    </Notice>
+  );
+}

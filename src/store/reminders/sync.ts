@@ -1,0 +1,135 @@
+import pLimit from 'p-limit';
+
+import * as query from '../../db/queries';
+import type { DeliveredNotification, Notification, ReminderBlock } from '../../device';
+import { addDays, byDate } from '../../diary/day';
+import { holdsDose } from '../../diary/dose';
+import type { Settings } from '../../diary/model';
+import {
+  isDoseKind,
+  parseReminderId,
+  planReminders,
+  REMINDER_WINDOW_DAYS,
+} from '../../diary/reminderPlan';
+import type { AppState, AppStore, ReminderSync, SyncTrigger, Turn } from '../state';
+import { buildNotification, isNotificationCurrent } from './notifications';
+
+async function buildExpectedNotifications({ db, now, profile }: Turn, state: AppState) {
+  const { overview, housekeeping, wording, testReminderAt: testAt } = state;
+  const span = { from: addDays(now.day, -1), to: addDays(now.day, REMINDER_WINDOW_DAYS + 1) };
+  const doses = [
+    ...(await query.dosesIn(db, span)),
+    ...(await query.selectNextDueDose(db, span.to)),
+  ];
+  const schedules = await query.schedulesReaching(db, span.from);
+  const { check, lastTaken } = overview;
+  const input = { profile, doses, schedules, check, snoozes: housekeeping.snoozes, testAt };
+  const dosesByDate = byDate(doses);
+  return planReminders(input, now).map((reminder) => {
+    const dose = dosesByDate.get(reminder.date);
+    return buildNotification(reminder, { dose, lastTaken }, { profile, wording });
+  });
+}
+
+async function isStale(delivered: DeliveredNotification, turn: Turn, state: AppState) {
+  const reminder = parseReminderId(delivered.id);
+  if (!reminder || !turn.isSetUp) return true;
+  const { kind, date } = reminder;
+  if (kind === 'test') return false;
+  if (kind === 'check' || kind === 'checkTomorrow') return state.overview.check?.date !== date;
+  const dose = await query.doseOn(turn.db, date);
+  if (kind === 'planEnded') return holdsDose(dose);
+  const context = { profile: turn.profile, wording: state.wording };
+  return !isDoseKind(kind) || !isNotificationCurrent(delivered, dose, context, turn.now);
+}
+
+/** Returns the most severe problem that affects a reminder enabled in `settings`. */
+function selectProblem(blocks: ReminderBlock[], hasFailed: boolean, settings: Settings | null) {
+  if (blocks.includes('permission')) return 'permission';
+  if (!settings?.reminderEnabled) return null;
+  if (hasFailed) return 'failed';
+  return blocks.find((block) => block !== 'checksMuted' || settings.checkReminderEnabled) ?? null;
+}
+
+export function createReminderSync({
+  device,
+  state,
+  read,
+}: Pick<AppStore, 'device' | 'state' | 'read'>): ReminderSync {
+  const { reminders } = device;
+  const enqueue = pLimit(1);
+  /** The last payload scheduled under each id, so that a save schedules only the difference. */
+  const scheduledPayloads = new Map<string, string>();
+
+  async function scheduleIfChanged(notification: Notification, isPending: boolean) {
+    const payload = JSON.stringify(notification);
+    if (isPending && scheduledPayloads.get(notification.id) === payload) return;
+    scheduledPayloads.delete(notification.id);
+    try {
+      await reminders.schedule(notification);
+    } catch (error) {
+      // The previous notification with this id may show an outdated amount.
+      await reminders.cancel(notification.id);
+      throw error;
+    }
+    scheduledPayloads.set(notification.id, payload);
+  }
+
+  async function syncNotifications(trigger: SyncTrigger) {
+    let hasFailed = false;
+    // Each call fails separately, so that one rejection does not drop the other reminders.
+    const catchFailure = <Result>(call: Promise<Result>) =>
+      call.catch(() => {
+        hasFailed = true;
+        return undefined;
+      });
+
+    if (trigger === 'foreground') {
+      // Android still lists alarms that a force-stop cancelled, so all are scheduled again.
+      scheduledPayloads.clear();
+      await catchFailure(reminders.prepare(state.getState().wording.t.notifications.names));
+    }
+    const pendingIds = (await catchFailure(reminders.pendingIds())) ?? [
+      ...scheduledPayloads.keys(),
+    ];
+    const delivered = (await catchFailure(reminders.delivered())) ?? [];
+    const plan = await catchFailure(
+      read(async (turn) => {
+        const staleIds = [];
+        for (const notification of delivered) {
+          if (
+            trigger === 'diaryReplaced' ||
+            (await isStale(notification, turn, state.getState()))
+          ) {
+            staleIds.push(notification.id);
+          }
+        }
+        const expected = turn.isSetUp
+          ? await buildExpectedNotifications(turn, state.getState())
+          : [];
+        return { staleIds, expected };
+      }),
+    );
+
+    if (plan) {
+      const expectedIds = new Set(plan.expected.map(({ id }) => id));
+      for (const id of pendingIds) {
+        if (!expectedIds.has(id)) await catchFailure(reminders.cancel(id));
+      }
+      for (const id of plan.staleIds) await catchFailure(reminders.dismiss(id));
+      for (const notification of plan.expected) {
+        await catchFailure(scheduleIfChanged(notification, pendingIds.includes(notification.id)));
+      }
+    }
+    const blocks = (await catchFailure(reminders.blocks())) ?? [];
+    state.setState(({ profile }) => ({
+      reminderProblem: selectProblem(blocks, hasFailed, profile),
+      nextReminder: plan?.expected[0]?.at ?? null,
+    }));
+  }
+
+  return {
+    sync: (trigger) => enqueue(() => syncNotifications(trigger)),
+    waitUntilIdle: () => enqueue(() => undefined),
+  };
+}
