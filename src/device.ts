@@ -11,9 +11,9 @@ export type SqlValue = string | number | null;
 export type Database = {
   /** Runs one statement on the one connection, opening the file first if need be. */
   execute: (sql: string, parameters: readonly SqlValue[]) => Promise<object[]>;
-  /** Closes the file and keeps it under another name. The next `execute` starts a new one. */
-  setAside: () => Promise<void>;
-  eraseSetAside: () => Promise<void>;
+  /** Closes the database file and renames it. The next `execute` creates a new file. */
+  archiveFile: () => Promise<void>;
+  deleteArchivedFiles: () => Promise<void>;
 };
 
 export type Clock = { epochMs: () => number; zone: () => string };
@@ -34,25 +34,27 @@ export type Notification = {
 /** As it was shown, which may be older than the diary. */
 export type DeliveredNotification = { id: string; title: string; shownAtMs: number };
 
-export type NotificationAnswer = DeliveredNotification & { action: NotificationAction | 'open' };
+export type NotificationResponse = DeliveredNotification & { action: NotificationAction | 'open' };
 
 /** What the system lets through, worst first. */
 export type ReminderBlock = 'permission' | 'dosesMuted' | 'checksMuted' | 'inexact';
 
 export type Reminders = {
-  /** Makes the channels and action buttons, under these names. */
-  prepare: (names: Record<Notification['channel'] | NotificationAction, string>) => Promise<void>;
-  askPermission: () => Promise<void>;
-  blocks: () => Promise<ReminderBlock[]>;
+  /** Creates the notification channels and action buttons, labelled with `names`. */
+  registerChannels: (
+    names: Record<Notification['channel'] | NotificationAction, string>,
+  ) => Promise<void>;
+  requestPermission: () => Promise<void>;
+  listBlocks: () => Promise<ReminderBlock[]>;
   /** Asks again where the system allows that, else opens the page that lifts the block. */
   openSettings: (block: ReminderBlock | 'failed') => Promise<void>;
   schedule: (notification: Notification) => Promise<void>;
-  pendingIds: () => Promise<string[]>;
+  listPendingIds: () => Promise<string[]>;
   cancel: (id: string) => Promise<void>;
-  delivered: () => Promise<DeliveredNotification[]>;
+  listDelivered: () => Promise<DeliveredNotification[]>;
   dismiss: (id: string) => Promise<void>;
-  /** Also gives the answer that started the app. One answer may come twice. */
-  onAnswer: (listener: (answer: NotificationAnswer) => void) => Unsubscribe;
+  /** Also emits the response that launched the app. Android may emit a response twice. */
+  onResponse: (listener: (response: NotificationResponse) => void) => Unsubscribe;
 };
 
 export type PickedFile = { name: string; size: number; bytes: () => Promise<Uint8Array> };
@@ -63,13 +65,13 @@ export type Files = {
   /** Null when cancelled. */
   pick: () => Promise<PickedFile | null>;
   /** Writes a new file where the patient chooses, and reads it back. Null when cancelled. */
-  saveToFolder: (file: TextFile) => Promise<Uint8Array | null>;
+  saveToDirectory: (file: TextFile) => Promise<Uint8Array | null>;
   /** Resolves alike whether or not anything was sent. */
   share: (file: TextFile) => Promise<void>;
   /** Removes picked, shared and printed files. */
-  sweepCache: () => Promise<void>;
-  /** The app's own folder for safety copies. */
-  copies: {
+  clearCache: () => Promise<void>;
+  /** Stored in an app-private directory. */
+  safetyCopies: {
     list: () => Promise<string[]>;
     read: (name: string) => Promise<Uint8Array>;
     write: (name: string, text: string) => Promise<void>;

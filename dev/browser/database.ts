@@ -5,7 +5,7 @@ import wasmUrl from 'sql.js/dist/sql-wasm-browser.wasm';
 import type { Database } from '../../src/device';
 
 const FILE = 'database';
-const SET_ASIDE = 'database set aside';
+const ARCHIVED_FILE = 'archived database';
 
 /** With ?unsaved, changes stay in memory, so that the benchmark times the app alone. */
 const saves = !new URLSearchParams(location.search).has('unsaved');
@@ -48,9 +48,9 @@ export const database: Database = {
     if (sql === 'commit' && changed && saves) await save(db);
     return rows;
   },
-  async setAside() {
-    await set(SET_ASIDE, await get(FILE));
+  async archiveFile() {
+    await set(ARCHIVED_FILE, await get(FILE));
     await eraseDatabase();
   },
-  eraseSetAside: () => del(SET_ASIDE),
+  deleteArchivedFiles: () => del(ARCHIVED_FILE),
 };

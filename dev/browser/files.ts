@@ -24,11 +24,11 @@ export const files: Files = {
       document.body.append(input);
       input.click();
     }),
-  saveToFolder: (file) => download(file).bytes(),
+  saveToDirectory: (file) => download(file).bytes(),
   share: (file) => Promise.resolve(void download(file)),
   // A browser keeps no copy of what was picked or downloaded.
-  sweepCache: () => Promise.resolve(),
-  copies: {
+  clearCache: () => Promise.resolve(),
+  safetyCopies: {
     list: async () =>
       (await keys<string>())
         .filter((key) => key.startsWith(COPIES))

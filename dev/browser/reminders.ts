@@ -1,6 +1,6 @@
 import { createStore } from 'zustand/vanilla';
 
-import type { Notification, NotificationAnswer, Reminders } from '../../src/device';
+import type { Notification, NotificationResponse, Reminders } from '../../src/device';
 import { clock, controls } from './controls';
 
 type ById = Record<string, Notification>;
@@ -40,20 +40,20 @@ deliverDue();
 controls.subscribe(deliverDue);
 setInterval(deliverDue, 500);
 
-const listeners = new Set<(answer: NotificationAnswer) => void>();
+const listeners = new Set<(answer: NotificationResponse) => void>();
 
 export function answer(
   { id, title, at }: Notification,
-  action: NotificationAnswer['action'],
+  action: NotificationResponse['action'],
 ): void {
   void put('delivered', id);
   for (const listener of listeners) listener({ id, title, shownAtMs: at.epochMs, action });
 }
 
 export const reminders: Reminders = {
-  prepare: (names) => Promise.resolve(notifications.setState({ names })),
-  askPermission: () => Promise.resolve(),
-  blocks: () => Promise.resolve(controls.getState().blocks),
+  registerChannels: (names) => Promise.resolve(notifications.setState({ names })),
+  requestPermission: () => Promise.resolve(),
+  listBlocks: () => Promise.resolve(controls.getState().blocks),
   openSettings(block) {
     if (confirm(`System settings: lift the block “${block}”?`)) {
       controls.setState(({ blocks }) => ({ blocks: blocks.filter((each) => each !== block) }));
@@ -61,9 +61,9 @@ export const reminders: Reminders = {
     return Promise.resolve();
   },
   schedule: (notification) => put('pending', notification.id, notification),
-  pendingIds: () => Promise.resolve(Object.keys(notifications.getState().pending)),
+  listPendingIds: () => Promise.resolve(Object.keys(notifications.getState().pending)),
   cancel: (id) => put('pending', id),
-  delivered: () =>
+  listDelivered: () =>
     Promise.resolve(
       Object.values(notifications.getState().delivered).map((each) => ({
         ...each,
@@ -71,7 +71,7 @@ export const reminders: Reminders = {
       })),
     ),
   dismiss: (id) => put('delivered', id),
-  onAnswer(listener) {
+  onResponse(listener) {
     listeners.add(listener);
     return () => listeners.delete(listener);
   },

@@ -1,6 +1,6 @@
 import { useEffect, useEffectEvent } from 'react';
 
-import type { NotificationAnswer } from '../device';
+import type { NotificationResponse } from '../device';
 import { handleReminderResponse } from '../store/reminders/actions';
 import { useWording } from '../ui/environment';
 import { useRoutes } from './routes';
@@ -16,7 +16,7 @@ export function ReminderResponseListener(): null {
   const { tap } = useConfirming();
   const reportFailure = useReportFailure();
 
-  async function handleResponse(response: NotificationAnswer) {
+  async function handleResponse(response: NotificationResponse) {
     const { day, appliedAction, doseToPrompt } = await handleReminderResponse(store, response);
     // An open editor may hold unsaved input, so the day is pushed on top of it.
     const opensToday = navigation.isFocused() && (day === null || day === store.now().day);
@@ -28,8 +28,8 @@ export function ReminderResponseListener(): null {
   }
 
   const onResponse = useEffectEvent(
-    (response: NotificationAnswer) => void handleResponse(response).catch(reportFailure),
+    (response: NotificationResponse) => void handleResponse(response).catch(reportFailure),
   );
-  useEffect(() => store.device.reminders.onAnswer((response) => onResponse(response)), [store]);
+  useEffect(() => store.device.reminders.onResponse((response) => onResponse(response)), [store]);
   return null;
 }

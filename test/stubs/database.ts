@@ -17,12 +17,12 @@ export function testDatabase(path = ':memory:') {
       database.rowsRead += rows.length;
       return rows;
     },
-    async setAside() {
+    async archiveFile() {
       connection?.close();
       connection = undefined;
-      if (existsSync(path)) renameSync(path, `${path}.aside`);
+      if (existsSync(path)) renameSync(path, `${path}.archived`);
     },
-    eraseSetAside: async () => rmSync(`${path}.aside`, { force: true }),
+    deleteArchivedFiles: async () => rmSync(`${path}.archived`, { force: true }),
   };
   return database;
 }

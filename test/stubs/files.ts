@@ -11,14 +11,14 @@ export function memoryFiles() {
     saved: [],
     cached: [],
     pick: async () => null,
-    async saveToFolder(file) {
+    async saveToDirectory(file) {
       const text = files.onWrite(file.text);
       files.saved.push({ ...file, text });
       return fileOf(text).bytes();
     },
     share: async (file) => void files.cached.push({ ...file, text: files.onWrite(file.text) }),
-    sweepCache: async () => void (files.cached = []),
-    copies: {
+    clearCache: async () => void (files.cached = []),
+    safetyCopies: {
       list: async () => [...files.kept.keys()],
       read: (name) => fileOf(files.kept.get(name)).bytes(),
       write: async (name, text) => void files.kept.set(name, files.onWrite(text)),

@@ -28,21 +28,21 @@ export function recordingReminders(clock) {
     answer({ id, title, shownAtMs }, action) {
       for (const listener of listeners) listener({ id, title, shownAtMs, action });
     },
-    onAnswer(listener) {
+    onResponse(listener) {
       listeners.add(listener);
       return () => listeners.delete(listener);
     },
   };
 
   const methods = {
-    prepare() {},
-    askPermission() {},
+    registerChannels() {},
+    requestPermission() {},
     openSettings() {},
-    blocks: () => stub.blocked,
+    listBlocks: () => stub.blocked,
     schedule: (notification) => void stub.pending.set(notification.id, notification),
-    pendingIds: () => [...stub.pending.keys()],
+    listPendingIds: () => [...stub.pending.keys()],
     cancel: (id) => void stub.pending.delete(id),
-    delivered: () => [...stub.tray.values()],
+    listDelivered: () => [...stub.tray.values()],
     dismiss: (id) => void stub.tray.delete(id),
   };
   for (const [name, method] of Object.entries(methods)) {

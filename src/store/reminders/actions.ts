@@ -1,5 +1,5 @@
 import * as query from '../../db/queries';
-import type { NotificationAnswer } from '../../device';
+import type { NotificationResponse } from '../../device';
 import { confirm, takenRecently } from '../../diary/confirming';
 import { addDays, type Day } from '../../diary/day';
 import type { Dose } from '../../diary/model';
@@ -21,7 +21,7 @@ export type ResponseResult = {
 /** The dose date comes from `response.id`, never from the clock. */
 export async function handleReminderResponse(
   store: AppStore,
-  response: NotificationAnswer,
+  response: NotificationResponse,
 ): Promise<ResponseResult> {
   const reminder = parseReminderId(response.id);
   if (!reminder || !isDoseKind(reminder.kind)) return { day: null };
@@ -63,7 +63,7 @@ export async function handleReminderResponse(
 export async function requestReminderPermission(store: AppStore): Promise<void> {
   // Android shows no prompt until the first sync has created the channels.
   await store.reminders.waitUntilIdle();
-  await Promise.allSettled([store.device.reminders.askPermission()]);
+  await Promise.allSettled([store.device.reminders.requestPermission()]);
   await store.reminders.sync('foreground');
 }
 
@@ -73,6 +73,6 @@ export async function sendTestReminder(store: AppStore): Promise<boolean> {
   const { instant, day } = nowAt(epochMs + TEST_DELAY_MS, zone);
   store.state.setState({ testReminderAt: instant });
   await store.reminders.sync('save');
-  const pendingIds = await store.device.reminders.pendingIds();
+  const pendingIds = await store.device.reminders.listPendingIds();
   return pendingIds.includes(formatReminderId({ kind: 'test', date: day }));
 }

@@ -87,12 +87,14 @@ export function createReminderSync({
     if (trigger === 'foreground') {
       // Android still lists alarms that a force-stop cancelled, so all are scheduled again.
       scheduledPayloads.clear();
-      await catchFailure(reminders.prepare(state.getState().wording.t.notifications.names));
+      await catchFailure(
+        reminders.registerChannels(state.getState().wording.t.notifications.names),
+      );
     }
-    const pendingIds = (await catchFailure(reminders.pendingIds())) ?? [
+    const pendingIds = (await catchFailure(reminders.listPendingIds())) ?? [
       ...scheduledPayloads.keys(),
     ];
-    const delivered = (await catchFailure(reminders.delivered())) ?? [];
+    const delivered = (await catchFailure(reminders.listDelivered())) ?? [];
     const plan = await catchFailure(
       read(async (turn) => {
         const staleIds = [];
@@ -121,7 +123,7 @@ export function createReminderSync({
         await catchFailure(scheduleIfChanged(notification, pendingIds.includes(notification.id)));
       }
     }
-    const blocks = (await catchFailure(reminders.blocks())) ?? [];
+    const blocks = (await catchFailure(reminders.listBlocks())) ?? [];
     state.setState(({ profile }) => ({
       reminderProblem: selectProblem(blocks, hasFailed, profile),
       nextReminder: plan?.expected[0]?.at ?? null,
