@@ -8,6 +8,7 @@ import type { Device } from './device';
 import { Navigation } from './navigation';
 import { CrashScreen } from './screens/CrashScreen';
 import { StoreContext } from './screens/shared/store';
+import { useWeeklySafetyCopy } from './screens/useWeeklySafetyCopy';
 import { createAppStore } from './store/createStore';
 import { DialogHost } from './ui/DialogHost';
 import { EnvironmentProvider } from './ui/environment';
@@ -18,8 +19,11 @@ export function App({ device }: { device: Device }) {
   const wording = useStore(store.state, (state) => state.wording);
   const textScale = useStore(store.state, (state) => state.textScale);
 
+  useWeeklySafetyCopy(store);
   useEffect(() => {
-    void store.open();
+    // The cache is cleared at start-up, because another app may still read a file just after
+    // it was shared. A failure is retried at the next start.
+    void store.open().then(() => Promise.allSettled([store.device.files.clearCache()]));
     return store.keepAwake();
   }, [store]);
 
@@ -29,7 +33,7 @@ export function App({ device }: { device: Device }) {
         <EnvironmentProvider device={device} wording={wording} textScale={textScale}>
           <StatusBar style="auto" />
           <ErrorBoundary FallbackComponent={CrashScreen}>
-            <DialogHost>{phase === 'open' && <Navigation />}</DialogHost>
+            <DialogHost>{phase !== 'opening' && <Navigation />}</DialogHost>
           </ErrorBoundary>
         </EnvironmentProvider>
       </SafeAreaProvider>

@@ -1,12 +1,21 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
-import { type ComponentType, lazy, type ReactElement, Suspense, useMemo } from 'react';
+import { useMemo } from 'react';
 
+import { RecoveryScreen } from './screens/backup/RecoveryScreen';
 import { CalendarScreen } from './screens/calendar/CalendarScreen';
 import { NextCheckScreen } from './screens/check/NextCheckScreen';
 import { DoseEditorScreen } from './screens/doseEditor/DoseEditorScreen';
 import { InrEditorScreen } from './screens/inrEditor/InrEditorScreen';
+import {
+  loadBackupScreen,
+  loadChartScreen,
+  loadCsvExportScreen,
+  loadImportScreen,
+  loadInrScreen,
+  loadRestoreScreen,
+} from './screens/lazyScreens';
 import { MoreScreen } from './screens/more/MoreScreen';
 import { PlanScreen } from './screens/plan/PlanScreen';
 import { ReminderResponseListener } from './screens/ReminderResponseListener';
@@ -23,22 +32,12 @@ import { useAppState } from './screens/shared/store';
 import { TabBar } from './screens/TabBar';
 import { TodayScreen } from './screens/today/TodayScreen';
 import { UnconfirmedScreen } from './screens/unconfirmed/UnconfirmedScreen';
+import type { AppState } from './store/state';
 import { useEnvironment } from './ui/environment';
 import { useReducedMotion } from './ui/useReducedMotion';
 
-/** For screens whose libraries would otherwise be evaluated before Today is drawn. */
-const onFirstUse = <Name extends string, Props>(
-  name: Name,
-  load: () => Promise<Record<NoInfer<Name>, ComponentType<Props>>>,
-) => lazy(async () => ({ default: (await load())[name] }));
-
-const InrScreen = onFirstUse('InrScreen', () => import('./screens/inr/InrScreen'));
-const ChartScreen = onFirstUse('ChartScreen', () => import('./screens/chart/ChartScreen'));
-
 const Stack = createNativeStackNavigator<Routes>();
 const Tab = createBottomTabNavigator<Tabs>();
-
-const suspended = ({ children }: { children: ReactElement }) => <Suspense>{children}</Suspense>;
 
 function TabScreens() {
   return (
@@ -46,32 +45,37 @@ function TabScreens() {
       <ReminderResponseListener />
       <Tab.Navigator
         tabBar={(props) => <TabBar {...props} />}
-        screenLayout={suspended}
+
         screenOptions={{ headerShown: false }}
       >
         <Tab.Screen name="Today" component={TodayScreen} />
         <Tab.Screen name="Calendar" component={CalendarScreen} />
-        <Tab.Screen name="Inr" component={InrScreen} />
-        <Tab.Screen name="Chart" component={ChartScreen} />
+        <Tab.Screen name="Inr" getComponent={loadInrScreen} />
+        <Tab.Screen name="Chart" getComponent={loadChartScreen} />
         <Tab.Screen name="More" component={MoreScreen} />
       </Tab.Navigator>
     </>
   );
 }
 
+function selectFlow({ phase, profile }: AppState) {
+  if (phase !== 'open') return 'recovery';
+  return profile ? 'diary' : 'setup';
+}
+
 export function Navigation() {
   const { colours } = useEnvironment();
   const animation = useReducedMotion() ? 'none' : 'default';
-  const isSetUp = useAppState(({ profile }) => profile !== null);
+  const flow = useAppState(selectFlow);
   const theme = useMemo(
     () => ({ ...DefaultTheme, colors: { ...DefaultTheme.colors, background: colours.ground } }),
     [colours],
   );
   return (
     // The key drops every screen at once when the diary is set up, restored or erased.
-    <NavigationContainer key={String(isSetUp)} theme={theme} documentTitle={{ enabled: false }}>
-      <Stack.Navigator screenLayout={suspended} screenOptions={{ headerShown: false, animation }}>
-        {isSetUp ? (
+    <NavigationContainer key={flow} theme={theme} documentTitle={{ enabled: false }}>
+      <Stack.Navigator screenOptions={{ headerShown: false, animation }}>
+        {flow === 'diary' && (
           <>
             <Stack.Screen name="Tabs" component={TabScreens} />
             <Stack.Screen
@@ -88,14 +92,20 @@ export function Navigation() {
             <Stack.Screen name="TargetRange" component={TargetRangeScreen} />
             <Stack.Screen name="HighestDose" component={HighestDoseScreen} />
             <Stack.Screen name="Reminders" component={RemindersScreen} />
+            <Stack.Screen name="Import" getComponent={loadImportScreen} />
+            <Stack.Screen name="Backup" getComponent={loadBackupScreen} />
+            <Stack.Screen name="CsvExport" getComponent={loadCsvExportScreen} />
           </>
-        ) : (
+        )}
+        {flow === 'setup' && (
           <>
             <Stack.Screen name="Welcome" component={WelcomeScreen} />
             <Stack.Screen name="SetupDrug" component={SetupDrugScreen} />
             <Stack.Screen name="SetupDetails" component={SetupDetailsScreen} />
           </>
         )}
+        {flow === 'recovery' && <Stack.Screen name="Recovery" component={RecoveryScreen} />}
+        <Stack.Screen name="Restore" getComponent={loadRestoreScreen} />
       </Stack.Navigator>
     </NavigationContainer>
   );

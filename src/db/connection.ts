@@ -51,3 +51,7 @@ export function connect(database: Database): Db {
     },
   });
 }
+
+/** Matches SQLite's messages for SQLITE_CORRUPT and SQLITE_NOTADB. */
+export const isCorruptionError = (error: unknown): boolean =>
+  /disk image is malformed|file is not a database/.test(String(error));

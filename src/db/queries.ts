@@ -1,7 +1,6 @@
 import { sql, type SqlBool } from 'kysely';
 
 import type { Day, Span } from '../diary/day';
-import type { Diary, Profile } from '../diary/model';
 import type { Instant } from '../diary/time';
 import type { Db } from './schema';
 
@@ -95,7 +94,7 @@ export const latestReadings = (db: Db, limit: number) =>
 export const openChecks = (db: Db) =>
   db.selectFrom('checks').selectAll().where(OPEN).orderBy('date', 'desc').execute();
 
-export const reportPresets = (db: Db) =>
+export const selectReportPresets = (db: Db) =>
   db.selectFrom('presets').selectAll().orderBy(AS_ENTERED).execute();
 
 /** The first day with a dose or a reading. */
@@ -107,13 +106,15 @@ export async function firstDay(db: Db): Promise<Day | null> {
   return rows[0]?.day ?? null;
 }
 
-export async function wholeDiary(db: Db, profile: Profile): Promise<Diary> {
-  return {
-    profile,
-    doses: await doses(db).orderBy('date').execute(),
-    schedules: await schedules(db).execute(),
-    readings: await readingsInOrder(db).execute(),
-    checks: await db.selectFrom('checks').selectAll().orderBy(AS_ENTERED).execute(),
-    presets: await reportPresets(db),
-  };
-}
+export const selectDosePage = (db: Db, afterDate: Day | undefined, limit: number) =>
+  (afterDate ? doses(db).where('date', '>', afterDate) : doses(db))
+    .orderBy('date')
+    .limit(limit)
+    .execute();
+
+export const selectAllSchedules = (db: Db) => schedules(db).execute();
+
+export const selectAllReadings = (db: Db) => readingsInOrder(db).execute();
+
+export const selectAllChecks = (db: Db) =>
+  db.selectFrom('checks').selectAll().orderBy(AS_ENTERED).execute();

@@ -61,6 +61,19 @@ export const isWithin = (day: Day, { from, to }: Span): boolean => from <= day &
 export const byDate = <T extends { date: Day }>(records: readonly T[]): Map<Day, T> =>
   new Map(records.map((record) => [record.date, record]));
 
+export function groupByDate<T extends { date: Day }>(records: readonly T[]): Map<Day, T[]> {
+  const groups = new Map<Day, T[]>();
+  for (const record of records) {
+    const group = groups.get(record.date);
+    if (group) group.push(record);
+    else groups.set(record.date, [record]);
+  }
+  return groups;
+}
+
+export const compareByDate = (a: { date: Day }, b: { date: Day }): number =>
+  a.date < b.date ? -1 : a.date > b.date ? 1 : 0;
+
 /** Sorted days as spans of consecutive ones. */
 export function runsOf(days: readonly Day[]): Span[] {
   const runs: Span[] = [];

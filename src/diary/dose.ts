@@ -13,7 +13,7 @@ export function doseState(dose: Dose, today: Day): DoseState {
 }
 
 /** Something was planned or taken, as opposed to no record or a note alone. */
-export const holdsDose = (dose: Dose | undefined): boolean =>
+export const holdsDose = (dose: Pick<Dose, 'amount' | 'takenAmount'> | undefined): boolean =>
   dose !== undefined && (dose.amount !== null || dose.takenAmount !== null);
 
 /** Planned or Missed. */
@@ -31,6 +31,22 @@ export const plannedQuantity = (dose: Dose): Quantity | null => quantity(dose, d
 /** What was taken where that differs, else what was planned. */
 export const actualQuantity = (dose: Dose): Quantity | null =>
   quantity(dose, dose.takenAmount ?? dose.amount);
+
+const CONTENT_FIELDS = [
+  'amount',
+  'drug',
+  'unit',
+  'strength',
+  'outcome',
+  'takenAt',
+  'takenAmount',
+  'late',
+  'note',
+] as const;
+
+/** Compares the fields that the patient sees, ignoring ids and record timestamps. */
+export const hasSameContent = (a: Dose, b: Dose): boolean =>
+  CONTENT_FIELDS.every((field) => a[field] === b[field]);
 
 export const UNCONFIRMED = {
   outcome: 'unconfirmed',

@@ -3,6 +3,9 @@ import { findDrug } from './drugs';
 import type { Medicine, Quantity, Settings } from './model';
 import { refuseUnless } from './refusal';
 
+/** The largest values that "Highest daily dose" can be raised to. */
+export const MAX_AMOUNTS = { tablet: 40 * WHOLE, mg: 2000 * WHOLE };
+
 export type Limits = { highest: number; step: number };
 
 export type OwnLimits = Pick<Settings, 'highestTablets' | 'highestMg'>;

@@ -1,7 +1,7 @@
 import { isComing, unplanDoses, updated } from './dose';
 import { sameSubstance } from './drugs';
 import type { Change, Dose, Medicine, Profile, RuleContext } from './model';
-import { checkedProfile } from './profile';
+import { validateProfile } from './profile';
 import { endSchedules, type PlanAhead } from './schedule';
 
 function profileWith(profile: Profile, { drug, unit, strength }: Medicine): Profile {
@@ -10,7 +10,7 @@ function profileWith(profile: Profile, { drug, unit, strength }: Medicine): Prof
   // A limit raised for six 1 mg tablets must not let six 5 mg tablets through.
   const highestTablets = sameDrug && sameStrength ? profile.highestTablets : null;
   const highestMg = sameDrug ? profile.highestMg : null;
-  return checkedProfile({ ...profile, drug, unit, strength, highestTablets, highestMg });
+  return validateProfile({ ...profile, drug, unit, strength, highestTablets, highestMg });
 }
 
 export type MedicineSwitch = {

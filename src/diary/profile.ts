@@ -1,7 +1,8 @@
 import { WHOLE } from './amount';
+import { MAX_AMOUNTS } from './limits';
 import type { Medicine, Profile, Settings, TargetRange } from './model';
 import { inrProblem } from './reading';
-import { type RefusalReason, refuseProblem, refuseUnless } from './refusal';
+import { type RefusalReason, refuseProblem } from './refusal';
 import type { Time } from './time';
 
 export const DEFAULT_SETTINGS: Omit<Settings, 'unit'> = {
@@ -23,28 +24,35 @@ export const DEFAULT_SETTINGS: Omit<Settings, 'unit'> = {
   clinicPhone: null,
 };
 
-const isAmountUpTo = (amount: number | null, most: number) =>
-  amount === null || (Number.isInteger(amount) && amount > 0 && amount <= most * WHOLE);
+const isAmountUpTo = (amount: number | null, maxAmount: number) =>
+  amount === null || (Number.isInteger(amount) && amount > 0 && amount <= maxAmount);
 
 export const strengthProblem = (strength: number | null): RefusalReason | null =>
-  isAmountUpTo(strength, 500) ? null : 'strengthInvalid';
+  isAmountUpTo(strength, 500 * WHOLE) ? null : 'strengthInvalid';
 
 export function rangeProblem({ targetLow, targetHigh }: TargetRange): RefusalReason | null {
   const inverted = targetLow >= targetHigh ? 'rangeInverted' : null;
   return inrProblem(targetLow) ?? inrProblem(targetHigh) ?? inverted;
 }
 
-export function checkedProfile(profile: Profile): Profile {
-  refuseUnless(profile.drug.trim() !== '', 'drugMissing');
-  refuseProblem(strengthProblem(profile.strength) ?? rangeProblem(profile));
-  refuseUnless(
-    isAmountUpTo(profile.highestTablets, 40) && isAmountUpTo(profile.highestMg, 2000),
-    'limitInvalid',
+export function findProfileProblem(profile: Profile): RefusalReason | null {
+  if (profile.drug.trim() === '') return 'drugMissing';
+  const hasValidLimits =
+    isAmountUpTo(profile.highestTablets, MAX_AMOUNTS.tablet) &&
+    isAmountUpTo(profile.highestMg, MAX_AMOUNTS.mg);
+  return (
+    strengthProblem(profile.strength) ??
+    rangeProblem(profile) ??
+    (hasValidLimits ? null : 'limitInvalid')
   );
+}
+
+export function validateProfile(profile: Profile): Profile {
+  refuseProblem(findProfileProblem(profile));
   return profile;
 }
 
 export type SetupAnswers = Medicine & Partial<Settings>;
 
 export const newProfile = (answers: SetupAnswers, timezone: string): Profile =>
-  checkedProfile({ ...DEFAULT_SETTINGS, ...answers, timezone });
+  validateProfile({ ...DEFAULT_SETTINGS, ...answers, timezone });

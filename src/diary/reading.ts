@@ -30,6 +30,14 @@ export function parseInr(typed: string): number | InrProblem {
     : 'inrUnreadable';
 }
 
+/** Formats a stored INR with one decimal, or two if the second is not 0. */
+export const formatInrValue = (value: number): string =>
+  (value / INR_ONE).toFixed(value % 10 ? 2 : 1);
+
+/** Equal for two readings whose patient-entered fields are equal. */
+export const getReadingKey = (reading: Omit<Reading, 'id' | 'createdAt'>): string =>
+  JSON.stringify([reading.date, reading.measuredAt, reading.sign, reading.value, reading.comment]);
+
 export type RangePosition = 'low' | 'in' | 'high';
 
 /** Both bounds are in range, but ">3.0" lies above 3.0. */

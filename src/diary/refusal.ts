@@ -31,6 +31,7 @@ export type RefusalReason =
   | 'noReading'
   | 'checkInPast'
   | 'checkNotAfterReading'
+  | 'undoExpired'
   | 'notSetUp';
 
 /** A rule's "no". The reason is worded by the catalogue, and nothing was saved. */

@@ -1,6 +1,6 @@
 import { FRACTION_GLYPHS, type Measure, WHOLE } from '../diary/amount';
 import type { Inr, Medicine, TargetRange } from '../diary/model';
-import { INR_ONE } from '../diary/reading';
+import { formatInrValue } from '../diary/reading';
 import type { ShownAmount } from '../diary/shownAmount';
 import type { Catalogue } from './en';
 
@@ -51,7 +51,7 @@ export function amountFormats(tag: string, t: Catalogue) {
     return parts.filter(Boolean).join(', ') || null;
   }
 
-  const inrValue = (value: number) => localised((value / INR_ONE).toFixed(value % 10 ? 2 : 1));
+  const inrValue = (value: number) => localised(formatInrValue(value));
 
   return {
     number,

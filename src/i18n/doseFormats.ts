@@ -54,5 +54,33 @@ export function doseFormats(t: Catalogue, f: DateFormats & AmountFormats) {
   const planPeriod = ({ startDate, endDate }: Schedule) =>
     endDate ? f.span({ from: startDate, to: endDate }) : t.plan.from(f.day(startDate, 'date'));
 
-  return { instant, state, stateDetail, doseAmount, datedDose, planPeriod, spokenDay, measured };
+  function describeDose(dose: Dose, current: Medicine, today: Day): string {
+    const shown = showDose(dose, current, today);
+    const parts = shown
+      ? [shown.formerDrug, f.amount(shown), shown.value > 0 && state(dose, today)]
+      : [];
+    return [...parts, dose.note].filter(Boolean).join(', ');
+  }
+
+  const describeReading = (reading: Reading) =>
+    [
+      `${t.inr.name} ${f.inr(reading)}`,
+      reading.measuredAt && f.time(timeOfInstant(reading.measuredAt)),
+      reading.comment,
+    ]
+      .filter(Boolean)
+      .join(', ');
+
+  return {
+    describeDose,
+    describeReading,
+    instant,
+    state,
+    stateDetail,
+    doseAmount,
+    datedDose,
+    planPeriod,
+    spokenDay,
+    measured,
+  };
 }

@@ -25,6 +25,11 @@ export type Routes = {
   TargetRange: undefined;
   HighestDose: undefined;
   Reminders: undefined;
+  Import: undefined;
+  Backup: undefined;
+  CsvExport: undefined;
+  Restore: undefined;
+  Recovery: undefined;
 };
 
 export type RouteProps<Name extends keyof Routes> = NativeStackScreenProps<Routes, Name>;

@@ -1,7 +1,7 @@
 import pLimit from 'p-limit';
 import { createStore } from 'zustand/vanilla';
 
-import { connect } from '../db/connection';
+import { connect, isCorruptionError } from '../db/connection';
 import { NewerDatabase, prepareDatabase } from '../db/migrations';
 import * as query from '../db/queries';
 import { saveChange } from '../db/saveChange';
@@ -32,6 +32,7 @@ export function createAppStore(device: Device): AppStore {
     housekeeping: NO_HOUSEKEEPING,
     revision: 0,
     stale: false,
+    hasSafetyCopyFailed: false,
     reminderProblem: null,
     nextReminder: null,
     testReminderAt: null,
@@ -56,8 +57,14 @@ export function createAppStore(device: Device): AppStore {
   const wordingOf = (profile: Profile | null) =>
     wordingFor(profile?.language ?? null, device.locale(), state.getState().wording);
 
+  /** Corruption can lie in pages that start-up never reads, so any later query may find it. */
+  function detectCorruption(error: unknown): never {
+    if (isCorruptionError(error)) state.setState({ phase: 'damaged', profile: null });
+    throw error;
+  }
+
   const read: AppStore['read'] = (work) =>
-    inTurn(async () => work(await beginTurn(connection, readClock())));
+    inTurn(async () => work(await beginTurn(connection, readClock()))).catch(detectCorruption);
 
   const reminders = createReminderSync({ device, state, read });
 
@@ -83,7 +90,7 @@ export function createAppStore(device: Device): AppStore {
       const revision = before.revision + 1;
       state.setState({ ...shown, now, housekeeping, revision, phase: 'open', stale: false });
       return change;
-    });
+    }).catch(detectCorruption);
   };
 
   const write: AppStore['write'] = async (decide, onProgress) => {
@@ -104,6 +111,9 @@ export function createAppStore(device: Device): AppStore {
     try {
       await prepareDatabase(connection);
       const profile = (await query.storedProfile(connection)) ?? null;
+      if (!profile && (await device.files.safetyCopies.list()).length > 0) {
+        throw new Error('The database has no profile although safety copies exist');
+      }
       state.setState({ profile, housekeeping: await query.housekeeping(connection) });
       await catchUp();
     } catch (error) {
@@ -111,6 +121,13 @@ export function createAppStore(device: Device): AppStore {
       state.setState({ phase, profile: null, wording: await wordingOf(null) });
     }
   }
+
+  const replaceDatabase = () =>
+    inTurn(async () => {
+      await device.database.archiveFile();
+      await prepareDatabase(connection);
+      state.setState({ housekeeping: NO_HOUSEKEEPING, hasSafetyCopyFailed: false });
+    });
 
   async function wake() {
     state.setState({ now: readClock(), textScale: device.textScale() });
@@ -138,5 +155,16 @@ export function createAppStore(device: Device): AppStore {
     };
   }
 
-  return { device, state, now: readClock, read, write, reminders, open, wake, keepAwake };
+  return {
+    device,
+    state,
+    now: readClock,
+    read,
+    write,
+    reminders,
+    open,
+    replaceDatabase,
+    wake,
+    keepAwake,
+  };
 }

@@ -2,7 +2,7 @@ import * as query from '../db/queries';
 import { diaryYears } from '../diary/day';
 import { correctMedicine, switchMedicine } from '../diary/medicineChange';
 import type { Medicine, Settings } from '../diary/model';
-import { checkedProfile, newProfile, type SetupAnswers } from '../diary/profile';
+import { newProfile, type SetupAnswers, validateProfile } from '../diary/profile';
 import { planFrom } from './planAhead';
 import type { AppStore, Turn } from './state';
 
@@ -10,7 +10,7 @@ export const completeSetup = (store: AppStore, answers: SetupAnswers) =>
   store.write(({ now }) => ({ profile: newProfile(answers, now.zone) }));
 
 export const changeSettings = (store: AppStore, settings: Partial<Settings>) =>
-  store.write(({ profile }) => ({ profile: checkedProfile({ ...profile, ...settings }) }));
+  store.write(({ profile }) => ({ profile: validateProfile({ ...profile, ...settings }) }));
 
 const switchTo = async (turn: Turn, next: Medicine) =>
   switchMedicine(next, await planFrom(turn, turn.now.day), turn);

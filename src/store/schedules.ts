@@ -28,7 +28,7 @@ export const saveSchedule = (store: AppStore, draft: ScheduleDraft, answers: Sch
   store.write(async (turn) => {
     const { applied, change } = await outcomeOf(turn, draft, answers);
     refuseUnless(applied, 'planNotApplied');
-    return change;
+    return { ...change, housekeeping: { askIfPlanCurrent: false } };
   });
 
 export const stopPlan = (store: AppStore, scheduleId: string, from: Day) =>
@@ -36,5 +36,8 @@ export const stopPlan = (store: AppStore, scheduleId: string, from: Day) =>
     const ahead = await planFrom(turn, from);
     const schedule = ahead.schedules.find(({ id }) => id === scheduleId);
     refuseUnless(schedule, 'noPlan');
-    return stopSchedule(schedule, from, ahead, turn.now);
+    return {
+      ...stopSchedule(schedule, from, ahead, turn.now),
+      housekeeping: { askIfPlanCurrent: false },
+    };
   });

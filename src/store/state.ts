@@ -21,6 +21,7 @@ export type AppState = {
   revision: number;
   /** The diary could not be read again on a return to the app, or at midnight. */
   stale: boolean;
+  hasSafetyCopyFailed: boolean;
   reminderProblem: ReminderBlock | 'failed' | null;
   nextReminder: WallTime | null;
   testReminderAt: Instant | null;
@@ -50,6 +51,8 @@ export type AppStore = {
   ) => Promise<Change>;
   reminders: ReminderSync;
   open: () => Promise<void>;
+  /** Archives the database file and creates an empty one. The next write sets `phase` to 'open'. */
+  replaceDatabase: () => Promise<void>;
   /** Catches up with the clock, the zone and the phone's settings. */
   wake: () => Promise<void>;
   /** Keeps catching up, on each return to the app and at midnight, until told to stop. */

@@ -86,6 +86,14 @@ export function FactRow(props: { label: string; value: string; spoken?: string }
   );
 }
 
+/** A read-only row with `detail` beneath `label`. */
+export const DetailRow = ({ label, detail }: { label: string; detail: string }) => (
+  <View accessible style={{ padding: SPACE.m }}>
+    <Text variant="strong">{label}</Text>
+    <Hint>{detail}</Hint>
+  </View>
+);
+
 const useStyles = themed((colours) => ({
   row: {
     flexDirection: 'row',

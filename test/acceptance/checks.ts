@@ -1,5 +1,15 @@
+import assert from 'node:assert/strict';
+
 import type { Driver } from './driver';
-import { addReading, addSchedule, setRange, setUp, tapTodaysDose } from './steps';
+import {
+  addReading,
+  addSchedule,
+  exportBackup,
+  setRange,
+  setUp,
+  tapTodaysDose,
+  THURSDAY_NOON,
+} from './steps';
 
 export const CHECKS: Record<string, (app: Driver) => Promise<void>> = {
   async 'a fresh install leads to an empty Today'(app) {
@@ -94,6 +104,47 @@ export const CHECKS: Record<string, (app: Driver) => Promise<void>> = {
     await app.tap('INR');
     await app.seeControl(/^INR 2\.4.*/);
     await app.seeControl(/^INR 2\.6.*/);
+  },
+
+  async 'a file of ten rows, one with a bad date, imports nine'(app) {
+    const dates = ['01', '02', '03', '04', '30', '06', '07', '08', '09', '10'].map(
+      (day) => `2027-02-${day}`,
+    );
+    const text = ['date,dose,unit,inr,comment', ...dates.map((date) => `${date},5,mg,,`)].join(
+      '\n',
+    );
+    await setUp(app);
+    await app.tap('More');
+    await app.tap('Import');
+    await app.tapToPick('Choose a file', { name: 'doses.csv', text });
+    await app.see('Rows: 9 valid, 1 skipped');
+    await app.see('Line 6: “2027-02-30”');
+    await app.tap('Import');
+    const { doses } = JSON.parse(await exportBackup(app));
+    assert.deepEqual(
+      doses.map(({ date }) => date),
+      dates.toSpliced(4, 1),
+    );
+  },
+
+  async 'a backup restores identical records and settings after a reinstall'(app) {
+    await setUp(app, { strength: '5' });
+    await addSchedule(app);
+    await tapTodaysDose(app);
+    await app.tap('INR');
+    await addReading(app, '2.6');
+    await setRange(app, '2.5', '3.5');
+    const text = await exportBackup(app);
+
+    await app.install(THURSDAY_NOON);
+    await app.tap('Restore backup');
+    await app.tapToPick('Choose a file', { name: 'backup.json', text });
+    await app.tap('Restore');
+    await app.tap('Yes, it is current');
+    await app.see(/^Taken at 12:.*/);
+    await app.tap('More');
+    const parseRecords = (json) => ({ ...JSON.parse(json), exportedAt: null });
+    assert.deepEqual(parseRecords(await exportBackup(app)), parseRecords(text));
   },
 
   async 'with permission denied, a banner says so and links to the system settings'(app) {

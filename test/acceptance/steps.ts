@@ -46,3 +46,9 @@ export async function setRange(app: Driver, low, high) {
   await app.type('Upper limit', high);
   await app.tap('Save');
 }
+
+/** Starts on the More tab, and returns the text of the backup file. */
+export async function exportBackup(app: Driver) {
+  await app.tap(/^Export backup: .*/);
+  return app.tapToReceive('Save to a folder');
+}

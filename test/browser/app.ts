@@ -40,6 +40,19 @@ export function browserDriver(page) {
       await page.goto(sample ? `/?sample=${sample}` : '/');
     },
     restart: () => page.reload(),
+    /** Overwrites the stored database file with invalid bytes, and restarts. */
+    async corruptDatabase() {
+      await page.goto('/metadata.json');
+      await page.evaluate(async () => {
+        const { target } = await new Promise(
+          (resolve) => (indexedDB.open('keyval-store').onsuccess = resolve),
+        );
+        const transaction = target.result.transaction('keyval', 'readwrite');
+        transaction.objectStore('keyval').put(new Uint8Array(4096).fill(1), 'database');
+        await new Promise((resolve) => (transaction.oncomplete = resolve));
+      });
+      await page.goto('/');
+    },
     setClock: (now) => setControls({ clockShiftMs: Date.parse(now) - Date.now() }),
     async tap(label) {
       app.taps++;

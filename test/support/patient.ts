@@ -1,10 +1,10 @@
-import * as query from '../../src/db/queries';
 import { addDays, daysIn } from '../../src/diary/day';
 import { createAppStore } from '../../src/store/createStore';
 import { readDay, saveDose } from '../../src/store/doses';
 import { completeSetup } from '../../src/store/profile';
 import { saveReading } from '../../src/store/readings';
 import { saveSchedule } from '../../src/store/schedules';
+import { readDiary } from '../../src/store/transfer/readDiary';
 import { testDevice } from '../stubs/device';
 
 /** A plain number as it is stored. */
@@ -73,7 +73,7 @@ export async function openApp(options = {}) {
         ...more,
       }),
     dose: async (day) => (await readDay(app.store, day)).dose,
-    diary: () => app.store.read(({ db, profile }) => query.wholeDiary(db, profile)),
+    diary: () => app.store.read(readDiary),
     /** The amount as the screens word it. */
     async amountOn(day) {
       const { wording, profile, now } = app.state;

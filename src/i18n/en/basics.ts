@@ -106,6 +106,7 @@ export const basics = {
     noReading: 'This result is no longer in the diary.',
     checkInPast: 'The next check cannot be in the past.',
     checkNotAfterReading: 'The next check must be after the day of this result.',
+    undoExpired: 'This can no longer be undone, because the diary has changed since.',
     notSetUp: 'Finish setting up first.',
   } satisfies Record<RefusalReason, string>,
 };

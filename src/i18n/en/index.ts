@@ -4,8 +4,17 @@ import { plans } from './plans';
 import { readings } from './readings';
 import { reminders } from './reminders';
 import { settings } from './settings';
+import { transfer } from './transfer';
 
-export const en = { ...basics, ...doses, ...plans, ...readings, ...reminders, ...settings };
+export const en = {
+  ...basics,
+  ...doses,
+  ...plans,
+  ...readings,
+  ...reminders,
+  ...settings,
+  ...transfer,
+};
 
 /** Every language has this shape, so a missing text fails the type check. */
 export type Catalogue = typeof en;

@@ -56,5 +56,6 @@ export const settings = {
   more: {
     treatment: 'Treatment',
     settings: 'Settings',
+    data: 'Your data',
   },
 };

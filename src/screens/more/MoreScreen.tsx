@@ -14,6 +14,7 @@ import { Screen } from '../../ui/Screen';
 import { Hint } from '../../ui/Text';
 import { useRoutes } from '../routes';
 import { useProfile } from '../shared/store';
+import { DataSection } from './DataSection';
 
 export function MoreScreen() {
   const { t, f } = useWording();
@@ -63,6 +64,7 @@ export function MoreScreen() {
           />
         </ListBox>
       </Section>
+      <DataSection />
       <Hint>{t.common.disclaimer}</Hint>
     </Screen>
   );

@@ -15,6 +15,7 @@ export function WelcomeScreen({ navigation }: RouteProps<'Welcome'>) {
   const footer = (
     <>
       <Button kind="main" label={t.setup.start} onPress={() => navigation.navigate('SetupDrug')} />
+      <Button label={t.restore.title} onPress={() => navigation.navigate('Restore')} />
     </>
   );
   return (

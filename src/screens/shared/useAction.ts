@@ -1,42 +1,44 @@
 import { useRef } from 'react';
 
 import { Refusal } from '../../diary/refusal';
+import type { Catalogue } from '../../i18n/en';
 import type { AppStore } from '../../store/state';
+import { FileError } from '../../transfer/fileText';
 import { useDialogs } from '../../ui/dialogs';
 import { useWording } from '../../ui/environment';
 import { useAppStore } from './store';
 
-export function useReportFailure() {
+function formatError(error: unknown, t: Catalogue): string {
+  if (error instanceof Refusal) return t.refusals[error.reason];
+  if (error instanceof FileError) return t.fileErrors[error.reason](error.detail);
+  return t.failures.unexpected;
+}
+
+export function useReportFailure(failureTitle?: string) {
   const { t } = useWording();
   const { tell } = useDialogs();
   return (error: unknown) =>
-    tell({
-      title: t.failures.title,
-      message: error instanceof Refusal ? t.refusals[error.reason] : t.failures.unexpected,
-    });
+    tell({ title: failureTitle ?? t.failures.title, message: formatError(error, t) });
 }
 
-/** What an action gives back is shown as a toast, so it gives nothing when it was cancelled. */
-type Work = (store: AppStore) => Promise<string | null | void>;
+/** Returns the text of the success toast, or nothing if it was cancelled or needs no toast. */
+export type Action = (store: AppStore) => Promise<string | null | void> | void;
 
-/**
- * Runs what a tap asks for. A second tap is ignored while the first is at work, and a failure is
- * shown in place of the toast.
- */
-export function useAction() {
+/** Runs one action at a time and ignores calls while it runs. An error is shown in a dialog. */
+export function useAction(failureTitle?: string) {
   const store = useAppStore();
-  const reportFailure = useReportFailure();
-  const busy = useRef(false);
-  return async (work: Work) => {
-    if (busy.current) return;
-    busy.current = true;
+  const reportFailure = useReportFailure(failureTitle);
+  const isRunning = useRef(false);
+  return async (action: Action) => {
+    if (isRunning.current) return;
+    isRunning.current = true;
     try {
-      const toast = await work(store);
+      const toast = await action(store);
       if (toast) store.device.toast(toast);
     } catch (error) {
       await reportFailure(error);
     } finally {
-      busy.current = false;
+      isRunning.current = false;
     }
   };
 }

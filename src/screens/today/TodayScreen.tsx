@@ -8,6 +8,7 @@ import { CheckAndInr } from './CheckAndInr';
 import { LastDose } from './LastDose';
 import { PastDays } from './PastDays';
 import { PlanEndNotice } from './PlanEndNotice';
+import { RestoredPlanPrompt } from './RestoredPlanPrompt';
 import { TodaysDose } from './TodaysDose';
 import { WeekStrip } from './WeekStrip';
 
@@ -19,6 +20,7 @@ export function TodayScreen() {
     <Screen inTabs title={t.tabs.Today} subtitle={f.day(today, 'long')}>
       <Column gap="m">
         {stale && <ReadFailure />}
+        <RestoredPlanPrompt />
         <TodaysDose />
         <LastDose />
         <ReminderBanner />

@@ -76,6 +76,8 @@ export function createReminderSync({
   }
 
   async function syncNotifications(trigger: SyncTrigger) {
+    // An unreadable diary must not cancel the reminders that are already scheduled.
+    if (state.getState().phase !== 'open') return;
     let hasFailed = false;
     // Each call fails separately, so that one rejection does not drop the other reminders.
     const catchFailure = <Result>(call: Promise<Result>) =>

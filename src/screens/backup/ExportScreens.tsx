@@ -1,0 +1,85 @@
+import Lock from 'lucide-react-native/icons/lock';
+import type { ReactNode } from 'react';
+
+import type { AppStore } from '../../store/state';
+import {
+  createBackupFile,
+  createCsvFile,
+  recordBackupTime,
+  saveBackup,
+  saveVerifiedFile,
+} from '../../store/transfer/exportFiles';
+import { Button } from '../../ui/Button';
+import { useDialogs } from '../../ui/dialogs';
+import { useWording } from '../../ui/environment';
+import { ListBox } from '../../ui/layout';
+import { Notice } from '../../ui/Notice';
+import { FactRow } from '../../ui/rows';
+import { Text } from '../../ui/Text';
+import { Page } from '../shared/Page';
+import { type Action, useAction } from '../shared/useAction';
+import { useLastBackupText } from '../shared/useLastBackupText';
+
+type Props = { title: string; saveFile: Action; shareFile: Action; children: ReactNode };
+
+function ExportPage({ title, saveFile, shareFile, children }: Props) {
+  const { t } = useWording();
+  const runAction = useAction();
+  const footer = (
+    <>
+      <Button kind="main" label={t.backup.save} onPress={() => runAction(saveFile)} />
+      <Button label={t.backup.share} onPress={() => runAction(shareFile)} />
+    </>
+  );
+  return (
+    <Page title={title} footer={footer}>
+      {children}
+    </Page>
+  );
+}
+
+export function BackupScreen() {
+  const { t } = useWording();
+  const messages = t.backup;
+  const { confirm } = useDialogs();
+
+  async function shareBackup(store: AppStore) {
+    await store.device.files.share(await createBackupFile(store));
+    // The share sheet resolves the same way when it is cancelled.
+    const question = { title: messages.sharedQuestion, cancelLabel: messages.sharedNo };
+    if (await confirm(question, messages.sharedYes, 'outlined')) await recordBackupTime(store);
+  }
+
+  return (
+    <ExportPage
+      title={messages.title}
+      saveFile={async (store) => ((await saveBackup(store)) ? messages.saved : null)}
+      shareFile={shareBackup}
+    >
+      <Text>{messages.intro}</Text>
+      <ListBox>
+        <FactRow label={messages.last} value={useLastBackupText()} />
+      </ListBox>
+      <Notice glyph={Lock} message={t.common.onlyOnThisPhone} />
+    </ExportPage>
+  );
+}
+
+export function CsvExportScreen() {
+  const messages = useWording().t.backup;
+
+  async function saveCsv(store: AppStore) {
+    const isSaved = await saveVerifiedFile(store, await createCsvFile(store));
+    return isSaved ? messages.csvSaved : null;
+  }
+
+  return (
+    <ExportPage
+      title={messages.csvTitle}
+      saveFile={saveCsv}
+      shareFile={async (store) => store.device.files.share(await createCsvFile(store))}
+    >
+      <Text>{messages.csvIntro}</Text>
+    </ExportPage>
+  );
+}

@@ -1,0 +1,34 @@
+import { startNewDiary } from '../../store/maintenance';
+import { Button } from '../../ui/Button';
+import { useDialogs } from '../../ui/dialogs';
+import { useWording } from '../../ui/environment';
+import { Notice } from '../../ui/Notice';
+import { Screen } from '../../ui/Screen';
+import type { RouteProps } from '../routes';
+import { useAppState } from '../shared/store';
+import { useAction } from '../shared/useAction';
+
+export function RecoveryScreen({ navigation }: RouteProps<'Recovery'>) {
+  const { t } = useWording();
+  const messages = t.recovery;
+  const { confirm } = useDialogs();
+  const runAction = useAction();
+  const isNewer = useAppState(({ phase }) => phase === 'newer');
+
+  const confirmNewDiary = () =>
+    runAction(async (store) => {
+      const question = { title: messages.startNew, message: messages.startNewMessage };
+      if (await confirm(question, t.common.continue)) await startNewDiary(store);
+    });
+
+  const footer = (
+    <Button kind="main" label={t.restore.title} onPress={() => navigation.navigate('Restore')} />
+  );
+  return (
+    <Screen title={messages.title} footer={footer}>
+      <Notice attention message={isNewer ? messages.newer : messages.damaged} />
+      <Button label={t.common.tryAgain} onPress={() => runAction((store) => store.open())} />
+      <Button kind="plain" label={messages.startNew} onPress={confirmNewDiary} />
+    </Screen>
+  );
+}

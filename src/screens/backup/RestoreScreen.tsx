@@ -1,0 +1,63 @@
+import { useState } from 'react';
+
+import type { AppStore } from '../../store/state';
+import { previewRestore, readBackupFile, readSafetyCopy } from '../../store/transfer/restore';
+import { listSafetyCopies } from '../../store/transfer/safetyCopies';
+import type { Backup } from '../../transfer/backup/parseBackup';
+import { Button } from '../../ui/Button';
+import { useWording } from '../../ui/environment';
+import { ListBox, Section } from '../../ui/layout';
+import { LinkRow } from '../../ui/rows';
+import { Text } from '../../ui/Text';
+import { Page } from '../shared/Page';
+import { useAction } from '../shared/useAction';
+import { useLeaveGuard } from '../shared/useLeaveGuard';
+import { useQuery } from '../shared/useQuery';
+import { type RestoreCandidate, RestoreConfirmation } from './RestoreConfirmation';
+
+const readCopies = (store: AppStore) => listSafetyCopies(store.device.files);
+
+async function pickBackup(store: AppStore) {
+  const file = await store.device.files.pick();
+  return file && readBackupFile(file);
+}
+
+export function RestoreScreen() {
+  const { t, f } = useWording();
+  const messages = t.restore;
+  const runAction = useAction(messages.unreadable);
+  const { data: copies = [], failure } = useQuery(readCopies, undefined);
+  const [candidate, setCandidate] = useState<RestoreCandidate | null>(null);
+  const leaveScreen = useLeaveGuard(false, candidate && (() => setCandidate(null)));
+  if (candidate) return <RestoreConfirmation {...candidate} leaveScreen={leaveScreen} />;
+
+  const selectBackup = (loadBackup: (store: AppStore) => Promise<Backup | null>) =>
+    runAction(async (store) => {
+      const backup = await loadBackup(store);
+      if (backup) setCandidate({ backup, plan: await previewRestore(store, backup) });
+    });
+
+  const footer = (
+    <Button kind="main" label={t.csvImport.chooseFile} onPress={() => selectBackup(pickBackup)} />
+  );
+  return (
+    <Page title={messages.title} footer={footer}>
+      <Text>{messages.intro}</Text>
+      {failure}
+      {copies.length > 0 && (
+        <Section title={messages.copies}>
+          <ListBox>
+            {copies.map(({ name, day, time, reason }) => (
+              <LinkRow
+                key={name}
+                label={`${f.day(day, 'date')}, ${f.time(time)}`}
+                detail={messages.copyReasons[reason]}
+                onPress={() => selectBackup((store) => readSafetyCopy(store, name))}
+              />
+            ))}
+          </ListBox>
+        </Section>
+      )}
+    </Page>
+  );
+}

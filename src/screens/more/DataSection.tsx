@@ -1,0 +1,75 @@
+import FileInput from 'lucide-react-native/icons/file-input';
+import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
+import Save from 'lucide-react-native/icons/save';
+import Table from 'lucide-react-native/icons/table';
+import Trash from 'lucide-react-native/icons/trash';
+import Undo from 'lucide-react-native/icons/undo-2';
+
+import { eraseAllData, isBackupOverdue } from '../../store/maintenance';
+import { useDialogs } from '../../ui/dialogs';
+import { useWording } from '../../ui/environment';
+import { ListBox, Section } from '../../ui/layout';
+import { Notice } from '../../ui/Notice';
+import { LinkRow } from '../../ui/rows';
+import { Hint } from '../../ui/Text';
+import { useRoutes } from '../routes';
+import { useAppState } from '../shared/store';
+import { useAction } from '../shared/useAction';
+import { useLastBackupText } from '../shared/useLastBackupText';
+import { useQuery } from '../shared/useQuery';
+
+export function DataSection() {
+  const { t } = useWording();
+  const { navigate } = useRoutes();
+  const { confirm } = useDialogs();
+  const runAction = useAction();
+  const lastBackup = useLastBackupText();
+  const { data: isOverdue } = useQuery(isBackupOverdue, undefined);
+  const undo = useAppState(({ housekeeping }) => housekeeping.undo);
+  const hasSafetyCopyFailed = useAppState((state) => state.hasSafetyCopyFailed);
+
+  const confirmUndo = (title: string) =>
+    runAction(async (store) => {
+      if (!(await confirm({ title, message: t.undoTransfer.message }, t.common.undo))) return null;
+      // Imported on demand, so that opening More does not load zod.
+      const { undoTransfer } = await import('../../store/transfer/restore');
+      await undoTransfer(store);
+      return t.confirming.undone;
+    });
+
+  const confirmErase = () =>
+    runAction(async (store) => {
+      if (!(await confirm({ title: t.erase.question, message: t.erase.message }, t.erase.confirm)))
+        return null;
+      await eraseAllData(store);
+      return t.erase.complete;
+    });
+
+  return (
+    <Section title={t.more.data}>
+      {isOverdue && <Notice message={t.backup.overdue} />}
+      {hasSafetyCopyFailed && <Notice attention message={t.restore.copyFailed} />}
+      <ListBox>
+        <LinkRow
+          glyph={Save}
+          label={t.backup.title}
+          detail={t.common.labelled(t.backup.last, lastBackup)}
+          onPress={() => navigate('Backup')}
+        />
+        <LinkRow glyph={RotateCcw} label={t.restore.title} onPress={() => navigate('Restore')} />
+        <LinkRow glyph={FileInput} label={t.csvImport.title} onPress={() => navigate('Import')} />
+        {undo && (
+          <LinkRow
+            glyph={Undo}
+            label={t.undoTransfer[undo.of]}
+            detail={t.undoTransfer.hint}
+            onPress={() => confirmUndo(t.undoTransfer[undo.of])}
+          />
+        )}
+        <LinkRow glyph={Table} label={t.backup.csvTitle} onPress={() => navigate('CsvExport')} />
+        <LinkRow glyph={Trash} label={t.erase.title} onPress={confirmErase} />
+      </ListBox>
+      <Hint>{t.common.onlyOnThisPhone}</Hint>
+    </Section>
+  );
+}

@@ -1,0 +1,28 @@
+import { dismissPlanPrompt } from '../../store/maintenance';
+import { Button, ButtonRow } from '../../ui/Button';
+import { useWording } from '../../ui/environment';
+import { Notice } from '../../ui/Notice';
+import { useRoutes } from '../routes';
+import { useAppState } from '../shared/store';
+import { useAction } from '../shared/useAction';
+
+/** Stays until the patient confirms the restored plan, or replaces or stops it. */
+export function RestoredPlanPrompt() {
+  const { t } = useWording();
+  const { navigate } = useRoutes();
+  const runAction = useAction();
+  const isVisible = useAppState(({ housekeeping }) => housekeeping.askIfPlanCurrent);
+  if (!isVisible) return null;
+  return (
+    <Notice attention message={t.restore.planPrompt}>
+      <ButtonRow>
+        <Button
+          grows
+          label={t.restore.planIsCurrent}
+          onPress={() => runAction(async (store) => void (await dismissPlanPrompt(store)))}
+        />
+        <Button grows label={t.restore.reviewPlan} onPress={() => navigate('Plan')} />
+      </ButtonRow>
+    </Notice>
+  );
+}

@@ -1,0 +1,55 @@
+import type { OnProgress } from '../../db/saveChange';
+import { refuseUnless } from '../../diary/refusal';
+import { type Backup, parseBackup } from '../../transfer/backup/parseBackup';
+import { planRestore, type RestorePlan } from '../../transfer/backup/planRestore';
+import { decodeUtf8, type InputFile, readFileText } from '../../transfer/fileText';
+import type { AppStore, Turn } from '../state';
+import { readDiary } from './readDiary';
+import { writeSafetyCopy } from './safetyCopies';
+
+export const readBackupFile = async (file: InputFile): Promise<Backup> =>
+  parseBackup(await readFileText(file, 'notBackup'));
+
+/** The size limits do not apply: a copy of the diary must be restorable whatever its size. */
+export async function readSafetyCopy(store: AppStore, name: string): Promise<Backup> {
+  const bytes = await store.device.files.safetyCopies.read(name);
+  return parseBackup(decodeUtf8(bytes, 'notBackup'), Infinity);
+}
+
+const isDatabaseOpen = (store: AppStore) => store.state.getState().phase === 'open';
+
+const readCurrentDiary = async (turn: Turn) => (turn.isSetUp ? readDiary(turn) : null);
+
+/** Assumes that recent doses are kept. */
+export async function previewRestore(store: AppStore, { diary }: Backup): Promise<RestorePlan> {
+  const current = isDatabaseOpen(store) ? await store.read(readCurrentDiary) : null;
+  return planRestore(diary, current, true, store.now());
+}
+
+export async function restoreBackup(
+  store: AppStore,
+  { diary }: Backup,
+  { keepRecentDoses }: { keepRecentDoses: boolean },
+  onProgress?: OnProgress,
+): Promise<void> {
+  if (!isDatabaseOpen(store)) await store.replaceDatabase();
+  await store.write(async (turn) => {
+    const current = await readCurrentDiary(turn);
+    const { change } = planRestore(diary, current, keepRecentDoses, turn.now);
+    const copy = current && (await writeSafetyCopy(store, current, 'restore', turn.now));
+    return {
+      ...change,
+      housekeeping: { ...change.housekeeping, undo: copy ? { of: 'restore', copy } : null },
+    };
+  }, onProgress);
+}
+
+/** Restores the safety copy made before the last import or restore. */
+export const undoTransfer = (store: AppStore) =>
+  store.write(async () => {
+    const { undo } = store.state.getState().housekeeping;
+    refuseUnless(undo, 'undoExpired');
+    const { diary } = await readSafetyCopy(store, undo.copy);
+    const housekeeping = undo.of === 'restore' ? { askIfPlanCurrent: false } : undefined;
+    return { ...diary, removeAll: true, housekeeping };
+  });

@@ -1,0 +1,93 @@
+import type { Files } from '../../device';
+import { type Day, daysBetween } from '../../diary/day';
+import type { Diary } from '../../diary/model';
+import type { Now, Time, WallTime } from '../../diary/time';
+import { serializeBackup } from '../../transfer/backup/serializeBackup';
+import type { AppStore } from '../state';
+import { readDiaryInPages } from './readDiary';
+
+/** Counted per reason, so that a series of imports cannot evict the weekly copies. */
+const MAX_COPY_COUNTS = { weekly: 4, import: 2, restore: 2 };
+const WEEKLY_INTERVAL_DAYS = 7;
+
+/** The sequence number orders the copies, because the clock can be set back. */
+const FILE_NAME = /^(\d+)_(\d{4}-\d\d-\d\d)_(\d\d)(\d\d)_(weekly|import|restore)\.json$/;
+
+export type SafetyCopy = WallTime & {
+  name: string;
+  sequenceNumber: number;
+  reason: keyof typeof MAX_COPY_COUNTS;
+};
+
+function parseFileName(name: string): SafetyCopy[] {
+  const match = FILE_NAME.exec(name);
+  if (!match) return [];
+  const [, sequenceNumber, day, hour, minute, reason] = match;
+  return [
+    {
+      name,
+      sequenceNumber: Number(sequenceNumber),
+      day: day as Day,
+      time: `${hour}:${minute}` as Time,
+      reason: reason as SafetyCopy['reason'],
+    },
+  ];
+}
+
+/** Newest first. */
+export async function listSafetyCopies({ safetyCopies }: Files): Promise<SafetyCopy[]> {
+  const copies = (await safetyCopies.list()).flatMap(parseFileName);
+  return copies.sort((a, b) => b.sequenceNumber - a.sequenceNumber);
+}
+
+/** Returns the file name. Call it inside `store.read` or `store.write`, so that no erase overlaps it. */
+export async function writeSafetyCopy(
+  store: AppStore,
+  diary: Diary,
+  reason: SafetyCopy['reason'],
+  now: Now,
+) {
+  const { files } = store.device;
+  const copies = await listSafetyCopies(files);
+  const sequenceNumber = (copies[0]?.sequenceNumber ?? 0) + 1;
+  const name = `${sequenceNumber}_${now.day}_${now.time.replace(':', '')}_${reason}.json`;
+  await files.safetyCopies.write(name, serializeBackup(diary, now));
+
+  const undoCopyName = store.state.getState().housekeeping.undo?.copy;
+  const evictedCopies = copies
+    .filter((copy) => copy.reason === reason)
+    .slice(MAX_COPY_COUNTS[reason] - 1);
+  for (const copy of evictedCopies) {
+    if (copy.name !== undoCopyName) await files.safetyCopies.remove(copy.name);
+  }
+  return name;
+}
+
+const yieldToEventLoop = () => new Promise((resolve) => setTimeout(resolve, 0));
+
+async function writeWeeklyCopy(store: AppStore): Promise<void> {
+  const { profile, revision } = store.state.getState();
+  if (!profile) return;
+  const lastCopy = (await listSafetyCopies(store.device.files)).find(
+    ({ reason }) => reason === 'weekly',
+  );
+  if (lastCopy && Math.abs(daysBetween(lastCopy.day, store.now().day)) < WEEKLY_INTERVAL_DAYS)
+    return;
+
+  const diary = await readDiaryInPages(profile, async (select) => {
+    await yieldToEventLoop();
+    return store.read(({ db }) => select(db));
+  });
+  if (diary.doses.length === 0 && diary.readings.length === 0) return;
+  await store.read(async ({ now }) => {
+    // A write between two pages makes `diary` inconsistent. The caller retries after each write.
+    if (store.state.getState().revision === revision)
+      await writeSafetyCopy(store, diary, 'weekly', now);
+  });
+}
+
+/** Never rejects: a failure sets `hasSafetyCopyFailed`, which also stops retries until a restart. */
+export async function writeWeeklyCopyIfDue(store: AppStore): Promise<void> {
+  if (store.state.getState().hasSafetyCopyFailed) return;
+  await writeWeeklyCopy(store).catch(() => store.state.setState({ hasSafetyCopyFailed: true }));
+}

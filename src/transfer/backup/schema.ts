@@ -1,0 +1,133 @@
+import * as z from 'zod/mini';
+
+import { exactAmount, WHOLE } from '../../diary/amount';
+import type { Day } from '../../diary/day';
+import { MAX_AMOUNTS } from '../../diary/limits';
+import { FOLLOW_UP_MINUTES, LANGUAGES, REPORT_SECTIONS } from '../../diary/model';
+import { exactInr } from '../../diary/reading';
+import { LONGEST_CYCLE } from '../../diary/schedule';
+import type { Instant, Time } from '../../diary/time';
+import { BACKUP_VERSION } from './version';
+
+/** Gives a validated string its branded type. */
+const castString = <Brand extends string>(schema: z.ZodMiniType<string>) =>
+  schema as z.ZodMiniType<Brand>;
+
+/** The year is bounded so that a schedule cannot generate millennia of doses. */
+const plausibleYear = z.regex(/^(19|2[01])/);
+const day = castString<Day>(z.iso.date().check(plausibleYear));
+const instant = castString<Instant>(z.iso.datetime({ offset: true }).check(plausibleYear));
+const time = castString<Time>(z.iso.time({ precision: -1 }));
+
+const isStorableAmount = (value: number) =>
+  value >= 0 && value * WHOLE <= MAX_AMOUNTS.mg && exactAmount(value) !== null;
+
+const amount = z.number().check(z.refine(isStorableAmount));
+const positiveAmount = amount.check(z.positive());
+const inr = z.number().check(z.refine((value) => typeof exactInr(value) === 'number'));
+const unit = z.enum(['tablet', 'mg']);
+const nonBlankText = z.string().check(z.regex(/\S/));
+const optionalText = z.nullish(z.string());
+
+export const profileSchema = z.object({
+  drugName: nonBlankText,
+  unit,
+  tabletStrengthMg: z.nullish(positiveAmount),
+  targetLow: inr,
+  targetHigh: inr,
+  reminderEnabled: z.boolean(),
+  reminderTime: time,
+  checkReminderEnabled: z.boolean(),
+  timezone: z.string(),
+  highestTablets: z.nullish(positiveAmount),
+  highestMg: z.nullish(positiveAmount),
+  followUpMinutes: z.nullish(z.literal(FOLLOW_UP_MINUTES)),
+  reminderShowsAmount: z.optional(z.boolean()),
+  checkReminderTime: z.optional(time),
+  language: z.nullish(z.enum(LANGUAGES)),
+  patientName: optionalText,
+  treatmentReason: optionalText,
+  emergencyName: optionalText,
+  emergencyPhone: optionalText,
+  clinicPhone: optionalText,
+});
+
+export const doseSchema = z.object({
+  id: nonBlankText,
+  date: day,
+  amount: z.nullable(amount),
+  unit,
+  scheduleId: optionalText,
+  status: z.enum(['planned', 'taken', 'missed']),
+  takenAt: z.nullish(instant),
+  note: optionalText,
+  createdAt: instant,
+  updatedAt: instant,
+  drugName: z.optional(nonBlankText),
+  tabletStrengthMg: z.nullish(positiveAmount),
+  takenAmount: z.nullish(positiveAmount),
+  notTaken: z.optional(z.boolean()),
+  late: z.optional(z.boolean()),
+});
+
+export const scheduleSchema = z.object({
+  id: nonBlankText,
+  startDate: day,
+  endDate: z.nullish(day),
+  // The length is checked first, so that a huge array does not produce an issue per element.
+  cycle: z.pipe(
+    z.array(z.unknown()).check(z.minLength(1), z.maxLength(LONGEST_CYCLE)),
+    z.array(amount),
+  ),
+  createdAt: instant,
+  unit: z.optional(unit),
+  drugName: z.optional(nonBlankText),
+  tabletStrengthMg: z.nullish(positiveAmount),
+  generatedThrough: z.optional(day),
+});
+
+export const readingSchema = z.object({
+  id: nonBlankText,
+  measuredAt: z.union([instant, day]),
+  value: inr,
+  comment: optionalText,
+  createdAt: instant,
+  sign: z.nullish(z.enum(['>', '<'])),
+});
+
+export const appointmentSchema = z.object({
+  id: nonBlankText,
+  date: day,
+  sourceReadingId: optionalText,
+  done: z.boolean(),
+});
+
+export const presetSchema = z.object({
+  id: nonBlankText,
+  periodDays: z.int().check(z.positive(), z.maximum(100_000)),
+  sections: z.pipe(
+    z.array(z.unknown()).check(z.maxLength(REPORT_SECTIONS.length)),
+    z.array(z.enum(REPORT_SECTIONS)),
+  ),
+  headerName: optionalText,
+  periodEnd: z.nullish(day),
+});
+
+/** Records are validated one at a time, so that parsing stops at the first invalid one. */
+const records = z.custom<unknown[]>(Array.isArray);
+
+export const backupSchema = z.object({
+  version: z.literal(BACKUP_VERSION),
+  exportedAt: z.optional(instant),
+  profile: profileSchema,
+  doses: records,
+  schedules: records,
+  readings: records,
+  appointments: records,
+  reportPresets: z.optional(records),
+});
+
+export type BackupProfile = z.infer<typeof profileSchema>;
+export type BackupDose = z.infer<typeof doseSchema>;
+export type BackupSchedule = z.infer<typeof scheduleSchema>;
+export type BackupReading = z.infer<typeof readingSchema>;

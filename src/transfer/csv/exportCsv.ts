@@ -1,0 +1,54 @@
+import Papa from 'papaparse';
+
+import { WHOLE } from '../../diary/amount';
+import { addDays, compareByDate, type Day } from '../../diary/day';
+import { doseState } from '../../diary/dose';
+import type { Diary, Dose, Reading } from '../../diary/model';
+import { formatInrValue } from '../../diary/reading';
+import { EXPORT_HEADER, FORMULA_PATTERN, STATUS_LABELS, UNPLANNED } from './exportFormat';
+
+const EXPORTED_DAYS_AHEAD = 30;
+
+/** Excel decodes a CSV file as UTF-8 only if it starts with this. */
+const BYTE_ORDER_MARK = '\ufeff';
+
+type ExportRow = Partial<Record<(typeof EXPORT_HEADER)[number], string | null>> & { date: Day };
+
+const formatAmount = (amount: number | null) => (amount === null ? null : String(amount / WHOLE));
+
+function createDoseRow(dose: Dose, today: Day): ExportRow {
+  const { date, amount, takenAmount, note } = dose;
+  if (amount === null && takenAmount === null) return { date, comment: note };
+  return {
+    date,
+    dose: formatAmount(takenAmount ?? amount),
+    unit: dose.unit,
+    comment: note,
+    status: dose.late ? 'taken late' : STATUS_LABELS[doseState(dose, today)],
+    taken_at: dose.takenAt,
+    drug: dose.drug,
+    strength_mg: formatAmount(dose.strength),
+    planned_dose: takenAmount === null ? null : (formatAmount(amount) ?? UNPLANNED),
+  };
+}
+
+function createReadingRow({ date, sign, value, comment, measuredAt }: Reading): ExportRow {
+  return { date, inr: `${sign ?? ''}${formatInrValue(value)}`, comment, measured_at: measuredAt };
+}
+
+/** Writes one row per record, so that a dose's note and a reading's comment never share a cell. */
+export function serializeCsv(
+  { doses, readings }: Pick<Diary, 'doses' | 'readings'>,
+  today: Day,
+): string {
+  const lastDay = addDays(today, EXPORTED_DAYS_AHEAD);
+  const data = [
+    ...readings.map(createReadingRow),
+    ...doses.filter(({ date }) => date <= lastDay).map((dose) => createDoseRow(dose, today)),
+  ].sort(compareByDate);
+  const csv = Papa.unparse(
+    { fields: [...EXPORT_HEADER], data },
+    { escapeFormulae: FORMULA_PATTERN },
+  );
+  return `${BYTE_ORDER_MARK}${csv}\r\n`;
+}

@@ -1,0 +1,213 @@
+import { sameQuantity } from '../../diary/amount';
+import { completeChecks } from '../../diary/check';
+import { byDate, compareByDate, type Day, groupByDate } from '../../diary/day';
+import { actualQuantity, hasSameContent, holdsDose, isComing, updated } from '../../diary/dose';
+import { sameSubstance } from '../../diary/drugs';
+import type { Change, Check, Dose, Reading, Stamp } from '../../diary/model';
+import { getReadingKey } from '../../diary/reading';
+import { withAddition } from '../../diary/text';
+import type { ImportedDose, ImportedReading, ImportEntries } from './types';
+
+export type ImportOptions = {
+  /** Applies to past doses that have no status. */
+  markPastTaken: boolean;
+  includeUpcoming: boolean;
+  overwriteDuplicates: boolean;
+};
+
+export const DEFAULT_IMPORT_OPTIONS: ImportOptions = {
+  markPastTaken: true,
+  includeUpcoming: false,
+  overwriteDuplicates: false,
+};
+
+/** The diary's records within the file's date range. */
+export type ExistingRecords = { doses: Dose[]; readings: Reading[]; openChecks: Check[] };
+
+/** A date on which the file and the diary differ. `next` is the result of overwriting. */
+export type Duplicate =
+  | { kind: 'dose'; date: Day; old: Dose; next: Dose }
+  | { kind: 'readings'; date: Day; old: Reading[]; next: Reading[] };
+
+export type ImportPlan = {
+  change: Required<Pick<Change, 'doses' | 'readings' | 'removedReadings' | 'checks'>>;
+  duplicates: Duplicate[];
+  /** Unconfirmed doses from today on, whether or not `includeUpcoming` is set. */
+  upcomingDoses: Dose[];
+  /** Records that the diary already contains. */
+  unchangedCount: number;
+  /** Doses to which `markPastTaken` applies. */
+  pastWithoutStatusCount: number;
+};
+
+function createDose(imported: ImportedDose, markPastTaken: boolean, { now, newId }: Stamp): Dose {
+  const defaultOutcome = markPastTaken && imported.date < now.day ? 'taken' : 'unconfirmed';
+  const outcome = imported.outcome ?? defaultOutcome;
+  return {
+    id: newId(),
+    date: imported.date,
+    amount: imported.amount,
+    drug: imported.drug,
+    unit: imported.unit,
+    strength: imported.strength,
+    scheduleId: null,
+    outcome,
+    takenAt: outcome === 'taken' ? imported.takenAt : null,
+    takenAmount: imported.takenAmount,
+    late: outcome === 'taken' && imported.late,
+    note: imported.note,
+    createdAt: now.instant,
+    updatedAt: now.instant,
+  };
+}
+
+/** A blank cell erases nothing, and a taken dose stays taken. */
+function overwriteDose(old: Dose, incoming: Dose, hasStatus: boolean): Dose {
+  const { updatedAt } = incoming;
+  const note = incoming.note ?? old.note;
+  if (old.outcome === 'taken' && actualQuantity(incoming)?.amount === 0)
+    return { ...old, note, updatedAt };
+
+  const inheritsStrength = incoming.strength === null && sameSubstance(incoming.drug, old.drug);
+  const next = { ...incoming, strength: inheritsStrength ? old.strength : incoming.strength };
+  const [oldQuantity, nextQuantity] = [actualQuantity(old), actualQuantity(next)];
+  const keepsAmounts =
+    next.takenAmount === null &&
+    oldQuantity &&
+    nextQuantity &&
+    sameQuantity(oldQuantity, nextQuantity);
+  const keepsOutcome = old.outcome === 'taken' || (old.outcome === 'notTaken' && !hasStatus);
+  const outcome = keepsOutcome ? old.outcome : incoming.outcome;
+  const timeSource = keepsOutcome && !(outcome === 'taken' && incoming.takenAt) ? old : incoming;
+  return {
+    ...(keepsAmounts ? old : next),
+    id: old.id,
+    outcome,
+    takenAt: timeSource.takenAt,
+    late: timeSource.late,
+    note,
+    createdAt: old.createdAt,
+    updatedAt,
+  };
+}
+
+function planDoses(
+  importedDoses: ImportedDose[],
+  existing: Dose[],
+  options: ImportOptions,
+  stamp: Stamp,
+) {
+  const { now } = stamp;
+  const existingByDate = byDate(existing);
+  const doses: Dose[] = [];
+  const duplicates: Duplicate[] = [];
+  const upcomingDoses: Dose[] = [];
+  let unchangedCount = 0;
+  for (const imported of importedDoses) {
+    const old = existingByDate.get(imported.date);
+    let next = createDose(imported, options.markPastTaken, stamp);
+    const isDuplicate = old && holdsDose(old) && holdsDose(next);
+    if (isDuplicate) {
+      next = overwriteDose(old, next, imported.outcome !== null);
+    } else if (old) {
+      next = updated(
+        holdsDose(next) ? next : old,
+        { note: withAddition(old.note, next.note) },
+        now,
+      );
+    }
+    if (old && hasSameContent(old, next)) {
+      unchangedCount++;
+      continue;
+    }
+    if (isComing(next, now.day) && holdsDose(imported)) {
+      upcomingDoses.push(next);
+      if (!options.includeUpcoming) continue;
+    }
+    if (isDuplicate) duplicates.push({ kind: 'dose', date: old.date, old, next });
+    if (!isDuplicate || options.overwriteDuplicates) doses.push(next);
+  }
+  return { doses, duplicates, upcomingDoses, unchangedCount };
+}
+
+/** Pairs each imported reading of one day with an old one, whose fields fill its blank cells. */
+function overwriteReadings(old: Reading[], imported: ImportedReading[], { now, newId }: Stamp) {
+  const unpaired = [...old];
+  function takeUnpaired(isMatch: (reading: Reading) => boolean) {
+    const index = unpaired.findIndex(isMatch);
+    return index < 0 ? undefined : unpaired.splice(index, 1)[0];
+  }
+  const sameValuePairs = imported.map(({ value, sign }) =>
+    takeUnpaired((reading) => reading.value === value && reading.sign === sign),
+  );
+  return imported.map((reading, index): Reading => {
+    const pair = sameValuePairs[index] ?? unpaired.shift();
+    return {
+      ...reading,
+      id: pair?.id ?? newId(),
+      measuredAt: reading.measuredAt ?? pair?.measuredAt ?? null,
+      comment: reading.comment ?? pair?.comment ?? null,
+      createdAt: pair?.createdAt ?? now.instant,
+    };
+  });
+}
+
+function hasSameReadings(a: ImportedReading[], b: ImportedReading[]): boolean {
+  const joinKeys = (readings: ImportedReading[]) => readings.map(getReadingKey).sort().join();
+  return joinKeys(a) === joinKeys(b);
+}
+
+function planReadings(
+  imported: ImportedReading[],
+  existing: Reading[],
+  options: ImportOptions,
+  stamp: Stamp,
+) {
+  const existingByDate = groupByDate(existing);
+  const readings: Reading[][] = [];
+  const replaced: Reading[][] = [];
+  const duplicates: Duplicate[] = [];
+  let unchangedCount = 0;
+  for (const [date, dayReadings] of groupByDate(imported)) {
+    const old = existingByDate.get(date) ?? [];
+    const next = overwriteReadings(old, dayReadings, stamp);
+    if (old.length === 0) {
+      readings.push(next);
+    } else if (hasSameReadings(old, next) || hasSameReadings(old, dayReadings)) {
+      unchangedCount += old.length;
+    } else {
+      duplicates.push({ kind: 'readings', date, old, next });
+      if (!options.overwriteDuplicates) continue;
+      readings.push(next);
+      replaced.push(old);
+    }
+  }
+  const removedIds = replaced.flat().map(({ id }) => id);
+  return { readings: readings.flat(), removedIds, duplicates, unchangedCount };
+}
+
+/** Used for both the preview and the save. */
+export function planImport(
+  entries: Pick<ImportEntries, 'doses' | 'readings'>,
+  existing: ExistingRecords,
+  options: ImportOptions,
+  stamp: Stamp,
+): ImportPlan {
+  const dosePlan = planDoses(entries.doses, existing.doses, options, stamp);
+  const readingPlan = planReadings(entries.readings, existing.readings, options, stamp);
+  const lastReading = readingPlan.readings.at(-1);
+  const isPastWithoutStatus = ({ outcome, date }: ImportedDose) =>
+    outcome === null && date < stamp.now.day;
+  return {
+    change: {
+      doses: dosePlan.doses,
+      readings: readingPlan.readings,
+      removedReadings: readingPlan.removedIds,
+      checks: lastReading ? completeChecks(existing.openChecks, lastReading.date) : [],
+    },
+    duplicates: [...dosePlan.duplicates, ...readingPlan.duplicates].sort(compareByDate),
+    upcomingDoses: dosePlan.upcomingDoses,
+    unchangedCount: dosePlan.unchangedCount + readingPlan.unchangedCount,
+    pastWithoutStatusCount: entries.doses.filter(isPastWithoutStatus).length,
+  };
+}

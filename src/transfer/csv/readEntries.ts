@@ -1,0 +1,132 @@
+import { sameQuantity } from '../../diary/amount';
+import { compareByDate, type Day } from '../../diary/day';
+import { holdsDose } from '../../diary/dose';
+import { limitsFor } from '../../diary/limits';
+import type { Profile } from '../../diary/model';
+import { withAddition } from '../../diary/text';
+import type { Now } from '../../diary/time';
+import { FileError } from '../fileText';
+import { detectColumns } from './columns';
+import { isExportHeader, unescapeFormula } from './exportFormat';
+import { selectAnticoagulants } from './medicineNames';
+import { AnswerRequiredError, CellError } from './parseCells';
+import { createRowParser, getText, type ParsedRow } from './parseRow';
+import type {
+  CsvTable,
+  ImportAnswers,
+  ImportedDose,
+  ImportEntries,
+  ImportQuestion,
+  SkippedRow,
+} from './types';
+
+export type ReadResult = { question: ImportQuestion } | { entries: ImportEntries };
+
+type NumberedRow = ParsedRow & { line: number };
+
+const MAX_QUOTED_VALUE_LENGTH = 60;
+
+/** Rows with different times are two intakes, so they differ even if their amounts are equal. */
+function isSameDose(a: ImportedDose, b: ImportedDose): boolean {
+  const getQuantity = (dose: ImportedDose) => ({
+    ...dose,
+    amount: dose.takenAmount ?? dose.amount ?? 0,
+  });
+  return (
+    sameQuantity(getQuantity(a), getQuantity(b)) &&
+    a.outcome === b.outcome &&
+    a.takenAt === b.takenAt
+  );
+}
+
+function findConflictingDates(rows: readonly NumberedRow[]): Set<Day> {
+  const firstDoses = new Map<Day, ImportedDose>();
+  const conflictingDates = new Set<Day>();
+  for (const { dose } of rows) {
+    if (!dose || !holdsDose(dose)) continue;
+    const firstDose = firstDoses.get(dose.date);
+    if (!firstDose) firstDoses.set(dose.date, dose);
+    else if (!isSameDose(firstDose, dose)) conflictingDates.add(dose.date);
+  }
+  return conflictingDates;
+}
+
+/** Reduces `rows` to one dose per date. Rows whose doses disagree are skipped whole. */
+function mergeRows(rows: readonly NumberedRow[]) {
+  const conflictingDates = findConflictingDates(rows);
+  const dosesByDate = new Map<Day, ImportedDose>();
+  const readings = [];
+  const conflictingRows: SkippedRow[] = [];
+  for (const { line, dose, reading } of rows) {
+    if (dose && holdsDose(dose) && conflictingDates.has(dose.date)) {
+      conflictingRows.push({ line, reason: 'conflictingDoses', value: dose.date });
+      continue;
+    }
+    if (reading) readings.push(reading);
+    if (!dose) continue;
+    const previous = dosesByDate.get(dose.date);
+    const merged = previous && {
+      ...(holdsDose(previous) ? previous : dose),
+      note: withAddition(previous.note, dose.note),
+    };
+    dosesByDate.set(dose.date, merged ?? dose);
+  }
+  const doses = [...dosesByDate.values()];
+  return {
+    doses: doses.sort(compareByDate),
+    readings: readings.sort(compareByDate),
+    conflictingRows,
+  };
+}
+
+function listMedicineNames({ rows }: CsvTable, drugIndex: number | undefined): string[] {
+  if (drugIndex === undefined) return [];
+  return [...new Set(rows.map(({ cells }) => getText(cells, drugIndex)))].filter(Boolean);
+}
+
+/** Returns the entries of `table`, or the first question that `answers` leaves open. */
+export function readEntries(
+  table: CsvTable,
+  answers: ImportAnswers,
+  profile: Profile,
+  now: Now,
+): ReadResult {
+  const detected = detectColumns(table, limitsFor({ ...profile, unit: 'mg' }, profile).highest);
+  if (!answers.columns && !detected.isCertain) {
+    return { question: { kind: 'columns', detected: detected.columns } };
+  }
+  const columns = answers.columns ?? detected.columns;
+
+  const names = listMedicineNames(table, columns.drug);
+  const anticoagulants = isExportHeader(table.header)
+    ? new Map(names.map((name) => [name, { drug: unescapeFormula(name), strength: null }]))
+    : selectAnticoagulants(names, profile.drug, answers.medicineName);
+  if (!anticoagulants) return { question: { kind: 'medicine', names } };
+
+  const parseRow = createRowParser({ table, columns, anticoagulants, answers, profile, now });
+  const parsedRows: NumberedRow[] = [];
+  const invalidRows: SkippedRow[] = [];
+  for (const { line, cells } of table.rows) {
+    try {
+      const row = parseRow(cells);
+      if (row) parsedRows.push({ line, dose: row.dose, reading: row.reading });
+    } catch (error) {
+      if (error instanceof AnswerRequiredError) {
+        return { question: { kind: error.kind, line, value: error.value } };
+      }
+      if (!(error instanceof CellError)) throw error;
+      invalidRows.push({
+        line,
+        reason: error.reason,
+        value: error.value.slice(0, MAX_QUOTED_VALUE_LENGTH),
+      });
+    }
+  }
+
+  if (parsedRows.length === 0 && invalidRows.length === 0) throw new FileError('noRows');
+  const { doses, readings, conflictingRows } = mergeRows(parsedRows);
+  const skippedRows = [...invalidRows, ...conflictingRows].sort((a, b) => a.line - b.line);
+  const ignoredMedicines = names.filter((name) => !anticoagulants.has(name));
+  const validRowCount = parsedRows.length - conflictingRows.length;
+  return { entries: { columns, doses, readings, validRowCount, skippedRows, ignoredMedicines } };
+}

@@ -1,0 +1,45 @@
+const MAX_FILE_BYTES = 20 * 1024 * 1024;
+export const MAX_ROW_COUNT = 100_000;
+
+export type FileErrorReason =
+  | 'tooLarge'
+  | 'tooManyRows'
+  | 'notUtf8'
+  | 'noRows'
+  | 'unclosedQuote'
+  | 'notBackup'
+  | 'unsupportedVersion'
+  | 'invalidField'
+  | 'duplicateDose'
+  | 'readBackMismatch';
+
+/** A whole file is rejected. `detail` is the line number, field path or value that caused it. */
+export class FileError extends Error {
+  readonly reason: FileErrorReason;
+  readonly detail: string;
+
+  constructor(reason: FileErrorReason, detail: string | number = '') {
+    super(`File rejected: reason=${reason} detail=${detail}`);
+    this.reason = reason;
+    this.detail = String(detail);
+  }
+}
+
+export type InputFile = { size: number; bytes: () => Promise<Uint8Array> };
+
+/** Throws `FileError(invalidReason)` if `bytes` is not valid UTF-8. */
+export function decodeUtf8(bytes: Uint8Array, invalidReason: FileErrorReason): string {
+  try {
+    return new TextDecoder('utf-8', { fatal: true }).decode(bytes);
+  } catch {
+    throw new FileError(invalidReason);
+  }
+}
+
+export async function readFileText(
+  file: InputFile,
+  invalidReason: FileErrorReason,
+): Promise<string> {
+  if (file.size > MAX_FILE_BYTES) throw new FileError('tooLarge');
+  return decodeUtf8(await file.bytes(), invalidReason);
+}

@@ -1,0 +1,153 @@
+import { daysIn } from '../../src/diary/day';
+import { confirmDose } from '../../src/store/doses';
+import { setNextCheck } from '../../src/store/readings';
+import { createCsvFile } from '../../src/store/transfer/exportFiles';
+import { undoTransfer } from '../../src/store/transfer/restore';
+import { createPatientWithPlan, patient } from '../support/patient';
+import { CSV_HEADER, importCsv, previewCsv } from '../support/transfer';
+
+const createCsv = (...rows) => [`${CSV_HEADER},status`, ...rows].join('\n');
+
+test.each([
+  ['2027-03-03,5,mg,,,', {}, 'Taken'],
+  ['2027-03-03,5,mg,,,', { markPastTaken: false }, 'Missed'],
+  ['2027-03-03,5,mg,,,not taken', {}, 'Not taken'],
+  ['2027-03-03,5,mg,,,yes', { markPastTaken: false }, 'Taken'],
+  ['2027-03-03,0,mg,,,', {}, 'Skip'],
+  ['2027-03-04,5,mg,,,', { includeUpcoming: true }, 'Planned'],
+  ['2027-03-04,5,mg,,,taken', {}, 'Taken'],
+])('the row %s with options %j is imported as %s', async (row, options, expectedState) => {
+  const app = await patient();
+  await importCsv(app, createCsv(row), options);
+  expect(await app.stateOn(row.slice(0, 10))).toBe(expectedState);
+});
+
+test('doses from today on are listed apart and left out by default', async () => {
+  const plan = await previewCsv(
+    await patient(),
+    createCsv('2027-03-04,5,mg,,,', '2027-03-05,5,mg,,,'),
+  );
+  expect(plan).toMatchObject({
+    upcomingDoses: [{ date: '2027-03-04' }, { date: '2027-03-05' }],
+    change: { doses: [] },
+  });
+});
+
+describe('a date that the diary already has', () => {
+  const overwrite = { overwriteDuplicates: true };
+  let app;
+  beforeEach(async () => {
+    app = await patient({ unit: 'mg' });
+    await app.enter('2027-03-04', 5, { note: 'With food' });
+    await confirmDose(app.store, '2027-03-04');
+    await app.addInr('2027-03-04', 2.5, { time: '09:00', comment: 'Lab' });
+    await app.returnAt('2027-03-06T12:00Z');
+  });
+
+  test('is skipped by default', async () => {
+    const expected = await app.diary();
+    await importCsv(app, createCsv('2027-03-04,4,mg,3.1,,'));
+    expect(await app.diary()).toEqual(expected);
+  });
+
+  test('is previewed with its old and new values', async () => {
+    expect((await previewCsv(app, createCsv('2027-03-04,4,mg,3.1,,'))).duplicates).toMatchObject([
+      { old: { amount: 50_000 }, next: { amount: 40_000 } },
+      { old: [{ value: 250 }], next: [{ value: 310 }] },
+    ]);
+  });
+
+  test('keeps its notes and times when overwritten by a row without them', async () => {
+    await importCsv(app, createCsv('2027-03-04,4,mg,3.1,,'), overwrite);
+    expect(await app.diary()).toMatchObject({
+      doses: [{ amount: 40_000, note: 'With food', takenAt: '2027-03-04T12:00:00.000+00:00' }],
+      readings: [{ value: 310, comment: 'Lab', measuredAt: expect.stringContaining('T09:00') }],
+    });
+  });
+
+  test.each(['2027-03-04,0,mg,,,', '2027-03-04,5,mg,,,not taken', '2027-03-04,,,3.1,,'])(
+    'stays taken when overwritten by %s',
+    async (row) => {
+      await importCsv(app, createCsv(row), overwrite);
+      expect(await app.dose('2027-03-04')).toMatchObject({ amount: 50_000, outcome: 'taken' });
+    },
+  );
+});
+
+test('a far date of an open-ended plan counts as a duplicate', async () => {
+  const app = await createPatientWithPlan();
+  await importCsv(app, createCsv('2028-01-01,2,mg,,,'), { includeUpcoming: true });
+  expect(await app.amountOn('2028-01-01')).toBe('1 tablet');
+});
+
+test.each([false, true])(
+  'the same file twice adds nothing, with overwriteDuplicates=%s',
+  async (overwriteDuplicates) => {
+    const app = await patient();
+    const csv = createCsv(
+      '2027-03-01,5,mg,3.3,meter,',
+      '2027-03-01,,,2.5,lab,',
+      '2027-03-02,,,,Nosebleed,',
+    );
+    await importCsv(app, csv);
+    const expected = await app.diary();
+    await importCsv(app, csv, { overwriteDuplicates });
+    expect(await app.diary()).toEqual(expected);
+  },
+);
+
+test('an imported reading completes the check that was due', async () => {
+  const app = await patient();
+  await setNextCheck(app.store, '2027-03-04');
+  await importCsv(app, createCsv('2027-03-04,,,2.5,,'));
+  expect(app.state.overview.check).toBeUndefined();
+});
+
+test('a long import reports increasing progress', async () => {
+  const rows = daysIn({ from: '2016-01-01', to: '2026-12-13' }).map((day) => `${day},5,mg,,,`);
+  const fractions = [];
+  await importCsv(await patient(), createCsv(...rows), {}, (fraction) => fractions.push(fraction));
+  expect(fractions).toEqual([0.5, 1]);
+});
+
+test('undo restores the diary from before the import, also after a restart', async () => {
+  const app = await createPatientWithPlan();
+  const expected = await app.diary();
+  await importCsv(app, createCsv('2027-03-01,5,mg,2.5,,', '2027-03-05,2,mg,,,'), {
+    includeUpcoming: true,
+    overwriteDuplicates: true,
+  });
+  await app.restart();
+  await undoTransfer(app.store);
+  expect(await app.diary()).toEqual(expected);
+});
+
+test('undo is rejected after the next change', async () => {
+  const app = await createPatientWithPlan();
+  await importCsv(app, createCsv('2027-03-01,5,mg,,,'));
+  await confirmDose(app.store, '2027-03-04');
+  await expect(undoTransfer(app.store)).rejects.toMatchObject({ reason: 'undoExpired' });
+});
+
+describe('the CSV export', () => {
+  const exportLines = async (app) => (await createCsvFile(app.store)).text.trimEnd().split('\r\n');
+
+  test('starts with a byte-order mark and the five import columns', async () => {
+    const [header] = await exportLines(await createPatientWithPlan());
+    expect(header).toBe(
+      `\ufeff${CSV_HEADER},status,taken_at,measured_at,drug,strength_mg,planned_dose`,
+    );
+  });
+
+  test('ends 30 days ahead', async () => {
+    expect((await exportLines(await createPatientWithPlan())).at(-1)).toBe(
+      '2027-04-03,1,tablet,,,planned,,,Warfarin,5,',
+    );
+  });
+
+  test('escapes a comment that a spreadsheet would evaluate', async () => {
+    const app = await patient();
+    await app.addInr('2027-03-04', 2.5, { comment: '=1+1' });
+    expect((await exportLines(app))[1]).toBe(`2027-03-04,,,2.5,"'=1+1",,,,,,`);
+  });
+});

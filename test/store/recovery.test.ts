@@ -1,0 +1,77 @@
+import { readFileSync, writeFileSync } from 'node:fs';
+
+import { startNewDiary } from '../../src/store/maintenance';
+import { writeWeeklyCopyIfDue } from '../../src/store/transfer/safetyCopies';
+import { testDatabase } from '../stubs/database';
+import { createPatientWithPlan } from '../support/patient';
+import { setUpTempDirectory } from '../support/tempDirectory';
+import { createBackupText, restoreText } from '../support/transfer';
+
+const PAGE_SIZE = 4096;
+const USER_VERSION_LOW_BYTE = 63;
+
+const resolveTempPath = setUpTempDirectory();
+
+/** Builds a diary on disk, rewrites its file with `modifyFile`, and restarts the app. */
+async function restartWithModifiedFile(modifyFile) {
+  const path = resolveTempPath('diary.sqlite');
+  const app = await createPatientWithPlan({ path });
+  await app.plan([2], { from: '2020-01-01', to: '2020-12-31', pastTaken: true });
+  await writeWeeklyCopyIfDue(app.store);
+  const diary = await app.diary();
+  const backupText = await createBackupText(app);
+  await app.store.reminders.waitUntilIdle();
+  app.device.database.open().close();
+
+  const modifiedBytes = modifyFile(readFileSync(path));
+  writeFileSync(path, modifiedBytes);
+  app.device.database = testDatabase(path);
+  await app.restart();
+  return { app, path, diary, backupText, modifiedBytes };
+}
+
+describe.each([
+  ['damaged', (bytes) => bytes.fill(0xff, 0, 100)],
+  ['newer', (bytes) => bytes.fill(99, USER_VERSION_LOW_BYTE, USER_VERSION_LOW_BYTE + 1)],
+])('a %s database', (phase, modifyFile) => {
+  test('opens the recovery phase instead of an empty diary', async () => {
+    const { app } = await restartWithModifiedFile(modifyFile);
+    expect(app.state.phase).toBe(phase);
+  });
+
+  test('keeps the scheduled reminders', async () => {
+    const { app } = await restartWithModifiedFile(modifyFile);
+    await app.store.wake();
+    expect(await app.listPending('dose')).toHaveLength(30);
+  });
+
+  test('can be replaced by a backup', async () => {
+    const { app, diary, backupText } = await restartWithModifiedFile(modifyFile);
+    await restoreText(app, backupText);
+    await app.restart();
+    expect(await app.diary()).toEqual(diary);
+  });
+
+  test('is archived unchanged when a new diary is started', async () => {
+    const { app, path, modifiedBytes } = await restartWithModifiedFile(modifyFile);
+    await startNewDiary(app.store);
+    expect(app.state).toMatchObject({ phase: 'open', profile: null });
+    expect(readFileSync(`${path}.archived`).equals(modifiedBytes)).toBe(true);
+  });
+});
+
+test('an empty database file beside safety copies opens the recovery phase', async () => {
+  const { app } = await restartWithModifiedFile(() => '');
+  expect(app.state.phase).toBe('damaged');
+});
+
+test('corruption in a page that start-up does not read opens the recovery phase when it is read', async () => {
+  const { app } = await restartWithModifiedFile((bytes) => {
+    // A table row stores the amount 20000 (0x4e20) directly after its date.
+    const pageStart = Math.floor(bytes.indexOf('2020-07-01\x4e\x20') / PAGE_SIZE) * PAGE_SIZE;
+    return bytes.fill(0xff, pageStart, pageStart + PAGE_SIZE);
+  });
+  expect(app.state.phase).toBe('open');
+  await expect(app.diary()).rejects.toThrow('malformed');
+  expect(app.state.phase).toBe('damaged');
+});

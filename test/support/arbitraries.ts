@@ -1,0 +1,163 @@
+import * as fc from 'fast-check';
+
+import { addDays, compareByDate } from '../../src/diary/day';
+import { LANGUAGES, REPORT_SECTIONS } from '../../src/diary/model';
+
+/** The default date of the test clock. */
+const TODAY = '2027-03-04';
+
+const createRecord = (fields) => fc.record(fields, { noNullPrototype: true });
+const createDay = (min, max) => fc.integer({ min, max }).map((offset) => addDays(TODAY, offset));
+const padTwoDigits = (value) => String(value).padStart(2, '0');
+
+const time = fc.tuple(fc.nat(23), fc.nat(59)).map((parts) => parts.map(padTwoDigits).join(':'));
+const isoTime = fc
+  .tuple(
+    time,
+    fc.constantFrom(':00.000', ':59.123'),
+    fc.constantFrom('Z', '+00:00', '+05:45', '-08:00'),
+  )
+  .map((parts) => `T${parts.join('')}`);
+const instant = fc.tuple(createDay(-400, -3), isoTime).map((parts) => parts.join(''));
+
+const text = fc
+  .array(
+    fc.oneof(
+      fc.string({ unit: 'grapheme', maxLength: 6 }),
+      fc.constantFrom(
+        '=1+1',
+        "'",
+        '"',
+        ',',
+        ';',
+        '\n',
+        '\t',
+        '-',
+        '@',
+        'n/a',
+        '8',
+        '<b>',
+        '\\',
+        '[',
+      ),
+    ),
+    { minLength: 1, maxLength: 4 },
+  )
+  .map((parts) => parts.join('').trim())
+  .filter(Boolean);
+const optionalText = fc.option(text);
+
+const positiveAmount = fc.oneof(
+  fc.integer({ min: 1, max: 40_000 }),
+  fc.constantFrom(2500, 10_000, 12_500),
+);
+const amount = fc.oneof(positiveAmount, fc.constant(0));
+
+const medicineFields = {
+  drug: fc.oneof(fc.constantFrom('Warfarin', 'Sintrom'), text),
+  unit: fc.constantFrom('tablet', 'mg'),
+  strength: fc.option(positiveAmount),
+};
+
+const profile = createRecord({
+  ...medicineFields,
+  targetLow: fc.integer({ min: 50, max: 300 }),
+  targetHigh: fc.integer({ min: 301, max: 1000 }),
+  highestTablets: fc.option(fc.integer({ min: 40_000, max: 400_000 })),
+  highestMg: fc.option(fc.integer({ min: 40_000, max: 20_000_000 })),
+  reminderEnabled: fc.boolean(),
+  reminderTime: time,
+  followUpMinutes: fc.constantFrom(null, 30, 60, 120),
+  reminderShowsAmount: fc.boolean(),
+  checkReminderEnabled: fc.boolean(),
+  checkReminderTime: time,
+  language: fc.constantFrom(null, ...LANGUAGES),
+  patientName: optionalText,
+  treatmentReason: optionalText,
+  emergencyName: optionalText,
+  emergencyPhone: optionalText,
+  clinicPhone: optionalText,
+  timezone: fc.constantFrom('Europe/London', 'Mars/Olympus_Mons'),
+});
+
+/** Clears the fields that the generated outcome and amounts rule out. */
+function normalizeDose({ takenTime, ...dose }) {
+  const takenAmount = dose.takenAmount === dose.amount ? null : dose.takenAmount;
+  const isPast = dose.date < addDays(TODAY, -2);
+  if (isPast && dose.outcome === 'taken' && (takenAmount ?? dose.amount)) {
+    return { ...dose, takenAmount, takenAt: takenTime && dose.date + takenTime };
+  }
+  return {
+    ...dose,
+    outcome: isPast && dose.outcome === 'notTaken' && dose.amount ? 'notTaken' : 'unconfirmed',
+    takenAt: null,
+    takenAmount: null,
+    late: false,
+    note: dose.note ?? (dose.amount === null ? 'Nosebleed' : null),
+  };
+}
+
+const dose = createRecord({
+  ...medicineFields,
+  id: fc.uuid(),
+  date: createDay(-400, 30),
+  amount: fc.option(amount),
+  scheduleId: fc.option(fc.uuid()),
+  outcome: fc.constantFrom('taken', 'unconfirmed', 'notTaken'),
+  takenTime: fc.option(isoTime),
+  takenAmount: fc.option(positiveAmount, { freq: 2 }),
+  late: fc.boolean(),
+  note: optionalText,
+  createdAt: instant,
+  updatedAt: instant,
+}).map(normalizeDose);
+
+const schedule = createRecord({
+  ...medicineFields,
+  id: fc.uuid(),
+  startDate: createDay(-60, -20),
+  endDate: fc.option(createDay(0, 20)),
+  cycle: fc.array(amount, { minLength: 1, maxLength: 28 }),
+  generatedThrough: createDay(-20, 0),
+  createdAt: instant,
+});
+
+const reading = createRecord({
+  id: fc.uuid(),
+  date: createDay(-12, -3),
+  measuredAt: fc.option(isoTime),
+  value: fc.integer({ min: 50, max: 1000 }),
+  sign: fc.constantFrom(null, '>', '<'),
+  comment: optionalText,
+  createdAt: instant,
+}).map((fields) => ({
+  ...fields,
+  measuredAt: fields.measuredAt && fields.date + fields.measuredAt,
+}));
+
+const check = createRecord({
+  id: fc.uuid(),
+  date: createDay(-50, 50),
+  sourceReadingId: fc.option(fc.uuid()),
+  done: fc.boolean(),
+});
+
+const preset = createRecord({
+  id: fc.uuid(),
+  periodDays: fc.integer({ min: 1, max: 30_000 }),
+  periodEnd: fc.option(createDay(-50, 0)),
+  sections: fc.subarray([...REPORT_SECTIONS]),
+  headerName: optionalText,
+});
+
+const createList = (record, key, maxLength) =>
+  fc.uniqueArray(record, { selector: (item) => item[key], maxLength, size: 'max' });
+
+export const arbitraryDiary = createRecord({
+  profile,
+  doses: createList(dose, 'date', 30).map((doses) => doses.sort(compareByDate)),
+  schedules: createList(schedule, 'id', 2),
+  readings: createList(reading, 'id', 10),
+  checks: createList(check, 'id', 3),
+  presets: createList(preset, 'id', 2),
+});

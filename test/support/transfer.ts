@@ -1,0 +1,29 @@
+import { createBackupFile } from '../../src/store/transfer/exportFiles';
+import { previewImport, readCsvFile, saveImport } from '../../src/store/transfer/importCsv';
+import { readBackupFile, restoreBackup } from '../../src/store/transfer/restore';
+import { DEFAULT_IMPORT_OPTIONS } from '../../src/transfer/csv/planImport';
+import { readEntries } from '../../src/transfer/csv/readEntries';
+import { fileOf } from '../stubs/files';
+
+export const CSV_HEADER = 'date,dose,unit,inr,comment';
+
+export async function readCsv(app, content, answers = {}) {
+  const now = app.store.now();
+  return readEntries(await readCsvFile(fileOf(content), now.zone), answers, app.state.profile, now);
+}
+
+async function createImportRequest(app, content, { answers, ...options } = {}) {
+  const { entries } = await readCsv(app, content, answers);
+  return { entries, options: { ...DEFAULT_IMPORT_OPTIONS, ...options } };
+}
+
+export const previewCsv = async (app, content, options) =>
+  previewImport(app.store, await createImportRequest(app, content, options));
+
+export const importCsv = async (app, content, options, onProgress) =>
+  saveImport(app.store, await createImportRequest(app, content, options), onProgress);
+
+export const createBackupText = async (app) => (await createBackupFile(app.store)).text;
+
+export const restoreText = async (app, content, keepRecentDoses = true) =>
+  restoreBackup(app.store, await readBackupFile(fileOf(content)), { keepRecentDoses });

@@ -1,0 +1,175 @@
+import { readFileSync } from 'node:fs';
+
+import { readCsvFile } from '../../src/store/transfer/importCsv';
+import { patient } from '../support/patient';
+import { CSV_HEADER, readCsv } from '../support/transfer';
+
+let app;
+beforeAll(async () => {
+  app = await patient();
+});
+
+const readValidCsv = async (content, answers) => (await readCsv(app, content, answers)).entries;
+
+test.each([
+  ['tabs and CR line endings', 'date\tdose\tunit\tinr\r2026-03-04\t2,5\tmg\t2,8\r'],
+  ['a sep= line', '\ufeffsep=;\r\ndate;dose;unit;inr\r\n2026-03-04;2,5;mg;2,8'],
+  [
+    'title rows with a date',
+    'My diary\nPrinted,2026-04-01\n\nDATE,Dose [mg],INR value\n2026-03-04,2.5,2.8',
+  ],
+  ['a header sorted below the data', '2026-03-04,2.5,2.8\ndate,dose_mg,inr'],
+  ['a repeated header', 'date,dose (mg),inr\n2026-03-04,2.5,2.8\ndate,dose (mg),inr'],
+  ['a weekday column', 'Day,Test date,Warfarin (mg),INR,Target INR\nWed,2026-03-04,2.5,2.8,2.5'],
+  ['Spanish headers', 'Fecha;Dosis diaria;Unidad;Valor INR\n2026-03-04;2,5;miligramos;2,8'],
+  ['Italian headers', 'Data;Dosaggio;Unità;INR\n2026-03-04;2,5;milligrammi;2,8'],
+  ['German headers', 'Tag;Dosis in mg;INR-Wert\n2026-03-04;2,5;2,8'],
+  ['French headers', 'Date;Posologie;Unité;Résultat INR\n2026-03-04;2,5;milligrammes;2,8'],
+  ['Portuguese headers', 'Data;Dosagem;Unidade;RNI\n2026-03-04;2,5;miligramas;2,8'],
+  ['Dutch headers', 'Datum;Dosering;Eenheid;INR-waarde\n2026-03-04;2,5;milligram;2,8'],
+])('a file with %s is read like a clean one', async (_name, content) => {
+  expect(await readValidCsv(content)).toMatchObject({
+    doses: [{ date: '2026-03-04', amount: 25_000, unit: 'mg' }],
+    readings: [{ date: '2026-03-04', value: 280 }],
+    skippedRows: [],
+  });
+});
+
+test.each([
+  ['no header', '2026-03-04;2,5;2,8'],
+  ['unknown headers', 'Päivä;Annos;Tulos\n2026-03-04;2,5;2,8'],
+  ['an unknown dose header', 'Date;Blood thinner;INR\n2026-03-04;2,5;2,8'],
+  ['a weekly dose header', 'Date;Dose (mg/week);INR\n2026-03-04;2,5;2,8'],
+  ['two dose columns', 'Date;Dose;INR;Dose\n2026-03-04;2,5;2,8;1'],
+])('a file with %s needs chosen columns', async (_name, content) => {
+  expect((await readCsv(app, content)).question.kind).toBe('columns');
+  expect(
+    await readValidCsv(content, { columns: { date: 0, dose: 1, inr: 2 }, unit: 'mg' }),
+  ).toMatchObject({
+    doses: [{ amount: 25_000 }],
+    readings: [{ value: 280 }],
+    skippedRows: [],
+  });
+});
+
+test('a dose column named after another drug records that drug', async () => {
+  expect((await readValidCsv('Fecha,Sintrom (mg)\n2026-03-04,2')).doses).toMatchObject([
+    { drug: 'Sintrom' },
+  ]);
+});
+
+test.each([
+  [{}, 'unit'],
+  [{ unit: 'tablet' }, 'strength'],
+  [{ unit: 'mg' }, undefined],
+  [{ unit: 'tablet', strength: null }, undefined],
+])('doses without a unit and the answers %j raise the question %s', async (answers, kind) => {
+  expect((await readCsv(app, 'date,dose\n2026-03-04,1', answers)).question?.kind).toBe(kind);
+});
+
+test('line numbers count empty lines and line breaks inside quotes', async () => {
+  const { skippedRows } = await readValidCsv(
+    `${CSV_HEADER}\n\n2026-03-04,5,mg,,"a\nb"\nbad,5,mg,,`,
+  );
+  expect(skippedRows).toEqual([{ line: 5, reason: 'dateInvalid', value: 'bad' }]);
+});
+
+test.each([
+  ['2026-03-04,5,mg,2,8', 'splitDecimal'],
+  ['2026-03-04,5,mg,2,8,', 'splitDecimal'],
+  ['2026-03-04,2,5,mg,,', 'splitDecimal'],
+  ['2026-03-04;5;mg;;', 'dateInvalid'],
+])('the misaligned row %s is skipped as %s', async (row, reason) => {
+  expect(await readValidCsv(`${CSV_HEADER}\n${row}`)).toMatchObject({
+    validRowCount: 0,
+    skippedRows: [{ reason }],
+  });
+});
+
+test('the same dose twice on a day is one dose with both notes', async () => {
+  const { doses } = await readValidCsv(`${CSV_HEADER}\n2026-03-04,5,mg,,a\n2026-03-04,5.0,mg,,b`);
+  expect(doses).toMatchObject([{ amount: 50_000, note: 'a; b' }]);
+});
+
+test.each([
+  ['is empty', '', 'noRows'],
+  ['has only a header', CSV_HEADER, 'noRows'],
+  ['has only dates', `${CSV_HEADER}\n2026-03-04,,,,`, 'noRows'],
+  ['is UTF-16', Buffer.from(`${CSV_HEADER}\n2026-03-04,5,mg,,`, 'utf16le'), 'notUtf8'],
+  ['is a workbook', Uint8Array.of(0x50, 0x4b, 3, 4, 20, 0, 0xff), 'notUtf8'],
+  [
+    'has an unclosed quote',
+    `${CSV_HEADER}\n2026-03-04,5,mg,,"a\n2026-03-05,5,mg,,`,
+    'unclosedQuote',
+  ],
+  ['has 100,001 rows', `date,inr${'\n2026-03-04,2'.repeat(100_001)}`, 'tooManyRows'],
+])('a file that %s is rejected', async (_name, content, reason) => {
+  await expect(readCsv(app, content)).rejects.toMatchObject({ reason });
+});
+
+test('a file of 100,000 rows is accepted', async () => {
+  expect((await readValidCsv(`date,inr${'\n2026-03-04,2'.repeat(100_000)}\n`)).validRowCount).toBe(
+    100_000,
+  );
+});
+
+test('a file over 20 MB is rejected without being read', async () => {
+  const file = {
+    size: 20 * 1024 * 1024 + 1,
+    bytes: () => Promise.reject(new Error('bytes() was called')),
+  };
+  await expect(readCsvFile(file, 'UTC')).rejects.toMatchObject({ reason: 'tooLarge' });
+});
+
+describe('an export of MedTimer', () => {
+  const sample = readFileSync('test/fixtures/import/medtimer.csv', 'utf8');
+
+  test("keeps the exporting phone's dates and times in another zone", async () => {
+    expect((await readValidCsv(sample)).doses[1]).toMatchObject({
+      date: '2026-03-03',
+      takenAt: '2026-03-04T00:20:00.000-05:00',
+      late: true,
+    });
+  });
+
+  test.each(['late; out for dinner', '"late" again', 'two\nlines'])(
+    'keeps the unquoted note %j',
+    async (note) => {
+      expect((await readValidCsv(sample.replace('late; out for dinner', note))).doses[1].note).toBe(
+        note,
+      );
+    },
+  );
+
+  test('takes the tablet strength from the medicine name', async () => {
+    const { doses } = await readValidCsv(sample.replace('Warfarin;5 mg', 'Warfarin 3mg;2 tablets'));
+    expect(doses[0]).toMatchObject({
+      drug: 'Warfarin',
+      unit: 'tablet',
+      amount: 20_000,
+      strength: 30_000,
+    });
+  });
+
+  test.each([
+    ['no name is known', sample.replaceAll('Warfarin', 'Thinner'), ['Vitamin D', 'Thinner']],
+    [
+      'two names may be two strengths',
+      sample.replace('Warfarin', 'Warfarin blue'),
+      ['Vitamin D', 'Warfarin blue', 'Warfarin'],
+    ],
+  ])('asks for the anticoagulant if %s', async (_name, content, names) => {
+    expect((await readCsv(app, content)).question).toEqual({ kind: 'medicine', names });
+  });
+
+  test('imports only the chosen medicine', async () => {
+    const entries = await readValidCsv(sample.replaceAll('Warfarin', 'Thinner'), {
+      medicineName: 'Thinner',
+    });
+    expect(entries).toMatchObject({
+      validRowCount: 3,
+      skippedRows: [],
+      ignoredMedicines: ['Vitamin D'],
+    });
+  });
+});

@@ -1,0 +1,160 @@
+import { readFileSync } from 'node:fs';
+
+import * as fc from 'fast-check';
+
+import { holdsDose } from '../../src/diary/dose';
+import { getReadingKey } from '../../src/diary/reading';
+import { createCsvFile } from '../../src/store/transfer/exportFiles';
+import { readBackupFile, restoreBackup } from '../../src/store/transfer/restore';
+import { FileError } from '../../src/transfer/fileText';
+import { fileOf } from '../stubs/files';
+import { arbitraryDiary } from '../support/arbitraries';
+import { createPatientWithPlan, openApp, patient } from '../support/patient';
+import { createBackupText, importCsv, readCsv, restoreText } from '../support/transfer';
+
+const checkProperty = (arbitrary, numRuns, predicate) =>
+  fc.assert(fc.asyncProperty(arbitrary, predicate), { seed: 2027, numRuns });
+
+async function openWithDiary(diary) {
+  const app = await openApp();
+  await app.store.write(() => diary);
+  return app;
+}
+
+test('backup then restore gives an identical diary', () =>
+  checkProperty(arbitraryDiary, 60, async (diary) => {
+    const source = await openWithDiary(diary);
+    const target = await openApp();
+    await restoreText(target, await createBackupText(source));
+    expect(await target.diary()).toEqual(await source.diary());
+  }));
+
+test('every database column is in the backup round trip or is an explained exclusion', async () => {
+  const exclusions = {
+    'housekeeping.lastBackupAt': 'Describes this phone, not the diary.',
+    'housekeeping.snoozes': 'Expires within 30 minutes.',
+    'housekeeping.askIfPlanCurrent': 'Every restore sets it.',
+    'housekeeping.undo': 'Names a file on this phone.',
+  };
+  const diaries = await fc.sample(arbitraryDiary, { seed: 2027, numRuns: 20 });
+  const roundTripColumns = diaries
+    .flatMap((diary) => Object.entries({ ...diary, profile: [diary.profile] }))
+    .flatMap(([table, records]) =>
+      Object.keys(records[0] ?? {}).map((column) => `${table}.${column}`),
+    );
+  const { device } = await openApp();
+  const rows = await device.database.execute(
+    `select tables.name || '.' || columns.name as name
+     from sqlite_schema as tables, pragma_table_info(tables.name) as columns where tables.type = 'table'`,
+    [],
+  );
+  expect(new Set(rows.map(({ name }) => name))).toEqual(
+    new Set([...roundTripColumns, ...Object.keys(exclusions)]),
+  );
+});
+
+function selectExportedContent({ doses, readings }) {
+  const exportedDoses = doses.filter(({ date }) => date <= '2027-04-03');
+  return {
+    doses: exportedDoses.map(({ id, scheduleId, createdAt, updatedAt, ...content }) =>
+      holdsDose(content) ? content : { date: content.date, note: content.note },
+    ),
+    readings: readings.map(getReadingKey).sort(),
+  };
+}
+
+test('export then import keeps every dose and reading', () =>
+  checkProperty(arbitraryDiary, 60, async (diary) => {
+    fc.pre(diary.doses.length > 0);
+    const source = await openWithDiary(diary);
+    const target = await patient();
+    await importCsv(target, (await createCsvFile(source.store)).text, { includeUpcoming: true });
+    expect(selectExportedContent(await target.diary())).toEqual(
+      selectExportedContent(await source.diary()),
+    );
+  }));
+
+test("importing a diary's own export with overwrite changes nothing", () =>
+  checkProperty(arbitraryDiary, 40, async (diary) => {
+    fc.pre(diary.doses.length > 0);
+    const app = await openWithDiary(diary);
+    const expected = await app.diary();
+    await importCsv(app, (await createCsvFile(app.store)).text, {
+      includeUpcoming: true,
+      overwriteDuplicates: true,
+    });
+    expect(await app.diary()).toEqual(expected);
+  }));
+
+/** Random bytes, or one of `samples` with a few ranges replaced. */
+function createCorruptedBytes(samples) {
+  const replacement = fc.oneof(
+    fc.constantFrom('', '"', ',', ';', '\n', '0', '9', '-1', '1e9', 'null', '[]', '{}', 'Z'),
+    fc.string({ maxLength: 3 }),
+  );
+  const edits = fc.array(fc.tuple(fc.noBias(fc.nat()), fc.nat(3), replacement), {
+    minLength: 1,
+    maxLength: 3,
+  });
+  const editedSample = fc.tuple(fc.constantFrom(...samples), edits).map(([sample, editList]) => {
+    const characters = [...sample];
+    for (const [offset, length, inserted] of editList)
+      characters.splice(offset % sample.length, length, inserted);
+    return new TextEncoder().encode(characters.join(''));
+  });
+  return fc.oneof({ arbitrary: editedSample, weight: 9 }, fc.uint8Array());
+}
+
+function ignoreFileError(error) {
+  if (!(error instanceof FileError)) throw error;
+}
+
+const csvSamples = [
+  'fractions',
+  'german-spreadsheet',
+  'us-spreadsheet',
+  'medtimer',
+  'mytherapy',
+].map((name) => readFileSync(`test/fixtures/import/${name}.csv`, 'utf8'));
+const ALL_ANSWERS = { dateOrder: 'dmy', unit: 'mg', strength: null };
+
+async function createBackupSample() {
+  const app = await patient();
+  await app.plan([1, 0.5], { from: '2027-03-03', to: '2027-03-04', pastTaken: true });
+  await app.addInr('2027-03-04', 2.5, { time: '09:00', nextCheck: '2027-03-20' });
+  return createBackupText(app);
+}
+
+test('no bytes make a reader throw anything but FileError, or change the diary', async () => {
+  const app = await createPatientWithPlan();
+  const expected = await app.diary();
+  await checkProperty(
+    createCorruptedBytes([...csvSamples, await createBackupSample()]),
+    1500,
+    async (bytes) => {
+      await readCsv(app, bytes, ALL_ANSWERS).catch(ignoreFileError);
+      await readBackupFile(fileOf(bytes)).catch(ignoreFileError);
+    },
+  );
+  expect(await app.diary()).toEqual(expected);
+});
+
+test('whatever the CSV reader accepts can be saved', async () => {
+  const app = await patient();
+  await checkProperty(createCorruptedBytes(csvSamples), 150, async (bytes) => {
+    const result = await readCsv(app, bytes, ALL_ANSWERS).catch(ignoreFileError);
+    fc.pre(result?.entries !== undefined);
+    await expect(
+      importCsv(app, bytes, { answers: ALL_ANSWERS, overwriteDuplicates: true }),
+    ).resolves.toBeDefined();
+  });
+});
+
+test('whatever the backup reader accepts can be restored', async () =>
+  checkProperty(createCorruptedBytes([await createBackupSample()]), 60, async (bytes) => {
+    const backup = await readBackupFile(fileOf(bytes)).catch(ignoreFileError);
+    fc.pre(backup !== undefined);
+    const app = await openApp();
+    await restoreBackup(app.store, backup, { keepRecentDoses: true });
+    expect(app.state.profile).toEqual(backup.diary.profile);
+  }));
