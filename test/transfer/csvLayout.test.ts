@@ -21,6 +21,7 @@ test.each([
   ['a header sorted below the data', '2026-03-04,2.5,2.8\ndate,dose_mg,inr'],
   ['a repeated header', 'date,dose (mg),inr\n2026-03-04,2.5,2.8\ndate,dose (mg),inr'],
   ['a weekday column', 'Day,Test date,Warfarin (mg),INR,Target INR\nWed,2026-03-04,2.5,2.8,2.5'],
+  ['two comment columns', 'date,dose (mg),inr,comment,remarks\n2026-03-04,2.5,2.8,a,b'],
   ['Spanish headers', 'Fecha;Dosis diaria;Unidad;Valor INR\n2026-03-04;2,5;miligramos;2,8'],
   ['Italian headers', 'Data;Dosaggio;Unità;INR\n2026-03-04;2,5;milligrammi;2,8'],
   ['German headers', 'Tag;Dosis in mg;INR-Wert\n2026-03-04;2,5;2,8'],
@@ -140,6 +141,14 @@ describe('an export of MedTimer', () => {
       );
     },
   );
+
+  test('is read the same after a spreadsheet has padded its rows', async () => {
+    const padded = sample.replace(
+      /^.+$/gm,
+      (line) => line + ';'.repeat(10 - line.split(';').length),
+    );
+    expect(await readValidCsv(padded)).toEqual(await readValidCsv(sample));
+  });
 
   test('takes the tablet strength from the medicine name', async () => {
     const { doses } = await readValidCsv(sample.replace('Warfarin;5 mg', 'Warfarin 3mg;2 tablets'));

@@ -47,7 +47,9 @@ export function mapHeader(header: readonly string[]) {
   let hasDuplicates = false;
   for (const [index, field] of fields.entries()) {
     if (!field) continue;
-    if (fields.indexOf(field) === fields.lastIndexOf(field)) columns[field] = index;
+    const isUnique = fields.indexOf(field) === fields.lastIndexOf(field);
+    // A second comment column cannot cause a misread. The preview lists it as left out.
+    if (isUnique || field === 'comment') columns[field] ??= index;
     else hasDuplicates = true;
   }
   return { columns, hasDuplicates };

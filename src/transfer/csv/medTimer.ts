@@ -1,4 +1,3 @@
-import { isDay } from '../../diary/day';
 import { MINUTE_MS, nowAt } from '../../diary/time';
 import { formatUtcOffset } from '../../diary/zoneConverter';
 import { parseHeader } from './columns';
@@ -6,8 +5,7 @@ import { isDateCell, parseDateTime } from './parseDateTime';
 import type { CsvRow, CsvTable } from './types';
 import { normalizeTerm } from './vocabulary';
 
-const UTC_TIMESTAMP = /^\d{4}-\d\d-\d\dT([01]\d|2[0-3]):[0-5]\d(:[0-5]\d(\.\d+)?)?Z$/;
-
+const ISO_TIMESTAMP_START = /^\s*\d{4}-\d\d-\d\d[T ]\d\d:/;
 const MAX_OFFSET_MINUTES = 14 * 60;
 
 /** Exports since December 2024 end with the reminded and taken times in UTC. */
@@ -39,13 +37,16 @@ function joinSplitRows({ header, rows }: CsvTable): CsvRow[] {
 
 /**
  * `localCell` is in the exporting phone's zone and date order, and `utcCell` determines both.
- * `zone` is used only if the two do not match. An invalid `utcCell` is left to the row parser.
+ * `zone` is used only if the two do not match. Without `utcCell`, `localCell` is returned.
  */
 function resolveTimestamp(localCell: string, utcCell: string, zone: string): string {
-  if (!UTC_TIMESTAMP.test(utcCell) || !isDay(utcCell.slice(0, 10))) return utcCell || localCell;
-  const epochMs = Date.parse(utcCell);
+  const utc = parseDateTime(utcCell, { dateOrder: undefined, currentYear: 0 });
+  if (typeof utc === 'string' || !utc?.timeOfDay) return localCell;
+  const epochMs = Date.parse(
+    `${utc.day}T${utc.timeOfDay.time}${utc.timeOfDay.isoSuffix ?? ':00Z'}`,
+  );
   for (const dateOrder of ['dmy', 'mdy'] as const) {
-    const local = parseDateTime(localCell, { dateOrder, currentYear: Number(utcCell.slice(0, 4)) });
+    const local = parseDateTime(localCell, { dateOrder, currentYear: Number(utc.day.slice(0, 4)) });
     if (typeof local === 'string' || !local?.timeOfDay) continue;
     const localIso = `${local.day}T${local.timeOfDay.time}`;
     const offset = Date.parse(`${localIso}:00Z`) / MINUTE_MS - Math.floor(epochMs / MINUTE_MS);
@@ -64,7 +65,10 @@ export function convertMedTimer(table: CsvTable, zone: string): CsvTable {
   function convertRow({ line, cells }: CsvRow): CsvRow {
     const [remindedAt = '', name = '', dosage = '', takenAt = ''] = cells;
     // Each delimiter inside the note shifts the later columns by one.
-    const shift = Math.max(0, cells.length - header.length);
+    const shiftedIndex = cells.findIndex(
+      (cell, index) => index >= utcIndex && ISO_TIMESTAMP_START.test(cell),
+    );
+    const shift = utcIndex < 0 ? 0 : Math.max(0, shiftedIndex - utcIndex);
     const note = noteIndex < 0 ? '' : cells.slice(noteIndex, noteIndex + shift + 1).join(delimiter);
     const [remindedUtc = '', takenUtc = ''] = utcIndex < 0 ? [] : cells.slice(utcIndex + shift);
     const date = resolveTimestamp(remindedAt, remindedUtc.trim(), zone);
