@@ -1,47 +1,67 @@
-import { openAsBlob } from 'node:fs';
+import { readFile, stat, writeFile } from 'node:fs/promises';
 import { parseArgs } from 'node:util';
 
 import * as z from 'zod';
 
-import { WHOLE } from '../src/diary/amount';
+import { medicineOf, WHOLE } from '../src/diary/amount';
+import { type Day, earlier, later } from '../src/diary/day';
 import { doseState, holdsDose } from '../src/diary/dose';
 import { proposedUnit } from '../src/diary/drugs';
-import { newProfile } from '../src/diary/profile';
+import { REPORT_SECTIONS, type TargetRange } from '../src/diary/model';
+import { newProfile, parseTargetRange } from '../src/diary/profile';
 import { INR_ONE } from '../src/diary/reading';
-import { nowAt } from '../src/diary/time';
+import { createReportPeriod } from '../src/diary/reportData';
+import { computeTimeInRange } from '../src/diary/timeInRange';
 import { en } from '../src/i18n/en';
-import { readCsvFile } from '../src/store/transfer/importCsv';
+import { createAppStore } from '../src/store/createStore';
+import { completeSetup } from '../src/store/profile';
+import { readReportData } from '../src/store/report';
+import type { AppStore } from '../src/store/state';
+import { readCsvFile, saveImport } from '../src/store/transfer/importCsv';
 import { STATUS_LABELS } from '../src/transfer/csv/exportFormat';
-import { DEFAULT_IMPORT_OPTIONS, planImport } from '../src/transfer/csv/planImport';
+import { DEFAULT_IMPORT_OPTIONS } from '../src/transfer/csv/planImport';
 import { readEntries } from '../src/transfer/csv/readEntries';
 import type { ImportQuestion, SkippedRow } from '../src/transfer/csv/types';
 import { FileError } from '../src/transfer/fileText';
+import { createNodeDevice } from './node/device';
 
-const USAGE = 'Usage: inspect FILE [--dates dmy|mdy] [--unit mg|tablet] [--drug NAME]';
+const USAGE =
+  'Usage: inspect FILE [--dates dmy|mdy] [--unit mg|tablet] [--drug NAME] [--range 2-3] [--report OUT.html]';
 
 const optionsSchema = z.object({
   file: z.tuple([z.string()]),
   dates: z.enum(['dmy', 'mdy']).optional(),
   unit: z.enum(['mg', 'tablet']).optional(),
   drug: z.string().trim().min(1).default('Warfarin'),
+  range: z.string().default('2-3'),
+  report: z.string().optional(),
 });
 
 function parseOptions() {
-  const stringOption = { type: 'string' } as const;
+  const option = { type: 'string' } as const;
   const { values, positionals } = parseArgs({
     allowPositionals: true,
-    options: { dates: stringOption, unit: stringOption, drug: stringOption },
+    options: { dates: option, unit: option, drug: option, range: option, report: option },
   });
   const { data, error } = optionsSchema.safeParse({ ...values, file: positionals });
   if (error) throw new Error(`${z.prettifyError(error)}\n${USAGE}`);
   return data;
 }
 
+function parseRangeOption(text: string): TargetRange {
+  const [, low = '', high = ''] = /^(.*)[-–](.*)$/.exec(text) ?? [];
+  const range = parseTargetRange({ low, high });
+  if (typeof range === 'string')
+    throw new Error(`--range ${text} is invalid: ${en.refusals[range]}\n${USAGE}`);
+  return range;
+}
+
 function formatQuestion(question: ImportQuestion): string {
   const text = en.csvImport.questions[question.kind];
   if (question.kind === 'columns') return `The headers do not identify the columns. ${text}`;
-  if (question.kind === 'medicine')
+  if (question.kind === 'medicine') {
     return `${text} Pass --drug with one of: ${question.names.join(', ')}`;
+  }
   const option = question.kind === 'unit' ? '--unit mg|tablet' : '--dates dmy|mdy';
   return `${en.csvImport.example(question.line, question.value)} ${text} Pass ${option}.`;
 }
@@ -50,25 +70,62 @@ function formatSkippedRow({ line, reason, value }: SkippedRow) {
   return { line, reason: `“${value}”: ${{ ...en.refusals, ...en.rowProblems }[reason]}` };
 }
 
+async function writeReport(store: AppStore, dates: Day[], outputPath: string) {
+  // Imported on demand, because loading echarts doubles the start-up time.
+  const { renderReport } = await import('../src/report/renderReport');
+  const period = createReportPeriod({ from: dates.reduce(earlier), to: dates.reduce(later) });
+  const data = await readReportData(store, {
+    ...period,
+    sections: [...REPORT_SECTIONS],
+    headerName: null,
+  });
+  await writeFile(outputPath, renderReport(data, store.state.getState().wording).html);
+}
+
 async function inspectFile() {
-  const { file, dates, unit, drug } = parseOptions();
-  const now = nowAt(Date.now(), new Intl.DateTimeFormat().resolvedOptions().timeZone);
-  const profile = newProfile({ drug, unit: unit ?? proposedUnit(drug), strength: null }, now.zone);
-  const table = await readCsvFile(await openAsBlob(file[0]), now.zone);
+  const {
+    file: [path],
+    dates,
+    unit,
+    drug,
+    ...options
+  } = parseOptions();
+  const range = parseRangeOption(options.range);
+  const store = createAppStore(createNodeDevice());
+  const now = store.now();
+  const profile = newProfile(
+    { drug, unit: unit ?? proposedUnit(drug), strength: null, ...range },
+    now.zone,
+  );
+
+  const table = await readCsvFile(
+    { size: (await stat(path)).size, bytes: () => readFile(path) },
+    now.zone,
+  );
   const result = readEntries(table, { dateOrder: dates, unit, strength: null }, profile, now);
   if ('question' in result) throw new Error(formatQuestion(result.question));
-
-  const skipped = result.entries.skippedRows.map(formatSkippedRow);
-  if (result.entries.validRowCount === 0) {
+  const { entries } = result;
+  const skipped = entries.skippedRows.map(formatSkippedRow);
+  if (entries.validRowCount === 0) {
     const causes = skipped.slice(0, 10).map(({ line, reason }) => `Line ${line}: ${reason}`);
     throw new Error([en.fileErrors.noRows(), ...causes].join('\n'));
   }
-  const { doses, readings } = planImport(
-    result.entries,
-    { doses: [], readings: [], openChecks: [] },
-    { ...DEFAULT_IMPORT_OPTIONS, includeUpcoming: true },
-    { now, newId: () => crypto.randomUUID() },
-  ).change;
+
+  // The file's last dose stands for the patient's current medicine in the report.
+  const currentMedicine = medicineOf(entries.doses.findLast(({ amount }) => amount) ?? profile);
+  await store.open();
+  await completeSetup(store, { ...profile, ...currentMedicine });
+  const { doses = [], readings = [] } = await saveImport(store, {
+    entries,
+    options: { ...DEFAULT_IMPORT_OPTIONS, includeUpcoming: true },
+  });
+  if (options.report) {
+    await writeReport(
+      store,
+      [...doses, ...readings].map(({ date }) => date),
+      options.report,
+    );
+  }
 
   return {
     doses: doses.filter(holdsDose).map((dose) => ({
@@ -84,6 +141,7 @@ async function inspectFile() {
       comment,
     })),
     skipped,
+    timeInRange: computeTimeInRange(readings, range)?.percentages.in ?? null,
   };
 }
 

@@ -14,6 +14,7 @@ import {
   loadCsvExportScreen,
   loadImportScreen,
   loadInrScreen,
+  loadReportScreen,
   loadRestoreScreen,
 } from './screens/lazyScreens';
 import { MoreScreen } from './screens/more/MoreScreen';
@@ -92,6 +93,7 @@ export function Navigation() {
             <Stack.Screen name="TargetRange" component={TargetRangeScreen} />
             <Stack.Screen name="HighestDose" component={HighestDoseScreen} />
             <Stack.Screen name="Reminders" component={RemindersScreen} />
+            <Stack.Screen name="Report" getComponent={loadReportScreen} />
             <Stack.Screen name="Import" getComponent={loadImportScreen} />
             <Stack.Screen name="Backup" getComponent={loadBackupScreen} />
             <Stack.Screen name="CsvExport" getComponent={loadCsvExportScreen} />

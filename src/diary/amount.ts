@@ -61,12 +61,15 @@ export function totalOf(quantities: readonly Quantity[]): Measure | null {
   let sum = 0;
   for (const quantity of quantities) {
     if (quantity.amount === 0) continue;
-    const fine = fineMg(quantity.amount, quantity);
-    if ((fine !== null) !== inMg || !sameSubstance(quantity.drug, first.drug)) return null;
-    sum += fine ?? quantity.amount * WHOLE;
+    if (!isComparable(quantity, first)) return null;
+    sum += fineMg(quantity.amount, quantity) ?? quantity.amount * WHOLE;
   }
   return { value: sum / FINE, unit: inMg ? 'mg' : 'tablet' };
 }
+
+/** True if amounts of `a` and `b` can be summed or drawn on one scale. */
+export const isComparable = (a: Medicine, b: Medicine): boolean =>
+  (fineMg(0, a) === null) === (fineMg(0, b) === null) && sameSubstance(a.drug, b.drug);
 
 export const medicineOf = ({ drug, unit, strength }: Medicine): Medicine => ({
   drug,

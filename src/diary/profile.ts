@@ -1,7 +1,7 @@
 import { WHOLE } from './amount';
 import { MAX_AMOUNTS } from './limits';
 import type { Medicine, Profile, Settings, TargetRange } from './model';
-import { inrProblem } from './reading';
+import { inrProblem, parseInr } from './reading';
 import { type RefusalReason, refuseProblem } from './refusal';
 import type { Time } from './time';
 
@@ -33,6 +33,15 @@ export const strengthProblem = (strength: number | null): RefusalReason | null =
 export function rangeProblem({ targetLow, targetHigh }: TargetRange): RefusalReason | null {
   const inverted = targetLow >= targetHigh ? 'rangeInverted' : null;
   return inrProblem(targetLow) ?? inrProblem(targetHigh) ?? inverted;
+}
+
+export type TypedRange = { low: string; high: string };
+
+export function parseTargetRange({ low, high }: TypedRange): TargetRange | RefusalReason {
+  const [targetLow, targetHigh] = [parseInr(low), parseInr(high)];
+  if (typeof targetLow === 'string') return targetLow;
+  if (typeof targetHigh === 'string') return targetHigh;
+  return rangeProblem({ targetLow, targetHigh }) ?? { targetLow, targetHigh };
 }
 
 export function findProfileProblem(profile: Profile): RefusalReason | null {

@@ -31,6 +31,7 @@ export type RefusalReason =
   | 'noReading'
   | 'checkInPast'
   | 'checkNotAfterReading'
+  | 'emptyPeriod'
   | 'undoExpired'
   | 'notSetUp';
 

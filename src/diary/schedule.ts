@@ -38,10 +38,15 @@ export const covers = (period: Period, day: Day): boolean =>
 export const overlap = (a: Period, b: Period): boolean =>
   reaches(a, b.startDate) && reaches(b, a.startDate);
 
-/** For a seven-day cycle only. */
-export function weeklyTotal(plan: Medicine & Pick<Schedule, 'cycle'>): Measure | null {
-  if (plan.cycle.length !== WEEK) return null;
-  return totalOf(plan.cycle.map((amount) => ({ ...medicineOf(plan), amount })));
+export type WeeklyTotal = Measure & { isAverage: boolean };
+
+/** If weeks differ, because the cycle length does not divide 7, the average is rounded to 2 decimals. */
+export function computeWeeklyTotal(plan: Medicine & Pick<Schedule, 'cycle'>): WeeklyTotal | null {
+  const cycleTotal = totalOf(plan.cycle.map((amount) => ({ ...medicineOf(plan), amount })));
+  if (!cycleTotal) return null;
+  const isAverage = WEEK % plan.cycle.length !== 0;
+  const value = Number(((cycleTotal.value * WEEK) / plan.cycle.length).toFixed(isAverage ? 2 : 8));
+  return { value, unit: cycleTotal.unit, isAverage };
 }
 
 /** The schedule's dose for a day, keeping the identity and note of the record that is there. */

@@ -1,6 +1,7 @@
 import { FRACTION_GLYPHS, type Measure, WHOLE } from '../diary/amount';
 import type { Inr, Medicine, TargetRange } from '../diary/model';
 import { formatInrValue } from '../diary/reading';
+import type { WeeklyTotal } from '../diary/schedule';
 import type { ShownAmount } from '../diary/shownAmount';
 import type { Catalogue } from './en';
 
@@ -62,6 +63,8 @@ export function amountFormats(tag: string, t: Catalogue) {
     amount: worded(measure),
     spokenAmount: worded(spokenMeasure),
     amountDetail,
+    describeWeeklyTotal: (total: WeeklyTotal) =>
+      t.scheduleEditor[total.isAverage ? 'averageWeeklyTotal' : 'weeklyTotal'](measure(total)),
     medicine: ({ drug, strength }: Pick<Medicine, 'drug' | 'strength'>) =>
       strength === null ? drug : t.amounts.drugWithStrength(drug, mg(strength / WHOLE)),
     inrValue,

@@ -1,7 +1,7 @@
 import type { Day } from '../diary/day';
-import { doseState } from '../diary/dose';
+import { doseState, plannedQuantity } from '../diary/dose';
 import type { Dose, Medicine, Reading, Schedule } from '../diary/model';
-import { showDose } from '../diary/shownAmount';
+import { showDose, showQuantity } from '../diary/shownAmount';
 import { dayOfInstant, type Instant, timeOfInstant } from '../diary/time';
 import type { AmountFormats } from './amountFormats';
 import type { DateFormats, DayStyle } from './dateFormats';
@@ -21,9 +21,15 @@ export function doseFormats(t: Catalogue, f: DateFormats & AmountFormats) {
   }
 
   /** The line beneath a state, if it needs one. */
-  function stateDetail(dose: Dose, today: Day): string | null {
-    if (dose.late) return t.states.late;
-    return doseState(dose, today) === 'missed' ? t.states.notConfirmed : null;
+  function stateDetail(dose: Dose, current: Medicine, today: Day): string | null {
+    if (doseState(dose, today) === 'missed') return t.states.notConfirmed;
+    const parts = dose.late ? [t.states.late] : [];
+    if (dose.takenAmount !== null) {
+      const planned = plannedQuantity(dose);
+      const plannedText = planned ? f.amount(showQuantity(planned, current)) : t.states.none;
+      parts.push(t.states.differentAmount, t.common.labelled(t.states.planned, plannedText));
+    }
+    return parts.join('. ') || null;
   }
 
   function doseAmount(dose: Dose | undefined, current: Medicine, today: Day): string {
@@ -38,7 +44,7 @@ export function doseFormats(t: Catalogue, f: DateFormats & AmountFormats) {
       f.day(day, 'long'),
       shown?.value && f.spokenAmount(shown),
       dose ? state(dose, today) : t.states.none,
-      dose && stateDetail(dose, today),
+      dose && stateDetail(dose, current, today),
       dose?.note && t.states.hasNote,
     ]
       .filter(Boolean)

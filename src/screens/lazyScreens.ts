@@ -20,3 +20,6 @@ export const loadBackupScreen = () =>
 
 export const loadCsvExportScreen = () =>
   (require('./backup/ExportScreens') as typeof import('./backup/ExportScreens')).CsvExportScreen;
+
+export const loadReportScreen = () =>
+  (require('./report/ReportScreen') as typeof import('./report/ReportScreen')).ReportScreen;

@@ -25,6 +25,7 @@ export type Routes = {
   TargetRange: undefined;
   HighestDose: undefined;
   Reminders: undefined;
+  Report: undefined;
   Import: undefined;
   Backup: undefined;
   CsvExport: undefined;

@@ -1,10 +1,12 @@
 import assert from 'node:assert/strict';
 
+import { daysIn } from '../../src/diary/day';
 import type { Driver } from './driver';
 import {
   addReading,
   addSchedule,
   exportBackup,
+  pickCsv,
   setRange,
   setUp,
   tapTodaysDose,
@@ -106,6 +108,28 @@ export const CHECKS: Record<string, (app: Driver) => Promise<void>> = {
     await app.seeControl(/^INR 2\.6.*/);
   },
 
+  async 'a report of 30 doses and 3 readings contains matching tables and the chart'(app) {
+    const inrByDate = { '2027-02-08': 1.8, '2027-02-15': 2.5, '2027-03-01': 3.4 };
+    const rows = daysIn({ from: '2027-02-01', to: '2027-03-02' }).map(
+      (date, index) => `${date},${index % 7 === 2 ? 0.5 : 1},5,${inrByDate[date] ?? ''}`,
+    );
+    await setUp(app, { strength: '5' });
+    await pickCsv(app, ['date,tablets,strength,inr', ...rows].join('\n'));
+    await app.tap('Import');
+    await app.tap('Report for the clinic');
+    await app.tap('Generate PDF');
+    const text = await app.tapToReceive('Share or print');
+    const expectedParts = [
+      ...[1, 8, 15, 22].map((day) => ` ${day} Feb 2027 1 1 ½ 1 1 1 1 32.5 mg`),
+      ' 1 Mar 2027 1 1 – – 10 mg',
+      ' 8 Feb 2027 1.8 Low 32.5 mg 15 Feb 2027 2.5 In range 32.5 mg 1 Mar 2027 3.4 High 32.5 mg',
+      // The labels of the chart's date axis.
+      '10 Dec 24 Dec 7 Jan 21 Jan 4 Feb 18 Feb 4 Mar',
+    ];
+    for (const part of expectedParts)
+      assert.ok(text.includes(part), `"${part}" is not in: ${text}`);
+  },
+
   async 'a file of ten rows, one with a bad date, imports nine'(app) {
     const dates = ['01', '02', '03', '04', '30', '06', '07', '08', '09', '10'].map(
       (day) => `2027-02-${day}`,
@@ -114,9 +138,7 @@ export const CHECKS: Record<string, (app: Driver) => Promise<void>> = {
       '\n',
     );
     await setUp(app);
-    await app.tap('More');
-    await app.tap('Import');
-    await app.tapToPick('Choose a file', { name: 'doses.csv', text });
+    await pickCsv(app, text);
     await app.see('Rows: 9 valid, 1 skipped');
     await app.see('Line 6: “2027-02-30”');
     await app.tap('Import');

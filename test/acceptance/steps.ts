@@ -52,3 +52,9 @@ export async function exportBackup(app: Driver) {
   await app.tap(/^Export backup: .*/);
   return app.tapToReceive('Save to a folder');
 }
+
+export async function pickCsv(app: Driver, text) {
+  await app.tap('More');
+  await app.tap('Import');
+  await app.tapToPick('Choose a file', { name: 'history.csv', text });
+}

@@ -1,13 +1,7 @@
 import { expect } from '@playwright/test';
 
-import { exportBackup, setUp, tapTodaysDose, THURSDAY_NOON } from '../acceptance/steps';
+import { exportBackup, pickCsv, setUp, tapTodaysDose, THURSDAY_NOON } from '../acceptance/steps';
 import { test } from './app';
-
-async function pickCsv(app, text) {
-  await app.tap('More');
-  await app.tap('Import');
-  await app.tapToPick('Choose a file', { name: 'history.csv', text });
-}
 
 test('a file with no headers is imported after its four questions', async ({ app }) => {
   await setUp(app, { strength: '3' });

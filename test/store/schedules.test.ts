@@ -1,4 +1,4 @@
-import { currentPlan, planRunsOut, weeklyTotal } from '../../src/diary/schedule';
+import { computeWeeklyTotal, currentPlan, planRunsOut } from '../../src/diary/schedule';
 import { draftOf, newSheet, sheetRows, withLength } from '../../src/diary/sheet';
 import { confirmDose, deleteDose, readMonth } from '../../src/store/doses';
 import { previewSchedule, stopPlan } from '../../src/store/schedules';
@@ -44,7 +44,7 @@ describe('a sheet', () => {
 
   test('of seven days started on a Thursday gives Thursday its own amount', () => {
     expect(draftOf(sheet).cycle).toEqual([0.75, 0, 0.5, 0.5, 0.5, 0.25, 0.5].map(stored));
-    expect(weeklyTotal(draftOf(sheet))).toEqual({ value: 12, unit: 'mg' });
+    expect(computeWeeklyTotal(draftOf(sheet))).toEqual({ value: 12, unit: 'mg', isAverage: false });
   });
 
   test('of another length labels each cell with its first date', () => {

@@ -1,14 +1,17 @@
 import { execFile } from 'node:child_process';
+import { readFileSync, writeFileSync } from 'node:fs';
+import { resolve } from 'node:path';
 import { promisify } from 'node:util';
 
 import cases from '../fixtures/import/expected.json';
+import { setUpTempDirectory } from '../support/tempDirectory';
 
 function runInspect(fileName, { options, zone = 'UTC' }) {
   const args = [
     '--import',
     'tsx',
     'dev/inspect.ts',
-    `test/fixtures/import/${fileName}`,
+    resolve('test/fixtures/import', fileName),
     ...(options?.split(' ') ?? []),
   ];
   return promisify(execFile)(process.execPath, args, { env: { ...process.env, TZ: zone } });
@@ -49,3 +52,22 @@ test.concurrent.each(rejectedCases)(
     });
   },
 );
+
+describe('inspect with report options', () => {
+  const resolveTempPath = setUpTempDirectory();
+
+  test('prints the unrounded time in range for --range', async () => {
+    const csvPath = resolveTempPath('readings.csv');
+    writeFileSync(csvPath, 'date,inr\n2026-03-01,3\n2026-03-04,4.5');
+    const { stdout } = await runInspect(csvPath, { options: '--range 2,5-3,5' });
+    expect(JSON.parse(stdout).timeInRange).toBeCloseTo(100 / 3, 9);
+  });
+
+  test("writes an A4 report over the file's span for --report", async () => {
+    const reportPath = resolveTempPath('report.html');
+    await runInspect('fractions.csv', { options: `--report ${reportPath}` });
+    expect(readFileSync(reportPath, 'utf8')).toMatch(
+      /size: 595pt 842pt.*1 Mar 2026 – 5 Mar 2026.*<svg/s,
+    );
+  });
+});

@@ -3,6 +3,7 @@ import { doses } from './doses';
 import { plans } from './plans';
 import { readings } from './readings';
 import { reminders } from './reminders';
+import { reports } from './reports';
 import { settings } from './settings';
 import { transfer } from './transfer';
 
@@ -14,6 +15,7 @@ export const en = {
   ...reminders,
   ...settings,
   ...transfer,
+  ...reports,
 };
 
 /** Every language has this shape, so a missing text fails the type check. */

@@ -9,6 +9,7 @@ export const plans = {
     typeHint: 'Tap an amount to type another.',
     total: 'Total',
     weeklyTotal: (total: string) => `${total} a week`,
+    averageWeeklyTotal: (total: string) => `${total} a week on average`,
     preview: 'First 14 days',
     saved: 'Schedule saved',
   },

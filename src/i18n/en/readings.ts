@@ -6,6 +6,7 @@ export const readings = {
     emptyHint: 'Add each result when you get it.',
     target: (range: string) => `Target ${range}`,
     badge: { in: 'In range', high: 'Out of range: High', low: 'Out of range: Low' },
+    positions: { in: 'In range', high: 'High', low: 'Low' },
     deleteTitle: 'Delete this result?',
     deleted: 'Result deleted',
   },
@@ -20,9 +21,6 @@ export const readings = {
     commentPrompt: 'This result is out of range. Is there anything that your clinic should know?',
     suggestions: ['Vitamin K rich food', 'Illness', 'Missed dose', 'New medication'],
     saved: 'Result saved',
-  },
-  chart: {
-    empty: 'Add doses or INR results to see trends',
   },
   check: {
     title: 'Next check',

@@ -55,6 +55,7 @@ export const settings = {
   },
   more: {
     treatment: 'Treatment',
+    documents: 'To print or show',
     settings: 'Settings',
     data: 'Your data',
   },

@@ -36,7 +36,6 @@ export const transfer = {
     },
     leftOut: 'Left out',
     rowCounts: (valid: number, skipped: number) => `Rows: ${valid} valid, ${skipped} skipped`,
-    period: 'Period',
     unchanged: 'Already in your diary',
     entries: 'Entries to import',
     skipped: 'Skipped rows',

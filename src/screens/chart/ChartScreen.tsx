@@ -1,14 +1,73 @@
 import ChartLine from 'lucide-react-native/icons/chart-line';
+import FileText from 'lucide-react-native/icons/file-text';
+import { useState } from 'react';
 
+import type { Trends } from '../../diary/trends';
+import { formatTimeInRange } from '../../i18n/trendFormats';
+import { readTrends } from '../../store/trends';
+import { Button } from '../../ui/Button';
+import { Choice } from '../../ui/chips';
 import { EmptyState } from '../../ui/EmptyState';
 import { useWording } from '../../ui/environment';
+import { ListBox, Section } from '../../ui/layout';
+import { Notice } from '../../ui/Notice';
+import { FactRow } from '../../ui/rows';
 import { Screen } from '../../ui/Screen';
+import { Hint } from '../../ui/Text';
+import { useRoutes } from '../routes';
+import { useQuery } from '../shared/useQuery';
+import { InteractiveChart } from './InteractiveChart';
+
+function Statistics({ trends }: { trends: Trends }) {
+  const wording = useWording();
+  const messages = wording.t.statistics;
+  return (
+    <Section title={messages.timeInRange}>
+      <ListBox>
+        {formatTimeInRange(trends, wording).map((item) => (
+          <FactRow key={item.label} {...item} />
+        ))}
+        <FactRow
+          label={messages.dosesConfirmed}
+          value={messages.countOfTotal(trends.takenCount, trends.dueCount)}
+        />
+      </ListBox>
+      <Hint>{messages.method}</Hint>
+    </Section>
+  );
+}
 
 export function ChartScreen() {
   const { t } = useWording();
+  const { navigate } = useRoutes();
+  const [monthCount, setMonthCount] = useState<number | null>(3);
+  const { data: trends, failure } = useQuery(readTrends, monthCount);
+  if (!trends) {
+    return (
+      <Screen inTabs title={t.tabs.Chart}>
+        {trends === null ? <EmptyState glyph={ChartLine} title={t.chart.empty} /> : failure}
+      </Screen>
+    );
+  }
+
+  const options = [
+    ...[1, 3, 6].map((value) => ({ value, label: t.chart.months(value) })),
+    { value: 12, label: t.chart.year },
+    { value: null, label: t.chart.allTime },
+  ];
+  const hasEntries = trends.readings.length > 0 || trends.bars.length > 0;
   return (
     <Screen inTabs title={t.tabs.Chart}>
-      <EmptyState glyph={ChartLine} title={t.chart.empty} />
+      <Choice
+        bare
+        label={t.common.period}
+        options={options}
+        value={monthCount}
+        onChange={setMonthCount}
+      />
+      {hasEntries ? <InteractiveChart trends={trends} /> : <Notice message={t.chart.emptyRange} />}
+      {hasEntries && <Statistics trends={trends} />}
+      <Button glyph={FileText} label={t.reportBuilder.title} onPress={() => navigate('Report')} />
     </Screen>
   );
 }

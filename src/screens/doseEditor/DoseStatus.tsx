@@ -7,7 +7,7 @@ import { useWording } from '../../ui/environment';
 import { Box, Row } from '../../ui/layout';
 import { StateMark } from '../../ui/StateMark';
 import { Hint, Text } from '../../ui/Text';
-import { useToday } from '../shared/store';
+import { useProfile, useToday } from '../shared/store';
 import { useConfirming } from '../shared/useConfirming';
 
 export function DoseStatus({ dose }: { dose: Dose }) {
@@ -16,7 +16,7 @@ export function DoseStatus({ dose }: { dose: Dose }) {
   const { tap, undo, editTime, markNotTaken } = useConfirming();
   const state = doseState(dose, today);
   const dueToday = state === 'planned' && dose.date === today;
-  const detail = f.stateDetail(dose, today);
+  const detail = f.stateDetail(dose, useProfile(), today);
   const actions = [
     { when: dueToday, label: t.confirming.markTaken, act: tap },
     { when: dueToday, label: t.states.notTaken, act: markNotTaken },

@@ -31,7 +31,7 @@ export const ImportSummary = memo(function ImportSummary({
         <FactRow label={t.backup.readings} value={String(entries.readings.length)} />
         {dates.length > 0 && (
           <FactRow
-            label={messages.period}
+            label={t.common.period}
             value={f.span({ from: dates.reduce(earlier), to: dates.reduce(later) })}
           />
         )}

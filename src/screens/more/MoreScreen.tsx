@@ -1,6 +1,7 @@
 import Bell from 'lucide-react-native/icons/bell';
 import CalendarCheck from 'lucide-react-native/icons/calendar-check';
 import ClipboardList from 'lucide-react-native/icons/clipboard-list';
+import FileText from 'lucide-react-native/icons/file-text';
 import Gauge from 'lucide-react-native/icons/gauge';
 import Pill from 'lucide-react-native/icons/pill';
 import Target from 'lucide-react-native/icons/target';
@@ -33,6 +34,15 @@ export function MoreScreen() {
             glyph={CalendarCheck}
             label={t.unconfirmed.title}
             onPress={() => navigate('Unconfirmed')}
+          />
+        </ListBox>
+      </Section>
+      <Section title={t.more.documents}>
+        <ListBox>
+          <LinkRow
+            glyph={FileText}
+            label={t.reportBuilder.title}
+            onPress={() => navigate('Report')}
           />
         </ListBox>
       </Section>

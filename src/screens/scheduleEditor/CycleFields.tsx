@@ -2,7 +2,7 @@ import { View } from 'react-native';
 
 import { medicineOf } from '../../diary/amount';
 import { limitsFor } from '../../diary/limits';
-import { LONGEST_CYCLE, WEEK, weeklyTotal } from '../../diary/schedule';
+import { computeWeeklyTotal, LONGEST_CYCLE, WEEK } from '../../diary/schedule';
 import { sheetRows, withLength } from '../../diary/sheet';
 import { AmountStepper } from '../../ui/AmountStepper';
 import { useEnvironment } from '../../ui/environment';
@@ -22,8 +22,8 @@ export function CycleFields({ sheet, onChange }: SheetProps) {
   const limits = limitsFor(sheet, useProfile());
   const { length, cells } = sheet;
   const byWeekday = length === WEEK;
-  const total =
-    byWeekday && weeklyTotal({ ...sheet, cycle: cells.filter((cell) => cell !== null) });
+  const cycle = cells.filter((cell) => cell !== null);
+  const total = cycle.length === length && computeWeeklyTotal({ ...sheet, cycle });
   const roomy = width >= 375 || textScale > 1;
 
   return (
@@ -68,7 +68,7 @@ export function CycleFields({ sheet, onChange }: SheetProps) {
               </Row>
             );
           })}
-          {total && <FactRow label={words.total} value={words.weeklyTotal(f.measure(total))} />}
+          {total && <FactRow label={words.total} value={f.describeWeeklyTotal(total)} />}
         </ListBox>
       </Field>
     </>

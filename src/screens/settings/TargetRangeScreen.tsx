@@ -1,7 +1,8 @@
+import { parseTargetRange } from '../../diary/profile';
 import { accepted } from '../../diary/refusal';
 import { useWording } from '../../ui/environment';
 import { Page } from '../shared/Page';
-import { RangeFields, readRange } from '../shared/RangeFields';
+import { RangeFields } from '../shared/RangeFields';
 import { useProfile } from '../shared/store';
 import { useSettingsForm } from './useSettingsForm';
 
@@ -10,7 +11,7 @@ export function TargetRangeScreen() {
   const { targetLow, targetHigh } = useProfile();
   const { draft, edit, checked, save } = useSettingsForm(
     { low: f.inrValue(targetLow), high: f.inrValue(targetHigh) },
-    (typed) => accepted(readRange(typed)),
+    (typed) => accepted(parseTargetRange(typed)),
   );
   return (
     <Page title={t.range.title} onSave={save}>

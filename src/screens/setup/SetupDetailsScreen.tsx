@@ -1,7 +1,7 @@
 import { useState } from 'react';
 
 import { proposedUnit } from '../../diary/drugs';
-import { DEFAULT_SETTINGS } from '../../diary/profile';
+import { DEFAULT_SETTINGS, parseTargetRange } from '../../diary/profile';
 import { accepted } from '../../diary/refusal';
 import { completeSetup } from '../../store/profile';
 import { requestReminderPermission } from '../../store/reminders/actions';
@@ -13,7 +13,7 @@ import { SwitchRow } from '../../ui/rows';
 import type { RouteProps } from '../routes';
 import { readStrength, StrengthField, UnitChoice } from '../shared/medicineFields';
 import { Page } from '../shared/Page';
-import { RangeFields, readRange } from '../shared/RangeFields';
+import { RangeFields } from '../shared/RangeFields';
 import { useAction } from '../shared/useAction';
 import { useDraft } from '../shared/useDraft';
 import { useLeaveGuard } from '../shared/useLeaveGuard';
@@ -38,7 +38,7 @@ export function SetupDetailsScreen({ route }: RouteProps<'SetupDetails'>) {
     run(async (store) => {
       setChecked(true);
       const strength = accepted(readStrength(draft.strength));
-      const range = accepted(readRange(draft));
+      const range = accepted(parseTargetRange(draft));
       await completeSetup(store, { drug, unit, strength, ...range, reminderEnabled, reminderTime });
       await requestReminderPermission(store);
     });

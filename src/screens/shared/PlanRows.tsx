@@ -1,5 +1,5 @@
 import type { Schedule } from '../../diary/model';
-import { planDays, WEEK, weeklyTotal } from '../../diary/schedule';
+import { computeWeeklyTotal, planDays, WEEK } from '../../diary/schedule';
 import { useWording } from '../../ui/environment';
 import { Column, ListBox } from '../../ui/layout';
 import { FactRow } from '../../ui/rows';
@@ -9,8 +9,8 @@ import { useToday } from './store';
 
 export function PlanRows({ plan }: { plan: Schedule }) {
   const { t, f } = useWording();
-  const words = t.scheduleEditor;
-  const total = weeklyTotal(plan);
+  const messages = t.scheduleEditor;
+  const total = computeWeeklyTotal(plan);
   const days = planDays(plan, useToday(), f.firstWeekday);
   return (
     <Column gap="xs">
@@ -25,11 +25,10 @@ export function PlanRows({ plan }: { plan: Schedule }) {
             amount={amount}
           />
         ))}
-        {total ? (
-          <FactRow label={words.total} value={words.weeklyTotal(f.measure(total))} />
-        ) : (
-          <FactRow label={words.cycleLength} value={words.days(days.length)} />
+        {days.length !== WEEK && (
+          <FactRow label={messages.cycleLength} value={messages.days(days.length)} />
         )}
+        {total && <FactRow label={messages.total} value={f.describeWeeklyTotal(total)} />}
       </ListBox>
     </Column>
   );

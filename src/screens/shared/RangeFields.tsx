@@ -1,21 +1,9 @@
-import type { TargetRange } from '../../diary/model';
-import { rangeProblem } from '../../diary/profile';
-import { parseInr } from '../../diary/reading';
-import type { RefusalReason } from '../../diary/refusal';
+import { parseTargetRange, type TypedRange } from '../../diary/profile';
 import { useWording } from '../../ui/environment';
 import { ErrorText } from '../../ui/Field';
 import { Column, SideBySide } from '../../ui/layout';
 import { Hint } from '../../ui/Text';
 import { TextField } from '../../ui/TextField';
-
-type TypedRange = { low: string; high: string };
-
-export function readRange({ low, high }: TypedRange): TargetRange | RefusalReason {
-  const [targetLow, targetHigh] = [parseInr(low), parseInr(high)];
-  if (typeof targetLow === 'string') return targetLow;
-  if (typeof targetHigh === 'string') return targetHigh;
-  return rangeProblem({ targetLow, targetHigh }) ?? { targetLow, targetHigh };
-}
 
 type Props = {
   value: TypedRange;
@@ -25,7 +13,7 @@ type Props = {
 
 export function RangeFields({ value, onChange, checked }: Props) {
   const { t } = useWording();
-  const range = readRange(value);
+  const range = parseTargetRange(value);
   return (
     <Column gap="xs">
       <SideBySide least={120}>

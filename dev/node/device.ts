@@ -1,0 +1,62 @@
+import { DatabaseSync } from 'node:sqlite';
+
+import type { Device, Notification } from '../../src/device';
+
+function throwUnsupported(): never {
+  throw new Error('This Device method is not implemented by the Node stand-in');
+}
+
+const resolveVoid = () => Promise.resolve();
+
+/** An in-memory device with no UI, for command-line tools that run the real store. */
+export function createNodeDevice(): Device {
+  const connection = new DatabaseSync(':memory:');
+  const safetyCopies = new Map<string, string>();
+  const notifications = new Map<string, Notification>();
+  const zone = new Intl.DateTimeFormat().resolvedOptions().timeZone;
+  return {
+    database: {
+      execute: (sql, parameters) =>
+        new Promise((resolve) => resolve(connection.prepare(sql).all(...parameters))),
+      archiveFile: throwUnsupported,
+      deleteArchivedFiles: throwUnsupported,
+    },
+    clock: { epochMs: Date.now, zone: () => zone },
+    reminders: {
+      registerChannels: resolveVoid,
+      requestPermission: resolveVoid,
+      listBlocks: () => Promise.resolve([]),
+      openSettings: throwUnsupported,
+      schedule: (notification) =>
+        Promise.resolve(void notifications.set(notification.id, notification)),
+      listPendingIds: () => Promise.resolve([...notifications.keys()]),
+      cancel: (id) => Promise.resolve(void notifications.delete(id)),
+      listDelivered: () => Promise.resolve([]),
+      dismiss: resolveVoid,
+      onResponse: throwUnsupported,
+    },
+    files: {
+      pick: throwUnsupported,
+      saveToDirectory: ({ text }) => Promise.resolve(new TextEncoder().encode(text)),
+      share: throwUnsupported,
+      clearCache: resolveVoid,
+      safetyCopies: {
+        list: () => Promise.resolve([...safetyCopies.keys()]),
+        read: (name) => Promise.resolve(new TextEncoder().encode(safetyCopies.get(name))),
+        write: (name, text) => Promise.resolve(void safetyCopies.set(name, text)),
+        remove: (name) => Promise.resolve(void safetyCopies.delete(name)),
+      },
+    },
+    picker: { open: throwUnsupported },
+    makePdf: throwUnsupported,
+    ChartSurface: throwUnsupported,
+    newId: () => crypto.randomUUID(),
+    locale: () => ({ languageTags: ['en-GB'], region: 'GB', uses24Hours: true, firstWeekday: 1 }),
+    textScale: () => 1,
+    onForeground: throwUnsupported,
+    toast: throwUnsupported,
+    announce: throwUnsupported,
+    successHaptic: throwUnsupported,
+    dial: throwUnsupported,
+  };
+}

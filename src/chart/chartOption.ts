@@ -1,0 +1,83 @@
+import { BarChart, LineChart, ScatterChart } from 'echarts/charts';
+import { GridComponent, type GridComponentOption } from 'echarts/components';
+import { type ComposeOption, use as register } from 'echarts/core';
+
+import { dayNumber } from '../diary/day';
+import { INR_ONE } from '../diary/reading';
+import type { Trends } from '../diary/trends';
+import type { Wording } from '../i18n/wording';
+import { type ChartSize, getDayExtent, getPlotInsets, listDateTicks } from './axes';
+import type { ChartPalette } from './legend';
+import { createDoseSeries, createInrSeries, type Series } from './series';
+
+register([BarChart, LineChart, ScatterChart, GridComponent]);
+
+/** Fractions of the plot height. The bars stay below the INR line, so that neither hides the other. */
+const INR_HEIGHT_RATIO = 0.66;
+const DOSE_HEIGHT_RATIO = 0.26;
+
+function computeInrScale({ readings, range, bars }: Trends) {
+  const values = readings.map(({ value }) => value);
+  const lowest = Math.floor(
+    values.reduce((a, b) => Math.min(a, b), Math.min(range.targetLow, INR_ONE)) / INR_ONE,
+  );
+  const max = Math.ceil(values.reduce((a, b) => Math.max(a, b), range.targetHigh + 1) / INR_ONE);
+  const step = max - lowest > 5 ? 2 : 1;
+  const ticks = [];
+  for (let tick = max; tick >= lowest; tick -= step) ticks.unshift(tick);
+  const heightRatio = bars.length > 0 ? INR_HEIGHT_RATIO : 1;
+  return { min: max - (max - lowest) / heightRatio, max, ticks: readings.length > 0 ? ticks : [] };
+}
+
+function computeDoseScale({ bars, readings }: Trends) {
+  const highest = Math.ceil(Math.max(1, ...bars.map((bar) => bar.taken + bar.unconfirmed)));
+  const heightRatio = readings.length > 0 ? DOSE_HEIGHT_RATIO : 1;
+  return { min: 0, max: highest / heightRatio, ticks: bars.length > 0 ? [0, highest] : [] };
+}
+
+/** Used for both the screen and the report. */
+export function buildChartOption(
+  trends: Trends,
+  size: ChartSize,
+  palette: ChartPalette,
+  wording: Wording,
+): ComposeOption<Series | GridComponentOption> {
+  const labelStyle = { color: palette.text, fontSize: size.fontSize, margin: size.fontSize / 2 };
+  const dateLabels = new Map(
+    listDateTicks(trends.span, size, wording).map(({ day, label }) => [dayNumber(day), label]),
+  );
+  const dateTicks = [...dateLabels.keys()];
+  const series = [
+    ...(trends.readings.length > 0 ? createInrSeries(trends, size, palette) : []),
+    ...createDoseSeries(trends, size, palette),
+  ];
+  return {
+    animation: false,
+    // With `outerBoundsMode` or `containShape`, echarts would move the plot away from `createDayScale`.
+    grid: { ...getPlotInsets(size), outerBoundsMode: 'none' },
+    xAxis: {
+      type: 'value',
+      ...getDayExtent(trends.span),
+      containShape: false,
+      axisLine: { show: true, onZero: false, lineStyle: { color: palette.text } },
+      axisTick: { show: true, customValues: dateTicks },
+      axisLabel: {
+        ...labelStyle,
+        customValues: dateTicks,
+        formatter: (value: number) => dateLabels.get(value) ?? '',
+      },
+      splitLine: { show: false },
+    },
+    yAxis: [computeInrScale(trends), computeDoseScale(trends)].map(({ min, max, ticks }) => ({
+      type: 'value',
+      show: ticks.length > 0,
+      min,
+      max,
+      axisLine: { show: false, onZero: false },
+      axisTick: { show: false, customValues: ticks },
+      axisLabel: { ...labelStyle, customValues: ticks },
+      splitLine: { lineStyle: { color: palette.grid, width: size.fontSize / 20 } },
+    })),
+    series: series.filter(({ data }) => (data as unknown[]).length > 0),
+  };
+}

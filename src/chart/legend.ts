@@ -1,0 +1,55 @@
+import type { Trends } from '../diary/trends';
+import type { Wording } from '../i18n/wording';
+
+export type ChartPalette = Record<'text' | 'grid' | 'band' | 'inr' | 'outOfRange' | 'dose', string>;
+
+/** `symbol` is echarts' name for the shape that `path` draws in the legend, in a 12 × 12 box. */
+export const MARKERS = {
+  in: { symbol: 'circle', colour: 'inr', path: 'M1 6a5 5 0 0 0 10 0a5 5 0 0 0-10 0z' },
+  high: { symbol: 'triangle', colour: 'outOfRange', path: 'M6 0l6 12H0z' },
+  low: { symbol: 'diamond', colour: 'outOfRange', path: 'M6 0l6 6-6 6-6-6z' },
+  differentAmount: { symbol: 'rect', colour: 'text', path: 'M2 2h8v8H2z' },
+  target: { colour: 'band', path: 'M0 0h12v12H0z' },
+  taken: { colour: 'dose', path: 'M4 0h4v12H4z' },
+  unconfirmed: { colour: 'dose', path: 'M4 0h4v12H4z' },
+} as const;
+
+/** With more readings than this, in-range markers would overlap, so only the line shows them. */
+const MAX_MARKED_READING_COUNT = 60;
+
+export const hasDenseReadings = ({ readings }: Trends): boolean =>
+  readings.length > MAX_MARKED_READING_COUNT;
+
+/** The legend is drawn outside the canvas, where text wraps and has font fallback. */
+export function listLegendItems(trends: Trends, palette: ChartPalette, { t, f }: Wording) {
+  const { bars, readings } = trends;
+  const hasReadings = readings.length > 0;
+  const labels: [keyof typeof MARKERS, string | false][] = [
+    ['target', hasReadings && t.inr.target(f.range(trends.range))],
+    ['in', hasReadings && !hasDenseReadings(trends) && t.inr.positions.in],
+    ['high', hasReadings && t.inr.positions.high],
+    ['low', hasReadings && t.inr.positions.low],
+    ['taken', bars.length > 0 && t.states.taken],
+    ['unconfirmed', bars.some((bar) => bar.unconfirmed > 0) && t.states.notConfirmed],
+    ['differentAmount', bars.some((bar) => bar.hasDifferentAmount) && t.states.differentAmount],
+  ];
+  return labels.flatMap(([marker, label]) => {
+    const { colour, path } = MARKERS[marker];
+    const stroke = palette[colour];
+    const fill = marker === 'unconfirmed' ? 'none' : stroke;
+    return label ? [{ label, path, fill, stroke }] : [];
+  });
+}
+
+/** Says what the axes and bars stand for, and which span has no bars. */
+export function formatChartCaption(trends: Trends, { t, f }: Wording): string {
+  const { readings, bars, grouping, doseUnit, span, incomparableThrough } = trends;
+  const unit = doseUnit === 'mg' ? t.amounts.mg : t.amounts.tablets(2);
+  const sentences = [
+    readings.length > 0 && t.chart.line,
+    bars.length > 0 && t.chart.bars[grouping](unit),
+    incomparableThrough &&
+      t.chart.incomparable(f.span({ from: span.from, to: incomparableThrough })),
+  ];
+  return sentences.filter(Boolean).join(' ');
+}

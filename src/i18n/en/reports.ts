@@ -1,0 +1,72 @@
+export const reports = {
+  chart: {
+    empty: 'Add doses or INR results to see trends',
+    emptyRange: 'No entries in this period',
+    months: (count: number) => `${count} ${count === 1 ? 'month' : 'months'}`,
+    year: '1 year',
+    allTime: 'All time',
+    line: 'Line: INR, left scale.',
+    bars: {
+      day: (unit: string) => `Bars: daily dose in ${unit}, right scale.`,
+      week: (unit: string) => `Bars: each week’s average daily dose in ${unit}, right scale.`,
+      month: (unit: string) => `Bars: each month’s average daily dose in ${unit}, right scale.`,
+    },
+    incomparable: (period: string) =>
+      `${period}: INR only, because the doses are of another drug or cannot be converted.`,
+    spokenSummary: (count: number, lowest: string, highest: string, latest: string) =>
+      `INR results: ${count}. Lowest ${lowest}, highest ${highest}, latest ${latest}.`,
+    previousDay: 'Previous day',
+    nextDay: 'Next day',
+  },
+  statistics: {
+    timeInRange: 'Time in range',
+    positions: { low: 'Below range', in: 'In range', high: 'Above range' },
+    daysCounted: 'Days counted',
+    notEnoughData: 'Not enough data',
+    method:
+      'Rosendaal method: the INR is taken to change evenly from one result to the next. Gaps of over 56 days are left out.',
+    readingsInRange: 'Results in range',
+    dosesConfirmed: 'Doses confirmed',
+    countOfTotal: (count: number, total: number) => `${count} of ${total}`,
+  },
+  reportBuilder: {
+    title: 'Report for the clinic',
+    customPeriod: 'Choose dates',
+    include: 'Include',
+    sections: {
+      doses: 'Dose table',
+      readings: 'INR table',
+      chart: 'Chart',
+      comments: 'Comments',
+      times: 'Confirmation times',
+    },
+    name: 'Your name (optional)',
+    generate: 'Generate PDF',
+    ready: 'Your PDF is ready',
+    preview: 'Preview',
+    share: 'Share or print',
+  },
+  report: {
+    title: 'Anticoagulation report',
+    /** Letters, digits and hyphens only. */
+    fileName: 'anticoagulation-report',
+    page: (page: number, total: number) => `page ${page} of ${total}`,
+    source: 'All data was entered by the patient.',
+    printedOn: (day: string) => `Printed on ${day}.`,
+    latestReadings: 'Latest INR results',
+    position: 'Against the target',
+    totalBefore: 'Confirmed in the 7 days before',
+    unconfirmedDays: (count: number) => `${count} not confirmed`,
+    daysWithoutEntry: (count: number) => `${count} with no entry`,
+    notes: 'Comments and notes',
+    weekOf: 'Week of',
+    weekTotal: 'Total confirmed',
+    legend: {
+      plain: 'An amount with no mark was confirmed as taken.',
+      planned: 'Planned amount',
+      skip: 'Planned day without a dose',
+      noEntry: 'No entry',
+      unknownTablets: 'Tablets of unknown strength',
+    },
+  },
+};

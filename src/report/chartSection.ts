@@ -1,0 +1,71 @@
+import { html, raw } from 'hono/html';
+
+import { buildChartOption } from '../chart/chartOption';
+import { chartSvg } from '../chart/chartSvg';
+import { type ChartPalette, formatChartCaption, listLegendItems } from '../chart/legend';
+import type { ReportData } from '../diary/reportData';
+import type { Trends } from '../diary/trends';
+import type { Wording } from '../i18n/wording';
+import { frameSection, measureParagraph, type Section } from './sections';
+
+const GREYSCALE: ChartPalette = {
+  text: '#000',
+  grid: '#aaa',
+  band: '#e0e0e0',
+  inr: '#000',
+  outOfRange: '#000',
+  dose: '#666',
+};
+const CHART_HEIGHT_PT = 180;
+const FONT_SIZE_PT = 9;
+const PX_PER_PT = 4 / 3;
+
+export const CHART_CSS = `
+  .chart > svg { display: block }
+  .legend span { white-space: nowrap; margin-right: 8pt }
+  .legend svg { width: 7pt; height: 7pt; overflow: visible }`;
+
+/** A table that is switched off takes its series with it, unless the chart is printed alone. */
+function selectChartedTrends({ trends, sections }: ReportData): Trends {
+  const [showsDoses, showsReadings] = [sections.includes('doses'), sections.includes('readings')];
+  if (showsDoses === showsReadings) return trends;
+  return showsDoses
+    ? { ...trends, readings: [] }
+    : { ...trends, bars: [], incomparableThrough: null };
+}
+
+export function createChartSection(data: ReportData, wording: Wording, width: number): Section {
+  const trends = selectChartedTrends(data);
+  const size = {
+    width: Math.floor(width * PX_PER_PT),
+    height: CHART_HEIGHT_PT * PX_PER_PT,
+    fontSize: FONT_SIZE_PT * PX_PER_PT,
+  };
+  // The option contains only numbers and dates, so the SVG contains no patient text.
+  const svg = raw(
+    chartSvg(buildChartOption(trends, size, GREYSCALE, wording), size.width, size.height),
+  );
+  const legendItems = listLegendItems(trends, GREYSCALE, wording);
+  const legend = legendItems.map(
+    ({ label, path, fill, stroke }) =>
+      html`<span
+        ><svg viewBox="0 0 12 12"><path d="${path}" fill="${fill}" stroke="${stroke}" /></svg>
+        ${label}</span
+      > `,
+  );
+  // "MM" reserves the width of a marker and its margin.
+  const legendHeight = measureParagraph(
+    legendItems.map(({ label }) => `MM${label}`).join(' '),
+    width,
+  );
+  return frameSection(
+    { title: wording.t.tabs.Chart, footnote: formatChartCaption(trends, wording), width },
+    {
+      frameHeight: 0,
+      rowHeights: legendItems.length > 0 ? [CHART_HEIGHT_PT + legendHeight] : [],
+      render: () =>
+        html`<div class="chart">${svg}</div>
+          <p class="legend">${legend}</p>`,
+    },
+  );
+}

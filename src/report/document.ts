@@ -1,0 +1,46 @@
+import { html, raw } from 'hono/html';
+
+import type { Paper } from '../device';
+import type { Wording } from '../i18n/wording';
+
+/** The result of hono's `html` tag, which escapes every interpolated string. */
+export type Markup = ReturnType<typeof html>;
+
+const A4: Paper = { width: 595, height: 842, margin: 36 };
+const LETTER: Paper = { width: 612, height: 792, margin: 36 };
+
+/** The regions for which CLDR lists US Letter. */
+const LETTER_REGIONS = 'BZ CA CL CO CR GT MX NI PA PH PR SV US VE'.split(' ');
+
+export const selectPaper = ({ locale }: Wording): Paper =>
+  LETTER_REGIONS.includes(locale.region ?? '') ? LETTER : A4;
+
+export const getContentWidth = ({ width, margin }: Paper): number => width - 2 * margin;
+
+type DocumentParts = { title: string; css: string; body: Markup | Markup[] };
+
+/** `css` is inserted unescaped, so it must not contain patient text. */
+export function renderDocument({ title, css, body }: DocumentParts, wording: Wording): string {
+  const { width, height, margin } = selectPaper(wording);
+  const baseCss = `
+    @page { size: ${width}pt ${height}pt; margin: ${margin}pt }
+    * { box-sizing: border-box; margin: 0 }
+    body {
+      font-family: Helvetica, Roboto, Arial, sans-serif; color: #000; overflow-wrap: anywhere;
+      -webkit-text-size-adjust: none; -webkit-print-color-adjust: exact; print-color-adjust: exact
+    }
+    table { width: 100%; table-layout: fixed; border-spacing: 0 }`;
+  const document = html`<!doctype html>
+    <html lang="${wording.tag}">
+      <head>
+        <meta charset="utf-8" />
+        <title>${title}</title>
+        ${raw(`<style>${baseCss}${css}</style>`)}
+      </head>
+      <body>
+        ${body}
+      </body>
+    </html>`;
+  // `html` returns a promise only if an interpolated value is one.
+  return (document as Exclude<Markup, Promise<unknown>>).toString();
+}

@@ -1,0 +1,127 @@
+import { sameTablets, totalOf } from '../diary/amount';
+import { byDate, type Day, daysIn, isWithin, weekOf } from '../diary/day';
+import { actualQuantity, doseState } from '../diary/dose';
+import { sameSubstance } from '../diary/drugs';
+import { memoize } from '../diary/memoize';
+import type { Dose, Medicine, Profile } from '../diary/model';
+import type { ReportData } from '../diary/reportData';
+import { WEEK } from '../diary/schedule';
+import { showQuantity } from '../diary/shownAmount';
+import { dayOfInstant, timeOfInstant } from '../diary/time';
+import type { Wording } from '../i18n/wording';
+import { createTableSection, type Section } from './sections';
+
+/** Plain characters, which every font has and which survive a fax or a photocopy. */
+const MARKS = { late: '*', missed: '?', notTaken: 'X', differentAmount: '!', noEntry: '–' };
+
+/** A bare figure counts in the profile's unit and tablets. Any other amount names its unit. */
+export function formatCellAmount(
+  amount: number,
+  medicine: Medicine,
+  profile: Profile,
+  { t, f }: Wording,
+): string {
+  if (amount === 0) return t.states.skip;
+  const { drug, unit, strength } = medicine;
+  const shown = showQuantity({ drug, unit, strength, amount }, profile);
+  if (shown.unit === 'mg') return profile.unit === 'mg' ? f.figure(shown) : f.measure(shown);
+  if (profile.unit === 'tablet' && sameTablets(medicine, profile)) return f.figure(shown);
+  return `${f.figure(shown)} ${t.amounts.tabletsShort}`;
+}
+
+export function formatConfirmedTotal(doses: readonly Dose[], { f }: Wording): string {
+  const takenDoses = doses.filter(({ outcome }) => outcome === 'taken');
+  const total = totalOf(takenDoses.map(actualQuantity).filter((quantity) => quantity !== null));
+  return total ? f.measure(total) : MARKS.noEntry;
+}
+
+export const formatAmountsTitle = (title: string, profile: Profile, { t, f }: Wording): string =>
+  `${title} · ${f.medicine(profile)} · ${t.calendar.amountsIn[profile.unit]}`;
+
+function formatMarkedAmount(dose: Dose, { profile, today }: ReportData, wording: Wording): string {
+  const planned =
+    dose.amount === null ? MARKS.noEntry : formatCellAmount(dose.amount, dose, profile, wording);
+  const state = doseState(dose, today);
+  if (state === 'missed') return `${planned} ${MARKS.missed}`;
+  if (state === 'notTaken') return `${MARKS.notTaken} (${planned})`;
+  if (state === 'planned') return `(${planned})`;
+  const lateMark = dose.late ? ` ${MARKS.late}` : '';
+  if (dose.takenAmount === null) return planned + lateMark;
+  const taken = formatCellAmount(dose.takenAmount, dose, profile, wording);
+  return `${taken} ${MARKS.differentAmount} (${planned})${lateMark}`;
+}
+
+function formatLegend({ doses, profile }: ReportData, { t }: Wording): string {
+  const { legend } = t.report;
+  const hasUnknownTablets = doses.some(
+    (dose) =>
+      dose.unit === 'tablet' &&
+      dose.strength === null &&
+      dose.amount &&
+      !sameTablets(dose, profile),
+  );
+  const entries = [
+    [MARKS.late, t.states.late],
+    [MARKS.missed, t.states.notConfirmed],
+    [MARKS.notTaken, t.states.notTaken],
+    [MARKS.differentAmount, t.states.differentAmount],
+    ['(\u00a0)', legend.planned],
+    [t.states.skip, legend.skip],
+    [MARKS.noEntry, legend.noEntry],
+    ...(hasUnknownTablets ? [[t.amounts.tabletsShort, legend.unknownTablets]] : []),
+  ];
+  return `${legend.plain} ${entries.map((entry) => entry.join('\u00a0=\u00a0')).join('; ')}.`;
+}
+
+export function createDoseTable(data: ReportData, wording: Wording, width: number): Section {
+  const { t, f } = wording;
+  const { profile, trends } = data;
+  const showsTimes = data.sections.includes('times');
+  const doses = data.doses.filter(({ date }) => date >= trends.span.from);
+  const dosesByDate = byDate(doses);
+  const formatTime = memoize(f.time);
+
+  function formatCell(day: Day, showsDrug: boolean): string {
+    const dose = dosesByDate.get(day);
+    if (!dose) return isWithin(day, trends.span) ? MARKS.noEntry : '';
+    let text = formatMarkedAmount(dose, data, wording);
+    if (showsTimes && dose.takenAt) {
+      const takenDay = dayOfInstant(dose.takenAt);
+      if (takenDay !== day) text += `\n${f.day(takenDay, 'dayMonth')}`;
+      text += `\n${formatTime(timeOfInstant(dose.takenAt))}`;
+    }
+    return showsDrug ? `${text}\n${dose.drug}` : text;
+  }
+
+  function formatWeek(firstDay: Day, days: Day[]): string[] {
+    const weekDoses = days.map((day) => dosesByDate.get(day)).filter((dose) => dose !== undefined);
+    const drug = weekDoses[0]?.drug ?? profile.drug;
+    const hasMixedDrugs = weekDoses.some((dose) => !sameSubstance(dose.drug, drug));
+    const drugLine = hasMixedDrugs || sameSubstance(drug, profile.drug) ? '' : `\n${drug}`;
+    return [
+      f.day(firstDay, 'date') + drugLine,
+      ...days.map((day) => formatCell(day, hasMixedDrugs)),
+      formatConfirmedTotal(weekDoses, wording),
+    ];
+  }
+
+  const firstWeek = weekOf(doses[0]?.date ?? trends.span.from, f.firstWeekday);
+  const lastDose = doses.at(-1);
+  const days = lastDose
+    ? daysIn({ from: firstWeek.from, to: weekOf(lastDose.date, f.firstWeekday).to })
+    : [];
+  const weekStarts = days.filter((_, index) => index % WEEK === 0);
+  return createTableSection({
+    width,
+    title: formatAmountsTitle(t.backup.doses, profile, wording),
+    footnote: formatLegend(data, wording),
+    columns: [
+      { label: t.report.weekOf, weight: 1.4 },
+      ...daysIn(firstWeek).map((day) => ({ label: f.shortWeekday(day), weight: 1, isBold: true })),
+      { label: t.report.weekTotal, weight: 1.2, isBold: true },
+    ],
+    rows: weekStarts.map((day, index) =>
+      formatWeek(day, days.slice(index * WEEK, (index + 1) * WEEK)),
+    ),
+  });
+}

@@ -1,0 +1,84 @@
+import { addDays, byDate, compareByDate, type Day, daysIn } from '../diary/day';
+import { holdsDose, isDue } from '../diary/dose';
+import type { Dose } from '../diary/model';
+import { rangePosition } from '../diary/reading';
+import type { ReportData } from '../diary/reportData';
+import { WEEK } from '../diary/schedule';
+import type { Wording } from '../i18n/wording';
+import { formatConfirmedTotal } from './doseTable';
+import { type Column, createTableSection, type Section, splitLongText } from './sections';
+
+/** Counts the days that the total leaves out, so that it is not mistaken for a full week's. */
+function formatTotalBefore(date: Day, dosesByDate: Map<Day, Dose>, wording: Wording): string {
+  const messages = wording.t.report;
+  const doses = daysIn({ from: addDays(date, -WEEK), to: addDays(date, -1) })
+    .map((day) => dosesByDate.get(day))
+    .filter((dose): dose is Dose => holdsDose(dose));
+  const unconfirmedCount = doses.filter(isDue).length;
+  const gaps = [
+    unconfirmedCount > 0 && messages.unconfirmedDays(unconfirmedCount),
+    doses.length > 0 && doses.length < WEEK && messages.daysWithoutEntry(WEEK - doses.length),
+  ].filter(Boolean);
+  const total = formatConfirmedTotal(doses, wording);
+  return gaps.length > 0 ? `${total} (${gaps.join(', ')})` : total;
+}
+
+export function createReadingTable(
+  { trends, doses, sections }: ReportData,
+  wording: Wording,
+  width: number,
+): Section {
+  const { t, f } = wording;
+  const dosesByDate = byDate(doses);
+  const showsDoses = sections.includes('doses');
+  const columns: Column[] = [
+    { label: t.inrEditor.date, weight: 3 },
+    { label: t.inr.name, weight: 1, isBold: true },
+    { label: t.report.position, weight: 3 },
+  ];
+  return createTableSection({
+    width,
+    title: `${t.backup.readings} · ${t.inr.target(f.range(trends.range))}`,
+    columns: showsDoses ? [...columns, { label: t.report.totalBefore, weight: 5 }] : columns,
+    rows: trends.readings.map((reading) => [
+      f.measured(reading),
+      f.inr(reading),
+      t.inr.positions[rangePosition(reading, trends.range)],
+      ...(showsDoses ? [formatTotalBefore(reading.date, dosesByDate, wording)] : []),
+    ]),
+  });
+}
+
+const NOTE_COLUMN_WEIGHTS = { date: 0.17, text: 0.83 };
+
+/** Lists the days' notes and the readings' comments together, by date. */
+export function createNoteTable(
+  { trends, doses, sections }: ReportData,
+  { t, f }: Wording,
+  width: number,
+): Section {
+  const comments = trends.readings.flatMap((reading) => {
+    if (!reading.comment) return [];
+    const label = sections.includes('readings') ? `${t.inr.name} ${f.inr(reading)}` : t.inr.name;
+    return [{ date: reading.date, text: t.common.labelled(label, reading.comment) }];
+  });
+  const notes = doses
+    .filter(({ date, note }) => note && date >= trends.span.from)
+    .map(({ date, note }) => ({ date, text: note ?? '' }));
+  return createTableSection({
+    width,
+    title: t.report.notes,
+    columns: [
+      { label: t.inrEditor.date, weight: NOTE_COLUMN_WEIGHTS.date },
+      { label: t.csvImport.fields.comment, weight: NOTE_COLUMN_WEIGHTS.text },
+    ],
+    rows: [...comments, ...notes]
+      .sort(compareByDate)
+      .flatMap(({ date, text }) =>
+        splitLongText(text, width * NOTE_COLUMN_WEIGHTS.text).map((part) => [
+          f.day(date, 'date'),
+          part,
+        ]),
+      ),
+  });
+}

@@ -1,0 +1,148 @@
+import { html, raw } from 'hono/html';
+
+import { memoize } from '../diary/memoize';
+import type { Markup } from './document';
+import { wrapText } from './textLayout';
+
+// All lengths are in points. The heights computed here must agree with `SECTION_CSS`.
+const FONTS = {
+  small: { size: 9, lineHeight: 10.5, padding: 0.75 },
+  large: { size: 12, lineHeight: 15, padding: 3 },
+};
+const TITLE_FONT = { size: 11, lineHeight: 13.5, paddingTop: 10.5, paddingBottom: 3 };
+const CELL_PADDING_X = 3;
+const BORDER_WIDTH = 0.75;
+const FOOTNOTE_PADDING = 3;
+
+/** A longer cell continues in further rows, so that a page can break inside it. */
+const MAX_LINES_PER_ROW = 8;
+
+export const SECTION_CSS = `
+  body { font-size: ${FONTS.small.size}pt; line-height: ${FONTS.small.lineHeight}pt }
+  h2 {
+    font-size: ${TITLE_FONT.size}pt; line-height: ${TITLE_FONT.lineHeight}pt;
+    padding: ${TITLE_FONT.paddingTop}pt 0 ${TITLE_FONT.paddingBottom}pt
+  }
+  th, td {
+    padding: ${FONTS.small.padding}pt ${CELL_PADDING_X}pt; border-bottom: ${BORDER_WIDTH}pt solid #aaa;
+    text-align: left; vertical-align: top; white-space: pre-line
+  }
+  th { background: #e8e8e8; vertical-align: bottom }
+  .large td {
+    font-size: ${FONTS.large.size}pt; line-height: ${FONTS.large.lineHeight}pt;
+    padding: ${FONTS.large.padding}pt ${CELL_PADDING_X}pt
+  }
+  .footnote { padding-top: ${FOOTNOTE_PADDING}pt }`;
+
+/** Rows that a page can break between. `render` repeats the title, header and footnote. */
+export type Section = {
+  frameHeight: number;
+  rowHeights: number[];
+  render: (startIndex: number, endIndex: number) => Markup;
+};
+
+/** `isBold` applies to the first line of each cell. */
+export type Column = { label: string; weight: number; isBold?: boolean };
+
+type Frame = { title?: string; footnote?: string; width: number };
+
+export function measureParagraph(
+  text: string,
+  width: number,
+  font: { size: number; lineHeight: number } = FONTS.small,
+): number {
+  return wrapText(text, width / font.size).length * font.lineHeight;
+}
+
+/** Splits `text` into parts that each fit one table row in a column of `width`. */
+export function splitLongText(text: string, width: number): string[] {
+  const lines = wrapText(text, (width - 2 * CELL_PADDING_X) / FONTS.small.size);
+  const parts = [];
+  for (let index = 0; index < lines.length; index += MAX_LINES_PER_ROW) {
+    parts.push(
+      lines
+        .slice(index, index + MAX_LINES_PER_ROW)
+        .join('')
+        .trimEnd(),
+    );
+  }
+  return parts;
+}
+
+/** Wraps `content` in the title and footnote of `frame`. */
+export function frameSection({ title, footnote, width }: Frame, content: Section): Section {
+  const titleHeight = title
+    ? measureParagraph(title, width, TITLE_FONT) + TITLE_FONT.paddingTop + TITLE_FONT.paddingBottom
+    : 0;
+  const footnoteHeight = footnote ? measureParagraph(footnote, width) + FOOTNOTE_PADDING : 0;
+  return {
+    frameHeight: titleHeight + content.frameHeight + footnoteHeight,
+    rowHeights: content.rowHeights,
+    render: (startIndex, endIndex) =>
+      html`${title && html`<h2>${title}</h2>`} ${content.render(startIndex, endIndex)}
+      ${footnote && html`<p class="footnote">${footnote}</p>`}`,
+  };
+}
+
+/** Cells preserve line breaks, so their markup is assembled without a formatted template. */
+const renderElement = (tag: string, children: unknown) =>
+  html`${[raw(`<${tag}>`), children, raw(`</${tag}>`)]}`;
+
+function renderCell(text: string, isBold = false): Markup {
+  const [firstLine = ''] = text.split('\n', 1);
+  return renderElement(
+    'td',
+    isBold ? [renderElement('b', firstLine), text.slice(firstLine.length)] : text,
+  );
+}
+
+type Table = Frame & { columns: Column[]; rows: string[][]; fontName?: keyof typeof FONTS };
+
+export function createTableSection({
+  columns,
+  rows,
+  fontName = 'small',
+  ...frame
+}: Table): Section {
+  const totalWeight = columns.reduce((sum, { weight }) => sum + weight, 0);
+
+  function measureCell(text: string, { weight }: Column, font = FONTS[fontName]) {
+    const textWidth = (frame.width * weight) / totalWeight - 2 * CELL_PADDING_X;
+    return measureParagraph(text, textWidth, font) + 2 * font.padding + BORDER_WIDTH;
+  }
+
+  const cellFactories = columns.map((column) =>
+    memoize((text: string) => ({
+      height: measureCell(text, column),
+      markup: renderCell(text, column.isBold),
+    })),
+  );
+  const cellRows = rows.map((texts) =>
+    cellFactories.map((createCell, index) => createCell(texts[index] ?? '')),
+  );
+  const widths = columns.map(
+    ({ weight }) => html`<col style="width:${(100 * weight) / totalWeight}%" />`,
+  );
+  const header = renderElement(
+    'tr',
+    columns.map(({ label }) => renderElement('th', label)),
+  );
+
+  return frameSection(frame, {
+    frameHeight: Math.max(
+      ...columns.map((column) => measureCell(column.label, column, FONTS.small)),
+    ),
+    rowHeights: cellRows.map((cells) => Math.max(...cells.map(({ height }) => height))),
+    render(startIndex, endIndex) {
+      const body = cellRows.slice(startIndex, endIndex).map((cells) =>
+        renderElement(
+          'tr',
+          cells.map(({ markup }) => markup),
+        ),
+      );
+      return html`<table class="${fontName}">
+        ${[widths, renderElement('thead', header), body]}
+      </table>`;
+    },
+  });
+}

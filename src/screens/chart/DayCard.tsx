@@ -1,0 +1,86 @@
+import ChevronLeft from 'lucide-react-native/icons/chevron-left';
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
+
+import type { Day } from '../../diary/day';
+import { doseState } from '../../diary/dose';
+import type { Dose, Reading } from '../../diary/model';
+import { rangePosition } from '../../diary/reading';
+import { IconButton } from '../../ui/Button';
+import { useEnvironment, useWording } from '../../ui/environment';
+import { Box, Column, Row, Spoken } from '../../ui/layout';
+import { RangeBadge } from '../../ui/RangeBadge';
+import { Hint, Text } from '../../ui/Text';
+import { useProfile, useToday } from '../shared/store';
+
+function DoseDetails({ day, dose }: { day: Day; dose: Dose | undefined }) {
+  const { f } = useWording();
+  const profile = useProfile();
+  const today = useToday();
+  const hasState = dose && !['skip', 'none'].includes(doseState(dose, today));
+  const detail = dose && f.stateDetail(dose, profile, today);
+  return (
+    <Spoken label={f.spokenDay(day, dose, profile, today)}>
+      <Row wraps spread>
+        <Text variant="strong">{f.doseAmount(dose, profile, today)}</Text>
+        {hasState && <Hint>{f.state(dose, today)}</Hint>}
+      </Row>
+      {detail ? <Hint>{detail}</Hint> : null}
+    </Spoken>
+  );
+}
+
+type Props = {
+  day: Day;
+  dose: Dose | undefined;
+  readings: Reading[];
+  previousDay: Day | null;
+  nextDay: Day | null;
+  onSelectDay: (day: Day) => void;
+};
+
+export function DayCard({ day, dose, readings, previousDay, nextDay, onSelectDay }: Props) {
+  const { device, wording } = useEnvironment();
+  const { t, f } = wording;
+  const profile = useProfile();
+
+  function selectDay(target: Day | null) {
+    if (!target) return;
+    onSelectDay(target);
+    device.announce(f.day(target, 'long'));
+  }
+
+  return (
+    <Box>
+      <Row gap="xs">
+        <IconButton
+          kind="outlined"
+          glyph={ChevronLeft}
+          label={t.chart.previousDay}
+          disabled={!previousDay}
+          onPress={() => selectDay(previousDay)}
+        />
+        <Text variant="strong" role="heading" centred fills>
+          {f.day(day, 'full')}
+        </Text>
+        <IconButton
+          kind="outlined"
+          glyph={ChevronRight}
+          label={t.chart.nextDay}
+          disabled={!nextDay}
+          onPress={() => selectDay(nextDay)}
+        />
+      </Row>
+      <DoseDetails day={day} dose={dose} />
+      {dose?.note ? <Text>{dose.note}</Text> : null}
+      {readings.map((reading) => (
+        <Column key={reading.id} gap="xs">
+          <Row wraps spread>
+            <Text variant="strong">{`${t.inr.name} ${f.inr(reading)}`}</Text>
+            <RangeBadge position={rangePosition(reading, profile)} />
+          </Row>
+          {reading.comment ? <Text>{reading.comment}</Text> : null}
+        </Column>
+      ))}
+    </Box>
+  );
+}

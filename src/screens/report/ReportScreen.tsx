@@ -1,0 +1,89 @@
+import { useState } from 'react';
+
+import { REPORT_SECTIONS, type ReportSection } from '../../diary/model';
+import type { ReportOptions } from '../../diary/reportData';
+import { textOrNull } from '../../diary/text';
+import { renderReport } from '../../report/renderReport';
+import { readReportData, readReportOptions, saveReportOptions } from '../../store/report';
+import { Button } from '../../ui/Button';
+import { useWording } from '../../ui/environment';
+import { Field } from '../../ui/Field';
+import { ListBox } from '../../ui/layout';
+import { CheckRow } from '../../ui/rows';
+import { TextField } from '../../ui/TextField';
+import { Page } from '../shared/Page';
+import { usePdfGenerator } from '../shared/usePdfGenerator';
+import { useQuery } from '../shared/useQuery';
+import { ReportPeriodFields } from './ReportPeriodFields';
+
+function ReportForm({ initialOptions }: { initialOptions: ReportOptions }) {
+  const wording = useWording();
+  const messages = wording.t.reportBuilder;
+  const { isGenerating, generatePdf } = usePdfGenerator();
+  const [options, setOptions] = useState(initialOptions);
+  const { sections } = options;
+  // Confirmation times are printed inside the dose table.
+  const availableSections = REPORT_SECTIONS.filter(
+    (name) => name !== 'times' || sections.includes('doses'),
+  );
+  const hasSections = availableSections.some((name) => sections.includes(name));
+
+  function toggleSection(name: ReportSection, isIncluded: boolean) {
+    setOptions({
+      ...options,
+      sections: isIncluded ? [...sections, name] : sections.filter((other) => other !== name),
+    });
+  }
+
+  const generateReport = () =>
+    generatePdf(async (store) => {
+      const trimmedOptions = { ...options, headerName: textOrNull(options.headerName) };
+      const data = await readReportData(store, trimmedOptions);
+      await saveReportOptions(store, trimmedOptions);
+      return renderReport(data, wording);
+    });
+
+  const footer = (
+    <Button
+      kind="main"
+      label={messages.generate}
+      disabled={isGenerating || !hasSections}
+      onPress={generateReport}
+    />
+  );
+  return (
+    <Page title={messages.title} footer={footer}>
+      <ReportPeriodFields
+        period={options}
+        onChange={(period) => setOptions({ ...options, ...period })}
+      />
+      <Field label={messages.include}>
+        <ListBox>
+          {availableSections.map((name) => (
+            <CheckRow
+              key={name}
+              label={messages.sections[name]}
+              value={sections.includes(name)}
+              onChange={(isIncluded) => toggleSection(name, isIncluded)}
+            />
+          ))}
+        </ListBox>
+      </Field>
+      <TextField
+        label={messages.name}
+        value={options.headerName ?? ''}
+        onChange={(headerName) => setOptions({ ...options, headerName })}
+      />
+    </Page>
+  );
+}
+
+export function ReportScreen() {
+  const { t } = useWording();
+  const { data, failure } = useQuery(readReportOptions, undefined);
+  return data ? (
+    <ReportForm initialOptions={data} />
+  ) : (
+    <Page title={t.reportBuilder.title}>{failure}</Page>
+  );
+}

@@ -1,0 +1,26 @@
+import { diaryYears, earlier, later, type Span } from '../../diary/day';
+import { useWording } from '../../ui/environment';
+import { DayField } from '../../ui/pickerFields';
+import { useToday } from './store';
+
+/** Moving one end past the other moves both, so `span` is never inverted. */
+export function SpanFields({ span, onChange }: { span: Span; onChange: (span: Span) => void }) {
+  const { t } = useWording();
+  const validDays = diaryYears(useToday());
+  return (
+    <>
+      <DayField
+        label={t.common.firstDay}
+        value={span.from}
+        within={validDays}
+        onChange={(from) => onChange({ from, to: later(from, span.to) })}
+      />
+      <DayField
+        label={t.common.lastDay}
+        value={span.to}
+        within={validDays}
+        onChange={(to) => onChange({ from: earlier(span.from, to), to })}
+      />
+    </>
+  );
+}

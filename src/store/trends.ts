@@ -1,0 +1,84 @@
+import * as query from '../db/queries';
+import { selectAdjacentEntryDays, selectDoseAggregates } from '../db/trendQueries';
+import {
+  addDays,
+  addMonths,
+  type Day,
+  daysBetween,
+  earlier,
+  isWithin,
+  type Span,
+} from '../diary/day';
+import { MAX_INTERPOLATED_DAYS } from '../diary/timeInRange';
+import {
+  buildTrends,
+  findLastIncomparableDate,
+  selectGrouping,
+  type Trends,
+} from '../diary/trends';
+import type { AppStore, Turn } from './state';
+
+export async function queryTrends(
+  { db, now, profile }: Turn,
+  span: Span,
+  firstWeekday: number,
+): Promise<Trends> {
+  const grouping = selectGrouping(span);
+  const options = { grouping, firstWeekday, today: now.day };
+  const aggregates = await selectDoseAggregates(db, span, options);
+  const incomparableThrough = findLastIncomparableDate(aggregates);
+  const comparableAggregates = incomparableThrough
+    ? await selectDoseAggregates(
+        db,
+        { from: addDays(incomparableThrough, 1), to: span.to },
+        options,
+      )
+    : aggregates;
+  const nearbyReadings = await query.readingsIn(db, {
+    from: addDays(span.from, -MAX_INTERPOLATED_DAYS),
+    to: addDays(span.to, MAX_INTERPOLATED_DAYS),
+  });
+  return buildTrends({
+    span,
+    range: profile,
+    grouping,
+    incomparableThrough,
+    aggregates,
+    comparableAggregates,
+    nearbyReadings,
+  });
+}
+
+/** A null `monthCount` means all time. Returns null if the diary has no entry through today. */
+export const readTrends = (store: AppStore, monthCount: number | null) =>
+  store.read(async (turn) => {
+    const today = turn.now.day;
+    const firstDay = await query.firstDay(turn.db);
+    if (!firstDay || firstDay > today) return null;
+    const rangeStart = addDays(addMonths(today, -(monthCount ?? 1)), 1);
+    const from = monthCount === null ? earlier(firstDay, rangeStart) : rangeStart;
+    return queryTrends(turn, { from, to: today }, store.state.getState().wording.f.firstWeekday);
+  });
+
+async function queryDayDetails({ db }: Turn, day: Day, span: Span) {
+  const { previousDay, nextDay } = await selectAdjacentEntryDays(db, day);
+  return {
+    day,
+    dose: await query.doseOn(db, day),
+    readings: await query.readingsIn(db, { from: day, to: day }),
+    previousDay: previousDay && isWithin(previousDay, span) ? previousDay : null,
+    nextDay: nextDay && isWithin(nextDay, span) ? nextDay : null,
+  };
+}
+
+/** Reads the date within `span` that has an entry and is nearest to `day`. */
+export const readNearestDay = (store: AppStore, { day, span }: { day: Day; span: Span }) =>
+  store.read(async (turn) => {
+    const details = await queryDayDetails(turn, day, span);
+    if (details.dose || details.readings.length > 0) return details;
+    const { previousDay, nextDay } = details;
+    const isNextNearer =
+      nextDay && (!previousDay || daysBetween(day, nextDay) < daysBetween(previousDay, day));
+    const nearestDay = isNextNearer ? nextDay : previousDay;
+    return nearestDay ? queryDayDetails(turn, nearestDay, span) : details;
+  });

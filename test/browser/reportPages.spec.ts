@@ -1,0 +1,109 @@
+import { expect, test } from '@playwright/test';
+
+import { addDays, daysIn } from '../../src/diary/day';
+import { patient } from '../support/patient';
+import { createReport } from '../support/report';
+import { importCsv } from '../support/transfer';
+import { printedPages } from './print';
+
+const NAME = 'Иван Łukasz 王';
+const COMMENT = 'Started a course of antibiotics for a chest infection, and ate less than usual..';
+
+const LOCALES = {
+  A4: { languageTags: ['en-GB'], region: 'GB', uses24Hours: null, firstWeekday: 1 },
+  Letter: { languageTags: ['en-US'], region: 'US', uses24Hours: null, firstWeekday: 7 },
+};
+
+/** A time on every dose, a reading every two weeks, and an 80-character comment on every fifth. */
+async function createDenseDiary(dayCount, locale) {
+  const app = await patient({ locale });
+  const days = daysIn({ from: addDays('2027-03-04', 1 - dayCount), to: '2027-03-03' });
+  const rows = days.map(
+    (day, index) => `${day};1.5;5;22:04;${index % 14 ? '' : 3.4};${index % 70 ? '' : COMMENT};10:30`,
+  );
+  await importCsv(app, ['date;tablets;strength;taken_at;inr;comment;measured_at', ...rows].join('\n'));
+  await app.plan([1, 1, 1, 1, 1, 1, 1.5]);
+  return { app, doseCount: days.length, readingCount: Math.ceil(days.length / 14) };
+}
+
+const countMatches = (text, pattern) => text.match(pattern)?.length ?? 0;
+
+function expectNumberedPages(pages) {
+  const pageLabels = pages.map((text) => /page \d+ of \d+/.exec(text)?.[0]);
+  expect(pageLabels).toEqual(pages.map((_, index) => `page ${index + 1} of ${pages.length}`));
+}
+
+for (const [paperName, locale] of Object.entries(LOCALES)) {
+  for (const [periodDays, maxPageCount] of [
+    [92, 2],
+    [366, 4],
+    [3653, 30],
+  ]) {
+    test(`${periodDays} days print whole on at most ${maxPageCount} ${paperName} pages`, async ({
+      context,
+    }) => {
+      const { app, doseCount, readingCount } = await createDenseDiary(periodDays, locale);
+      const pages = await printedPages(
+        context,
+        (await createReport(app, { periodDays, headerName: NAME })).html,
+      );
+      expectNumberedPages(pages);
+      expect(pages.length).toBeLessThanOrEqual(maxPageCount);
+      expect(countMatches(pages.join(), /1½ (22:04|10:04 PM)/g)).toBe(doseCount);
+      expect(countMatches(pages.join(), /10:30( AM)? 3\.4 High/g)).toBe(readingCount);
+    });
+  }
+}
+
+test.describe('a report of one year', () => {
+  let html;
+  test.beforeAll(async () => {
+    const { app } = await createDenseDiary(366, LOCALES.Letter);
+    ({ html } = await createReport(app, { periodDays: 366, headerName: NAME }));
+  });
+
+  test('has the whole summary on page 1', async ({ context }) => {
+    const [firstPage] = await printedPages(context, html);
+    expect(firstPage).toMatch(
+      /Period.*Next check.*Warfarin, 5 mg tablets 2\.0–3\.0.*3\.4 High.*Rosendaal.*37\.5 mg a week.*Line: INR/,
+    );
+  });
+
+  test('repeats the name, a table header and the disclaimer on every page', async ({ context }) => {
+    for (const text of await printedPages(context, html)) {
+      expect(text).toMatch(
+        /Иван Łukasz 王.*(Date INR|Date Comment|Week of Sun).*entered by the patient.*no dosing advice/,
+      );
+    }
+  });
+
+  test('uses no type below 9 pt', async ({ page }) => {
+    await page.setContent(html);
+    const sizesInPx = await page.$$eval('body *', (elements) =>
+      elements.map((element) => parseFloat(getComputedStyle(element).fontSize)),
+    );
+    expect(Math.min(...sizesInPx)).toBe(12);
+  });
+});
+
+test('markup in a comment prints as typed', async ({ context }) => {
+  const app = await patient();
+  await app.addInr('2027-03-04', 1.8, { comment: 'INR <2 & <b>ill</b>' });
+  const [text] = await printedPages(context, (await createReport(app)).html);
+  expect(text).toContain('INR <2 & <b>ill</b>');
+});
+
+for (const [name, unit, marker] of [
+  ['prose', 'Seen at the clinic Ω, where nothing was changed. ', /Ω/g],
+  ['capitals without spaces', 'WWWWWWWWMMMMMMMMOOOOЖ', /Ж/g],
+  ['Chinese', '今天鼻子出血了王去看医生', /王/g],
+  ['short lines', 'Ж\n', /Ж/g],
+]) {
+  test(`a comment of ${name} that is longer than a page is printed whole`, async ({ context }) => {
+    const app = await patient();
+    await app.addInr('2027-03-04', 2.5, { comment: unit.repeat(400) });
+    const pages = await printedPages(context, (await createReport(app)).html);
+    expectNumberedPages(pages);
+    expect(countMatches(pages.join().normalize('NFKC'), marker)).toBe(400);
+  });
+}

@@ -1,0 +1,81 @@
+import { init } from 'echarts/core';
+
+import { SAMPLE_DAYS, sampleDiary } from '../../dev/sampleDiary';
+import { createDayScale } from '../../src/chart/axes';
+import { buildChartOption } from '../../src/chart/chartOption';
+import { chartSvg } from '../../src/chart/chartSvg';
+import { dayNumber } from '../../src/diary/day';
+import { readTrends } from '../../src/store/trends';
+import { openApp, patient } from '../support/patient';
+
+const SIZE = { width: 360, height: 250, fontSize: 14 };
+const PALETTE = {
+  text: '#010101',
+  grid: '#020202',
+  band: '#030303',
+  inr: '#040404',
+  outOfRange: '#050505',
+  dose: '#060606',
+};
+
+async function buildAllTimeChart(app) {
+  const trends = await readTrends(app.store, null);
+  const option = buildChartOption(trends, SIZE, PALETTE, app.state.wording);
+  return { trends, option, svg: chartSvg(option, SIZE.width, SIZE.height) };
+}
+
+describe('a chart with extreme readings and an unconfirmed dose', () => {
+  let chart;
+  beforeAll(async () => {
+    const app = await patient();
+    await app.plan([1], { from: '2027-02-20', pastTaken: true });
+    await app.addInr('2027-02-20', 0.5);
+    await app.addInr('2027-02-25', 2.5);
+    await app.addInr('2027-03-04', 10);
+    chart = await buildAllTimeChart(app);
+  });
+
+  test('has every INR inside its axis', () => {
+    const [{ min, max }] = chart.option.yAxis;
+    expect(min).toBeLessThan(0.5);
+    expect(max).toBe(10);
+  });
+
+  test('uses a different marker shape for in range, high and low', () => {
+    const symbols = chart.option.series
+      .filter(({ type }) => type === 'scatter')
+      .map(({ symbol }) => symbol);
+    expect(new Set(symbols).size).toBe(3);
+  });
+
+  test('draws the unconfirmed dose as an outline', () => {
+    expect(chart.svg).toMatch(new RegExp(`fill="none"[^>]* stroke="${PALETTE.dose}"`));
+  });
+
+  test('places a date where createDayScale expects it', () => {
+    const instance = init(null, null, { renderer: 'svg', ssr: true, ...SIZE });
+    instance.setOption(chart.option);
+    const x = instance.convertToPixel({ xAxisIndex: 0 }, dayNumber('2027-02-25'));
+    instance.dispose();
+    expect(createDayScale(chart.trends.span, SIZE).getX('2027-02-25')).toBeCloseTo(x);
+  });
+});
+
+describe('a chart of 50 years', () => {
+  let app;
+  let chart;
+  beforeAll(async () => {
+    app = await openApp();
+    await app.store.write(({ now }) => sampleDiary(SAMPLE_DAYS.get('50y'), now, 1));
+    chart = await buildAllTimeChart(app);
+  });
+
+  test('has every reading on its line', async () => {
+    const line = chart.option.series.find(({ id }) => id === 'inr');
+    expect(line.data).toHaveLength((await app.diary()).readings.length);
+  });
+
+  test('is under 150 KB as SVG', () => {
+    expect(chart.svg.length).toBeLessThan(150_000);
+  });
+});
