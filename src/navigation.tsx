@@ -6,23 +6,29 @@ import { useMemo } from 'react';
 import { RecoveryScreen } from './screens/backup/RecoveryScreen';
 import { CalendarScreen } from './screens/calendar/CalendarScreen';
 import { NextCheckScreen } from './screens/check/NextCheckScreen';
+import { AlertCardEditorScreen } from './screens/documents/AlertCardEditorScreen';
 import { DoseEditorScreen } from './screens/doseEditor/DoseEditorScreen';
+import { TakenAmountScreen } from './screens/doseEditor/TakenAmountScreen';
 import { InrEditorScreen } from './screens/inrEditor/InrEditorScreen';
 import {
+  loadAlertCardScreen,
   loadBackupScreen,
   loadChartScreen,
   loadCsvExportScreen,
+  loadDoseSheetScreen,
   loadImportScreen,
   loadInrScreen,
   loadReportScreen,
   loadRestoreScreen,
 } from './screens/lazyScreens';
 import { MoreScreen } from './screens/more/MoreScreen';
+import { PauseScreen } from './screens/pause/PauseScreen';
 import { PlanScreen } from './screens/plan/PlanScreen';
 import { ReminderResponseListener } from './screens/ReminderResponseListener';
 import type { Routes, Tabs } from './screens/routes';
 import { ScheduleEditorScreen } from './screens/scheduleEditor/ScheduleEditorScreen';
 import { HighestDoseScreen } from './screens/settings/HighestDoseScreen';
+import { LanguageScreen } from './screens/settings/LanguageScreen';
 import { MedicineScreen } from './screens/settings/MedicineScreen';
 import { RemindersScreen } from './screens/settings/RemindersScreen';
 import { TargetRangeScreen } from './screens/settings/TargetRangeScreen';
@@ -33,6 +39,7 @@ import { useAppState } from './screens/shared/store';
 import { TabBar } from './screens/TabBar';
 import { TodayScreen } from './screens/today/TodayScreen';
 import { UnconfirmedScreen } from './screens/unconfirmed/UnconfirmedScreen';
+import { VisitScreen } from './screens/visit/VisitScreen';
 import type { AppState } from './store/state';
 import { useEnvironment } from './ui/environment';
 import { useReducedMotion } from './ui/useReducedMotion';
@@ -93,6 +100,13 @@ export function Navigation() {
             <Stack.Screen name="TargetRange" component={TargetRangeScreen} />
             <Stack.Screen name="HighestDose" component={HighestDoseScreen} />
             <Stack.Screen name="Reminders" component={RemindersScreen} />
+            <Stack.Screen name="Language" component={LanguageScreen} />
+            <Stack.Screen name="Visit" component={VisitScreen} />
+            <Stack.Screen name="Pause" component={PauseScreen} />
+            <Stack.Screen name="TakenAmount" component={TakenAmountScreen} />
+            <Stack.Screen name="AlertCardEditor" component={AlertCardEditorScreen} />
+            <Stack.Screen name="AlertCard" getComponent={loadAlertCardScreen} />
+            <Stack.Screen name="DoseSheet" getComponent={loadDoseSheetScreen} />
             <Stack.Screen name="Report" getComponent={loadReportScreen} />
             <Stack.Screen name="Import" getComponent={loadImportScreen} />
             <Stack.Screen name="Backup" getComponent={loadBackupScreen} />

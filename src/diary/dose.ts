@@ -19,6 +19,10 @@ export const holdsDose = (dose: Pick<Dose, 'amount' | 'takenAmount'> | undefined
 /** Planned or Missed. */
 export const isDue = (dose: Dose): boolean => dose.outcome === 'unconfirmed' && !!dose.amount;
 
+/** A Skip that no schedule generated, such as a day of a pause. */
+export const isManualSkip = ({ amount, scheduleId, outcome }: Dose): boolean =>
+  amount === 0 && scheduleId === null && outcome === 'unconfirmed';
+
 /** Unconfirmed, from today on: the patient may yet act on its amount. */
 export const isComing = (dose: Dose, today: Day): boolean =>
   dose.outcome === 'unconfirmed' && dose.date >= today;

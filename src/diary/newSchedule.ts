@@ -1,6 +1,6 @@
 import { medicineOf, sameQuantity, sameTablets } from './amount';
 import { addDays, byDate, type Day, daysIn, later } from './day';
-import { holdsDose, plannedQuantity, unplanDoses } from './dose';
+import { holdsDose, isManualSkip, plannedQuantity, unplanDoses } from './dose';
 import { refuseBadAmount } from './limits';
 import type { Change, Dose, Medicine, Quantity, RuleContext, Schedule } from './model';
 import { refuseFarDay, refuseUnless } from './refusal';
@@ -17,7 +17,12 @@ import {
 } from './schedule';
 
 /** A cell that was never filled in is null. */
-export type ScheduleDraft = Medicine & Period & { cycle: readonly (number | null)[] };
+export type ScheduleDraft = Medicine &
+  Period & {
+    cycle: readonly (number | null)[];
+    /** Makes `startDate` a manual Skip: "none today, then this plan". */
+    skipsFirstDay?: boolean;
+  };
 
 export type ScheduleAnswers = {
   existing: 'replace' | 'keep';
@@ -70,8 +75,6 @@ export function comparedThrough(draft: Period, { schedules, doses }: PlanAhead, 
     .reduce(later, later(ownReach, doses.at(-1)?.date ?? ownReach));
 }
 
-const isSkipByHand = (dose: Dose) => dose.amount === 0 && dose.scheduleId === null;
-
 export function applySchedule(
   draft: ScheduleDraft,
   answers: ScheduleAnswers,
@@ -99,13 +102,14 @@ export function applySchedule(
   for (const day of daysIn({ from: startDate, to: schedule.generatedThrough })) {
     const old = existing.get(day);
     if (old && old.outcome !== 'unconfirmed') continue;
-    if (old && isSkipByHand(old)) {
+    if (old && isManualSkip(old)) {
       keptSkips.push(old);
       continue;
     }
     const was = old && plannedQuantity(old);
     if (was && !replacing) continue;
-    const dose = scheduledDose(schedule, day, old, context);
+    let dose = scheduledDose(schedule, day, old, context);
+    if (draft.skipsFirstDay && day === startDate) dose = { ...dose, amount: 0, scheduleId: null };
     const next = plannedQuantity(dose);
     if (was && next && !sameQuantity(was, next)) differences.push({ old, next });
     if (day < now.day && dose.amount) {

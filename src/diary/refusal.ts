@@ -31,6 +31,8 @@ export type RefusalReason =
   | 'noReading'
   | 'checkInPast'
   | 'checkNotAfterReading'
+  | 'takenAmountMissing'
+  | 'pauseTooLong'
   | 'emptyPeriod'
   | 'undoExpired'
   | 'notSetUp';

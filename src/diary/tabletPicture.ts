@@ -1,3 +1,6 @@
+import type { Measure } from './amount';
+import type { Medicine } from './model';
+
 /** Beyond this, counting drawn tablets is harder than reading the number. */
 const MOST_PIECES = 8;
 
@@ -18,3 +21,7 @@ export function tabletPieces(count: number): { width: number; outline: string }[
     ...(quarters % 2 === 1 ? [QUARTER_TABLET] : []),
   ];
 }
+
+/** Only an amount entered in tablets is drawn: drawing mg as tablets would propose a combination. */
+export const getDrawnTabletCount = (entered: Medicine, shown: Measure): number =>
+  entered.unit === 'tablet' && shown.unit === 'tablet' ? shown.value : 0;

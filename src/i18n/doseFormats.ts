@@ -20,13 +20,17 @@ export function doseFormats(t: Catalogue, f: DateFormats & AmountFormats) {
       : t.states.takenOn(instant(takenAt, 'short'));
   }
 
+  function describePlannedAmount(dose: Dose | undefined, current: Medicine): string {
+    const planned = dose && plannedQuantity(dose);
+    return planned ? f.amount(showQuantity(planned, current)) : t.states.none;
+  }
+
   /** The line beneath a state, if it needs one. */
   function stateDetail(dose: Dose, current: Medicine, today: Day): string | null {
     if (doseState(dose, today) === 'missed') return t.states.notConfirmed;
     const parts = dose.late ? [t.states.late] : [];
     if (dose.takenAmount !== null) {
-      const planned = plannedQuantity(dose);
-      const plannedText = planned ? f.amount(showQuantity(planned, current)) : t.states.none;
+      const plannedText = describePlannedAmount(dose, current);
       parts.push(t.states.differentAmount, t.common.labelled(t.states.planned, plannedText));
     }
     return parts.join('. ') || null;
@@ -79,6 +83,7 @@ export function doseFormats(t: Catalogue, f: DateFormats & AmountFormats) {
 
   return {
     describeDose,
+    describePlannedAmount,
     describeReading,
     instant,
     state,

@@ -10,6 +10,17 @@ const CATALOGUES: Partial<Record<Language, () => Promise<Catalogue>>> = {
   en: () => Promise.resolve(en),
 };
 
+/** Each name is in its own language, so that it can be found whichever language is active. */
+export const LANGUAGE_NAMES: Record<Language, string> = {
+  en: 'English',
+  es: 'Español',
+  it: 'Italiano',
+  de: 'Deutsch',
+  fr: 'Français',
+  pt: 'Português',
+  nl: 'Nederlands',
+};
+
 const languageOf = (tag: string) => LANGUAGES.find((language) => language === tag.split('-')[0]);
 
 function createWording(language: Language, t: Catalogue, locale: Locale) {

@@ -1,6 +1,6 @@
 import { html, raw } from 'hono/html';
 
-import type { Paper } from '../device';
+import type { Paper, Printable } from '../device';
 import type { Wording } from '../i18n/wording';
 
 /** The result of hono's `html` tag, which escapes every interpolated string. */
@@ -17,11 +17,15 @@ export const selectPaper = ({ locale }: Wording): Paper =>
 
 export const getContentWidth = ({ width, margin }: Paper): number => width - 2 * margin;
 
-type DocumentParts = { title: string; css: string; body: Markup | Markup[] };
+type DocumentParts = { name: string; title: string; css: string; body: Markup | Markup[] };
 
 /** `css` is inserted unescaped, so it must not contain patient text. */
-export function renderDocument({ title, css, body }: DocumentParts, wording: Wording): string {
-  const { width, height, margin } = selectPaper(wording);
+export function createPrintable(
+  { name, title, css, body }: DocumentParts,
+  wording: Wording,
+): Printable {
+  const paper = selectPaper(wording);
+  const { width, height, margin } = paper;
   const baseCss = `
     @page { size: ${width}pt ${height}pt; margin: ${margin}pt }
     * { box-sizing: border-box; margin: 0 }
@@ -42,5 +46,5 @@ export function renderDocument({ title, css, body }: DocumentParts, wording: Wor
       </body>
     </html>`;
   // `html` returns a promise only if an interpolated value is one.
-  return (document as Exclude<Markup, Promise<unknown>>).toString();
+  return { name, html: (document as Exclude<Markup, Promise<unknown>>).toString(), paper };
 }

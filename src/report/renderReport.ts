@@ -5,7 +5,7 @@ import type { ReportSection } from '../diary/model';
 import type { ReportData } from '../diary/reportData';
 import type { Wording } from '../i18n/wording';
 import { CHART_CSS, createChartSection } from './chartSection';
-import { getContentWidth, renderDocument, selectPaper } from './document';
+import { createPrintable, getContentWidth, selectPaper } from './document';
 import { createDoseTable } from './doseTable';
 import { paginateSections } from './paginate';
 import { createNoteTable, createReadingTable } from './readingTables';
@@ -82,9 +82,6 @@ export function renderReport(data: ReportData, wording: Wording): Printable {
         <footer>${footer}</footer>
       </section>`,
   );
-  return {
-    name: `${t.report.fileName}_${span.from}_${span.to}`,
-    html: renderDocument({ title: t.report.title, css, body }, wording),
-    paper,
-  };
+  const name = `${t.report.fileName}_${span.from}_${span.to}`;
+  return createPrintable({ name, title: t.report.title, css, body }, wording);
 }

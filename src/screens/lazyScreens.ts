@@ -23,3 +23,11 @@ export const loadCsvExportScreen = () =>
 
 export const loadReportScreen = () =>
   (require('./report/ReportScreen') as typeof import('./report/ReportScreen')).ReportScreen;
+
+export const loadDoseSheetScreen = () =>
+  (require('./documents/DoseSheetScreen') as typeof import('./documents/DoseSheetScreen'))
+    .DoseSheetScreen;
+
+export const loadAlertCardScreen = () =>
+  (require('./documents/AlertCardScreen') as typeof import('./documents/AlertCardScreen'))
+    .AlertCardScreen;

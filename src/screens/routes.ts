@@ -9,6 +9,9 @@ import type { Reading, Schedule } from '../diary/model';
 
 export type Tabs = Record<'Today' | 'Calendar' | 'Inr' | 'Chart' | 'More', undefined>;
 
+/** A reading that was just saved, and whether the next check was entered with it. */
+export type Visit = { reading: Reading; hasNextCheck: boolean };
+
 export type Routes = {
   Welcome: undefined;
   SetupDrug: undefined;
@@ -17,7 +20,7 @@ export type Routes = {
   /** With no date, it adds a dose on a day yet to be chosen. */
   DoseEditor: { date: Day } | undefined;
   Unconfirmed: undefined;
-  ScheduleEditor: { basedOn?: Schedule } | undefined;
+  ScheduleEditor: { basedOn?: Schedule; visit?: Visit } | undefined;
   Plan: undefined;
   InrEditor: { reading: Reading } | undefined;
   NextCheck: { after: Reading } | undefined;
@@ -25,6 +28,13 @@ export type Routes = {
   TargetRange: undefined;
   HighestDose: undefined;
   Reminders: undefined;
+  Language: undefined;
+  Visit: Visit;
+  Pause: undefined;
+  TakenAmount: { date: Day };
+  DoseSheet: undefined;
+  AlertCard: undefined;
+  AlertCardEditor: undefined;
   Report: undefined;
   Import: undefined;
   Backup: undefined;

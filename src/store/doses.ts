@@ -2,7 +2,9 @@ import * as query from '../db/queries';
 import { confirm, correctTime, settle, unconfirm } from '../diary/confirming';
 import { type Day, earlier, later, monthOf } from '../diary/day';
 import { type DoseEdit, doseQuestions, editDose, type EditedDays } from '../diary/doseEdit';
+import type { Quantity } from '../diary/model';
 import { refuseFarDay } from '../diary/refusal';
+import { recordTakenAmount } from '../diary/takenAmount';
 import type { WallTime } from '../diary/time';
 import { generateThrough, keepAheadOf } from './planAhead';
 import type { AppStore, Turn } from './state';
@@ -67,3 +69,6 @@ export const saveDose = (store: AppStore, edit: DoseEdit) =>
 
 export const deleteDose = (store: AppStore, day: Day) =>
   store.write(async (turn) => ((await plannedDoseOn(turn, day)) ? { removedDoses: [day] } : {}));
+
+export const saveTakenAmount = (store: AppStore, day: Day, taken: Quantity) =>
+  store.write(async (turn) => recordTakenAmount(day, await plannedDoseOn(turn, day), taken, turn));

@@ -1,6 +1,6 @@
 import * as query from '../db/queries';
 import { saveChange } from '../db/saveChange';
-import { addDays, type Day, earlier } from '../diary/day';
+import { addDays, type Day, earlier, type Span } from '../diary/day';
 import { DAYS_AHEAD, extendSchedules, type PlanAhead } from '../diary/schedule';
 import type { Turn } from './state';
 
@@ -18,6 +18,12 @@ export async function generateThrough(turn: Turn, through: Day): Promise<void> {
 
 export const keepAheadOf = (turn: Turn, day: Day): Promise<void> =>
   generateThrough(turn, addDays(day, DAYS_AHEAD));
+
+/** Generates the schedules through `span` first, so that no planned day is missing. */
+export async function queryPlannedDoses(turn: Turn, span: Span) {
+  await generateThrough(turn, span.to);
+  return query.dosesIn(turn.db, span);
+}
 
 export async function planFrom({ db }: Turn, day: Day): Promise<PlanAhead> {
   return {

@@ -9,10 +9,12 @@ import {
   type ReportOptions,
 } from '../diary/reportData';
 import { currentPlan, WEEK } from '../diary/schedule';
+import { queryPlannedDoses } from './planAhead';
 import type { AppStore } from './state';
 import { queryTrends } from './trends';
 
 const DEFAULT_PERIOD_DAYS = 90;
+const DOSE_SHEET_DAYS = 4 * WEEK;
 
 /** Returns the last options used, or the defaults. */
 export const readReportOptions = (store: AppStore): Promise<ReportOptions> =>
@@ -56,4 +58,11 @@ export const readReportData = (store: AppStore, options: ReportOptions): Promise
       plan: currentPlan(overview.schedules, now.day),
       check: overview.check,
     };
+  });
+
+export const readDoseSheetData = (store: AppStore) =>
+  store.read(async (turn) => {
+    const span = { from: turn.now.day, to: addDays(turn.now.day, DOSE_SHEET_DAYS - 1) };
+    const { check } = store.state.getState().overview;
+    return { span, doses: await queryPlannedDoses(turn, span), profile: turn.profile, check };
   });

@@ -14,10 +14,11 @@ const SHAPES = {
   notTaken: 'M6 6l12 12M18 6L6 18',
   skip: 'M6 12h12',
   none: '',
+  differentAmount: 'M4 9h16M4 15h16M16 4L8 20',
   note: 'M5 4h14v11l-5 5H5zM9 9h6M9 13h3',
 };
 
-type Props = { state: DoseState | 'note'; size?: number };
+type Props = { state: DoseState | 'note' | 'differentAmount'; size?: number };
 
 /** A shape for each state, so that none rests on colour. */
 export const StateMark = memo(function StateMark({ state, size = 18 }: Props) {

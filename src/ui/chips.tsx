@@ -32,11 +32,25 @@ type ChoiceProps<Value> = {
   onChange: (value: Value) => unknown;
   /** The options explain themselves, so only a screen reader gets the label. */
   bare?: boolean;
+  isVertical?: boolean;
 };
 
-export function Choice<Value>({ label, options, value, onChange, bare }: ChoiceProps<Value>) {
+export function Choice<Value>({
+  label,
+  options,
+  value,
+  onChange,
+  bare,
+  isVertical,
+}: ChoiceProps<Value>) {
+  const styles = useStyles();
   const chips = (
-    <Row wraps role="radiogroup" aria-label={label}>
+    <Row
+      wraps={!isVertical}
+      role="radiogroup"
+      aria-label={label}
+      style={isVertical && styles.vertical}
+    >
       {options.map((option) => (
         <Chip
           key={option.label}
@@ -85,5 +99,6 @@ const useStyles = themed((colours) => ({
     borderColor: colours.outline,
     backgroundColor: colours.box,
   },
+  vertical: { flexDirection: 'column', alignItems: 'stretch' },
   on: { backgroundColor: colours.accent, borderColor: colours.accent },
 }));

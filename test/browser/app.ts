@@ -58,6 +58,8 @@ export function browserDriver(page) {
       app.taps++;
       await control(label).click();
     },
+    /** Taps the row whose accessible name is `label`, a colon and any value. */
+    tapRow: (label) => app.tap(new RegExp(`^${RegExp.escape(label)}\\s?: `)),
     type: (label, typed) => page.getByRole('textbox', { name: label, exact: true }).fill(typed),
     /** Answers the date or time picker that is open. */
     async pick(value) {

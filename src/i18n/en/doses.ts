@@ -60,6 +60,13 @@ export const doses = {
     title: 'Dose',
     date: 'Date',
     note: 'Note (optional)',
+    suggestions: [
+      'Bleeding or bruising',
+      'Medicine started',
+      'Medicine stopped',
+      'Illness',
+      'Procedure',
+    ],
     saved: 'Dose saved',
     deleteTitle: 'Delete this day’s entry?',
     deleted: 'Entry deleted',

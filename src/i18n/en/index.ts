@@ -1,4 +1,5 @@
 import { basics } from './basics';
+import { clinic } from './clinic';
 import { doses } from './doses';
 import { plans } from './plans';
 import { readings } from './readings';
@@ -16,6 +17,7 @@ export const en = {
   ...settings,
   ...transfer,
   ...reports,
+  ...clinic,
 };
 
 /** Every language has this shape, so a missing text fails the type check. */

@@ -10,6 +10,7 @@ export const plans = {
     total: 'Total',
     weeklyTotal: (total: string) => `${total} a week`,
     averageWeeklyTotal: (total: string) => `${total} a week on average`,
+    before: 'Before',
     preview: 'First 14 days',
     saved: 'Schedule saved',
   },

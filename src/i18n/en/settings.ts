@@ -53,6 +53,7 @@ export const settings = {
     title: 'Highest daily dose',
     hint: 'Larger amounts are refused, to catch typing mistakes. Raise it only if your prescription needs it.',
   },
+  language: { title: 'Language', system: 'Same as the phone' },
   more: {
     treatment: 'Treatment',
     documents: 'To print or show',

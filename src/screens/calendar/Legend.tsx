@@ -5,7 +5,7 @@ import { Text } from '../../ui/Text';
 import { SPACE } from '../../ui/theme';
 import { useProfile } from '../shared/store';
 
-const MARKS = ['taken', 'planned', 'missed', 'notTaken', 'note'] as const;
+const MARKS = ['taken', 'planned', 'missed', 'notTaken', 'differentAmount', 'note'] as const;
 
 export function Legend() {
   const { t } = useWording();

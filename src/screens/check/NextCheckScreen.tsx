@@ -14,12 +14,14 @@ import { useLeaveGuard } from '../shared/useLeaveGuard';
 
 export function NextCheckScreen({ route }: RouteProps<'NextCheck'>) {
   const reading = route.params?.after;
-  const { t } = useWording();
+  const { t, f } = useWording();
   const today = useToday();
   const check = useAppState(({ overview }) => overview.check);
   const { confirm } = useDialogs();
   const run = useAction();
-  const { draft, edit, unsaved } = useDraft<{ date: Day | null }>({ date: check?.date ?? null });
+  const { draft, edit, unsaved } = useDraft<{ date: Day | null }>({
+    date: reading ? null : (check?.date ?? null),
+  });
   const leave = useLeaveGuard(unsaved);
 
   const save = () =>
@@ -46,6 +48,7 @@ export function NextCheckScreen({ route }: RouteProps<'NextCheck'>) {
       <NextCheckFields
         after={reading?.date ?? today}
         value={draft.date}
+        emptyText={check && f.day(check.date, 'full')}
         onChange={(date) => edit({ date })}
       />
       {check && <Button kind="danger" label={t.check.remove} onPress={remove} />}

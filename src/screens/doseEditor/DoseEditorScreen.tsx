@@ -11,7 +11,7 @@ export function DoseEditorScreen({ route }: RouteProps<'DoseEditor'>) {
   const today = useToday();
   const opened = route.params?.date;
   const { data, failure } = useQuery(readDay, opened ?? today);
-  if (!opened) return <DoseForm day={today} dose={undefined} />;
+  if (!opened) return <DoseForm isNewEntry day={today} dose={undefined} />;
   if (!data) return <Page title={t.doseEditor.title}>{failure}</Page>;
   return <DoseForm day={opened} dose={data.dose} />;
 }

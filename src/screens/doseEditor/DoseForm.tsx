@@ -6,10 +6,13 @@ import { editedAs, showDose } from '../../diary/shownAmount';
 import { textOrNull } from '../../diary/text';
 import { AmountStepper } from '../../ui/AmountStepper';
 import { Button } from '../../ui/Button';
+import { Suggestions } from '../../ui/chips';
 import { useWording } from '../../ui/environment';
 import { Field } from '../../ui/Field';
+import { Column } from '../../ui/layout';
 import { DayField } from '../../ui/pickerFields';
 import { TextField } from '../../ui/TextField';
+import { useRoutes } from '../routes';
 import { Page } from '../shared/Page';
 import { useProfile, useToday } from '../shared/store';
 import { useDraft } from '../shared/useDraft';
@@ -19,9 +22,13 @@ import { useDoseSaving } from './useDoseSaving';
 
 type Draft = { date: Day; note: string; /** Null until it is changed. */ planned: Quantity | null };
 
-export function DoseForm({ day, dose }: { day: Day; dose: Dose | undefined }) {
+/** With `isNewEntry`, `day` is only the initial date and its saved dose is not being edited. */
+type Props = { day: Day; dose: Dose | undefined; isNewEntry?: boolean };
+
+export function DoseForm({ day, dose, isNewEntry }: Props) {
+  const { navigate } = useRoutes();
   const { t, f } = useWording();
-  const words = t.doseEditor;
+  const messages = t.doseEditor;
   const profile = useProfile();
   const today = useToday();
   const { draft, edit, unsaved } = useDraft<Draft>({
@@ -34,11 +41,17 @@ export function DoseForm({ day, dose }: { day: Day; dose: Dose | undefined }) {
   const { medicine, amount: stored } = editedAs(dose, profile, today);
   const outdated = dose && showDose(dose, profile, today)?.outdated;
   const from = dose?.date ?? null;
+  // The status buttons act on the saved dose, so they are hidden while the form differs from it.
+  const showsSavedDose = !isNewEntry && !outdated && draft.planned === null && draft.date === day;
+  const setNote = (note: string) => edit({ note });
 
   return (
-    <Page title={words.title} onSave={() => save({ ...draft, from, note: textOrNull(draft.note) })}>
+    <Page
+      title={messages.title}
+      onSave={() => save({ ...draft, from, note: textOrNull(draft.note) })}
+    >
       <DayField
-        label={words.date}
+        label={messages.date}
         value={draft.date}
         within={diaryYears(today)}
         onChange={(date) => edit({ date })}
@@ -57,16 +70,17 @@ export function DoseForm({ day, dose }: { day: Day; dose: Dose | undefined }) {
           }
         />
       </Field>
-      {/* Its buttons act on the saved dose, so it hides while another amount or day is on screen. */}
-      {dose && holdsDose(dose) && !outdated && draft.planned === null && draft.date === day && (
-        <DoseStatus dose={dose} />
+      {showsSavedDose && dose && holdsDose(dose) && <DoseStatus dose={dose} />}
+      {showsSavedDose && day <= today && (
+        <Button
+          label={t.takenAmount.title}
+          onPress={() => navigate('TakenAmount', { date: day })}
+        />
       )}
-      <TextField
-        kind="note"
-        label={words.note}
-        value={draft.note}
-        onChange={(note) => edit({ note })}
-      />
+      <Column>
+        <TextField kind="note" label={messages.note} value={draft.note} onChange={setNote} />
+        <Suggestions phrases={messages.suggestions} text={draft.note} onChange={setNote} />
+      </Column>
       {dose && <Button kind="danger" label={t.common.delete} onPress={() => remove(dose)} />}
     </Page>
   );

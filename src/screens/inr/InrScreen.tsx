@@ -8,9 +8,11 @@ import { readLatestReadings } from '../../store/readings';
 import { Button } from '../../ui/Button';
 import { EmptyState } from '../../ui/EmptyState';
 import { useEnvironment } from '../../ui/environment';
+import { Column } from '../../ui/layout';
 import { Screen } from '../../ui/Screen';
 import { SPACE } from '../../ui/theme';
 import { useRoutes } from '../routes';
+import { CallClinicButton } from '../shared/CallButtons';
 import { useProfile } from '../shared/store';
 import { useQuery } from '../shared/useQuery';
 import { ReadingRow } from './ReadingRow';
@@ -42,7 +44,12 @@ export function InrScreen() {
       <GestureHandlerRootView>
         <FlatList
           data={readings}
-          renderItem={({ item }) => <ReadingRow reading={item} />}
+          renderItem={({ item, index }) => (
+            <Column>
+              <ReadingRow reading={item} />
+              {index === 0 && <CallClinicButton inr={item} />}
+            </Column>
+          )}
           onEndReached={() => readings?.length === limit && setLimit(limit * 2)}
           windowSize={5}
           ListEmptyComponent={empty}

@@ -1,6 +1,6 @@
 import { useState } from 'react';
 
-import { diaryYears, later } from '../../diary/day';
+import { daysBetween, diaryYears, later } from '../../diary/day';
 import { parseInr, rangePosition, type ReadingEntry } from '../../diary/reading';
 import { accepted } from '../../diary/refusal';
 import { timeOfInstant } from '../../diary/time';
@@ -14,6 +14,7 @@ import { RangeBadge } from '../../ui/RangeBadge';
 import { Hint } from '../../ui/Text';
 import { TextField } from '../../ui/TextField';
 import type { RouteProps } from '../routes';
+import { CallClinicButton } from '../shared/CallButtons';
 import { NextCheckFields } from '../shared/NextCheckFields';
 import { Page } from '../shared/Page';
 import { useAppState, useProfile } from '../shared/store';
@@ -29,12 +30,15 @@ type Draft = Omit<ReadingEntry, 'id' | 'value' | 'comment'> & {
   timeStated: boolean;
 };
 
+/** An older result is history being filled in, so it does not lead on to the plan. */
+const MAX_VISIT_AGE_DAYS = 7;
+
 const SIGNS = [null, '>', '<'] as const;
 
-export function InrEditorScreen({ route }: RouteProps<'InrEditor'>) {
+export function InrEditorScreen({ route, navigation }: RouteProps<'InrEditor'>) {
   const reading = route.params?.reading;
   const { t, f } = useWording();
-  const words = t.inrEditor;
+  const messages = t.inrEditor;
   const profile = useProfile();
   const now = useAppState((state) => state.now);
   const check = useAppState(({ overview }) => overview.check);
@@ -57,18 +61,32 @@ export function InrEditorScreen({ route }: RouteProps<'InrEditor'>) {
   const save = () =>
     run(async (store) => {
       setChecked(true);
-      await saveReading(store, { ...draft, id: reading?.id ?? null, value: accepted(value) });
-      leave();
-      return words.saved;
+      const change = await saveReading(store, {
+        ...draft,
+        id: reading?.id ?? null,
+        value: accepted(value),
+      });
+      const newReading = reading ? undefined : change.readings?.[0];
+      if (newReading && daysBetween(newReading.date, now.day) <= MAX_VISIT_AGE_DAYS) {
+        leave(() =>
+          navigation.replace('Visit', {
+            reading: newReading,
+            hasNextCheck: draft.nextCheck !== null,
+          }),
+        );
+      } else {
+        leave();
+      }
+      return messages.saved;
     });
 
   return (
-    <Page title={words.title} onSave={save}>
+    <Page title={messages.title} onSave={save}>
       <Column>
         <TextField
           kind="number"
           autoFocus={!reading}
-          label={words.value}
+          label={messages.value}
           value={draft.typed}
           error={checked && typeof value === 'string' ? t.refusals[value] : null}
           onChange={(typed) => edit({ typed })}
@@ -79,8 +97,8 @@ export function InrEditorScreen({ route }: RouteProps<'InrEditor'>) {
         </Row>
       </Column>
       <Choice
-        label={words.sign}
-        options={SIGNS.map((sign) => ({ value: sign, label: words.signs[sign ?? 'none'] }))}
+        label={messages.sign}
+        options={SIGNS.map((sign) => ({ value: sign, label: messages.signs[sign ?? 'none'] }))}
         value={draft.sign}
         onChange={(sign) => edit({ sign })}
       />
@@ -89,8 +107,9 @@ export function InrEditorScreen({ route }: RouteProps<'InrEditor'>) {
         value={draft.comment}
         onChange={(comment) => edit({ comment })}
       />
+      {reading && <CallClinicButton inr={reading} />}
       <DayField
-        label={words.date}
+        label={messages.date}
         value={draft.date}
         within={{ from: diaryYears(now.day).from, to: later(now.day, draft.date) }}
         // The clock's time stands for a result of today only.
@@ -99,7 +118,7 @@ export function InrEditorScreen({ route }: RouteProps<'InrEditor'>) {
         }
       />
       <TimeField
-        label={words.time}
+        label={messages.time}
         value={draft.time}
         opensAt={now.time}
         onChange={(time) => edit({ time, timeStated: true })}

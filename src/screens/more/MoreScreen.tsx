@@ -1,13 +1,18 @@
 import Bell from 'lucide-react-native/icons/bell';
 import CalendarCheck from 'lucide-react-native/icons/calendar-check';
+import CirclePause from 'lucide-react-native/icons/circle-pause';
 import ClipboardList from 'lucide-react-native/icons/clipboard-list';
 import FileText from 'lucide-react-native/icons/file-text';
 import Gauge from 'lucide-react-native/icons/gauge';
+import Globe from 'lucide-react-native/icons/globe';
+import IdCard from 'lucide-react-native/icons/id-card';
 import Pill from 'lucide-react-native/icons/pill';
+import Printer from 'lucide-react-native/icons/printer';
 import Target from 'lucide-react-native/icons/target';
 
 import { WHOLE } from '../../diary/amount';
 import { limitsFor } from '../../diary/limits';
+import { LANGUAGE_NAMES } from '../../i18n/wording';
 import { useWording } from '../../ui/environment';
 import { ListBox, Section } from '../../ui/layout';
 import { LinkRow } from '../../ui/rows';
@@ -18,7 +23,7 @@ import { useProfile } from '../shared/store';
 import { DataSection } from './DataSection';
 
 export function MoreScreen() {
-  const { t, f } = useWording();
+  const { t, f, language } = useWording();
   const { navigate } = useRoutes();
   const profile = useProfile();
   const highest = f.measure({
@@ -30,6 +35,7 @@ export function MoreScreen() {
       <Section title={t.more.treatment}>
         <ListBox>
           <LinkRow glyph={ClipboardList} label={t.plan.title} onPress={() => navigate('Plan')} />
+          <LinkRow glyph={CirclePause} label={t.pause.title} onPress={() => navigate('Pause')} />
           <LinkRow
             glyph={CalendarCheck}
             label={t.unconfirmed.title}
@@ -44,6 +50,12 @@ export function MoreScreen() {
             label={t.reportBuilder.title}
             onPress={() => navigate('Report')}
           />
+          <LinkRow
+            glyph={Printer}
+            label={t.doseSheet.title}
+            onPress={() => navigate('DoseSheet')}
+          />
+          <LinkRow glyph={IdCard} label={t.alertCard.title} onPress={() => navigate('AlertCard')} />
         </ListBox>
       </Section>
       <Section title={t.more.settings}>
@@ -71,6 +83,12 @@ export function MoreScreen() {
             label={t.limit.title}
             detail={highest}
             onPress={() => navigate('HighestDose')}
+          />
+          <LinkRow
+            glyph={Globe}
+            label={t.language.title}
+            detail={LANGUAGE_NAMES[language]}
+            onPress={() => navigate('Language')}
           />
         </ListBox>
       </Section>

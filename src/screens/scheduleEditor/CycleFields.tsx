@@ -2,13 +2,12 @@ import { View } from 'react-native';
 
 import { medicineOf } from '../../diary/amount';
 import { limitsFor } from '../../diary/limits';
-import { computeWeeklyTotal, LONGEST_CYCLE, WEEK } from '../../diary/schedule';
+import { LONGEST_CYCLE, WEEK } from '../../diary/schedule';
 import { sheetRows, withLength } from '../../diary/sheet';
 import { AmountStepper } from '../../ui/AmountStepper';
 import { useEnvironment } from '../../ui/environment';
 import { Field } from '../../ui/Field';
 import { ListBox, Row } from '../../ui/layout';
-import { FactRow } from '../../ui/rows';
 import { Stepper } from '../../ui/Stepper';
 import { Text } from '../../ui/Text';
 import { SPACE } from '../../ui/theme';
@@ -18,31 +17,29 @@ import type { SheetProps } from './PeriodFields';
 export function CycleFields({ sheet, onChange }: SheetProps) {
   const { wording, textScale, width } = useEnvironment();
   const { t, f } = wording;
-  const words = t.scheduleEditor;
+  const messages = t.scheduleEditor;
   const limits = limitsFor(sheet, useProfile());
   const { length, cells } = sheet;
   const byWeekday = length === WEEK;
-  const cycle = cells.filter((cell) => cell !== null);
-  const total = cycle.length === length && computeWeeklyTotal({ ...sheet, cycle });
   const roomy = width >= 375 || textScale > 1;
 
   return (
     <>
-      <Field label={words.cycleLength}>
+      <Field label={messages.cycleLength}>
         <Stepper
-          label={words.cycleLength}
+          label={messages.cycleLength}
           next={(step) =>
             length + step >= 1 && length + step <= LONGEST_CYCLE ? length + step : null
           }
-          spoken={words.days}
+          spoken={messages.days}
           onChange={(next) => onChange(withLength(sheet, next))}
         >
           <Text variant="heading" centred>
-            {words.days(length)}
+            {messages.days(length)}
           </Text>
         </Stepper>
       </Field>
-      <Field label={f.medicine(sheet)} hint={words.typeHint}>
+      <Field label={f.medicine(sheet)} hint={messages.typeHint}>
         <ListBox>
           {sheetRows(sheet, f.firstWeekday).map(({ day, cell }) => {
             const label = f.day(day, byWeekday ? 'weekday' : 'short');
@@ -68,7 +65,6 @@ export function CycleFields({ sheet, onChange }: SheetProps) {
               </Row>
             );
           })}
-          {total && <FactRow label={words.total} value={f.describeWeeklyTotal(total)} />}
         </ListBox>
       </Field>
     </>

@@ -18,7 +18,7 @@ export function Preview({ draft }: { draft: ScheduleDraft }) {
             key={day}
             label={f.day(day, 'short')}
             medicine={draft}
-            amount={cycle[index % cycle.length] ?? null}
+            amount={draft.skipsFirstDay && index === 0 ? 0 : (cycle[index % cycle.length] ?? null)}
           />
         ))}
       </ListBox>

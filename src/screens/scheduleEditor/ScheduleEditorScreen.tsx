@@ -5,28 +5,43 @@ import { refuseUnless } from '../../diary/refusal';
 import { draftOf, newSheet } from '../../diary/sheet';
 import { previewSchedule, saveSchedule } from '../../store/schedules';
 import type { AppStore } from '../../store/state';
+import { Button } from '../../ui/Button';
 import { useWording } from '../../ui/environment';
+import { ListBox } from '../../ui/layout';
+import { SwitchRow } from '../../ui/rows';
 import type { RouteProps } from '../routes';
 import { Page } from '../shared/Page';
-import { useProfile, useToday } from '../shared/store';
+import { useAppState, useProfile, useToday } from '../shared/store';
 import { useAction } from '../shared/useAction';
 import { useAskIfTaken } from '../shared/useAskIfTaken';
 import { useDraft } from '../shared/useDraft';
 import { useLeaveGuard } from '../shared/useLeaveGuard';
+import { useFinishVisit } from '../visit/useFinishVisit';
 import { CycleFields } from './CycleFields';
 import { PeriodFields } from './PeriodFields';
 import { Preview } from './Preview';
 import { ScheduleReview } from './ScheduleReview';
+import { WeeklyTotalLine } from './WeeklyTotalLine';
 
 export function ScheduleEditorScreen({ route }: RouteProps<'ScheduleEditor'>) {
-  const { basedOn } = route.params ?? {};
+  const { basedOn, visit } = route.params ?? {};
   const { t } = useWording();
   const run = useAction();
   const askIfTaken = useAskIfTaken();
-  const { draft: sheet, edit, unsaved } = useDraft(newSheet(useProfile(), useToday(), basedOn));
+  const finishVisit = useFinishVisit();
+  const today = useToday();
+  const isTodayAnswered = useAppState(({ overview }) =>
+    overview.doses.some(({ date, outcome }) => date === today && outcome !== 'unconfirmed'),
+  );
+  const {
+    draft: sheet,
+    edit,
+    unsaved,
+  } = useDraft({ ...newSheet(useProfile(), today, basedOn), skipsToday: false });
   const [review, setReview] = useState<ScheduleOutcome | null>(null);
   const leave = useLeaveGuard(unsaved, review && (() => setReview(null)));
-  const draft = draftOf(sheet);
+  const canSkipToday = sheet.startDate === today && !isTodayAnswered && !!(basedOn ?? visit);
+  const draft = { ...draftOf(sheet), skipsFirstDay: canSkipToday && sheet.skipsToday };
 
   async function apply(store: AppStore, existing: ScheduleAnswers['existing']) {
     const { applied, pastDays } = await previewSchedule(store, draft, existing);
@@ -34,15 +49,16 @@ export function ScheduleEditorScreen({ route }: RouteProps<'ScheduleEditor'>) {
     const pastTaken = await askIfTaken(pastDays);
     if (pastTaken === null) return null;
     await saveSchedule(store, draft, { existing, pastTaken });
-    leave();
+    leave(visit && (() => finishVisit(visit)));
     return t.scheduleEditor.saved;
   }
 
   async function save(store: AppStore) {
     const outcome = await previewSchedule(store, draft, 'replace');
     const { differences, keptSkips, endedPlans } = outcome;
-    const meetsNothing = [differences, keptSkips, endedPlans].every(({ length }) => length === 0);
-    return meetsNothing ? apply(store, 'replace') : setReview(outcome);
+    const mayLeaveGap = endedPlans.length > 0 && draft.endDate !== null;
+    const needsReview = differences.length > 0 || keptSkips.length > 0 || mayLeaveGap;
+    return needsReview ? setReview(outcome) : apply(store, 'replace');
   }
 
   if (review) {
@@ -50,9 +66,24 @@ export function ScheduleEditorScreen({ route }: RouteProps<'ScheduleEditor'>) {
       run((store) => apply(store, existing));
     return <ScheduleReview draft={draft} outcome={review} onAnswer={answer} />;
   }
+  const footer = (
+    <>
+      <WeeklyTotalLine draft={draft} previousPlan={basedOn} />
+      <Button kind="main" label={t.common.save} onPress={() => run(save)} />
+    </>
+  );
   return (
-    <Page title={t.scheduleEditor.title} onSave={() => run(save)}>
+    <Page title={t.scheduleEditor.title} footer={footer}>
       <PeriodFields sheet={sheet} onChange={edit} />
+      {canSkipToday && (
+        <ListBox>
+          <SwitchRow
+            label={t.visit.skipToday}
+            value={sheet.skipsToday}
+            onChange={(skipsToday) => edit({ skipsToday })}
+          />
+        </ListBox>
+      )}
       <CycleFields sheet={sheet} onChange={edit} />
       <Preview draft={draft} />
     </Page>

@@ -65,7 +65,7 @@ export function DayCell({ view, heading }: { view: DayView; heading: string }) {
         {otherUnit ? <Text variant="small">{otherUnit}</Text> : null}
       </View>
       <View style={styles.marks}>
-        {state !== 'none' && <StateMark state={state} />}
+        {state !== 'none' && <StateMark state={dose?.takenAmount ? 'differentAmount' : state} />}
         {dose?.note ? <StateMark state="note" /> : null}
       </View>
     </>

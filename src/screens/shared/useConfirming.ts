@@ -1,4 +1,4 @@
-import { isDoubleTap, mayMeanYesterday, takenRecently } from '../../diary/confirming';
+import { isDoubleTap, mayMeanYesterday } from '../../diary/confirming';
 import { addDays, type Day, later } from '../../diary/day';
 import { doseState } from '../../diary/dose';
 import type { Dose } from '../../diary/model';
@@ -7,40 +7,40 @@ import { confirmDose, editTakenTime, settleDoses, undoDose } from '../../store/d
 import { useDialogs } from '../../ui/dialogs';
 import { useWording } from '../../ui/environment';
 import { usePicker } from '../../ui/usePicker';
+import { useRoutes } from '../routes';
 import { useAppStore, useProfile } from './store';
 import { useAction } from './useAction';
+import { useDoubleDoseGuard } from './useDoubleDoseGuard';
 
 /** The questions around confirming a dose, the same from Today, an editor or a notification. */
 export function useConfirming() {
   const store = useAppStore();
   const { reminderTime } = useProfile();
   const { t, f } = useWording();
-  const words = t.confirming;
+  const messages = t.confirming;
   const { ask, confirm } = useDialogs();
   const { pickDay, pickTime } = usePicker();
   const run = useAction();
-  const titleOf = (dose: Dose) => words.doseFor(f.day(dose.date, 'long'));
+  const { navigate } = useRoutes();
+  const confirmIfRecentDose = useDoubleDoseGuard();
+  const titleOf = (dose: Dose) => messages.doseFor(f.day(dose.date, 'long'));
 
   async function record(day: Day, at?: WallTime) {
-    const { lastTaken } = store.state.getState().overview;
-    if (lastTaken?.takenAt && takenRecently(lastTaken, store.now().epochMs)) {
-      // A second tap that came before the screen showed the first.
-      if (lastTaken.date === day) return null;
-      const title = words.recordedAt(f.time(timeOfInstant(lastTaken.takenAt)));
-      const message = words.recentMessage(f.day(day, 'long'));
-      if (!(await confirm({ title, message }, words.recordAnyway, 'outlined'))) return null;
-    }
+    if (!(await confirmIfRecentDose(day))) return null;
     await confirmDose(store, day, at);
     store.device.successHaptic();
-    return words.confirmed;
+    return messages.confirmed;
   }
 
   async function askWhen({ date, takenAt }: Dose): Promise<WallTime | null> {
     const days = { from: date, to: later(date, store.now().day) };
     const recordedDay = takenAt ? dayOfInstant(takenAt) : date;
-    const day = days.from === days.to ? date : await pickDay(words.dayTaken, recordedDay, days);
+    const day = days.from === days.to ? date : await pickDay(messages.dayTaken, recordedDay, days);
     if (!day) return null;
-    const time = await pickTime(words.timeTaken, takenAt ? timeOfInstant(takenAt) : reminderTime);
+    const time = await pickTime(
+      messages.timeTaken,
+      takenAt ? timeOfInstant(takenAt) : reminderTime,
+    );
     return time && { day, time };
   }
 
@@ -50,9 +50,9 @@ export function useConfirming() {
   }
 
   async function answerMissed(dose: Dose) {
-    const answer = await ask({ title: titleOf(dose), message: words.lateQuestion }, [
-      { label: words.justNow, value: 'now' },
-      { label: words.anotherTime, value: 'earlier' },
+    const answer = await ask({ title: titleOf(dose), message: messages.lateQuestion }, [
+      { label: messages.justNow, value: 'now' },
+      { label: messages.anotherTime, value: 'earlier' },
       { label: t.states.notTaken, value: 'notTaken' },
     ]);
     if (answer === 'now') return record(dose.date);
@@ -65,7 +65,7 @@ export function useConfirming() {
     const eve = addDays(date, -1);
     const yesterdays = store.state.getState().overview.doses.find((dose) => dose.date === eve);
     if (!mayMeanYesterday(yesterdays, store.now())) return record(date);
-    const day = await ask({ title: words.whichDayTitle, message: words.whichDayMessage }, [
+    const day = await ask({ title: messages.whichDayTitle, message: messages.whichDayMessage }, [
       { label: `${t.today.yesterday}, ${f.day(eve, 'long')}`, value: eve },
       { label: `${t.tabs.Today}, ${f.day(date, 'long')}`, value: date },
     ]);
@@ -73,10 +73,10 @@ export function useConfirming() {
   }
 
   async function undo(dose: Dose) {
-    const message = words.undoMessage(f.day(dose.date, 'long'));
-    if (!(await confirm({ title: words.undoTitle, message }, t.common.undo))) return null;
+    const message = messages.undoMessage(f.day(dose.date, 'long'));
+    if (!(await confirm({ title: messages.undoTitle, message }, t.common.undo))) return null;
     await undoDose(store, dose.date);
-    return words.undone;
+    return messages.undone;
   }
 
   async function editTime(dose: Dose) {
@@ -85,12 +85,18 @@ export function useConfirming() {
     return at && t.common.saved;
   }
 
-  async function reconsider(dose: Dose) {
-    const next = await ask({ title: titleOf(dose), message: f.state(dose, store.now().day) }, [
-      { label: t.common.undo, value: undo },
-      ...(dose.outcome === 'taken' ? [{ label: words.editTime, value: editTime }] : []),
+  async function showDoseMenu(dose: Dose) {
+    const choice = await ask({ title: titleOf(dose), message: f.state(dose, store.now().day) }, [
+      { label: t.common.undo, value: 'undo' },
+      ...(dose.outcome === 'taken'
+        ? [{ label: messages.editTime, value: 'editTime' } as const]
+        : []),
+      { label: t.takenAmount.title, value: 'editAmount' },
     ]);
-    return next?.(dose);
+    if (choice === 'undo') return undo(dose);
+    if (choice === 'editTime') return editTime(dose);
+    if (choice === 'editAmount') navigate('TakenAmount', { date: dose.date });
+    return null;
   }
 
   async function tap(dose: Dose) {
@@ -98,7 +104,7 @@ export function useConfirming() {
     const state = doseState(dose, now.day);
     if (state === 'planned') return answerPlanned(dose);
     if (state === 'missed') return answerMissed(dose);
-    return isDoubleTap(dose, now.epochMs) ? null : reconsider(dose);
+    return isDoubleTap(dose, now.epochMs) ? null : showDoseMenu(dose);
   }
 
   const action = (work: (dose: Dose) => Promise<string | null | undefined>) => (dose: Dose) =>

@@ -4,6 +4,7 @@ import { View } from 'react-native';
 import { doseState } from '../../diary/dose';
 import type { Dose } from '../../diary/model';
 import { showDose, type ShownAmount } from '../../diary/shownAmount';
+import { getDrawnTabletCount } from '../../diary/tabletPicture';
 import { Button } from '../../ui/Button';
 import { themed, useWording } from '../../ui/environment';
 import { Icon } from '../../ui/Icon';
@@ -47,11 +48,14 @@ function DoseLabel({ dose, shown }: { dose: Dose; shown: ShownAmount }) {
   const awaitsTap = hasFigure && state === 'planned';
   const detail = f.amountDetail(shown);
   const stateText = state === 'skip' ? t.today.skipDay : f.state(dose, date);
+  const stateDetail = f.stateDetail(dose, useProfile(), date);
   const ink = awaitsTap ? 'onAccent' : 'accent';
   return (
     <Touchable
       testID="today-dose"
-      label={[dose.drug, f.spokenAmount(shown), detail, stateText].filter(Boolean).join(', ')}
+      label={[dose.drug, f.spokenAmount(shown), detail, stateText, stateDetail]
+        .filter(Boolean)
+        .join(', ')}
       accessibilityHint={awaitsTap ? t.today.tapToConfirm : undefined}
       onPress={() => (hasFigure ? tap(dose) : navigate('DoseEditor', { date }))}
       style={styles.label}
@@ -64,15 +68,14 @@ function DoseLabel({ dose, shown }: { dose: Dose; shown: ShownAmount }) {
           ) : (
             <Text variant={shown.outdated ? 'title' : 'display'}>{f.amount(shown)}</Text>
           )}
-          {hasFigure && dose.unit === 'tablet' && shown.unit === 'tablet' && (
-            <Tablets count={shown.value} />
-          )}
+          {hasFigure && <Tablets count={getDrawnTabletCount(dose, shown)} />}
         </Row>
         {detail ? (
           <Text variant={shown.outdated ? 'body' : 'heading'} colour="soft">
             {detail}
           </Text>
         ) : null}
+        {stateDetail ? <Text colour="attention">{stateDetail}</Text> : null}
       </View>
       <Row gap="m" style={[styles.band, awaitsTap && styles.bandAwaiting]}>
         {awaitsTap ? (

@@ -5,7 +5,7 @@ import { parseTable } from '../../transfer/csv/parseTable';
 import { type ImportOptions, planImport } from '../../transfer/csv/planImport';
 import type { CsvTable, ImportEntries } from '../../transfer/csv/types';
 import { type InputFile, readFileText } from '../../transfer/fileText';
-import { generateThrough } from '../planAhead';
+import { queryPlannedDoses } from '../planAhead';
 import type { AppStore, Turn } from '../state';
 import { readDiary } from './readDiary';
 import { writeSafetyCopy } from './safetyCopies';
@@ -23,10 +23,8 @@ function getDateSpan(sortedRecords: readonly { date: Day }[]): Span | undefined 
 async function buildImportPlan(turn: Turn, { entries, options }: ImportRequest) {
   const doseSpan = getDateSpan(entries.doses);
   const readingSpan = getDateSpan(entries.readings);
-  // A day that a schedule has not generated yet must count as a duplicate too.
-  if (doseSpan) await generateThrough(turn, doseSpan.to);
   const existing = {
-    doses: doseSpan ? await query.dosesIn(turn.db, doseSpan) : [],
+    doses: doseSpan ? await queryPlannedDoses(turn, doseSpan) : [],
     readings: readingSpan ? await query.readingsIn(turn.db, readingSpan) : [],
     openChecks: await query.openChecks(turn.db),
   };

@@ -1,0 +1,44 @@
+import { actualQuantity } from '../diary/dose';
+import type { Dose, Profile, Reading } from '../diary/model';
+import { showQuantity } from '../diary/shownAmount';
+import type { Wording } from './wording';
+
+export type AlertCardData = { profile: Profile; lastReading?: Reading; lastTaken?: Dose };
+
+export type AlertCardItem = { label: string; value: string };
+
+const createItems = (entries: [string, (string | null | undefined)[]][]): AlertCardItem[] =>
+  entries
+    .map(([label, parts]) => ({ label, value: parts.filter(Boolean).join(' · ') }))
+    .filter(({ value }) => value !== '');
+
+/** In mg where the strength is known, because the reader does not know the patient's tablets. */
+function formatLastDose(dose: Dose, profile: Profile, { f }: Wording): (string | null)[] {
+  const quantity = actualQuantity(dose);
+  const shown = quantity && showQuantity(quantity, { ...profile, unit: 'mg' });
+  const time = dose.takenAt ? f.instant(dose.takenAt, 'date') : f.day(dose.date, 'date');
+  return shown ? [shown.formerDrug, f.amount(shown), time] : [];
+}
+
+/** The card's items for the screen and the printout. Empty ones are left out. */
+export function formatAlertCard(
+  { profile, lastReading, lastTaken }: AlertCardData,
+  wording: Wording,
+) {
+  const { t, f } = wording;
+  const { fields } = t.alertCard;
+  return {
+    front: createItems([
+      [fields.patientName, [profile.patientName]],
+      [t.medicine.drug, [f.medicine(profile)]],
+      [t.range.title, [f.range(profile)]],
+      [fields.treatmentReason, [profile.treatmentReason]],
+    ]),
+    back: createItems([
+      [t.today.lastInr, lastReading ? [f.inr(lastReading), f.day(lastReading.date, 'date')] : []],
+      [t.today.lastDose, lastTaken ? formatLastDose(lastTaken, profile, wording) : []],
+      [fields.emergencyName, [profile.emergencyName, profile.emergencyPhone]],
+      [fields.clinicPhone, [profile.clinicPhone]],
+    ]),
+  };
+}

@@ -1,0 +1,95 @@
+import { daysBetween, type Span } from '../../diary/day';
+import { MAX_PAUSE_DAYS } from '../../diary/pause';
+import { previewPause, savePause } from '../../store/pause';
+import { Suggestions } from '../../ui/chips';
+import { useWording } from '../../ui/environment';
+import { ErrorText } from '../../ui/Field';
+import { Column, ListBox, Section } from '../../ui/layout';
+import { FactRow } from '../../ui/rows';
+import { Hint } from '../../ui/Text';
+import { TextField } from '../../ui/TextField';
+import { CappedList } from '../shared/CappedList';
+import { ChangeRow } from '../shared/ChangeRow';
+import { Page } from '../shared/Page';
+import { SpanFields } from '../shared/SpanFields';
+import { useProfile, useToday } from '../shared/store';
+import { useAction } from '../shared/useAction';
+import { useDraft } from '../shared/useDraft';
+import { useLeaveGuard } from '../shared/useLeaveGuard';
+import { useQuery } from '../shared/useQuery';
+import { UpcomingPauses } from './UpcomingPauses';
+
+function PausePreview({ span }: { span: Span }) {
+  const { t, f } = useWording();
+  const profile = useProfile();
+  const today = useToday();
+  const { data: preview, failure } = useQuery(previewPause, span);
+  if (!preview) return failure;
+  return (
+    <>
+      <Section title={t.pause.days}>
+        <CappedList
+          items={preview.days}
+          row={({ day, old, isPaused }) =>
+            old && !isPaused ? (
+              <FactRow key={day} label={f.day(day, 'short')} value={f.state(old, today)} />
+            ) : (
+              <ChangeRow
+                key={day}
+                label={f.day(day, 'short')}
+                old={f.doseAmount(old, profile, today)}
+                next={t.states.skip}
+              />
+            )
+          }
+        />
+      </Section>
+      <Section title={t.pause.daysAfter}>
+        <ListBox>
+          {preview.daysAfter.map(({ day, dose }) => (
+            <FactRow
+              key={day}
+              label={f.day(day, 'short')}
+              value={f.doseAmount(dose, profile, today)}
+            />
+          ))}
+        </ListBox>
+      </Section>
+    </>
+  );
+}
+
+export function PauseScreen() {
+  const { t } = useWording();
+  const messages = t.pause;
+  const today = useToday();
+  const runAction = useAction();
+  const { draft, edit, unsaved } = useDraft({ span: { from: today, to: today }, reason: '' });
+  const leaveScreen = useLeaveGuard(unsaved);
+  const { span, reason } = draft;
+  const setReason = (text: string) => edit({ reason: text });
+
+  const submitPause = () =>
+    runAction(async (store) => {
+      await savePause(store, { ...span, reason });
+      leaveScreen();
+      return messages.saved;
+    });
+
+  return (
+    <Page title={messages.title} onSave={submitPause}>
+      <Hint>{messages.intro}</Hint>
+      <UpcomingPauses />
+      <SpanFields span={span} onChange={(nextSpan) => edit({ span: nextSpan })} />
+      <Column>
+        <TextField label={messages.reason} value={reason} onChange={setReason} />
+        <Suggestions phrases={messages.suggestions} text={reason} onChange={setReason} />
+      </Column>
+      {daysBetween(span.from, span.to) < MAX_PAUSE_DAYS ? (
+        <PausePreview span={span} />
+      ) : (
+        <ErrorText>{t.refusals.pauseTooLong}</ErrorText>
+      )}
+    </Page>
+  );
+}

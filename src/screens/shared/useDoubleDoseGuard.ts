@@ -1,0 +1,22 @@
+import { takenRecently } from '../../diary/confirming';
+import type { Day } from '../../diary/day';
+import { timeOfInstant } from '../../diary/time';
+import { useDialogs } from '../../ui/dialogs';
+import { useWording } from '../../ui/environment';
+import { useAppStore } from './store';
+
+/** The returned function asks first if a dose was taken in the last 12 hours. True means proceed. */
+export function useDoubleDoseGuard() {
+  const store = useAppStore();
+  const { t, f } = useWording();
+  const { confirm } = useDialogs();
+  return async (day: Day): Promise<boolean> => {
+    const { lastTaken } = store.state.getState().overview;
+    if (!lastTaken?.takenAt || !takenRecently(lastTaken, store.now().epochMs)) return true;
+    // A second tap that arrived before the screen rendered the first.
+    if (lastTaken.date === day) return false;
+    const title = t.confirming.recordedAt(f.time(timeOfInstant(lastTaken.takenAt)));
+    const message = t.confirming.recentMessage(f.day(day, 'long'));
+    return confirm({ title, message }, t.confirming.recordAnyway, 'outlined');
+  };
+}

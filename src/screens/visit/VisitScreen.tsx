@@ -1,0 +1,50 @@
+import { sameTablets } from '../../diary/amount';
+import { currentPlan } from '../../diary/schedule';
+import { Button } from '../../ui/Button';
+import { useWording } from '../../ui/environment';
+import { Section } from '../../ui/layout';
+import { Hint } from '../../ui/Text';
+import type { RouteProps } from '../routes';
+import { CallClinicButton } from '../shared/CallButtons';
+import { Page } from '../shared/Page';
+import { PlanRows } from '../shared/PlanRows';
+import { ReadingCard } from '../shared/ReadingCard';
+import { useAppState, useProfile, useToday } from '../shared/store';
+import { useFinishVisit } from './useFinishVisit';
+
+/** The step between saving an INR and setting the next check. */
+export function VisitScreen({ route, navigation }: RouteProps<'Visit'>) {
+  const visit = route.params;
+  const { t } = useWording();
+  const finishVisit = useFinishVisit();
+  const { schedules, lastEnded } = useAppState((state) => state.overview);
+  const today = useToday();
+  const profile = useProfile();
+  const plan =
+    currentPlan(schedules, today) ??
+    (lastEnded && sameTablets(lastEnded, profile) ? lastEnded : undefined);
+
+  const openScheduleEditor = () => navigation.replace('ScheduleEditor', { basedOn: plan, visit });
+  // A plan with an end date never extends itself, so continuing it means saving it again.
+  const keepPlan = () => (plan?.endDate ? openScheduleEditor() : finishVisit(visit));
+
+  const footer = (
+    <>
+      {plan && <Button label={t.visit.samePlan} onPress={keepPlan} />}
+      <Button
+        label={plan ? t.visit.changedPlan : t.calendar.addSchedule}
+        onPress={openScheduleEditor}
+      />
+      <Button kind="plain" label={t.visit.notNow} onPress={() => navigation.goBack()} />
+    </>
+  );
+  return (
+    <Page title={t.visit.title} footer={footer}>
+      <ReadingCard reading={visit.reading} />
+      <CallClinicButton inr={visit.reading} />
+      <Section title={t.visit.question}>
+        {plan ? <PlanRows plan={plan} /> : <Hint>{t.plan.empty}</Hint>}
+      </Section>
+    </Page>
+  );
+}

@@ -1,0 +1,99 @@
+import { tapTodaysDose, THURSDAY_NOON } from '../../acceptance/steps';
+
+export const DIARY_TOURS = {
+  async 'daily doses'({ app, t, textScale, captureScreen }) {
+    await app.install(THURSDAY_NOON, { textScale, sample: 'month' });
+    await captureScreen('today', t.today.tapToConfirm);
+    await app.setClock('2027-03-09T00:10Z');
+    await captureScreen('today-missed', t.unconfirmed.review);
+    await tapTodaysDose(app);
+    await captureScreen('dialog-which-day', t.confirming.whichDayTitle);
+    await app.tap(t.common.cancel);
+    await app.tapRow(t.today.yesterday);
+    await captureScreen('dialog-missed', t.confirming.justNow);
+    await app.tap(t.confirming.justNow);
+    await app.tap(t.unconfirmed.review);
+    await captureScreen('unconfirmed', t.unconfirmed.intro);
+    await app.tap(t.common.back);
+    await tapTodaysDose(app);
+    await captureScreen('dialog-recent-dose', t.confirming.recordAnyway);
+    await app.tap(t.confirming.recordAnyway);
+    await app.dontSee(t.today.tapToConfirm);
+    await app.setClock('2027-03-09T08:00Z');
+    await tapTodaysDose(app);
+    await captureScreen('dialog-taken', t.confirming.editTime);
+    await app.tap(t.takenAmount.title);
+    await app.tap(t.common.increase(t.takenAmount.total));
+    await captureScreen('taken-amount', t.takenAmount.total);
+    await app.tap(t.common.save);
+    await captureScreen('today-taken', t.check.title);
+    await app.tap(t.tabs.Calendar);
+    await captureScreen('calendar', t.calendar.addSingle);
+    await app.tap(/^\D+ 9\b/);
+    await captureScreen('dose-editor', t.confirming.editTime);
+    await app.tap(t.amounts.other);
+    await captureScreen('dialog-other-amount', t.amounts.typeIn.tablet);
+    await app.tap(t.common.cancel);
+    await app.tapRow(t.doseEditor.date);
+    await captureScreen('dialog-date', t.common.ok);
+    await app.tap(t.common.cancel);
+    await app.tap(t.common.delete);
+    await captureScreen('dialog-delete', t.doseEditor.deleteTitle);
+  },
+
+  async 'a clinic visit'({ app, t, textScale, captureScreen }) {
+    await app.install(THURSDAY_NOON, { textScale, sample: 'month' });
+    await app.tap(t.tabs.Inr);
+    await captureScreen('inr-list', t.inr.badge.in);
+    await app.tap(t.inr.add);
+    await app.type(t.inrEditor.value, '3,6');
+    await captureScreen('inr-editor', t.inrEditor.commentPrompt);
+    await app.tap(t.common.back);
+    await captureScreen('dialog-discard', t.common.discardTitle);
+    await app.tap(t.common.keepEditing);
+    await app.tap(t.common.save);
+    await captureScreen('visit', t.visit.question);
+    await app.tap(t.visit.changedPlan);
+    await app.tap(t.visit.skipToday);
+    await captureScreen('schedule-editor', t.scheduleEditor.preview);
+    await app.tap(t.common.save);
+    await captureScreen('schedule-review', t.scheduleReview.question);
+    await app.tap(t.scheduleReview.replace);
+    await captureScreen('next-check', t.check.hint);
+    await app.tap(t.common.done);
+    await app.tap(t.tabs.Today);
+    await captureScreen('today-skip', t.today.skipDay);
+    await app.tap(t.tabs.More);
+    await app.tap(t.plan.title);
+    await captureScreen('plan', t.plan.stop);
+    await app.tap(t.common.back);
+    await app.tap(t.pause.title);
+    await captureScreen('pause', t.pause.daysAfter);
+  },
+
+  async 'the chart and printouts'({ app, t, textScale, captureScreen }) {
+    await app.install(THURSDAY_NOON, { textScale, sample: '5y' });
+    await app.tap(t.tabs.Chart);
+    await app.page.locator('[role=img] svg').waitFor();
+    await captureScreen('chart', t.statistics.method);
+    await app.tap(t.chart.allTime);
+    await captureScreen('chart-all-time', `${t.chart.line} ${t.chart.bars.month(t.amounts.mg)}`);
+    await app.tap(t.reportBuilder.title);
+    await app.tap(t.reportBuilder.customPeriod);
+    await captureScreen('report-builder', t.common.lastDay);
+    await app.tap(t.reportBuilder.generate);
+    await captureScreen('dialog-pdf', t.reportBuilder.ready);
+    await app.tap(t.common.done);
+    await app.tap(t.common.back);
+    await app.tap(t.tabs.More);
+    await app.tap(t.doseSheet.title);
+    await captureScreen('dose-sheet', t.doseSheet.intro);
+    await app.tap(t.common.back);
+    await app.tap(t.alertCard.title);
+    await app.tap(t.alertCard.edit);
+    await app.type(t.alertCard.fields.clinicPhone, '020 7946 0000');
+    await captureScreen('alert-card-editor', t.alertCard.allOptional);
+    await app.tap(t.common.save);
+    await captureScreen('alert-card', t.visit.callClinic);
+  },
+};

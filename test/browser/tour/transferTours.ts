@@ -1,0 +1,44 @@
+import { tapTodaysDose, THURSDAY_NOON } from '../../acceptance/steps';
+
+const CSV = 'date;dose;inr\n01.01.2027;1;2,4\n30.02.2027;1;\n02.03.2027;0,75;\n05.03.2027;2;';
+
+export const TRANSFER_TOURS = {
+  async 'import, backup and restore'({ app, t, textScale, captureScreen }) {
+    await app.install(THURSDAY_NOON, { textScale, sample: 'month' });
+    await app.tap(t.tabs.More);
+    await app.tapRow(t.backup.title);
+    await captureScreen('backup', t.backup.intro);
+    const backupText = await app.tapToReceive(t.backup.share);
+    await captureScreen('dialog-shared', t.backup.sharedQuestion);
+    await app.tap(t.backup.sharedYes);
+    await app.tap(t.common.back);
+    await app.tap(t.backup.csvTitle);
+    await captureScreen('csv-export', t.backup.csvIntro);
+    await app.tap(t.common.back);
+
+    await app.tap(t.csvImport.title);
+    await captureScreen('import', t.csvImport.intro);
+    await app.tapToPick(t.csvImport.chooseFile, { name: 'history.csv', text: CSV });
+    await captureScreen('import-date-order', t.csvImport.questions.dateOrder);
+    await app.tapRow(t.csvImport.dateOrders.dmy);
+    await app.tap(t.medicine.units.tablet);
+    await captureScreen('import-strength', t.csvImport.questions.strength);
+    await app.tap(t.csvImport.unknownStrength);
+    await captureScreen('import-preview', t.csvImport.overwriteHint);
+    await app.tap(t.csvImport.chooseColumns);
+    await captureScreen('import-columns', t.csvImport.questions.columns);
+    await app.tap(t.common.back);
+    await app.tap(t.csvImport.confirm);
+
+    await app.tap(t.erase.title);
+    await captureScreen('dialog-erase', t.erase.message);
+    await app.tap(t.common.cancel);
+    await app.tap(t.tabs.Today);
+    await tapTodaysDose(app);
+    await app.tap(t.tabs.More);
+    await app.tap(t.restore.title);
+    await captureScreen('restore', t.restore.copies);
+    await app.tapToPick(t.csvImport.chooseFile, { name: 'backup.json', text: backupText });
+    await captureScreen('restore-confirmation', t.restore.keepRecentDoses);
+  },
+};
