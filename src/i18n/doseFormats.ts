@@ -33,7 +33,7 @@ export function doseFormats(t: Catalogue, f: DateFormats & AmountFormats) {
       const plannedText = describePlannedAmount(dose, current);
       parts.push(t.states.differentAmount, t.common.labelled(t.states.planned, plannedText));
     }
-    return parts.join('. ') || null;
+    return parts.join('.\n') || null;
   }
 
   function doseAmount(dose: Dose | undefined, current: Medicine, today: Day): string {

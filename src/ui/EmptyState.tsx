@@ -7,7 +7,7 @@ import { Column } from './layout';
 import { Text } from './Text';
 import { SPACE } from './theme';
 
-type Props = { glyph: Glyph; title: string; hint?: string; children?: ReactNode };
+type Props = { glyph: Glyph; title?: string; hint?: string; children?: ReactNode };
 
 export function EmptyState({ glyph, title, hint, children }: Props) {
   const styles = useStyles();
@@ -16,9 +16,11 @@ export function EmptyState({ glyph, title, hint, children }: Props) {
       <View style={styles.disc}>
         <Icon glyph={glyph} size={32} />
       </View>
-      <Text variant="heading" centred>
-        {title}
-      </Text>
+      {title ? (
+        <Text variant="heading" centred>
+          {title}
+        </Text>
+      ) : null}
       {hint ? (
         <Text colour="soft" centred>
           {hint}

@@ -77,7 +77,7 @@ const useStyles = themed((colours) => ({
   page: { flex: 1, backgroundColor: colours.ground },
   header: { minHeight: 56, paddingHorizontal: SPACE.l, paddingVertical: SPACE.xs },
   headerWithBack: { paddingLeft: SPACE.xs },
-  titles: { rowGap: 0, alignItems: 'baseline' },
+  titles: { rowGap: 0, alignItems: 'baseline', paddingVertical: SPACE.xs },
   content: { flexGrow: 1, gap: SPACE.l, padding: SPACE.l, paddingTop: SPACE.xs },
   footer: {
     paddingHorizontal: SPACE.l,

@@ -4,10 +4,10 @@ import { PIECE_SIZE, tabletPieces } from '../diary/tabletPicture';
 import { useEnvironment } from './environment';
 import { Row } from './layout';
 
-export function Tablets({ count }: { count: number }) {
+export function Tablets({ count, zoom = 1 }: { count: number; zoom?: number }) {
   const { colours } = useEnvironment();
   const pieces = tabletPieces(count);
-  const scale = pieces.length > 2 ? 0.9 : 1.3;
+  const scale = zoom * (pieces.length > 2 ? 0.9 : 1.3);
   return (
     <Row wraps gap="xs" aria-hidden>
       {pieces.map(({ width, outline }, index) => (

@@ -5,6 +5,10 @@ export const reports = {
     months: (count: number) => `${count} ${count === 1 ? 'month' : 'months'}`,
     year: '1 year',
     allTime: 'All time',
+    /** The five short labels share one row: six characters at most each. */
+    shortMonths: (count: number) => `${count} mo`,
+    shortYear: '1 yr',
+    shortAllTime: 'All',
     line: 'Line: INR, left scale.',
     bars: {
       day: (unit: string) => `Bars: daily dose in ${unit}, right scale.`,

@@ -53,7 +53,7 @@ export const transfer = {
     complete: 'Import complete',
   },
   rowProblems: {
-    dateInvalid: 'This is not a calendar date such as 2026-03-04.',
+    dateInvalid: 'This is not a date in the calendar.',
     timeInvalid: 'This is not a time on that day.',
     unitInvalid: 'The unit must be either mg or tablets.',
     statusInvalid: 'The status must be taken, not taken, missed or planned.',

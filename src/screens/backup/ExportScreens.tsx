@@ -1,4 +1,6 @@
 import Lock from 'lucide-react-native/icons/lock';
+import Save from 'lucide-react-native/icons/save';
+import Table from 'lucide-react-native/icons/table';
 import type { ReactNode } from 'react';
 
 import type { AppStore } from '../../store/state';
@@ -11,11 +13,11 @@ import {
 } from '../../store/transfer/exportFiles';
 import { Button } from '../../ui/Button';
 import { useDialogs } from '../../ui/dialogs';
+import { EmptyState } from '../../ui/EmptyState';
 import { useWording } from '../../ui/environment';
 import { ListBox } from '../../ui/layout';
 import { Notice } from '../../ui/Notice';
 import { FactRow } from '../../ui/rows';
-import { Text } from '../../ui/Text';
 import { Page } from '../shared/Page';
 import { type Action, useAction } from '../shared/useAction';
 import { useLastBackupText } from '../shared/useLastBackupText';
@@ -56,7 +58,7 @@ export function BackupScreen() {
       saveFile={async (store) => ((await saveBackup(store)) ? messages.saved : null)}
       shareFile={shareBackup}
     >
-      <Text>{messages.intro}</Text>
+      <EmptyState glyph={Save} hint={messages.intro} />
       <ListBox>
         <FactRow label={messages.last} value={useLastBackupText()} />
       </ListBox>
@@ -79,7 +81,7 @@ export function CsvExportScreen() {
       saveFile={saveCsv}
       shareFile={async (store) => store.device.files.share(await createCsvFile(store))}
     >
-      <Text>{messages.csvIntro}</Text>
+      <EmptyState glyph={Table} hint={messages.csvIntro} />
     </ExportPage>
   );
 }

@@ -59,6 +59,7 @@ const useStyles = themed((colours) => ({
   grid: {
     flexDirection: 'row',
     flexWrap: 'wrap',
+    rowGap: SPACE.xs,
     marginHorizontal: -SPACE.l,
     paddingVertical: SPACE.xs,
     borderTopWidth: 1,

@@ -51,9 +51,13 @@ export function ChartScreen() {
   }
 
   const options = [
-    ...[1, 3, 6].map((value) => ({ value, label: t.chart.months(value) })),
-    { value: 12, label: t.chart.year },
-    { value: null, label: t.chart.allTime },
+    ...[1, 3, 6].map((value) => ({
+      value,
+      label: t.chart.months(value),
+      short: t.chart.shortMonths(value),
+    })),
+    { value: 12, label: t.chart.year, short: t.chart.shortYear },
+    { value: null, label: t.chart.allTime, short: t.chart.shortAllTime },
   ];
   const hasEntries = trends.readings.length > 0 || trends.bars.length > 0;
   return (

@@ -51,7 +51,7 @@ export function NextCheckScreen({ route }: RouteProps<'NextCheck'>) {
         emptyText={check && f.day(check.date, 'full')}
         onChange={(date) => edit({ date })}
       />
-      {check && <Button kind="danger" label={t.check.remove} onPress={remove} />}
+      {check && !reading && <Button kind="danger" label={t.check.remove} onPress={remove} />}
     </Page>
   );
 }

@@ -1,9 +1,11 @@
+import Printer from 'lucide-react-native/icons/printer';
+
 import { renderDoseSheet } from '../../report/renderDoseSheet';
 import { readDoseSheetData } from '../../store/report';
 import { Button } from '../../ui/Button';
+import { EmptyState } from '../../ui/EmptyState';
 import { useWording } from '../../ui/environment';
 import { Notice } from '../../ui/Notice';
-import { Text } from '../../ui/Text';
 import { Page } from '../shared/Page';
 import { usePdfGenerator } from '../shared/usePdfGenerator';
 
@@ -25,7 +27,7 @@ export function DoseSheetScreen() {
         />
       }
     >
-      <Text>{t.doseSheet.intro}</Text>
+      <EmptyState glyph={Printer} hint={t.doseSheet.intro} />
       <Notice message={t.doseSheet.replaceHint} />
     </Page>
   );

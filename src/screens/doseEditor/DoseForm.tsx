@@ -57,7 +57,7 @@ export function DoseForm({ day, dose, isNewEntry }: Props) {
         onChange={(date) => edit({ date })}
       />
       <Field
-        label={t.amounts.amount}
+        label={dose?.takenAmount ? t.report.legend.planned : t.amounts.amount}
         hint={outdated ? t.amounts.outdatedWhy : f.medicine(medicine)}
       >
         <AmountStepper

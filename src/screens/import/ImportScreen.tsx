@@ -5,9 +5,9 @@ import { readCsvFile } from '../../store/transfer/importCsv';
 import { readEntries, type ReadResult } from '../../transfer/csv/readEntries';
 import type { CsvTable, ImportAnswers } from '../../transfer/csv/types';
 import { Button } from '../../ui/Button';
+import { EmptyState } from '../../ui/EmptyState';
 import { useWording } from '../../ui/environment';
 import { Notice } from '../../ui/Notice';
-import { Text } from '../../ui/Text';
 import { Page } from '../shared/Page';
 import { useAppStore, useProfile } from '../shared/store';
 import { useAction } from '../shared/useAction';
@@ -44,8 +44,8 @@ export function ImportScreen() {
         title={t.csvImport.title}
         footer={<Button kind="main" label={t.csvImport.chooseFile} onPress={pickFile} />}
       >
-        <Text>{t.csvImport.intro}</Text>
-        <Notice glyph={FileInput} message={t.csvImport.format} />
+        <EmptyState glyph={FileInput} hint={t.csvImport.intro} />
+        <Notice message={t.csvImport.format} />
       </Page>
     );
   }

@@ -21,7 +21,7 @@ export function WelcomeScreen({ navigation }: RouteProps<'Welcome'>) {
   return (
     <Screen title={t.common.appName} footer={footer}>
       <Column gap="l" style={{ flexGrow: 1, alignItems: 'center', justifyContent: 'center' }}>
-        <Tablets count={1.75} />
+        <Tablets count={1.75} zoom={2.2} />
         <Text variant="heading" centred>
           {t.setup.tagline}
         </Text>

@@ -11,6 +11,7 @@ export function WeekStrip() {
   const doses = useAppState(({ overview }) => overview.doses);
   const week = weekOf(useToday(), f.firstWeekday);
   const { days, fitsCells } = useDayViews(week, doses, 2 * (SPACE.l + SPACE.xs));
+  if (days.every(({ dose }) => !dose)) return null;
   const items = days.map((view) => (
     <Spoken
       key={view.day}
