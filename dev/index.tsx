@@ -4,6 +4,7 @@ import { App } from '../src/App';
 import { browserDevice } from './browser/device';
 import { loadRequestedSample } from './loadSample';
 import { Panel } from './Panel';
+import { TapBaseline } from './TapBaseline';
 import { Tray } from './Tray';
 
 const DevEntry = () => (
@@ -14,8 +15,9 @@ const DevEntry = () => (
   </>
 );
 
+const loadStartMs = performance.now();
 void loadRequestedSample().then(() => {
-  // The benchmark times start-up from here, leaving out the stand-in's loading of its file.
-  performance.mark('database-loaded');
-  registerRootComponent(DevEntry);
+  // The benchmark subtracts this from the start-up time.
+  performance.measure('database-load', { start: loadStartMs });
+  registerRootComponent(location.search === '?tap-baseline' ? TapBaseline : DevEntry);
 });

@@ -9,8 +9,7 @@ function throwUnsupported(): never {
 const resolveVoid = () => Promise.resolve();
 
 /** An in-memory device with no UI, for command-line tools that run the real store. */
-export function createNodeDevice(): Device {
-  const connection = new DatabaseSync(':memory:');
+export function createNodeDevice(connection = new DatabaseSync(':memory:')): Device {
   const safetyCopies = new Map<string, string>();
   const notifications = new Map<string, Notification>();
   const zone = new Intl.DateTimeFormat().resolvedOptions().timeZone;

@@ -1,9 +1,10 @@
-import { sql } from 'kysely';
+import { CompiledQuery, sql } from 'kysely';
 
 import type { Change } from '../diary/model';
-import type { Db } from './schema';
+import { type Db, encodeValue } from './schema';
 
-const ROWS_PER_STATEMENT = 2000;
+/** SQLite allows 32,766 parameters per statement. */
+const ROWS_PER_STATEMENT = 1000;
 
 /** Each table of records, its key, and the part of a change that removes from it. */
 const RECORD_TABLES = [
@@ -16,23 +17,31 @@ const RECORD_TABLES = [
 
 export type OnProgress = (fraction: number) => void;
 
-// Binding one JSON array is several times quicker than building a statement of many rows.
-async function upsert(db: Db, table: string, key: string, records: readonly object[]) {
+/** The SQL is assembled as text, because Kysely's builder costs more per row than the insert. */
+async function upsertRecords(
+  db: Db,
+  table: string,
+  key: string,
+  records: readonly Record<string, unknown>[],
+) {
   const columns = Object.keys(records[0] ?? {});
-  const each = (part: (column: string) => string) => sql.raw(columns.map(part).join(', '));
-  await sql`
-    insert into ${sql.table(table)} (${each((column) => column)})
-    select ${each((column) => `record.value ->> '${column}'`)}
-    from json_each(${JSON.stringify(records)}) as record where true
-    on conflict (${sql.ref(key)}) do update set ${each((c) => `${c} = excluded.${c}`)}
-  `.execute(db);
+  const parameters = [];
+  for (const record of records) {
+    for (const column of columns) parameters.push(encodeValue(record[column]));
+  }
+  const placeholders = `(${columns.map(() => '?').join()})`;
+  const assignments = columns.map((column) => `${column} = excluded.${column}`);
+  const statement = `insert into "${table}" (${columns.join()})
+    values ${new Array(records.length).fill(placeholders).join()}
+    on conflict (${key}) do update set ${assignments.join()}`;
+  await db.executeQuery(CompiledQuery.raw(statement, parameters));
 }
 
 /** Call it inside a transaction. */
 export async function saveChange(db: Db, change: Change, onProgress?: OnProgress): Promise<void> {
   const { removeAll, profile, housekeeping } = change;
   if (removeAll || profile) await db.deleteFrom('profile').execute();
-  if (profile) await upsert(db, 'profile', 'rowid', [profile]);
+  if (profile) await upsertRecords(db, 'profile', 'rowid', [profile]);
 
   const total = RECORD_TABLES.reduce((sum, [table]) => sum + (change[table]?.length ?? 0), 0);
   let saved = 0;
@@ -46,17 +55,16 @@ export async function saveChange(db: Db, change: Change, onProgress?: OnProgress
     const records = change[table] ?? [];
     for (let start = 0; start < records.length; start += ROWS_PER_STATEMENT) {
       const batch = records.slice(start, start + ROWS_PER_STATEMENT);
-      await upsert(db, table, key, batch);
+      await upsertRecords(db, table, key, batch);
       saved += batch.length;
       onProgress?.(saved / total);
     }
   }
 
   if (housekeeping) {
-    const json = JSON.stringify(housekeeping);
-    const fields = Object.keys(housekeeping).map(
-      (key) => sql`${sql.ref(key)} = ${json} ->> ${key}`,
+    const assignments = Object.entries(housekeeping).map(
+      ([column, value]) => sql`${sql.ref(column)} = ${encodeValue(value)}`,
     );
-    await sql`update housekeeping set ${sql.join(fields)}`.execute(db);
+    await sql`update housekeeping set ${sql.join(assignments)}`.execute(db);
   }
 }

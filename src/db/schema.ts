@@ -38,3 +38,9 @@ export const DECODERS: Record<string, (stored: unknown) => unknown> = {
   snoozes: fromJson,
   undo: fromJson,
 };
+
+/** The inverse of `DECODERS`. */
+export function encodeValue(value: unknown): unknown {
+  if (typeof value === 'boolean') return value ? 1 : 0;
+  return typeof value === 'object' && value !== null ? JSON.stringify(value) : value;
+}

@@ -19,8 +19,10 @@ export const addDays = (day: Day, count: number): Day => dayFromNumber(dayNumber
 export const daysBetween = (from: Day, to: Day): number => dayNumber(to) - dayNumber(from);
 
 export function isDay(text: string): text is Day {
-  // Date reads 30 February as a day in March.
-  return /^\d{4}-\d\d-\d\d$/.test(text) && new Date(text).getUTCDate() === Number(text.slice(8));
+  if (!/^\d{4}-(0[1-9]|1[0-2])-(0[1-9]|[12]\d|3[01])$/.test(text)) return false;
+  const dayText = text.slice(8);
+  // Date parses 30 February as a day in March.
+  return dayText <= '28' || new Date(text).getUTCDate() === Number(dayText);
 }
 
 export const earlier = (a: Day, b: Day): Day => (a < b ? a : b);

@@ -1,8 +1,11 @@
-/** The cache is unbounded, so create the memoized function per job, not per module. */
+/** The cache never evicts, so memoize per job unless the set of keys is small. */
 export function memoize<Key, Value>(compute: (key: Key) => Value): (key: Key) => Value {
   const cache = new Map<Key, Value>();
   return (key) => {
-    if (!cache.has(key)) cache.set(key, compute(key));
-    return cache.get(key) as Value;
+    const cachedValue = cache.get(key);
+    if (cachedValue !== undefined) return cachedValue;
+    const value = compute(key);
+    cache.set(key, value);
+    return value;
   };
 }

@@ -8,7 +8,7 @@ import type { Trends } from '../diary/trends';
 import type { Wording } from '../i18n/wording';
 import { frameSection, measureParagraph, type Section } from './sections';
 
-const GREYSCALE: ChartPalette = {
+export const GREYSCALE: ChartPalette = {
   text: '#000',
   grid: '#aaa',
   band: '#e0e0e0',

@@ -1,3 +1,5 @@
+import { memoize } from '../diary/memoize';
+
 // Text cannot be measured before it is printed, so these widths in em are upper bounds for
 // bold Helvetica, Roboto and Arial. Overestimating only leaves space at the end of a page.
 const GLYPH_WIDTHS: [RegExp, number][] = [
@@ -11,11 +13,17 @@ const GLYPH_WIDTHS: [RegExp, number][] = [
 ];
 const FALLBACK_GLYPH_WIDTH = 1.4;
 
-const getGlyphWidth = (glyph: string) =>
-  GLYPH_WIDTHS.find(([pattern]) => pattern.test(glyph))?.[1] ?? FALLBACK_GLYPH_WIDTH;
+/** Bounded by the number of distinct characters. */
+const getGlyphWidth = memoize(
+  (glyph: string) =>
+    GLYPH_WIDTHS.find(([pattern]) => pattern.test(glyph))?.[1] ?? FALLBACK_GLYPH_WIDTH,
+);
 
-const measureText = (text: string) =>
-  [...text].reduce((width, glyph) => width + getGlyphWidth(glyph), 0);
+function measureText(text: string): number {
+  let width = 0;
+  for (const glyph of text) width += getGlyphWidth(glyph);
+  return width;
+}
 
 /** Splits `text` where a line of `maxEms` would break. Concatenating the lines gives `text` back. */
 export function wrapText(text: string, maxEms: number): string[] {

@@ -107,7 +107,7 @@ test('a long import reports increasing progress', async () => {
   const rows = daysIn({ from: '2016-01-01', to: '2026-12-13' }).map((day) => `${day},5,mg,,,`);
   const fractions = [];
   await importCsv(await patient(), createCsv(...rows), {}, (fraction) => fractions.push(fraction));
-  expect(fractions).toEqual([0.5, 1]);
+  expect(fractions).toEqual([0.25, 0.5, 0.75, 1]);
 });
 
 test('undo restores the diary from before the import, also after a restart', async () => {

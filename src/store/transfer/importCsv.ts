@@ -31,8 +31,9 @@ async function buildImportPlan(turn: Turn, { entries, options }: ImportRequest) 
   return planImport(entries, existing, options, turn);
 }
 
+/** The previewed records have no ids, because generating UUIDs is half the cost of planning. */
 export const previewImport = (store: AppStore, request: ImportRequest) =>
-  store.read((turn) => buildImportPlan(turn, request));
+  store.read((turn) => buildImportPlan({ ...turn, newId: () => '' }, request));
 
 export const saveImport = (store: AppStore, request: ImportRequest, onProgress?: OnProgress) =>
   store.write(async (turn) => {
