@@ -1,0 +1,53 @@
+export const clinic = {
+  visit: {
+    title: 'Uw schema',
+    question: 'Wat heeft de trombose\u00addienst over uw dosering gezegd?',
+    samePlan: 'Blijft hetzelfde',
+    changedPlan: 'Het schema is gewijzigd',
+    notNow: 'Niet nu',
+    skipToday: 'Vandaag pauze, daarna dit schema',
+    callClinic: 'Trombose\u00addienst bellen',
+  },
+  pause: {
+    title: 'Pauze',
+    intro: 'Vul de dagen in waarop u van uw arts of trombose\u00addienst geen dosis mag innemen.',
+    reason: 'Reden (niet verplicht)',
+    suggestions: ['Operatie', 'Tandarts', 'Hoge INR'],
+    days: 'Dagen van de pauze',
+    daysAfter: 'Gepland na de pauze',
+    saved: 'Pauze opgeslagen',
+    upcoming: 'Al ingevulde pauzes',
+    remove: 'Pauze verwijderen',
+    removeMessage: 'Voor deze dagen geldt dan weer uw schema. De notities blijven staan.',
+    removed: 'Pauze verwijderd',
+  },
+  takenAmount: {
+    title: 'Andere hoeveelheid ingenomen',
+    total: 'In totaal die dag ingenomen',
+  },
+  doseSheet: {
+    title: 'Schema in grote letters',
+    intro: 'De komende vier weken op één pagina, met voor elke dag een vakje om af te vinken.',
+    heading: 'Mijn doseerschema',
+    fileName: 'doseerschema',
+    replaceHint:
+      'Krijgt u een ander schema of andere tabletten? Gooi dit blad dan weg en druk een nieuw blad af.',
+  },
+  alertCard: {
+    title: 'Anti\u00adstollings\u00adpas',
+    heading: 'Ik gebruik antistolling',
+    fileName: 'antistollingspas',
+    edit: 'Gegevens wijzigen',
+    allOptional: 'Geen enkel veld is verplicht.',
+    print: 'Afdrukken als pasje',
+    callContact: 'Noodcontact bellen',
+    printHint: 'Knip langs de buitenste lijn en vouw de pas dubbel.',
+    fields: {
+      patientName: 'Naam',
+      treatmentReason: 'Reden van de behandeling',
+      emergencyName: 'Noodcontact',
+      emergencyPhone: 'Telefoon noodcontact',
+      clinicPhone: 'Telefoon trombose\u00addienst',
+    },
+  },
+};

@@ -1,0 +1,45 @@
+export const plans = {
+  scheduleEditor: {
+    title: 'Doseerschema',
+    start: 'Begindatum',
+    end: 'Einddatum',
+    noEnd: 'Geen einddatum',
+    cycleLength: 'Herhaalt zich na',
+    days: (count: number) => `${count} ${count === 1 ? 'dag' : 'dagen'}`,
+    typeHint: 'Tik op een hoeveelheid om een andere in te vullen.',
+    total: 'Totaal',
+    weeklyTotal: (total: string) => `${total} per week`,
+    averageWeeklyTotal: (total: string) => `Gemiddeld ${total} per week`,
+    before: 'Was',
+    preview: 'Eerste 14 dagen',
+    saved: 'Schema opgeslagen',
+  },
+  scheduleReview: {
+    title: 'Wijziging nakijken',
+    question:
+      'Bij sommige dagen staat al een dosis. Een dosis die u hebt ingenomen, verandert nooit.',
+    replace: 'Onbevestigde vervangen',
+    keep: 'Bestaande houden',
+    ifReplaced: 'Als u vervangt',
+    differences: (count: number) => `${count} ${count === 1 ? 'dag is' : 'dagen zijn'} anders`,
+    olderPlanEnds: (day: string) =>
+      `Vanaf ${day} geldt het nieuwe schema. Het oude gaat ook later niet verder.`,
+    nothingFollows: (day: string) => `Na ${day} is geen dosis ingevuld.`,
+    follows: (day: string, dose: string) => `De eerste ingevulde dag na ${day} is ${dose}.`,
+    skipsStay: (days: string) => `De pauzes die u hebt ingevuld, blijven staan: ${days}.`,
+  },
+  plan: {
+    title: 'Huidig schema',
+    later: 'Later schema',
+    empty: 'Er loopt geen schema',
+    emptyHint: 'Vul het doseerschema van uw trombose\u00addienst hier in.',
+    from: (day: string) => `Vanaf ${day}, zonder einddatum`,
+    change: 'Schema wijzigen',
+    stop: 'Schema stoppen',
+    stopFrom: 'Eerste dag zonder dit schema',
+    stopTitle: (day: string) => `Dit schema stoppen vanaf ${day}?`,
+    stopMessage:
+      'Vanaf die dag wordt elke onbevestigde dosis van dit schema verwijderd, met de herinneringen die erbij horen.',
+    stopped: 'Schema gestopt',
+  },
+};

@@ -1,0 +1,76 @@
+export const reports = {
+  chart: {
+    empty: 'Vul een dosis of INR-uitslag in om het verloop te zien',
+    emptyRange: 'Geen gegevens in deze periode',
+    months: (count: number) => `${count} ${count === 1 ? 'maand' : 'maanden'}`,
+    year: '1 jaar',
+    allTime: 'Alles',
+    shortMonths: (count: number) => `${count} mnd`,
+    shortYear: '1 jaar',
+    shortAllTime: 'Alles',
+    line: 'Lijn: INR, schaal links.',
+    bars: {
+      day: (unit: string) => `Staven: dagdosis in ${unit}, schaal rechts.`,
+      week: (unit: string) =>
+        `Staven: gemiddelde dagdosis van elke week in ${unit}, schaal rechts.`,
+      month: (unit: string) =>
+        `Staven: gemiddelde dagdosis van elke maand in ${unit}, schaal rechts.`,
+    },
+    incomparable: (period: string) =>
+      `${period}: alleen INR, omdat de dosering bij een ander medicijn hoort of niet om te rekenen is.`,
+    spokenSummary: (count: number, lowest: string, highest: string, latest: string) =>
+      `Aantal INR-uitslagen: ${count}. Laagste ${lowest}, hoogste ${highest}, meest recente ${latest}.`,
+    previousDay: 'Vorige dag',
+    nextDay: 'Volgende dag',
+  },
+  statistics: {
+    timeInRange: 'Tijd in streefgebied',
+    positions: { low: 'Onder streefgebied', in: 'In streefgebied', high: 'Boven streefgebied' },
+    daysCounted: 'Meegetelde dagen',
+    notEnoughData: 'Te weinig gegevens',
+    method:
+      'Methode van Rosendaal: er wordt aangenomen dat de INR tussen twee uitslagen gelijkmatig verandert. Tussenpozen van meer dan 56 dagen tellen niet mee.',
+    readingsInRange: 'Uitslagen in streefgebied',
+    dosesConfirmed: 'Bevestigde innames',
+    countOfTotal: (count: number, total: number) => `${count} van ${total}`,
+  },
+  reportBuilder: {
+    title: 'Verslag voor de trombose\u00addienst',
+    customPeriod: 'Periode kiezen',
+    include: 'Inhoud',
+    sections: {
+      doses: 'Dosistabel',
+      readings: 'INR-tabel',
+      chart: 'Grafiek',
+      comments: 'Opmerkingen',
+      times: 'Tijden van inname',
+    },
+    name: 'Uw naam (niet verplicht)',
+    generate: 'Pdf maken',
+    ready: 'Uw pdf is klaar',
+    preview: 'Bekijken',
+    share: 'Delen of afdrukken',
+  },
+  report: {
+    title: 'Verslag antistolling',
+    fileName: 'verslag-antistolling',
+    page: (page: number, total: number) => `pagina ${page} van ${total}`,
+    source: 'Alle gegevens zijn door de patiënt ingevuld.',
+    printedOn: (day: string) => `Afgedrukt op ${day}.`,
+    latestReadings: 'Laatste INR-uitslagen',
+    position: 'T.o.v. streefgebied',
+    totalBefore: 'Bevestigd totaal van de 7 dagen ervoor',
+    unconfirmedDays: (count: number) => `${count} ${count === 1 ? 'dag' : 'dagen'} niet bevestigd`,
+    daysWithoutEntry: (count: number) => `${count} ${count === 1 ? 'dag' : 'dagen'} niet ingevuld`,
+    notes: 'Opmerkingen en notities',
+    weekOf: 'Week van',
+    weekTotal: 'Bevestigd totaal',
+    legend: {
+      plain: 'Een hoeveelheid zonder teken is bevestigd als ingenomen.',
+      planned: 'Geplande hoeveelheid',
+      skip: 'Geplande dag zonder dosis',
+      noEntry: 'Niet ingevuld',
+      unknownTablets: 'Tabletten van onbekende sterkte',
+    },
+  },
+};
