@@ -1,0 +1,53 @@
+export const clinic = {
+  visit: {
+    title: 'Su pauta',
+    question: '¿Qué le han dicho en su centro médico sobre sus dosis?',
+    samePlan: 'Siguen igual',
+    changedPlan: 'La pauta ha cambiado',
+    notNow: 'Ahora no',
+    skipToday: 'Hoy sin toma; después, esta pauta',
+    callClinic: 'Llamar al centro médico',
+  },
+  pause: {
+    // "Pausa" alone differs by one letter from "Pauta", the row above it in MoreScreen.
+    title: 'Días de pausa',
+    intro: 'Anote los días en los que, por indicación de su médico o su centro, no le toca dosis.',
+    reason: 'Motivo (opcional)',
+    suggestions: ['Cirugía', 'Tratamiento dental', 'INR alto'],
+    days: 'Días de esta pausa',
+    daysAfter: 'Previsto tras la pausa',
+    saved: 'Días de pausa guardados',
+    upcoming: 'Pausas ya anotadas',
+    remove: 'Quitar esta pausa',
+    removeMessage: 'Estos días vuelven a seguir su pauta. Las notas se conservan.',
+    removed: 'Se han quitado los días de pausa',
+  },
+  takenAmount: {
+    title: 'He tomado una cantidad distinta',
+    total: 'Total tomado ese día',
+  },
+  doseSheet: {
+    title: 'Hoja de dosis en letra grande',
+    intro: 'Las próximas cuatro semanas en una página, con una casilla para marcar cada día.',
+    heading: 'Mis dosis',
+    fileName: 'hoja-de-dosis',
+    replaceHint: 'Si cambian su pauta o sus comprimidos, tire esta hoja e imprima otra.',
+  },
+  alertCard: {
+    title: 'Tarjeta de alerta',
+    heading: 'Tomo un anticoagulante',
+    fileName: 'tarjeta-de-alerta',
+    edit: 'Editar datos',
+    allOptional: 'Todos los datos son opcionales.',
+    print: 'Imprimir en tamaño tarjeta',
+    callContact: 'Llamar al contacto de emergencia',
+    printHint: 'Recorte por la línea exterior y doble la tarjeta por la mitad.',
+    fields: {
+      patientName: 'Nombre',
+      treatmentReason: 'Motivo del tratamiento',
+      emergencyName: 'Contacto de emergencia',
+      emergencyPhone: 'Teléfono del contacto',
+      clinicPhone: 'Teléfono del centro médico',
+    },
+  },
+};

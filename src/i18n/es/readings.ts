@@ -1,0 +1,43 @@
+export const readings = {
+  inr: {
+    name: 'INR',
+    add: 'Añadir',
+    empty: 'Aún no hay resultados de INR',
+    emptyHint: 'Añada cada resultado cuando lo reciba.',
+    target: (range: string) => `Rango ${range}`,
+    badge: { in: 'En rango', high: 'Fuera de rango: alto', low: 'Fuera de rango: bajo' },
+    positions: { in: 'En rango', high: 'Alto', low: 'Bajo' },
+    deleteTitle: '¿Eliminar este resultado?',
+    deleted: 'Resultado eliminado',
+  },
+  inrEditor: {
+    title: 'Resultado de INR',
+    value: 'Valor de INR',
+    sign: 'Signo en el medidor',
+    signs: { none: 'Ninguno', '>': '> Mayor', '<': '< Menor' },
+    date: 'Fecha',
+    time: 'Hora',
+    comment: 'Comentario (opcional)',
+    commentPrompt: 'Este resultado está fuera de rango. ¿Hay algo que su centro médico deba saber?',
+    suggestions: [
+      'Alimentos ricos en vitamina K',
+      'Enfermedad',
+      'Olvido de una dosis',
+      'Medicamento nuevo',
+    ],
+    saved: 'Resultado guardado',
+  },
+  check: {
+    title: 'Próximo control',
+    hint: 'Anote la fecha que le dio su centro médico.',
+    overdue: 'Atrasado',
+    inDays: (count: number): string =>
+      count === 0 ? 'Hoy' : count === 1 ? 'Mañana' : `En ${count} días`,
+    inWeeks: 'Semanas hasta el próximo control',
+    weeks: (count: number) => `${count} ${count === 1 ? 'semana' : 'semanas'}`,
+    saved: 'Próximo control guardado',
+    remove: 'Quitar control',
+    removeTitle: '¿Quitar el próximo control?',
+    removed: 'Se ha quitado el control',
+  },
+};

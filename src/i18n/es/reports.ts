@@ -1,0 +1,76 @@
+export const reports = {
+  chart: {
+    empty: 'Anote dosis o resultados de INR para ver su evolución',
+    emptyRange: 'No hay datos en este periodo',
+    months: (count: number) => `${count} ${count === 1 ? 'mes' : 'meses'}`,
+    year: '1 año',
+    allTime: 'Todo el diario',
+    shortMonths: (count: number) => `${count} m`,
+    shortYear: '1 año',
+    shortAllTime: 'Todo',
+    line: 'Línea: INR, escala izquierda.',
+    bars: {
+      day: (unit: string) => `Barras: dosis diaria en ${unit}, escala derecha.`,
+      week: (unit: string) =>
+        `Barras: dosis diaria promedio de cada semana en ${unit}, escala derecha.`,
+      month: (unit: string) =>
+        `Barras: dosis diaria promedio de cada mes en ${unit}, escala derecha.`,
+    },
+    incomparable: (period: string) =>
+      `${period}: solo INR, porque las dosis son de otro medicamento o no se pueden convertir.`,
+    spokenSummary: (count: number, lowest: string, highest: string, latest: string) =>
+      `Resultados de INR: ${count}. Mínimo: ${lowest}; máximo: ${highest}; último: ${latest}.`,
+    previousDay: 'Día anterior',
+    nextDay: 'Día siguiente',
+  },
+  statistics: {
+    timeInRange: 'Tiempo en rango',
+    positions: { low: 'Por debajo', in: 'En rango', high: 'Por encima' },
+    daysCounted: 'Días incluidos',
+    notEnoughData: 'Datos insuficientes',
+    method:
+      'Método de Rosendaal: se supone que el INR cambia de manera uniforme entre un resultado y el siguiente. No se cuentan los intervalos de más de 56 días.',
+    readingsInRange: 'Resultados en rango',
+    dosesConfirmed: 'Dosis confirmadas',
+    countOfTotal: (count: number, total: number) => `${count} de ${total}`,
+  },
+  reportBuilder: {
+    title: 'Informe para la consulta',
+    customPeriod: 'Elegir fechas',
+    include: 'Incluir',
+    sections: {
+      doses: 'Tabla de dosis',
+      readings: 'Tabla de INR',
+      chart: 'Gráfico',
+      comments: 'Comentarios',
+      times: 'Horas de confirmación',
+    },
+    name: 'Su nombre (opcional)',
+    generate: 'Crear PDF',
+    ready: 'Su PDF está listo',
+    preview: 'Vista previa',
+    share: 'Compartir o imprimir',
+  },
+  report: {
+    title: 'Informe de anticoagulación',
+    fileName: 'informe-de-anticoagulacion',
+    page: (page: number, total: number) => `página ${page} de ${total}`,
+    source: 'Todos los datos han sido anotados por el paciente.',
+    printedOn: (day: string) => `Impreso el ${day}.`,
+    latestReadings: 'Últimos resultados de INR',
+    position: 'Respecto al rango',
+    totalBefore: 'Confirmado en los 7 días previos',
+    unconfirmedDays: (count: number) => `${count} ${count === 1 ? 'día' : 'días'} sin confirmar`,
+    daysWithoutEntry: (count: number) => `${count} ${count === 1 ? 'día' : 'días'} sin datos`,
+    notes: 'Comentarios y notas',
+    weekOf: 'Semana del',
+    weekTotal: 'Total confirmado',
+    legend: {
+      plain: 'Las cantidades sin símbolo se confirmaron como tomadas.',
+      planned: 'Cantidad prevista',
+      skip: 'Día previsto sin toma',
+      noEntry: 'Sin datos',
+      unknownTablets: 'Comprimidos cuyos mg se desconocen',
+    },
+  },
+};
