@@ -1,0 +1,53 @@
+export const clinic = {
+  visit: {
+    title: 'O seu esquema',
+    question: 'O que disseram na clínica sobre as suas doses?',
+    samePlan: 'Ficam iguais',
+    changedPlan: 'O esquema mudou',
+    notNow: 'Agora não',
+    skipToday: 'Pausa hoje; depois, este esquema',
+    callClinic: 'Ligar para a clínica',
+  },
+  pause: {
+    title: 'Pausa',
+    intro:
+      'Anote os dias em que, por indicação do seu médico ou da clínica, não toma nenhuma dose.',
+    reason: 'Motivo (opcional)',
+    suggestions: ['Cirurgia', 'Tratamento dentário', 'INR alto'],
+    days: 'Dias da pausa',
+    daysAfter: 'Previsto após a pausa',
+    saved: 'Pausa guardada',
+    upcoming: 'Pausas já anotadas',
+    remove: 'Remover esta pausa',
+    removeMessage: 'Estes dias voltam a seguir o seu esquema. As notas são mantidas.',
+    removed: 'Pausa removida',
+  },
+  takenAmount: {
+    title: 'Tomei uma quantidade diferente',
+    total: 'Total tomado nesse dia',
+  },
+  doseSheet: {
+    title: 'Folha de doses em letra grande',
+    intro: 'As próximas quatro semanas numa só página, com um quadrado para marcar cada dia.',
+    heading: 'Doses',
+    fileName: 'folha-de-doses',
+    replaceHint: 'Se o esquema ou os comprimidos mudarem, descarte esta folha e imprima outra.',
+  },
+  alertCard: {
+    title: 'Cartão de alerta',
+    heading: 'Tomo um anticoagulante',
+    fileName: 'cartao-de-alerta',
+    edit: 'Editar dados',
+    allOptional: 'Todos os campos são opcionais.',
+    print: 'Imprimir para a carteira',
+    callContact: 'Ligar para a pessoa a avisar',
+    printHint: 'Recorte pela linha de fora e dobre o cartão ao meio.',
+    fields: {
+      patientName: 'Nome',
+      treatmentReason: 'Motivo do tratamento',
+      emergencyName: 'Pessoa a avisar numa emergência',
+      emergencyPhone: 'Telefone da pessoa a avisar',
+      clinicPhone: 'Telefone da clínica',
+    },
+  },
+};

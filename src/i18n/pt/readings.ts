@@ -1,0 +1,38 @@
+export const readings = {
+  inr: {
+    name: 'INR',
+    add: 'Adicionar',
+    empty: 'Ainda não há resultados de INR',
+    emptyHint: 'Adicione cada resultado assim que o receber.',
+    target: (range: string) => `Alvo ${range}`,
+    badge: { in: 'No intervalo', high: 'Fora do intervalo: alto', low: 'Fora do intervalo: baixo' },
+    positions: { in: 'No intervalo', high: 'Alto', low: 'Baixo' },
+    deleteTitle: 'Apagar este resultado?',
+    deleted: 'Resultado apagado',
+  },
+  inrEditor: {
+    title: 'Resultado de INR',
+    value: 'Valor do INR',
+    sign: 'Sinal no aparelho',
+    signs: { none: 'Nenhum', '>': '> Maior', '<': '< Menor' },
+    date: 'Data',
+    time: 'Hora',
+    comment: 'Comentário (opcional)',
+    commentPrompt: 'Este resultado está fora do intervalo. Há algo que a sua clínica deva saber?',
+    suggestions: ['Alimentos ricos em vitamina K', 'Doença', 'Dose esquecida', 'Medicamento novo'],
+    saved: 'Resultado guardado',
+  },
+  check: {
+    title: 'Próximo exame',
+    hint: 'Anote a data que a sua clínica indicou para medir o INR.',
+    overdue: 'Atrasado',
+    inDays: (count: number): string =>
+      count === 0 ? 'Hoje' : count === 1 ? 'Amanhã' : `Daqui a ${count} dias`,
+    inWeeks: 'Semanas que faltam para o próximo exame',
+    weeks: (count: number) => `${count} ${count === 1 ? 'semana' : 'semanas'}`,
+    saved: 'Próximo exame guardado',
+    remove: 'Remover exame',
+    removeTitle: 'Remover o próximo exame?',
+    removed: 'Exame removido',
+  },
+};

@@ -1,0 +1,76 @@
+export const reports = {
+  chart: {
+    empty: 'Anote doses ou resultados de INR para ver a evolução',
+    emptyRange: 'Não há dados neste período',
+    months: (count: number) => `${count} ${count === 1 ? 'mês' : 'meses'}`,
+    year: '1 ano',
+    allTime: 'Tudo',
+    shortMonths: (count: number) => `${count} m`,
+    shortYear: '1 ano',
+    shortAllTime: 'Tudo',
+    line: 'Linha: INR, escala da esquerda.',
+    bars: {
+      day: (unit: string) => `Barras: dose diária em ${unit}, escala da direita.`,
+      week: (unit: string) =>
+        `Barras: dose diária média de cada semana em ${unit}, escala da direita.`,
+      month: (unit: string) =>
+        `Barras: dose diária média de cada mês em ${unit}, escala da direita.`,
+    },
+    incomparable: (period: string) =>
+      `${period}: apenas INR, porque as doses são de outro medicamento ou não podem ser convertidas.`,
+    spokenSummary: (count: number, lowest: string, highest: string, latest: string) =>
+      `Resultados de INR: ${count}. Mínimo: ${lowest}; máximo: ${highest}; último: ${latest}.`,
+    previousDay: 'Dia anterior',
+    nextDay: 'Dia seguinte',
+  },
+  statistics: {
+    timeInRange: 'Tempo no intervalo terapêutico',
+    positions: { low: 'Abaixo', in: 'No intervalo', high: 'Acima' },
+    daysCounted: 'Dias incluídos',
+    notEnoughData: 'Dados insuficientes',
+    method:
+      'Método de Rosendaal: considera-se que o INR varia de modo uniforme entre um resultado e o seguinte. Períodos de mais de 56 dias entre resultados não contam.',
+    readingsInRange: 'Resultados no intervalo',
+    dosesConfirmed: 'Doses confirmadas',
+    countOfTotal: (count: number, total: number) => `${count} de ${total}`,
+  },
+  reportBuilder: {
+    title: 'Relatório para a consulta',
+    customPeriod: 'Escolher datas',
+    include: 'Incluir',
+    sections: {
+      doses: 'Tabela de doses',
+      readings: 'Tabela de INR',
+      chart: 'Gráfico',
+      comments: 'Comentários',
+      times: 'Horas de confirmação',
+    },
+    name: 'O seu nome (opcional)',
+    generate: 'Criar PDF',
+    ready: 'O PDF está pronto',
+    preview: 'Visualizar',
+    share: 'Enviar ou imprimir',
+  },
+  report: {
+    title: 'Relatório de anticoagulação',
+    fileName: 'relatorio-de-anticoagulacao',
+    page: (page: number, total: number) => `página ${page} de ${total}`,
+    source: 'Todos os dados foram anotados pelo paciente.',
+    printedOn: (day: string) => `Impresso em ${day}.`,
+    latestReadings: 'Últimos resultados de INR',
+    position: 'Em relação ao alvo',
+    totalBefore: 'Confirmado nos 7 dias anteriores',
+    unconfirmedDays: (count: number) => `${count} ${count === 1 ? 'dia' : 'dias'} sem confirmação`,
+    daysWithoutEntry: (count: number) => `${count} ${count === 1 ? 'dia' : 'dias'} sem dados`,
+    notes: 'Comentários e notas',
+    weekOf: 'Semana de',
+    weekTotal: 'Total confirmado',
+    legend: {
+      plain: 'As quantidades sem símbolo foram confirmadas como tomadas.',
+      planned: 'Quantidade prevista',
+      skip: 'Dia programado sem dose',
+      noEntry: 'Sem dados',
+      unknownTablets: 'Comprimidos de dosagem desconhecida',
+    },
+  },
+};
