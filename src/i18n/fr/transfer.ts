@@ -1,0 +1,160 @@
+export const transfer = {
+  csvImport: {
+    title: 'Importer',
+    intro:
+      'Importez des doses et des résultats d’INR depuis un tableau enregistré au format «\u00a0CSV UTF-8\u00a0», ou depuis un fichier exporté par MedTimer ou MyTherapy.',
+    format:
+      'Le tableau doit avoir une ligne par jour, avec les colonnes date, dose, unité, INR et commentaire. Vous verrez un aperçu avant d’importer.',
+    chooseFile: 'Choisir un fichier',
+    example: (line: number, value: string) => `La ligne ${line} contient «\u00a0${value}\u00a0».`,
+    questions: {
+      columns: 'Que contient chaque colonne\u00a0? Indiquez la date, ainsi que la dose ou l’INR.',
+      medicine: 'Lequel de ces médicaments est votre anticoagulant\u00a0?',
+      dateOrder: 'Ces dates commencent-elles par le jour ou par le mois\u00a0?',
+      unit: 'Ces doses sont-elles en comprimés ou en mg\u00a0?',
+      strength: 'Combien de mg contenait un de ces comprimés\u00a0?',
+    },
+    dateOrders: { dmy: 'Par le jour', mdy: 'Par le mois' },
+    noMedicine: 'Aucun',
+    strengthInMg: 'Dosage d’un comprimé en mg',
+    unknownStrength: 'Je ne sais pas',
+    chooseColumns: 'Choisir les colonnes',
+    column: (position: number) => `Colonne ${position}`,
+    fields: {
+      date: 'Date',
+      time: 'Heure',
+      dose: 'Dose',
+      unit: 'Unité',
+      inr: 'INR',
+      comment: 'Commentaire',
+      status: 'Prise ou non',
+      takenAt: 'Heure de la prise',
+      measuredAt: 'Heure de l’INR',
+      drug: 'Médicament',
+      strength: 'Dosage d’un comprimé',
+      plannedDose: 'Dose prévue',
+    },
+    leftOut: 'Non importé',
+    rowCounts: (valid: number, skipped: number) =>
+      `Lignes\u00a0: ${valid} ${valid < 2 ? 'valide' : 'valides'}, ${skipped} ${skipped < 2 ? 'ignorée' : 'ignorées'}`,
+    unchanged: 'Déjà dans votre carnet',
+    entries: 'Données à importer',
+    skipped: 'Lignes ignorées',
+    line: (line: number, value: string) => `Ligne ${line}\u00a0: «\u00a0${value}\u00a0»`,
+    markPastTaken: 'Noter les doses passées comme prises',
+    markPastTakenHint:
+      'Aucune heure n’est ajoutée. Si l’option est désactivée, elles sont notées «\u00a0Sans réponse\u00a0».',
+    upcoming: 'À partir d’aujourd’hui',
+    includeUpcoming: 'Importer comme doses prévues',
+    duplicates: 'Dates déjà dans votre carnet',
+    skipDuplicates: 'Ignorer',
+    overwriteDuplicates: 'Remplacer',
+    overwriteHint: 'Ce qui serait remplacé\u00a0:',
+    confirm: 'Importer',
+    inProgress: 'Importation en cours',
+    complete: 'Importation terminée',
+  },
+  rowProblems: {
+    dateInvalid: 'Ce n’est pas une date valide.',
+    timeInvalid: 'Ce n’est pas une heure valide pour ce jour.',
+    unitInvalid: 'L’unité doit être «\u00a0mg\u00a0» ou «\u00a0comprimés\u00a0».',
+    statusInvalid:
+      'Le statut doit être «\u00a0prise\u00a0», «\u00a0non prise\u00a0» ou «\u00a0prévue\u00a0».',
+    doseMissing: 'La ligne n’indique aucune quantité.',
+    extraCell: 'Cette cellule se trouve après la dernière colonne.',
+    splitDecimal:
+      'La virgule peut marquer une décimale ou séparer deux cellules. Dans ce fichier, écrivez les décimales avec un point.',
+    conflictingDoses: 'Le fichier contient des doses différentes pour ce jour.',
+  },
+  fileErrors: {
+    tooLarge: () => 'Le fichier dépasse la limite de 20\u00a0Mo.',
+    tooManyRows: () => 'Le fichier dépasse la limite de 100\u00a0000 lignes.',
+    notUtf8: () =>
+      'Ce n’est pas un fichier CSV en UTF-8. Dans votre tableur, choisissez «\u00a0Enregistrer sous\u00a0», puis «\u00a0CSV UTF-8\u00a0». Si c’est un fichier zip, décompressez-le d’abord.',
+    noRows: () => 'Aucune ligne à importer',
+    unclosedQuote: (line: string) =>
+      `Un guillemet n’est pas fermé à la ligne ${line}. Fermez-le ou supprimez-le.`,
+    notBackup: () => 'Le fichier n’est pas une sauvegarde de ce carnet, ou il est incomplet.',
+    unsupportedVersion: (version: string) =>
+      `Cette application ne peut pas lire le format du fichier (version ${version}). Mettez-la à jour.`,
+    invalidField: (path: string) => `Une valeur est absente ou incorrecte\u00a0: ${path}`,
+    duplicateDose: (day: string) =>
+      `Le fichier contient deux doses pour la même date\u00a0: ${day}.`,
+    readBackMismatch: () =>
+      'Le fichier n’a pas été enregistré en entier. Essayez un autre dossier.',
+  },
+  backup: {
+    title: 'Faire une sauvegarde',
+    intro:
+      'Un seul fichier avec toutes vos données et vos réglages. Gardez-le ailleurs que sur ce téléphone.',
+    last: 'Dernière sauvegarde',
+    never: 'Aucune',
+    overdue:
+      'Plus de 30 jours de votre carnet ne figurent dans aucune sauvegarde. Voulez-vous en faire une\u00a0?',
+    save: 'Enregistrer dans un dossier',
+    share: 'Partager',
+    saved: 'Sauvegarde enregistrée',
+    sharedQuestion: 'Avez-vous envoyé ou enregistré la sauvegarde\u00a0?',
+    sharedYes: 'Oui, c’est fait',
+    sharedNo: 'Pas cette fois',
+    csvTitle: 'Exporter un tableau',
+    csvIntro:
+      'Vos doses et vos résultats d’INR dans un fichier CSV. Il ne contient ni schéma ni réglages\u00a0: ce n’est donc pas une sauvegarde.',
+    csvSaved: 'Tableau enregistré',
+    doses: 'Doses',
+    readings: 'Résultats d’INR',
+  },
+  restore: {
+    title: 'Restaurer une sauvegarde',
+    intro: 'Vous verrez le contenu de la sauvegarde avant tout remplacement.',
+    unreadable: 'Sauvegarde illisible',
+    copies: 'Copies de secours sur ce téléphone',
+    copyReasons: {
+      weekly: 'Copie hebdomadaire',
+      import: 'Avant une importation',
+      restore: 'Avant une restauration',
+    },
+    copyFailed:
+      'La copie de secours hebdomadaire n’a pas pu être faite. Vérifiez qu’il reste de la place sur le téléphone.',
+    madeOn: 'Date de la sauvegarde',
+    takenDoses: 'Doses prises',
+    lastEntry: 'Dernière saisie',
+    replaces: 'Cette sauvegarde remplace tout votre carnet. Une copie de secours est faite avant.',
+    lostEntries: (count: number) =>
+      count < 2
+        ? `${count} saisie plus récente de votre carnet n’est pas dans cette sauvegarde et sera supprimée.`
+        : `${count} saisies plus récentes de votre carnet ne sont pas dans cette sauvegarde et seront supprimées.`,
+    keepRecentDoses: 'Garder les doses confirmées ces dernières 48 heures',
+    confirm: 'Restaurer',
+    confirmReplace: 'Remplacer mon carnet',
+    inProgress: 'Restauration en cours',
+    complete: 'Sauvegarde restaurée',
+    planPrompt:
+      'Ce schéma provient d’une sauvegarde. Est-ce bien le dernier que votre médecin vous a donné\u00a0?',
+    reviewPlan: 'Voir le schéma',
+    planIsCurrent: 'Oui, il est à jour',
+  },
+  undoTransfer: {
+    import: 'Annuler l’importation',
+    restore: 'Annuler la restauration',
+    hint: 'Possible jusqu’à votre prochaine modification',
+    message: 'Votre carnet redeviendra comme avant.',
+  },
+  erase: {
+    title: 'Effacer toutes les données',
+    question: 'Effacer toutes les données\u00a0?',
+    message:
+      'Votre carnet, vos réglages, vos copies de secours et vos rappels seront effacés de ce téléphone. C’est définitif. Les fichiers que vous avez enregistrés ou partagés restent là où ils sont.',
+    confirm: 'Tout effacer',
+    complete: 'Données effacées',
+  },
+  recovery: {
+    title: 'Impossible d’ouvrir votre carnet',
+    damaged:
+      'Le fichier du carnet est endommagé ou illisible. Il reste sur ce téléphone, même si vous restaurez une sauvegarde.',
+    newer:
+      'Le carnet a été enregistré par une version plus récente de cette application. Mettez-la à jour pour l’ouvrir. Le fichier reste sur ce téléphone, même si vous restaurez une sauvegarde.',
+    startNew: 'Créer un nouveau carnet',
+    startNewMessage: 'Le nouveau carnet sera vide. Vos anciennes données n’y figureront pas.',
+  },
+};
