@@ -1,0 +1,22 @@
+import type { Catalogue } from '../en';
+import { basics } from './basics';
+import { clinic } from './clinic';
+import { doses } from './doses';
+import { plans } from './plans';
+import { readings } from './readings';
+import { reminders } from './reminders';
+import { reports } from './reports';
+import { settings } from './settings';
+import { transfer } from './transfer';
+
+export const it: Catalogue = {
+  ...basics,
+  ...doses,
+  ...plans,
+  ...readings,
+  ...reminders,
+  ...settings,
+  ...transfer,
+  ...reports,
+  ...clinic,
+};

@@ -1,0 +1,55 @@
+const ELIDED_ARTICLES = { il: 'l’', dal: 'dall’' };
+
+/** Elides `article` if `day` starts with 8 or 11, which begin with a vowel: "dall’8 mar 2027". */
+const prependArticle = (article: keyof typeof ELIDED_ARTICLES, day: string): string =>
+  /^(8|11)\b/.test(day) ? `${ELIDED_ARTICLES[article]}${day}` : `${article} ${day}`;
+
+export const plans = {
+  scheduleEditor: {
+    title: 'Schema',
+    start: 'Data di inizio',
+    end: 'Data di fine',
+    noEnd: 'Nessuna',
+    cycleLength: 'Durata del ciclo',
+    days: (count: number) => `${count} ${count === 1 ? 'giorno' : 'giorni'}`,
+    typeHint: 'Tocchi una quantità per scriverne un’altra.',
+    total: 'Totale',
+    weeklyTotal: (total: string) => `${total} a settimana`,
+    averageWeeklyTotal: (total: string) => `${total} a settimana in media`,
+    before: 'Prima',
+    preview: 'Primi 14 giorni',
+    saved: 'Schema salvato',
+  },
+  scheduleReview: {
+    title: 'Verifica delle modifiche',
+    question: 'Alcuni giorni hanno già una dose. Le dosi già prese non cambiano mai.',
+    replace: 'Sostituisci le dosi non confermate',
+    keep: 'Mantieni le dosi attuali',
+    ifReplaced: 'Se sostituisce',
+    differences(count: number): string {
+      if (count === 0) return 'Nessun giorno cambia';
+      return count === 1 ? 'Cambia 1 giorno' : `Cambiano ${count} giorni`;
+    },
+    olderPlanEnds: (day: string) =>
+      `Il nuovo schema vale ${prependArticle('dal', day)}. Quello precedente non riprenderà.`,
+    nothingFollows: (day: string) =>
+      `Dopo ${prependArticle('il', day)} nel diario non è prevista alcuna dose.`,
+    follows: (day: string, dose: string) =>
+      `Dopo ${prependArticle('il', day)}, la voce successiva è ${dose}.`,
+    skipsStay: (days: string) => `I giorni di pausa che ha inserito restano: ${days}.`,
+  },
+  plan: {
+    title: 'Schema attuale',
+    later: 'Schema successivo',
+    empty: 'Nessuno schema in corso',
+    emptyHint: 'Inserisca le dosi scritte sul foglio del medico o del centro TAO.',
+    from: (day: string) => `A partire ${prependArticle('dal', day)}, senza data di fine`,
+    change: 'Modifica schema',
+    stop: 'Termina schema',
+    stopFrom: 'Primo giorno senza questo schema',
+    stopTitle: (day: string) => `Terminare questo schema a partire da ${day}?`,
+    stopMessage:
+      'Da quel giorno in poi, le dosi non confermate dello schema saranno eliminate, con i loro promemoria.',
+    stopped: 'Schema terminato',
+  },
+};
