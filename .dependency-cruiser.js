@@ -17,7 +17,7 @@ module.exports = {
     { name: 'no-cycles', from: {}, to: { circular: true } },
     {
       name: 'no-stand-ins-in-the-app',
-      from: { path: '^(src/|index)' },
+      from: { path: '^(src/|modules/|index)' },
       to: { path: '^(dev|test|bench)/' },
     },
     {

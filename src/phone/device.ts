@@ -1,0 +1,39 @@
+import { randomUUID } from 'expo-crypto';
+import { notificationAsync, NotificationFeedbackType } from 'expo-haptics';
+import { lazy } from 'react';
+import { AccessibilityInfo, AppState, Linking, PixelRatio } from 'react-native';
+
+import type { Device } from '../device';
+import { clock } from './clock';
+import { database } from './database';
+import { files } from './files';
+import { getLocale } from './locale';
+import { picker } from './picker';
+import { reminders } from './reminders';
+import { showToast } from './toast';
+
+export const phoneDevice: Device = {
+  database,
+  clock,
+  reminders,
+  files,
+  picker,
+  // The dynamic imports keep printing, Skia and echarts out of start-up.
+  makePdf: async (printable) => (await import('./pdf')).makePdf(printable),
+  ChartSurface: lazy(() => import('./ChartSurface')),
+  newId: randomUUID,
+  locale: getLocale,
+  textScale: () => PixelRatio.getFontScale(),
+  onForeground(listener) {
+    const subscription = AppState.addEventListener('change', (state) => {
+      if (state === 'active') listener();
+    });
+    return () => subscription.remove();
+  },
+  toast: showToast,
+  announce: (message) => AccessibilityInfo.announceForAccessibility(message),
+  successHaptic: () => void notificationAsync(NotificationFeedbackType.Success),
+  async dial(phoneNumber) {
+    await Linking.openURL(encodeURI(`tel:${phoneNumber.replace(/\s/g, '')}`));
+  },
+};
