@@ -15,6 +15,22 @@ const webBranch = {
   message: 'The dev entry hands browser stand-ins in.',
 };
 
+const networkAccess = [
+  'Identifier[name=/^(fetch|XMLHttpRequest|WebSocket|EventSource|sendBeacon)$/]',
+  // expo-file-system transfers and op-sqlite remote databases.
+  'Identifier[name=/^(upload|uploadAsync|download(File)?Async|(create)?(Up|Down)loadTask)$/]',
+  'Identifier[name=/^(openRemote|openSync)$/]',
+  'Literal[value=/^(expo.fetch|expo-updates)$/]',
+  // An image source or a printed page would load a URL. An XML namespace is never loaded.
+  'Literal[value=/(https?|wss?):(?!..www.w3.org)/]',
+  'TemplateElement[value.raw=/(https?|wss?):(?!..www.w3.org)/]',
+].map((selector) => ({ selector, message: 'The app must not use the network.' }));
+
+const pushRegistration = {
+  selector: 'Identifier[name=/PushToken|^subscribeToTopicAsync$|^setAutoServerRegistration/]',
+  message: 'The app must not register for push notifications.',
+};
+
 const iconBarrel = {
   name: 'lucide-react-native',
   allowTypeImports: true,
@@ -42,7 +58,7 @@ module.exports = defineConfig([
   },
   { files: ['**/*.js'], languageOptions: { globals: globals.node } },
   {
-    files: ['index.tsx', '{src,dev,bench}/**/*.{ts,tsx}'],
+    files: ['index.tsx', '{src,modules,dev,bench}/**/*.{ts,tsx}'],
     extends: [typescript.configs.recommendedTypeCheckedOnly],
     languageOptions: { parserOptions: { project: 'tsconfig.json', tsconfigRootDir: __dirname } },
     rules: {
@@ -53,12 +69,25 @@ module.exports = defineConfig([
     },
   },
   {
-    files: ['src/**/*.{ts,tsx}'],
+    files: ['index.tsx', '{src,modules}/**/*.{ts,tsx}'],
     rules: {
-      'no-restricted-syntax': ['error', localDateGetters, webBranch],
+      'no-restricted-syntax': [
+        'error',
+        localDateGetters,
+        webBranch,
+        ...networkAccess,
+        pushRegistration,
+      ],
       'no-restricted-imports': ['error', { paths: [iconBarrel, rawControls] }],
       'react/jsx-no-literals': ['error', { allowedStrings: [''] }],
     },
   },
   { files: ['src/ui/**'], rules: { 'no-restricted-imports': ['error', { paths: [iconBarrel] }] } },
+  // `async` turns a synchronous native exception into the rejection that callers expect.
+  { files: ['src/phone/**'], rules: { '@typescript-eslint/require-await': 'off' } },
+  // The root install does not include the dependencies of test/detox.
+  {
+    files: ['test/detox/**'],
+    rules: { 'import/no-unresolved': ['error', { ignore: ['^detox$'] }] },
+  },
 ]);
