@@ -1,0 +1,12 @@
+const initCanvasKit = require('canvaskit-wasm/bin/full/canvaskit');
+const { testEnvironment } = require('jest-expo/jest-preset');
+
+const NativeEnvironment = require(testEnvironment);
+
+/** jest-expo's environment, plus the WebAssembly build of Skia that Skia's jest setup expects. */
+module.exports = class SkiaEnvironment extends NativeEnvironment {
+  async setup() {
+    await super.setup();
+    this.global.CanvasKit = await initCanvasKit();
+  }
+};

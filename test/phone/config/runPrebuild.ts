@@ -1,0 +1,43 @@
+import { execSync } from 'node:child_process';
+import { cpSync, globSync, mkdtempSync, readFileSync, rmSync, symlinkSync } from 'node:fs';
+import { tmpdir } from 'node:os';
+import path from 'node:path';
+
+import plist from '@expo/plist';
+import { XML } from 'expo/config-plugins';
+
+const INPUT_PATHS = ['package.json', 'app.config.ts', 'assets', 'modules', 'plugins'];
+
+/** Generates the native projects in a temporary copy, and returns their parsed configuration. */
+export async function runPrebuild(appVariant?: string) {
+  const projectRoot = mkdtempSync(path.join(tmpdir(), 'prebuild-'));
+  const readOutput = (pattern) =>
+    readFileSync(globSync(path.join(projectRoot, pattern))[0], 'utf8');
+  try {
+    for (const inputPath of INPUT_PATHS) {
+      cpSync(inputPath, path.join(projectRoot, inputPath), { recursive: true });
+    }
+    symlinkSync(path.resolve('node_modules'), path.join(projectRoot, 'node_modules'), 'junction');
+    execSync('npm run -s expo -- prebuild --no-install', {
+      cwd: projectRoot,
+      env: { ...process.env, APP_VARIANT: appVariant },
+      stdio: 'pipe',
+    });
+
+    const { manifest } = await XML.parseXMLAsync(
+      readOutput('android/app/src/main/AndroidManifest.xml'),
+    );
+    const rules = await XML.parseXMLAsync(
+      readOutput('android/app/src/main/res/xml/data_extraction_rules.xml'),
+    );
+    return {
+      manifest,
+      dataExtractionRules: rules['data-extraction-rules'],
+      proguardRules: readOutput('android/app/proguard-rules.pro'),
+      entitlements: plist.parse(readOutput('ios/*/*.entitlements')),
+      infoPlist: plist.parse(readOutput('ios/*/Info.plist')),
+    };
+  } finally {
+    rmSync(projectRoot, { recursive: true });
+  }
+}
