@@ -9,10 +9,14 @@ const expectedFormat = process.argv.includes('--no-bytecode') ? 'JavaScript' : '
 const readExportedFile = (path) => readFileSync(`build/phone/${path}`);
 const { fileMetadata } = JSON.parse(readExportedFile('metadata.json'));
 
+/** The source map of a JavaScript bundle is an index map, with `sections` instead of `sources`. */
+const listSources = ({ sources, sections }) =>
+  sources ?? sections.flatMap(({ map }) => map.sources);
+
 for (const platform of ['ios', 'android']) {
   const bundlePath = fileMetadata[platform].bundle;
   const bundle = readExportedFile(bundlePath);
-  const { sources } = JSON.parse(readExportedFile(`${bundlePath}.map`));
+  const sources = listSources(JSON.parse(readExportedFile(`${bundlePath}.map`)));
   const forbiddenSources = sources.filter((source) => FORBIDDEN_SOURCE.test(source));
   const format =
     bundle.toString('hex', 0, 8) === HERMES_MAGIC_HEX ? 'Hermes bytecode' : 'JavaScript';

@@ -8,5 +8,7 @@ module.exports = class SkiaEnvironment extends NativeEnvironment {
   async setup() {
     await super.setup();
     this.global.CanvasKit = await initCanvasKit();
+    // React Native defines `self`. Without it echarts detects Node, and disables animation.
+    this.global.self = this.global;
   }
 };
