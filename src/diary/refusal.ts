@@ -31,6 +31,8 @@ export type RefusalReason =
   | 'noReading'
   | 'checkInPast'
   | 'checkNotAfterReading'
+  | 'emptyPeriod'
+  | 'undoExpired'
   | 'notSetUp';
 
 /** A rule's "no". The reason is worded by the catalogue, and nothing was saved. */

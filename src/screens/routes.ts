@@ -25,6 +25,12 @@ export type Routes = {
   TargetRange: undefined;
   HighestDose: undefined;
   Reminders: undefined;
+  Report: undefined;
+  Import: undefined;
+  Backup: undefined;
+  CsvExport: undefined;
+  Restore: undefined;
+  Recovery: undefined;
 };
 
 export type RouteProps<Name extends keyof Routes> = NativeStackScreenProps<Routes, Name>;

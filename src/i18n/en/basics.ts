@@ -14,6 +14,9 @@ export const basics = {
     notSet: 'Not set',
     tryAgain: 'Try again',
     done: 'Done',
+    period: 'Period',
+    firstDay: 'First day',
+    lastDay: 'Last day',
     showMore: (count: number) => `Show more (${count})`,
     becomes: (old: string, next: string) => `${old} becomes ${next}`,
     labelled: (label: string, value: string) => `${label}: ${value}`,
@@ -63,6 +66,7 @@ export const basics = {
     skip: 'Skip',
     none: 'No dose',
     late: 'Confirmed late',
+    differentAmount: 'Different amount taken',
     hasNote: 'Has a note',
   },
   failures: {
@@ -106,6 +110,8 @@ export const basics = {
     noReading: 'This result is no longer in the diary.',
     checkInPast: 'The next check cannot be in the past.',
     checkNotAfterReading: 'The next check must be after the day of this result.',
+    emptyPeriod: 'Nothing to report for this period',
+    undoExpired: 'This can no longer be undone, because the diary has changed since.',
     notSetUp: 'Finish setting up first.',
   } satisfies Record<RefusalReason, string>,
 };

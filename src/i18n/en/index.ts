@@ -3,9 +3,20 @@ import { doses } from './doses';
 import { plans } from './plans';
 import { readings } from './readings';
 import { reminders } from './reminders';
+import { reports } from './reports';
 import { settings } from './settings';
+import { transfer } from './transfer';
 
-export const en = { ...basics, ...doses, ...plans, ...readings, ...reminders, ...settings };
+export const en = {
+  ...basics,
+  ...doses,
+  ...plans,
+  ...readings,
+  ...reminders,
+  ...settings,
+  ...transfer,
+  ...reports,
+};
 
 /** Every language has this shape, so a missing text fails the type check. */
 export type Catalogue = typeof en;

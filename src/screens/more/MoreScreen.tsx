@@ -1,6 +1,7 @@
 import Bell from 'lucide-react-native/icons/bell';
 import CalendarCheck from 'lucide-react-native/icons/calendar-check';
 import ClipboardList from 'lucide-react-native/icons/clipboard-list';
+import FileText from 'lucide-react-native/icons/file-text';
 import Gauge from 'lucide-react-native/icons/gauge';
 import Pill from 'lucide-react-native/icons/pill';
 import Target from 'lucide-react-native/icons/target';
@@ -14,6 +15,7 @@ import { Screen } from '../../ui/Screen';
 import { Hint } from '../../ui/Text';
 import { useRoutes } from '../routes';
 import { useProfile } from '../shared/store';
+import { DataSection } from './DataSection';
 
 export function MoreScreen() {
   const { t, f } = useWording();
@@ -32,6 +34,15 @@ export function MoreScreen() {
             glyph={CalendarCheck}
             label={t.unconfirmed.title}
             onPress={() => navigate('Unconfirmed')}
+          />
+        </ListBox>
+      </Section>
+      <Section title={t.more.documents}>
+        <ListBox>
+          <LinkRow
+            glyph={FileText}
+            label={t.reportBuilder.title}
+            onPress={() => navigate('Report')}
           />
         </ListBox>
       </Section>
@@ -63,6 +74,7 @@ export function MoreScreen() {
           />
         </ListBox>
       </Section>
+      <DataSection />
       <Hint>{t.common.disclaimer}</Hint>
     </Screen>
   );

@@ -1,0 +1,73 @@
+import { execFile } from 'node:child_process';
+import { readFileSync, writeFileSync } from 'node:fs';
+import { resolve } from 'node:path';
+import { promisify } from 'node:util';
+
+import cases from '../fixtures/import/expected.json';
+import { setUpTempDirectory } from '../support/tempDirectory';
+
+function runInspect(fileName, { options, zone = 'UTC' }) {
+  const args = [
+    '--import',
+    'tsx',
+    'dev/inspect.ts',
+    resolve('test/fixtures/import', fileName),
+    ...(options?.split(' ') ?? []),
+  ];
+  return promisify(execFile)(process.execPath, args, { env: { ...process.env, TZ: zone } });
+}
+
+const acceptedCases = Object.entries(cases).filter(
+  ([, { refusedMentioning }]) => !refusedMentioning,
+);
+const rejectedCases = Object.entries(cases).filter(
+  ([, { refusedMentioning }]) => refusedMentioning,
+);
+
+test.concurrent.each(acceptedCases)(
+  'inspect prints the entries of %s',
+  async (fileName, expected) => {
+    const { doses, readings, skipped } = JSON.parse((await runInspect(fileName, expected)).stdout);
+    expect({
+      doses: doses.map(({ date, amount, unit }) => [date, amount, unit]),
+      readings: readings.map(({ date, value, comment }) => [date, value, comment]),
+      skippedLines: skipped.map(({ line }) => line),
+      notTaken: doses
+        .filter(({ amount, status }) => amount > 0 && status !== 'taken')
+        .map(({ date }) => date),
+      signs: Object.fromEntries(
+        readings.filter(({ sign }) => sign).map(({ date, sign }) => [date, sign]),
+      ),
+    }).toEqual({ notTaken: [], signs: {}, ...expected, options: undefined, zone: undefined });
+  },
+);
+
+test.concurrent.each(rejectedCases)(
+  'inspect exits with 1 and the cause for %s',
+  async (fileName, expected) => {
+    await expect(runInspect(fileName, expected)).rejects.toMatchObject({
+      code: 1,
+      stdout: '',
+      stderr: expect.stringContaining(expected.refusedMentioning),
+    });
+  },
+);
+
+describe('inspect with report options', () => {
+  const resolveTempPath = setUpTempDirectory();
+
+  test('prints the unrounded time in range for --range', async () => {
+    const csvPath = resolveTempPath('readings.csv');
+    writeFileSync(csvPath, 'date,inr\n2026-03-01,3\n2026-03-04,4.5');
+    const { stdout } = await runInspect(csvPath, { options: '--range 2,5-3,5' });
+    expect(JSON.parse(stdout).timeInRange).toBeCloseTo(100 / 3, 9);
+  });
+
+  test("writes an A4 report over the file's span for --report", async () => {
+    const reportPath = resolveTempPath('report.html');
+    await runInspect('fractions.csv', { options: `--report ${reportPath}` });
+    expect(readFileSync(reportPath, 'utf8')).toMatch(
+      /size: 595pt 842pt.*1 Mar 2026 – 5 Mar 2026.*<svg/s,
+    );
+  });
+});
