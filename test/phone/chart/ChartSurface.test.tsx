@@ -2,7 +2,7 @@ import { render } from '@testing-library/react-native';
 
 import { chartSvg } from '../../../src/chart/chartSvg';
 import ChartSurface from '../../../src/phone/ChartSurface';
-import { buildChartOption, CHART_SIZE, COLOURS } from './chartOption';
+import { buildSampleOption, CHART_SIZE, PALETTE } from './sampleChart';
 import { installFontProvider, rasteriseCanvas } from './rasterise';
 
 jest.mock('react-native-worklets', () => jest.requireActual('react-native-worklets/src/mock'));
@@ -17,44 +17,43 @@ beforeAll(() => {
 });
 
 async function paintChart() {
-  await render(<ChartSurface option={buildChartOption()} {...CHART_SIZE} />);
+  await render(<ChartSurface option={buildSampleOption()} {...CHART_SIZE} />);
   return rasteriseCanvas();
 }
 
 const countPixels = (pixels, colour) => pixels.flat().filter((pixel) => pixel === colour).length;
 
 test.each([
-  ['inside the lower step of the area', 100, 190, COLOURS.area],
-  ['above the lower step of the area', 100, 150, UNPAINTED],
-  ['inside the upper step of the area', 120, 150, COLOURS.area],
-  ['inside the bar', 350, 170, COLOURS.bar],
-  ['on a dash', 55, 90, COLOURS.dashedLine],
-  ['between two dashes', 65, 90, UNPAINTED],
-  ['at the upper left of the circle', 102, 42, COLOURS.symbol],
-  ['at the upper left of the triangle', 262, 42, UNPAINTED],
-  ['at the lower left of the triangle', 259, 63, COLOURS.symbol],
+  ['inside the target band', 60, 86, PALETTE.band],
+  ['above the target band', 60, 50, UNPAINTED],
+  ['inside the in-range marker', 95, 86, PALETTE.inr],
+  ['on the INR line', 218, 53, PALETTE.inr],
+  ['inside the high marker', 258, 46, PALETTE.outOfRange],
+  ['inside the low marker', 378, 130, PALETTE.outOfRange],
+  ['near the top of a full dose bar', 58, 175, PALETTE.dose],
+  ['above a half dose bar', 98, 175, UNPAINTED],
+  ['inside a half dose bar', 98, 210, PALETTE.dose],
+  ['inside a hollow unconfirmed bar', 138, 210, UNPAINTED],
 ])('the pixel %s (%i, %i) is %s', async (_description, x, y, expectedColour) => {
   const pixels = await paintChart();
   expect(pixels[y][x]).toBe(expectedColour);
 });
 
-test('paints the axis labels', async () => {
-  expect(countPixels(await paintChart(), COLOURS.label)).toBeGreaterThan(100);
+test('paints the date labels below the plot', async () => {
+  const labelRows = (await paintChart()).slice(230);
+  expect(countPixels(labelRows, PALETTE.text)).toBeGreaterThan(100);
 });
 
 test('a new option replaces the painted series', async () => {
-  const option = buildChartOption();
-  const { rerender } = await render(<ChartSurface option={option} {...CHART_SIZE} />);
-  await rerender(
-    <ChartSurface option={{ ...option, series: option.series.slice(0, 1) }} {...CHART_SIZE} />,
-  );
+  const { rerender } = await render(<ChartSurface option={buildSampleOption()} {...CHART_SIZE} />);
+  await rerender(<ChartSurface option={buildSampleOption({ readings: [] })} {...CHART_SIZE} />);
   const pixels = await rasteriseCanvas();
-  expect(countPixels(pixels, COLOURS.area)).toBeGreaterThan(0);
-  expect(countPixels(pixels, COLOURS.symbol)).toBe(0);
+  expect(countPixels(pixels, PALETTE.dose)).toBeGreaterThan(0);
+  expect(countPixels(pixels, PALETTE.inr)).toBe(0);
 });
 
 test('chartSvg returns SVG after the Skia renderer is registered', () => {
-  const svg = chartSvg(buildChartOption(), CHART_SIZE.width, CHART_SIZE.height);
+  const svg = chartSvg(buildSampleOption(), CHART_SIZE.width, CHART_SIZE.height);
   expect(svg).toMatch(/^<svg /);
-  expect(svg).toContain(`fill="${COLOURS.symbol}"`);
+  expect(svg).toContain(`fill="${PALETTE.outOfRange}"`);
 });

@@ -1,0 +1,36 @@
+import { buildChartOption } from '../../../src/chart/chartOption';
+import { englishWording } from '../../../src/i18n/wording';
+
+/** The plot spans x = 38–438 px and y = 20–220 px. Day `n` of March is centred on x = 18 + 40n. */
+export const CHART_SIZE = { width: 488, height: 260, fontSize: 20 };
+
+export const PALETTE = {
+  text: '#ff00ff',
+  grid: '#808080',
+  band: '#00ff00',
+  inr: '#0000ff',
+  outOfRange: '#ff0000',
+  dose: '#00ffff',
+};
+
+/** The INR axis has 4.0 at y = 20 px, and 44 px per unit. */
+const TRENDS = {
+  span: { from: '2027-03-01', to: '2027-03-10' },
+  range: { targetLow: 200, targetHigh: 300 },
+  grouping: 'day',
+  readings: [
+    { date: '2027-03-02', value: 250 },
+    { date: '2027-03-06', value: 350 },
+    { date: '2027-03-09', value: 150 },
+  ],
+  bars: [
+    { start: '2027-03-01', taken: 5, unconfirmed: 0 },
+    { start: '2027-03-02', taken: 2.5, unconfirmed: 0 },
+    { start: '2027-03-03', taken: 0, unconfirmed: 5 },
+  ],
+};
+
+export function buildSampleOption(trendOverrides = {}) {
+  const wording = englishWording({ region: 'GB' });
+  return buildChartOption({ ...TRENDS, ...trendOverrides }, CHART_SIZE, PALETTE, wording);
+}
