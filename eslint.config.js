@@ -15,15 +15,18 @@ const webBranch = {
   message: 'The dev entry hands browser stand-ins in.',
 };
 
+/** An XML namespace on w3.org is never loaded. A selector cannot contain a literal slash. */
+const WEB_URL = String.raw`/\b(https?|wss?):\x2f\x2f(?!www\.w3\.org)/`;
+
 const networkAccess = [
   'Identifier[name=/^(fetch|XMLHttpRequest|WebSocket|EventSource|sendBeacon)$/]',
   // expo-file-system transfers and op-sqlite remote databases.
   'Identifier[name=/^(upload|uploadAsync|download(File)?Async|(create)?(Up|Down)loadTask)$/]',
   'Identifier[name=/^(openRemote|openSync)$/]',
   'Literal[value=/^(expo.fetch|expo-updates)$/]',
-  // An image source or a printed page would load a URL. An XML namespace is never loaded.
-  'Literal[value=/(https?|wss?):(?!..www.w3.org)/]',
-  'TemplateElement[value.raw=/(https?|wss?):(?!..www.w3.org)/]',
+  // An image source or a printed page would load a URL.
+  `Literal[value=${WEB_URL}]`,
+  `TemplateElement[value.raw=${WEB_URL}]`,
 ].map((selector) => ({ selector, message: 'The app must not use the network.' }));
 
 const pushRegistration = {

@@ -2,8 +2,8 @@ import { render } from '@testing-library/react-native';
 
 import { chartSvg } from '../../../src/chart/chartSvg';
 import ChartSurface from '../../../src/phone/ChartSurface';
-import { buildSampleOption, CHART_SIZE, PALETTE } from './sampleChart';
 import { installFontProvider, rasteriseCanvas } from './rasterise';
+import { buildSampleOption, CHART_SIZE, PALETTE } from './sampleChart';
 
 jest.mock('react-native-worklets', () => jest.requireActual('react-native-worklets/src/mock'));
 jest.mock('react-native-reanimated', () => jest.requireActual('react-native-reanimated/mock'));

@@ -18,11 +18,11 @@ const BANNED_STATEMENTS = [
   ['Notifications.getDevicePushTokenAsync();', PUSH_MESSAGE],
   ['Notifications.subscribeToTopicAsync(topic);', PUSH_MESSAGE],
 ];
-const SVG_NAMESPACE_STATEMENT = "const xmlns = 'http://www.w3.org/2000/svg';";
-const SOURCE_LINES = [
-  ...BANNED_STATEMENTS.map(([statement]) => statement),
-  SVG_NAMESPACE_STATEMENT,
+const ALLOWED_STATEMENTS = [
+  "const xmlns = 'http://www.w3.org/2000/svg';",
+  "const label = 'Rows: 9';",
 ];
+const SOURCE_LINES = [...BANNED_STATEMENTS.map(([statement]) => statement), ...ALLOWED_STATEMENTS];
 
 let lintProblems;
 
@@ -47,6 +47,6 @@ test.each(BANNED_STATEMENTS)('lint rejects %s', (statement, expectedMessage) => 
   expect(listMessages(statement)).toContain(expectedMessage);
 });
 
-test('lint accepts the SVG namespace URL', () => {
-  expect(listMessages(SVG_NAMESPACE_STATEMENT)).not.toContain(NETWORK_MESSAGE);
+test.each(ALLOWED_STATEMENTS)('lint accepts %s', (statement) => {
+  expect(listMessages(statement)).not.toContain(NETWORK_MESSAGE);
 });
