@@ -1,3 +1,4 @@
+import type { HostInstance } from 'react-native';
 import type { EChartsCoreOption } from 'echarts/core';
 import type { ComponentType } from 'react';
 
@@ -137,6 +138,7 @@ export type Device = {
   toast: (message: string) => void;
   /** Has a screen reader say something. */
   announce: (message: string) => void;
+  moveAccessibilityFocus: (view: HostInstance) => void;
   successHaptic: () => void;
   dial: (phoneNumber: string) => Promise<void>;
 };

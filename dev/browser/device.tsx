@@ -53,6 +53,8 @@ export const browserDevice: Device = {
   },
   toast: showIn('toast'),
   announce: showIn('announcement'),
+  // The Modal of react-native-web moves the focus itself.
+  moveAccessibilityFocus: () => undefined,
   successHaptic: () => void ('vibrate' in navigator && navigator.vibrate(20)),
   dial: (phoneNumber) => Promise.resolve(showIn('toast')(`Calling ${phoneNumber}`)),
 };

@@ -55,6 +55,7 @@ export function createNodeDevice(connection = new DatabaseSync(':memory:')): Dev
     onForeground: throwUnsupported,
     toast: throwUnsupported,
     announce: throwUnsupported,
+    moveAccessibilityFocus: throwUnsupported,
     successHaptic: throwUnsupported,
     dial: throwUnsupported,
   };

@@ -1,5 +1,5 @@
 import list from './drugs.json';
-import type { Unit } from './model';
+import type { Language, Unit } from './model';
 
 type Substance = (typeof list.substances)[number];
 
@@ -40,10 +40,19 @@ const substanceKey = (name: string) => findDrug(name)?.substance.name ?? fold(na
 export const sameSubstance = (a: string, b: string): boolean =>
   a === b || substanceKey(a) === substanceKey(b);
 
-/** With nothing typed, the substances. Otherwise every matching name, those that start so first. */
-export function searchDrugs(typed: string): DrugName[] {
+const LOCAL_NAMES: Partial<Record<Language, string[]>> = list.localNames;
+
+function listSubstances(language: Language): DrugName[] {
+  const localDrugs = LOCAL_NAMES[language]?.map(findDrug) ?? [];
+  return NAMES.filter(({ name, substance }) => name === substance.name).map(
+    (drug) => localDrugs.find((localDrug) => localDrug?.substance === drug.substance) ?? drug,
+  );
+}
+
+/** Returns the names that match `typed`, prefix matches first, or all substances if it is empty. */
+export function searchDrugs(typed: string, language: Language = 'en'): DrugName[] {
   const query = fold(typed);
-  if (query === '') return NAMES.filter(({ name, substance }) => name === substance.name);
+  if (query === '') return listSubstances(language);
   const starting = NAMES.filter(({ folded }) => folded.startsWith(query));
   const others = NAMES.filter(
     ({ folded }) => folded.indexOf(query) > 0 || query.startsWith(`${folded} `),

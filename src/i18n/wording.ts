@@ -6,8 +6,14 @@ import { doseFormats } from './doseFormats';
 import { type Catalogue, en } from './en';
 
 /** Only the language in use is evaluated. */
-const CATALOGUES: Partial<Record<Language, () => Promise<Catalogue>>> = {
+const CATALOGUE_LOADERS: Record<Language, () => Promise<Catalogue>> = {
   en: () => Promise.resolve(en),
+  es: async () => (await import('./es')).es,
+  it: async () => (await import('./it')).it,
+  de: async () => (await import('./de')).de,
+  fr: async () => (await import('./fr')).fr,
+  pt: async () => (await import('./pt')).pt,
+  nl: async () => (await import('./nl')).nl,
 };
 
 /** Each name is in its own language, so that it can be found whichever language is active. */
@@ -40,5 +46,5 @@ export async function wordingFor(chosen: Language | null, locale: Locale, curren
   if (current?.language === language && JSON.stringify(current.locale) === JSON.stringify(locale)) {
     return current;
   }
-  return createWording(language, (await CATALOGUES[language]?.()) ?? en, locale);
+  return createWording(language, await CATALOGUE_LOADERS[language](), locale);
 }

@@ -12,6 +12,9 @@ import { picker } from './picker';
 import { reminders } from './reminders';
 import { showToast } from './toast';
 
+/** A dialog's native view is mounted or removed after the React effect that requests the focus. */
+const FOCUS_DELAY_MS = 300;
+
 export const phoneDevice: Device = {
   database,
   clock,
@@ -32,6 +35,11 @@ export const phoneDevice: Device = {
   },
   toast: showToast,
   announce: (message) => AccessibilityInfo.announceForAccessibility(message),
+  moveAccessibilityFocus(view) {
+    setTimeout(() => {
+      if (view.isConnected) AccessibilityInfo.sendAccessibilityEvent(view, 'focus');
+    }, FOCUS_DELAY_MS);
+  },
   successHaptic: () => void notificationAsync(NotificationFeedbackType.Success),
   async dial(phoneNumber) {
     await Linking.openURL(encodeURI(`tel:${phoneNumber.replace(/\s/g, '')}`));

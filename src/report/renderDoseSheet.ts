@@ -30,7 +30,7 @@ const CSS = `
   .figure { padding-top: 3pt; font-size: 28pt; line-height: 1 }
   .long { font-size: 19pt }
   .unit { font-size: 12pt }
-  .text { margin: auto 0; font-weight: bold }
+  .text { margin: auto 0; font-size: 12pt; font-weight: bold }
   .tablets { padding: 2pt; line-height: 0 }
   .box { width: 22pt; height: 22pt; margin-top: auto; border: 1.5pt solid }`;
 
@@ -55,7 +55,7 @@ const CHECK_MARK = html`<path d="M4 13l5.5 5.5L20 6" fill="none" stroke="#000" s
 
 function renderDose(dose: Dose | undefined, profile: Profile, { t, f }: Wording): Markup {
   const quantity = dose && actualQuantity(dose);
-  if (!quantity) return html`<p class="text">${t.states.none}</p>`;
+  if (!quantity) return html`<p class="text">${t.report.legend.noEntry}</p>`;
   if (dose.outcome === 'notTaken') return html`<p class="text">${t.states.notTaken}</p>`;
   const shown = showComing(quantity, profile);
   const isTaken = dose.outcome === 'taken';

@@ -3,7 +3,7 @@ import { memoize } from '../diary/memoize';
 // Text cannot be measured before it is printed, so these widths in em are upper bounds for
 // bold Helvetica, Roboto and Arial. Overestimating only leaves space at the end of a page.
 const GLYPH_WIDTHS: [RegExp, number][] = [
-  [/[ ijlI.,'’|/\u00a0\u202f]/, 0.3],
+  [/[ ijlI.,'’|/\u00a0\u00ad\u202f]/, 0.3],
   [/[ftr:;!()[\]*-]/, 0.4],
   [/[mwMW@%&]/, 0.98],
   [/[\dacekszvxyàáâãäçèéê–]/, 0.58],

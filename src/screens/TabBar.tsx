@@ -5,7 +5,7 @@ import Droplet from 'lucide-react-native/icons/droplet';
 import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import Pill from 'lucide-react-native/icons/pill';
 import { memo } from 'react';
-import { View } from 'react-native';
+import { Platform, View } from 'react-native';
 
 import { themed, useWording } from '../ui/environment';
 import { Icon } from '../ui/Icon';
@@ -29,7 +29,8 @@ const Tab = memo(function Tab({ name, selected, navigation }: TabProps) {
   const label = useWording().t.tabs[name];
   return (
     <Touchable
-      role="tab"
+      // VoiceOver has no trait for the tab role.
+      role={Platform.OS === 'ios' ? 'button' : 'tab'}
       label={label}
       aria-selected={selected}
       onPress={() => navigation.navigate(name)}

@@ -1,37 +1,46 @@
-import { createContext, type ReactNode, use, useCallback, useEffect, useState } from 'react';
-import { Keyboard, KeyboardAvoidingView, Modal, Platform, View } from 'react-native';
+import {
+  createContext,
+  type ReactNode,
+  use,
+  useCallback,
+  useEffect,
+  useRef,
+  useState,
+} from 'react';
+import { Keyboard, KeyboardAvoidingView, Modal, Platform, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { themed } from './environment';
+import { themed, useEnvironment } from './environment';
 import { RADIUS, SPACE } from './theme';
+import { getLastPressedControl } from './Touchable';
 
-/** A shaky second tap on what opened a dialog must not answer it. */
-const DEAF_MS = 300;
+/** An unintended second tap on the control that opened a dialog must not answer it. */
+const INPUT_DELAY_MS = 300;
 
-type Show = <Answer>(
+type ShowDialog = <Result>(
   title: string,
-  render: (close: (answer: Answer | null) => void) => ReactNode,
-) => Promise<Answer | null>;
+  render: (close: (result: Result | null) => void) => ReactNode,
+) => Promise<Result | null>;
 
-type Dialog = { key: number; title: string; content: ReactNode; cancel: () => void };
+type Dialog = { id: number; title: string; content: ReactNode; cancel: () => void };
 
-const Context = createContext<Show | null>(null);
+const Context = createContext<ShowDialog | null>(null);
 
-export function useShowDialog(): Show {
-  const show = use(Context);
-  if (!show) throw new Error('No DialogHost is above this component');
-  return show;
+export function useShowDialog(): ShowDialog {
+  const showDialog = use(Context);
+  if (!showDialog) throw new Error('useShowDialog was called outside DialogHost');
+  return showDialog;
 }
 
-function Panel({ children }: { children: ReactNode }) {
+function DialogPanel({ children }: { children: ReactNode }) {
   const styles = useStyles();
   const { top, bottom } = useSafeAreaInsets();
-  const [listens, setListens] = useState(false);
+  const [acceptsInput, setAcceptsInput] = useState(false);
   useEffect(() => {
-    const timer = setTimeout(() => setListens(true), DEAF_MS);
+    const timer = setTimeout(() => setAcceptsInput(true), INPUT_DELAY_MS);
     return () => clearTimeout(timer);
   }, []);
-  const pointerEvents = listens ? 'auto' : 'none';
+  const pointerEvents = acceptsInput ? 'auto' : 'none';
   return (
     <KeyboardAvoidingView behavior="padding" style={styles.scrim}>
       <View
@@ -43,45 +52,62 @@ function Panel({ children }: { children: ReactNode }) {
   );
 }
 
-/** Shows every dialog in one Modal, in turn. */
-export function DialogHost({ children }: { children: ReactNode }) {
-  const [waiting, setWaiting] = useState<Dialog[]>([]);
-  // iOS drops a Modal that is presented while the last one is still going away.
-  const [dismissing, setDismissing] = useState(false);
+/** Stays mounted across consecutive dialogs, then returns the screen reader's focus. */
+function DialogOverlay({ dialog }: { dialog: Dialog }) {
+  const { moveAccessibilityFocus } = useEnvironment().device;
+  useEffect(() => {
+    const opener = getLastPressedControl();
+    return () => {
+      if (opener) moveAccessibilityFocus(opener);
+    };
+  }, [moveAccessibilityFocus]);
 
-  const show = useCallback<Show>(
+  const panel = <DialogPanel key={dialog.id}>{dialog.content}</DialogPanel>;
+  // UIKit drops a Modal that is presented while another one, or a system sheet, is open or closing.
+  if (Platform.OS === 'ios') {
+    return (
+      <View accessibilityViewIsModal style={StyleSheet.absoluteFill}>
+        {panel}
+      </View>
+    );
+  }
+  return (
+    <Modal
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      aria-label={dialog.title}
+      onRequestClose={dialog.cancel}
+    >
+      {panel}
+    </Modal>
+  );
+}
+
+/** Shows queued dialogs one at a time. */
+export function DialogHost({ children }: { children: ReactNode }) {
+  const [queue, setQueue] = useState<Dialog[]>([]);
+  const lastId = useRef(0);
+
+  const showDialog = useCallback<ShowDialog>(
     (title, render) =>
       new Promise((resolve) => {
-        const close: Parameters<typeof render>[0] = (answer) => {
-          setWaiting((dialogs) => dialogs.filter((dialog) => dialog.content !== content));
-          setDismissing(Platform.OS === 'ios');
-          resolve(answer);
+        const id = ++lastId.current;
+        const close: Parameters<typeof render>[0] = (result) => {
+          setQueue((dialogs) => dialogs.filter((dialog) => dialog.id !== id));
+          resolve(result);
         };
-        const content = render(close);
+        const dialog = { id, title, content: render(close), cancel: () => close(null) };
         Keyboard.dismiss();
-        setWaiting((dialogs) => {
-          const key = (dialogs.at(-1)?.key ?? 0) + 1;
-          return [...dialogs, { key, title, content, cancel: () => close(null) }];
-        });
+        setQueue((dialogs) => [...dialogs, dialog]);
       }),
     [],
   );
 
-  const dialog = dismissing ? undefined : waiting[0];
   return (
-    <Context value={show}>
+    <Context value={showDialog}>
       {children}
-      <Modal
-        transparent
-        statusBarTranslucent
-        navigationBarTranslucent
-        visible={dialog !== undefined}
-        aria-label={dialog?.title}
-        onRequestClose={() => dialog?.cancel()}
-        onDismiss={() => setDismissing(false)}
-      >
-        {dialog && <Panel key={`${dialog.key} ${dialog.title}`}>{dialog.content}</Panel>}
-      </Modal>
+      {queue[0] && <DialogOverlay dialog={queue[0]} />}
     </Context>
   );
 }

@@ -1,4 +1,5 @@
-import { TextInput } from 'react-native';
+import { type ComponentRef, useEffect, useRef } from 'react';
+import { Platform, TextInput } from 'react-native';
 
 import { useEnvironment } from './environment';
 import { Field, type FieldProps, useFieldStyles } from './Field';
@@ -11,6 +12,9 @@ const KINDS = {
   note: { inputMode: 'text', multiline: true },
 } as const;
 
+/** Android opens no keyboard for an input that is focused before its dialog window is. */
+const AUTO_FOCUS_DELAY_MS = Platform.OS === 'android' ? 300 : 0;
+
 type Props = FieldProps & {
   value: string;
   onChange: (text: string) => void;
@@ -22,13 +26,19 @@ export function TextField({ value, onChange, kind = 'name', autoFocus, ...field 
   const styles = useFieldStyles();
   const { colours, textScale, scheme } = useEnvironment();
   const { fontSize, fontWeight } = typeStyle(kind === 'number' ? 'title' : 'body', textScale);
+  const inputRef = useRef<ComponentRef<typeof TextInput>>(null);
+  useEffect(() => {
+    if (!autoFocus) return undefined;
+    const timer = setTimeout(() => inputRef.current?.focus(), AUTO_FOCUS_DELAY_MS);
+    return () => clearTimeout(timer);
+  }, [autoFocus]);
   return (
     <Field {...field}>
       <TextInput
         aria-label={field.label}
         value={value}
         onChangeText={onChange}
-        autoFocus={autoFocus}
+        ref={inputRef}
         autoComplete="off"
         allowFontScaling={false}
         keyboardAppearance={scheme}

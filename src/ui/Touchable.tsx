@@ -1,5 +1,12 @@
 import type { ReactNode } from 'react';
-import { Pressable, type PressableProps, StyleSheet, type ViewProps } from 'react-native';
+import {
+  type GestureResponderEvent,
+  type HostInstance,
+  Pressable,
+  type PressableProps,
+  StyleSheet,
+  type ViewProps,
+} from 'react-native';
 
 import { TARGET } from './theme';
 
@@ -10,11 +17,21 @@ export type TouchableProps = Omit<PressableProps, 'style' | 'children' | 'onPres
   children: ReactNode;
 };
 
+let lastPressedControl: HostInstance | null = null;
+
+/** React Native has no API that reports which view has the screen reader's focus. */
+export const getLastPressedControl = () => lastPressedControl;
+
+function handlePress(event: GestureResponderEvent, onPress: () => unknown) {
+  lastPressedControl = event.currentTarget;
+  onPress();
+}
+
 export const Touchable = ({ label, onPress, style, role = 'button', ...rest }: TouchableProps) => (
   <Pressable
     role={role}
     aria-label={label}
-    onPress={() => void onPress()}
+    onPress={(event) => handlePress(event, onPress)}
     style={({ pressed }) => [styles.target, style, (pressed || rest.disabled) && styles.faded]}
     {...rest}
   />

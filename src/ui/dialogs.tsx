@@ -1,9 +1,9 @@
-import type { ReactNode } from 'react';
-import { ScrollView } from 'react-native';
+import { type ReactNode, useEffect, useRef } from 'react';
+import { type HostInstance, ScrollView, View } from 'react-native';
 
 import { Button, type ButtonKind } from './Button';
 import { useShowDialog } from './DialogHost';
-import { useWording } from './environment';
+import { useEnvironment, useWording } from './environment';
 import { Column } from './layout';
 import { Heading, Text } from './Text';
 import { SPACE } from './theme';
@@ -18,6 +18,11 @@ type BodyProps = {
 
 export function DialogBody({ title, children, buttons, cancelLabel, onCancel }: BodyProps) {
   const { t } = useWording();
+  const { moveAccessibilityFocus } = useEnvironment().device;
+  const titleRef = useRef<HostInstance>(null);
+  useEffect(() => {
+    if (titleRef.current) moveAccessibilityFocus(titleRef.current);
+  }, [moveAccessibilityFocus]);
   return (
     <ScrollView
       testID="dialog"
@@ -25,7 +30,9 @@ export function DialogBody({ title, children, buttons, cancelLabel, onCancel }: 
       onAccessibilityEscape={onCancel}
       contentContainerStyle={{ gap: SPACE.m, padding: SPACE.l, paddingTop: SPACE.xl }}
     >
-      <Heading>{title}</Heading>
+      <View ref={titleRef} accessible>
+        <Heading>{title}</Heading>
+      </View>
       {children}
       <Column style={{ marginTop: SPACE.xs }}>
         {buttons}

@@ -76,7 +76,7 @@ test('a different amount can be recorded on an empty day', async ({ app }) => {
   await app.tap('I took a different amount');
   await app.tap('Increase: Total taken that day');
   await app.tap('Save');
-  await app.see('Different amount taken. Planned: No dose');
+  await app.see(/^Different amount taken\.\sPlanned: No dose$/);
 });
 
 test("a suggested note shows in the chart's card", async ({ app }) => {

@@ -6,8 +6,8 @@ export const reminders = {
       taken: 'Taken',
       snooze: 'Remind me in 30 minutes',
     },
-    dose: 'Open the diary to see and confirm it.',
-    unconfirmed: 'It is not confirmed in your diary yet.',
+    dose: 'Open the diary to see this day’s dose.',
+    unconfirmed: 'This day’s dose is not confirmed in your diary yet.',
     checkTitle: (day: string) => `Check on ${day}`,
     checkBody: 'This is the date in your diary.',
     windowExpiring: {

@@ -5,7 +5,7 @@ import { useState } from 'react';
 import { addMonths, type Day, diaryYears, isWithin } from '../../diary/day';
 import { readMonth } from '../../store/doses';
 import { Button, ButtonRow, IconButton } from '../../ui/Button';
-import { useWording } from '../../ui/environment';
+import { useEnvironment, useWording } from '../../ui/environment';
 import { Column, Row } from '../../ui/layout';
 import { Screen } from '../../ui/Screen';
 import { Text } from '../../ui/Text';
@@ -17,24 +17,31 @@ import { MonthDays } from './MonthDays';
 
 function Month() {
   const { t, f } = useWording();
+  const { device } = useEnvironment();
   const today = useToday();
   // Null follows today, also over the turn of a month.
   const [chosen, setChosen] = useState<Day | null>(null);
   const { data, failure } = useQuery(readMonth, chosen ?? today);
 
-  function turn(months: number) {
-    const day = addMonths(chosen ?? today, months);
-    if (isWithin(day, diaryYears(today))) setChosen(day);
+  function changeMonth(monthOffset: number) {
+    const day = addMonths(chosen ?? today, monthOffset);
+    if (!isWithin(day, diaryYears(today))) return;
+    setChosen(day);
+    device.announce(f.day(day, 'month'));
   }
 
   return (
     <Column gap="xs">
       <Row gap="xs">
-        <IconButton glyph={ChevronLeft} label={t.calendar.previous} onPress={() => turn(-1)} />
-        <Text variant="heading" role="heading" aria-live="polite" centred fills>
+        <IconButton
+          glyph={ChevronLeft}
+          label={t.calendar.previous}
+          onPress={() => changeMonth(-1)}
+        />
+        <Text variant="heading" role="heading" centred fills>
           {f.day(data?.month.from ?? today, 'month')}
         </Text>
-        <IconButton glyph={ChevronRight} label={t.calendar.next} onPress={() => turn(1)} />
+        <IconButton glyph={ChevronRight} label={t.calendar.next} onPress={() => changeMonth(1)} />
       </Row>
       {failure}
       {data && <MonthDays {...data} />}

@@ -10,6 +10,11 @@ const MARKS = ['taken', 'planned', 'missed', 'notTaken', 'differentAmount', 'not
 export function Legend() {
   const { t } = useWording();
   const { unit } = useProfile();
+  const labels = {
+    ...t.states,
+    missed: t.common.labelled(t.states.missed, t.states.notConfirmed),
+    note: t.states.hasNote,
+  };
   return (
     <Row wraps aria-hidden gap="m" style={{ rowGap: SPACE.xs }}>
       <Text variant="small" colour="soft">
@@ -19,7 +24,7 @@ export function Legend() {
         <Row key={mark} gap="xs">
           <StateMark state={mark} size={16} />
           <Text variant="small" colour="soft">
-            {t.states[mark === 'note' ? 'hasNote' : mark]}
+            {labels[mark]}
           </Text>
         </Row>
       ))}

@@ -30,7 +30,7 @@ export function DataSection() {
 
   const confirmUndo = (title: string) =>
     runAction(async (store) => {
-      if (!(await confirm({ title, message: t.undoTransfer.message }, t.common.undo))) return null;
+      if (!(await confirm({ title, message: t.undoTransfer.message }, title))) return null;
       // Imported on demand, so that opening More does not load zod.
       const { undoTransfer } = await import('../../store/transfer/restore');
       await undoTransfer(store);

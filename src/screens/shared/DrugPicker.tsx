@@ -9,11 +9,11 @@ import { TextField } from '../../ui/TextField';
 import { Page } from './Page';
 
 export function DrugPicker({ onPick }: { onPick: (drug: string) => void }) {
-  const { t } = useWording();
+  const { t, language } = useWording();
   const words = t.drugPicker;
   const [typed, setTyped] = useState('');
   const [unlisted, setUnlisted] = useState(false);
-  const matches = searchDrugs(typed);
+  const matches = searchDrugs(typed, language);
   const unsuited = findNonAntagonist(typed);
   const name = typed.trim();
   const proceed = (
@@ -25,7 +25,7 @@ export function DrugPicker({ onPick }: { onPick: (drug: string) => void }) {
     />
   );
   return (
-    <Page key={String(unlisted)} title={t.setup.drugTitle} footer={unlisted && proceed}>
+    <Page title={t.setup.drugTitle} footer={unlisted && proceed}>
       <TextField
         label={unlisted ? words.otherName : words.search}
         autoFocus={unlisted}
@@ -41,7 +41,7 @@ export function DrugPicker({ onPick }: { onPick: (drug: string) => void }) {
               key={drug.name}
               label={drug.name}
               detail={
-                drug.name === drug.substance.name
+                !name || drug.name === drug.substance.name
                   ? drug.substance.brands.slice(0, 3).join(', ')
                   : drug.substance.name
               }

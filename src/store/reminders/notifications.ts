@@ -39,7 +39,7 @@ export function buildNotification(
   // After midnight the dose is Missed, and showing its amount could prompt a late intake.
   const showsAmount = withAmount !== null && at.day === date;
   const recentAt = takenRecently(lastTaken, at.epochMs) && lastTaken?.takenAt;
-  const warning = recentAt ? `${t.confirming.recordedAt(f.time(timeOfInstant(recentAt)))}. ` : '';
+  const warning = recentAt ? `${t.confirming.recordedAt(f.time(timeOfInstant(recentAt)))}\n` : '';
   return {
     id,
     at,

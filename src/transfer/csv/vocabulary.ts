@@ -67,13 +67,15 @@ export const UNITS = createLookup({
 
 export const STATUSES = createLookup({
   taken: `taken confirmed done yes y true ok x 1 ✓ ✔ tomado tomada si verdadero presa preso assunta
-    assunto vero eingenommen genommen ja j wahr pris prise oui vrai sim verdadeiro ingenomen waar`,
+    assunto vero eingenommen genommen ja j wahr pris prise doseprise
+    oui vrai sim verdadeiro ingenomen waar`,
   takenLate: 'takenlate late',
   notTaken: `nottaken skip skipped rejected forgot forgotten no n false 0 notomado notomada falso
     nonpresa nonassunta nichteingenommen nichtgenommen vergessen nein falsch nonpris nonprise non
     faux naotomada naotomado nao nietingenomen vergeten nee onwaar`,
   unconfirmed: `planned missed notconfirmed unconfirmed autoskipped prevista previsto geplant prevue
-    prevu gepland`,
+    prevu gepland sinregistrar noconfirmada senzarisposta nonconfermata verpasst nichtbestatigt
+    sansreponse nonconfirmee semresposta naoconfirmada gemist nietbevestigd`,
 });
 
 const MONTH_NAMES = [

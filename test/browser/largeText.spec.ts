@@ -1,0 +1,41 @@
+import { expect } from '@playwright/test';
+
+import { de } from '../../src/i18n/de';
+import { THURSDAY_NOON } from '../acceptance/steps';
+import { test } from './app';
+import { findTextProblems } from './layoutProblems';
+import { runTour, TOURS } from './tour';
+
+test.use({ locale: 'de-DE', viewport: { width: 320, height: 568 } });
+
+for (const [tourName, tour] of Object.entries(TOURS)) {
+  test(`${tourName}: no German text is clipped or overlapped at 200% on 320 dp`, async ({
+    app,
+    page,
+  }) => {
+    async function checkScreen(screenName) {
+      expect.soft(await page.evaluate(findTextProblems), screenName).toEqual([]);
+    }
+    await runTour(tour, { app, t: de, textScale: 2, onScreen: checkScreen });
+  });
+}
+
+test('the calendar becomes a list at 200%', async ({ app }) => {
+  await app.install(THURSDAY_NOON, { sample: 'month', textScale: 2 });
+  await app.tap(de.tabs.Calendar);
+  expect((await app.control(/^Montag, 1\. März/).boundingBox()).width).toBeGreaterThan(280);
+});
+
+for (const [problem, css] of [
+  ['clipped', '[data-testid=today-dose] { height: 80px }'],
+  ['overlap', '[data-testid=today-dose] [dir] { margin-bottom: -40px }'],
+]) {
+  test(`findTextProblems reports a planted "${problem}" fault`, async ({ app, page }) => {
+    await app.install(THURSDAY_NOON, { sample: 'month', textScale: 2 });
+    await app.see(de.today.tapToConfirm);
+    await page.addStyleTag({ content: css });
+    expect(await page.evaluate(findTextProblems)).toContainEqual(
+      expect.stringContaining(`${problem}: `),
+    );
+  });
+}

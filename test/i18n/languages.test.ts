@@ -1,0 +1,89 @@
+import { wordingFor } from '../../src/i18n/wording';
+import { changeSettings } from '../../src/store/profile';
+import { CATALOGUES_BY_LOCALE } from '../support/catalogues';
+import { createPatientWithPlan, patient } from '../support/patient';
+import { createReport, extractText } from '../support/report';
+import { readCsv } from '../support/transfer';
+
+const createLocale = (tag, overrides) => ({
+  languageTags: [tag],
+  region: tag.slice(3),
+  uses24Hours: null,
+  firstWeekday: 1,
+  ...overrides,
+});
+
+const loadFormats = async (tag, overrides) =>
+  (await wordingFor(null, createLocale(tag, overrides))).f;
+
+test.each([
+  ['en-GB', ['½ tablet', '1 tablet', '1½ tablets', '2 tablets']],
+  ['es-ES', ['½ comprimido', '1 comprimido', '1½ comprimidos', '2 comprimidos']],
+  ['it-IT', ['½ compressa', '1 compressa', '1½ compresse', '2 compresse']],
+  ['de-DE', ['½ Tablette', '1 Tablette', '1½ Tabletten', '2 Tabletten']],
+  ['fr-FR', ['½ comprimé', '1 comprimé', '1½ comprimé', '2 comprimés']],
+  ['pt-PT', ['½ comprimido', '1 comprimido', '1½ comprimido', '2 comprimidos']],
+  ['nl-NL', ['½ tablet', '1 tablet', '1½ tablet', '2 tabletten']],
+])('%s pluralises tablets as %j', async (tag, expected) => {
+  const f = await loadFormats(tag);
+  expect([0.5, 1, 1.5, 2].map((value) => f.measure({ value, unit: 'tablet' }))).toEqual(expected);
+});
+
+test.each([
+  ['en-GB', '2.25'],
+  ['de-DE', '2,25'],
+  ['es-MX', '2.25'],
+])('%s writes an INR as %s', async (tag, expected) => {
+  expect((await loadFormats(tag)).inrValue(225)).toBe(expected);
+});
+
+test.each([
+  ['en-US', null, /^6:04\sPM$/],
+  ['en-US', true, /^18:04$/],
+  ['de-DE', null, /^18:04$/],
+])('%s with uses24Hours=%s writes a time as %s', async (tag, uses24Hours, expected) => {
+  expect((await loadFormats(tag, { uses24Hours })).time('18:04')).toMatch(expected);
+});
+
+test.each([
+  [['ca-ES', 'es-ES'], 'es'],
+  [['ja-JP'], 'en'],
+])("the phone's languages %j select %s", async (languageTags, expected) => {
+  expect((await wordingFor(null, createLocale('en-GB', { languageTags }))).language).toBe(expected);
+});
+
+test('changing the language rewrites the pending notifications', async () => {
+  const app = await createPatientWithPlan();
+  await changeSettings(app.store, { language: 'de' });
+  expect((await app.listPending())[0].title).toContain('Donnerstag, 4. März');
+});
+
+test("the report follows the phone's language and first day of the week", async () => {
+  const app = await createPatientWithPlan({ locale: createLocale('pt-BR', { firstWeekday: 7 }) });
+  expect(extractText((await createReport(app)).html)).toContain('| dom | seg | ter |');
+});
+
+describe.each(Object.entries(CATALOGUES_BY_LOCALE))('the %s catalogue', (_tag, t) => {
+  test('has a distinct word for each dose state', () => {
+    const { planned, taken, missed, notConfirmed, notTaken, skip, none } = t.states;
+    expect(new Set([planned, taken, missed, notConfirmed, notTaken, skip, none]).size).toBe(7);
+  });
+
+  test('uses column, unit and status words that the importer reads', async () => {
+    const { date, dose, unit, status } = t.csvImport.fields;
+    const rows = [t.states.taken, t.states.notTaken, t.states.missed, t.states.planned].map(
+      (state, index) => [`2027-03-0${index + 1}`, 2, t.amounts.tablets(2), state].join(';'),
+    );
+    const { entries } = await readCsv(
+      await patient(),
+      [[date, dose, unit, status].join(';'), ...rows].join('\n'),
+      { strength: null },
+    );
+    expect(entries.doses.map(({ outcome }) => outcome)).toEqual([
+      'taken',
+      'notTaken',
+      'unconfirmed',
+      'unconfirmed',
+    ]);
+  });
+});
