@@ -73,18 +73,3 @@ export const Heading = ({ children }: { children: string }) => (
 );
 
 export const Hint = ({ children }: { children: string }) => <Text colour="soft">{children}</Text>;
-
-/** One run of text, so that it wraps and is read out as a whole. */
-export function LargeAmount({ figure, unit }: { figure: string; unit: string }) {
-  const { colours, textScale } = useEnvironment();
-  const { fontSize } = typeStyle('title', textScale);
-  return (
-    <NativeText
-      allowFontScaling={false}
-      style={{ ...typeStyle('display', textScale), color: colours.text, flexShrink: 1 }}
-    >
-      {figure}
-      <NativeText style={{ fontSize }}> {unit}</NativeText>
-    </NativeText>
-  );
-}

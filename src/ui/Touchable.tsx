@@ -23,7 +23,7 @@ let lastPressedControl: HostInstance | null = null;
 export const getLastPressedControl = () => lastPressedControl;
 
 function handlePress(event: GestureResponderEvent, onPress: () => unknown) {
-  lastPressedControl = event.currentTarget;
+  lastPressedControl = event.currentTarget as HostInstance;
   onPress();
 }
 

@@ -41,6 +41,7 @@ test.each([
   ['unknown headers', 'Päivä;Annos;Tulos\n2026-03-04;2,5;2,8'],
   ['an unknown dose header', 'Date;Blood thinner;INR\n2026-03-04;2,5;2,8'],
   ['a weekly dose header', 'Date;Dose (mg/week);INR\n2026-03-04;2,5;2,8'],
+  ['an unknown status header', 'Date;Dose;INR;Taken or not\n2026-03-04;2,5;2,8;no'],
   ['two dose columns', 'Date;Dose;INR;Dose\n2026-03-04;2,5;2,8;1'],
 ])('a file with %s needs chosen columns', async (_name, content) => {
   expect((await readCsv(app, content)).question.kind).toBe('columns');

@@ -1,4 +1,4 @@
-import { useWording } from '../../ui/environment';
+import { useEnvironment, useWording } from '../../ui/environment';
 import { Column } from '../../ui/layout';
 import { Screen } from '../../ui/Screen';
 import { ReminderBanner } from '../shared/ReminderBanner';
@@ -14,10 +14,11 @@ import { WeekStrip } from './WeekStrip';
 
 export function TodayScreen() {
   const { t, f } = useWording();
+  const { largeText } = useEnvironment();
   const today = useToday();
   const stale = useAppState((state) => state.stale);
   return (
-    <Screen inTabs title={t.tabs.Today} subtitle={f.day(today, 'long')}>
+    <Screen inTabs title={t.tabs.Today} subtitle={f.day(today, largeText ? 'short' : 'long')}>
       <Column gap="m">
         {stale && <ReadFailure />}
         <RestoredPlanPrompt />

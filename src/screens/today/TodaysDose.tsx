@@ -6,12 +6,12 @@ import type { Dose } from '../../diary/model';
 import { showDose, type ShownAmount } from '../../diary/shownAmount';
 import { getDrawnTabletCount } from '../../diary/tabletPicture';
 import { Button } from '../../ui/Button';
-import { themed, useWording } from '../../ui/environment';
+import { themed, useEnvironment, useWording } from '../../ui/environment';
 import { Icon } from '../../ui/Icon';
 import { Box, Row } from '../../ui/layout';
 import { StateMark } from '../../ui/StateMark';
 import { Tablets } from '../../ui/Tablets';
-import { Hint, LargeAmount, Text } from '../../ui/Text';
+import { Hint, Text } from '../../ui/Text';
 import { RADIUS, SPACE } from '../../ui/theme';
 import { Touchable } from '../../ui/Touchable';
 import { useRoutes } from '../routes';
@@ -37,59 +37,74 @@ function NoDose() {
   );
 }
 
-function DoseLabel({ dose, shown }: { dose: Dose; shown: ShownAmount }) {
+type DoseProps = { dose: Dose; shown: ShownAmount };
+
+function LargeAmount({ dose, shown }: DoseProps) {
+  const { f } = useWording();
+  if (shown.outdated || shown.value === 0) {
+    return <Text variant={shown.outdated ? 'title' : 'display'}>{f.amount(shown)}</Text>;
+  }
+  return (
+    <Row wraps spread style={{ rowGap: 0 }}>
+      <Row wraps style={{ gap: 0, alignItems: 'baseline' }}>
+        <Text variant="display">{f.figure(shown)}</Text>
+        <Text variant="title">{` ${f.unitWord(shown)}`}</Text>
+      </Row>
+      <Tablets count={getDrawnTabletCount(dose, shown)} />
+    </Row>
+  );
+}
+
+function DoseCard({ dose, shown }: DoseProps) {
   const styles = useStyles();
-  const { t, f } = useWording();
+  const { wording, largeText } = useEnvironment();
+  const { t, f } = wording;
   const { navigate } = useRoutes();
   const { tap } = useConfirming();
   const { date } = dose;
   const state = doseState(dose, date);
-  const hasFigure = state !== 'skip' && !shown.outdated;
-  const awaitsTap = hasFigure && state === 'planned';
-  const detail = f.amountDetail(shown);
+  const isConfirmable = state !== 'skip' && !shown.outdated;
+  const isPending = isConfirmable && state === 'planned';
+  const amountDetail = f.amountDetail(shown);
   const stateText = state === 'skip' ? t.today.skipDay : f.state(dose, date);
   const stateDetail = f.stateDetail(dose, useProfile(), date);
-  const ink = awaitsTap ? 'onAccent' : 'accent';
+  const stateColour = isPending ? 'onAccent' : 'accent';
+  const medicineLine = <Hint>{shown.unit === 'tablet' ? f.medicine(dose) : dose.drug}</Hint>;
   return (
     <Touchable
       testID="today-dose"
-      label={[dose.drug, f.spokenAmount(shown), detail, stateText, stateDetail]
+      label={[dose.drug, f.spokenAmount(shown), amountDetail, stateText, stateDetail]
         .filter(Boolean)
         .join(', ')}
-      accessibilityHint={awaitsTap ? t.today.tapToConfirm : undefined}
-      onPress={() => (hasFigure ? tap(dose) : navigate('DoseEditor', { date }))}
+      accessibilityHint={isPending ? t.today.tapToConfirm : undefined}
+      onPress={() => (isConfirmable ? tap(dose) : navigate('DoseEditor', { date }))}
       style={styles.label}
     >
       <View style={styles.amount}>
-        <Hint>{shown.unit === 'tablet' ? f.medicine(dose) : dose.drug}</Hint>
-        <Row wraps spread style={{ rowGap: 0 }}>
-          {hasFigure ? (
-            <LargeAmount figure={f.figure(shown)} unit={f.unitWord(shown)} />
-          ) : (
-            <Text variant={shown.outdated ? 'title' : 'display'}>{f.amount(shown)}</Text>
-          )}
-          {hasFigure && <Tablets count={getDrawnTabletCount(dose, shown)} />}
-        </Row>
-        {detail ? (
+        {!largeText && medicineLine}
+        <LargeAmount dose={dose} shown={shown} />
+        {amountDetail ? (
           <Text variant={shown.outdated ? 'body' : 'heading'} colour="soft">
-            {detail}
+            {amountDetail}
           </Text>
         ) : null}
         {stateDetail ? <Text colour="attention">{stateDetail}</Text> : null}
       </View>
-      <Row gap="m" style={[styles.band, awaitsTap && styles.bandAwaiting]}>
-        {awaitsTap ? (
-          <Icon glyph={Circle} colour={ink} size={28} />
+      <Row gap="m" style={[styles.band, isPending && styles.bandAwaiting]}>
+        {isPending ? (
+          <Icon glyph={Circle} colour={stateColour} size={28} />
         ) : (
           <StateMark state={state} size={28} />
         )}
         <Row wraps spread style={styles.bandWords}>
-          <Text variant="heading" colour={ink}>
+          <Text variant="heading" colour={stateColour}>
             {stateText}
           </Text>
-          {awaitsTap && <Text colour={ink}>{t.today.tapToConfirm}</Text>}
+          {isPending && <Text colour={stateColour}>{t.today.tapToConfirm}</Text>}
         </Row>
       </Row>
+      {/* With large text this line comes last, so that the state is visible without scrolling. */}
+      {largeText && <View style={styles.amount}>{medicineLine}</View>}
     </Touchable>
   );
 }
@@ -99,7 +114,7 @@ export function TodaysDose() {
   const today = useToday();
   const dose = useAppState(({ overview }) => overview.doses.find(({ date }) => date === today));
   const shown = dose && showDose(dose, profile, today);
-  return dose && shown ? <DoseLabel dose={dose} shown={shown} /> : <NoDose />;
+  return dose && shown ? <DoseCard dose={dose} shown={shown} /> : <NoDose />;
 }
 
 const useStyles = themed((colours) => ({

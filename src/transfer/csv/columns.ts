@@ -69,7 +69,7 @@ export function sampleColumn({ rows }: CsvTable, columnIndex: number, maxCount: 
   return samples;
 }
 
-/** True if the dose or INR column is missing and an unknown column has values that would fit it. */
+/** True if an unknown column may hold a dose, INR or status that no known column provides. */
 function hasUnmappedData(table: CsvTable, columns: ColumnIndexes, maxDose: number): boolean {
   function fitsMissingField(cell: string) {
     const amount = parseAmount(cell.replace(/[a-z][a-z.]{0,20}$/i, ''));
@@ -79,6 +79,8 @@ function hasUnmappedData(table: CsvTable, columns: ColumnIndexes, maxDose: numbe
   return table.header.some((cell, index) => {
     const isUnrelated = splitWords(cell).every((word) => UNRELATED_HEADERS.has(word));
     if (isUnrelated || Object.values(columns).includes(index)) return false;
+    const mentionsStatus = splitWords(cell).some((word) => HEADER_FIELDS.get(word) === 'status');
+    if (mentionsStatus && columns.status === undefined) return true;
     const samples = sampleColumn(table, index, 50);
     return samples.filter(fitsMissingField).length > samples.length / 2;
   });
