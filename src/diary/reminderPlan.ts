@@ -1,17 +1,18 @@
 import { addDays, byDate, type Day, isDay } from './day';
 import { holdsDose, isDue } from './dose';
+import { memoize } from './memoize';
 import type { Check, Dose, Housekeeping, Settings } from './model';
 import type { Period } from './schedule';
 import {
   epochOf,
   type Instant,
-  instantAt,
   MINUTE_MS,
   type Now,
   nowAt,
   type Time,
   type WallTime,
 } from './time';
+import { createZoneConverter } from './zoneConverter';
 
 export const REMINDER_WINDOW_DAYS = 30;
 export const SNOOZE_MS = 30 * MINUTE_MS;
@@ -62,8 +63,11 @@ export type ReminderPlanInput = {
   testAt: Instant | null;
 };
 
+/** The sync after every save converts the same 30 days, so the converters are kept. */
+const getZoneConverter = memoize(createZoneConverter);
+
 function createWallTimeTrigger(day: Day, time: Time, zone: string): Trigger {
-  return { day, time, epochMs: epochOf(instantAt({ day, time }, zone)) };
+  return { day, time, epochMs: epochOf(getZoneConverter(zone)({ day, time })) };
 }
 
 function createEpochTrigger(epochMs: number, zone: string): Trigger {

@@ -1,10 +1,17 @@
+import { memo } from 'react';
 import Svg, { Path } from 'react-native-svg';
 
 import { PIECE_SIZE, tabletPieces } from '../diary/tabletPicture';
 import { useEnvironment } from './environment';
 import { Row } from './layout';
 
-export function Tablets({ count, zoom = 1 }: { count: number; zoom?: number }) {
+export const Tablets = memo(function Tablets({
+  count,
+  zoom = 1,
+}: {
+  count: number;
+  zoom?: number;
+}) {
   const { colours } = useEnvironment();
   const pieces = tabletPieces(count);
   const scale = zoom * (pieces.length > 2 ? 0.9 : 1.3);
@@ -28,4 +35,4 @@ export function Tablets({ count, zoom = 1 }: { count: number; zoom?: number }) {
       ))}
     </Row>
   );
-}
+});

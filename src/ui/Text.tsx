@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { Text as NativeText, type TextProps } from 'react-native';
 
 import { useEnvironment } from './environment';
@@ -36,7 +37,7 @@ function withLargerFractions(text: string, fontSize: number) {
   );
 }
 
-export function Text({
+export const Text = memo(function Text({
   children,
   variant = 'body',
   colour = 'text',
@@ -64,7 +65,7 @@ export function Text({
       {variant === 'display' ? children : withLargerFractions(children, type.fontSize)}
     </NativeText>
   );
-}
+});
 
 export const Heading = ({ children }: { children: string }) => (
   <Text variant="heading" role="heading">

@@ -20,10 +20,12 @@ export const MonthDays = memo(function MonthDays({ month, doses }: Props) {
   const { f } = useWording();
   const { navigate } = useRoutes();
   const { days, fitsCells } = useDayViews(month, doses, 0);
-  const items = days.map((view) => (
+  const firstWeek = weekOf(month.from, f.firstWeekday);
+  const blankCellCount = daysBetween(firstWeek.from, month.from);
+  const items = days.map((view, index) => (
     <Touchable
-      // By position, so that turning the month reuses the views.
-      key={dayOfMonth(view.day)}
+      // Keyed by grid index, so that a weekly plan's amounts stay in place when the month changes.
+      key={blankCellCount + index}
       label={view.spoken}
       onPress={() => navigate('DoseEditor', { date: view.day })}
       style={[fitsCells ? dayStyles.cell : dayStyles.line, view.isToday && dayStyles.today]}
@@ -37,7 +39,6 @@ export const MonthDays = memo(function MonthDays({ month, doses }: Props) {
   ));
   if (!fitsCells) return <ListBox>{items}</ListBox>;
 
-  const firstWeek = weekOf(month.from, f.firstWeekday);
   return (
     <View style={styles.grid}>
       {daysIn(firstWeek).map((day, column) => (
@@ -47,7 +48,7 @@ export const MonthDays = memo(function MonthDays({ month, doses }: Props) {
           </Text>
         </View>
       ))}
-      {Array.from({ length: daysBetween(firstWeek.from, month.from) }, (_, column) => (
+      {Array.from({ length: blankCellCount }, (_, column) => (
         <View key={column} style={dayStyles.cell} />
       ))}
       {items}

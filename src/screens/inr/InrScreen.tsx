@@ -51,6 +51,7 @@ export function InrScreen() {
             </Column>
           )}
           onEndReached={() => readings?.length === limit && setLimit(limit * 2)}
+          initialNumToRender={7}
           windowSize={5}
           ListEmptyComponent={empty}
           contentContainerStyle={[styles.list, !largeText && styles.clearOfButton]}

@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { View } from 'react-native';
 
 import { byDate, type Day, daysIn, type Span } from '../../diary/day';
@@ -51,23 +52,49 @@ export function useDayViews(span: Span, doses: readonly Dose[], margins: number)
   return { days, fitsCells: digits * CELL_DIGIT_WIDTH * textScale <= (width - margins) / 7 };
 }
 
-/** The inside of a cell in the calendar or the week strip. */
-export function DayCell({ view, heading }: { view: DayView; heading: string }) {
-  const { state, figure, otherUnit, isToday, dose } = view;
+type CellAmountProps = Pick<DayView, 'state' | 'figure' | 'otherUnit'> & {
+  hasDifferentAmount: boolean;
+  hasNote: boolean;
+};
+
+/** Takes only primitives, so that it does not render again for an unchanged day. */
+const CellAmount = memo(function CellAmount({
+  state,
+  figure,
+  otherUnit,
+  hasDifferentAmount,
+  hasNote,
+}: CellAmountProps) {
   const styles = useDayStyles();
   return (
     <>
-      <Text variant="small" colour={isToday ? 'accent' : 'soft'}>
-        {heading}
-      </Text>
       <View style={styles.figure}>
         <Text variant={state === 'skip' ? 'tab' : 'strong'}>{figure}</Text>
         {otherUnit ? <Text variant="small">{otherUnit}</Text> : null}
       </View>
       <View style={styles.marks}>
-        {state !== 'none' && <StateMark state={dose?.takenAmount ? 'differentAmount' : state} />}
-        {dose?.note ? <StateMark state="note" /> : null}
+        {state !== 'none' && <StateMark state={hasDifferentAmount ? 'differentAmount' : state} />}
+        {hasNote && <StateMark state="note" />}
       </View>
+    </>
+  );
+});
+
+/** The content of a cell in the calendar or the week strip. */
+export function DayCell({ view, heading }: { view: DayView; heading: string }) {
+  const { state, figure, otherUnit, isToday, dose } = view;
+  return (
+    <>
+      <Text variant="small" colour={isToday ? 'accent' : 'soft'}>
+        {heading}
+      </Text>
+      <CellAmount
+        state={state}
+        figure={figure}
+        otherUnit={otherUnit}
+        hasDifferentAmount={!!dose?.takenAmount}
+        hasNote={!!dose?.note}
+      />
     </>
   );
 }

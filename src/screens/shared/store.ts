@@ -1,5 +1,6 @@
 import { createContext, use } from 'react';
 import { useStore } from 'zustand';
+import { useShallow } from 'zustand/react/shallow';
 
 import type { Profile } from '../../diary/model';
 import type { AppState, AppStore } from '../../store/state';
@@ -12,8 +13,9 @@ export function useAppStore(): AppStore {
   return store;
 }
 
+/** Every save reloads the overview's rows, so the selection is compared shallowly. */
 export const useAppState = <Part>(select: (state: AppState) => Part): Part =>
-  useStore(useAppStore().state, select);
+  useStore(useAppStore().state, useShallow(select));
 
 export const useToday = () => useAppState((state) => state.now.day);
 
