@@ -1,6 +1,11 @@
-import { BarChart, LineChart, ScatterChart } from 'echarts/charts';
-import { GridComponent, type GridComponentOption } from 'echarts/components';
-import { type ComposeOption, use as register } from 'echarts/core';
+// Metro does not tree-shake, so `echarts/charts` would bundle every chart type.
+import 'echarts/lib/chart/bar';
+import 'echarts/lib/chart/line';
+import 'echarts/lib/chart/scatter';
+import 'echarts/lib/component/gridSimple';
+
+import type { GridComponentOption } from 'echarts/components';
+import type { ComposeOption } from 'echarts/core';
 
 import { dayNumber } from '../diary/day';
 import { INR_ONE } from '../diary/reading';
@@ -9,8 +14,6 @@ import type { Wording } from '../i18n/wording';
 import { type ChartSize, getDayExtent, getPlotInsets, listDateTicks } from './axes';
 import type { ChartPalette } from './legend';
 import { createDoseSeries, createInrSeries, type Series } from './series';
-
-register([BarChart, LineChart, ScatterChart, GridComponent]);
 
 /** Fractions of the plot height. The bars stay below the INR line, so that neither hides the other. */
 const INR_HEIGHT_RATIO = 0.66;

@@ -17,23 +17,32 @@ const RECORD_TABLES = [
 
 export type OnProgress = (fraction: number) => void;
 
-/** The SQL is assembled as text, because Kysely's builder costs more per row than the insert. */
+/**
+ * The SQL is assembled as text, because Kysely's builder costs more per row than the insert.
+ * A column with one value for the whole batch is bound once, which halves the cost of an import.
+ */
 async function upsertRecords(
   db: Db,
   table: string,
   key: string,
   records: readonly Record<string, unknown>[],
 ) {
-  const columns = Object.keys(records[0] ?? {});
-  const parameters = [];
+  const firstRecord = records[0] ?? {};
+  const columns = Object.keys(firstRecord);
+  const rowColumns = columns.filter(
+    // `values` needs at least one column.
+    (column, index) =>
+      index === 0 || records.some((record) => record[column] !== firstRecord[column]),
+  );
+  const batchColumns = columns.filter((column) => !rowColumns.includes(column));
+  const parameters = batchColumns.map((column) => encodeValue(firstRecord[column]));
   for (const record of records) {
-    for (const column of columns) parameters.push(encodeValue(record[column]));
+    for (const column of rowColumns) parameters.push(encodeValue(record[column]));
   }
-  const placeholders = `(${columns.map(() => '?').join()})`;
-  const assignments = columns.map((column) => `${column} = excluded.${column}`);
-  const statement = `insert into "${table}" (${columns.join()})
-    values ${new Array(records.length).fill(placeholders).join()}
-    on conflict (${key}) do update set ${assignments.join()}`;
+  const rowPlaceholders = `(${rowColumns.map(() => '?').join()})`;
+  const statement = `insert into "${table}" (${[...batchColumns, ...rowColumns].join()})
+    select ${'?, '.repeat(batchColumns.length)}* from (values ${records.map(() => rowPlaceholders).join()}) where true
+    on conflict (${key}) do update set ${columns.map((column) => `${column} = excluded.${column}`).join()}`;
   await db.executeQuery(CompiledQuery.raw(statement, parameters));
 }
 

@@ -30,7 +30,7 @@ const CSS = `
   .figure { padding-top: 3pt; font-size: 28pt; line-height: 1 }
   .long { font-size: 19pt }
   .unit { font-size: 12pt }
-  .text { margin: auto 0; font-size: 12pt; font-weight: bold }
+  .text { margin: auto 3pt; font-size: 12pt; font-weight: bold }
   .tablets { padding: 2pt; line-height: 0 }
   .box { width: 22pt; height: 22pt; margin-top: auto; border: 1.5pt solid }`;
 

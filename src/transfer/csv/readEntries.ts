@@ -39,41 +39,39 @@ function isSameDose(a: ImportedDose, b: ImportedDose): boolean {
   );
 }
 
-function findConflictingDates(rows: readonly NumberedRow[]): Set<Day> {
-  const firstDoses = new Map<Day, ImportedDose>();
+/** Reduces `rows` to one dose per date, and lists the dates whose doses disagree. */
+function mergeDoses(rows: readonly NumberedRow[]) {
+  const dosesByDate = new Map<Day, ImportedDose>();
   const conflictingDates = new Set<Day>();
   for (const { dose } of rows) {
-    if (!dose || !holdsDose(dose)) continue;
-    const firstDose = firstDoses.get(dose.date);
-    if (!firstDose) firstDoses.set(dose.date, dose);
-    else if (!isSameDose(firstDose, dose)) conflictingDates.add(dose.date);
-  }
-  return conflictingDates;
-}
-
-/** Reduces `rows` to one dose per date. Rows whose doses disagree are skipped whole. */
-function mergeRows(rows: readonly NumberedRow[]) {
-  const conflictingDates = findConflictingDates(rows);
-  const dosesByDate = new Map<Day, ImportedDose>();
-  const readings = [];
-  const conflictingRows: SkippedRow[] = [];
-  for (const { line, dose, reading } of rows) {
-    if (dose && holdsDose(dose) && conflictingDates.has(dose.date)) {
-      conflictingRows.push({ line, reason: 'conflictingDoses', value: dose.date });
-      continue;
-    }
-    if (reading) readings.push(reading);
     if (!dose) continue;
     const previous = dosesByDate.get(dose.date);
-    const merged = previous && {
-      ...(holdsDose(previous) ? previous : dose),
-      note: withAddition(previous.note, dose.note),
-    };
-    dosesByDate.set(dose.date, merged ?? dose);
+    if (!previous) {
+      dosesByDate.set(dose.date, dose);
+      continue;
+    }
+    if (holdsDose(previous) && holdsDose(dose) && !isSameDose(previous, dose))
+      conflictingDates.add(dose.date);
+    const note = withAddition(previous.note, dose.note);
+    dosesByDate.set(dose.date, { ...(holdsDose(previous) ? previous : dose), note });
   }
-  const doses = [...dosesByDate.values()];
+  return { doses: [...dosesByDate.values()].sort(compareByDate), conflictingDates };
+}
+
+/** Rows whose doses disagree are skipped whole, with their readings. */
+function mergeRows(rows: readonly NumberedRow[]) {
+  const { doses, conflictingDates } = mergeDoses(rows);
+  const validRows = [];
+  const conflictingRows: SkippedRow[] = [];
+  for (const row of rows) {
+    const { line, dose } = row;
+    const isConflicting = dose && conflictingDates.has(dose.date) && holdsDose(dose);
+    if (isConflicting) conflictingRows.push({ line, reason: 'conflictingDoses', value: dose.date });
+    else validRows.push(row);
+  }
+  const readings = validRows.map(({ reading }) => reading).filter((reading) => reading !== null);
   return {
-    doses: doses.sort(compareByDate),
+    doses: conflictingRows.length > 0 ? mergeDoses(validRows).doses : doses,
     readings: readings.sort(compareByDate),
     conflictingRows,
   };
