@@ -30,7 +30,7 @@ const isAmountUpTo = (amount: number | null, maxAmount: number) =>
 export const strengthProblem = (strength: number | null): RefusalReason | null =>
   isAmountUpTo(strength, 500 * WHOLE) ? null : 'strengthInvalid';
 
-export function rangeProblem({ targetLow, targetHigh }: TargetRange): RefusalReason | null {
+function rangeProblem({ targetLow, targetHigh }: TargetRange): RefusalReason | null {
   const inverted = targetLow >= targetHigh ? 'rangeInverted' : null;
   return inrProblem(targetLow) ?? inrProblem(targetHigh) ?? inverted;
 }

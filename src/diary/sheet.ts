@@ -12,7 +12,7 @@ import { amountIn } from './shownAmount';
 export type Sheet = Medicine & Period & { length: number; cells: (number | null)[] };
 
 /** The cell for each day of the first cycle. */
-export function cellDays({ startDate, length }: Sheet): { day: Day; cell: number }[] {
+function cellDays({ startDate, length }: Sheet): { day: Day; cell: number }[] {
   return daysIn({ from: startDate, to: addDays(startDate, length - 1) }).map((day, index) => ({
     day,
     cell: length === WEEK ? weekdayOf(day) - 1 : index,

@@ -19,9 +19,13 @@ async function createDenseDiary(dayCount, locale) {
   const app = await patient({ locale });
   const days = daysIn({ from: addDays('2027-03-04', 1 - dayCount), to: '2027-03-03' });
   const rows = days.map(
-    (day, index) => `${day};1.5;5;22:04;${index % 14 ? '' : 3.4};${index % 70 ? '' : COMMENT};10:30`,
+    (day, index) =>
+      `${day};1.5;5;22:04;${index % 14 ? '' : 3.4};${index % 70 ? '' : COMMENT};10:30`,
   );
-  await importCsv(app, ['date;tablets;strength;taken_at;inr;comment;measured_at', ...rows].join('\n'));
+  await importCsv(
+    app,
+    ['date;tablets;strength;taken_at;inr;comment;measured_at', ...rows].join('\n'),
+  );
   await app.plan([1, 1, 1, 1, 1, 1, 1.5]);
   return { app, doseCount: days.length, readingCount: Math.ceil(days.length / 14) };
 }

@@ -31,7 +31,7 @@ test('an overwriting import shows old and new values, and can be undone', async 
   await app.see('Last INR: 4.4');
   await app.tap('More');
   await app.tap(/^Undo import/);
-  await app.tap('Undo');
+  await app.tap('Undo import');
   await app.tap('Today');
   await app.see(/^Last INR: 2\./);
 });

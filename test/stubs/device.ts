@@ -2,7 +2,7 @@ import { testDatabase } from './database';
 import { memoryFiles } from './files';
 import { recordingReminders } from './reminders';
 
-export const BRITISH = {
+const BRITISH = {
   languageTags: ['en-GB'],
   region: 'GB',
   uses24Hours: null,

@@ -7,7 +7,7 @@ import { themed, useWording } from '../../ui/environment';
 import { ListBox } from '../../ui/layout';
 import { Text } from '../../ui/Text';
 import { SPACE } from '../../ui/theme';
-import { Touchable } from '../../ui/Touchable';
+import { SymbolicTouchable } from '../../ui/Touchable';
 import { useRoutes } from '../routes';
 import { DayCell, DayLine, useDayStyles, useDayViews } from '../shared/days';
 
@@ -23,10 +23,11 @@ export const MonthDays = memo(function MonthDays({ month, doses }: Props) {
   const firstWeek = weekOf(month.from, f.firstWeekday);
   const blankCellCount = daysBetween(firstWeek.from, month.from);
   const items = days.map((view, index) => (
-    <Touchable
+    <SymbolicTouchable
       // Keyed by grid index, so that a weekly plan's amounts stay in place when the month changes.
       key={blankCellCount + index}
       label={view.spoken}
+      contentStyle={fitsCells && styles.cellContent}
       onPress={() => navigate('DoseEditor', { date: view.day })}
       style={[fitsCells ? dayStyles.cell : dayStyles.line, view.isToday && dayStyles.today]}
     >
@@ -35,7 +36,7 @@ export const MonthDays = memo(function MonthDays({ month, doses }: Props) {
       ) : (
         <DayLine view={view} />
       )}
-    </Touchable>
+    </SymbolicTouchable>
   ));
   if (!fitsCells) return <ListBox>{items}</ListBox>;
 
@@ -57,6 +58,7 @@ export const MonthDays = memo(function MonthDays({ month, doses }: Props) {
 });
 
 const useStyles = themed((colours) => ({
+  cellContent: { flexGrow: 1, alignItems: 'center' },
   grid: {
     flexDirection: 'row',
     flexWrap: 'wrap',

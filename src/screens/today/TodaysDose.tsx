@@ -13,7 +13,7 @@ import { StateMark } from '../../ui/StateMark';
 import { Tablets } from '../../ui/Tablets';
 import { Hint, Text } from '../../ui/Text';
 import { RADIUS, SPACE } from '../../ui/theme';
-import { Touchable } from '../../ui/Touchable';
+import { SymbolicTouchable } from '../../ui/Touchable';
 import { useRoutes } from '../routes';
 import { useAppState, useProfile, useToday } from '../shared/store';
 import { useConfirming } from '../shared/useConfirming';
@@ -71,7 +71,7 @@ function DoseCard({ dose, shown }: DoseProps) {
   const stateColour = isPending ? 'onAccent' : 'accent';
   const medicineLine = <Hint>{shown.unit === 'tablet' ? f.medicine(dose) : dose.drug}</Hint>;
   return (
-    <Touchable
+    <SymbolicTouchable
       testID="today-dose"
       label={[dose.drug, f.spokenAmount(shown), amountDetail, stateText, stateDetail]
         .filter(Boolean)
@@ -105,7 +105,7 @@ function DoseCard({ dose, shown }: DoseProps) {
       </Row>
       {/* With large text this line comes last, so that the state is visible without scrolling. */}
       {largeText && <View style={styles.amount}>{medicineLine}</View>}
-    </Touchable>
+    </SymbolicTouchable>
   );
 }
 
