@@ -5,7 +5,7 @@ import { View } from 'react-native';
 
 import { IconButton } from './Button';
 import { useEnvironment } from './environment';
-import { Row } from './layout';
+import { Column, Row } from './layout';
 
 type Props = {
   label: string;
@@ -17,10 +17,10 @@ type Props = {
 };
 
 export function Stepper({ label, next, spoken, onChange, children }: Props) {
-  const { device, wording } = useEnvironment();
+  const { device, wording, largeText } = useEnvironment();
   const { increase, decrease } = wording.t.common;
 
-  function button(direction: 1 | -1) {
+  function renderButton(direction: 1 | -1) {
     const value = next(direction);
     return (
       <IconButton
@@ -37,11 +37,23 @@ export function Stepper({ label, next, spoken, onChange, children }: Props) {
     );
   }
 
+  // Between the buttons, a large "comprimidos" would break in the middle.
+  if (largeText) {
+    return (
+      <Column gap="xs">
+        {children}
+        <Row gap="xl" style={{ justifyContent: 'center' }}>
+          {renderButton(-1)}
+          {renderButton(1)}
+        </Row>
+      </Column>
+    );
+  }
   return (
     <Row gap="xs">
-      {button(-1)}
+      {renderButton(-1)}
       <View style={{ flex: 1 }}>{children}</View>
-      {button(1)}
+      {renderButton(1)}
     </Row>
   );
 }

@@ -46,6 +46,7 @@ export function Choice<Value>({
   const styles = useStyles();
   const chips = (
     <Row
+      gap={options.some(({ short }) => short) ? 'xs' : 's'}
       wraps={!isVertical}
       role="radiogroup"
       aria-label={label}
@@ -92,7 +93,7 @@ const useStyles = themed((colours) => ({
     alignItems: 'center',
     justifyContent: 'center',
     gap: SPACE.xs,
-    paddingHorizontal: SPACE.s,
+    paddingHorizontal: 6,
     paddingVertical: SPACE.xs,
     borderWidth: 1,
     borderRadius: RADIUS,

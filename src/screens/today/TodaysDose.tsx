@@ -41,6 +41,7 @@ type DoseProps = { dose: Dose; shown: ShownAmount };
 
 function LargeAmount({ dose, shown }: DoseProps) {
   const { f } = useWording();
+  const { width, largeText } = useEnvironment();
   if (shown.outdated || shown.value === 0) {
     return <Text variant={shown.outdated ? 'title' : 'display'}>{f.amount(shown)}</Text>;
   }
@@ -50,7 +51,10 @@ function LargeAmount({ dose, shown }: DoseProps) {
         <Text variant="display">{f.figure(shown)}</Text>
         <Text variant="title">{` ${f.unitWord(shown)}`}</Text>
       </Row>
-      <Tablets count={getDrawnTabletCount(dose, shown)} />
+      <Tablets
+        count={getDrawnTabletCount(dose, shown)}
+        zoom={width < 360 && !largeText ? 0.75 : 1}
+      />
     </Row>
   );
 }
