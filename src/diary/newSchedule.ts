@@ -75,6 +75,21 @@ export function comparedThrough(draft: Period, { schedules, doses }: PlanAhead, 
     .reduce(later, later(ownReach, doses.at(-1)?.date ?? ownReach));
 }
 
+/**
+ * Beside an older schedule with no end, `schedule` ends with the last gap that it fills. Left open,
+ * it would take over beyond `generatedThrough` if the older one ended.
+ */
+function limitToGaps(
+  schedule: Schedule,
+  olderOpenEnded: Schedule | undefined,
+  doses: readonly Dose[],
+): Schedule {
+  const lastDose = doses.at(-1);
+  if (schedule.endDate !== null || !olderOpenEnded || !lastDose) return schedule;
+  const endDate = later(lastDose.date, addDays(olderOpenEnded.startDate, -1));
+  return { ...schedule, endDate, generatedThrough: endDate };
+}
+
 export function applySchedule(
   draft: ScheduleDraft,
   answers: ScheduleAnswers,
@@ -119,6 +134,7 @@ export function applySchedule(
     doses.push(dose);
   }
 
+  const olderOpenEnded = ahead.schedules.find((older) => older.endDate === null);
   const endsOthers = replacing && (endDate === null || endDate >= now.day);
   const endedPlans = endsOthers ? ahead.schedules.filter((older) => overlap(older, schedule)) : [];
   const afterEnd = ahead.doses.filter((dose) => holdsDose(dose) && !covers(schedule, dose.date));
@@ -129,10 +145,13 @@ export function applySchedule(
     change: {
       removedSchedules: ended.removedSchedules,
       removedDoses: unplanned.removedDoses,
-      schedules: [...ended.schedules, schedule],
+      schedules: [
+        ...ended.schedules,
+        replacing ? schedule : limitToGaps(schedule, olderOpenEnded, doses),
+      ],
       doses: [...doses, ...unplanned.doses],
     },
-    applied: replacing || doses.length > 0,
+    applied: replacing || doses.length > 0 || (endDate === null && !olderOpenEnded),
     differences: [...differences, ...[...dropped].map((old) => ({ old, next: null }))],
     keptSkips,
     endedPlans,

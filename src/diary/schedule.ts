@@ -107,9 +107,10 @@ export const unconfirmedOf = (schedules: readonly Schedule[], doses: readonly Do
 /** The schedules that reach a day, oldest first, and every record from that day on. */
 export type PlanAhead = { schedules: readonly Schedule[]; doses: readonly Dose[] };
 
-/** Also stops any schedule that was only filling this one's gaps, or it would take over. */
+/** Also stops the newer overlapping schedules, which only fill the gaps of `schedule`. */
 export function stopSchedule(schedule: Schedule, from: Day, ahead: PlanAhead, now: Now): Change {
-  const stopped = ahead.schedules.filter((other) => overlap(other, schedule));
+  const index = ahead.schedules.findIndex(({ id }) => id === schedule.id);
+  const stopped = ahead.schedules.slice(index).filter((other) => overlap(other, schedule));
   return {
     ...endSchedules(stopped, from),
     ...unplanDoses(unconfirmedOf(stopped, ahead.doses), now),

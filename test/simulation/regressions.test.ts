@@ -1,0 +1,59 @@
+import { deleteDose } from '../../src/store/doses';
+import { savePause } from '../../src/store/pause';
+import { changeSettings, saveMedicineSwitch } from '../../src/store/profile';
+import { stopPlan } from '../../src/store/schedules';
+import { createPatientWithPlan, patient, stored } from '../support/patient';
+import { CSV_HEADER, importCsv } from '../support/transfer';
+
+const LONG_PAUSE = { from: '2027-03-04', to: '2027-06-30', reason: null };
+
+test('stopping a plan saved with "keep existing" leaves the older plan untouched', async () => {
+  const app = await patient();
+  await app.plan([1], { from: '2027-03-12' });
+  const { schedules } = await app.plan([2], { to: '2027-03-20', existing: 'keep' });
+  await stopPlan(app.store, schedules[0].id, '2027-03-08');
+  expect(await app.amountsFrom('2027-03-11', 2)).toEqual(['No dose', '1 tablet']);
+});
+
+describe('a plan with no end that only filled a gap does not take over months later', () => {
+  let app;
+  beforeEach(async () => {
+    app = await createPatientWithPlan();
+    await deleteDose(app.store, '2027-03-20');
+    await changeSettings(app.store, { unit: 'mg' });
+    await app.plan([10], { from: '2027-03-20', existing: 'keep' });
+  });
+
+  test('when the older plan is replaced by a short one', async () => {
+    await app.plan([3], { to: '2027-03-10' });
+    expect(await app.amountOn('2027-09-01')).toBe('No dose');
+  });
+
+  test('when new tablets end the older plan', async () => {
+    await saveMedicineSwitch(app.store, { drug: 'Warfarin', unit: 'mg', strength: stored(2) });
+    expect(await app.amountOn('2027-09-01')).toBe('No dose');
+  });
+});
+
+test('"keep existing" applies a plan whose first free day is more than 90 days ahead', async () => {
+  const app = await patient();
+  await savePause(app.store, LONG_PAUSE);
+  await app.plan([2], { existing: 'keep' });
+  expect(await app.amountsFrom('2027-06-30', 2)).toEqual(['Skip', '2 tablets']);
+});
+
+test('during a pause of more than 90 days, the app still asks to be opened', async () => {
+  const app = await createPatientWithPlan();
+  await savePause(app.store, LONG_PAUSE);
+  expect(await app.listPending('window')).toHaveLength(2);
+});
+
+test('tablets of unknown strength imported over a Skip get no strength', async () => {
+  const app = await patient();
+  await app.enter('2027-03-01', 0);
+  await importCsv(app, `${CSV_HEADER}\n2027-03-01,4,tablet,,`, {
+    overwriteDuplicates: true,
+    answers: { strength: null },
+  });
+  expect(await app.dose('2027-03-01')).toMatchObject({ amount: stored(4), strength: null });
+});
