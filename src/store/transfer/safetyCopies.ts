@@ -51,7 +51,13 @@ export async function writeSafetyCopy(
   const copies = await listSafetyCopies(files);
   const sequenceNumber = (copies[0]?.sequenceNumber ?? 0) + 1;
   const name = `${sequenceNumber}_${now.day}_${now.time.replace(':', '')}_${reason}.json`;
-  await files.safetyCopies.write(name, serializeBackup(diary, now));
+  try {
+    await files.safetyCopies.write(name, serializeBackup(diary, now));
+  } catch (error) {
+    // A truncated file would count as the latest copy and evict a readable one.
+    await Promise.allSettled([files.safetyCopies.remove(name)]);
+    throw error;
+  }
 
   const undoCopyName = store.state.getState().housekeeping.undo?.copy;
   const evictedCopies = copies

@@ -1,0 +1,189 @@
+import * as doses from '../../src/store/doses';
+import { dismissPlanPrompt, eraseAllData } from '../../src/store/maintenance';
+import { savePause, saveResume } from '../../src/store/pause';
+import * as profile from '../../src/store/profile';
+import { deleteReading, setNextCheck } from '../../src/store/readings';
+import { handleReminderResponse } from '../../src/store/reminders/actions';
+import { saveReportOptions } from '../../src/store/report';
+import { stopPlan } from '../../src/store/schedules';
+import { saveBackup } from '../../src/store/transfer/exportFiles';
+import { readSafetyCopy, undoTransfer } from '../../src/store/transfer/restore';
+import { writeWeeklyCopyIfDue } from '../../src/store/transfer/safetyCopies';
+import { createPatientWithPlan, openApp, patient } from '../support/patient';
+import { createBackupText, CSV_HEADER, importCsv, restoreText } from '../support/transfer';
+import { dumpTables } from './dumpTables';
+import { INJECTED_MESSAGE, runWithFailure } from './injectFailure';
+
+const TODAY = '2027-03-04';
+const TAKEN_DATE = '2027-03-02';
+const PAUSE = { from: '2027-03-10', to: '2027-03-12', reason: 'Surgery' };
+const NEW_MEDICINE = { drug: 'Sintrom', unit: 'tablet', strength: 40_000 };
+const CSV = `${CSV_HEADER}\n2027-02-01,5,mg,2.1,\n2027-03-03,3,mg,3.4,Cold\n${TODAY},,,2.9,`;
+
+/** A diary with every kind of record, a delivered reminder and a restore that can be undone. */
+async function createFullDiary() {
+  const app = await patient({ settings: { reminderShowsAmount: true } });
+  await app.plan([1, 0.5], { from: '2027-03-01', to: '2027-03-12' });
+  app.olderBackupText = await createBackupText(app);
+  await doses.confirmDose(app.store, TAKEN_DATE, { day: TAKEN_DATE, time: '18:00' });
+  await savePause(app.store, PAUSE);
+  await app.addInr('2027-03-03', 2.5, { nextCheck: TODAY });
+  await restoreText(app, await createBackupText(app));
+  await app.returnAt(`${TODAY}T18:04Z`);
+  await app.store.reminders.waitUntilIdle();
+  return app;
+}
+
+const answerReminder = ({ store, device }, action) =>
+  handleReminderResponse(store, { ...device.reminders.arrived.at(-1), action });
+
+const WRITES = [
+  ['setup', ({ store }) => profile.completeSetup(store, NEW_MEDICINE), openApp],
+  ['confirming a dose', ({ store }) => doses.confirmDose(store, TODAY)],
+  [
+    'editing a time',
+    ({ store }) => doses.editTakenTime(store, TAKEN_DATE, { day: TAKEN_DATE, time: '19:00' }),
+  ],
+  ['undoing a dose', ({ store }) => doses.undoDose(store, TAKEN_DATE)],
+  [
+    'settling doses',
+    ({ store }) => doses.settleDoses(store, ['2027-03-01', '2027-03-03'], 'taken'),
+  ],
+  ['entering a distant dose', (app) => app.enter('2027-08-01', 2), createPatientWithPlan],
+  ['moving a dose', (app) => app.enter('2027-02-20', 2, { from: TAKEN_DATE })],
+  ['deleting a dose', ({ store }) => doses.deleteDose(store, TODAY)],
+  [
+    'recording a different amount',
+    (app) => doses.saveTakenAmount(app.store, TODAY, app.quantity(2)),
+  ],
+  ['replacing a plan', (app) => app.plan([2], { to: '2027-03-06' })],
+  ['adding to a plan', (app) => app.plan([2], { from: '2027-02-20', to: TODAY, existing: 'keep' })],
+  ['stopping a plan', ({ store, state }) => stopPlan(store, state.overview.schedules[0].id, TODAY)],
+  ['pausing', ({ store }) => savePause(store, { ...PAUSE, from: TODAY })],
+  ['removing a pause', ({ store }) => saveResume(store, PAUSE)],
+  ['adding a reading', (app) => app.addInr(TODAY, 3.1, { nextCheck: '2027-04-01' })],
+  ['deleting a reading', ({ store, state }) => deleteReading(store, state.overview.lastReading.id)],
+  ['moving the check', ({ store }) => setNextCheck(store, '2027-04-01')],
+  ['changing a setting', ({ store }) => profile.changeSettings(store, { reminderTime: '20:00' })],
+  ['switching medicine', ({ store }) => profile.saveMedicineSwitch(store, NEW_MEDICINE)],
+  ['correcting the medicine', ({ store }) => profile.saveMedicineCorrection(store, NEW_MEDICINE)],
+  [
+    'saving report options',
+    ({ store }) =>
+      saveReportOptions(store, {
+        periodDays: 30,
+        periodEnd: null,
+        sections: ['doses'],
+        headerName: null,
+      }),
+  ],
+  ['Taken on a notification', (app) => answerReminder(app, 'taken')],
+  ['snoozing a notification', (app) => answerReminder(app, 'snooze')],
+  ['importing', (app) => importCsv(app, CSV, { overwriteDuplicates: true })],
+  ['restoring', (app) => restoreText(app, app.olderBackupText)],
+  ['undoing a restore', ({ store }) => undoTransfer(store)],
+  ['dismissing the plan prompt', ({ store }) => dismissPlanPrompt(store)],
+  ['saving a backup', ({ store }) => saveBackup(store)],
+  ['erasing all data', ({ store }) => eraseAllData(store)],
+];
+
+/** Makes every attempt at a write generate the same ids. */
+function resetIds(device) {
+  let idCount = 0;
+  device.newId = () => `id-${++idCount}`;
+}
+
+const getDiaryState = ({ state: { phase, profile, overview, housekeeping } }) => ({
+  phase,
+  profile,
+  overview,
+  housekeeping,
+});
+
+async function expectStoredState(app, expectedTables, failedOperation) {
+  const expected = { failedOperation, ...expectedTables };
+  expect({ failedOperation, ...dumpTables(app.device) }).toEqual(expected);
+  const restarted = await openApp({ device: app.device });
+  await restarted.store.reminders.waitUntilIdle();
+  expect({ failedOperation, ...dumpTables(app.device) }).toEqual(expected);
+  expect(getDiaryState(app)).toEqual(getDiaryState(restarted));
+}
+
+async function expectReadableSafetyCopies({ store, device }) {
+  for (const name of device.files.kept.keys()) {
+    await expect(readSafetyCopy(store, name)).resolves.toHaveProperty('diary');
+  }
+}
+
+/** Fails each operation of `write` in turn. A rejected write is retried on the same store. */
+async function expectAtomicWrite(write, { createApp = createFullDiary, rollsBack = false } = {}) {
+  async function prepareApp() {
+    const app = await createApp();
+    await app.store.reminders.waitUntilIdle();
+    resetIds(app.device);
+    return app;
+  }
+  const reference = await prepareApp();
+  const oldTables = dumpTables(reference.device);
+  const oldCopies = new Map(reference.device.files.kept);
+  await write(reference);
+  const newTables = dumpTables(reference.device);
+  expect(newTables).not.toEqual(oldTables);
+
+  let app = await prepareApp();
+  let rejectionCount = 0;
+  for (let failureIndex = 0; ; failureIndex++) {
+    resetIds(app.device);
+    app.device.files.kept = new Map(oldCopies);
+    const { error, failedOperation } = await runWithFailure(app, { failureIndex, rollsBack }, () =>
+      write(app),
+    );
+    await expectStoredState(app, error ? oldTables : newTables, failedOperation);
+    await expectReadableSafetyCopies(app);
+    if (error) {
+      expect(error.message).toBe(INJECTED_MESSAGE);
+      rejectionCount++;
+    } else if (failedOperation) {
+      // Only the reminder sync runs after the commit, and its failure is shown as a banner.
+      expect(app.state.reminderProblem).toBe(app.state.profile && 'failed');
+      app = await prepareApp();
+    } else {
+      break;
+    }
+  }
+  expect(rejectionCount).toBeGreaterThan(2);
+}
+
+for (const [name, write, createApp] of WRITES) {
+  test(`${name} either rejects and saves nothing, or resolves and saves everything`, () =>
+    expectAtomicWrite(write, { createApp }));
+}
+
+test('a write that SQLite has rolled back by itself rejects with the original error', () =>
+  expectAtomicWrite((app) => importCsv(app, CSV), { rollsBack: true }));
+
+test('a distant month that fails to load at any operation has all its doses on the next attempt', async () => {
+  for (let failureIndex = 0; ; failureIndex++) {
+    const app = await createPatientWithPlan();
+    await app.store.reminders.waitUntilIdle();
+    const readJuly = () => doses.readMonth(app.store, '2027-07-01');
+    const { error, failedOperation } = await runWithFailure(app, { failureIndex }, readJuly);
+    expect((await readJuly()).doses).toHaveLength(31);
+    if (!failedOperation) break;
+    expect(error.message).toBe(INJECTED_MESSAGE);
+  }
+});
+
+test('a weekly copy that fails at any operation is reported and leaves no truncated file', async () => {
+  const app = await createPatientWithPlan();
+  for (let failureIndex = 0; ; failureIndex++) {
+    await app.restart();
+    await app.store.reminders.waitUntilIdle();
+    const { failedOperation } = await runWithFailure(app, { failureIndex }, () =>
+      writeWeeklyCopyIfDue(app.store),
+    );
+    expect(app.state.hasSafetyCopyFailed).toBe(failedOperation !== null);
+    expect(app.device.files.kept.size).toBe(failedOperation ? 0 : 1);
+    if (!failedOperation) break;
+  }
+});

@@ -1,0 +1,77 @@
+import { writeFileSync } from 'node:fs';
+
+import { setUpTempDirectory } from '../support/tempDirectory';
+import { CSV_HEADER } from '../support/transfer';
+import { runChild } from './runChild';
+
+const MAX_FILE_BYTES = 20 * 1024 * 1024;
+const ROW = '2027-03-01,5,mg,2.5,';
+const CSV_START = `${CSV_HEADER}\n${ROW}`;
+
+const PROFILE = JSON.stringify({
+  drugName: 'Warfarin',
+  unit: 'mg',
+  targetLow: 2,
+  targetHigh: 3,
+  reminderEnabled: true,
+  reminderTime: '18:00',
+  checkReminderEnabled: true,
+  timezone: 'UTC',
+});
+
+const resolveTempPath = setUpTempDirectory();
+
+/** Repeats `text` to just under the size limit. */
+const fillFile = (text) => text.repeat((MAX_FILE_BYTES - 1000) / text.length);
+
+const createBackup = (dosesJson) =>
+  `{"version":1,"profile":${PROFILE},"doses":[${dosesJson}],"schedules":[],"readings":[],"appointments":[]}`;
+
+function readInChild(fileKind, text) {
+  const path = resolveTempPath('input');
+  writeFileSync(path, text);
+  const { status, stdout, stderr } = runChild('largeFiles.child.ts', fileKind, path);
+  expect({ status, stderr }).toEqual({ status: 0, stderr: '' });
+  return stdout;
+}
+
+describe('with a 256 MB heap', () => {
+  test.each([
+    ['of more than 20 MB', 'tooLarge', () => CSV_START.padEnd(MAX_FILE_BYTES + 1)],
+    ['of 100,001 rows', 'tooManyRows', () => CSV_HEADER + `\n${ROW}`.repeat(100_001)],
+    ['of millions of CRLF lines', 'tooManyRows', () => CSV_START + fillFile('a\r\n')],
+    [
+      'of 100,000 long rows',
+      'accepted',
+      () => CSV_HEADER + `\n${ROW.padEnd(200, 'a')}`.repeat(100_000),
+    ],
+    ['of one huge line', 'noRows', () => fillFile('a')],
+    ['with millions of delimiters', 'extraCell', () => CSV_START + fillFile('ab,')],
+    [
+      'with millions of digits in a dose',
+      'amountUnreadable',
+      () => CSV_START.replace(',5', `,${fillFile('1')}`),
+    ],
+    [
+      'with millions of words in a unit',
+      'unitInvalid',
+      () => CSV_START.replace('mg', fillFile('ab ')),
+    ],
+  ])('a CSV file %s gives %s', (_name, expected, createText) => {
+    expect(readInChild('csv', createText())).toBe(expected);
+  });
+
+  test.each([
+    ['of more than 20 MB', 'tooLarge', () => createBackup('').padEnd(MAX_FILE_BYTES + 1)],
+    ['of exactly 20 MB', 'accepted', () => createBackup('').padEnd(MAX_FILE_BYTES)],
+    ['of millions of records', 'tooManyRows', () => createBackup(`${fillFile('0,')}0`)],
+    ['nested millions of levels deep', 'tooManyRows', () => fillFile('[{"a":')],
+    [
+      'with a dose nested 250,000 levels deep',
+      'invalidField',
+      () => createBackup('['.repeat(250_000) + ']'.repeat(250_000)),
+    ],
+  ])('a backup %s gives %s', (_name, expected, createText) => {
+    expect(readInChild('backup', createText())).toBe(expected);
+  });
+});
