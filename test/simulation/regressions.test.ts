@@ -1,4 +1,4 @@
-import { deleteDose } from '../../src/store/doses';
+import { confirmDose, deleteDose, settleDoses } from '../../src/store/doses';
 import { savePause } from '../../src/store/pause';
 import { changeSettings, saveMedicineSwitch } from '../../src/store/profile';
 import { stopPlan } from '../../src/store/schedules';
@@ -56,4 +56,14 @@ test('tablets of unknown strength imported over a Skip get no strength', async (
     answers: { strength: null },
   });
   expect(await app.dose('2027-03-01')).toMatchObject({ amount: stored(4), strength: null });
+});
+
+test('a later day taken with no time does not hide a dose taken within twelve hours', async () => {
+  const app = await patient({ now: '2027-03-04T22:00Z', zone: 'Australia/Sydney' });
+  await app.plan([1], { from: '2027-03-03' });
+  await settleDoses(app.store, ['2027-03-05'], 'taken');
+  await app.returnAt('2027-03-04T23:00Z', 'America/Los_Angeles');
+  await confirmDose(app.store, '2027-03-03');
+  const [reminder] = await app.listPending('dose_2027-03-04');
+  expect(reminder.body).toContain('You recorded a dose at 15:00');
 });

@@ -26,7 +26,7 @@ const step = chooseWeighted(
   ]),
 );
 
-const scenario = fc.noBias(
+export const arbitraryScenario = fc.noBias(
   createRecord({
     // Each is shortly before a daylight saving transition or a leap day.
     startDate: fc.constantFrom(
@@ -70,7 +70,7 @@ async function runAction(model, app, kind, input) {
   return 'applied';
 }
 
-async function runScenario({ startDate, steps, ...options }, onAction) {
+export async function runScenario({ startDate, steps, ...options }, onAction) {
   const app = await openApp({ now: `${startDate}T12:00:07Z`, zone: options.zone });
   const model = createModel(app.device.time.epochMs, options.zone);
   let takenDates = [];
@@ -98,10 +98,3 @@ async function runScenario({ startDate, steps, ...options }, onAction) {
   }
   await checkBackupRoundTrip(model, app);
 }
-
-/** Rejects with the shrunk scenario on a violation. `parameters` are those of `fc.assert`. */
-export const runSimulation = (parameters, onAction) =>
-  fc.assert(
-    fc.asyncProperty(scenario, (value) => runScenario(value, onAction)),
-    parameters,
-  );

@@ -5,7 +5,7 @@ import { once } from 'node:events';
 import { inspect } from 'node:util';
 
 import { ACTIONS } from './actions';
-import { runSimulation } from './scenario';
+import { runSimulation } from './runSimulation';
 
 const MIN_ACTION_COUNT = 200_000;
 const MIN_COUNT_PER_KIND = 1000;
@@ -20,8 +20,7 @@ async function runBatch(seed) {
     );
     return { actions };
   } catch (error) {
-    // `actions` now includes the reruns made while shrinking, so none are counted.
-    return { actions: [], violation: inspect(error) };
+    return { actions, violation: inspect(error) };
   }
 }
 
