@@ -3,7 +3,7 @@ import { savePause } from '../../src/store/pause';
 import { changeSettings, saveMedicineSwitch } from '../../src/store/profile';
 import { stopPlan } from '../../src/store/schedules';
 import { createPatientWithPlan, patient, stored } from '../support/patient';
-import { CSV_HEADER, importCsv } from '../support/transfer';
+import { createBackupText, CSV_HEADER, importCsv, restoreText } from '../support/transfer';
 
 const LONG_PAUSE = { from: '2027-03-04', to: '2027-06-30', reason: null };
 
@@ -66,4 +66,16 @@ test('a later day taken with no time does not hide a dose taken within twelve ho
   await confirmDose(app.store, '2027-03-03');
   const [reminder] = await app.listPending('dose_2027-03-04');
   expect(reminder.body).toContain('You recorded a dose at 15:00');
+});
+
+test.each([
+  ['2027-03-06T11:59Z', 'Taken at 12:00'],
+  ['2027-03-06T12:01Z', 'Missed'],
+])('a restore at %s leaves a dose taken at noon on 4 March as %s', async (now, expected) => {
+  const app = await createPatientWithPlan();
+  const backupText = await createBackupText(app);
+  await confirmDose(app.store, '2027-03-04');
+  await app.returnAt(now);
+  await restoreText(app, backupText);
+  expect(await app.stateOn('2027-03-04')).toBe(expected);
 });
