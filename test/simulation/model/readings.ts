@@ -2,7 +2,7 @@ import { DAY_MS, editInstant } from './calendar';
 import { requireThat } from './state';
 
 /** A reading with no time counts as measured at noon UTC. */
-export const getMeasuredMs = ({ day, measuredAt }) => measuredAt?.epochMs ?? (day + 0.5) * DAY_MS;
+const getMeasuredMs = ({ day, measuredAt }) => measuredAt?.epochMs ?? (day + 0.5) * DAY_MS;
 
 export const sortReadings = (readings) =>
   readings.toSorted((a, b) => getMeasuredMs(a) - getMeasuredMs(b));
