@@ -69,8 +69,16 @@ export const isDoubleTap = (dose: Dose | undefined, epochMs: number): boolean =>
 export const mayMeanYesterday = (yesterdays: Dose | undefined, now: Now): boolean =>
   now.time < NIGHT_ENDS && !!yesterdays && doseState(yesterdays, now.day) === 'missed';
 
-/** Goes by the time taken, unless a later day was confirmed with no time. */
-export function lastTakenOf(byTime: Dose | undefined, byDay: Dose | undefined): Dose | undefined {
+/**
+ * Goes by the time taken, unless a later day was confirmed with no time. A time within twelve hours
+ * of `epochMs` always wins, because the double-dose warnings read the result.
+ */
+export function lastTakenOf(
+  byTime: Dose | undefined,
+  byDay: Dose | undefined,
+  epochMs: number,
+): Dose | undefined {
   if (!byTime?.takenAt) return byDay;
+  if (takenRecently(byTime, epochMs)) return byTime;
   return byDay?.takenAt === null && byDay.date > dayOfInstant(byTime.takenAt) ? byDay : byTime;
 }

@@ -1,8 +1,7 @@
 import { addDays, byDate, type Day, isDay } from './day';
 import { holdsDose, isDue } from './dose';
 import { memoize } from './memoize';
-import type { Check, Dose, Housekeeping, Settings } from './model';
-import type { Period } from './schedule';
+import type { Check, Dose, Housekeeping, Schedule, Settings } from './model';
 import {
   epochOf,
   type Instant,
@@ -57,7 +56,7 @@ export type ReminderPlanInput = {
   /** From yesterday through the day after the window, plus the next due dose beyond that. */
   doses: readonly Dose[];
   /** The schedules that end yesterday or later. */
-  schedules: readonly Period[];
+  schedules: readonly Pick<Schedule, 'endDate' | 'cycle'>[];
   check: Check | undefined;
   snoozes: Housekeeping['snoozes'];
   testAt: Instant | null;
@@ -92,12 +91,16 @@ function planDailyReminders(
   });
   const windowEnd = getWindowEnd(profile.reminderTime, now);
   const dueDates = doses.filter(isDue).map(({ date }) => date);
+  // After a long pause, the next dose of a schedule with no end may not be generated yet.
+  const hasOpenEndedDoses = schedules.some(
+    ({ endDate, cycle }) => endDate === null && cycle.some((amount) => amount > 0),
+  );
   const reminders = dueDates
     .filter((date) => date <= windowEnd)
     .map((date) => createReminder('dose', date));
 
   // Only a running app can extend the window, so these two ask the patient to open it.
-  if (dueDates.some((date) => date > windowEnd)) {
+  if (hasOpenEndedDoses || dueDates.some((date) => date > windowEnd)) {
     const warningDate = addDays(windowEnd, -EXPIRY_WARNING_DAYS);
     reminders.push(createReminder('windowExpiring', warningDate, EXPIRY_WARNING_TIME));
     reminders.push(createReminder('windowExpired', addDays(windowEnd, 1)));

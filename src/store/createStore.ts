@@ -107,6 +107,14 @@ export function createAppStore(device: Device): AppStore {
     void reminders.sync('foreground');
   }
 
+  /** A failed write, as on a full disk, does not make the diary unreadable. */
+  async function openWithoutSaving(error: unknown) {
+    if (isCorruptionError(error)) throw error;
+    const overview = await readOverview(connection, readClock());
+    const wording = await wordingOf(state.getState().profile);
+    state.setState({ overview, wording, phase: 'open', stale: true });
+  }
+
   async function open() {
     try {
       await prepareDatabase(connection);
@@ -115,7 +123,7 @@ export function createAppStore(device: Device): AppStore {
         throw new Error('The database has no profile although safety copies exist');
       }
       state.setState({ profile, housekeeping: await query.housekeeping(connection) });
-      await catchUp();
+      await catchUp().catch(openWithoutSaving);
     } catch (error) {
       const phase = error instanceof NewerDatabase ? 'newer' : 'damaged';
       state.setState({ phase, profile: null, wording: await wordingOf(null) });

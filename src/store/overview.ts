@@ -21,7 +21,7 @@ export type Overview = {
 
 export const EMPTY_OVERVIEW: Overview = { doses: [], missed: [], schedules: [] };
 
-export async function readOverview(db: Db, { day, instant }: Now): Promise<Overview> {
+export async function readOverview(db: Db, { day, instant, epochMs }: Now): Promise<Overview> {
   return {
     doses: await query.dosesIn(db, { from: addDays(day, -7), to: addDays(day, 7) }),
     missed: await query.missedDoses(db, day, 2),
@@ -31,6 +31,7 @@ export async function readOverview(db: Db, { day, instant }: Now): Promise<Overv
       await query.lastTakenByTime(db, instant),
       // Tomorrow's may be taken already, after a flight across the date line.
       await query.lastTakenByDay(db, addDays(day, 1)),
+      epochMs,
     ),
     lastReading: (await query.latestReadings(db, 1))[0],
     check: (await query.openChecks(db))[0],

@@ -16,6 +16,16 @@ const SAMPLE_LENGTH = 20_000;
 const SAMPLE_ROW_COUNT = 30;
 const MAX_COLUMN_COUNT = 200;
 
+/** Above `MAX_ROW_COUNT`, because a quoted cell can span lines. */
+const MAX_LINE_COUNT = 10 * MAX_ROW_COUNT;
+
+/** A global replace would allocate for each of millions of line breaks before any limit applied. */
+function normalizeLineBreaks(text: string): string {
+  const lines = text.split(/\r\n?/, MAX_LINE_COUNT);
+  if (lines.length === MAX_LINE_COUNT) throw new FileError('tooManyRows');
+  return lines.join('\n');
+}
+
 const isFilled = (cell: string) => cell.trim() !== '';
 
 function parseRows(text: string, config: Papa.ParseConfig) {
@@ -85,7 +95,7 @@ function createBlankHeader(rows: CsvRow[]): string[] {
 export function parseTable(fileText: string, zone: string): CsvTable {
   // UTF-16 without a byte-order mark is valid UTF-8 with a NUL in every second byte.
   if (fileText.includes('\0')) throw new FileError('notUtf8');
-  const normalizedText = fileText.replace(/\r\n?/g, '\n');
+  const normalizedText = normalizeLineBreaks(fileText);
   const declaredDelimiter = SEP_DIRECTIVE.exec(normalizedText)?.[1];
   const text = normalizedText.replace(SEP_DIRECTIVE, '');
   const { delimiter, headerRow } = detectLayout(

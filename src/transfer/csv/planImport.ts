@@ -68,9 +68,12 @@ function overwriteDose(old: Dose, incoming: Dose, hasStatus: boolean): Dose {
   if (old.outcome === 'taken' && actualQuantity(incoming)?.amount === 0)
     return { ...old, note, updatedAt };
 
-  const inheritsStrength = incoming.strength === null && sameSubstance(incoming.drug, old.drug);
+  const oldQuantity = actualQuantity(old);
+  // The strength stored with a Skip was never entered for an amount.
+  const inheritsStrength =
+    incoming.strength === null && !!oldQuantity?.amount && sameSubstance(incoming.drug, old.drug);
   const next = { ...incoming, strength: inheritsStrength ? old.strength : incoming.strength };
-  const [oldQuantity, nextQuantity] = [actualQuantity(old), actualQuantity(next)];
+  const nextQuantity = actualQuantity(next);
   const keepsAmounts =
     next.takenAmount === null &&
     oldQuantity &&

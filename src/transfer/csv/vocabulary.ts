@@ -5,7 +5,11 @@ import { fold } from '../../diary/drugs';
 
 const SEPARATORS = /[\s.,;:_*?!'’"°º/()[\]{}-]+/;
 
-export const splitWords = (text: string): string[] => fold(text).split(SEPARATORS).filter(Boolean);
+/** Far more than any term has. It bounds the memory that one huge cell can take. */
+const MAX_WORD_COUNT = 100;
+
+export const splitWords = (text: string): string[] =>
+  fold(text).split(SEPARATORS, MAX_WORD_COUNT).filter(Boolean);
 
 export const normalizeTerm = (text: string): string => splitWords(text).join('');
 
