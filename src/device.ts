@@ -1,6 +1,6 @@
-import type { HostInstance } from 'react-native';
 import type { EChartsCoreOption } from 'echarts/core';
 import type { ComponentType } from 'react';
+import type { HostInstance } from 'react-native';
 
 import type { Day } from './diary/day';
 import type { WallTime } from './diary/time';
@@ -131,6 +131,8 @@ export type Device = {
   ChartSurface: ComponentType<ChartSurfaceProps>;
   newId: () => string;
   locale: () => Locale;
+  /** Two taps within this time are one gesture. */
+  doubleTapTimeoutMs: number;
   textScale: () => number;
   /** The patient has come back to the app. */
   onForeground: (listener: () => void) => Unsubscribe;

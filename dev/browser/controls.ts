@@ -3,11 +3,19 @@ import { createStore } from 'zustand/vanilla';
 
 import type { Clock, ReminderBlock } from '../../src/device';
 
-type Controls = { clockShiftMs: number; textScale: number; blocks: ReminderBlock[] };
+type Controls = {
+  clockShiftMs: number;
+  textScale: number;
+  doubleTapTimeoutMs: number;
+  blocks: ReminderBlock[];
+};
 
 /** The stand-in phone's own settings. */
 export const controls = createStore<Controls>()(
-  persist((): Controls => ({ clockShiftMs: 0, textScale: 1, blocks: [] }), { name: 'controls' }),
+  persist(
+    (): Controls => ({ clockShiftMs: 0, textScale: 1, doubleTapTimeoutMs: 400, blocks: [] }),
+    { name: 'controls' },
+  ),
 );
 
 export const clock: Clock = {

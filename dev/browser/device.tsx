@@ -41,6 +41,7 @@ export const browserDevice: Device = {
       firstWeekday: 'getWeekInfo' in wanted ? wanted.getWeekInfo().firstDay : 1,
     };
   },
+  doubleTapTimeoutMs: controls.getState().doubleTapTimeoutMs,
   textScale: () => controls.getState().textScale,
   onForeground(listener) {
     const onVisible = () => document.hidden || listener();

@@ -51,6 +51,7 @@ export function createNodeDevice(connection = new DatabaseSync(':memory:')): Dev
     ChartSurface: throwUnsupported,
     newId: () => crypto.randomUUID(),
     locale: () => ({ languageTags: ['en-GB'], region: 'GB', uses24Hours: true, firstWeekday: 1 }),
+    doubleTapTimeoutMs: 0,
     textScale: () => 1,
     onForeground: throwUnsupported,
     toast: throwUnsupported,

@@ -1,6 +1,7 @@
 import { doseState, UNCONFIRMED, updated } from './dose';
-import type { Change, Dose } from './model';
+import type { Change, Dose, Schedule, Stamp } from './model';
 import { refuseUnless } from './refusal';
+import { scheduledDose } from './schedule';
 import {
   correctedInstant,
   dayOfInstant,
@@ -41,10 +42,26 @@ export function correctTime(dose: Dose | undefined, at: WallTime, now: Now): Cha
   return { doses: [updated(dose, { takenAt: statedTime(dose, at, now) }, now)] };
 }
 
-export function unconfirm(dose: Dose | undefined, now: Now): Change {
+/**
+ * `coveringSchedules` are those that cover the dose's date, oldest first. A new plan leaves a taken
+ * dose unchanged, so a dose that becomes due again takes the amount of the plan now in force.
+ */
+export function unconfirmDose(
+  dose: Dose | undefined,
+  coveringSchedules: Schedule[],
+  stamp: Stamp,
+): Change {
   refuseUnless(dose, 'noDose');
   if (dose.amount === null && dose.note === null) return { removedDoses: [dose.date] };
-  return { doses: [updated(dose, UNCONFIRMED, now)] };
+  const unconfirmed = updated(dose, UNCONFIRMED, stamp.now);
+  const [schedule] = coveringSchedules;
+  const isFromReplacedPlan =
+    dose.scheduleId !== null && coveringSchedules.every(({ id }) => id !== dose.scheduleId);
+  const needsNewAmount =
+    schedule && isFromReplacedPlan && dose.outcome !== 'unconfirmed' && dose.date >= stamp.now.day;
+  return {
+    doses: [needsNewAmount ? scheduledDose(schedule, dose.date, unconfirmed, stamp) : unconfirmed],
+  };
 }
 
 /** Marks days from memory, so with no time and no late flag. Days already answered stay. */

@@ -5,6 +5,7 @@ import { refuseBadAmount } from './limits';
 import type { Change, Dose, Quantity, RuleContext } from './model';
 import { refuseUnless } from './refusal';
 import { withAddition } from './text';
+import { dayOfInstant } from './time';
 
 export type DoseEdit = {
   /** The day of the record being edited, or null for a new one. */
@@ -20,7 +21,7 @@ export type DoseEdit = {
 /** The record being edited, and any other that is on the chosen day. */
 export type EditedDays = { original: Dose | undefined; occupant: Dose | undefined };
 
-export type DoseQuestion = 'changeTaken' | 'replaceOccupant' | 'wasTaken';
+export type DoseQuestion = 'move' | 'changeTaken' | 'replaceOccupant' | 'wasTaken';
 
 function entersPastDose(edit: DoseEdit, original: Dose | undefined, today: Day): boolean {
   const amount = edit.planned?.amount ?? original?.amount;
@@ -34,6 +35,7 @@ export function doseQuestions(edit: DoseEdit, days: EditedDays, today: Day): Dos
   const { original, occupant } = days;
   const changesDose = edit.planned !== null || (holdsDose(original) && edit.from !== edit.date);
   const questions: DoseQuestion[] = [];
+  if (holdsDose(original) && edit.from !== edit.date) questions.push('move');
   if (changesDose && original?.outcome === 'taken') questions.push('changeTaken');
   if (changesDose && holdsDose(occupant)) questions.push('replaceOccupant');
   if (entersPastDose(edit, original, today)) questions.push('wasTaken');
@@ -60,6 +62,10 @@ export function editDose(edit: DoseEdit, days: EditedDays, context: RuleContext)
   const { date, planned } = edit;
   const moves = original !== undefined && original.date !== date;
   refuseUnless(!moves || original.outcome === 'unconfirmed' || date <= now.day, 'futureDay');
+  refuseUnless(
+    !moves || !original.takenAt || dayOfInstant(original.takenAt) >= date,
+    'timeBeforeDose',
+  );
 
   const note = withAddition(occupant?.note ?? null, edit.note);
   const removedDoses = moves ? [original.date] : [];

@@ -1,6 +1,8 @@
+import { medicineOf } from './amount';
+import { byDate, type Day } from './day';
 import { isComing, unplanDoses, updated } from './dose';
 import { sameSubstance } from './drugs';
-import type { Change, Dose, Medicine, Profile, RuleContext } from './model';
+import type { Change, Diary, Dose, Medicine, Profile, RuleContext, Stamp } from './model';
 import { validateProfile } from './profile';
 import { endSchedules, type PlanAhead } from './schedule';
 
@@ -53,21 +55,59 @@ export function switchMedicine(
   };
 }
 
+/** `switchMedicine` for a diary that is not in the database yet. */
+export function applyMedicineSwitch(diary: Diary, next: Medicine, { now, newId }: Stamp): Diary {
+  const activeSchedules = diary.schedules.filter(
+    ({ endDate }) => endDate === null || endDate >= now.day,
+  );
+  const ahead = { doses: diary.doses, schedules: activeSchedules };
+  const { change } = switchMedicine(medicineOf(next), ahead, {
+    profile: diary.profile,
+    now,
+    newId,
+  });
+  const doses = byDate([...diary.doses, ...(change.doses ?? [])]);
+  const schedules = new Map(
+    [...diary.schedules, ...(change.schedules ?? [])].map((plan) => [plan.id, plan]),
+  );
+  for (const date of change.removedDoses ?? []) doses.delete(date);
+  for (const id of change.removedSchedules ?? []) schedules.delete(id);
+  return {
+    ...diary,
+    profile: change.profile ?? diary.profile,
+    doses: [...doses.values()],
+    schedules: [...schedules.values()],
+  };
+}
+
 /**
- * "I entered it wrong", or a first strength that also holds for the doses so far: every record
- * made with the profile's drug and strength gets the right ones, and keeps its amount.
+ * "I entered it wrong", or a first strength that also holds for the doses so far. Records with the
+ * profile's drug and strength get those of `next` and keep their amounts. Records from before a
+ * plan for other tablets belong to an earlier, separate entry, and are left unchanged.
  */
 export function correctMedicine(
   next: Medicine,
   history: PlanAhead,
   { profile, now }: RuleContext,
 ): Change {
-  const isMistaken = ({ drug, strength }: Medicine) =>
+  const matchesProfile = ({ drug, strength }: Medicine) =>
     drug === profile.drug && strength === profile.strength;
-  const right = { drug: next.drug, strength: next.strength };
+  const lastSwitchDay = history.schedules
+    .flatMap((plan) =>
+      plan.endDate && plan.endDate < now.day && !matchesProfile(plan) ? plan.endDate : [],
+    )
+    .sort()
+    .at(-1);
+  const needsCorrection = (record: Medicine, lastDay: Day | null) =>
+    matchesProfile(record) && (!lastDay || !lastSwitchDay || lastDay > lastSwitchDay);
+  const correction = { drug: next.drug, strength: next.strength };
   return {
     profile: profileWith(profile, next),
-    doses: history.doses.filter(isMistaken).map((dose) => updated(dose, right, now)),
-    schedules: history.schedules.filter(isMistaken).map((plan) => ({ ...plan, ...right })),
+    doses: history.doses
+      .filter((dose) => needsCorrection(dose, dose.date))
+      .map((dose) => updated(dose, correction, now)),
+    schedules: history.schedules
+      .filter((plan) => needsCorrection(plan, plan.endDate))
+      .map((plan) => ({ ...plan, ...correction })),
   };
 }

@@ -122,9 +122,11 @@ export function applySchedule(
       continue;
     }
     const was = old && plannedQuantity(old);
-    if (was && !replacing) continue;
+    // "None today" is an instruction about this day, so "keep existing" does not override it.
+    const isSkipped = draft.skipsFirstDay && day === startDate;
+    if (was && !replacing && !isSkipped) continue;
     let dose = scheduledDose(schedule, day, old, context);
-    if (draft.skipsFirstDay && day === startDate) dose = { ...dose, amount: 0, scheduleId: null };
+    if (isSkipped) dose = { ...dose, amount: 0, scheduleId: null };
     const next = plannedQuantity(dose);
     if (was && next && !sameQuantity(was, next)) differences.push({ old, next });
     if (day < now.day && dose.amount) {

@@ -1,4 +1,4 @@
-import { byDate, daysBetween, daysIn, type Span } from './day';
+import { byDate, daysBetween, daysIn, runsOf, type Span } from './day';
 import { isManualSkip, newDose, unplanDoses, updated } from './dose';
 import type { Change, Dose, RuleContext, Stamp } from './model';
 import { refuseFarDay, refuseUnless } from './refusal';
@@ -8,6 +8,10 @@ import { withAddition } from './text';
 export const MAX_PAUSE_DAYS = 366;
 
 export type Pause = Span & { reason: string | null };
+
+/** Returns the runs of manual Skips in `doses`, which must be sorted by date. */
+export const listPauses = (doses: readonly Dose[]): Span[] =>
+  runsOf(doses.filter(isManualSkip).map(({ date }) => date));
 
 export function validatePause({ from, to }: Span, { now }: Stamp): void {
   refuseUnless(from <= to, 'endBeforeStart');

@@ -16,6 +16,8 @@ export type ReportData = Pick<ReportPreset, 'sections' | 'headerName'> & {
   /** Starts a week before `trends.span`, for the total before the first reading. */
   doses: Dose[];
   plan: Schedule | undefined;
+  laterPlans: Schedule[];
+  pauses: Span[];
   check: Check | undefined;
 };
 

@@ -1,6 +1,6 @@
 import { type Measure, medicineOf, totalOf } from './amount';
 import { addDays, byDate, type Day, daysBetween, daysIn, earlier, later, weekOf } from './day';
-import { holdsDose, newDose, unplanDoses, updated } from './dose';
+import { holdsDose, isDue, newDose, unplanDoses, updated } from './dose';
 import type { Change, Dose, Medicine, Schedule, Stamp } from './model';
 import type { Now } from './time';
 
@@ -13,7 +13,7 @@ export const DAYS_AHEAD = 90;
 type Cycle = Pick<Schedule, 'startDate' | 'cycle'>;
 export type Period = Pick<Schedule, 'startDate' | 'endDate'>;
 
-export function amountOn({ startDate, cycle }: Cycle, day: Day): number {
+function amountOn({ startDate, cycle }: Cycle, day: Day): number {
   const amount = cycle.at(daysBetween(startDate, day) % cycle.length);
   if (amount === undefined) throw new Error('A schedule has an empty cycle');
   return amount;
@@ -108,13 +108,22 @@ export const unconfirmedOf = (schedules: readonly Schedule[], doses: readonly Do
 export type PlanAhead = { schedules: readonly Schedule[]; doses: readonly Dose[] };
 
 /** Also stops the newer overlapping schedules, which only fill the gaps of `schedule`. */
-export function stopSchedule(schedule: Schedule, from: Day, ahead: PlanAhead, now: Now): Change {
+export function planStop(
+  schedule: Schedule,
+  from: Day,
+  removesManualDoses: boolean,
+  ahead: PlanAhead,
+  now: Now,
+) {
   const index = ahead.schedules.findIndex(({ id }) => id === schedule.id);
   const stopped = ahead.schedules.slice(index).filter((other) => overlap(other, schedule));
-  return {
-    ...endSchedules(stopped, from),
-    ...unplanDoses(unconfirmedOf(stopped, ahead.doses), now),
-  };
+  const manualDoses = ahead.doses.filter((dose) => isDue(dose) && dose.scheduleId === null);
+  const removedDoses = [
+    ...unconfirmedOf(stopped, ahead.doses),
+    ...(removesManualDoses ? manualDoses : []),
+  ];
+  const change: Change = { ...endSchedules(stopped, from), ...unplanDoses(removedDoses, now) };
+  return { change, otherPlans: stopped.slice(1), manualDoses };
 }
 
 /** The schedule that gives today's dose, else the next to begin. */
@@ -126,8 +135,13 @@ export function currentPlan(schedules: readonly Schedule[], today: Day): Schedul
   );
 }
 
+export function listLaterPlans(schedules: readonly Schedule[], today: Day): Schedule[] {
+  const plan = currentPlan(schedules, today);
+  return schedules.filter((other) => other !== plan && other.startDate > today);
+}
+
 /** The last day of the unbroken run of schedules that covers a day. Null if none does or it has no end. */
-export function plannedUntil(schedules: readonly Schedule[], day: Day): Day | null {
+function plannedUntil(schedules: readonly Schedule[], day: Day): Day | null {
   const endDate = schedules.find((schedule) => covers(schedule, day))?.endDate;
   if (!endDate) return null;
   const next = addDays(endDate, 1);

@@ -1,5 +1,5 @@
 import { medicineOf, sameTablets } from './amount';
-import { addDays, type Day, daysIn, later, weekdayOf, weekOf } from './day';
+import { addDays, type Day, daysBetween, daysIn, later, weekdayOf, weekOf } from './day';
 import type { Medicine, Schedule } from './model';
 import type { ScheduleDraft } from './newSchedule';
 import { cycleFrom, type Period, WEEK } from './schedule';
@@ -44,6 +44,13 @@ function withCycle(sheet: Sheet, cycle: ScheduleDraft['cycle']): Sheet {
 export const withLength = (sheet: Sheet, length: number): Sheet =>
   withCycle({ ...sheet, length }, draftOf(sheet).cycle);
 
+/** Rotates the cycle, so that each amount stays on its dates. */
+export function moveStartDate(sheet: Sheet, startDate: Day): Sheet {
+  const { cycle } = draftOf(sheet);
+  const offset = daysBetween(sheet.startDate, startDate) % cycle.length;
+  return withCycle({ ...sheet, startDate }, [...cycle.slice(offset), ...cycle.slice(0, offset)]);
+}
+
 /** Empty, or continuing a plan, as long as that was made for the tablets now in use. */
 export function newSheet(current: Medicine, today: Day, plan?: Schedule): Sheet {
   const empty = {
@@ -57,7 +64,9 @@ export function newSheet(current: Medicine, today: Day, plan?: Schedule): Sheet 
   const startDate = later(today, plan.startDate);
   const cycle = cycleFrom(plan, startDate);
   const converted = cycle.map((amount) => amountIn({ ...medicineOf(plan), amount }, current));
-  const sheet = { ...empty, startDate, length: cycle.length };
+  // An end that is still ahead is kept, so that a short course does not become open-ended.
+  const endDate = plan.endDate && plan.endDate > today ? plan.endDate : null;
+  const sheet = { ...empty, startDate, endDate, length: cycle.length };
   return converted.includes(null)
     ? withCycle({ ...sheet, unit: plan.unit }, cycle)
     : withCycle(sheet, converted);

@@ -28,6 +28,7 @@ export function recordTakenAmount(
   date: Day,
   existing: Dose | undefined,
   taken: Quantity,
+  isJustTaken: boolean,
   context: RuleContext,
 ): Change {
   const { now, profile } = context;
@@ -39,7 +40,8 @@ export function recordTakenAmount(
   const dose = existing ?? newDose(date, taken, null, context);
   const amounts = convertToCommonUnit(dose, taken);
   const takenAmount = amounts.takenAmount === amounts.amount ? null : amounts.takenAmount;
-  // A past day is recorded from memory, so it gets no time.
-  const takenAt = dose.outcome !== 'taken' && date === now.day ? now.instant : dose.takenAt;
-  return { doses: [updated(dose, { ...amounts, takenAmount, outcome: 'taken', takenAt }, now)] };
+  // Unless `isJustTaken`, a taken dose keeps its time and a past day gets none.
+  const isTakenNow = isJustTaken || (dose.outcome !== 'taken' && date === now.day);
+  const time = isTakenNow && { takenAt: now.instant, late: date < now.day };
+  return { doses: [updated(dose, { ...amounts, ...time, takenAmount, outcome: 'taken' }, now)] };
 }

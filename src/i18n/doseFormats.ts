@@ -1,11 +1,14 @@
-import type { Day } from '../diary/day';
+import type { Day, Span } from '../diary/day';
 import { doseState, plannedQuantity } from '../diary/dose';
 import type { Dose, Medicine, Reading, Schedule } from '../diary/model';
+import { computeWeeklyTotal } from '../diary/schedule';
 import { showDose, showQuantity } from '../diary/shownAmount';
 import { dayOfInstant, type Instant, timeOfInstant } from '../diary/time';
 import type { AmountFormats } from './amountFormats';
 import type { DateFormats, DayStyle } from './dateFormats';
 import type { Catalogue } from './en';
+
+const MAX_LISTED_PAUSE_COUNT = 3;
 
 export function doseFormats(t: Catalogue, f: DateFormats & AmountFormats) {
   const instant = (at: Instant, style: DayStyle) =>
@@ -81,7 +84,22 @@ export function doseFormats(t: Catalogue, f: DateFormats & AmountFormats) {
       .filter(Boolean)
       .join(', ');
 
+  function describePlanExceptions(pauses: Span[], laterPlans: Schedule[]): string[] {
+    const pauseLines = pauses
+      .slice(0, MAX_LISTED_PAUSE_COUNT)
+      .map((span) => t.common.labelled(t.pause.title, f.span(span)));
+    const planLines = laterPlans.map((plan) => {
+      const total = computeWeeklyTotal(plan);
+      return (
+        t.common.labelled(t.plan.later, planPeriod(plan)) +
+        (total ? ` (${f.describeWeeklyTotal(total)})` : '')
+      );
+    });
+    return [...pauseLines, ...(pauses.length > pauseLines.length ? ['…'] : []), ...planLines];
+  }
+
   return {
+    describePlanExceptions,
     describeDose,
     describePlannedAmount,
     describeReading,

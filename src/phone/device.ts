@@ -26,6 +26,8 @@ export const phoneDevice: Device = {
   ChartSurface: lazy(() => import('./ChartSurface')),
   newId: randomUUID,
   locale: getLocale,
+  // Android's default is 300 ms. Older patients tap more slowly.
+  doubleTapTimeoutMs: 400,
   textScale: () => PixelRatio.getFontScale(),
   onForeground(listener) {
     const subscription = AppState.addEventListener('change', (state) => {

@@ -1,6 +1,6 @@
 import { sameTablets, totalOf } from '../diary/amount';
 import { byDate, type Day, daysIn, isWithin, weekOf } from '../diary/day';
-import { actualQuantity, doseState } from '../diary/dose';
+import { actualQuantity, doseState, holdsDose, isDue } from '../diary/dose';
 import { sameSubstance } from '../diary/drugs';
 import { memoize } from '../diary/memoize';
 import type { Dose, Medicine, Profile } from '../diary/model';
@@ -98,10 +98,14 @@ export function createDoseTable(data: ReportData, wording: Wording, width: numbe
     const drug = weekDoses[0]?.drug ?? profile.drug;
     const hasMixedDrugs = weekDoses.some((dose) => !sameSubstance(dose.drug, drug));
     const drugLine = hasMixedDrugs || sameSubstance(drug, profile.drug) ? '' : `\n${drug}`;
+    // A total of fewer than seven days must not read as a weekly dose.
+    const dayCount = weekDoses.filter((dose) => holdsDose(dose) && !isDue(dose)).length;
+    const dayCountLine =
+      dayCount > 0 && dayCount < WEEK ? `\n${t.report.daysOfWeek(dayCount)}` : '';
     return [
       f.day(firstDay, 'date') + drugLine,
       ...days.map((day) => formatCell(day, hasMixedDrugs)),
-      formatConfirmedTotal(weekDoses, wording),
+      formatConfirmedTotal(weekDoses, wording) + dayCountLine,
     ];
   }
 

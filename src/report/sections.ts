@@ -32,7 +32,7 @@ export const SECTION_CSS = `
     font-size: ${FONTS.large.size}pt; line-height: ${FONTS.large.lineHeight}pt;
     padding: ${FONTS.large.padding}pt ${CELL_PADDING_X}pt
   }
-  .footnote { padding-top: ${FOOTNOTE_PADDING}pt }`;
+  .footnote { padding-top: ${FOOTNOTE_PADDING}pt; white-space: pre-line }`;
 
 /** Rows that a page can break between. `render` repeats the title, header and footnote. */
 export type Section = {

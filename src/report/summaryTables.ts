@@ -59,7 +59,10 @@ export function createReadingSummaries(
     }));
   const paddedItems = padItems(latestItems, latestItems.length > 0 ? LATEST_READING_COUNT : 0);
   return [
-    createSummaryTable(paddedItems, { title: t.report.latestReadings, width }),
+    createSummaryTable(paddedItems, {
+      title: `${t.report.latestReadings} · ${f.span(trends.span)}`,
+      width,
+    }),
     createSummaryTable(formatTimeInRange(trends, wording), {
       title: t.statistics.timeInRange,
       footnote: t.statistics.method,
@@ -70,7 +73,7 @@ export function createReadingSummaries(
 
 /** Returns one table for each seven days of the plan's cycle. */
 export function createPlanSummaries(
-  { plan, profile, today }: ReportData,
+  { plan, laterPlans, pauses, profile, today }: ReportData,
   wording: Wording,
   width: number,
 ): Section[] {
@@ -95,7 +98,10 @@ export function createPlanSummaries(
   const repetition = isWeekly
     ? ''
     : ` · ${t.common.labelled(t.scheduleEditor.cycleLength, t.scheduleEditor.days(items.length))}`;
-  const footnote = formatAmountsTitle(f.planPeriod(plan) + repetition, profile, wording);
+  const footnote = [
+    formatAmountsTitle(f.planPeriod(plan) + repetition, profile, wording),
+    ...f.describePlanExceptions(pauses, laterPlans),
+  ].join('\n');
 
   const tableCount = Math.ceil(items.length / WEEK);
   return Array.from({ length: tableCount }, (_, index) =>

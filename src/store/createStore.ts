@@ -16,7 +16,9 @@ import { keepAheadOf } from './planAhead';
 import { createReminderSync } from './reminders/sync';
 import type { AppState, AppStore, Turn } from './state';
 
-const touchesDiary = (change: Change) => Object.keys(change).some((key) => key !== 'housekeeping');
+/** Printing a report to check an import saves a preset, which must not end its undo. */
+const invalidatesUndo = (change: Change) =>
+  Object.keys(change).some((key) => key !== 'housekeeping' && key !== 'presets');
 
 export function createAppStore(device: Device): AppStore {
   const connection = connect(device.database);
@@ -77,7 +79,7 @@ export function createAppStore(device: Device): AppStore {
       const { change, ...shown } = await connection.transaction().execute(async (db) => {
         const turn = await beginTurn(db, now);
         const change = await decide(turn);
-        if (before.housekeeping.undo && touchesDiary(change)) {
+        if (before.housekeeping.undo && invalidatesUndo(change)) {
           change.housekeeping = { undo: null, ...change.housekeeping };
         }
         await saveChange(db, change, onProgress);

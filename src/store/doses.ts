@@ -1,9 +1,10 @@
 import * as query from '../db/queries';
-import { confirm, correctTime, settle, unconfirm } from '../diary/confirming';
+import { confirm, correctTime, settle, unconfirmDose } from '../diary/confirming';
 import { type Day, earlier, later, monthOf } from '../diary/day';
 import { type DoseEdit, doseQuestions, editDose, type EditedDays } from '../diary/doseEdit';
 import type { Quantity } from '../diary/model';
 import { refuseFarDay } from '../diary/refusal';
+import { covers } from '../diary/schedule';
 import { recordTakenAmount } from '../diary/takenAmount';
 import type { WallTime } from '../diary/time';
 import { generateThrough, keepAheadOf } from './planAhead';
@@ -38,7 +39,11 @@ export const editTakenTime = (store: AppStore, day: Day, at: WallTime) =>
   store.write(async ({ db, now }) => correctTime(await query.doseOn(db, day), at, now));
 
 export const undoDose = (store: AppStore, day: Day) =>
-  store.write(async ({ db, now }) => unconfirm(await query.doseOn(db, day), now));
+  store.write(async (turn) => {
+    const schedules = await query.schedulesReaching(turn.db, day);
+    const coveringSchedules = schedules.filter((schedule) => covers(schedule, day));
+    return unconfirmDose(await query.doseOn(turn.db, day), coveringSchedules, turn);
+  });
 
 export const settleDoses = (store: AppStore, days: Day[], outcome: 'taken' | 'notTaken') =>
   store.write(async ({ db, now }) => {
@@ -70,5 +75,12 @@ export const saveDose = (store: AppStore, edit: DoseEdit) =>
 export const deleteDose = (store: AppStore, day: Day) =>
   store.write(async (turn) => ((await plannedDoseOn(turn, day)) ? { removedDoses: [day] } : {}));
 
-export const saveTakenAmount = (store: AppStore, day: Day, taken: Quantity) =>
-  store.write(async (turn) => recordTakenAmount(day, await plannedDoseOn(turn, day), taken, turn));
+export const saveTakenAmount = (
+  store: AppStore,
+  day: Day,
+  taken: Quantity,
+  { isJustTaken = false } = {},
+) =>
+  store.write(async (turn) =>
+    recordTakenAmount(day, await plannedDoseOn(turn, day), taken, isJustTaken, turn),
+  );

@@ -1,7 +1,6 @@
 import * as query from '../db/queries';
-import { addDays, byDate, daysIn, later, runsOf, type Span } from '../diary/day';
-import { isManualSkip } from '../diary/dose';
-import { type Pause, planPause, planResume, validatePause } from '../diary/pause';
+import { addDays, byDate, daysIn, later, type Span } from '../diary/day';
+import { listPauses, type Pause, planPause, planResume, validatePause } from '../diary/pause';
 import { WEEK } from '../diary/schedule';
 import { queryPlannedDoses } from './planAhead';
 import type { AppStore, Turn } from './state';
@@ -30,12 +29,8 @@ export const savePause = (store: AppStore, pause: Pause) =>
     return { doses: planPause(pause, await queryPlannedDoses(turn, pause), turn) };
   });
 
-/** Returns the runs of manual Skips from today on. */
 export const readUpcomingPauses = (store: AppStore) =>
-  store.read(async ({ db, now }) => {
-    const skips = (await query.dosesFrom(db, now.day)).filter(isManualSkip);
-    return runsOf(skips.map(({ date }) => date));
-  });
+  store.read(async ({ db, now }) => listPauses(await query.dosesFrom(db, now.day)));
 
 async function buildResumeChange(turn: Turn, { from, to }: Span) {
   const span = { from: later(from, turn.now.day), to };

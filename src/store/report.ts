@@ -1,6 +1,7 @@
 import * as query from '../db/queries';
 import { addDays } from '../diary/day';
 import { REPORT_SECTIONS } from '../diary/model';
+import { listPauses } from '../diary/pause';
 import { refuseUnless } from '../diary/refusal';
 import {
   ALL_TIME_DAYS,
@@ -8,7 +9,7 @@ import {
   type ReportData,
   type ReportOptions,
 } from '../diary/reportData';
-import { currentPlan, WEEK } from '../diary/schedule';
+import { currentPlan, listLaterPlans, WEEK } from '../diary/schedule';
 import { queryPlannedDoses } from './planAhead';
 import type { AppStore } from './state';
 import { queryTrends } from './trends';
@@ -56,6 +57,8 @@ export const readReportData = (store: AppStore, options: ReportOptions): Promise
       trends,
       doses,
       plan: currentPlan(overview.schedules, now.day),
+      laterPlans: listLaterPlans(overview.schedules, now.day),
+      pauses: listPauses(await query.dosesFrom(db, now.day)),
       check: overview.check,
     };
   });

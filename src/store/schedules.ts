@@ -7,7 +7,7 @@ import {
   type ScheduleDraft,
 } from '../diary/newSchedule';
 import { refuseUnless } from '../diary/refusal';
-import { stopSchedule } from '../diary/schedule';
+import { planStop } from '../diary/schedule';
 import { generateThrough, planFrom } from './planAhead';
 import type { AppStore, Turn } from './state';
 
@@ -31,13 +31,28 @@ export const saveSchedule = (store: AppStore, draft: ScheduleDraft, answers: Sch
     return { ...change, housekeeping: { askIfPlanCurrent: false } };
   });
 
-export const stopPlan = (store: AppStore, scheduleId: string, from: Day) =>
+async function buildStopPlan(
+  turn: Turn,
+  scheduleId: string,
+  from: Day,
+  removesManualDoses: boolean,
+) {
+  const ahead = await planFrom(turn, from);
+  const schedule = ahead.schedules.find(({ id }) => id === scheduleId);
+  refuseUnless(schedule, 'noPlan');
+  return planStop(schedule, from, removesManualDoses, ahead, turn.now);
+}
+
+export const previewStop = (store: AppStore, scheduleId: string, from: Day) =>
+  store.read((turn) => buildStopPlan(turn, scheduleId, from, false));
+
+export const stopPlan = (
+  store: AppStore,
+  scheduleId: string,
+  from: Day,
+  { removesManualDoses = false } = {},
+) =>
   store.write(async (turn) => {
-    const ahead = await planFrom(turn, from);
-    const schedule = ahead.schedules.find(({ id }) => id === scheduleId);
-    refuseUnless(schedule, 'noPlan');
-    return {
-      ...stopSchedule(schedule, from, ahead, turn.now),
-      housekeeping: { askIfPlanCurrent: false },
-    };
+    const { change } = await buildStopPlan(turn, scheduleId, from, removesManualDoses);
+    return { ...change, housekeeping: { askIfPlanCurrent: false } };
   });

@@ -4,9 +4,11 @@ export const MAX_ROW_COUNT = 100_000;
 export type FileErrorReason =
   | 'tooLarge'
   | 'tooManyRows'
+  | 'lineTooLong'
   | 'notUtf8'
   | 'noRows'
   | 'unclosedQuote'
+  | 'secondHeader'
   | 'notBackup'
   | 'unsupportedVersion'
   | 'invalidField'

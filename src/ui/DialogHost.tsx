@@ -13,9 +13,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { themed, useEnvironment } from './environment';
 import { RADIUS, SPACE } from './theme';
 import { getLastPressedControl } from './Touchable';
-
-/** An unintended second tap on the control that opened a dialog must not answer it. */
-const INPUT_DELAY_MS = 300;
+import { useDoubleTapGuard } from './useDoubleTapGuard';
 
 type ShowDialog = <Result>(
   title: string,
@@ -26,27 +24,22 @@ type Dialog = { id: number; title: string; content: ReactNode; cancel: () => voi
 
 const Context = createContext<ShowDialog | null>(null);
 
+export const ClosedDialogCountContext = createContext(0);
+
 export function useShowDialog(): ShowDialog {
   const showDialog = use(Context);
   if (!showDialog) throw new Error('useShowDialog was called outside DialogHost');
   return showDialog;
 }
 
-function DialogPanel({ children }: { children: ReactNode }) {
+function DialogPanel({ dialog: { id, content } }: { dialog: Dialog }) {
   const styles = useStyles();
   const { top, bottom } = useSafeAreaInsets();
-  const [acceptsInput, setAcceptsInput] = useState(false);
-  useEffect(() => {
-    const timer = setTimeout(() => setAcceptsInput(true), INPUT_DELAY_MS);
-    return () => clearTimeout(timer);
-  }, []);
-  const pointerEvents = acceptsInput ? 'auto' : 'none';
+  const guardStyle = useDoubleTapGuard(id);
   return (
     <KeyboardAvoidingView behavior="padding" style={styles.scrim}>
-      <View
-        style={[styles.panel, { marginTop: top + SPACE.l, paddingBottom: bottom, pointerEvents }]}
-      >
-        {children}
+      <View style={[styles.panel, { marginTop: top + SPACE.l, paddingBottom: bottom }, guardStyle]}>
+        {content}
       </View>
     </KeyboardAvoidingView>
   );
@@ -62,7 +55,7 @@ function DialogOverlay({ dialog }: { dialog: Dialog }) {
     };
   }, [moveAccessibilityFocus]);
 
-  const panel = <DialogPanel key={dialog.id}>{dialog.content}</DialogPanel>;
+  const panel = <DialogPanel key={dialog.id} dialog={dialog} />;
   // UIKit drops a Modal that is presented while another one, or a system sheet, is open or closing.
   if (Platform.OS === 'ios') {
     return (
@@ -87,6 +80,7 @@ function DialogOverlay({ dialog }: { dialog: Dialog }) {
 /** Shows queued dialogs one at a time. */
 export function DialogHost({ children }: { children: ReactNode }) {
   const [queue, setQueue] = useState<Dialog[]>([]);
+  const [closedCount, setClosedCount] = useState(0);
   const lastId = useRef(0);
 
   const showDialog = useCallback<ShowDialog>(
@@ -95,6 +89,7 @@ export function DialogHost({ children }: { children: ReactNode }) {
         const id = ++lastId.current;
         const close: Parameters<typeof render>[0] = (result) => {
           setQueue((dialogs) => dialogs.filter((dialog) => dialog.id !== id));
+          setClosedCount((count) => count + 1);
           resolve(result);
         };
         const dialog = { id, title, content: render(close), cancel: () => close(null) };
@@ -106,7 +101,7 @@ export function DialogHost({ children }: { children: ReactNode }) {
 
   return (
     <Context value={showDialog}>
-      {children}
+      <ClosedDialogCountContext value={closedCount}>{children}</ClosedDialogCountContext>
       {queue[0] && <DialogOverlay dialog={queue[0]} />}
     </Context>
   );

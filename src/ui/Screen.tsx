@@ -1,13 +1,15 @@
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
-import type { ReactNode } from 'react';
+import { type ReactNode, use } from 'react';
 import { KeyboardAvoidingView, ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { IconButton } from './Button';
+import { ClosedDialogCountContext } from './DialogHost';
 import { themed, useEnvironment } from './environment';
 import { Column, Row } from './layout';
 import { Hint, Text } from './Text';
 import { SPACE } from './theme';
+import { useDoubleTapGuard } from './useDoubleTapGuard';
 
 export type ScreenProps = {
   title: string;
@@ -27,6 +29,11 @@ export function Screen(props: ScreenProps) {
   const styles = useStyles();
   const { largeText, wording } = useEnvironment();
   const { top, bottom, left, right } = useSafeAreaInsets();
+  const closedDialogCount = use(ClosedDialogCountContext);
+  // A tab opens away from the tab bar, so a second tap on that cannot reach its content.
+  const guardStyle = useDoubleTapGuard(
+    inTabs ? closedDialogCount : `${title} ${closedDialogCount}`,
+  );
   const back = onBack && (
     <IconButton glyph={ChevronLeft} label={wording.t.common.back} onPress={onBack} />
   );
@@ -42,9 +49,11 @@ export function Screen(props: ScreenProps) {
   const paddingBottom = inTabs ? 0 : bottom;
   return (
     <View
+      collapsable={false}
       style={[
         styles.page,
         { paddingTop: top, paddingBottom, paddingLeft: left, paddingRight: right },
+        guardStyle,
       ]}
     >
       <KeyboardAvoidingView behavior="padding" enabled={!inTabs} style={styles.page}>

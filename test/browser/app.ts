@@ -7,7 +7,7 @@ import { printedPages } from './print';
 const ROLES = ['button', 'tab', 'radio', 'switch', 'checkbox'];
 
 /** The acceptance checks' driver in Chromium, and a little more for the browser's own tests. */
-export function browserDriver(page) {
+function createBrowserDriver(page) {
   const control = (name) =>
     ROLES.map((role) => page.getByRole(role, { name, exact: true, disabled: false }))
       .reduce((all, one) => all.or(one))
@@ -25,11 +25,15 @@ export function browserDriver(page) {
     control,
     setControls,
     taps: 0,
-    async install(now, { denyNotifications = false, sample = '', textScale = 1 } = {}) {
+    async install(
+      now,
+      { denyNotifications = false, sample = '', textScale = 1, doubleTapTimeoutMs = 0 } = {},
+    ) {
       await page.goto('/metadata.json');
       const state = {
         clockShiftMs: Date.parse(now) - Date.now(),
         textScale,
+        doubleTapTimeoutMs,
         blocks: denyNotifications ? ['permission'] : [],
       };
       await page.evaluate(async (state) => {
@@ -111,7 +115,7 @@ export const test = base.extend({
   app: async ({ page }, provide) => {
     const errors = [];
     page.on('pageerror', (error) => errors.push(error));
-    await provide(browserDriver(page));
+    await provide(createBrowserDriver(page));
     expect(errors).toEqual([]);
   },
 });

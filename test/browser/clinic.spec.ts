@@ -55,15 +55,32 @@ test('a visit can skip today and then continue the plan', async ({ app }) => {
   await app.see('No dose today');
 });
 
+test('continuing a plan that has run out asks before it becomes open-ended', async ({ app }) => {
+  await app.tap('More');
+  await app.tap('Current plan');
+  await app.tap('Stop plan');
+  await app.pick('2027-03-05');
+  await app.tap('Stop plan');
+  await app.tap('Back');
+  await app.tap('Today');
+  await saveInr(app, '2.4');
+  await app.tap('Same as before');
+  await app.tap('Save');
+  await app.see('Save this plan with no end date?');
+});
+
 test('a pause can be removed again', async ({ app }) => {
   await app.tap('More');
   await app.tap('Pause');
+  await app.tapRow('First day');
+  await app.tap('OK');
   await app.see('1½ tablets → Skip');
   await app.tap('Save');
   await app.tap('Pause');
   await app.tap('4 Mar 2027: Remove this pause');
   await app.tap('Remove this pause');
   await app.see('Pause removed');
+  await expect(app.control('Save')).toHaveCount(0);
   await app.tap('Back');
   await app.tap('Today');
   await app.see('Planned');

@@ -1,6 +1,6 @@
 import { extractText } from 'unpdf';
 
-export async function printed(context, html) {
+async function printPdf(context, html) {
   const page = await context.newPage();
   await page.setContent(html);
   const pdf = await page.pdf({ preferCSSPageSize: true, printBackground: true });
@@ -10,6 +10,6 @@ export async function printed(context, html) {
 
 /** The text of each page that Chromium prints, with single spaces. */
 export async function printedPages(context, html) {
-  const { text } = await extractText(await printed(context, html));
+  const { text } = await extractText(await printPdf(context, html));
   return text.map((page) => page.replace(/\s+/g, ' '));
 }

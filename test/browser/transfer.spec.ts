@@ -64,6 +64,23 @@ test.describe('with a month of history', () => {
     await app.see(/^Taken at 12:/);
   });
 
+  test('restoring a backup of former tablets does not bring their doses back', async ({ app }) => {
+    const text = await exportBackup(app);
+    await app.tap('Back');
+    await app.tapRow('Drug and tablets');
+    await app.type('Tablet strength in mg (optional)', '10');
+    await app.tap('Save');
+    await app.tap('I have new tablets');
+    await app.tap('Remove and continue');
+    await app.see('First 14 days');
+    await app.tap('Back');
+    await app.tap('Restore backup');
+    await app.tapToPick('Choose a file', { name: 'backup.json', text });
+    await app.tap('Warfarin, 10 mg tablets');
+    await app.tap('Replace my diary');
+    await app.see('No dose planned for today');
+  });
+
   test('sharing a backup counts only if the patient says that it was sent', async ({ app }) => {
     await app.tap(/^Export backup/);
     await app.tapToReceive('Share');

@@ -21,6 +21,7 @@ async function syncClock() {
 const detoxDevice: Device = {
   ...phoneDevice,
   reminders,
+  doubleTapTimeoutMs: 0,
   clock: { epochMs: () => Date.now() + clockOffsetMs, zone: () => 'Europe/London' },
   locale: () => ({ languageTags: ['en-GB'], region: 'GB', uses24Hours: true, firstWeekday: 1 }),
   onForeground: (listener) => phoneDevice.onForeground(() => syncClock().then(listener)),

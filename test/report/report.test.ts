@@ -1,4 +1,5 @@
 import { REPORT_SECTIONS } from '../../src/diary/model';
+import { savePause } from '../../src/store/pause';
 import { readReportOptions, saveReportOptions } from '../../src/store/report';
 import { createPatientWithPlan, patient } from '../support/patient';
 import { createReport, extractText } from '../support/report';
@@ -24,7 +25,7 @@ const createReportText = async (options) => extractText((await createReport(app,
 
 test('each dose state has its own mark, and the weekly total counts what was taken', async () => {
   expect(await createReportText()).toContain(
-    '22 Feb 2027 | 1 18:04 | 1 * 24 Feb 00:20 | 1½ ? | X (1) | Skip | 2 ! (1) | – | 20 mg |',
+    '22 Feb 2027 | 1 18:04 | 1 * 24 Feb 00:20 | 1½ ? | X (1) | Skip | 2 ! (1) | – | 20 mg 5 of 7 days |',
   );
 });
 
@@ -81,7 +82,7 @@ test('a week with two drugs names each and has no total', async () => {
   const mixedApp = await patient({ unit: 'mg' });
   await importCsv(mixedApp, 'date,dose (mg),drug\n2027-03-01,2,Sintrom\n2027-03-02,5,Warfarin');
   expect(extractText((await createReport(mixedApp)).html)).toContain(
-    '| 2 Sintrom | 5 Warfarin | – | – | | | | – |',
+    '| 2 Sintrom | 5 Warfarin | – | – | | | | – 2 of 7 days |',
   );
 });
 
@@ -100,4 +101,13 @@ test('the last options are remembered as the only preset', async () => {
   await saveReportOptions(presetApp.store, options);
   expect((await presetApp.diary()).presets).toEqual([await readReportOptions(presetApp.store)]);
   expect(await readReportOptions(presetApp.store)).toMatchObject(options);
+});
+
+test('the current plan names an upcoming pause and a later plan', async () => {
+  const plannedApp = await createPatientWithPlan();
+  await savePause(plannedApp.store, { from: '2027-03-05', to: '2027-03-07', reason: null });
+  await plannedApp.plan([2], { from: '2027-03-08' });
+  expect(extractText((await createReport(plannedApp)).html)).toContain(
+    'Pause: 5 Mar 2027 – 7 Mar 2027 Later plan: From 8 Mar 2027, with no end (70 mg a week)',
+  );
 });

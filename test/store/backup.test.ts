@@ -203,6 +203,15 @@ describe('restoring an older backup', () => {
     expect(app.state.housekeeping.askIfPlanCurrent).toBe(false);
   });
 
+  test('names an upcoming pause that it would remove', async () => {
+    await app.enter('2027-03-10', 0);
+    const { lostPauses } = await previewRestore(
+      app.store,
+      await readBackupFile(fileOf(backupText)),
+    );
+    expect(lostPauses).toEqual([{ from: '2027-03-10', to: '2027-03-10' }]);
+  });
+
   test('can be undone', async () => {
     const expected = await app.diary();
     await restoreText(app, backupText, false);

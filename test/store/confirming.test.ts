@@ -153,7 +153,7 @@ describe('editing a dose', () => {
   test.each([
     ['a taken dose', '2027-03-04', '2027-03-04', 2, ['changeTaken']],
     ['only the note of a taken dose', '2027-03-04', '2027-03-04', null, []],
-    ['onto an occupied day', '2027-03-05', '2027-03-06', null, ['replaceOccupant']],
+    ['onto an occupied day', '2027-03-05', '2027-03-06', null, ['move', 'replaceOccupant']],
     ['onto a day that the plan has yet to reach', null, '2028-03-06', 2, ['replaceOccupant']],
     ['on an empty past day', null, '2027-03-01', 1, ['wasTaken']],
   ])('%s', async (_name, from, date, amount, questions) => {

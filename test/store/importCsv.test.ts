@@ -1,6 +1,7 @@
 import { daysIn } from '../../src/diary/day';
 import { confirmDose } from '../../src/store/doses';
 import { setNextCheck } from '../../src/store/readings';
+import { readReportOptions, saveReportOptions } from '../../src/store/report';
 import { createCsvFile } from '../../src/store/transfer/exportFiles';
 import { undoTransfer } from '../../src/store/transfer/restore';
 import { createPatientWithPlan, patient } from '../support/patient';
@@ -120,6 +121,14 @@ test('undo restores the diary from before the import, also after a restart', asy
   await app.restart();
   await undoTransfer(app.store);
   expect(await app.diary()).toEqual(expected);
+});
+
+test('undo stays available after a report is generated', async () => {
+  const app = await patient();
+  await importCsv(app, createCsv('2027-03-01,5,mg,,,'));
+  await saveReportOptions(app.store, await readReportOptions(app.store));
+  await undoTransfer(app.store);
+  expect((await app.diary()).doses).toEqual([]);
 });
 
 test('undo is rejected after the next change', async () => {

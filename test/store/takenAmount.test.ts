@@ -34,6 +34,14 @@ test('a confirmed dose keeps its time', async () => {
   expect(await app.stateOn(TODAY)).toBe('Taken at 12:00');
 });
 
+test('a second intake just now becomes the last dose taken', async () => {
+  await app.enter(TODAY, 1);
+  await confirmDose(app.store, TODAY);
+  await app.returnAt('2027-03-05T00:10Z');
+  await saveTakenAmount(app.store, TODAY, app.quantity(2), { isJustTaken: true });
+  expect(app.state.overview.lastTaken.takenAt).toBe('2027-03-05T00:10:00.000+00:00');
+});
+
 test('a past day gets no time and no late flag', async () => {
   await recordTablets('2027-03-01', 2);
   expect(await app.dose('2027-03-01')).toMatchObject({ takenAt: null, late: false });

@@ -114,6 +114,7 @@ test.each([
   [{ dose: '2 x 5 mg' }, 'unitInvalid'],
   [{ date: '2026-02-30' }, 'dateInvalid'],
   [{ date: '4 jui 2026' }, 'dateInvalid'],
+  [{ date: 'Fri 2026-03-04' }, 'dateInvalid'],
   [{ date: '46085' }, 'dateInvalid'],
   [{ date: '' }, 'dateInvalid'],
   [{ date: '0226-03-04' }, 'dayOutOfReach'],

@@ -88,15 +88,43 @@ test.each([
   });
 });
 
-test('the same dose twice on a day is one dose with both notes', async () => {
-  const { doses } = await readValidCsv(`${CSV_HEADER}\n2026-03-04,5,mg,,a\n2026-03-04,5.0,mg,,b`);
-  expect(doses).toMatchObject([{ amount: 50_000, note: 'a; b' }]);
+test.each([
+  ['morning', 1, 0],
+  ['again by mistake', 0, 2],
+])(
+  'an equal second dose with the comment "%s" gives %s doses and %s skipped rows',
+  async (comment, doseCount, skippedCount) => {
+    const { doses, skippedRows } = await readValidCsv(
+      `${CSV_HEADER}\n2026-03-04,5,mg,,morning\n2026-03-04,5.0,mg,,${comment}`,
+    );
+    expect([doses.length, skippedRows.length]).toEqual([doseCount, skippedCount]);
+  },
+);
+
+test('a blank in a column of ticks is not taken', async () => {
+  const { doses } = await readValidCsv('Date,Dose (mg),Taken\n2026-03-04,5,x\n2026-03-05,5,');
+  expect(doses.map(({ outcome }) => outcome)).toEqual(['taken', 'unconfirmed']);
 });
+
+test.each(['Warfrin', 'Clexane (warfarin stopped)'])(
+  'a spreadsheet row for "%s" is listed as skipped',
+  async (value) => {
+    const { skippedRows } = await readValidCsv(
+      `date,drug,dose (mg)\n2026-03-04,Warfarin,5\n2026-03-05,${value},20`,
+    );
+    expect(skippedRows).toEqual([{ line: 3, reason: 'otherMedicine', value }]);
+  },
+);
 
 test.each([
   ['is empty', '', 'noRows'],
   ['has only a header', CSV_HEADER, 'noRows'],
   ['has only dates', `${CSV_HEADER}\n2026-03-04,,,,`, 'noRows'],
+  [
+    'changes its header',
+    'date,dose (mg)\n2026-03-04,5\ndate,dose (tablets)\n2026-03-05,1',
+    'secondHeader',
+  ],
   ['is UTF-16', Buffer.from(`${CSV_HEADER}\n2026-03-04,5,mg,,`, 'utf16le'), 'notUtf8'],
   ['is a workbook', Uint8Array.of(0x50, 0x4b, 3, 4, 20, 0, 0xff), 'notUtf8'],
   [

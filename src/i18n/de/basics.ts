@@ -132,8 +132,7 @@ export const basics = {
     noReading: 'Dieser Wert steht nicht mehr im Tagebuch.',
     checkInPast: 'Die nächste Kontrolle kann nicht in der Vergangenheit liegen.',
     checkNotAfterReading: 'Die nächste Kontrolle muss nach dem Tag dieser Messung liegen.',
-    takenAmountMissing:
-      'Tragen Sie ein, wie viel Sie genommen haben. Wenn Sie nichts genommen haben, gehen Sie zurück und wählen Sie „Nicht genommen“.',
+    takenAmountMissing: 'Tragen Sie ein, wie viel Sie genommen haben.',
     pauseTooLong:
       'Eine Pause lässt sich für höchstens ein Jahr eintragen. Dauert sie länger, wählen Sie „Plan beenden“.',
     emptyPeriod: 'Für diesen Zeitraum gibt es keine Einträge',

@@ -18,11 +18,14 @@ export const clinic = {
     saved: 'Pause gespeichert',
     upcoming: 'Eingetragene Pausen',
     remove: 'Pause löschen',
-    removeMessage: 'Für diese Tage gilt dann wieder Ihr Plan. Die Notizen bleiben erhalten.',
+    removeMessage:
+      'Für diese Tage gilt dann wieder Ihr Plan. Die Notizen bleiben erhalten. Mengen, die Sie für einzelne Tage eingetragen hatten, kommen nicht zurück.',
     removed: 'Pause gelöscht',
   },
   takenAmount: {
     title: 'Andere Menge genommen',
+    timeQuestion: 'Wann haben Sie zuletzt davon genommen?',
+    earlier: 'Schon früher',
     total: 'An diesem Tag insgesamt genommen',
   },
   doseSheet: {

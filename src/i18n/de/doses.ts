@@ -75,6 +75,7 @@ export const doses = {
     changeTakenTitle: 'Schon genommene Dosis ändern?',
     changeTakenMessage: 'Damit ändern Sie den Eintrag, den Ihre Praxis zu sehen bekommt.',
     change: 'Ändern',
+    moveTitle: 'Diese Dosis verschieben?',
     occupiedTitle: 'Für diesen Tag gibt es schon eine Dosis',
     replace: 'Ersetzen',
   },

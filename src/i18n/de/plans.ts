@@ -11,6 +11,7 @@ export const plans = {
     total: 'Summe',
     weeklyTotal: (total: string) => `${total} pro Woche`,
     averageWeeklyTotal: (total: string) => `${total} pro Woche im Schnitt`,
+    noEndTitle: 'Plan ohne Enddatum speichern?',
     before: 'Bisher',
     preview: 'Die ersten 14 Tage',
     saved: 'Plan gespeichert',
@@ -21,6 +22,8 @@ export const plans = {
       'Für einige Tage ist schon eine Dosis eingetragen. Was als genommen eingetragen ist, bleibt immer unverändert.',
     replace: 'Unbestätigte ersetzen',
     keep: 'Bisherige behalten',
+    keepExplanation:
+      'Wenn Sie die bisherigen behalten, gilt der neue Plan nur für Tage ohne Eintrag.',
     ifReplaced: 'Wenn Sie ersetzen',
     differences: (count: number) => `${count} ${count === 1 ? 'Tag weicht' : 'Tage weichen'} ab`,
     olderPlanEnds: (day: string) =>
@@ -41,6 +44,10 @@ export const plans = {
     stopTitle: (day: string) => `Plan ab ${day}, beenden?`,
     stopMessage:
       'Ab diesem Tag wird jede unbestätigte Dosis dieses Plans gelöscht, ebenso die Erinnerungen dazu.',
+    alsoStops: 'Auch dieser Plan endet',
+    remainingDoses: 'Diese Tage wurden einzeln eingetragen. Auch sie löschen?',
+    removeRemaining: 'Ja, löschen',
+    keepRemaining: 'Nein, behalten',
     stopped: 'Plan beendet',
   },
 };

@@ -62,6 +62,7 @@ export const reports = {
     daysWithoutEntry: (count: number) => `${count} ${count === 1 ? 'Tag' : 'Tage'} ohne Eintrag`,
     notes: 'Bemerkungen und Notizen',
     weekOf: 'Woche ab',
+    daysOfWeek: (count: number) => `${count}/7 Tage`,
     weekTotal: 'Bestätigte Summe',
     legend: {
       plain: 'Eine Menge ohne Zeichen wurde als genommen bestätigt.',

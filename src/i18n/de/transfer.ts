@@ -59,6 +59,7 @@ export const transfer = {
     timeInvalid: 'Das ist keine gültige Uhrzeit an diesem Tag.',
     unitInvalid: 'Die Einheit muss „mg“ oder „Tabletten“ sein.',
     statusInvalid: 'Der Status muss „genommen“, „nicht genommen“ oder „geplant“ sein.',
+    otherMedicine: 'Das ist nicht der Name Ihres Gerinnungs\u00adhemmers.',
     doseMissing: 'In der Zeile fehlt die Menge.',
     extraCell: 'Diese Zelle liegt hinter der letzten Spalte.',
     splitDecimal:
@@ -73,6 +74,9 @@ export const transfer = {
     noRows: () => 'Keine Zeilen zum Importieren',
     unclosedQuote: (line: string) =>
       `In Zeile ${line} steht ein Anführungs\u00adzeichen allein. Ergänzen Sie das zweite oder löschen Sie das erste.`,
+    lineTooLong: (line: string) => `Zeile ${line} ist länger als die Grenze von 100.000 Zeichen.`,
+    secondHeader: (line: string) =>
+      `In Zeile ${line} beginnt eine Tabelle mit anderen Spalten. Speichern Sie jede Tabelle als eigene Datei.`,
     notBackup: () => 'Die Datei ist keine Sicherung dieses Tagebuchs, oder sie ist unvollständig.',
     unsupportedVersion: (version: string) =>
       `Die Datei hat die Formatversion ${version}, die diese App nicht lesen kann. Aktualisieren Sie die App.`,
@@ -114,6 +118,9 @@ export const transfer = {
     },
     copyFailed:
       'Die wöchentliche Kopie konnte nicht erstellt werden. Prüfen Sie, ob auf dem Handy Speicher frei ist.',
+    whichTablets: 'Welche Tabletten haben Sie jetzt?',
+    lostPause: (period: string) =>
+      `Ihre Pause (${period}) fehlt in dieser Sicherung. Tragen Sie sie danach neu ein.`,
     madeOn: 'Gesichert am',
     takenDoses: 'Bestätigte Einnahmen',
     lastEntry: 'Letzter Eintrag',

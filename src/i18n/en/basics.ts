@@ -110,8 +110,7 @@ export const basics = {
     noReading: 'This result is no longer in the diary.',
     checkInPast: 'The next check cannot be in the past.',
     checkNotAfterReading: 'The next check must be after the day of this result.',
-    takenAmountMissing:
-      'Set the amount that you took. If you took none, go back and choose “Not taken”.',
+    takenAmountMissing: 'Set the amount that you took.',
     pauseTooLong: 'A pause can last a year at most. For longer, stop the plan.',
     emptyPeriod: 'Nothing to report for this period',
     undoExpired: 'This can no longer be undone, because the diary has changed since.',

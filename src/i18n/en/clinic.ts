@@ -18,11 +18,14 @@ export const clinic = {
     saved: 'Pause saved',
     upcoming: 'Pauses already entered',
     remove: 'Remove this pause',
-    removeMessage: 'These days go back to your plan. Their notes stay.',
+    removeMessage:
+      'These days go back to your plan. Their notes stay. An amount that you had entered for a single day does not come back.',
     removed: 'Pause removed',
   },
   takenAmount: {
     title: 'I took a different amount',
+    timeQuestion: 'When did you last take some of it?',
+    earlier: 'Earlier',
     total: 'Total taken that day',
   },
   doseSheet: {

@@ -73,6 +73,7 @@ export const doses = {
     changeTakenTitle: 'Change a dose that is already taken?',
     changeTakenMessage: 'This changes the record that your clinic sees.',
     change: 'Change it',
+    moveTitle: 'Move this dose?',
     occupiedTitle: 'That day already has a dose',
     replace: 'Replace it',
   },

@@ -10,6 +10,7 @@ export const plans = {
     total: 'Total',
     weeklyTotal: (total: string) => `${total} a week`,
     averageWeeklyTotal: (total: string) => `${total} a week on average`,
+    noEndTitle: 'Save this plan with no end date?',
     before: 'Before',
     preview: 'First 14 days',
     saved: 'Schedule saved',
@@ -19,6 +20,8 @@ export const plans = {
     question: 'Some days already have a dose. Doses that you have taken never change.',
     replace: 'Replace unconfirmed',
     keep: 'Keep existing',
+    keepExplanation:
+      'If you keep the existing doses, the new plan fills only the days that have no dose.',
     ifReplaced: 'If you replace',
     differences: (count: number) => `${count} ${count === 1 ? 'day differs' : 'days differ'}`,
     olderPlanEnds: (day: string) =>
@@ -38,6 +41,10 @@ export const plans = {
     stopFrom: 'First day without this plan',
     stopTitle: (day: string) => `Stop this plan from ${day}?`,
     stopMessage: 'Its unconfirmed doses from that day on are removed, with their reminders.',
+    alsoStops: 'This plan stops too',
+    remainingDoses: 'These doses were entered one by one. Remove them too?',
+    removeRemaining: 'Remove them',
+    keepRemaining: 'Keep them',
     stopped: 'Plan stopped',
   },
 };

@@ -64,6 +64,7 @@ export const reports = {
     daysWithoutEntry: (count: number) => `${count} with no entry`,
     notes: 'Comments and notes',
     weekOf: 'Week of',
+    daysOfWeek: (count: number) => `${count} of 7 days`,
     weekTotal: 'Total confirmed',
     legend: {
       plain: 'An amount with no mark was confirmed as taken.',

@@ -57,6 +57,7 @@ export const transfer = {
     timeInvalid: 'This is not a time on that day.',
     unitInvalid: 'The unit must be either mg or tablets.',
     statusInvalid: 'The status must be taken, not taken, missed or planned.',
+    otherMedicine: 'This is not the name of your anticoagulant.',
     doseMissing: 'The row has no amount.',
     extraCell: 'This cell lies beyond the last column.',
     splitDecimal:
@@ -71,6 +72,9 @@ export const transfer = {
     noRows: () => 'No rows to import',
     unclosedQuote: (line: string) =>
       `A quotation mark on line ${line} is not closed. Close or remove it.`,
+    lineTooLong: (line: string) => `Line ${line} is longer than the limit of 100,000 characters.`,
+    secondHeader: (line: string) =>
+      `Line ${line} starts a table with other headers. Save each table as its own file.`,
     notBackup: () => 'The file is not a backup of this diary, or it is cut off.',
     unsupportedVersion: (version: string) =>
       `The file has format version ${version}, which this app cannot read. Update the app.`,
@@ -104,6 +108,9 @@ export const transfer = {
     copies: 'Safety copies on this phone',
     copyReasons: { weekly: 'Weekly copy', import: 'Before an import', restore: 'Before a restore' },
     copyFailed: 'The weekly safety copy could not be made. Check that the phone has free space.',
+    whichTablets: 'Which tablets do you have now?',
+    lostPause: (period: string) =>
+      `Your pause (${period}) is not in this backup. Enter it again afterwards.`,
     madeOn: 'Backup made',
     takenDoses: 'Doses taken',
     lastEntry: 'Last entry',

@@ -118,8 +118,7 @@ export const basics = {
     noReading: 'Este resultado ya no está en el diario.',
     checkInPast: 'El próximo control no puede tener una fecha pasada.',
     checkNotAfterReading: 'El próximo control debe ser posterior al día de este resultado.',
-    takenAmountMissing:
-      'Indique la cantidad que tomó. Si no tomó nada, vuelva atrás y elija «No tomada».',
+    takenAmountMissing: 'Indique la cantidad que tomó.',
     pauseTooLong:
       'Se puede anotar una pausa de un año como máximo. Si dura más, use «Finalizar pauta».',
     emptyPeriod: 'No hay datos de este periodo para el informe',

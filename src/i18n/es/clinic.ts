@@ -19,11 +19,14 @@ export const clinic = {
     saved: 'Días de pausa guardados',
     upcoming: 'Pausas ya anotadas',
     remove: 'Quitar esta pausa',
-    removeMessage: 'Estos días vuelven a seguir su pauta. Las notas se conservan.',
+    removeMessage:
+      'Estos días vuelven a seguir su pauta. Las notas se conservan. Las cantidades anotadas para un solo día no se recuperan.',
     removed: 'Se han quitado los días de pausa',
   },
   takenAmount: {
     title: 'He tomado una cantidad distinta',
+    timeQuestion: '¿Cuándo fue la última toma?',
+    earlier: 'Antes',
     total: 'Total tomado ese día',
   },
   doseSheet: {

@@ -75,6 +75,7 @@ export const doses = {
     changeTakenTitle: '¿Corregir una dosis ya tomada?',
     changeTakenMessage: 'Cambiará el registro que ve su centro médico.',
     change: 'Corregir',
+    moveTitle: '¿Mover esta dosis?',
     occupiedTitle: 'Ese día ya tiene una dosis',
     replace: 'Sustituir',
   },

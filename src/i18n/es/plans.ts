@@ -10,6 +10,7 @@ export const plans = {
     total: 'Total',
     weeklyTotal: (total: string) => `${total} por semana`,
     averageWeeklyTotal: (total: string) => `${total} por semana, en promedio`,
+    noEndTitle: '¿Guardar esta pauta sin fecha de fin?',
     before: 'Antes',
     preview: 'Primeros 14 días',
     saved: 'Pauta guardada',
@@ -19,6 +20,8 @@ export const plans = {
     question: 'Algunos días ya tienen dosis. Las que ya ha tomado nunca cambian.',
     replace: 'Sustituir las no confirmadas',
     keep: 'Mantener las actuales',
+    keepExplanation:
+      'Si mantiene las actuales, la nueva pauta solo se aplica a los días sin dosis.',
     ifReplaced: 'Si las sustituye',
     differences: (count: number) => (count === 1 ? 'Cambia 1 día' : `Cambian ${count} días`),
     olderPlanEnds: (day: string) => `La nueva pauta empieza el ${day}. La anterior no se reanuda.`,
@@ -38,6 +41,10 @@ export const plans = {
     stopTitle: (day: string) => `¿Finalizar esta pauta a partir del ${day}?`,
     stopMessage:
       'Se eliminarán las dosis no confirmadas de esta pauta, con sus recordatorios, de ese día en adelante.',
+    alsoStops: 'También finaliza esta pauta',
+    remainingDoses: 'Estas dosis se anotaron una a una. ¿Quitarlas también?',
+    removeRemaining: 'Quitarlas',
+    keepRemaining: 'Mantenerlas',
     stopped: 'Pauta finalizada',
   },
 };

@@ -64,6 +64,7 @@ export const reports = {
     daysWithoutEntry: (count: number) => `${count} ${count === 1 ? 'día' : 'días'} sin datos`,
     notes: 'Comentarios y notas',
     weekOf: 'Semana del',
+    daysOfWeek: (count: number) => `${count} de 7 días`,
     weekTotal: 'Total confirmado',
     legend: {
       plain: 'Las cantidades sin símbolo se confirmaron como tomadas.',

@@ -58,6 +58,7 @@ export const transfer = {
     timeInvalid: 'No es una hora válida para ese día.',
     unitInvalid: 'La unidad debe ser mg o comprimidos.',
     statusInvalid: 'El estado debe ser «tomada», «no tomada» o «prevista».',
+    otherMedicine: 'No es el nombre de su anticoagulante.',
     doseMissing: 'Falta la cantidad en esta fila.',
     extraCell: 'Esta celda está más allá de la última columna.',
     splitDecimal:
@@ -72,6 +73,9 @@ export const transfer = {
     noRows: () => 'No hay filas que importar',
     unclosedQuote: (line: string) =>
       `En la línea ${line} hay unas comillas sin cerrar. Ciérrelas o quítelas.`,
+    lineTooLong: (line: string) => `La línea ${line} supera el límite de 100 000 caracteres.`,
+    secondHeader: (line: string) =>
+      `En la línea ${line} empieza una tabla con otros encabezados. Guarde cada tabla en un archivo distinto.`,
     notBackup: () => 'El archivo no es una copia de seguridad de este diario o está incompleto.',
     unsupportedVersion: (version: string) =>
       `El archivo usa la versión ${version} del formato, que esta aplicación no puede leer. Actualice la aplicación.`,
@@ -110,6 +114,9 @@ export const transfer = {
     },
     copyFailed:
       'No se ha podido hacer la copia automática semanal. Compruebe que el teléfono tiene espacio libre.',
+    whichTablets: '¿Qué comprimidos tiene ahora?',
+    lostPause: (period: string) =>
+      `Su pausa (${period}) no está en esta copia. Anótela de nuevo después.`,
     madeOn: 'Fecha de la copia',
     takenDoses: 'Dosis tomadas',
     lastEntry: 'Última anotación',

@@ -123,8 +123,7 @@ export const basics = {
     noReading: 'Ce résultat n’est plus dans le carnet.',
     checkInPast: 'Le prochain contrôle ne peut pas être à une date passée.',
     checkNotAfterReading: 'Le prochain contrôle doit être après le jour de ce résultat.',
-    takenAmountMissing:
-      'Indiquez la quantité que vous avez prise. Si vous n’avez rien pris, revenez en arrière et choisissez «\u00a0Non prise\u00a0».',
+    takenAmountMissing: 'Indiquez la quantité que vous avez prise.',
     pauseTooLong:
       'Le carnet accepte une pause d’un an au plus. Au-delà, utilisez «\u00a0Arrêter le schéma\u00a0».',
     emptyPeriod: 'Aucune donnée pour cette période',

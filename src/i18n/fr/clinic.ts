@@ -18,11 +18,14 @@ export const clinic = {
     saved: 'Pause enregistrée',
     upcoming: 'Pauses déjà saisies',
     remove: 'Supprimer cette pause',
-    removeMessage: 'Ces jours suivront à nouveau votre schéma. Leurs notes sont conservées.',
+    removeMessage:
+      'Ces jours suivront à nouveau votre schéma. Leurs notes sont conservées. Les quantités saisies pour un seul jour ne sont pas rétablies.',
     removed: 'Pause supprimée',
   },
   takenAmount: {
     title: 'J’ai pris une quantité différente',
+    timeQuestion: 'Quand a eu lieu la dernière prise\u00a0?',
+    earlier: 'Plus tôt',
     total: 'Total pris ce jour-là',
   },
   doseSheet: {

@@ -75,6 +75,7 @@ export const doses = {
     changeTakenTitle: 'Modifier une dose déjà prise\u00a0?',
     changeTakenMessage: 'Cela modifie l’historique que vous montrez à votre médecin.',
     change: 'Modifier',
+    moveTitle: 'Déplacer cette dose\u00a0?',
     occupiedTitle: 'Ce jour a déjà une dose',
     replace: 'Remplacer',
   },

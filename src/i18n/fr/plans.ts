@@ -10,6 +10,7 @@ export const plans = {
     total: 'Total',
     weeklyTotal: (total: string) => `${total} par semaine`,
     averageWeeklyTotal: (total: string) => `${total} par semaine en moyenne`,
+    noEndTitle: 'Enregistrer ce schéma sans date de fin\u00a0?',
     before: 'Avant',
     preview: 'Les 14 premiers jours',
     saved: 'Schéma enregistré',
@@ -19,6 +20,8 @@ export const plans = {
     question: 'Certains jours ont déjà une dose. Les doses déjà prises ne changent jamais.',
     replace: 'Remplacer les doses non confirmées',
     keep: 'Garder les doses actuelles',
+    keepExplanation:
+      'Si vous gardez les doses actuelles, le nouveau schéma ne s’applique qu’aux jours sans dose.',
     ifReplaced: 'Si vous remplacez',
     differences(count: number): string {
       if (count === 0) return 'Aucun jour ne change';
@@ -44,6 +47,10 @@ export const plans = {
     stopTitle: (day: string) => `Arrêter ce schéma à partir du ${day}\u00a0?`,
     stopMessage:
       'À partir de ce jour-là, ses doses non confirmées et leurs rappels seront supprimés.',
+    alsoStops: 'Ce schéma s’arrête aussi',
+    remainingDoses: 'Ces doses ont été saisies une par une. Les supprimer aussi\u00a0?',
+    removeRemaining: 'Les supprimer',
+    keepRemaining: 'Les garder',
     stopped: 'Schéma arrêté',
   },
 };

@@ -65,6 +65,7 @@ export const reports = {
     daysWithoutEntry: (count: number) => `${count} ${count < 2 ? 'jour' : 'jours'} sans saisie`,
     notes: 'Commentaires et notes',
     weekOf: 'Semaine du',
+    daysOfWeek: (count: number) => `${count} j sur 7`,
     weekTotal: 'Total confirmé',
     legend: {
       plain: 'Une quantité sans signe a été confirmée comme prise.',

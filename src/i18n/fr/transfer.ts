@@ -60,6 +60,7 @@ export const transfer = {
     unitInvalid: 'L’unité doit être «\u00a0mg\u00a0» ou «\u00a0comprimés\u00a0».',
     statusInvalid:
       'Le statut doit être «\u00a0prise\u00a0», «\u00a0non prise\u00a0» ou «\u00a0prévue\u00a0».',
+    otherMedicine: 'Ce n’est pas le nom de votre anticoagulant.',
     doseMissing: 'La ligne n’indique aucune quantité.',
     extraCell: 'Cette cellule se trouve après la dernière colonne.',
     splitDecimal:
@@ -74,6 +75,9 @@ export const transfer = {
     noRows: () => 'Aucune ligne à importer',
     unclosedQuote: (line: string) =>
       `Un guillemet n’est pas fermé à la ligne ${line}. Fermez-le ou supprimez-le.`,
+    lineTooLong: (line: string) => `La ligne ${line} dépasse la limite de 100 000 caractères.`,
+    secondHeader: (line: string) =>
+      `Un tableau avec d’autres en-têtes commence à la ligne ${line}. Enregistrez chaque tableau dans son propre fichier.`,
     notBackup: () => 'Le fichier n’est pas une sauvegarde de ce carnet, ou il est incomplet.',
     unsupportedVersion: (version: string) =>
       `Cette application ne peut pas lire le format du fichier (version ${version}). Mettez-la à jour.`,
@@ -116,6 +120,9 @@ export const transfer = {
     },
     copyFailed:
       'La copie de secours hebdomadaire n’a pas pu être faite. Vérifiez qu’il reste de la place sur le téléphone.',
+    whichTablets: 'Quels comprimés avez-vous actuellement\u00a0?',
+    lostPause: (period: string) =>
+      `Votre pause (${period}) n’est pas dans cette sauvegarde. Saisissez-la de nouveau ensuite.`,
     madeOn: 'Date de la sauvegarde',
     takenDoses: 'Doses prises',
     lastEntry: 'Dernière saisie',

@@ -117,8 +117,7 @@ export const basics = {
     noReading: 'Questo risultato non è più nel diario.',
     checkInPast: 'Il prossimo controllo non può avere una data passata.',
     checkNotAfterReading: 'Il prossimo controllo deve essere dopo il giorno di questo risultato.',
-    takenAmountMissing:
-      'Indichi la quantità che ha preso. Se non ha preso nulla, torni indietro e scelga «Non presa».',
+    takenAmountMissing: 'Indichi la quantità che ha preso.',
     pauseTooLong:
       'Il diario accetta pause di un anno al massimo. Per periodi più lunghi, usi «Termina schema».',
     emptyPeriod: 'Nessun dato in questo periodo',

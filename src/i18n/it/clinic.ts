@@ -19,11 +19,14 @@ export const clinic = {
     saved: 'Pausa salvata',
     upcoming: 'Pause già inserite',
     remove: 'Elimina questa pausa',
-    removeMessage: 'Questi giorni torneranno a seguire lo schema. Le note restano.',
+    removeMessage:
+      'Questi giorni torneranno a seguire lo schema. Le note restano. Le quantità inserite per un solo giorno non vengono ripristinate.',
     removed: 'Pausa eliminata',
   },
   takenAmount: {
     title: 'Ho preso una quantità diversa',
+    timeQuestion: 'Quando è stata l’ultima assunzione?',
+    earlier: 'Prima',
     total: 'Totale preso quel giorno',
   },
   doseSheet: {

@@ -73,6 +73,7 @@ export const doses = {
     changeTakenTitle: 'Modificare una dose già presa?',
     changeTakenMessage: 'Così cambiano i dati che mostra al medico o al centro TAO.',
     change: 'Modifica',
+    moveTitle: 'Spostare questa dose?',
     occupiedTitle: 'Quel giorno ha già una dose',
     replace: 'Sostituisci',
   },

@@ -16,6 +16,7 @@ export const plans = {
     total: 'Totale',
     weeklyTotal: (total: string) => `${total} a settimana`,
     averageWeeklyTotal: (total: string) => `${total} a settimana in media`,
+    noEndTitle: 'Salvare questo schema senza data di fine?',
     before: 'Prima',
     preview: 'Primi 14 giorni',
     saved: 'Schema salvato',
@@ -25,6 +26,8 @@ export const plans = {
     question: 'Alcuni giorni hanno già una dose. Le dosi già prese non cambiano mai.',
     replace: 'Sostituisci le dosi non confermate',
     keep: 'Mantieni le dosi attuali',
+    keepExplanation:
+      'Se mantiene le dosi attuali, il nuovo schema vale solo per i giorni senza dose.',
     ifReplaced: 'Se sostituisce',
     differences(count: number): string {
       if (count === 0) return 'Nessun giorno cambia';
@@ -50,6 +53,10 @@ export const plans = {
     stopTitle: (day: string) => `Terminare questo schema a partire da ${day}?`,
     stopMessage:
       'Da quel giorno in poi, le dosi non confermate dello schema saranno eliminate, con i loro promemoria.',
+    alsoStops: 'Termina anche questo schema',
+    remainingDoses: 'Queste dosi sono state inserite una per una. Eliminare anche queste?',
+    removeRemaining: 'Eliminale',
+    keepRemaining: 'Mantienile',
     stopped: 'Schema terminato',
   },
 };

@@ -67,6 +67,7 @@ export const reports = {
     daysWithoutEntry: (count: number) => `${count} ${count === 1 ? 'giorno' : 'giorni'} senza dati`,
     notes: 'Commenti e note',
     weekOf: 'Inizio settimana',
+    daysOfWeek: (count: number) => `${count} giorni su 7`,
     weekTotal: 'Totale confermato',
     legend: {
       plain: 'Una quantità senza simboli è stata confermata come presa.',

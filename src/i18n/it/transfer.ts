@@ -59,6 +59,7 @@ export const transfer = {
     timeInvalid: 'Non è un orario valido per quel giorno.',
     unitInvalid: 'L’unità deve essere «mg» o «compresse».',
     statusInvalid: 'Lo stato deve essere «presa», «non presa» o «prevista».',
+    otherMedicine: 'Non è il nome del suo anticoagulante.',
     doseMissing: 'Nella riga manca la quantità.',
     extraCell: 'Questa cella si trova oltre l’ultima colonna.',
     splitDecimal:
@@ -73,6 +74,9 @@ export const transfer = {
     noRows: () => 'Nessuna riga da importare',
     unclosedQuote: (line: string) =>
       `Alla riga ${line} ci sono virgolette non chiuse. Le chiuda o le tolga.`,
+    lineTooLong: (line: string) => `La riga ${line} supera il limite di 100.000 caratteri.`,
+    secondHeader: (line: string) =>
+      `Alla riga ${line} inizia una tabella con altre intestazioni. Salvi ogni tabella in un file a parte.`,
     notBackup: () => 'Il file non è un backup di questo diario, oppure è incompleto.',
     unsupportedVersion: (version: string) =>
       `Questa app non può leggere il formato del file (versione ${version}). Aggiorni l’app.`,
@@ -112,6 +116,9 @@ export const transfer = {
     },
     copyFailed:
       'Non è stato possibile fare la copia di sicurezza settimanale. Verifichi che sul telefono ci sia spazio libero.',
+    whichTablets: 'Quali compresse ha adesso?',
+    lostPause: (period: string) =>
+      `La sua pausa (${period}) non è in questa copia. La inserisca di nuovo dopo.`,
     madeOn: 'Data del backup',
     takenDoses: 'Dosi prese',
     lastEntry: 'Ultima voce',

@@ -126,8 +126,7 @@ export const basics = {
     noReading: 'Deze uitslag staat niet meer in het dagboek.',
     checkInPast: 'De volgende controle kan niet in het verleden liggen.',
     checkNotAfterReading: 'De volgende controle moet na de dag van deze uitslag zijn.',
-    takenAmountMissing:
-      'Vul in hoeveel u hebt ingenomen. Hebt u niets ingenomen? Ga dan terug en kies ‘Niet ingenomen’.',
+    takenAmountMissing: 'Vul in hoeveel u hebt ingenomen.',
     pauseTooLong:
       'U kunt een pauze van hoogstens een jaar invullen. Duurt de pauze langer? Kies dan ‘Schema stoppen’.',
     emptyPeriod: 'Er zijn geen gegevens over deze periode',

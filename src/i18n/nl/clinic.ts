@@ -18,11 +18,14 @@ export const clinic = {
     saved: 'Pauze opgeslagen',
     upcoming: 'Al ingevulde pauzes',
     remove: 'Pauze verwijderen',
-    removeMessage: 'Voor deze dagen geldt dan weer uw schema. De notities blijven staan.',
+    removeMessage:
+      'Voor deze dagen geldt dan weer uw schema. De notities blijven staan. Een hoeveelheid die u voor één dag had ingevuld, komt niet terug.',
     removed: 'Pauze verwijderd',
   },
   takenAmount: {
     title: 'Andere hoeveelheid ingenomen',
+    timeQuestion: 'Wanneer was de laatste inname?',
+    earlier: 'Eerder',
     total: 'In totaal die dag ingenomen',
   },
   doseSheet: {

@@ -76,6 +76,7 @@ export const doses = {
     changeTakenMessage:
       'Hiermee wijzigt u de gegevens die u aan de trombose\u00addienst laat zien.',
     change: 'Wijzigen',
+    moveTitle: 'Deze dosis verplaatsen?',
     occupiedTitle: 'Bij die dag staat al een dosis',
     replace: 'Vervangen',
   },

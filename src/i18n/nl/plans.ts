@@ -10,6 +10,7 @@ export const plans = {
     total: 'Totaal',
     weeklyTotal: (total: string) => `${total} per week`,
     averageWeeklyTotal: (total: string) => `Gemiddeld ${total} per week`,
+    noEndTitle: 'Dit schema zonder einddatum opslaan?',
     before: 'Was',
     preview: 'Eerste 14 dagen',
     saved: 'Schema opgeslagen',
@@ -20,6 +21,8 @@ export const plans = {
       'Bij sommige dagen staat al een dosis. Een dosis die u hebt ingenomen, verandert nooit.',
     replace: 'Onbevestigde vervangen',
     keep: 'Bestaande houden',
+    keepExplanation:
+      'Als u de bestaande houdt, geldt het nieuwe schema alleen voor dagen zonder dosis.',
     ifReplaced: 'Als u vervangt',
     differences: (count: number) => `${count} ${count === 1 ? 'dag is' : 'dagen zijn'} anders`,
     olderPlanEnds: (day: string) =>
@@ -40,6 +43,10 @@ export const plans = {
     stopTitle: (day: string) => `Dit schema stoppen vanaf ${day}?`,
     stopMessage:
       'Vanaf die dag wordt elke onbevestigde dosis van dit schema verwijderd, met de herinneringen die erbij horen.',
+    alsoStops: 'Ook dit schema stopt',
+    remainingDoses: 'Deze doses zijn apart ingevuld. Ook deze verwijderen?',
+    removeRemaining: 'Ja, verwijderen',
+    keepRemaining: 'Nee, houden',
     stopped: 'Schema gestopt',
   },
 };

@@ -64,6 +64,7 @@ export const reports = {
     daysWithoutEntry: (count: number) => `${count} ${count === 1 ? 'dag' : 'dagen'} niet ingevuld`,
     notes: 'Opmerkingen en notities',
     weekOf: 'Week van',
+    daysOfWeek: (count: number) => `${count}/7 dagen`,
     weekTotal: 'Bevestigd totaal',
     legend: {
       plain: 'Een hoeveelheid zonder teken is bevestigd als ingenomen.',

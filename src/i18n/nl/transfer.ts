@@ -59,6 +59,7 @@ export const transfer = {
     timeInvalid: 'Dit is geen geldig tijdstip op die dag.',
     unitInvalid: 'De eenheid moet ‘mg’ of ‘tabletten’ zijn.',
     statusInvalid: 'De status moet ‘ingenomen’, ‘niet ingenomen’ of ‘gepland’ zijn.',
+    otherMedicine: 'Dit is niet de naam van uw antistollings\u00admiddel.',
     doseMissing: 'In deze rij ontbreekt de hoeveelheid.',
     extraCell: 'Deze cel staat voorbij de laatste kolom.',
     splitDecimal:
@@ -73,6 +74,9 @@ export const transfer = {
     noRows: () => 'Geen rijen om te importeren',
     unclosedQuote: (line: string) =>
       `In rij ${line} staat een los aanhalings\u00adteken. Zet het tweede erbij of haal het eerste weg.`,
+    lineTooLong: (line: string) => `Regel ${line} is langer dan de grens van 100.000 tekens.`,
+    secondHeader: (line: string) =>
+      `Op regel ${line} begint een tabel met andere kolommen. Sla elke tabel op als apart bestand.`,
     notBackup: () => 'Het bestand is geen back-up van dit dagboek, of het is onvolledig.',
     unsupportedVersion: (version: string) =>
       `Deze app kan bestands\u00adversie ${version} niet lezen. Werk de app bij.`,
@@ -112,6 +116,9 @@ export const transfer = {
     },
     copyFailed:
       'De wekelijkse kopie kon niet worden gemaakt. Kijk of er nog ruimte vrij is op de telefoon.',
+    whichTablets: 'Welke tabletten hebt u nu?',
+    lostPause: (period: string) =>
+      `Uw pauze (${period}) staat niet in deze back-up. Vul die daarna opnieuw in.`,
     madeOn: 'Back-up van',
     takenDoses: 'Bevestigde innames',
     lastEntry: 'Laatste invoer',

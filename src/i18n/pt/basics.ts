@@ -117,8 +117,7 @@ export const basics = {
     noReading: 'Este resultado já não está no diário.',
     checkInPast: 'O próximo exame não pode ter uma data passada.',
     checkNotAfterReading: 'O próximo exame deve ser depois do dia deste resultado.',
-    takenAmountMissing:
-      'Indique a quantidade que tomou. Se não tomou nada, volte e escolha “Não tomada”.',
+    takenAmountMissing: 'Indique a quantidade que tomou.',
     pauseTooLong:
       'É possível anotar uma pausa de um ano no máximo. Se durar mais, use “Terminar esquema”.',
     emptyPeriod: 'Não há dados deste período para o relatório',

@@ -19,11 +19,14 @@ export const clinic = {
     saved: 'Pausa guardada',
     upcoming: 'Pausas já anotadas',
     remove: 'Remover esta pausa',
-    removeMessage: 'Estes dias voltam a seguir o seu esquema. As notas são mantidas.',
+    removeMessage:
+      'Estes dias voltam a seguir o seu esquema. As notas são mantidas. As quantidades anotadas para um só dia não são repostas.',
     removed: 'Pausa removida',
   },
   takenAmount: {
     title: 'Tomei uma quantidade diferente',
+    timeQuestion: 'Quando tomou pela última vez?',
+    earlier: 'Mais cedo',
     total: 'Total tomado nesse dia',
   },
   doseSheet: {

@@ -75,6 +75,7 @@ export const doses = {
     changeTakenTitle: 'Corrigir uma dose já tomada?',
     changeTakenMessage: 'Isto altera o histórico que a sua clínica vê.',
     change: 'Corrigir',
+    moveTitle: 'Mover esta dose?',
     occupiedTitle: 'Esse dia já tem uma dose',
     replace: 'Substituir',
   },

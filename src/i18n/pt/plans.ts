@@ -10,6 +10,7 @@ export const plans = {
     total: 'Total',
     weeklyTotal: (total: string) => `${total} por semana`,
     averageWeeklyTotal: (total: string) => `${total} por semana, em média`,
+    noEndTitle: 'Guardar este esquema sem data de fim?',
     before: 'Antes',
     preview: 'Primeiros 14 dias',
     saved: 'Esquema guardado',
@@ -19,6 +20,7 @@ export const plans = {
     question: 'Alguns dias já têm dose. As doses que já tomou nunca mudam.',
     replace: 'Substituir as não confirmadas',
     keep: 'Manter as atuais',
+    keepExplanation: 'Se mantiver as atuais, o novo esquema só se aplica aos dias sem dose.',
     ifReplaced: 'Se substituir',
     differences: (count: number) => `${count} ${count === 1 ? 'dia muda' : 'dias mudam'}`,
     olderPlanEnds: (day: string) => `O novo esquema começa em ${day}. O anterior não é retomado.`,
@@ -38,6 +40,10 @@ export const plans = {
     stopTitle: (day: string) => `Terminar este esquema a partir de ${day}?`,
     stopMessage:
       'As doses não confirmadas deste esquema são removidas desse dia em diante, assim como os lembretes delas.',
+    alsoStops: 'Este esquema também termina',
+    remainingDoses: 'Estas doses foram anotadas uma a uma. Removê-las também?',
+    removeRemaining: 'Removê-las',
+    keepRemaining: 'Mantê-las',
     stopped: 'Esquema terminado',
   },
 };

@@ -64,6 +64,7 @@ export const reports = {
     daysWithoutEntry: (count: number) => `${count} ${count === 1 ? 'dia' : 'dias'} sem dados`,
     notes: 'Comentários e notas',
     weekOf: 'Semana de',
+    daysOfWeek: (count: number) => `${count} de 7 dias`,
     weekTotal: 'Total confirmado',
     legend: {
       plain: 'As quantidades sem símbolo foram confirmadas como tomadas.',

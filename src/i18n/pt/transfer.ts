@@ -59,6 +59,7 @@ export const transfer = {
     timeInvalid: 'Não é uma hora válida para esse dia.',
     unitInvalid: 'A unidade deve ser mg ou comprimidos.',
     statusInvalid: 'O estado deve ser “tomada”, “não tomada” ou “prevista”.',
+    otherMedicine: 'Não é o nome do seu anticoagulante.',
     doseMissing: 'Falta a quantidade nesta linha.',
     extraCell: 'Esta célula está depois da última coluna.',
     splitDecimal:
@@ -73,6 +74,9 @@ export const transfer = {
     noRows: () => 'Não há linhas para importar',
     unclosedQuote: (line: string) =>
       `Na linha ${line} há aspas que não foram fechadas. Feche ou remova essas aspas.`,
+    lineTooLong: (line: string) => `A linha ${line} ultrapassa o limite de 100 000 caracteres.`,
+    secondHeader: (line: string) =>
+      `Na linha ${line} começa uma tabela com outros cabeçalhos. Guarde cada tabela num arquivo separado.`,
     notBackup: () => 'O arquivo não é uma cópia de segurança deste diário ou está incompleto.',
     unsupportedVersion: (version: string) =>
       `O arquivo usa a versão ${version} do formato, que este diário não consegue ler. Instale a atualização do diário.`,
@@ -111,6 +115,9 @@ export const transfer = {
     },
     copyFailed:
       'Não foi possível fazer a cópia automática semanal. Verifique se o telefone tem espaço livre.',
+    whichTablets: 'Que comprimidos tem agora?',
+    lostPause: (period: string) =>
+      `A sua pausa (${period}) não está nesta cópia. Anote-a de novo depois.`,
     madeOn: 'Data da cópia',
     takenDoses: 'Doses tomadas',
     lastEntry: 'Última anotação',

@@ -1,10 +1,12 @@
 import { memo, useState } from 'react';
 
+import { sameTablets } from '../../diary/amount';
 import { later } from '../../diary/day';
 import { restoreBackup } from '../../store/transfer/restore';
 import type { Backup } from '../../transfer/backup/parseBackup';
 import type { RestorePlan } from '../../transfer/backup/planRestore';
 import { Button } from '../../ui/Button';
+import { Choice } from '../../ui/chips';
 import { useWording } from '../../ui/environment';
 import { ListBox } from '../../ui/layout';
 import { Notice } from '../../ui/Notice';
@@ -44,7 +46,10 @@ export function RestoreConfirmation({ backup, plan, leaveScreen }: Props) {
   const messages = t.restore;
   const navigation = useRoutes();
   const runAction = useAction();
-  const hasDiary = useAppState(({ profile }) => profile !== null);
+  const profile = useAppState((state) => state.profile);
+  const hasDiary = profile !== null;
+  const hasOtherTablets = hasDiary && !sameTablets(profile, backup.diary.profile);
+  const [keepCurrentMedicine, setKeepCurrentMedicine] = useState<boolean>();
   const { progress, trackProgress } = useProgress();
   const [keepRecentDoses, setKeepRecentDoses] = useState(true);
   const lostEntryCount = plan.lostEntryCount + (keepRecentDoses ? 0 : plan.recentDoses.length);
@@ -52,7 +57,7 @@ export function RestoreConfirmation({ backup, plan, leaveScreen }: Props) {
   const confirmRestore = () =>
     runAction(async (store) => {
       await trackProgress((onProgress) =>
-        restoreBackup(store, backup, { keepRecentDoses }, onProgress),
+        restoreBackup(store, backup, { keepRecentDoses, keepCurrentMedicine }, onProgress),
       );
       // Without a previous diary, the navigator is remounted on Today.
       if (hasDiary) leaveScreen(() => navigation.popTo('Tabs', { screen: 'Today' }));
@@ -64,6 +69,7 @@ export function RestoreConfirmation({ backup, plan, leaveScreen }: Props) {
       <Button
         kind={hasDiary ? 'danger' : 'main'}
         label={hasDiary ? messages.confirmReplace : messages.confirm}
+        disabled={hasOtherTablets && keepCurrentMedicine === undefined}
         onPress={confirmRestore}
       />
     ) : (
@@ -72,6 +78,21 @@ export function RestoreConfirmation({ backup, plan, leaveScreen }: Props) {
   return (
     <Page title={messages.title} footer={footer}>
       <BackupSummary backup={backup} />
+      {hasOtherTablets && (
+        <Choice
+          isVertical
+          label={messages.whichTablets}
+          options={[
+            { value: true, label: f.medicine(profile) },
+            { value: false, label: f.medicine(backup.diary.profile) },
+          ]}
+          value={keepCurrentMedicine}
+          onChange={setKeepCurrentMedicine}
+        />
+      )}
+      {plan.lostPauses.length > 0 && (
+        <Notice attention message={messages.lostPause(plan.lostPauses.map(f.span).join('; '))} />
+      )}
       {hasDiary && <Text>{messages.replaces}</Text>}
       {lostEntryCount > 0 && <Notice attention message={messages.lostEntries(lostEntryCount)} />}
       {plan.recentDoses.length > 0 && (

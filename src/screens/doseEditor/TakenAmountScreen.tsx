@@ -1,9 +1,11 @@
-import type { Day } from '../../diary/day';
+import { type Day, daysBetween } from '../../diary/day';
 import type { Dose } from '../../diary/model';
+import { refuseUnless } from '../../diary/refusal';
 import { editedAs } from '../../diary/shownAmount';
 import { getTakenAmountLimits } from '../../diary/takenAmount';
 import { readDay, saveTakenAmount } from '../../store/doses';
 import { AmountStepper } from '../../ui/AmountStepper';
+import { useDialogs } from '../../ui/dialogs';
 import { useWording } from '../../ui/environment';
 import { Field } from '../../ui/Field';
 import { ListBox } from '../../ui/layout';
@@ -24,16 +26,30 @@ function TakenAmountForm({ date, dose }: { date: Day; dose: Dose | undefined }) 
   const runAction = useAction();
   const confirmIfRecentDose = useDoubleDoseGuard();
   const { medicine, amount: plannedAmount } = editedAs(dose, profile, today);
-  const { draft, edit, unsaved } = useDraft({
-    amount: dose?.takenAmount ?? (plannedAmount || null),
-  });
+  const { ask } = useDialogs();
+  const isTaken = dose?.outcome === 'taken';
+  const initialAmount = dose?.takenAmount ?? (plannedAmount || null);
+  const { draft, edit, unsaved } = useDraft({ amount: initialAmount });
   const leaveScreen = useLeaveGuard(unsaved);
+
+  /** The double-dose warnings need the time of a recent intake. Returns null if cancelled. */
+  async function askIfJustTaken() {
+    const isNewIntake = isTaken ? (draft.amount ?? 0) > (initialAmount ?? 0) : date < today;
+    if (!isNewIntake || daysBetween(date, today) > 1) return false;
+    return ask({ title: t.takenAmount.timeQuestion }, [
+      { label: t.confirming.justNow, value: true },
+      { label: t.takenAmount.earlier, value: false },
+    ]);
+  }
 
   const submitAmount = () =>
     runAction(async (store) => {
-      const confirmsToday = date === today && dose?.outcome !== 'taken';
-      if (confirmsToday && !(await confirmIfRecentDose(date))) return null;
-      await saveTakenAmount(store, date, { ...medicine, amount: draft.amount ?? 0 });
+      refuseUnless(draft.amount, 'takenAmountMissing');
+      const isJustTaken = await askIfJustTaken();
+      if (isJustTaken === null) return null;
+      const confirmsNow = !isTaken && (isJustTaken || date === today);
+      if (confirmsNow && !(await confirmIfRecentDose(date))) return null;
+      await saveTakenAmount(store, date, { ...medicine, amount: draft.amount }, { isJustTaken });
       leaveScreen();
       return t.common.saved;
     });

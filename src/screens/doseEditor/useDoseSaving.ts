@@ -9,7 +9,7 @@ import { useAskIfTaken } from '../shared/useAskIfTaken';
 
 export function useDoseSaving(leave: () => void) {
   const { t, f } = useWording();
-  const words = t.doseEditor;
+  const messages = t.doseEditor;
   const profile = useProfile();
   const today = useToday();
   const { confirm } = useDialogs();
@@ -23,28 +23,34 @@ export function useDoseSaving(leave: () => void) {
   const save = (edit: DoseEdit) =>
     run(async (store) => {
       const { questions, occupant } = await reviewDoseEdit(store, edit);
+      if (edit.from && questions.includes('move')) {
+        const [from, to] = [f.day(edit.from, 'short'), f.day(edit.date, 'short')];
+        const message = `${from} → ${to}\n${t.common.labelled(from, t.states.none)}`;
+        if (!(await confirm({ title: messages.moveTitle, message }, t.common.continue)))
+          return null;
+      }
       if (questions.includes('changeTaken')) {
-        const question = { title: words.changeTakenTitle, message: words.changeTakenMessage };
-        if (!(await confirm(question, words.change))) return null;
+        const question = { title: messages.changeTakenTitle, message: messages.changeTakenMessage };
+        if (!(await confirm(question, messages.change))) return null;
       }
       if (occupant && questions.includes('replaceOccupant')) {
-        const question = { title: words.occupiedTitle, message: describe(occupant) };
-        if (!(await confirm(question, words.replace))) return null;
+        const question = { title: messages.occupiedTitle, message: describe(occupant) };
+        if (!(await confirm(question, messages.replace))) return null;
       }
       const wasTaken = questions.includes('wasTaken') && (await askIfTaken([edit.date]));
       if (wasTaken === null) return null;
       await saveDose(store, { ...edit, wasTaken });
       leave();
-      return words.saved;
+      return messages.saved;
     });
 
   const remove = (dose: Dose) =>
     run(async (store) => {
-      const question = { title: words.deleteTitle, message: describe(dose) };
+      const question = { title: messages.deleteTitle, message: describe(dose) };
       if (!(await confirm(question, t.common.delete))) return null;
       await deleteDose(store, dose.date);
       leave();
-      return words.deleted;
+      return messages.deleted;
     });
 
   return { save, remove };

@@ -1,6 +1,7 @@
 import { daysBetween, type Span } from '../../diary/day';
 import { MAX_PAUSE_DAYS } from '../../diary/pause';
 import { previewPause, savePause } from '../../store/pause';
+import { Button } from '../../ui/Button';
 import { Suggestions } from '../../ui/chips';
 import { useWording } from '../../ui/environment';
 import { ErrorText } from '../../ui/Field';
@@ -62,22 +63,29 @@ function PausePreview({ span }: { span: Span }) {
 export function PauseScreen() {
   const { t } = useWording();
   const messages = t.pause;
-  const today = useToday();
   const runAction = useAction();
-  const { draft, edit, unsaved } = useDraft({ span: { from: today, to: today }, reason: '' });
+  const { draft, edit, unsaved } = useDraft<{ span: Span | null; reason: string }>({
+    span: null,
+    reason: '',
+  });
   const leaveScreen = useLeaveGuard(unsaved);
   const { span, reason } = draft;
+  const isTooLong = span && daysBetween(span.from, span.to) >= MAX_PAUSE_DAYS;
   const setReason = (text: string) => edit({ reason: text });
 
   const submitPause = () =>
     runAction(async (store) => {
+      if (!span) return null;
       await savePause(store, { ...span, reason });
       leaveScreen();
       return messages.saved;
     });
 
   return (
-    <Page title={messages.title} onSave={submitPause}>
+    <Page
+      title={messages.title}
+      footer={<Button kind="main" label={t.common.save} disabled={!span} onPress={submitPause} />}
+    >
       <Hint>{messages.intro}</Hint>
       <UpcomingPauses />
       <SpanFields span={span} onChange={(nextSpan) => edit({ span: nextSpan })} />
@@ -85,11 +93,8 @@ export function PauseScreen() {
         <TextField label={messages.reason} value={reason} onChange={setReason} />
         <Suggestions phrases={messages.suggestions} text={reason} onChange={setReason} />
       </Column>
-      {daysBetween(span.from, span.to) < MAX_PAUSE_DAYS ? (
-        <PausePreview span={span} />
-      ) : (
-        <ErrorText>{t.refusals.pauseTooLong}</ErrorText>
-      )}
+      {isTooLong && <ErrorText>{t.refusals.pauseTooLong}</ErrorText>}
+      {span && !isTooLong && <PausePreview span={span} />}
     </Page>
   );
 }

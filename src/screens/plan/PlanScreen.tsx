@@ -1,41 +1,25 @@
 import ClipboardList from 'lucide-react-native/icons/clipboard-list';
 
-import { later } from '../../diary/day';
 import type { Schedule } from '../../diary/model';
-import { currentPlan } from '../../diary/schedule';
-import { stopPlan } from '../../store/schedules';
+import { currentPlan, listLaterPlans } from '../../diary/schedule';
 import { Button } from '../../ui/Button';
-import { useDialogs } from '../../ui/dialogs';
 import { EmptyState } from '../../ui/EmptyState';
 import { useWording } from '../../ui/environment';
 import { Section } from '../../ui/layout';
-import { usePicker } from '../../ui/usePicker';
 import type { RouteProps } from '../routes';
 import { Page } from '../shared/Page';
+import { PlanExceptions } from '../shared/PlanExceptions';
 import { PlanRows } from '../shared/PlanRows';
 import { useAppState, useToday } from '../shared/store';
-import { useAction } from '../shared/useAction';
+import { useStopPlan } from './useStopPlan';
 
 function StoppablePlan({ plan }: { plan: Schedule }) {
-  const { t, f } = useWording();
-  const words = t.plan;
-  const { pickDay } = usePicker();
-  const { confirm } = useDialogs();
-  const run = useAction();
-  const from = later(useToday(), plan.startDate);
-  const stop = () =>
-    run(async (store) => {
-      const day = await pickDay(words.stopFrom, from, { from, to: plan.endDate ?? undefined });
-      if (!day) return null;
-      const question = { title: words.stopTitle(f.day(day, 'long')), message: words.stopMessage };
-      if (!(await confirm(question, words.stop))) return null;
-      await stopPlan(store, plan.id, day);
-      return words.stopped;
-    });
+  const { t } = useWording();
+  const stopPlan = useStopPlan();
   return (
     <>
       <PlanRows plan={plan} />
-      <Button kind="danger" label={words.stop} onPress={stop} />
+      <Button kind="danger" label={t.plan.stop} onPress={() => stopPlan(plan)} />
     </>
   );
 }
@@ -45,7 +29,7 @@ export function PlanScreen({ navigation }: RouteProps<'Plan'>) {
   const today = useToday();
   const { schedules, lastEnded } = useAppState((state) => state.overview);
   const plan = currentPlan(schedules, today);
-  const laterPlans = schedules.filter((other) => other !== plan && other.startDate > today);
+  const laterPlans = listLaterPlans(schedules, today);
   const footer = (
     <Button
       kind="main"
@@ -55,6 +39,7 @@ export function PlanScreen({ navigation }: RouteProps<'Plan'>) {
   );
   return (
     <Page title={t.plan.title} footer={footer}>
+      <PlanExceptions />
       {plan ? (
         <StoppablePlan plan={plan} />
       ) : (

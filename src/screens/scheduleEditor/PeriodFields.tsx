@@ -1,5 +1,5 @@
 import { diaryYears } from '../../diary/day';
-import type { Sheet } from '../../diary/sheet';
+import { moveStartDate, type Sheet } from '../../diary/sheet';
 import { useWording } from '../../ui/environment';
 import { SideBySide } from '../../ui/layout';
 import { DayField } from '../../ui/pickerFields';
@@ -7,24 +7,29 @@ import { useToday } from '../shared/store';
 
 export type SheetProps = { sheet: Sheet; onChange: (fields: Partial<Sheet>) => void };
 
-export function PeriodFields({ sheet: { startDate, endDate }, onChange }: SheetProps) {
+export function PeriodFields({
+  sheet,
+  onChange,
+  continuesPlan,
+}: SheetProps & { continuesPlan: boolean }) {
+  const { startDate, endDate } = sheet;
   const { t } = useWording();
-  const words = t.scheduleEditor;
+  const messages = t.scheduleEditor;
   const years = diaryYears(useToday());
   return (
     <SideBySide least={240}>
       <DayField
-        label={words.start}
+        label={messages.start}
         value={startDate}
         within={years}
-        onChange={(startDate) => onChange({ startDate })}
+        onChange={(day) => onChange(continuesPlan ? moveStartDate(sheet, day) : { startDate: day })}
       />
       <DayField
-        label={words.end}
+        label={messages.end}
         value={endDate}
         opensAt={startDate}
         within={years}
-        emptyText={words.noEnd}
+        emptyText={messages.noEnd}
         error={endDate && endDate < startDate ? t.refusals.endBeforeStart : null}
         onChange={(endDate) => onChange({ endDate })}
         onClear={() => onChange({ endDate: null })}

@@ -1,16 +1,19 @@
 import { useState } from 'react';
 
+import type { Day } from '../../diary/day';
 import type { ScheduleAnswers, ScheduleOutcome } from '../../diary/newSchedule';
 import { refuseUnless } from '../../diary/refusal';
 import { draftOf, newSheet } from '../../diary/sheet';
 import { previewSchedule, saveSchedule } from '../../store/schedules';
 import type { AppStore } from '../../store/state';
 import { Button } from '../../ui/Button';
+import { useDialogs } from '../../ui/dialogs';
 import { useWording } from '../../ui/environment';
 import { ListBox } from '../../ui/layout';
 import { SwitchRow } from '../../ui/rows';
 import type { RouteProps } from '../routes';
 import { Page } from '../shared/Page';
+import { PlanExceptions } from '../shared/PlanExceptions';
 import { useAppState, useProfile, useToday } from '../shared/store';
 import { useAction } from '../shared/useAction';
 import { useAskIfTaken } from '../shared/useAskIfTaken';
@@ -25,7 +28,8 @@ import { WeeklyTotalLine } from './WeeklyTotalLine';
 
 export function ScheduleEditorScreen({ route }: RouteProps<'ScheduleEditor'>) {
   const { basedOn, visit } = route.params ?? {};
-  const { t } = useWording();
+  const { t, f } = useWording();
+  const { confirm } = useDialogs();
   const run = useAction();
   const askIfTaken = useAskIfTaken();
   const finishVisit = useFinishVisit();
@@ -37,11 +41,11 @@ export function ScheduleEditorScreen({ route }: RouteProps<'ScheduleEditor'>) {
     draft: sheet,
     edit,
     unsaved,
-  } = useDraft({ ...newSheet(useProfile(), today, basedOn), skipsToday: false });
+  } = useDraft({ ...newSheet(useProfile(), today, basedOn), skippedDay: null as Day | null });
   const [review, setReview] = useState<ScheduleOutcome | null>(null);
   const leave = useLeaveGuard(unsaved, review && (() => setReview(null)));
   const canSkipToday = sheet.startDate === today && !isTodayAnswered && !!(basedOn ?? visit);
-  const draft = { ...draftOf(sheet), skipsFirstDay: canSkipToday && sheet.skipsToday };
+  const draft = { ...draftOf(sheet), skipsFirstDay: sheet.skippedDay === sheet.startDate };
 
   async function apply(store: AppStore, existing: ScheduleAnswers['existing']) {
     const { applied, pastDays } = await previewSchedule(store, draft, existing);
@@ -55,6 +59,13 @@ export function ScheduleEditorScreen({ route }: RouteProps<'ScheduleEditor'>) {
 
   async function save(store: AppStore) {
     const outcome = await previewSchedule(store, draft, 'replace');
+    if (basedOn?.endDate && draft.endDate === null) {
+      const question = {
+        title: t.scheduleEditor.noEndTitle,
+        message: t.common.labelled(t.scheduleEditor.before, f.planPeriod(basedOn)),
+      };
+      if (!(await confirm(question, t.common.continue, 'outlined'))) return null;
+    }
     const { differences, keptSkips, endedPlans } = outcome;
     const mayLeaveGap = endedPlans.length > 0 && draft.endDate !== null;
     const needsReview = differences.length > 0 || keptSkips.length > 0 || mayLeaveGap;
@@ -74,17 +85,18 @@ export function ScheduleEditorScreen({ route }: RouteProps<'ScheduleEditor'>) {
   );
   return (
     <Page title={t.scheduleEditor.title} footer={footer}>
-      <PeriodFields sheet={sheet} onChange={edit} />
-      {canSkipToday && (
+      <PeriodFields continuesPlan={!!basedOn} sheet={sheet} onChange={edit} />
+      {(canSkipToday || draft.skipsFirstDay) && (
         <ListBox>
           <SwitchRow
             label={t.visit.skipToday}
-            value={sheet.skipsToday}
-            onChange={(skipsToday) => edit({ skipsToday })}
+            value={draft.skipsFirstDay}
+            onChange={(isSkipped) => edit({ skippedDay: isSkipped ? sheet.startDate : null })}
           />
         </ListBox>
       )}
       <CycleFields sheet={sheet} onChange={edit} />
+      <PlanExceptions />
       <Preview draft={draft} />
     </Page>
   );

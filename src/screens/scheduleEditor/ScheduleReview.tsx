@@ -20,7 +20,7 @@ type Props = {
 
 export function ScheduleReview({ draft: { startDate, endDate }, outcome, onAnswer }: Props) {
   const { t, f } = useWording();
-  const words = t.scheduleReview;
+  const messages = t.scheduleReview;
   const profile = useProfile();
   const today = useToday();
   const { differences, keptSkips, endedPlans, follows } = outcome;
@@ -28,27 +28,28 @@ export function ScheduleReview({ draft: { startDate, endDate }, outcome, onAnswe
   const lastDay = endDate && f.day(endDate, 'date');
   const footer = (
     <ButtonRow>
-      <Button grows label={words.replace} onPress={() => onAnswer('replace')} />
-      <Button grows label={words.keep} onPress={() => onAnswer('keep')} />
+      <Button grows label={messages.replace} onPress={() => onAnswer('replace')} />
+      <Button grows label={messages.keep} onPress={() => onAnswer('keep')} />
     </ButtonRow>
   );
   return (
-    <Page title={words.title} footer={footer}>
-      <Text>{words.question}</Text>
-      {skips.length > 0 && <Notice attention message={words.skipsStay(skips.join('; '))} />}
-      <Section title={words.ifReplaced}>
-        {endedPlans.length > 0 && <Text>{words.olderPlanEnds(f.day(startDate, 'date'))}</Text>}
+    <Page title={messages.title} footer={footer}>
+      <Text>{messages.question}</Text>
+      <Text>{messages.keepExplanation}</Text>
+      {skips.length > 0 && <Notice attention message={messages.skipsStay(skips.join('; '))} />}
+      <Section title={messages.ifReplaced}>
+        {endedPlans.length > 0 && <Text>{messages.olderPlanEnds(f.day(startDate, 'date'))}</Text>}
         {lastDay ? (
           <Notice
             attention={!follows}
             message={
               follows
-                ? words.follows(lastDay, f.datedDose(follows, profile, today))
-                : words.nothingFollows(lastDay)
+                ? messages.follows(lastDay, f.datedDose(follows, profile, today))
+                : messages.nothingFollows(lastDay)
             }
           />
         ) : null}
-        <Text variant="strong">{words.differences(differences.length)}</Text>
+        <Text variant="strong">{messages.differences(differences.length)}</Text>
         {differences.length > 0 && (
           <CappedList
             items={differences}

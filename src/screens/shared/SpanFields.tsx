@@ -4,22 +4,31 @@ import { DayField } from '../../ui/pickerFields';
 import { useToday } from './store';
 
 /** Moving one end past the other moves both, so `span` is never inverted. */
-export function SpanFields({ span, onChange }: { span: Span; onChange: (span: Span) => void }) {
+export function SpanFields({
+  span,
+  onChange,
+}: {
+  span: Span | null;
+  onChange: (span: Span) => void;
+}) {
   const { t } = useWording();
-  const validDays = diaryYears(useToday());
+  const today = useToday();
+  const validDays = diaryYears(today);
   return (
     <>
       <DayField
         label={t.common.firstDay}
-        value={span.from}
+        value={span?.from ?? null}
+        opensAt={today}
         within={validDays}
-        onChange={(from) => onChange({ from, to: later(from, span.to) })}
+        onChange={(from) => onChange({ from, to: later(from, span?.to ?? from) })}
       />
       <DayField
         label={t.common.lastDay}
-        value={span.to}
+        value={span?.to ?? null}
+        opensAt={today}
         within={validDays}
-        onChange={(to) => onChange({ from: earlier(span.from, to), to })}
+        onChange={(to) => onChange({ from: earlier(span?.from ?? to, to), to })}
       />
     </>
   );

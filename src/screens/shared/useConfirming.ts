@@ -26,7 +26,7 @@ export function useConfirming() {
   const titleOf = (dose: Dose) => messages.doseFor(f.day(dose.date, 'long'));
 
   async function record(day: Day, at?: WallTime) {
-    if (!(await confirmIfRecentDose(day))) return null;
+    if (!(await confirmIfRecentDose(day, at))) return null;
     await confirmDose(store, day, at);
     store.device.successHaptic();
     return messages.confirmed;

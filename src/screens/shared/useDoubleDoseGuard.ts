@@ -1,18 +1,20 @@
 import { takenRecently } from '../../diary/confirming';
 import type { Day } from '../../diary/day';
-import { timeOfInstant } from '../../diary/time';
+import { epochOf, instantAt, timeOfInstant, type WallTime } from '../../diary/time';
 import { useDialogs } from '../../ui/dialogs';
 import { useWording } from '../../ui/environment';
 import { useAppStore } from './store';
 
-/** The returned function asks first if a dose was taken in the last 12 hours. True means proceed. */
+/** The returned function asks first if a dose was taken within 12 hours. True means proceed. */
 export function useDoubleDoseGuard() {
   const store = useAppStore();
   const { t, f } = useWording();
   const { confirm } = useDialogs();
-  return async (day: Day): Promise<boolean> => {
+  return async (day: Day, statedTime?: WallTime): Promise<boolean> => {
+    const now = store.now();
+    const intakeMs = statedTime ? epochOf(instantAt(statedTime, now.zone)) : now.epochMs;
     const { lastTaken } = store.state.getState().overview;
-    if (!lastTaken?.takenAt || !takenRecently(lastTaken, store.now().epochMs)) return true;
+    if (!lastTaken?.takenAt || !takenRecently(lastTaken, intakeMs)) return true;
     // A second tap that arrived before the screen rendered the first.
     if (lastTaken.date === day) return false;
     const title = t.confirming.recordedAt(f.time(timeOfInstant(lastTaken.takenAt)));

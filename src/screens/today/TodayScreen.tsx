@@ -20,9 +20,10 @@ export function TodayScreen() {
   return (
     <Screen inTabs title={t.tabs.Today} subtitle={f.day(today, largeText ? 'short' : 'long')}>
       <Column gap="m">
+        {/* Nothing that can disappear goes above the dose, which would move it under a finger. */}
+        <TodaysDose />
         {stale && <ReadFailure />}
         <RestoredPlanPrompt />
-        <TodaysDose />
         <LastDose />
         <ReminderBanner />
         <PlanEndNotice />

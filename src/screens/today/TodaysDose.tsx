@@ -72,12 +72,13 @@ function DoseCard({ dose, shown }: DoseProps) {
   const amountDetail = f.amountDetail(shown);
   const stateText = state === 'skip' ? t.today.skipDay : f.state(dose, date);
   const stateDetail = f.stateDetail(dose, useProfile(), date);
+  const skipReason = state === 'skip' && dose.note;
   const stateColour = isPending ? 'onAccent' : 'accent';
   const medicineLine = <Hint>{shown.unit === 'tablet' ? f.medicine(dose) : dose.drug}</Hint>;
   return (
     <SymbolicTouchable
       testID="today-dose"
-      label={[dose.drug, f.spokenAmount(shown), amountDetail, stateText, stateDetail]
+      label={[dose.drug, f.spokenAmount(shown), amountDetail, stateText, stateDetail, skipReason]
         .filter(Boolean)
         .join(', ')}
       accessibilityHint={isPending ? t.today.tapToConfirm : undefined}
@@ -86,13 +87,14 @@ function DoseCard({ dose, shown }: DoseProps) {
     >
       <View style={styles.amount}>
         {!largeText && medicineLine}
+        {stateDetail ? <Text colour="attention">{stateDetail}</Text> : null}
         <LargeAmount dose={dose} shown={shown} />
         {amountDetail ? (
           <Text variant={shown.outdated ? 'body' : 'heading'} colour="soft">
             {amountDetail}
           </Text>
         ) : null}
-        {stateDetail ? <Text colour="attention">{stateDetail}</Text> : null}
+        {skipReason ? <Hint>{skipReason}</Hint> : null}
       </View>
       <Row gap="m" style={[styles.band, isPending && styles.bandAwaiting]}>
         {isPending ? (

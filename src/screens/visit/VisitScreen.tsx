@@ -7,6 +7,7 @@ import { Hint } from '../../ui/Text';
 import type { RouteProps } from '../routes';
 import { CallClinicButton } from '../shared/CallButtons';
 import { Page } from '../shared/Page';
+import { PlanExceptions } from '../shared/PlanExceptions';
 import { PlanRows } from '../shared/PlanRows';
 import { ReadingCard } from '../shared/ReadingCard';
 import { useAppState, useProfile, useToday } from '../shared/store';
@@ -25,8 +26,9 @@ export function VisitScreen({ route, navigation }: RouteProps<'Visit'>) {
     (lastEnded && sameTablets(lastEnded, profile) ? lastEnded : undefined);
 
   const openScheduleEditor = () => navigation.replace('ScheduleEditor', { basedOn: plan, visit });
-  // A plan with an end date never extends itself, so continuing it means saving it again.
-  const keepPlan = () => (plan?.endDate ? openScheduleEditor() : finishVisit(visit));
+  // A plan never extends itself, so continuing one that has run out means saving it again.
+  const keepPlan = () =>
+    plan?.endDate && plan.endDate <= today ? openScheduleEditor() : finishVisit(visit);
 
   const footer = (
     <>
@@ -42,6 +44,7 @@ export function VisitScreen({ route, navigation }: RouteProps<'Visit'>) {
     <Page title={t.visit.title} footer={footer}>
       <ReadingCard reading={visit.reading} />
       <CallClinicButton inr={visit.reading} />
+      <PlanExceptions />
       <Section title={t.visit.question}>
         {plan ? <PlanRows plan={plan} /> : <Hint>{t.plan.empty}</Hint>}
       </Section>

@@ -1,4 +1,5 @@
 import type { OnProgress } from '../../db/saveChange';
+import { applyMedicineSwitch } from '../../diary/medicineChange';
 import { refuseUnless } from '../../diary/refusal';
 import { type Backup, parseBackup } from '../../transfer/backup/parseBackup';
 import { planRestore, type RestorePlan } from '../../transfer/backup/planRestore';
@@ -26,21 +27,28 @@ export async function previewRestore(store: AppStore, { diary }: Backup): Promis
   return planRestore(diary, current, true, store.now());
 }
 
+type RestoreOptions = {
+  keepRecentDoses: boolean;
+  /** The patient has other tablets than the backup, so its upcoming tablet doses must not return. */
+  keepCurrentMedicine?: boolean;
+};
+
 export async function restoreBackup(
   store: AppStore,
   { diary }: Backup,
-  { keepRecentDoses }: { keepRecentDoses: boolean },
+  { keepRecentDoses, keepCurrentMedicine }: RestoreOptions,
   onProgress?: OnProgress,
 ): Promise<void> {
   if (!isDatabaseOpen(store)) await store.replaceDatabase();
   await store.write(async (turn) => {
+    const { now } = turn;
     const current = await readCurrentDiary(turn);
-    const { change } = planRestore(diary, current, keepRecentDoses, turn.now);
-    const copy = current && (await writeSafetyCopy(store, current, 'restore', turn.now));
-    return {
-      ...change,
-      housekeeping: { ...change.housekeeping, undo: copy ? { of: 'restore', copy } : null },
-    };
+    const restored =
+      current && keepCurrentMedicine ? applyMedicineSwitch(diary, current.profile, turn) : diary;
+    const { change } = planRestore(restored, current, keepRecentDoses, now);
+    const copy = current && (await writeSafetyCopy(store, current, 'restore', now));
+    const undo = copy ? ({ of: 'restore', copy } as const) : null;
+    return { ...change, housekeeping: { ...change.housekeeping, undo } };
   }, onProgress);
 }
 

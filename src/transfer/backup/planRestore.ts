@@ -1,6 +1,7 @@
-import { addDays, byDate } from '../../diary/day';
+import { addDays, byDate, type Span } from '../../diary/day';
 import { hasSameContent, holdsDose, isComing } from '../../diary/dose';
 import type { Change, Diary, Dose } from '../../diary/model';
+import { listPauses } from '../../diary/pause';
 import { getReadingKey } from '../../diary/reading';
 import { currentPlan } from '../../diary/schedule';
 import { epochOf, HOUR_MS, type Now } from '../../diary/time';
@@ -13,6 +14,8 @@ export type RestorePlan = {
   recentDoses: Dose[];
   /** Patient-entered records that the restore removes or alters. */
   lostEntryCount: number;
+  /** Upcoming pauses that the backup does not contain. */
+  lostPauses: Span[];
 };
 
 function wasTakenRecently({ outcome, takenAt, date }: Dose, now: Now): boolean {
@@ -62,6 +65,7 @@ export function planRestore(
       housekeeping: { snoozes: [], askIfPlanCurrent: hasPlan },
     },
     recentDoses,
+    lostPauses: listPauses(missing.doses.filter(({ date }) => date >= now.day)),
     lostEntryCount: missing.count - keptDoses.length,
   };
 }

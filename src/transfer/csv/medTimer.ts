@@ -80,6 +80,7 @@ export function convertMedTimer(table: CsvTable, zone: string): CsvTable {
 
   return {
     ...table,
+    listsAllMedicines: true,
     header: ['date', 'drug', 'dose', 'status', 'taken_at', 'comment'],
     rows: joinSplitRows(table).map(convertRow),
   };

@@ -18,7 +18,8 @@ function parseMedicineName(name: string, profileDrug: string) {
   const exactDrug = isProfileDrug
     ? profileDrug
     : (findDrug(bareName) ?? findDrug(words.join(' ')))?.name;
-  const drug = exactDrug ?? words.map(findDrug).find(Boolean)?.name ?? null;
+  // Only the first word counts, so that "Heparin (warfarin stopped)" is not read as warfarin.
+  const drug = exactDrug ?? findDrug(words[0] ?? '')?.name ?? null;
   return { name, drug, strength, isExact: exactDrug !== undefined };
 }
 

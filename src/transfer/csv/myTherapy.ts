@@ -28,6 +28,7 @@ export function convertMyTherapy(table: CsvTable): CsvTable {
 
   return {
     ...table,
+    listsAllMedicines: true,
     header: ['date', 'comment', 'inr', 'drug', 'dose', 'unit', 'status', 'taken_at'],
     rows: table.rows.flatMap(convertRow),
   };

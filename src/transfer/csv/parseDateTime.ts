@@ -1,7 +1,7 @@
-import { type Day, isDay } from '../../diary/day';
+import { type Day, isDay, weekdayOf } from '../../diary/day';
 import { fold } from '../../diary/drugs';
 import { isTime, type Time } from '../../diary/time';
-import { findMonthNumber, isWeekdayName } from './vocabulary';
+import { findMonthNumber, findWeekdayNumbers } from './vocabulary';
 
 export type DateOrder = 'dmy' | 'mdy';
 
@@ -106,7 +106,11 @@ export function parseDateTime(cell: string, options: DateOptions): DateTimeResul
   if (result) return result;
   // The weekday is tried second, because "mar" abbreviates both March and martes.
   const [, word, rest = ''] = LEADING_WORD.exec(text) ?? [];
-  return word && isWeekdayName(word) ? matchDateTime(rest, options) : null;
+  const weekdays = word ? findWeekdayNumbers(word) : [];
+  const dateTime = weekdays.length > 0 ? matchDateTime(rest, options) : null;
+  if (!dateTime || dateTime === 'dateOrderRequired') return dateTime;
+  // A contradicting weekday means a typing error or the wrong day and month order.
+  return weekdays.includes(weekdayOf(dateTime.day)) ? dateTime : null;
 }
 
 /** True if `cell` has the form of a date, in any day and month order. */

@@ -94,6 +94,10 @@ export function createRowParser(context: RowContext): (cells: string[]) => Parse
   const isOwnExport = isExportHeader(table.header);
   const doseHeader = parseHeader(getText(table.header, columns.dose));
   const defaultMedicine = { drug: doseHeader.drug ?? profile.drug, strength: null };
+  // In a column of ticks, a blank is a day that was not ticked.
+  const hasStatuses =
+    columns.status !== undefined && table.rows.some(({ cells }) => getValue(cells, columns.status));
+  const blankStatus = hasStatuses && !isOwnExport ? 'unconfirmed' : null;
   // These columns repeat a few values thousands of times.
   const parseDose = memoize(parseDoseCell);
   const parseUnit = memoize(parseUnitCell);
@@ -123,7 +127,7 @@ export function createRowParser(context: RowContext): (cells: string[]) => Parse
     const quantity = parseQuantity(cells, doseCell, medicine);
     const { drug, unit, strength, amount } = quantity;
     const statusCell = amount > 0 && getValue(cells, columns.status);
-    const status = statusCell ? parseStatus(statusCell) : null;
+    const status = statusCell ? parseStatus(statusCell) : blankStatus;
     const outcome = amount === 0 ? 'unconfirmed' : status === 'takenLate' ? 'taken' : status;
     const isAnswered = outcome === 'taken' || outcome === 'notTaken';
     if (isAnswered && date.day > now.day) throw new CellError('futureDay', date.day);
@@ -184,6 +188,8 @@ export function createRowParser(context: RowContext): (cells: string[]) => Parse
     const hasDose = getValue(cells, columns.dose) !== '';
     const hasReading = getValue(cells, columns.inr) !== '';
     const comment = unescapeFormula(getText(cells, columns.comment)) || null;
+    if (!medicine && hasDose && !table.listsAllMedicines)
+      throw new CellError('otherMedicine', drugCell);
     if (!medicine && !hasReading) return null;
     if (!hasDose && !hasReading) {
       if (drugCell && getValue(cells, columns.status)) throw new CellError('doseMissing', drugCell);

@@ -19,10 +19,14 @@ const MAX_COLUMN_COUNT = 200;
 /** Above `MAX_ROW_COUNT`, because a quoted cell can span lines. */
 const MAX_LINE_COUNT = 10 * MAX_ROW_COUNT;
 
-/** A global replace would allocate for each of millions of line breaks before any limit applied. */
+const MAX_LINE_LENGTH = 100_000;
+
+/** Also enforces the line limits, before Papa allocates for every cell and quotation mark. */
 function normalizeLineBreaks(text: string): string {
-  const lines = text.split(/\r\n?/, MAX_LINE_COUNT);
+  const lines = text.split(/\r\n?|\n/, MAX_LINE_COUNT);
   if (lines.length === MAX_LINE_COUNT) throw new FileError('tooManyRows');
+  const longLineIndex = lines.findIndex(({ length }) => length > MAX_LINE_LENGTH);
+  if (longLineIndex >= 0) throw new FileError('lineTooLong', longLineIndex + 1);
   return lines.join('\n');
 }
 

@@ -3,10 +3,9 @@ import { compareByDate, type Day } from '../../diary/day';
 import { holdsDose } from '../../diary/dose';
 import { limitsFor } from '../../diary/limits';
 import type { Profile } from '../../diary/model';
-import { withAddition } from '../../diary/text';
 import type { Now } from '../../diary/time';
 import { FileError } from '../fileText';
-import { detectColumns } from './columns';
+import { detectColumns, parseHeader } from './columns';
 import { isExportHeader, unescapeFormula } from './exportFormat';
 import { selectAnticoagulants } from './medicineNames';
 import { AnswerRequiredError, CellError } from './parseCells';
@@ -26,7 +25,7 @@ type NumberedRow = ParsedRow & { line: number };
 
 const MAX_QUOTED_VALUE_LENGTH = 60;
 
-/** Rows with different times are two intakes, so they differ even if their amounts are equal. */
+/** Rows with equal amounts but different times or notes may be two intakes. */
 function isSameDose(a: ImportedDose, b: ImportedDose): boolean {
   const getQuantity = (dose: ImportedDose) => ({
     ...dose,
@@ -35,13 +34,15 @@ function isSameDose(a: ImportedDose, b: ImportedDose): boolean {
   return (
     sameQuantity(getQuantity(a), getQuantity(b)) &&
     a.outcome === b.outcome &&
-    a.takenAt === b.takenAt
+    a.takenAt === b.takenAt &&
+    (!a.note || !b.note || a.note === b.note)
   );
 }
 
 /** Reduces `rows` to one dose per date, and lists the dates whose doses disagree. */
 function mergeDoses(rows: readonly NumberedRow[]) {
   const dosesByDate = new Map<Day, ImportedDose>();
+  const notesByDate = new Map<Day, Set<string | null>>();
   const conflictingDates = new Set<Day>();
   for (const { dose } of rows) {
     if (!dose) continue;
@@ -52,8 +53,14 @@ function mergeDoses(rows: readonly NumberedRow[]) {
     }
     if (holdsDose(previous) && holdsDose(dose) && !isSameDose(previous, dose))
       conflictingDates.add(dose.date);
-    const note = withAddition(previous.note, dose.note);
-    dosesByDate.set(dose.date, { ...(holdsDose(previous) ? previous : dose), note });
+    const notes = notesByDate.get(dose.date) ?? new Set([previous.note]);
+    notesByDate.set(dose.date, notes.add(dose.note));
+    if (!holdsDose(previous)) dosesByDate.set(dose.date, dose);
+  }
+  for (const [date, notes] of notesByDate) {
+    const dose = dosesByDate.get(date);
+    if (dose)
+      dosesByDate.set(date, { ...dose, note: [...notes].filter(Boolean).join('; ') || null });
   }
   return { doses: [...dosesByDate.values()].sort(compareByDate), conflictingDates };
 }
@@ -76,6 +83,8 @@ function mergeRows(rows: readonly NumberedRow[]) {
     conflictingRows,
   };
 }
+
+const isDateHeader = (cell: string) => !/\d/.test(cell) && parseHeader(cell).field === 'date';
 
 function listMedicineNames({ rows }: CsvTable, drugIndex: number | undefined): string[] {
   if (drugIndex === undefined) return [];
@@ -113,6 +122,9 @@ export function readEntries(
         return { question: { kind: error.kind, line, value: error.value } };
       }
       if (!(error instanceof CellError)) throw error;
+      // The rows below another header may have other units or columns.
+      if (isDateHeader(getText(cells, columns.date)) && parsedRows.length > 0)
+        throw new FileError('secondHeader', line);
       invalidRows.push({
         line,
         reason: error.reason,

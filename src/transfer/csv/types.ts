@@ -22,7 +22,13 @@ export type ColumnIndexes = Partial<Record<CsvField, number>>;
 export type CsvRow = { line: number; cells: string[] };
 
 /** A file with no header row has an empty string in `header` for each column. */
-export type CsvTable = { header: string[]; rows: CsvRow[]; delimiter: string };
+export type CsvTable = {
+  header: string[];
+  rows: CsvRow[];
+  delimiter: string;
+  /** In another app's export, rows of other medicines are expected and are not errors. */
+  listsAllMedicines?: boolean;
+};
 
 export type ImportAnswers = {
   columns?: ColumnIndexes;
@@ -44,6 +50,7 @@ export type RowProblem =
   | 'timeInvalid'
   | 'unitInvalid'
   | 'statusInvalid'
+  | 'otherMedicine'
   | 'doseMissing'
   | 'extraCell'
   | 'splitDecimal'

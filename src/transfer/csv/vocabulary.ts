@@ -5,11 +5,7 @@ import { fold } from '../../diary/drugs';
 
 const SEPARATORS = /[\s.,;:_*?!'’"°º/()[\]{}-]+/;
 
-/** Far more than any term has. It bounds the memory that one huge cell can take. */
-const MAX_WORD_COUNT = 100;
-
-export const splitWords = (text: string): string[] =>
-  fold(text).split(SEPARATORS, MAX_WORD_COUNT).filter(Boolean);
+export const splitWords = (text: string): string[] => fold(text).split(SEPARATORS).filter(Boolean);
 
 export const normalizeTerm = (text: string): string => splitWords(text).join('');
 
@@ -111,8 +107,9 @@ const WEEKDAY_NAMES = splitTerms(`monday tuesday wednesday thursday friday satur
   lunedi martedi mercoledi giovedi venerdi sabato domenica
   montag dienstag mittwoch donnerstag freitag samstag sonntag
   lundi mardi mercredi jeudi vendredi samedi dimanche
-  segunda terca quarta quinta sexta
+  segunda terca quarta quinta sexta sabado domingo
   maandag dinsdag woensdag donderdag vrijdag zaterdag zondag`);
 
-export const isWeekdayName = (word: string): boolean =>
-  WEEKDAY_NAMES.some((name) => name.startsWith(word));
+/** Returns the ISO numbers (Monday is 1) of the weekdays that `word` may name or abbreviate. */
+export const findWeekdayNumbers = (word: string): number[] =>
+  WEEKDAY_NAMES.flatMap((name, index) => (name.startsWith(word) ? (index % 7) + 1 : []));

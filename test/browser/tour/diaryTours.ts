@@ -26,6 +26,7 @@ export const DIARY_TOURS = {
     await app.tap(t.common.increase(t.takenAmount.total));
     await captureScreen('taken-amount', t.takenAmount.total);
     await app.tap(t.common.save);
+    await app.tap(t.takenAmount.earlier);
     await captureScreen('today-taken', t.check.title);
     await app.tap(t.tabs.Calendar);
     await captureScreen('calendar', t.calendar.addSingle);
@@ -68,6 +69,8 @@ export const DIARY_TOURS = {
     await captureScreen('plan', t.plan.stop);
     await app.tap(t.common.back);
     await app.tap(t.pause.title);
+    await app.tapRow(t.common.firstDay);
+    await app.pick('2027-03-06');
     await captureScreen('pause', t.pause.daysAfter);
   },
 

@@ -134,7 +134,7 @@ export const doseActions = {
   },
   saveTakenAmount: {
     weight: 4,
-    input: { dayOffset: recentDayOffset, amount },
+    input: { dayOffset: recentDayOffset, amount, isJustTaken: fc.boolean() },
     async prepare({ model, store, day }, input) {
       const dose = getDose(model, day);
       // The editor does not offer this action for a dose that has to be entered again.
@@ -142,8 +142,8 @@ export const doseActions = {
         return null;
       const taken = { ...(await openEditor(model, store, day)), amount: input.amount };
       return {
-        run: () => doses.saveTakenAmount(store, formatDay(day), taken),
-        updateModel: () => expected.saveTakenAmount(model, day, taken),
+        run: () => doses.saveTakenAmount(store, formatDay(day), taken, input),
+        updateModel: () => expected.saveTakenAmount(model, day, taken, input.isJustTaken),
       };
     },
   },

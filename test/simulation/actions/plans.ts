@@ -73,7 +73,7 @@ export const planActions = {
   },
   stopPlan: {
     weight: 2,
-    input: { index, delay: fc.nat(10) },
+    input: { index, delay: fc.nat(10), removesManualDoses: fc.boolean() },
     prepare({ model, store, day }, input) {
       const plan = selectItem(
         model.diary.plans.filter(({ end }) => end >= day),
@@ -82,8 +82,8 @@ export const planActions = {
       if (!plan) return null;
       const from = Math.min(Math.max(day, plan.start) + input.delay, plan.end);
       return {
-        run: () => stopPlan(store, plan.id, formatDay(from)),
-        updateModel: () => expected.stopPlan(model, plan, from),
+        run: () => stopPlan(store, plan.id, formatDay(from), input),
+        updateModel: () => expected.stopPlan(model, plan, from, input.removesManualDoses),
       };
     },
   },

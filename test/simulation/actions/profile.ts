@@ -105,6 +105,7 @@ export const profileActions = {
       periodEnd: fc.constantFrom(null, '2027-02-01'),
     },
     prepare: ({ model, store }, preset) => ({
+      keepsUndo: true,
       run: () => saveReportOptions(store, preset),
       updateModel: () => Object.assign(model.diary, { preset }),
     }),

@@ -1,5 +1,6 @@
 import { convertToMg, convertToTablets, getLimit, isSameTablet } from './amounts';
 import { editInstant } from './calendar';
+import { getPlannedFields } from './plans';
 import {
   appendNote,
   EMPTY_DAY,
@@ -38,7 +39,12 @@ export function editTakenTime(model, day, stated) {
 
 export function undoDose(model, day) {
   requireThat(model.diary.doses.has(day), 'the day has a record');
+  const { planId, outcome } = getDose(model, day);
+  const plans = model.diary.plans.filter(({ start, end }) => start <= day && day <= end);
+  const isSuperseded = planId && plans.length > 0 && !plans.some(({ id }) => id === planId);
   updateDose(model, day, UNCONFIRMED);
+  if (isSuperseded && outcome !== 'unconfirmed' && day >= model.now.day)
+    updateDose(model, day, getPlannedFields(plans[0], day));
 }
 
 export function settleDoses(model, days, outcome) {
@@ -80,6 +86,10 @@ export function saveDose(model, { from, day, planned, note, wasTaken }) {
   let dose = { ...original, note: mergedNote };
   if (from !== day) {
     requireThat(isUnconfirmed(original) || day <= today, 'an answered dose is not in the future');
+    requireThat(
+      !original.takenAt || original.takenAt.day >= day,
+      'the time taken is not before the day',
+    );
     dose.planId = null;
   }
   if (planned) dose = changePlannedAmount(model, day, dose, planned);
@@ -100,7 +110,7 @@ function combineAmounts(dose, { amount, ...medicine }) {
   return { medicine, amount: convertToMg(dose.amount, dose.medicine), takenAmount: amount };
 }
 
-export function saveTakenAmount(model, day, taken) {
+export function saveTakenAmount(model, day, taken, isJustTaken) {
   const { now, diary } = model;
   requireThat(day <= now.day, 'the day is not in the future');
   requireThat(taken.amount > 0, 'the amount is above 0');
@@ -112,5 +122,6 @@ export function saveTakenAmount(model, day, taken) {
   const dose = { ...original, ...combineAmounts(original, taken), outcome: 'taken' };
   if (dose.takenAmount === dose.amount) dose.takenAmount = null;
   if (original.outcome !== 'taken' && day === now.day) dose.takenAt = now;
+  if (isJustTaken) Object.assign(dose, { takenAt: now, late: day < now.day });
   updateDose(model, day, dose);
 }

@@ -5,6 +5,7 @@ import {
   getDose,
   hasAmount,
   HORIZON_DAY,
+  isDue,
   isManualSkip,
   isUnconfirmed,
   requireThat,
@@ -15,7 +16,7 @@ import {
 
 const doPlansOverlap = (a, b) => a.start <= b.end && b.start <= a.end;
 
-const getPlannedFields = ({ id, start, cycle, medicine }, day) => ({
+export const getPlannedFields = ({ id, start, cycle, medicine }, day) => ({
   amount: cycle[(day - start) % cycle.length],
   medicine,
   planId: id,
@@ -52,7 +53,8 @@ export function savePlan(model, plan, { existing, pastTaken, skipsFirstDay }) {
   const isReplacing = existing === 'replace';
   const days = listDays(plan.start, plan.end).filter((day) => {
     const dose = getDose(model, day);
-    return isReplacing ? isUnconfirmed(dose) && !isManualSkip(dose) : !hasAmount(dose);
+    const isOverridden = isReplacing || (skipsFirstDay && day === plan.start);
+    return isOverridden ? isUnconfirmed(dose) && !isManualSkip(dose) : !hasAmount(dose);
   });
   requireThat(isReplacing || days.length > 0, '"keep existing" leaves the plan a day');
 
@@ -77,7 +79,10 @@ export function savePlan(model, plan, { existing, pastTaken, skipsFirstDay }) {
 }
 
 /** A newer plan that overlaps `plan` was saved to fill its gaps, so it stops too. */
-export function stopPlan(model, plan, from) {
+export function stopPlan(model, plan, from, removesManualDoses) {
+  for (const [day, dose] of model.diary.doses) {
+    if (removesManualDoses && day >= from && isDue(dose) && !dose.planId) removeAmount(model, day);
+  }
   const { plans } = model.diary;
   const stoppedPlans = plans
     .slice(plans.indexOf(plan))

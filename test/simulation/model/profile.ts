@@ -64,8 +64,14 @@ export function correctMedicine(model, next) {
     record.medicine.strength === diary.profile.strength
       ? relabelRecord(record, { drug: next.drug, strength: next.strength })
       : record;
-  for (const [day, dose] of diary.doses) diary.doses.set(day, correctRecord(dose));
-  diary.plans = diary.plans.map(correctRecord);
+  const otherPlans = diary.plans.filter(
+    (plan) => plan.end < model.now.day && correctRecord(plan) === plan,
+  );
+  const switchDay = Math.max(...otherPlans.map(({ end }) => end));
+  for (const [day, dose] of diary.doses) {
+    if (day > switchDay) diary.doses.set(day, correctRecord(dose));
+  }
+  diary.plans = diary.plans.map((plan) => (plan.end > switchDay ? correctRecord(plan) : plan));
   setProfileMedicine(model, next);
 }
 

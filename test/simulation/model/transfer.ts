@@ -95,9 +95,10 @@ function importReading(model, { day, inr, comment }, id, overwriteDuplicates) {
 /** `rows` has one row per day. `readingIds` maps a day to the id that the store gave its reading. */
 export function importRows(model, rows, options, readingIds) {
   model.undoDiary = createBackup(model);
+  const blankOutcome = rows.some(({ outcome }) => outcome) ? 'unconfirmed' : null;
   for (const row of rows.toSorted((a, b) => a.day - b.day)) {
     if (!isRowValid(model, row)) continue;
-    importDose(model, row, options);
+    importDose(model, { ...row, outcome: row.outcome ?? blankOutcome }, options);
     if (row.inr !== null)
       importReading(model, row, readingIds.get(row.day), options.overwriteDuplicates);
   }

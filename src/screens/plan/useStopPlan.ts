@@ -1,0 +1,48 @@
+import { later } from '../../diary/day';
+import type { Dose, Schedule } from '../../diary/model';
+import { previewStop, stopPlan } from '../../store/schedules';
+import { useDialogs } from '../../ui/dialogs';
+import { useWording } from '../../ui/environment';
+import { usePicker } from '../../ui/usePicker';
+import { useProfile, useToday } from '../shared/store';
+import { useAction } from '../shared/useAction';
+
+export function useStopPlan() {
+  const { t, f } = useWording();
+  const messages = t.plan;
+  const profile = useProfile();
+  const today = useToday();
+  const { pickDay } = usePicker();
+  const { ask, confirm } = useDialogs();
+  const runAction = useAction();
+
+  function askToRemoveDoses(doses: Dose[]) {
+    const message = doses.map((dose) => f.datedDose(dose, profile, today)).join('\n');
+    return ask({ title: messages.remainingDoses, message }, [
+      { label: messages.removeRemaining, value: true },
+      { label: messages.keepRemaining, value: false },
+    ]);
+  }
+
+  return (plan: Schedule) =>
+    runAction(async (store) => {
+      const from = later(today, plan.startDate);
+      const day = await pickDay(messages.stopFrom, from, { from, to: plan.endDate ?? undefined });
+      if (!day) return null;
+
+      const { otherPlans, manualDoses } = await previewStop(store, plan.id, day);
+      const otherPlanLines = otherPlans.map((other) =>
+        t.common.labelled(messages.alsoStops, f.planPeriod(other)),
+      );
+      const message = [messages.stopMessage, ...otherPlanLines].join('\n');
+      if (
+        !(await confirm({ title: messages.stopTitle(f.day(day, 'long')), message }, messages.stop))
+      )
+        return null;
+      const removesManualDoses = manualDoses.length > 0 && (await askToRemoveDoses(manualDoses));
+      if (removesManualDoses === null) return null;
+
+      await stopPlan(store, plan.id, day, { removesManualDoses });
+      return messages.stopped;
+    });
+}

@@ -1,0 +1,86 @@
+import { draftOf, moveStartDate, newSheet } from '../../src/diary/sheet';
+import { confirmDose, reviewDoseEdit, saveDose, undoDose } from '../../src/store/doses';
+import { saveMedicineCorrection, saveMedicineSwitch } from '../../src/store/profile';
+import { saveSchedule, stopPlan } from '../../src/store/schedules';
+import { createPatientWithPlan, stored } from '../support/patient';
+
+const TODAY = '2027-03-04';
+
+let app;
+beforeEach(async () => {
+  app = await createPatientWithPlan();
+});
+
+const getPlan = () => app.state.overview.schedules[0];
+const createTablets = (strengthMg) => ({
+  drug: 'Warfarin',
+  unit: 'tablet',
+  strength: stored(strengthMg),
+});
+
+test('changing a short course keeps its end date', async () => {
+  await app.plan([2], { to: '2027-03-05' });
+  expect(newSheet(app.state.profile, TODAY, getPlan()).endDate).toBe('2027-03-05');
+});
+
+test.each([
+  ['2027-03-05', [0, 2, 1]],
+  ['2027-03-03', [2, 1, 0]],
+])(
+  'moving the start of a continued plan to %s keeps each amount on its dates',
+  async (startDate, cycle) => {
+    await app.plan([1, 0, 2]);
+    const sheet = moveStartDate(newSheet(app.state.profile, TODAY, getPlan()), startDate);
+    expect(draftOf(sheet).cycle).toEqual(cycle.map(stored));
+  },
+);
+
+test('"none today" also applies with "keep existing"', async () => {
+  await saveSchedule(app.store, { ...app.draft([2]), skipsFirstDay: true }, { existing: 'keep' });
+  expect(await app.amountsFrom(TODAY, 2)).toEqual(['Skip', '1 tablet']);
+});
+
+test("undoing today's dose after a change of plan shows the new plan's amount", async () => {
+  await confirmDose(app.store, TODAY);
+  await app.plan([0.5]);
+  await undoDose(app.store, TODAY);
+  expect(await app.amountOn(TODAY)).toBe('½ tablet');
+});
+
+test.each([
+  [true, 'No dose'],
+  [false, '1½ tablets'],
+])(
+  'stopping a plan with removesManualDoses=%s leaves an edited day as %s',
+  async (removesManualDoses, expected) => {
+    await app.enter('2027-03-08', 1.5);
+    await stopPlan(app.store, getPlan().id, TODAY, { removesManualDoses });
+    expect(await app.amountOn('2027-03-08')).toBe(expected);
+  },
+);
+
+test('correcting a strength leaves an earlier period with that strength unchanged', async () => {
+  for (const [day, strengthMg] of [
+    ['2027-04-01', 3],
+    ['2027-05-01', 5],
+  ]) {
+    await app.returnAt(`${day}T12:00Z`);
+    await saveMedicineSwitch(app.store, createTablets(strengthMg));
+    await app.plan([1]);
+  }
+  await saveMedicineCorrection(app.store, createTablets(0.5));
+  const doses = [await app.dose(TODAY), await app.dose('2027-05-01')];
+  expect(doses.map(({ strength }) => strength)).toEqual([stored(5), stored(0.5)]);
+});
+
+const MOVE_EDIT = { from: TODAY, date: '2027-03-05', planned: null, note: null };
+
+test('moving a dose asks before it empties its day', async () => {
+  expect((await reviewDoseEdit(app.store, MOVE_EDIT)).questions).toContain('move');
+});
+
+test('a dose cannot move to a day after the time at which it was taken', async () => {
+  await confirmDose(app.store, TODAY);
+  await app.returnAt('2027-03-05T12:00Z');
+  await expect(saveDose(app.store, MOVE_EDIT)).rejects.toMatchObject({ reason: 'timeBeforeDose' });
+});
