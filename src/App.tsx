@@ -10,6 +10,7 @@ import { CrashScreen } from './screens/CrashScreen';
 import { StoreContext } from './screens/shared/store';
 import { useWeeklySafetyCopy } from './screens/useWeeklySafetyCopy';
 import { createAppStore } from './store/createStore';
+import { watchClock } from './store/watchClock';
 import { DialogHost } from './ui/DialogHost';
 import { EnvironmentProvider } from './ui/environment';
 
@@ -24,7 +25,7 @@ export function App({ device }: { device: Device }) {
     // The cache is cleared at start-up, because another app may still read a file just after
     // it was shared. A failure is retried at the next start.
     void store.open().then(() => Promise.allSettled([store.device.files.clearCache()]));
-    return store.keepAwake();
+    return watchClock(store);
   }, [store]);
 
   return (

@@ -8,7 +8,7 @@ export type DrugName = { name: string; substance: Substance; unit: Unit };
 /** Lower case and without accents, for comparing what people type. */
 export const fold = (text: string): string =>
   text
-    .normalize('NFD')
+    .normalize('NFKD')
     .replace(/[\u0300-\u036f]/g, '')
     .toLowerCase()
     .trim();

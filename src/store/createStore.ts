@@ -9,7 +9,7 @@ import type { Db } from '../db/schema';
 import type { Device } from '../device';
 import { type Change, NO_HOUSEKEEPING, type Profile } from '../diary/model';
 import { refuseUnless } from '../diary/refusal';
-import { MINUTE_MS, type Now, nowAt } from '../diary/time';
+import { type Now, nowAt } from '../diary/time';
 import { englishWording, wordingFor } from '../i18n/wording';
 import { EMPTY_OVERVIEW, readOverview } from './overview';
 import { keepAheadOf } from './planAhead';
@@ -104,7 +104,7 @@ export function createAppStore(device: Device): AppStore {
     return change;
   };
 
-  async function catchUp() {
+  async function reloadDiary() {
     await save(() => ({}));
     void reminders.sync('foreground');
   }
@@ -125,7 +125,7 @@ export function createAppStore(device: Device): AppStore {
         throw new Error('The database has no profile although safety copies exist');
       }
       state.setState({ profile, housekeeping: await query.housekeeping(connection) });
-      await catchUp().catch(openWithoutSaving);
+      await reloadDiary().catch(openWithoutSaving);
     } catch (error) {
       const phase = error instanceof NewerDatabase ? 'newer' : 'damaged';
       state.setState({ phase, profile: null, wording: await wordingOf(null) });
@@ -139,30 +139,10 @@ export function createAppStore(device: Device): AppStore {
       state.setState({ housekeeping: NO_HOUSEKEEPING, hasSafetyCopyFailed: false });
     });
 
-  async function wake() {
+  async function refreshState() {
     state.setState({ now: readClock(), textScale: device.textScale() });
     if (state.getState().phase !== 'open') return;
-    await catchUp().catch(() => state.setState({ stale: true }));
-  }
-
-  function keepAwake() {
-    const atNextMinute = () => setTimeout(tick, MINUTE_MS - (device.clock.epochMs() % MINUTE_MS));
-    let timer = atNextMinute();
-    function tick() {
-      const [was, now] = [state.getState().now, readClock()];
-      if (was.day === now.day && was.zone === now.zone) state.setState({ now });
-      else void wake();
-      timer = atNextMinute();
-    }
-    const stopListening = device.onForeground(() => {
-      clearTimeout(timer);
-      timer = atNextMinute();
-      void wake();
-    });
-    return () => {
-      clearTimeout(timer);
-      stopListening();
-    };
+    await reloadDiary().catch(() => state.setState({ stale: true }));
   }
 
   return {
@@ -174,7 +154,6 @@ export function createAppStore(device: Device): AppStore {
     reminders,
     open,
     replaceDatabase,
-    wake,
-    keepAwake,
+    refreshState,
   };
 }

@@ -53,8 +53,6 @@ export type AppStore = {
   open: () => Promise<void>;
   /** Archives the database file and creates an empty one. The next write sets `phase` to 'open'. */
   replaceDatabase: () => Promise<void>;
-  /** Catches up with the clock, the zone and the phone's settings. */
-  wake: () => Promise<void>;
-  /** Keeps catching up, on each return to the app and at midnight, until told to stop. */
-  keepAwake: () => () => void;
+  /** Applies changes of the clock, the zone and the phone's settings. */
+  refreshState: () => Promise<void>;
 };

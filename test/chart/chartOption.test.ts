@@ -52,7 +52,7 @@ describe('a chart with extreme readings and an unconfirmed dose', () => {
     expect(chart.svg).toMatch(new RegExp(`fill="none"[^>]* stroke="${PALETTE.dose}"`));
   });
 
-  test('places a date where createDayScale expects it', () => {
+  test('maps a date to the x that createDayScale expects it', () => {
     const instance = init(null, null, { renderer: 'svg', ssr: true, ...SIZE });
     instance.setOption(chart.option);
     const x = instance.convertToPixel({ xAxisIndex: 0 }, dayNumber('2027-02-25'));

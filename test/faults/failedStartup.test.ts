@@ -27,11 +27,11 @@ test('a return to the app that fails at any operation is reported, and the next 
   for (let failureIndex = 0; ; failureIndex++) {
     const app = await createPatientWithPlan();
     await app.passTo('2027-07-01T12:00Z');
-    const { failedOperation } = await runWithFailure(app, { failureIndex }, app.store.wake);
+    const { failedOperation } = await runWithFailure(app, { failureIndex }, app.store.refreshState);
     expect(app.state.stale || app.state.reminderProblem === 'failed').toBe(
       failedOperation !== null,
     );
-    await app.store.wake();
+    await app.store.refreshState();
     expect(app.state.overview.doses).toHaveLength(15);
     if (!failedOperation) break;
   }

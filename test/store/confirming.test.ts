@@ -8,6 +8,7 @@ import {
   settleDoses,
   undoDose,
 } from '../../src/store/doses';
+import { watchClock } from '../../src/store/watchClock';
 import { createPatientWithPlan, patient, refusedAs } from '../support/patient';
 
 test('Missed is derived: after the clock visits 2037, every day reads as before', async () => {
@@ -118,7 +119,7 @@ test.each([
 ])('in %s an open app rolls over when the day ends', async (zone, now, day, nextDay) => {
   const app = await createPatientWithPlan({ zone, now });
   jest.useFakeTimers();
-  const stop = app.store.keepAwake();
+  const stop = watchClock(app.store);
   app.device.time.epochMs += 30_000;
   await jest.advanceTimersByTimeAsync(31_000);
   stop();

@@ -41,7 +41,7 @@ describe.each([
 
   test('keeps the scheduled reminders', async () => {
     const { app } = await restartWithModifiedFile(modifyFile);
-    await app.store.wake();
+    await app.store.refreshState();
     expect(await app.listPending('dose')).toHaveLength(30);
   });
 

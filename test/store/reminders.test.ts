@@ -71,9 +71,9 @@ test.each([
 test('syncs at once leave one reminder a day, at the last time set', async () => {
   const app = await createPatientWithPlan();
   await Promise.all([
-    app.store.wake(),
+    app.store.refreshState(),
     changeSettings(app.store, { reminderTime: '20:00' }),
-    app.store.wake(),
+    app.store.refreshState(),
   ]);
   expect((await app.listPending('dose')).map(({ at }) => at.time)).toEqual(Array(30).fill('20:00'));
 });
@@ -166,7 +166,7 @@ test('in a new zone, reminders move to local time, and a taken day gets none', a
 
 test.each([
   ['a restart', (app) => app.restart()],
-  ['a return', (app) => app.store.wake()],
+  ['a return', (app) => app.store.refreshState()],
 ])('after a force-stop, %s brings the reminders back', async (_name, reopenApp) => {
   const app = await createPatientWithPlan();
   await app.store.reminders.waitUntilIdle();
@@ -191,7 +191,7 @@ test.each([
       [[], null],
     ]) {
       app.device.reminders.blocked = blocks;
-      await app.store.wake();
+      await app.store.refreshState();
       await app.store.reminders.waitUntilIdle();
       expect(app.state.reminderProblem).toBe(expected);
     }
@@ -213,7 +213,7 @@ test('a failed sync keeps the save, the other reminders and no wrong amount, and
 test('a test reminder is delivered even if a sync runs first', async () => {
   const app = await createPatientWithPlan();
   expect(await sendTestReminder(app.store)).toBe(true);
-  await app.store.wake();
+  await app.store.refreshState();
   await app.passTo('2027-03-04T12:00:05Z');
   expect(app.device.reminders.arrived).toMatchObject([{ title: 'Test reminder' }]);
 });

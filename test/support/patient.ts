@@ -34,7 +34,7 @@ export async function openApp(options = {}) {
     },
     async returnAt(now, zone) {
       await app.passTo(now, zone);
-      await app.store.wake();
+      await app.store.refreshState();
     },
     /** The pending notifications whose id starts with `idPrefix`, ordered by trigger time. */
     async listPending(idPrefix = '') {

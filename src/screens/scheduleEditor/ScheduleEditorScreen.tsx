@@ -30,7 +30,7 @@ export function ScheduleEditorScreen({ route }: RouteProps<'ScheduleEditor'>) {
   const { basedOn, visit } = route.params ?? {};
   const { t, f } = useWording();
   const { confirm } = useDialogs();
-  const run = useAction();
+  const runAction = useAction();
   const askIfTaken = useAskIfTaken();
   const finishVisit = useFinishVisit();
   const today = useToday();
@@ -43,21 +43,21 @@ export function ScheduleEditorScreen({ route }: RouteProps<'ScheduleEditor'>) {
     unsaved,
   } = useDraft({ ...newSheet(useProfile(), today, basedOn), skippedDay: null as Day | null });
   const [review, setReview] = useState<ScheduleOutcome | null>(null);
-  const leave = useLeaveGuard(unsaved, review && (() => setReview(null)));
+  const leaveScreen = useLeaveGuard(unsaved, review && (() => setReview(null)));
   const canSkipToday = sheet.startDate === today && !isTodayAnswered && !!(basedOn ?? visit);
   const draft = { ...draftOf(sheet), skipsFirstDay: sheet.skippedDay === sheet.startDate };
 
-  async function apply(store: AppStore, existing: ScheduleAnswers['existing']) {
+  async function applyDraft(store: AppStore, existing: ScheduleAnswers['existing']) {
     const { applied, pastDays } = await previewSchedule(store, draft, existing);
     refuseUnless(applied, 'planNotApplied');
     const pastTaken = await askIfTaken(pastDays);
     if (pastTaken === null) return null;
     await saveSchedule(store, draft, { existing, pastTaken });
-    leave(visit && (() => finishVisit(visit)));
+    leaveScreen(visit && (() => finishVisit(visit)));
     return t.scheduleEditor.saved;
   }
 
-  async function save(store: AppStore) {
+  async function submitDraft(store: AppStore) {
     const outcome = await previewSchedule(store, draft, 'replace');
     if (basedOn?.endDate && draft.endDate === null) {
       const question = {
@@ -69,18 +69,18 @@ export function ScheduleEditorScreen({ route }: RouteProps<'ScheduleEditor'>) {
     const { differences, keptSkips, endedPlans } = outcome;
     const mayLeaveGap = endedPlans.length > 0 && draft.endDate !== null;
     const needsReview = differences.length > 0 || keptSkips.length > 0 || mayLeaveGap;
-    return needsReview ? setReview(outcome) : apply(store, 'replace');
+    return needsReview ? setReview(outcome) : applyDraft(store, 'replace');
   }
 
   if (review) {
-    const answer = (existing: ScheduleAnswers['existing']) =>
-      run((store) => apply(store, existing));
-    return <ScheduleReview draft={draft} outcome={review} onAnswer={answer} />;
+    const handleAnswer = (existing: ScheduleAnswers['existing']) =>
+      runAction((store) => applyDraft(store, existing));
+    return <ScheduleReview draft={draft} outcome={review} onAnswer={handleAnswer} />;
   }
   const footer = (
     <>
       <WeeklyTotalLine draft={draft} previousPlan={basedOn} />
-      <Button kind="main" label={t.common.save} onPress={() => run(save)} />
+      <Button kind="main" label={t.common.save} onPress={() => runAction(submitDraft)} />
     </>
   );
   return (

@@ -14,7 +14,10 @@ export function ReminderBanner() {
   return (
     <Notice attention glyph={BellOff} message={t.reminders.problems[problem]}>
       {problem === 'failed' && (
-        <Button label={t.common.tryAgain} onPress={() => run(({ wake }) => wake())} />
+        <Button
+          label={t.common.tryAgain}
+          onPress={() => run(({ refreshState }) => refreshState())}
+        />
       )}
       <Button
         label={t.reminders.openSettings}

@@ -9,10 +9,10 @@ import { useAppStore } from './store';
 
 export function ReadFailure() {
   const { t } = useWording();
-  const { wake } = useAppStore();
+  const { refreshState } = useAppStore();
   return (
     <Notice attention message={t.failures.read}>
-      <Button label={t.common.tryAgain} onPress={wake} />
+      <Button label={t.common.tryAgain} onPress={refreshState} />
     </Notice>
   );
 }

@@ -31,7 +31,7 @@ function parseJson(text: string): unknown {
   }
 }
 
-function validate<Output>(
+function validateValue<Output>(
   schema: z.ZodMiniType<Output>,
   value: unknown,
   ...path: (string | number)[]
@@ -49,7 +49,7 @@ function validateList<Output extends { id: string }>(
 ) {
   const ids = new Set<string>();
   return list.map((value, index) => {
-    const record = validate(schema, value, name, index);
+    const record = validateValue(schema, value, name, index);
     if (ids.has(record.id)) throw new FileError('invalidField', `${name}.${index}.id`);
     ids.add(record.id);
     return record;
@@ -71,7 +71,7 @@ export function parseBackup(text: string, maxRowCount = MAX_ROW_COUNT): Backup {
   if (version === undefined) throw new FileError('notBackup');
   if (version !== BACKUP_VERSION) throw new FileError('unsupportedVersion', version);
 
-  const { reportPresets = [], ...file } = validate(backupSchema, json);
+  const { reportPresets = [], ...file } = validateValue(backupSchema, json);
   const lists = [file.doses, file.schedules, file.readings, file.appointments, reportPresets];
   if (lists.reduce((count, { length }) => count + length, 0) > maxRowCount) {
     throw new FileError('tooManyRows');
@@ -79,7 +79,9 @@ export function parseBackup(text: string, maxRowCount = MAX_ROW_COUNT): Backup {
 
   const profile = decodeProfile(file.profile);
   const doses = file.doses
-    .map((value, index) => decodeDose(validate(compiledDoseSchema, value, 'doses', index), profile))
+    .map((value, index) =>
+      decodeDose(validateValue(compiledDoseSchema, value, 'doses', index), profile),
+    )
     .sort(compareByDate);
   const duplicate = doses.find(({ date }, index) => date === doses[index + 1]?.date);
   if (duplicate) throw new FileError('duplicateDose', duplicate.date);

@@ -41,7 +41,7 @@ export function parseTime(text: string): ParsedTime | null {
 }
 
 const YEAR = String.raw`(\d{4}|\d\d)`;
-const ORDINAL_DAY = String.raw`(\d{1,2})(?:st|nd|rd|th|er|º|°)?`;
+const ORDINAL_DAY = String.raw`(\d{1,2})(?:st|nd|rd|th|er|o|°)?`;
 const MONTH_NAME = '([a-z]{3,10})';
 const GAP = String.raw`(?: de | of |[\s.,/-]{0,3})`;
 const REQUIRED_GAP = String.raw`[\s.,/-]{1,3}`;

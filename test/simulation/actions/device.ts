@@ -29,7 +29,7 @@ const defineEvent = (weight, input, runEvent) => ({
 async function returnAfter(context, durationMs, isColdStart) {
   const epochMs = context.model.epochMs + Math.ceil(durationMs / MINUTE_MS) * MINUTE_MS;
   if (epochMs < MAX_EPOCH_MS) setClock(context, epochMs);
-  await (isColdStart ? restartApp(context) : context.app.store.wake());
+  await (isColdStart ? restartApp(context) : context.app.store.refreshState());
 }
 
 const defineClockChange = (weight, input, getDurationMs) =>
@@ -72,7 +72,7 @@ export const deviceActions = {
   }),
   changeZone: defineEvent(3, { zone }, async (context, input) => {
     setClock(context, context.model.epochMs, input.zone);
-    await context.store.wake();
+    await context.store.refreshState();
   }),
   restart: defineEvent(1, {}, restartApp),
   forceStop: defineEvent(1, {}, async (context) => {
