@@ -8,6 +8,7 @@ export default defineConfig({
   testDir: 'test/browser',
   outputDir: 'build/test-results',
   fullyParallel: true,
+  workers: '100%',
   forbidOnly: !!process.env.CI,
   reporter: 'list',
   timeout: 120_000,

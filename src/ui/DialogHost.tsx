@@ -7,7 +7,15 @@ import {
   useRef,
   useState,
 } from 'react';
-import { Keyboard, KeyboardAvoidingView, Modal, Platform, StyleSheet, View } from 'react-native';
+import {
+  type HostInstance,
+  Keyboard,
+  KeyboardAvoidingView,
+  Modal,
+  Platform,
+  StyleSheet,
+  View,
+} from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { themed, useEnvironment } from './environment';
@@ -45,16 +53,19 @@ function DialogPanel({ dialog: { id, content } }: { dialog: Dialog }) {
   );
 }
 
-/** Stays mounted across consecutive dialogs, then returns the screen reader's focus. */
-function DialogOverlay({ dialog }: { dialog: Dialog }) {
+/** Returns the screen reader's focus to the opening control when `isOpen` becomes false. */
+function useFocusReturn(isOpen: boolean) {
   const { moveAccessibilityFocus } = useEnvironment().device;
+  const openerRef = useRef<HostInstance>(null);
   useEffect(() => {
-    const opener = getLastPressedControl();
-    return () => {
-      if (opener) moveAccessibilityFocus(opener);
-    };
-  }, [moveAccessibilityFocus]);
+    const pressedControl = getLastPressedControl();
+    // In a series of dialogs, the last pressed control is a button of the one that just closed.
+    if (isOpen && pressedControl?.isConnected) openerRef.current = pressedControl;
+    if (!isOpen && openerRef.current) moveAccessibilityFocus(openerRef.current);
+  }, [isOpen, moveAccessibilityFocus]);
+}
 
+function DialogOverlay({ dialog }: { dialog: Dialog }) {
   const panel = <DialogPanel key={dialog.id} dialog={dialog} />;
   // UIKit drops a Modal that is presented while another one, or a system sheet, is open or closing.
   if (Platform.OS === 'ios') {
@@ -82,6 +93,7 @@ export function DialogHost({ children }: { children: ReactNode }) {
   const [queue, setQueue] = useState<Dialog[]>([]);
   const [closedCount, setClosedCount] = useState(0);
   const lastId = useRef(0);
+  useFocusReturn(queue.length > 0);
 
   const showDialog = useCallback<ShowDialog>(
     (title, render) =>

@@ -36,11 +36,13 @@ export function findTextProblems() {
     return Math.min(width, height) > TOLERANCE_PX;
   }
 
-  // Inactive tabs stay in the layout, hidden from the accessibility tree.
-  const inactiveScreens = [...root.querySelectorAll('[aria-hidden=true]:has([role=heading])')];
+  // Inactive tabs and unrevealed swipe actions stay in the layout, covered and aria-hidden.
+  const coveredViews = [
+    ...root.querySelectorAll('[aria-hidden=true]:has([role=heading], [role=button])'),
+  ];
   const walker = document.createTreeWalker(root, NodeFilter.SHOW_TEXT);
   for (let node = walker.nextNode(); node; node = walker.nextNode()) {
-    if (inactiveScreens.some((screen) => screen.contains(node))) continue;
+    if (coveredViews.some((view) => view.contains(node))) continue;
     const text = node.textContent;
     const rects = [];
     for (const { 0: word, index } of text.matchAll(/[^\s–/-]+/g)) {
