@@ -5,8 +5,10 @@ import {
   dayFromNumber,
   dayNumber,
   daysBetween,
-  type Span,
+  earlier,
+  later,
 } from '../diary/day';
+import type { Trends } from '../diary/trends';
 import type { Wording } from '../i18n/wording';
 
 export type ChartSize = { width: number; height: number; fontSize: number };
@@ -16,23 +18,27 @@ export function getPlotInsets({ fontSize }: ChartSize) {
   return { left: 1.9 * fontSize, right: 2.5 * fontSize, top: fontSize, bottom: 2 * fontSize };
 }
 
-/** Each day is one unit wide and centred on its day number. */
-export const getDayExtent = ({ from, to }: Span) => ({
-  min: dayNumber(from) - 0.5,
-  max: dayNumber(to) + 0.5,
-});
+export const BUCKET_DAYS = { day: 1, week: 7, month: 30 };
+
+/** Each day is one unit wide. The axis also covers the weeks or months that the span cuts. */
+export function getDayExtent({ span, bars, grouping }: Trends) {
+  const [firstBar, lastBar] = [bars[0], bars.at(-1)];
+  const firstIndex = dayNumber(earlier(span.from, firstBar?.start ?? span.from));
+  const lastBarEnd = lastBar ? dayNumber(lastBar.start) + BUCKET_DAYS[grouping] - 1 : -Infinity;
+  return { min: firstIndex - 0.5, max: Math.max(dayNumber(span.to), lastBarEnd) + 0.5 };
+}
 
 /** Converts between dates and x coordinates, for hit testing outside echarts. */
-export function createDayScale(span: Span, size: ChartSize) {
+export function createDayScale(trends: Trends, size: ChartSize) {
   const { left, right } = getPlotInsets(size);
-  const { min, max } = getDayExtent(span);
+  const { min, max } = getDayExtent(trends);
   const dayWidth = (size.width - left - right) / (max - min);
   return {
     dayWidth,
     getX: (day: Day) => left + (dayNumber(day) - min) * dayWidth,
     getDay(x: number): Day {
-      const dayIndex = Math.min(Math.max(min + (x - left) / dayWidth, min + 0.5), max - 0.5);
-      return dayFromNumber(Math.round(dayIndex));
+      const day = dayFromNumber(Math.round(min + (x - left) / dayWidth));
+      return earlier(later(day, trends.span.from), trends.span.to);
     },
   };
 }
@@ -46,11 +52,12 @@ const DAY_LABEL_EMS = 4.4;
 const MONTH_LABEL_EMS = 5.2;
 
 export function listDateTicks(
-  span: Span,
+  trends: Trends,
   size: ChartSize,
   { f }: Wording,
 ): { day: Day; label: string }[] {
-  const daysPerEm = size.fontSize / createDayScale(span, size).dayWidth;
+  const { span } = trends;
+  const daysPerEm = size.fontSize / createDayScale(trends, size).dayWidth;
   const ticks = [];
   if (daysBetween(span.from, span.to) <= MAX_DAY_TICK_SPAN_DAYS) {
     const minStep = Math.ceil(DAY_LABEL_EMS * daysPerEm);

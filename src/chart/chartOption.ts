@@ -47,7 +47,7 @@ export function buildChartOption(
 ): ComposeOption<Series | GridComponentOption> {
   const labelStyle = { color: palette.text, fontSize: size.fontSize, margin: size.fontSize / 2 };
   const dateLabels = new Map(
-    listDateTicks(trends.span, size, wording).map(({ day, label }) => [dayNumber(day), label]),
+    listDateTicks(trends, size, wording).map(({ day, label }) => [dayNumber(day), label]),
   );
   const dateTicks = [...dateLabels.keys()];
   const series = [
@@ -60,7 +60,7 @@ export function buildChartOption(
     grid: { ...getPlotInsets(size), outerBoundsMode: 'none' },
     xAxis: {
       type: 'value',
-      ...getDayExtent(trends.span),
+      ...getDayExtent(trends),
       containShape: false,
       axisLine: { show: true, onZero: false, lineStyle: { color: palette.text } },
       axisTick: { show: true, customValues: dateTicks },

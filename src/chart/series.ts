@@ -4,13 +4,12 @@ import { dayNumber } from '../diary/day';
 import type { Reading } from '../diary/model';
 import { INR_ONE, type RangePosition, rangePosition } from '../diary/reading';
 import type { DoseBar, Trends } from '../diary/trends';
-import { type ChartSize, createDayScale, getDayExtent } from './axes';
+import { BUCKET_DAYS, type ChartSize, createDayScale, getDayExtent } from './axes';
 import { type ChartPalette, hasDenseReadings, MARKERS } from './legend';
 
 export type Series = BarSeriesOption | LineSeriesOption | ScatterSeriesOption;
 
 const DOSE_AXIS_INDEX = 1;
-const BUCKET_DAYS = { day: 1, week: 7, month: 30 };
 const BAR_WIDTH_RATIO = 0.7;
 
 /** `large` draws a series as one path instead of one per point. It supports built-in symbols only. */
@@ -35,21 +34,11 @@ function createMarkerSeries(
   };
 }
 
-export function createDoseSeries(
-  { bars, grouping, span }: Trends,
-  size: ChartSize,
-  palette: ChartPalette,
-): Series[] {
-  const { min, max } = getDayExtent(span);
+export function createDoseSeries(trends: Trends, size: ChartSize, palette: ChartPalette): Series[] {
+  const { bars, grouping } = trends;
   const halfWidth = (BUCKET_DAYS[grouping] * BAR_WIDTH_RATIO) / 2;
 
-  /** A week or month that the span cuts is moved inside the plot, so that its bar stays visible. */
-  function getCentre({ start }: DoseBar): number {
-    return Math.min(
-      Math.max(dayNumber(start) + (BUCKET_DAYS[grouping] - 1) / 2, min + halfWidth),
-      max - halfWidth,
-    );
-  }
+  const getCentre = ({ start }: DoseBar) => dayNumber(start) + (BUCKET_DAYS[grouping] - 1) / 2;
 
   function traceOutline(bar: DoseBar): number[][] {
     const [left, right] = [getCentre(bar) - halfWidth, getCentre(bar) + halfWidth];
@@ -72,7 +61,7 @@ export function createDoseSeries(
       id: 'taken',
       type: 'bar',
       data: bars.map((bar) => [getCentre(bar), bar.taken]),
-      barWidth: 2 * halfWidth * createDayScale(span, size).dayWidth,
+      barWidth: 2 * halfWidth * createDayScale(trends, size).dayWidth,
       itemStyle: { color: palette.dose },
     },
     // A `large` bar series cannot be stroked, so the hollow bars are one line with gaps.
@@ -89,8 +78,8 @@ export function createDoseSeries(
 }
 
 export function createInrSeries(trends: Trends, size: ChartSize, palette: ChartPalette): Series[] {
-  const { readings, range, span } = trends;
-  const { min, max } = getDayExtent(span);
+  const { readings, range } = trends;
+  const { min, max } = getDayExtent(trends);
   const isDense = hasDenseReadings(trends);
   const getPoint = ({ date, value }: Reading) => [dayNumber(date), value / INR_ONE];
   const positions = isDense ? (['high', 'low'] as const) : (['in', 'high', 'low'] as const);

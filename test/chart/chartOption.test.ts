@@ -57,7 +57,7 @@ describe('a chart with extreme readings and an unconfirmed dose', () => {
     instance.setOption(chart.option);
     const x = instance.convertToPixel({ xAxisIndex: 0 }, dayNumber('2027-02-25'));
     instance.dispose();
-    expect(createDayScale(chart.trends.span, SIZE).getX('2027-02-25')).toBeCloseTo(x);
+    expect(createDayScale(chart.trends, SIZE).getX('2027-02-25')).toBeCloseTo(x);
   });
 });
 

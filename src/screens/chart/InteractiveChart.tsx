@@ -40,9 +40,9 @@ function createPalette({
   };
 }
 
-function findTappedDay(x: number, { span, readings }: Trends, size: ChartSize): Day {
-  const { getX, getDay } = createDayScale(span, size);
-  const [nearest] = readings
+function findTappedDay(x: number, trends: Trends, size: ChartSize): Day {
+  const { getX, getDay } = createDayScale(trends, size);
+  const [nearest] = trends.readings
     .map(({ date }) => ({ date, distance: Math.abs(getX(date) - x) }))
     .sort((a, b) => a.distance - b.distance);
   return nearest && nearest.distance <= SNAP_DISTANCE ? nearest.date : getDay(x);
@@ -121,7 +121,7 @@ export function InteractiveChart({ trends }: { trends: Trends }) {
             <View
               style={[
                 styles.cursor,
-                { top, bottom, left: createDayScale(span, size).getX(details.day) },
+                { top, bottom, left: createDayScale(trends, size).getX(details.day) },
               ]}
             />
           )}

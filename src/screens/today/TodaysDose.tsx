@@ -71,7 +71,9 @@ function DoseCard({ dose, shown }: DoseProps) {
   const isPending = isConfirmable && state === 'planned';
   const amountDetail = f.amountDetail(shown);
   const stateText = state === 'skip' ? t.today.skipDay : f.state(dose, date);
-  const stateDetail = f.stateDetail(dose, useProfile(), date);
+  const profile = useProfile();
+  const stateDetail = f.stateDetail(dose, profile, date);
+  const isDifferent = dose.takenAmount !== null;
   const skipReason = state === 'skip' && dose.note;
   const stateColour = isPending ? 'onAccent' : 'accent';
   const medicineLine = <Hint>{shown.unit === 'tablet' ? f.medicine(dose) : dose.drug}</Hint>;
@@ -87,13 +89,16 @@ function DoseCard({ dose, shown }: DoseProps) {
     >
       <View style={styles.amount}>
         {!largeText && medicineLine}
-        {stateDetail ? <Text colour="attention">{stateDetail}</Text> : null}
+        {isDifferent && <Text colour="attention">{t.states.differentAmount}</Text>}
         <LargeAmount dose={dose} shown={shown} />
         {amountDetail ? (
           <Text variant={shown.outdated ? 'body' : 'heading'} colour="soft">
             {amountDetail}
           </Text>
         ) : null}
+        {isDifferent && (
+          <Hint>{t.common.labelled(t.states.planned, f.describePlannedAmount(dose, profile))}</Hint>
+        )}
         {skipReason ? <Hint>{skipReason}</Hint> : null}
       </View>
       <Row gap="m" style={[styles.band, isPending && styles.bandAwaiting]}>
