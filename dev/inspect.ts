@@ -17,7 +17,7 @@ import { createAppStore } from '../src/store/createStore';
 import { completeSetup } from '../src/store/profile';
 import { readReportData } from '../src/store/report';
 import type { AppStore } from '../src/store/state';
-import { readCsvFile, saveImport } from '../src/store/transfer/importCsv';
+import { previewImport, readCsvFile, saveImport } from '../src/store/transfer/importCsv';
 import { STATUS_LABELS } from '../src/transfer/csv/exportFormat';
 import { DEFAULT_IMPORT_OPTIONS } from '../src/transfer/csv/planImport';
 import { readEntries } from '../src/transfer/csv/readEntries';
@@ -115,11 +115,13 @@ async function inspectFile() {
   const currentMedicine = medicineOf(entries.doses.findLast(({ amount }) => amount) ?? profile);
   await store.open();
   await completeSetup(store, { ...profile, ...currentMedicine });
-  const { doses = [], readings = [] } = await saveImport(store, {
+  const preview = await previewImport(store, {
     entries,
     options: { ...DEFAULT_IMPORT_OPTIONS, includeUpcoming: true },
   });
+  const { doses, readings } = preview.change;
   if (options.report) {
+    await saveImport(store, preview);
     await writeReport(
       store,
       [...doses, ...readings].map(({ date }) => date),

@@ -74,7 +74,7 @@ export function groupByDate<T extends { date: Day }>(records: readonly T[]): Map
 }
 
 export const compareByDate = (a: { date: Day }, b: { date: Day }): number =>
-  a.date < b.date ? -1 : a.date > b.date ? 1 : 0;
+  a.date > b.date ? 1 : a.date < b.date ? -1 : 0;
 
 /** Sorted days as spans of consecutive ones. */
 export function runsOf(days: readonly Day[]): Span[] {

@@ -3,6 +3,7 @@ import { confirmDose } from '../../src/store/doses';
 import { setNextCheck } from '../../src/store/readings';
 import { readReportOptions, saveReportOptions } from '../../src/store/report';
 import { createCsvFile } from '../../src/store/transfer/exportFiles';
+import { saveImport } from '../../src/store/transfer/importCsv';
 import { undoTransfer } from '../../src/store/transfer/restore';
 import { createPatientWithPlan, patient } from '../support/patient';
 import { CSV_HEADER, importCsv, previewCsv } from '../support/transfer';
@@ -96,6 +97,17 @@ test.each([false, true])(
     expect(await app.diary()).toEqual(expected);
   },
 );
+
+test('a dose confirmed after the preview stays taken', async () => {
+  const app = await createPatientWithPlan();
+  const preview = await previewCsv(app, createCsv('2027-03-04,2,mg,,,'), {
+    includeUpcoming: true,
+    overwriteDuplicates: true,
+  });
+  await confirmDose(app.store, '2027-03-04');
+  await saveImport(app.store, preview);
+  expect(await app.stateOn('2027-03-04')).toBe('Taken at 12:00');
+});
 
 test('an imported reading completes the check that was due', async () => {
   const app = await patient();

@@ -21,7 +21,7 @@ export const previewCsv = async (app, content, options) =>
   previewImport(app.store, await createImportRequest(app, content, options));
 
 export const importCsv = async (app, content, options, onProgress) =>
-  saveImport(app.store, await createImportRequest(app, content, options), onProgress);
+  saveImport(app.store, await previewCsv(app, content, options), onProgress);
 
 export const createBackupText = async (app) => (await createBackupFile(app.store)).text;
 

@@ -46,7 +46,7 @@ export function ImportPreview({ header, entries, onChooseColumns, onImported }: 
 
   const confirmImport = () =>
     runAction(async (store) => {
-      await trackProgress((onProgress) => saveImport(store, request, onProgress));
+      await trackProgress((onProgress) => saveImport(store, plan, onProgress));
       onImported();
       return messages.complete;
     });
@@ -56,7 +56,7 @@ export function ImportPreview({ header, entries, onChooseColumns, onImported }: 
       <Button
         kind="main"
         label={messages.confirm}
-        disabled={records.length === 0}
+        disabled={records.length === 0 || plan.request !== request}
         onPress={confirmImport}
       />
     ) : (

@@ -2,7 +2,7 @@ import * as query from '../../db/queries';
 import type { OnProgress } from '../../db/saveChange';
 import type { Day, Span } from '../../diary/day';
 import { parseTable } from '../../transfer/csv/parseTable';
-import { type ImportOptions, planImport } from '../../transfer/csv/planImport';
+import { type ImportOptions, type ImportPlan, planImport } from '../../transfer/csv/planImport';
 import type { CsvTable, ImportEntries } from '../../transfer/csv/types';
 import { type InputFile, readFileText } from '../../transfer/fileText';
 import { queryPlannedDoses } from '../planAhead';
@@ -31,13 +31,19 @@ async function buildImportPlan(turn: Turn, { entries, options }: ImportRequest) 
   return planImport(entries, existing, options, turn);
 }
 
-/** The previewed records have no ids, because generating UUIDs is half the cost of planning. */
-export const previewImport = (store: AppStore, request: ImportRequest) =>
-  store.read((turn) => buildImportPlan({ ...turn, newId: () => '' }, request));
+type ImportPreview = ImportPlan & { request: ImportRequest; revision: number };
 
-export const saveImport = (store: AppStore, request: ImportRequest, onProgress?: OnProgress) =>
+export const previewImport = (store: AppStore, request: ImportRequest): Promise<ImportPreview> =>
+  store.read(async (turn) => {
+    const { revision } = store.state.getState();
+    return { ...(await buildImportPlan(turn, request)), request, revision };
+  });
+
+/** Saves the previewed change, or plans it again if the diary has been written to since. */
+export const saveImport = (store: AppStore, preview: ImportPreview, onProgress?: OnProgress) =>
   store.write(async (turn) => {
-    const { change } = await buildImportPlan(turn, request);
+    const isCurrent = preview.revision === store.state.getState().revision;
+    const { change } = isCurrent ? preview : await buildImportPlan(turn, preview.request);
     const copy = await writeSafetyCopy(store, await readDiary(turn), 'import', turn.now);
     return { ...change, housekeeping: { undo: { of: 'import', copy } } };
   }, onProgress);

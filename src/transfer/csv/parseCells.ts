@@ -29,10 +29,10 @@ export class AnswerRequiredError extends Error {
   }
 }
 
-const PLACEHOLDER = /^(?:[-–—]{1,3}|#?n\/?a|null|nan)$/i;
+const PLACEHOLDERS = new Set(['-', '--', '---', '–', '—', 'n/a', '#n/a', 'na', 'null', 'nan']);
 
 /** True for a dash or "n/a", which people and programs write for an empty cell. */
-export const isPlaceholder = (cell: string): boolean => cell.length < 5 && PLACEHOLDER.test(cell);
+export const isPlaceholder = (cell: string): boolean => PLACEHOLDERS.has(cell.toLowerCase());
 
 export function parseUnitCell(cell: string): Unit {
   const unit = UNITS.get(normalizeTerm(cell));

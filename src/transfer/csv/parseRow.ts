@@ -22,6 +22,7 @@ import { parseDateTime, type ParsedDateTime, type ParsedTime, parseTime } from '
 import { validateRowShape } from './rowShape';
 import type {
   ColumnIndexes,
+  CsvRow,
   CsvTable,
   ImportAnswers,
   ImportedDose,
@@ -38,13 +39,17 @@ export type RowContext = {
   now: Now;
 };
 
-export type ParsedRow = { dose: ImportedDose | null; reading: ImportedReading | null };
+export type ParsedRow = {
+  line: number;
+  dose: ImportedDose | null;
+  reading: ImportedReading | null;
+};
 
 export const getText = (cells: string[], index: number | undefined): string =>
   index === undefined ? '' : (cells[index]?.trim() ?? '');
 
 function getValue(cells: string[], index: number | undefined): string {
-  const text = getText(cells, index);
+  const text = index === undefined ? '' : getText(cells, index);
   return text && isPlaceholder(text) ? '' : text;
 }
 
@@ -88,7 +93,7 @@ function createTimeParser({ columns, answers, now }: RowContext) {
 }
 
 /** The returned function throws `CellError` or `AnswerRequiredError`. */
-export function createRowParser(context: RowContext): (cells: string[]) => ParsedRow | null {
+export function createRowParser(context: RowContext): (row: CsvRow) => ParsedRow | null {
   const { table, columns, anticoagulants, answers, profile, now } = context;
   const { parseDateCell, parseInstant } = createTimeParser(context);
   const isOwnExport = isExportHeader(table.header);
@@ -181,7 +186,7 @@ export function createRowParser(context: RowContext): (cells: string[]) => Parse
     return { ...UNCONFIRMED, date, amount: null, drug, unit, strength, note };
   }
 
-  return function parseRow(cells) {
+  return function parseRow({ line, cells }) {
     validateRowShape(cells, table, columns);
     const drugCell = getText(cells, columns.drug);
     const medicine = drugCell ? anticoagulants.get(drugCell) : defaultMedicine;
@@ -199,8 +204,8 @@ export function createRowParser(context: RowContext): (cells: string[]) => Parse
     const date = parseDateCell(getText(cells, columns.date), 'dateInvalid');
     const reading = hasReading ? parseReading(cells, date, comment) : null;
     const dose = hasDose && medicine ? parseDoseRecord(cells, date, medicine) : null;
-    if (reading) return { dose, reading };
+    if (reading) return { line, dose, reading };
     if (dose) dose.note = comment;
-    return { dose: dose ?? createNoteRecord(date.day, comment), reading };
+    return { line, dose: dose ?? createNoteRecord(date.day, comment), reading };
   };
 }

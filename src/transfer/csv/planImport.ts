@@ -40,6 +40,15 @@ export type ImportPlan = {
   pastWithoutStatusCount: number;
 };
 
+const ID_COUNTER_START = 0x100000;
+
+/** Replaces the last six digits of one UUID with a counter, which saves a native call per dose. */
+function createIdSequence(uuid: string): () => string {
+  const prefix = uuid.slice(0, -6);
+  let counter = ID_COUNTER_START;
+  return () => prefix + (counter++).toString(16);
+}
+
 function createDose(imported: ImportedDose, markPastTaken: boolean, { now, newId }: Stamp): Dose {
   const defaultOutcome = markPastTaken && imported.date < now.day ? 'taken' : 'unconfirmed';
   const outcome = imported.outcome ?? defaultOutcome;
@@ -196,7 +205,10 @@ export function planImport(
   options: ImportOptions,
   stamp: Stamp,
 ): ImportPlan {
-  const dosePlan = planDoses(entries.doses, existing.doses, options, stamp);
+  const dosePlan = planDoses(entries.doses, existing.doses, options, {
+    now: stamp.now,
+    newId: createIdSequence(stamp.newId()),
+  });
   const readingPlan = planReadings(entries.readings, existing.readings, options, stamp);
   const lastReading = readingPlan.readings.at(-1);
   const isPastWithoutStatus = ({ outcome, date }: ImportedDose) =>

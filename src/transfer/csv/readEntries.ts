@@ -21,8 +21,6 @@ import type {
 
 export type ReadResult = { question: ImportQuestion } | { entries: ImportEntries };
 
-type NumberedRow = ParsedRow & { line: number };
-
 const MAX_QUOTED_VALUE_LENGTH = 60;
 
 /** Rows with equal amounts but different times or notes may be two intakes. */
@@ -40,7 +38,7 @@ function isSameDose(a: ImportedDose, b: ImportedDose): boolean {
 }
 
 /** Reduces `rows` to one dose per date, and lists the dates whose doses disagree. */
-function mergeDoses(rows: readonly NumberedRow[]) {
+function mergeDoses(rows: readonly ParsedRow[]) {
   const dosesByDate = new Map<Day, ImportedDose>();
   const notesByDate = new Map<Day, Set<string | null>>();
   const conflictingDates = new Set<Day>();
@@ -66,7 +64,7 @@ function mergeDoses(rows: readonly NumberedRow[]) {
 }
 
 /** Rows whose doses disagree are skipped whole, with their readings. */
-function mergeRows(rows: readonly NumberedRow[]) {
+function mergeRows(rows: readonly ParsedRow[]) {
   const { doses, conflictingDates } = mergeDoses(rows);
   const validRows = [];
   const conflictingRows: SkippedRow[] = [];
@@ -111,13 +109,14 @@ export function readEntries(
   if (!anticoagulants) return { question: { kind: 'medicine', names } };
 
   const parseRow = createRowParser({ table, columns, anticoagulants, answers, profile, now });
-  const parsedRows: NumberedRow[] = [];
+  const parsedRows: ParsedRow[] = [];
   const invalidRows: SkippedRow[] = [];
-  for (const { line, cells } of table.rows) {
+  for (const row of table.rows) {
     try {
-      const row = parseRow(cells);
-      if (row) parsedRows.push({ line, dose: row.dose, reading: row.reading });
+      const parsedRow = parseRow(row);
+      if (parsedRow) parsedRows.push(parsedRow);
     } catch (error) {
+      const { line, cells } = row;
       if (error instanceof AnswerRequiredError) {
         return { question: { kind: error.kind, line, value: error.value } };
       }
