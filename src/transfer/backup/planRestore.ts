@@ -52,7 +52,8 @@ export function planRestore(
 ): RestorePlan {
   const missing = current ? findMissingRecords(restored, current) : { doses: [], count: 0 };
   const recentDoses = missing.doses.filter((dose) => wasTakenRecently(dose, now));
-  const keptDoses = keepRecentDoses ? recentDoses : [];
+  const keptDoses =
+    current && keepRecentDoses ? current.doses.filter((dose) => wasTakenRecently(dose, now)) : [];
   const hasPlan =
     currentPlan(restored.schedules, now.day) !== undefined ||
     restored.doses.some((dose) => isComing(dose, now.day) && holdsDose(dose));
@@ -66,6 +67,6 @@ export function planRestore(
     },
     recentDoses,
     lostPauses: listPauses(missing.doses.filter(({ date }) => date >= now.day)),
-    lostEntryCount: missing.count - keptDoses.length,
+    lostEntryCount: missing.count - (keepRecentDoses ? recentDoses.length : 0),
   };
 }
