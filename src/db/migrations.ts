@@ -93,9 +93,10 @@ const MIGRATIONS = [
       lastBackupAt text,
       snoozes text not null,
       askIfPlanCurrent integer not null,
-      undo text
+      undo text,
+      confirmedNotifications text not null
     ) strict`,
-    `insert into housekeeping values (null, '[]', 0, null)`,
+    `insert into housekeeping values (null, '[]', 0, null, '[]')`,
   ],
 ];
 

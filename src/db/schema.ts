@@ -37,6 +37,7 @@ export const DECODERS: Record<string, (stored: unknown) => unknown> = {
   sections: fromJson,
   snoozes: fromJson,
   undo: fromJson,
+  confirmedNotifications: fromJson,
 };
 
 /** The inverse of `DECODERS`. */

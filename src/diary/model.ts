@@ -124,6 +124,8 @@ export type Housekeeping = {
   askIfPlanCurrent: boolean;
   /** The safety copy that undoes the last import or restore, until the next change. */
   undo: { of: 'import' | 'restore'; copy: string } | null;
+  /** The latest notifications whose "Taken" action was applied, each as "id@shownAtMs". */
+  confirmedNotifications: string[];
 };
 
 export const NO_HOUSEKEEPING: Housekeeping = {
@@ -131,6 +133,7 @@ export const NO_HOUSEKEEPING: Housekeeping = {
   snoozes: [],
   askIfPlanCurrent: false,
   undo: null,
+  confirmedNotifications: [],
 };
 
 /** A rule's answer, saved whole or not at all. Removals happen first; records replace their like. */

@@ -139,6 +139,7 @@ const EXPECTED_HOUSEKEEPING = {
   snoozes: [{ date: '2027-03-04', until: '2027-03-04T18:20:00.000+00:00' }],
   askIfPlanCurrent: true,
   undo: { of: 'restore', copy: '1_2027-03-04_0900_restore.json' },
+  confirmedNotifications: ['dose_2027-03-03@1804096800000'],
 };
 
 const readFixture = (name) => readFileSync(join(__dirname, '../fixtures/format-1', name), 'utf8');

@@ -1,6 +1,7 @@
-import { confirmDose, deleteDose, settleDoses } from '../../src/store/doses';
+import { confirmDose, deleteDose, settleDoses, undoDose } from '../../src/store/doses';
 import { savePause } from '../../src/store/pause';
 import { changeSettings, saveMedicineSwitch } from '../../src/store/profile';
+import { handleReminderResponse } from '../../src/store/reminders/actions';
 import { stopPlan } from '../../src/store/schedules';
 import { createPatientWithPlan, patient, stored } from '../support/patient';
 import { createBackupText, CSV_HEADER, importCsv, restoreText } from '../support/transfer';
@@ -88,4 +89,16 @@ test('a restore keeps the whole record of a recent dose that looks the same in t
   const expected = await app.dose('2027-03-04');
   await restoreText(app, backupText);
   expect(await app.dose('2027-03-04')).toEqual(expected);
+});
+
+test('a repeated Taken response does not reverse an undo after the clock is set back', async () => {
+  const app = await createPatientWithPlan({ settings: { reminderShowsAmount: true } });
+  await app.passTo('2027-03-04T18:01Z');
+  const response = { ...app.device.reminders.arrived[0], action: 'taken' };
+  await handleReminderResponse(app.store, response);
+  await app.returnAt('2027-03-04T17:30Z');
+  await undoDose(app.store, '2027-03-04');
+  await app.restart();
+  await handleReminderResponse(app.store, response);
+  expect(await app.stateOn('2027-03-04')).toBe('Planned');
 });

@@ -16,7 +16,9 @@ export function recordingReminders(clock) {
       for (const notification of due.sort((a, b) => a.at.epochMs - b.at.epochMs)) {
         stub.pending.delete(notification.id);
         if (notification.disarmed || stub.blocked.includes('permission')) continue;
-        const shown = { ...notification, shownAtMs: notification.at.epochMs };
+        // Real deliveries lag by varying milliseconds, so a redelivery never has the same time.
+        const delayMs = stub.arrived.filter(({ id }) => id === notification.id).length;
+        const shown = { ...notification, shownAtMs: notification.at.epochMs + delayMs };
         stub.tray.set(shown.id, shown);
         stub.arrived.push(shown);
       }

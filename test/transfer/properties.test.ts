@@ -34,6 +34,7 @@ test('every database column is in the backup round trip or is an explained exclu
     'housekeeping.lastBackupAt': 'Describes this phone, not the diary.',
     'housekeeping.snoozes': 'Expires within 30 minutes.',
     'housekeeping.askIfPlanCurrent': 'Every restore sets it.',
+    'housekeeping.confirmedNotifications': 'Names notifications on this phone.',
     'housekeeping.undo': 'Names a file on this phone.',
   };
   const diaries = await fc.sample(arbitraryDiary, { seed: 2027, numRuns: 20 });

@@ -9,6 +9,7 @@ import type { AppStore } from '../state';
 import { formatDoseTitles, isNotificationCurrent } from './notifications';
 
 const TEST_DELAY_MS = 5000;
+const MAX_STORED_KEY_COUNT = 30;
 
 export type ResponseResult = {
   /** The day to open, or null for a notification that is not about a dose. */
@@ -51,8 +52,14 @@ export async function handleReminderResponse(
       result.doseToPrompt = dose;
       return {};
     }
+    // `isNotificationCurrent` compares times, so it misses an undo after the clock was set back.
+    const notificationKey = `${response.id}@${response.shownAtMs}`;
+    if (housekeeping.confirmedNotifications.includes(notificationKey)) return {};
+    const confirmedNotifications = [...housekeeping.confirmedNotifications, notificationKey].slice(
+      -MAX_STORED_KEY_COUNT,
+    );
     result.appliedAction = 'confirmed';
-    return confirm(dose, now);
+    return { ...confirm(dose, now), housekeeping: { confirmedNotifications } };
   });
   // Android keeps the notification after an action. A failed dismissal is not a failed save.
   await Promise.allSettled([store.device.reminders.dismiss(response.id)]);
