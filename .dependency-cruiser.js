@@ -1,14 +1,15 @@
 /** The other parts of src/ that each part may import. */
 const MAY_IMPORT = {
-  diary: [],
+  diary: ['memoize'],
+  graphics: ['diary'],
   i18n: ['diary', 'device'],
   db: ['diary', 'device'],
   chart: ['diary', 'i18n'],
-  report: ['diary', 'i18n', 'chart', 'device'],
-  transfer: ['diary'],
+  report: ['diary', 'i18n', 'chart', 'graphics', 'device', 'memoize'],
+  transfer: ['diary', 'memoize'],
   store: ['diary', 'i18n', 'db', 'transfer', 'device'],
-  ui: ['diary', 'i18n', 'device'],
-  screens: ['diary', 'i18n', 'ui', 'store', 'chart', 'report', 'transfer', 'device'],
+  ui: ['diary', 'i18n', 'graphics', 'device'],
+  screens: ['diary', 'i18n', 'ui', 'store', 'chart', 'graphics', 'report', 'transfer', 'device'],
   phone: ['device'],
 };
 

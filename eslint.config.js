@@ -7,7 +7,7 @@ const typescript = require('typescript-eslint');
 const localDateGetters = {
   selector:
     'CallExpression[callee.property.name=/^(get(FullYear|Month|Date|Day|Hours|Minutes|TimezoneOffset)|toLocale(Date|Time)?String)$/]',
-  message: 'On Hermes, Date keeps the old offset after a zone change. Use diary/time.',
+  message: 'On Hermes, Date keeps the old offset after a zone change. Use diary/time/instant.',
 };
 
 const webBranch = {

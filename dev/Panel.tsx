@@ -2,7 +2,7 @@ import { clear } from 'idb-keyval';
 import { useStore } from 'zustand';
 
 import type { ReminderBlock } from '../src/device';
-import { HOUR_MS, MINUTE_MS, nowAt } from '../src/diary/time';
+import { HOUR_MS, MINUTE_MS, nowAt } from '../src/diary/time/instant';
 import { clock, controls, setClock } from './browser/controls';
 import { notifications } from './browser/reminders';
 import { SAMPLE_DAYS } from './sampleDiary';

@@ -3,15 +3,15 @@ import { parseArgs } from 'node:util';
 
 import * as z from 'zod';
 
-import { medicineOf, WHOLE } from '../src/diary/amount';
-import { type Day, earlier, later } from '../src/diary/day';
-import { doseState, holdsDose } from '../src/diary/dose';
-import { proposedUnit } from '../src/diary/drugs';
+import { AMOUNT_SCALE, getMedicine } from '../src/diary/amounts/amount';
+import { INR_SCALE } from '../src/diary/inr/reading';
+import { computeTimeInRange } from '../src/diary/inr/timeInRange';
 import { REPORT_SECTIONS, type TargetRange } from '../src/diary/model';
+import { getDoseState, hasDose } from '../src/diary/plan/dose';
 import { newProfile, parseTargetRange } from '../src/diary/profile';
-import { INR_ONE } from '../src/diary/reading';
-import { createReportPeriod } from '../src/diary/reportData';
-import { computeTimeInRange } from '../src/diary/timeInRange';
+import { proposedUnit } from '../src/diary/tablets/drugs';
+import { type Day, earlier, later } from '../src/diary/time/day';
+import { createReportPeriod } from '../src/diary/trends/reportData';
 import { en } from '../src/i18n/en';
 import { createAppStore } from '../src/store/createStore';
 import { completeSetup } from '../src/store/profile';
@@ -52,7 +52,7 @@ function parseRangeOption(text: string): TargetRange {
   const [, low = '', high = ''] = /^(.*)[-–](.*)$/.exec(text) ?? [];
   const range = parseTargetRange({ low, high });
   if (typeof range === 'string')
-    throw new Error(`--range ${text} is invalid: ${en.refusals[range]}\n${USAGE}`);
+    throw new Error(`--range ${text} is invalid: ${en.validationErrors[range]}\n${USAGE}`);
   return range;
 }
 
@@ -67,7 +67,7 @@ function formatQuestion(question: ImportQuestion): string {
 }
 
 function formatSkippedRow({ line, reason, value }: SkippedRow) {
-  return { line, reason: `“${value}”: ${{ ...en.refusals, ...en.rowProblems }[reason]}` };
+  return { line, reason: `“${value}”: ${{ ...en.validationErrors, ...en.rowProblems }[reason]}` };
 }
 
 async function writeReport(store: AppStore, dates: Day[], outputPath: string) {
@@ -79,7 +79,7 @@ async function writeReport(store: AppStore, dates: Day[], outputPath: string) {
     sections: [...REPORT_SECTIONS],
     headerName: null,
   });
-  await writeFile(outputPath, renderReport(data, store.state.getState().wording).html);
+  await writeFile(outputPath, renderReport(data, store.state.getState().localization).html);
 }
 
 async function inspectFile() {
@@ -112,7 +112,7 @@ async function inspectFile() {
   }
 
   // The file's last dose stands for the patient's current medicine in the report.
-  const currentMedicine = medicineOf(entries.doses.findLast(({ amount }) => amount) ?? profile);
+  const currentMedicine = getMedicine(entries.doses.findLast(({ amount }) => amount) ?? profile);
   await store.open();
   await completeSetup(store, { ...profile, ...currentMedicine });
   const preview = await previewImport(store, {
@@ -130,15 +130,15 @@ async function inspectFile() {
   }
 
   return {
-    doses: doses.filter(holdsDose).map((dose) => ({
+    doses: doses.filter(hasDose).map((dose) => ({
       date: dose.date,
-      amount: (dose.takenAmount ?? dose.amount ?? 0) / WHOLE,
+      amount: (dose.takenAmount ?? dose.amount ?? 0) / AMOUNT_SCALE,
       unit: dose.unit,
-      status: STATUS_LABELS[doseState(dose, now.day)],
+      status: STATUS_LABELS[getDoseState(dose, now.day)],
     })),
     readings: readings.map(({ date, value, sign, comment }) => ({
       date,
-      value: value / INR_ONE,
+      value: value / INR_SCALE,
       sign,
       comment,
     })),

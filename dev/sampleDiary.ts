@@ -1,12 +1,12 @@
 import { uniformInt } from 'pure-rand/distribution/uniformInt';
 import { xoroshiro128plus } from 'pure-rand/generator/xoroshiro128plus';
 
-import { QUARTER, WHOLE } from '../src/diary/amount';
-import { addDays, type Day, daysIn, later } from '../src/diary/day';
+import { AMOUNT_SCALE, QUARTER } from '../src/diary/amounts/amount';
 import type { Diary, Dose, Schedule } from '../src/diary/model';
+import { scheduledDose } from '../src/diary/plan/schedule';
 import { newProfile } from '../src/diary/profile';
-import { scheduledDose } from '../src/diary/schedule';
-import { type Instant, instantAt, type Now } from '../src/diary/time';
+import { addDays, type Day, later, listDays } from '../src/diary/time/day';
+import { type Instant, instantAt, type Now } from '../src/diary/time/instant';
 
 export const SAMPLE_DAYS = new Map([
   ['month', 30],
@@ -15,7 +15,7 @@ export const SAMPLE_DAYS = new Map([
   ['50y', 18262],
 ]);
 
-const MEDICINE = { drug: 'Warfarin', unit: 'tablet', strength: 5 * WHOLE } as const;
+const MEDICINE = { drug: 'Warfarin', unit: 'tablet', strength: 5 * AMOUNT_SCALE } as const;
 
 /** In quarters of a tablet. */
 const WEEKS = [
@@ -40,7 +40,7 @@ export function sampleDiary(days: number, now: Now, seed: number): Diary {
     doses: [],
     schedules: [],
     readings: [],
-    checks: [{ id: newId(), date: addDays(now.day, 14), sourceReadingId: null, done: false }],
+    appointments: [{ id: newId(), date: addDays(now.day, 14), sourceReadingId: null, done: false }],
     presets: [],
   };
 
@@ -73,7 +73,7 @@ export function sampleDiary(days: number, now: Now, seed: number): Diary {
       comment,
       createdAt: measuredAt,
     });
-    diary.checks.push({ id: newId(), date, sourceReadingId: null, done: true });
+    diary.appointments.push({ id: newId(), date, sourceReadingId: null, done: true });
   }
 
   for (let last = now.day; last >= first;) {
@@ -96,15 +96,15 @@ export function sampleDiary(days: number, now: Now, seed: number): Diary {
       generatedThrough: last,
       createdAt: at(startDate, '11'),
     };
-    const stamp = { newId, now: { ...now, instant: schedule.createdAt } };
+    const context = { newId, now: { ...now, instant: schedule.createdAt } };
     diary.schedules.push(schedule);
-    for (const day of daysIn({ from: startDate, to: last }).reverse()) {
-      diary.doses.push(lived(scheduledDose(schedule, day, undefined, stamp)));
+    for (const day of listDays({ from: startDate, to: last }).reverse()) {
+      diary.doses.push(lived(scheduledDose(schedule, day, undefined, context)));
     }
     last = addDays(startDate, -1);
   }
 
-  for (const records of [diary.doses, diary.schedules, diary.readings, diary.checks])
+  for (const records of [diary.doses, diary.schedules, diary.readings, diary.appointments])
     records.reverse();
   return diary;
 }

@@ -6,9 +6,9 @@ import { useStore } from 'zustand';
 
 import type { Device } from './device';
 import { Navigation } from './navigation';
+import { useWeeklySafetyCopy } from './screens/backup/useWeeklySafetyCopy';
 import { CrashScreen } from './screens/CrashScreen';
-import { StoreContext } from './screens/shared/store';
-import { useWeeklySafetyCopy } from './screens/useWeeklySafetyCopy';
+import { StoreContext } from './screens/state/store';
 import { createAppStore } from './store/createStore';
 import { watchClock } from './store/watchClock';
 import { DialogHost } from './ui/DialogHost';
@@ -17,7 +17,7 @@ import { EnvironmentProvider } from './ui/environment';
 export function App({ device }: { device: Device }) {
   const [store] = useState(() => createAppStore(device));
   const phase = useStore(store.state, (state) => state.phase);
-  const wording = useStore(store.state, (state) => state.wording);
+  const localization = useStore(store.state, (state) => state.localization);
   const textScale = useStore(store.state, (state) => state.textScale);
 
   useWeeklySafetyCopy(store);
@@ -31,7 +31,7 @@ export function App({ device }: { device: Device }) {
   return (
     <StoreContext value={store}>
       <SafeAreaProvider initialMetrics={initialWindowMetrics}>
-        <EnvironmentProvider device={device} wording={wording} textScale={textScale}>
+        <EnvironmentProvider device={device} localization={localization} textScale={textScale}>
           <StatusBar style="auto" />
           <ErrorBoundary FallbackComponent={CrashScreen}>
             <DialogHost>{phase !== 'opening' && <Navigation />}</DialogHost>

@@ -2,8 +2,8 @@ import type { EChartsCoreOption } from 'echarts/core';
 import type { ComponentType } from 'react';
 import type { HostInstance } from 'react-native';
 
-import type { Day } from './diary/day';
-import type { WallTime } from './diary/time';
+import type { Day } from './diary/time/day';
+import type { WallTime } from './diary/time/instant';
 
 type Unsubscribe = () => void;
 

@@ -5,11 +5,12 @@ import { useMemo } from 'react';
 
 import { RecoveryScreen } from './screens/backup/RecoveryScreen';
 import { CalendarScreen } from './screens/calendar/CalendarScreen';
-import { NextCheckScreen } from './screens/check/NextCheckScreen';
 import { AlertCardEditorScreen } from './screens/documents/AlertCardEditorScreen';
 import { DoseEditorScreen } from './screens/doseEditor/DoseEditorScreen';
-import { TakenAmountScreen } from './screens/doseEditor/TakenAmountScreen';
-import { InrEditorScreen } from './screens/inrEditor/InrEditorScreen';
+import { InrEditorScreen } from './screens/inr/InrEditorScreen';
+import { TargetRangeScreen } from './screens/inr/TargetRangeScreen';
+import { TakenAmountScreen } from './screens/intake/TakenAmountScreen';
+import { UnconfirmedScreen } from './screens/intake/UnconfirmedScreen';
 import {
   loadAlertCardScreen,
   loadBackupScreen,
@@ -24,21 +25,20 @@ import {
 import { MoreScreen } from './screens/more/MoreScreen';
 import { PauseScreen } from './screens/pause/PauseScreen';
 import { PlanScreen } from './screens/plan/PlanScreen';
-import { ReminderResponseListener } from './screens/ReminderResponseListener';
+import { ReminderResponseListener } from './screens/reminders/ReminderResponseListener';
+import { RemindersScreen } from './screens/reminders/RemindersScreen';
 import type { Routes, Tabs } from './screens/routes';
 import { ScheduleEditorScreen } from './screens/scheduleEditor/ScheduleEditorScreen';
 import { HighestDoseScreen } from './screens/settings/HighestDoseScreen';
 import { LanguageScreen } from './screens/settings/LanguageScreen';
-import { MedicineScreen } from './screens/settings/MedicineScreen';
-import { RemindersScreen } from './screens/settings/RemindersScreen';
-import { TargetRangeScreen } from './screens/settings/TargetRangeScreen';
 import { SetupDetailsScreen } from './screens/setup/SetupDetailsScreen';
 import { SetupDrugScreen } from './screens/setup/SetupDrugScreen';
 import { WelcomeScreen } from './screens/setup/WelcomeScreen';
-import { useAppState } from './screens/shared/store';
+import { useAppState } from './screens/state/store';
 import { TabBar } from './screens/TabBar';
+import { MedicineScreen } from './screens/tablets/MedicineScreen';
 import { TodayScreen } from './screens/today/TodayScreen';
-import { UnconfirmedScreen } from './screens/unconfirmed/UnconfirmedScreen';
+import { NextCheckScreen } from './screens/visit/NextCheckScreen';
 import { VisitScreen } from './screens/visit/VisitScreen';
 import type { AppState } from './store/state';
 import { useEnvironment } from './ui/environment';

@@ -7,9 +7,9 @@ import {
   daysBetween,
   earlier,
   later,
-} from '../diary/day';
-import type { Trends } from '../diary/trends';
-import type { Wording } from '../i18n/wording';
+} from '../diary/time/day';
+import type { Trends } from '../diary/trends/trends';
+import type { Localization } from '../i18n/localization';
 
 export type ChartSize = { width: number; height: number; fontSize: number };
 
@@ -54,7 +54,7 @@ const MONTH_LABEL_EMS = 5.2;
 export function listDateTicks(
   trends: Trends,
   size: ChartSize,
-  { f }: Wording,
+  { f }: Localization,
 ): { day: Day; label: string }[] {
   const { span } = trends;
   const daysPerEm = size.fontSize / createDayScale(trends, size).dayWidth;

@@ -7,10 +7,10 @@ import 'echarts/lib/component/gridSimple';
 import type { GridComponentOption } from 'echarts/components';
 import type { ComposeOption } from 'echarts/core';
 
-import { dayNumber } from '../diary/day';
-import { INR_ONE } from '../diary/reading';
-import type { Trends } from '../diary/trends';
-import type { Wording } from '../i18n/wording';
+import { INR_SCALE } from '../diary/inr/reading';
+import { dayNumber } from '../diary/time/day';
+import type { Trends } from '../diary/trends/trends';
+import type { Localization } from '../i18n/localization';
 import { type ChartSize, getDayExtent, getPlotInsets, listDateTicks } from './axes';
 import type { ChartPalette } from './legend';
 import { createDoseSeries, createInrSeries, type Series } from './series';
@@ -22,9 +22,9 @@ const DOSE_HEIGHT_RATIO = 0.26;
 function computeInrScale({ readings, range, bars }: Trends) {
   const values = readings.map(({ value }) => value);
   const lowest = Math.floor(
-    values.reduce((a, b) => Math.min(a, b), Math.min(range.targetLow, INR_ONE)) / INR_ONE,
+    values.reduce((a, b) => Math.min(a, b), Math.min(range.targetLow, INR_SCALE)) / INR_SCALE,
   );
-  const max = Math.ceil(values.reduce((a, b) => Math.max(a, b), range.targetHigh + 1) / INR_ONE);
+  const max = Math.ceil(values.reduce((a, b) => Math.max(a, b), range.targetHigh + 1) / INR_SCALE);
   const step = max - lowest > 5 ? 2 : 1;
   const ticks = [];
   for (let tick = max; tick >= lowest; tick -= step) ticks.unshift(tick);
@@ -43,11 +43,11 @@ export function buildChartOption(
   trends: Trends,
   size: ChartSize,
   palette: ChartPalette,
-  wording: Wording,
+  localization: Localization,
 ): ComposeOption<Series | GridComponentOption> {
   const labelStyle = { color: palette.text, fontSize: size.fontSize, margin: size.fontSize / 2 };
   const dateLabels = new Map(
-    listDateTicks(trends, size, wording).map(({ day, label }) => [dayNumber(day), label]),
+    listDateTicks(trends, size, localization).map(({ day, label }) => [dayNumber(day), label]),
   );
   const dateTicks = [...dateLabels.keys()];
   const series = [

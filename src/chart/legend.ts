@@ -1,5 +1,5 @@
-import type { Trends } from '../diary/trends';
-import type { Wording } from '../i18n/wording';
+import type { Trends } from '../diary/trends/trends';
+import type { Localization } from '../i18n/localization';
 
 export type ChartPalette = Record<'text' | 'grid' | 'band' | 'inr' | 'outOfRange' | 'dose', string>;
 
@@ -21,7 +21,7 @@ export const hasDenseReadings = ({ readings }: Trends): boolean =>
   readings.length > MAX_MARKED_READING_COUNT;
 
 /** The legend is drawn outside the canvas, where text wraps and has font fallback. */
-export function listLegendItems(trends: Trends, palette: ChartPalette, { t, f }: Wording) {
+export function listLegendItems(trends: Trends, palette: ChartPalette, { t, f }: Localization) {
   const { bars, readings } = trends;
   const hasReadings = readings.length > 0;
   const labels: [keyof typeof MARKERS, string | false][] = [
@@ -42,7 +42,7 @@ export function listLegendItems(trends: Trends, palette: ChartPalette, { t, f }:
 }
 
 /** Says what the axes and bars stand for, and which span has no bars. */
-export function formatChartCaption(trends: Trends, { t, f }: Wording): string {
+export function formatChartCaption(trends: Trends, { t, f }: Localization): string {
   const { readings, bars, grouping, doseUnit, span, incomparableThrough } = trends;
   const unit = doseUnit === 'mg' ? t.amounts.mg : t.amounts.tablets(2);
   const sentences = [

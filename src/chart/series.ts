@@ -1,9 +1,9 @@
 import type { BarSeriesOption, LineSeriesOption, ScatterSeriesOption } from 'echarts/charts';
 
-import { dayNumber } from '../diary/day';
+import { getRangePosition, INR_SCALE, type RangePosition } from '../diary/inr/reading';
 import type { Reading } from '../diary/model';
-import { INR_ONE, type RangePosition, rangePosition } from '../diary/reading';
-import type { DoseBar, Trends } from '../diary/trends';
+import { dayNumber } from '../diary/time/day';
+import type { DoseBar, Trends } from '../diary/trends/trends';
 import { BUCKET_DAYS, type ChartSize, createDayScale, getDayExtent } from './axes';
 import { type ChartPalette, hasDenseReadings, MARKERS } from './legend';
 
@@ -81,11 +81,11 @@ export function createInrSeries(trends: Trends, size: ChartSize, palette: ChartP
   const { readings, range } = trends;
   const { min, max } = getDayExtent(trends);
   const isDense = hasDenseReadings(trends);
-  const getPoint = ({ date, value }: Reading) => [dayNumber(date), value / INR_ONE];
+  const getPoint = ({ date, value }: Reading) => [dayNumber(date), value / INR_SCALE];
   const positions = isDense ? (['high', 'low'] as const) : (['in', 'high', 'low'] as const);
   const markerSeries = positions.map((position) => {
     const points = readings
-      .filter((reading) => rangePosition(reading, range) === position)
+      .filter((reading) => getRangePosition(reading, range) === position)
       .map(getPoint);
     const symbolSize = size.fontSize * (isDense ? 0.45 : position === 'in' ? 0.6 : 0.85);
     return createMarkerSeries(position, points, symbolSize, palette);
@@ -94,10 +94,10 @@ export function createInrSeries(trends: Trends, size: ChartSize, palette: ChartP
     {
       id: 'target',
       type: 'line',
-      data: [min, max].map((x) => [x, range.targetHigh / INR_ONE]),
+      data: [min, max].map((x) => [x, range.targetHigh / INR_SCALE]),
       symbol: 'none',
       lineStyle: { width: 0 },
-      areaStyle: { color: palette.band, opacity: 1, origin: range.targetLow / INR_ONE },
+      areaStyle: { color: palette.band, opacity: 1, origin: range.targetLow / INR_SCALE },
       clip: false,
       z: -1,
     },

@@ -98,9 +98,10 @@ const MIGRATIONS = [
     ) strict`,
     `insert into housekeeping values (null, '[]', 0, null, '[]')`,
   ],
+  [`alter table housekeeping rename to deviceState`, `alter table checks rename to appointments`],
 ];
 
-export class NewerDatabase extends Error {}
+export class NewerDatabaseError extends Error {}
 
 /** Sets the connection up and brings the file to the latest version. */
 export async function prepareDatabase(db: Db): Promise<void> {
@@ -108,7 +109,7 @@ export async function prepareDatabase(db: Db): Promise<void> {
   await sql`pragma secure_delete = on`.execute(db);
   const { rows } = await sql<{ user_version: number }>`pragma user_version`.execute(db);
   const version = rows[0]?.user_version ?? 0;
-  if (version > MIGRATIONS.length) throw new NewerDatabase();
+  if (version > MIGRATIONS.length) throw new NewerDatabaseError();
   for (const [index, statements] of MIGRATIONS.entries()) {
     if (index < version) continue;
     await db.transaction().execute(async (step) => {

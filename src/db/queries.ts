@@ -1,7 +1,7 @@
 import { sql, type SqlBool } from 'kysely';
 
-import type { Day, Span } from '../diary/day';
-import type { Instant } from '../diary/time';
+import type { Day, Span } from '../diary/time/day';
+import type { Instant } from '../diary/time/instant';
 import type { Db } from './schema';
 
 // SQLite uses a partial or expression index only for a query that repeats its words.
@@ -19,16 +19,17 @@ const readings = (db: Db) => db.selectFrom('readings').selectAll();
 const readingsInOrder = (db: Db) => readings(db).orderBy(TIME_MEASURED).orderBy(AS_ENTERED);
 const within = ({ from, to }: Span) => sql<SqlBool>`date between ${from} and ${to}`;
 
-export const storedProfile = (db: Db) => db.selectFrom('profile').selectAll().executeTakeFirst();
+export const selectProfile = (db: Db) => db.selectFrom('profile').selectAll().executeTakeFirst();
 
-export const housekeeping = (db: Db) =>
-  db.selectFrom('housekeeping').selectAll().executeTakeFirstOrThrow();
+export const selectDeviceState = (db: Db) =>
+  db.selectFrom('deviceState').selectAll().executeTakeFirstOrThrow();
 
-export const doseOn = (db: Db, day: Day) => doses(db).where('date', '=', day).executeTakeFirst();
+export const selectDoseByDate = (db: Db, day: Day) =>
+  doses(db).where('date', '=', day).executeTakeFirst();
 
 export const hasDoses = async (db: Db) => (await doses(db).limit(1).execute()).length > 0;
 
-export const dosesIn = (db: Db, span: Span) =>
+export const selectDoses = (db: Db, span: Span) =>
   doses(db).where(within(span)).orderBy('date').execute();
 
 export const dosesFrom = (db: Db, day: Day) =>
@@ -78,12 +79,13 @@ export const lastEndedSchedule = (db: Db, today: Day) =>
     .limit(1)
     .executeTakeFirst();
 
-export const readingWithId = (db: Db, id: string) =>
+export const selectReadingById = (db: Db, id: string) =>
   readings(db).where('id', '=', id).executeTakeFirst();
 
-export const readingsIn = (db: Db, span: Span) => readingsInOrder(db).where(within(span)).execute();
+export const selectReadings = (db: Db, span: Span) =>
+  readingsInOrder(db).where(within(span)).execute();
 
-export const latestReadings = (db: Db, limit: number) =>
+export const selectLatestReadings = (db: Db, limit: number) =>
   readings(db)
     .orderBy(TIME_MEASURED, 'desc')
     .orderBy(sql`rowid`, 'desc')
@@ -91,14 +93,14 @@ export const latestReadings = (db: Db, limit: number) =>
     .execute();
 
 /** The latest first. There is more than one only in a diary restored from another program's file. */
-export const openChecks = (db: Db) =>
-  db.selectFrom('checks').selectAll().where(OPEN).orderBy('date', 'desc').execute();
+export const selectOpenAppointments = (db: Db) =>
+  db.selectFrom('appointments').selectAll().where(OPEN).orderBy('date', 'desc').execute();
 
 export const selectReportPresets = (db: Db) =>
   db.selectFrom('presets').selectAll().orderBy(AS_ENTERED).execute();
 
 /** The first day with a dose or a reading. */
-export async function firstDay(db: Db): Promise<Day | null> {
+export async function selectFirstDay(db: Db): Promise<Day | null> {
   const { rows } = await sql<{ day: Day | null }>`
     select min(day) as day
     from (select min(date) as day from doses union all select min(date) from readings)
@@ -116,5 +118,5 @@ export const selectAllSchedules = (db: Db) => schedules(db).execute();
 
 export const selectAllReadings = (db: Db) => readingsInOrder(db).execute();
 
-export const selectAllChecks = (db: Db) =>
-  db.selectFrom('checks').selectAll().orderBy(AS_ENTERED).execute();
+export const selectAllAppointments = (db: Db) =>
+  db.selectFrom('appointments').selectAll().orderBy(AS_ENTERED).execute();

@@ -11,7 +11,7 @@ const RECORD_TABLES = [
   ['doses', 'date', 'removedDoses'],
   ['schedules', 'id', 'removedSchedules'],
   ['readings', 'id', 'removedReadings'],
-  ['checks', 'id', 'removedChecks'],
+  ['appointments', 'id', 'removedAppointments'],
   ['presets', 'id', null],
 ] as const;
 
@@ -48,7 +48,7 @@ async function upsertRecords(
 
 /** Call it inside a transaction. */
 export async function saveChange(db: Db, change: Change, onProgress?: OnProgress): Promise<void> {
-  const { removeAll, profile, housekeeping } = change;
+  const { removeAll, profile, deviceState } = change;
   if (removeAll || profile) await db.deleteFrom('profile').execute();
   if (profile) await upsertRecords(db, 'profile', 'rowid', [profile]);
 
@@ -70,10 +70,10 @@ export async function saveChange(db: Db, change: Change, onProgress?: OnProgress
     }
   }
 
-  if (housekeeping) {
-    const assignments = Object.entries(housekeeping).map(
+  if (deviceState) {
+    const assignments = Object.entries(deviceState).map(
       ([column, value]) => sql`${sql.ref(column)} = ${encodeValue(value)}`,
     );
-    await sql`update housekeeping set ${sql.join(assignments)}`.execute(db);
+    await sql`update deviceState set ${sql.join(assignments)}`.execute(db);
   }
 }

@@ -1,9 +1,9 @@
 import type { Kysely } from 'kysely';
 
 import type {
-  Check,
+  Appointment,
+  DeviceState,
   Dose,
-  Housekeeping,
   Profile,
   Reading,
   ReportPreset,
@@ -16,9 +16,9 @@ export type Tables = {
   doses: Dose;
   schedules: Schedule;
   readings: Reading;
-  checks: Check;
+  appointments: Appointment;
   presets: ReportPreset;
-  housekeeping: Housekeeping;
+  deviceState: DeviceState;
 };
 
 export type Db = Kysely<Tables>;

@@ -1,7 +1,7 @@
 import { sql } from 'kysely';
 
-import type { Day, Span } from '../diary/day';
-import type { DoseAggregate, Grouping } from '../diary/trends';
+import type { Day, Span } from '../diary/time/day';
+import type { DoseAggregate, Grouping } from '../diary/trends/trends';
 import type { Db } from './schema';
 
 export type AggregateOptions = { grouping: Grouping; firstWeekday: number; today: Day };

@@ -1,5 +1,5 @@
-import type { Day } from './day';
-import type { Instant, Now, Time } from './time';
+import type { Day } from './time/day';
+import type { Instant, Now, Time } from './time/instant';
 
 export type Unit = 'tablet' | 'mg';
 
@@ -56,7 +56,7 @@ export type Reading = Inr & {
   createdAt: Instant;
 };
 
-export type Check = { id: string; date: Day; sourceReadingId: string | null; done: boolean };
+export type Appointment = { id: string; date: Day; sourceReadingId: string | null; done: boolean };
 
 export const REPORT_SECTIONS = ['doses', 'readings', 'chart', 'comments', 'times'] as const;
 export type ReportSection = (typeof REPORT_SECTIONS)[number];
@@ -112,12 +112,12 @@ export type Diary = {
   /** Oldest first: where two overlap, the older one fills the day. */
   schedules: Schedule[];
   readings: Reading[];
-  checks: Check[];
+  appointments: Appointment[];
   presets: ReportPreset[];
 };
 
 /** What this phone remembers about itself. It is no part of a backup. */
-export type Housekeeping = {
+export type DeviceState = {
   lastBackupAt: Instant | null;
   snoozes: { date: Day; until: Instant }[];
   /** After a restore, until the patient answers. */
@@ -128,7 +128,7 @@ export type Housekeeping = {
   confirmedNotifications: string[];
 };
 
-export const NO_HOUSEKEEPING: Housekeeping = {
+export const INITIAL_DEVICE_STATE: DeviceState = {
   lastBackupAt: null,
   snoozes: [],
   askIfPlanCurrent: false,
@@ -143,11 +143,11 @@ export type Change = Partial<Diary> & {
   removedDoses?: Day[];
   removedSchedules?: string[];
   removedReadings?: string[];
-  removedChecks?: string[];
-  housekeeping?: Partial<Housekeeping>;
+  removedAppointments?: string[];
+  deviceState?: Partial<DeviceState>;
 };
 
 /** What rules need of the world in order to make a record. */
-export type Stamp = { now: Now; newId: () => string };
+export type RecordContext = { now: Now; newId: () => string };
 
-export type RuleContext = Stamp & { profile: Profile };
+export type RuleContext = RecordContext & { profile: Profile };

@@ -1,9 +1,9 @@
-import { WHOLE } from './amount';
-import { MAX_AMOUNTS } from './limits';
+import { AMOUNT_SCALE } from './amounts/amount';
+import { MAX_AMOUNTS } from './amounts/limits';
+import { inrProblem, parseInr } from './inr/reading';
 import type { Medicine, Profile, Settings, TargetRange } from './model';
-import { inrProblem, parseInr } from './reading';
-import { type RefusalReason, refuseProblem } from './refusal';
-import type { Time } from './time';
+import type { Time } from './time/instant';
+import { assertNoProblem, type ValidationReason } from './validation';
 
 export const DEFAULT_SETTINGS: Omit<Settings, 'unit'> = {
   targetLow: 200,
@@ -27,24 +27,24 @@ export const DEFAULT_SETTINGS: Omit<Settings, 'unit'> = {
 const isAmountUpTo = (amount: number | null, maxAmount: number) =>
   amount === null || (Number.isInteger(amount) && amount > 0 && amount <= maxAmount);
 
-export const strengthProblem = (strength: number | null): RefusalReason | null =>
-  isAmountUpTo(strength, 500 * WHOLE) ? null : 'strengthInvalid';
+export const strengthProblem = (strength: number | null): ValidationReason | null =>
+  isAmountUpTo(strength, 500 * AMOUNT_SCALE) ? null : 'strengthInvalid';
 
-function rangeProblem({ targetLow, targetHigh }: TargetRange): RefusalReason | null {
+function rangeProblem({ targetLow, targetHigh }: TargetRange): ValidationReason | null {
   const inverted = targetLow >= targetHigh ? 'rangeInverted' : null;
   return inrProblem(targetLow) ?? inrProblem(targetHigh) ?? inverted;
 }
 
 export type TypedRange = { low: string; high: string };
 
-export function parseTargetRange({ low, high }: TypedRange): TargetRange | RefusalReason {
+export function parseTargetRange({ low, high }: TypedRange): TargetRange | ValidationReason {
   const [targetLow, targetHigh] = [parseInr(low), parseInr(high)];
   if (typeof targetLow === 'string') return targetLow;
   if (typeof targetHigh === 'string') return targetHigh;
   return rangeProblem({ targetLow, targetHigh }) ?? { targetLow, targetHigh };
 }
 
-export function findProfileProblem(profile: Profile): RefusalReason | null {
+export function findProfileProblem(profile: Profile): ValidationReason | null {
   if (profile.drug.trim() === '') return 'drugMissing';
   const hasValidLimits =
     isAmountUpTo(profile.highestTablets, MAX_AMOUNTS.tablet) &&
@@ -57,7 +57,7 @@ export function findProfileProblem(profile: Profile): RefusalReason | null {
 }
 
 export function validateProfile(profile: Profile): Profile {
-  refuseProblem(findProfileProblem(profile));
+  assertNoProblem(findProfileProblem(profile));
   return profile;
 }
 

@@ -1,7 +1,7 @@
-import { actualQuantity } from '../diary/dose';
+import { showQuantity } from '../diary/amounts/shownAmount';
 import type { Dose, Profile, Reading } from '../diary/model';
-import { showQuantity } from '../diary/shownAmount';
-import type { Wording } from './wording';
+import { getActualQuantity } from '../diary/plan/dose';
+import type { Localization } from './localization';
 
 export type AlertCardData = { profile: Profile; lastReading?: Reading; lastTaken?: Dose };
 
@@ -13,8 +13,8 @@ const createItems = (entries: [string, (string | null | undefined)[]][]): AlertC
     .filter(({ value }) => value !== '');
 
 /** In mg where the strength is known, because the reader does not know the patient's tablets. */
-function formatLastDose(dose: Dose, profile: Profile, { f }: Wording): (string | null)[] {
-  const quantity = actualQuantity(dose);
+function formatLastDose(dose: Dose, profile: Profile, { f }: Localization): (string | null)[] {
+  const quantity = getActualQuantity(dose);
   const shown = quantity && showQuantity(quantity, { ...profile, unit: 'mg' });
   const time = dose.takenAt ? f.instant(dose.takenAt, 'date') : f.day(dose.date, 'date');
   return shown ? [shown.formerDrug, f.amount(shown), time] : [];
@@ -23,9 +23,9 @@ function formatLastDose(dose: Dose, profile: Profile, { f }: Wording): (string |
 /** The card's items for the screen and the printout. Empty ones are left out. */
 export function formatAlertCard(
   { profile, lastReading, lastTaken }: AlertCardData,
-  wording: Wording,
+  localization: Localization,
 ) {
-  const { t, f } = wording;
+  const { t, f } = localization;
   const { fields } = t.alertCard;
   return {
     front: createItems([
@@ -36,7 +36,7 @@ export function formatAlertCard(
     ]),
     back: createItems([
       [t.today.lastInr, lastReading ? [f.inr(lastReading), f.day(lastReading.date, 'date')] : []],
-      [t.today.lastDose, lastTaken ? formatLastDose(lastTaken, profile, wording) : []],
+      [t.today.lastDose, lastTaken ? formatLastDose(lastTaken, profile, localization) : []],
       [fields.emergencyName, [profile.emergencyName, profile.emergencyPhone]],
       [fields.clinicPhone, [profile.clinicPhone]],
     ]),

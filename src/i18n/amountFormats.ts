@@ -1,8 +1,8 @@
-import { FRACTION_GLYPHS, type Measure, WHOLE } from '../diary/amount';
+import { AMOUNT_SCALE, FRACTION_GLYPHS, type Measure } from '../diary/amounts/amount';
+import type { ShownAmount } from '../diary/amounts/shownAmount';
+import { formatInrValue } from '../diary/inr/reading';
 import type { Inr, Medicine, TargetRange } from '../diary/model';
-import { formatInrValue } from '../diary/reading';
-import type { WeeklyTotal } from '../diary/schedule';
-import type { ShownAmount } from '../diary/shownAmount';
+import type { WeeklyTotal } from '../diary/plan/schedule';
 import type { Catalogue } from './en';
 
 export function amountFormats(tag: string, t: Catalogue) {
@@ -66,7 +66,7 @@ export function amountFormats(tag: string, t: Catalogue) {
     describeWeeklyTotal: (total: WeeklyTotal) =>
       t.scheduleEditor[total.isAverage ? 'averageWeeklyTotal' : 'weeklyTotal'](measure(total)),
     medicine: ({ drug, strength }: Pick<Medicine, 'drug' | 'strength'>) =>
-      strength === null ? drug : t.amounts.drugWithStrength(drug, mg(strength / WHOLE)),
+      strength === null ? drug : t.amounts.drugWithStrength(drug, mg(strength / AMOUNT_SCALE)),
     inrValue,
     inr: ({ value, sign }: Inr) => `${sign ?? ''}${inrValue(value)}`,
     range: (range: TargetRange) => `${inrValue(range.targetLow)}–${inrValue(range.targetHigh)}`,

@@ -1,6 +1,6 @@
 import type { Locale } from '../device';
-import type { Day, Span } from '../diary/day';
-import type { Time } from '../diary/time';
+import type { Day, Span } from '../diary/time/day';
+import type { Time } from '../diary/time/instant';
 
 const DAY_STYLES = {
   /** Thursday 7 January */

@@ -1,9 +1,9 @@
-import type { Day, Span } from '../diary/day';
-import { doseState, plannedQuantity } from '../diary/dose';
+import { showDose, showQuantity } from '../diary/amounts/shownAmount';
 import type { Dose, Medicine, Reading, Schedule } from '../diary/model';
-import { computeWeeklyTotal } from '../diary/schedule';
-import { showDose, showQuantity } from '../diary/shownAmount';
-import { dayOfInstant, type Instant, timeOfInstant } from '../diary/time';
+import { getDoseState, getPlannedQuantity } from '../diary/plan/dose';
+import { computeWeeklyTotal } from '../diary/plan/schedule';
+import type { Day, Span } from '../diary/time/day';
+import { dayOfInstant, type Instant, timeOfInstant } from '../diary/time/instant';
 import type { AmountFormats } from './amountFormats';
 import type { DateFormats, DayStyle } from './dateFormats';
 import type { Catalogue } from './en';
@@ -17,20 +17,20 @@ export function doseFormats(t: Catalogue, f: DateFormats & AmountFormats) {
   /** "Planned", "Taken at 18:04", "Missed" and so on. */
   function state(dose: Dose, today: Day): string {
     const { takenAt } = dose;
-    if (!takenAt) return t.states[doseState(dose, today)];
+    if (!takenAt) return t.states[getDoseState(dose, today)];
     return dayOfInstant(takenAt) === dose.date
       ? t.states.takenAt(f.time(timeOfInstant(takenAt)))
       : t.states.takenOn(instant(takenAt, 'short'));
   }
 
   function describePlannedAmount(dose: Dose | undefined, current: Medicine): string {
-    const planned = dose && plannedQuantity(dose);
+    const planned = dose && getPlannedQuantity(dose);
     return planned ? f.amount(showQuantity(planned, current)) : t.states.none;
   }
 
   /** The line beneath a state, if it needs one. */
   function stateDetail(dose: Dose, current: Medicine, today: Day): string | null {
-    if (doseState(dose, today) === 'missed') return t.states.notConfirmed;
+    if (getDoseState(dose, today) === 'missed') return t.states.notConfirmed;
     const parts = dose.late ? [t.states.late] : [];
     if (dose.takenAmount !== null) {
       const plannedText = describePlannedAmount(dose, current);

@@ -1,10 +1,10 @@
-import type { Trends } from '../diary/trends';
-import type { Wording } from './wording';
+import type { Trends } from '../diary/trends/trends';
+import type { Localization } from './localization';
 
 /** The time-in-range figures as labelled values, for the Chart tab and the report. */
 export function formatTimeInRange(
   { timeInRange, inRangeCount, readings }: Trends,
-  { t, tag }: Wording,
+  { t, tag }: Localization,
 ) {
   const messages = t.statistics;
   const readingsItem = {
@@ -27,7 +27,10 @@ export function formatTimeInRange(
 }
 
 /** The chart's accessibility label. */
-export function formatChartSummary({ readings, span, range }: Trends, { t, f }: Wording): string {
+export function formatChartSummary(
+  { readings, span, range }: Trends,
+  { t, f }: Localization,
+): string {
   const heading = `${t.tabs.Chart}, ${f.span(span)}. ${t.inr.target(f.range(range))}.`;
   const latest = readings.at(-1);
   if (!latest) return heading;

@@ -3,9 +3,9 @@ import { html, raw } from 'hono/html';
 import { buildChartOption } from '../chart/chartOption';
 import { chartSvg } from '../chart/chartSvg';
 import { type ChartPalette, formatChartCaption, listLegendItems } from '../chart/legend';
-import type { ReportData } from '../diary/reportData';
-import type { Trends } from '../diary/trends';
-import type { Wording } from '../i18n/wording';
+import type { ReportData } from '../diary/trends/reportData';
+import type { Trends } from '../diary/trends/trends';
+import type { Localization } from '../i18n/localization';
 import { frameSection, measureParagraph, type Section } from './sections';
 
 export const GREYSCALE: ChartPalette = {
@@ -34,7 +34,11 @@ function selectChartedTrends({ trends, sections }: ReportData): Trends {
     : { ...trends, bars: [], incomparableThrough: null };
 }
 
-export function createChartSection(data: ReportData, wording: Wording, width: number): Section {
+export function createChartSection(
+  data: ReportData,
+  localization: Localization,
+  width: number,
+): Section {
   const trends = selectChartedTrends(data);
   const size = {
     width: Math.floor(width * PX_PER_PT),
@@ -43,9 +47,9 @@ export function createChartSection(data: ReportData, wording: Wording, width: nu
   };
   // The option contains only numbers and dates, so the SVG contains no patient text.
   const svg = raw(
-    chartSvg(buildChartOption(trends, size, GREYSCALE, wording), size.width, size.height),
+    chartSvg(buildChartOption(trends, size, GREYSCALE, localization), size.width, size.height),
   );
-  const legendItems = listLegendItems(trends, GREYSCALE, wording);
+  const legendItems = listLegendItems(trends, GREYSCALE, localization);
   const legend = legendItems.map(
     ({ label, path, fill, stroke }) =>
       html`<span
@@ -59,7 +63,7 @@ export function createChartSection(data: ReportData, wording: Wording, width: nu
     width,
   );
   return frameSection(
-    { title: wording.t.tabs.Chart, footnote: formatChartCaption(trends, wording), width },
+    { title: localization.t.tabs.Chart, footnote: formatChartCaption(trends, localization), width },
     {
       frameHeight: 0,
       rowHeights: legendItems.length > 0 ? [CHART_HEIGHT_PT + legendHeight] : [],

@@ -1,7 +1,7 @@
 import { html, raw } from 'hono/html';
 
 import type { Paper, Printable } from '../device';
-import type { Wording } from '../i18n/wording';
+import type { Localization } from '../i18n/localization';
 
 /** The result of hono's `html` tag, which escapes every interpolated string. */
 export type Markup = ReturnType<typeof html>;
@@ -12,7 +12,7 @@ const LETTER: Paper = { width: 612, height: 792, margin: 36 };
 /** The regions for which CLDR lists US Letter. */
 const LETTER_REGIONS = 'BZ CA CL CO CR GT MX NI PA PH PR SV US VE'.split(' ');
 
-export const selectPaper = ({ locale }: Wording): Paper =>
+export const selectPaper = ({ locale }: Localization): Paper =>
   LETTER_REGIONS.includes(locale.region ?? '') ? LETTER : A4;
 
 export const getContentWidth = ({ width, margin }: Paper): number => width - 2 * margin;
@@ -22,9 +22,9 @@ type DocumentParts = { name: string; title: string; css: string; body: Markup | 
 /** `css` is inserted unescaped, so it must not contain patient text. */
 export function createPrintable(
   { name, title, css, body }: DocumentParts,
-  wording: Wording,
+  localization: Localization,
 ): Printable {
-  const paper = selectPaper(wording);
+  const paper = selectPaper(localization);
   const { width, height, margin } = paper;
   const baseCss = `
     @page { size: ${width}pt ${height}pt; margin: ${margin}pt }
@@ -35,7 +35,7 @@ export function createPrintable(
     }
     table { width: 100%; table-layout: fixed; border-spacing: 0 }`;
   const document = html`<!doctype html>
-    <html lang="${wording.tag}">
+    <html lang="${localization.tag}">
       <head>
         <meta charset="utf-8" />
         <title>${title}</title>

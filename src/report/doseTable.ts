@@ -1,14 +1,14 @@
-import { sameTablets, totalOf } from '../diary/amount';
-import { byDate, type Day, daysIn, isWithin, weekOf } from '../diary/day';
-import { actualQuantity, doseState, holdsDose, isDue } from '../diary/dose';
-import { sameSubstance } from '../diary/drugs';
-import { memoize } from '../diary/memoize';
+import { hasSameTablets, sumQuantities } from '../diary/amounts/amount';
+import { showQuantity } from '../diary/amounts/shownAmount';
 import type { Dose, Medicine, Profile } from '../diary/model';
-import type { ReportData } from '../diary/reportData';
-import { WEEK } from '../diary/schedule';
-import { showQuantity } from '../diary/shownAmount';
-import { dayOfInstant, timeOfInstant } from '../diary/time';
-import type { Wording } from '../i18n/wording';
+import { getActualQuantity, getDoseState, hasDose, isDue } from '../diary/plan/dose';
+import { WEEK } from '../diary/plan/schedule';
+import { isSameSubstance } from '../diary/tablets/drugs';
+import { type Day, indexByDate, isWithin, listDays, weekOf } from '../diary/time/day';
+import { dayOfInstant, timeOfInstant } from '../diary/time/instant';
+import type { ReportData } from '../diary/trends/reportData';
+import type { Localization } from '../i18n/localization';
+import { memoize } from '../memoize';
 import { createTableSection, type Section } from './sections';
 
 /** Plain characters, which every font has and which survive a fax or a photocopy. */
@@ -19,46 +19,57 @@ export function formatCellAmount(
   amount: number,
   medicine: Medicine,
   profile: Profile,
-  { t, f }: Wording,
+  { t, f }: Localization,
 ): string {
   if (amount === 0) return t.states.skip;
   const { drug, unit, strength } = medicine;
   const shown = showQuantity({ drug, unit, strength, amount }, profile);
   if (shown.unit === 'mg') return profile.unit === 'mg' ? f.figure(shown) : f.measure(shown);
-  if (profile.unit === 'tablet' && sameTablets(medicine, profile)) return f.figure(shown);
+  if (profile.unit === 'tablet' && hasSameTablets(medicine, profile)) return f.figure(shown);
   return `${f.figure(shown)} ${t.amounts.tabletsShort}`;
 }
 
-export function formatConfirmedTotal(doses: readonly Dose[], { f }: Wording): string {
+export function formatConfirmedTotal(doses: readonly Dose[], { f }: Localization): string {
   const takenDoses = doses.filter(({ outcome }) => outcome === 'taken');
-  const total = totalOf(takenDoses.map(actualQuantity).filter((quantity) => quantity !== null));
+  const total = sumQuantities(
+    takenDoses.map(getActualQuantity).filter((quantity) => quantity !== null),
+  );
   return total ? f.measure(total) : MARKS.noEntry;
 }
 
-export const formatAmountsTitle = (title: string, profile: Profile, { t, f }: Wording): string =>
-  `${title} · ${f.medicine(profile)} · ${t.calendar.amountsIn[profile.unit]}`;
+export const formatAmountsTitle = (
+  title: string,
+  profile: Profile,
+  { t, f }: Localization,
+): string => `${title} · ${f.medicine(profile)} · ${t.calendar.amountsIn[profile.unit]}`;
 
-function formatMarkedAmount(dose: Dose, { profile, today }: ReportData, wording: Wording): string {
+function formatMarkedAmount(
+  dose: Dose,
+  { profile, today }: ReportData,
+  localization: Localization,
+): string {
   const planned =
-    dose.amount === null ? MARKS.noEntry : formatCellAmount(dose.amount, dose, profile, wording);
-  const state = doseState(dose, today);
+    dose.amount === null
+      ? MARKS.noEntry
+      : formatCellAmount(dose.amount, dose, profile, localization);
+  const state = getDoseState(dose, today);
   if (state === 'missed') return `${planned} ${MARKS.missed}`;
   if (state === 'notTaken') return `${MARKS.notTaken} (${planned})`;
   if (state === 'planned') return `(${planned})`;
   const lateMark = dose.late ? ` ${MARKS.late}` : '';
   if (dose.takenAmount === null) return planned + lateMark;
-  const taken = formatCellAmount(dose.takenAmount, dose, profile, wording);
+  const taken = formatCellAmount(dose.takenAmount, dose, profile, localization);
   return `${taken} ${MARKS.differentAmount} (${planned})${lateMark}`;
 }
 
-function formatLegend({ doses, profile }: ReportData, { t }: Wording): string {
+function formatLegend({ doses, profile }: ReportData, { t }: Localization): string {
   const { legend } = t.report;
   const hasUnknownTablets = doses.some(
     (dose) =>
       dose.unit === 'tablet' &&
       dose.strength === null &&
       dose.amount &&
-      !sameTablets(dose, profile),
+      !hasSameTablets(dose, profile),
   );
   const entries = [
     [MARKS.late, t.states.late],
@@ -73,18 +84,22 @@ function formatLegend({ doses, profile }: ReportData, { t }: Wording): string {
   return `${legend.plain} ${entries.map((entry) => entry.join('\u00a0=\u00a0')).join('; ')}.`;
 }
 
-export function createDoseTable(data: ReportData, wording: Wording, width: number): Section {
-  const { t, f } = wording;
+export function createDoseTable(
+  data: ReportData,
+  localization: Localization,
+  width: number,
+): Section {
+  const { t, f } = localization;
   const { profile, trends } = data;
   const showsTimes = data.sections.includes('times');
   const doses = data.doses.filter(({ date }) => date >= trends.span.from);
-  const dosesByDate = byDate(doses);
+  const dosesByDate = indexByDate(doses);
   const formatTime = memoize(f.time);
 
   function formatCell(day: Day, showsDrug: boolean): string {
     const dose = dosesByDate.get(day);
     if (!dose) return isWithin(day, trends.span) ? MARKS.noEntry : '';
-    let text = formatMarkedAmount(dose, data, wording);
+    let text = formatMarkedAmount(dose, data, localization);
     if (showsTimes && dose.takenAt) {
       const takenDay = dayOfInstant(dose.takenAt);
       if (takenDay !== day) text += `\n${f.day(takenDay, 'dayMonth')}`;
@@ -96,32 +111,36 @@ export function createDoseTable(data: ReportData, wording: Wording, width: numbe
   function formatWeek(firstDay: Day, days: Day[]): string[] {
     const weekDoses = days.map((day) => dosesByDate.get(day)).filter((dose) => dose !== undefined);
     const drug = weekDoses[0]?.drug ?? profile.drug;
-    const hasMixedDrugs = weekDoses.some((dose) => !sameSubstance(dose.drug, drug));
-    const drugLine = hasMixedDrugs || sameSubstance(drug, profile.drug) ? '' : `\n${drug}`;
+    const hasMixedDrugs = weekDoses.some((dose) => !isSameSubstance(dose.drug, drug));
+    const drugLine = hasMixedDrugs || isSameSubstance(drug, profile.drug) ? '' : `\n${drug}`;
     // A total of fewer than seven days must not read as a weekly dose.
-    const dayCount = weekDoses.filter((dose) => holdsDose(dose) && !isDue(dose)).length;
+    const dayCount = weekDoses.filter((dose) => hasDose(dose) && !isDue(dose)).length;
     const dayCountLine =
       dayCount > 0 && dayCount < WEEK ? `\n${t.report.daysOfWeek(dayCount)}` : '';
     return [
       f.day(firstDay, 'date') + drugLine,
       ...days.map((day) => formatCell(day, hasMixedDrugs)),
-      formatConfirmedTotal(weekDoses, wording) + dayCountLine,
+      formatConfirmedTotal(weekDoses, localization) + dayCountLine,
     ];
   }
 
   const firstWeek = weekOf(doses[0]?.date ?? trends.span.from, f.firstWeekday);
   const lastDose = doses.at(-1);
   const days = lastDose
-    ? daysIn({ from: firstWeek.from, to: weekOf(lastDose.date, f.firstWeekday).to })
+    ? listDays({ from: firstWeek.from, to: weekOf(lastDose.date, f.firstWeekday).to })
     : [];
   const weekStarts = days.filter((_, index) => index % WEEK === 0);
   return createTableSection({
     width,
-    title: formatAmountsTitle(t.backup.doses, profile, wording),
-    footnote: formatLegend(data, wording),
+    title: formatAmountsTitle(t.backup.doses, profile, localization),
+    footnote: formatLegend(data, localization),
     columns: [
       { label: t.report.weekOf, weight: 1.4 },
-      ...daysIn(firstWeek).map((day) => ({ label: f.shortWeekday(day), weight: 1, isBold: true })),
+      ...listDays(firstWeek).map((day) => ({
+        label: f.shortWeekday(day),
+        weight: 1,
+        isBold: true,
+      })),
       { label: t.report.weekTotal, weight: 1.2, isBold: true },
     ],
     rows: weekStarts.map((day, index) =>

@@ -1,35 +1,39 @@
-import { addDays, byDate, compareByDate, type Day, daysIn } from '../diary/day';
-import { holdsDose, isDue } from '../diary/dose';
+import { getRangePosition } from '../diary/inr/reading';
 import type { Dose } from '../diary/model';
-import { rangePosition } from '../diary/reading';
-import type { ReportData } from '../diary/reportData';
-import { WEEK } from '../diary/schedule';
-import type { Wording } from '../i18n/wording';
+import { hasDose, isDue } from '../diary/plan/dose';
+import { WEEK } from '../diary/plan/schedule';
+import { addDays, compareByDate, type Day, indexByDate, listDays } from '../diary/time/day';
+import type { ReportData } from '../diary/trends/reportData';
+import type { Localization } from '../i18n/localization';
 import { formatConfirmedTotal } from './doseTable';
 import { type Column, createTableSection, type Section, splitLongText } from './sections';
 
 /** Counts the days that the total leaves out, so that it is not mistaken for a full week's. */
-function formatTotalBefore(date: Day, dosesByDate: Map<Day, Dose>, wording: Wording): string {
-  const messages = wording.t.report;
-  const doses = daysIn({ from: addDays(date, -WEEK), to: addDays(date, -1) })
+function formatTotalBefore(
+  date: Day,
+  dosesByDate: Map<Day, Dose>,
+  localization: Localization,
+): string {
+  const messages = localization.t.report;
+  const doses = listDays({ from: addDays(date, -WEEK), to: addDays(date, -1) })
     .map((day) => dosesByDate.get(day))
-    .filter((dose): dose is Dose => holdsDose(dose));
+    .filter((dose): dose is Dose => hasDose(dose));
   const unconfirmedCount = doses.filter(isDue).length;
   const gaps = [
     unconfirmedCount > 0 && messages.unconfirmedDays(unconfirmedCount),
     doses.length > 0 && doses.length < WEEK && messages.daysWithoutEntry(WEEK - doses.length),
   ].filter(Boolean);
-  const total = formatConfirmedTotal(doses, wording);
+  const total = formatConfirmedTotal(doses, localization);
   return gaps.length > 0 ? `${total} (${gaps.join(', ')})` : total;
 }
 
 export function createReadingTable(
   { trends, doses, sections }: ReportData,
-  wording: Wording,
+  localization: Localization,
   width: number,
 ): Section {
-  const { t, f } = wording;
-  const dosesByDate = byDate(doses);
+  const { t, f } = localization;
+  const dosesByDate = indexByDate(doses);
   const showsDoses = sections.includes('doses');
   const columns: Column[] = [
     { label: t.inrEditor.date, weight: 3 },
@@ -43,8 +47,8 @@ export function createReadingTable(
     rows: trends.readings.map((reading) => [
       f.measured(reading),
       f.inr(reading),
-      t.inr.positions[rangePosition(reading, trends.range)],
-      ...(showsDoses ? [formatTotalBefore(reading.date, dosesByDate, wording)] : []),
+      t.inr.positions[getRangePosition(reading, trends.range)],
+      ...(showsDoses ? [formatTotalBefore(reading.date, dosesByDate, localization)] : []),
     ]),
   });
 }
@@ -54,7 +58,7 @@ const NOTE_COLUMN_WEIGHTS = { date: 0.17, text: 0.83 };
 /** Lists the days' notes and the readings' comments together, by date. */
 export function createNoteTable(
   { trends, doses, sections }: ReportData,
-  { t, f }: Wording,
+  { t, f }: Localization,
   width: number,
 ): Section {
   const comments = trends.readings.flatMap((reading) => {

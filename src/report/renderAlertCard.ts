@@ -1,9 +1,9 @@
 import { html } from 'hono/html';
 
 import type { Printable } from '../device';
-import type { Day } from '../diary/day';
+import type { Day } from '../diary/time/day';
 import { type AlertCardData, type AlertCardItem, formatAlertCard } from '../i18n/alertCardFormats';
-import type { Wording } from '../i18n/wording';
+import type { Localization } from '../i18n/localization';
 import { createPrintable } from './document';
 
 // Each side has the size of a bank card.
@@ -20,9 +20,13 @@ const CSS = `
 const renderItems = (items: AlertCardItem[]) =>
   items.map(({ label, value }) => html`<p>${label}<br /><b>${value}</b></p>`);
 
-export function renderAlertCard(data: AlertCardData, today: Day, wording: Wording): Printable {
-  const { t, f } = wording;
-  const { front, back } = formatAlertCard(data, wording);
+export function renderAlertCard(
+  data: AlertCardData,
+  today: Day,
+  localization: Localization,
+): Printable {
+  const { t, f } = localization;
+  const { front, back } = formatAlertCard(data, localization);
   const body = html`<p>${t.alertCard.printHint} ${t.report.printedOn(f.day(today, 'date'))}</p>
     <div class="card">
       <div class="side">
@@ -33,6 +37,6 @@ export function renderAlertCard(data: AlertCardData, today: Day, wording: Wordin
     </div>`;
   return createPrintable(
     { name: `${t.alertCard.fileName}_${today}`, title: t.alertCard.title, css: CSS, body },
-    wording,
+    localization,
   );
 }

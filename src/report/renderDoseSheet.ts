@@ -1,12 +1,12 @@
 import { html } from 'hono/html';
 
 import type { Printable } from '../device';
-import { byDate, type Day, daysIn, type Span } from '../diary/day';
-import { actualQuantity } from '../diary/dose';
-import type { Check, Dose, Profile } from '../diary/model';
-import { showComing } from '../diary/shownAmount';
-import { getDrawnTabletCount, PIECE_SIZE, tabletPieces } from '../diary/tabletPicture';
-import type { Wording } from '../i18n/wording';
+import { showComing } from '../diary/amounts/shownAmount';
+import type { Appointment, Dose, Profile } from '../diary/model';
+import { getActualQuantity } from '../diary/plan/dose';
+import { type Day, indexByDate, listDays, type Span } from '../diary/time/day';
+import { getDrawnTabletCount, PIECE_SIZE, tabletPieces } from '../graphics/tabletShapes';
+import type { Localization } from '../i18n/localization';
 import { createPrintable, type Markup } from './document';
 
 /** `span` starts today. */
@@ -14,7 +14,7 @@ export type DoseSheetData = {
   span: Span;
   doses: Dose[];
   profile: Profile;
-  check: Check | undefined;
+  check: Appointment | undefined;
 };
 
 const CSS = `
@@ -53,8 +53,8 @@ function renderTablets(count: number): Markup[] {
 
 const CHECK_MARK = html`<path d="M4 13l5.5 5.5L20 6" fill="none" stroke="#000" stroke-width="4" />`;
 
-function renderDose(dose: Dose | undefined, profile: Profile, { t, f }: Wording): Markup {
-  const quantity = dose && actualQuantity(dose);
+function renderDose(dose: Dose | undefined, profile: Profile, { t, f }: Localization): Markup {
+  const quantity = dose && getActualQuantity(dose);
   if (!quantity) return html`<p class="text">${t.report.legend.noEntry}</p>`;
   if (dose.outcome === 'notTaken') return html`<p class="text">${t.states.notTaken}</p>`;
   const shown = showComing(quantity, profile);
@@ -72,15 +72,15 @@ function renderDose(dose: Dose | undefined, profile: Profile, { t, f }: Wording)
 
 export function renderDoseSheet(
   { span, doses, profile, check }: DoseSheetData,
-  wording: Wording,
+  localization: Localization,
 ): Printable {
-  const { t, f } = wording;
-  const dosesByDate = byDate(doses);
+  const { t, f } = localization;
+  const dosesByDate = indexByDate(doses);
   const renderDay = (day: Day) =>
     html`<div class="day">
       <b>${f.shortWeekday(day)}</b>
       <p>${f.day(day, 'dayMonth')}</p>
-      ${renderDose(dosesByDate.get(day), profile, wording)}
+      ${renderDose(dosesByDate.get(day), profile, localization)}
     </div>`;
   const body = html`<header>
       <h1>${t.common.labelled(t.doseSheet.heading, f.medicine(profile))}</h1>
@@ -88,13 +88,13 @@ export function renderDoseSheet(
         ${t.common.labelled(t.check.title, check ? f.day(check.date, 'full') : t.common.notSet)}
       </p>
     </header>
-    <div class="days">${daysIn(span).map(renderDay)}</div>
+    <div class="days">${listDays(span).map(renderDay)}</div>
     <footer>
       <b>${profile.patientName}</b> ${t.report.printedOn(f.day(span.from, 'date'))}
       ${t.doseSheet.replaceHint} ${t.common.disclaimer}
     </footer>`;
   return createPrintable(
     { name: `${t.doseSheet.fileName}_${span.from}`, title: t.doseSheet.heading, css: CSS, body },
-    wording,
+    localization,
   );
 }

@@ -2,8 +2,8 @@ import { html } from 'hono/html';
 
 import type { Printable } from '../device';
 import type { ReportSection } from '../diary/model';
-import type { ReportData } from '../diary/reportData';
-import type { Wording } from '../i18n/wording';
+import type { ReportData } from '../diary/trends/reportData';
+import type { Localization } from '../i18n/localization';
 import { CHART_CSS, createChartSection } from './chartSection';
 import { createPrintable, getContentWidth, selectPaper } from './document';
 import { createDoseTable } from './doseTable';
@@ -24,10 +24,10 @@ const FOOTER_GAP = 6;
 /** Absorbs the rounding differences between print engines. */
 const SPARE_HEIGHT = 15;
 
-function createSections(data: ReportData, wording: Wording, width: number): Section[] {
+function createSections(data: ReportData, localization: Localization, width: number): Section[] {
   const optionalSections: [
     ReportSection,
-    (data: ReportData, wording: Wording, width: number) => Section | Section[],
+    (data: ReportData, localization: Localization, width: number) => Section | Section[],
   ][] = [
     ['readings', createReadingSummaries],
     ['doses', createPlanSummaries],
@@ -37,17 +37,17 @@ function createSections(data: ReportData, wording: Wording, width: number): Sect
     ['doses', createDoseTable],
   ];
   return [
-    createTreatmentSummary(data, wording, width),
+    createTreatmentSummary(data, localization, width),
     ...optionalSections.flatMap(([name, createSection]) =>
-      data.sections.includes(name) ? createSection(data, wording, width) : [],
+      data.sections.includes(name) ? createSection(data, localization, width) : [],
     ),
   ];
 }
 
-export function renderReport(data: ReportData, wording: Wording): Printable {
-  const { t, f } = wording;
+export function renderReport(data: ReportData, localization: Localization): Printable {
+  const { t, f } = localization;
   const { span } = data.trends;
-  const paper = selectPaper(wording);
+  const paper = selectPaper(localization);
   const width = getContentWidth(paper);
   const pageHeight = paper.height - 2 * paper.margin - SPARE_HEIGHT;
 
@@ -60,7 +60,7 @@ export function renderReport(data: ReportData, wording: Wording): Printable {
     measureParagraph(heading, width, NAME_FONT) + measureParagraph(period, width) + HEADER_GAP;
   const footerHeight = measureParagraph(footer, width) + FOOTER_GAP;
   const pages = paginateSections(
-    createSections(data, wording, width),
+    createSections(data, localization, width),
     pageHeight - headerHeight - footerHeight,
   );
 
@@ -83,5 +83,5 @@ export function renderReport(data: ReportData, wording: Wording): Printable {
       </section>`,
   );
   const name = `${t.report.fileName}_${span.from}_${span.to}`;
-  return createPrintable({ name, title: t.report.title, css, body }, wording);
+  return createPrintable({ name, title: t.report.title, css, body }, localization);
 }

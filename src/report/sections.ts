@@ -1,6 +1,6 @@
 import { html, raw } from 'hono/html';
 
-import { memoize } from '../diary/memoize';
+import { memoize } from '../memoize';
 import type { Markup } from './document';
 import { wrapText } from './textLayout';
 

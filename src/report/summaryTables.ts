@@ -1,9 +1,9 @@
-import { isOverdue } from '../diary/check';
-import { rangePosition } from '../diary/reading';
-import type { ReportData } from '../diary/reportData';
-import { computeWeeklyTotal, planDays, WEEK } from '../diary/schedule';
+import { isOverdue } from '../diary/inr/appointment';
+import { getRangePosition } from '../diary/inr/reading';
+import { computeWeeklyTotal, planDays, WEEK } from '../diary/plan/schedule';
+import type { ReportData } from '../diary/trends/reportData';
+import type { Localization } from '../i18n/localization';
 import { formatTimeInRange } from '../i18n/trendFormats';
-import type { Wording } from '../i18n/wording';
 import { formatAmountsTitle, formatCellAmount } from './doseTable';
 import { createTableSection, type Section } from './sections';
 
@@ -29,7 +29,7 @@ const padItems = (items: Item[], count: number): Item[] =>
 
 export function createTreatmentSummary(
   { profile, check, today }: ReportData,
-  { t, f }: Wording,
+  { t, f }: Localization,
   width: number,
 ): Section {
   const overdueLine = check && isOverdue(check, today) ? `\n${t.check.overdue}` : '';
@@ -46,24 +46,24 @@ export function createTreatmentSummary(
 
 export function createReadingSummaries(
   { trends }: ReportData,
-  wording: Wording,
+  localization: Localization,
   width: number,
 ): Section[] {
-  const { t, f } = wording;
+  const { t, f } = localization;
   const latestItems = trends.readings
     .slice(-LATEST_READING_COUNT)
     .reverse()
     .map((reading) => ({
       label: f.day(reading.date, 'date'),
-      value: `${f.inr(reading)}\n${t.inr.positions[rangePosition(reading, trends.range)]}`,
+      value: `${f.inr(reading)}\n${t.inr.positions[getRangePosition(reading, trends.range)]}`,
     }));
   const paddedItems = padItems(latestItems, latestItems.length > 0 ? LATEST_READING_COUNT : 0);
   return [
     createSummaryTable(paddedItems, {
-      title: `${t.report.latestReadings} · ${f.span(trends.span)}`,
+      title: `${t.report.selectLatestReadings} · ${f.span(trends.span)}`,
       width,
     }),
-    createSummaryTable(formatTimeInRange(trends, wording), {
+    createSummaryTable(formatTimeInRange(trends, localization), {
       title: t.statistics.timeInRange,
       footnote: t.statistics.method,
       width,
@@ -74,10 +74,10 @@ export function createReadingSummaries(
 /** Returns one table for each seven days of the plan's cycle. */
 export function createPlanSummaries(
   { plan, laterPlans, pauses, profile, today }: ReportData,
-  wording: Wording,
+  localization: Localization,
   width: number,
 ): Section[] {
-  const { t, f } = wording;
+  const { t, f } = localization;
   if (!plan)
     return [
       createSummaryTable([{ label: profile.drug, value: t.plan.empty }], {
@@ -89,7 +89,7 @@ export function createPlanSummaries(
   const isWeekly = plan.cycle.length === WEEK;
   const items = planDays(plan, today, f.firstWeekday).map(({ day, amount }) => ({
     label: f.day(day, isWeekly ? 'weekday' : 'short'),
-    value: formatCellAmount(amount, plan, profile, wording),
+    value: formatCellAmount(amount, plan, profile, localization),
   }));
   const total = computeWeeklyTotal(plan);
   const title = total
@@ -99,7 +99,7 @@ export function createPlanSummaries(
     ? ''
     : ` · ${t.common.labelled(t.scheduleEditor.cycleLength, t.scheduleEditor.days(items.length))}`;
   const footnote = [
-    formatAmountsTitle(f.planPeriod(plan) + repetition, profile, wording),
+    formatAmountsTitle(f.planPeriod(plan) + repetition, profile, localization),
     ...f.describePlanExceptions(pauses, laterPlans),
   ].join('\n');
 

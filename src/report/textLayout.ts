@@ -1,4 +1,4 @@
-import { memoize } from '../diary/memoize';
+import { memoize } from '../memoize';
 
 // Text cannot be measured before it is printed, so these widths in em are upper bounds for
 // bold Helvetica, Roboto and Arial. Overestimating only leaves space at the end of a page.

@@ -1,12 +1,12 @@
 import type { FallbackProps } from 'react-error-boundary';
 
 import { Button } from '../ui/Button';
-import { useWording } from '../ui/environment';
+import { useLocalization } from '../ui/environment';
 import { Notice } from '../ui/Notice';
 import { Screen } from '../ui/Screen';
 
 export function CrashScreen({ resetErrorBoundary }: FallbackProps) {
-  const words = useWording().t.failures;
+  const words = useLocalization().t.failures;
   return (
     <Screen
       title={words.crashTitle}

@@ -7,7 +7,7 @@ import Pill from 'lucide-react-native/icons/pill';
 import { memo } from 'react';
 import { Platform, View } from 'react-native';
 
-import { themed, useWording } from '../ui/environment';
+import { themed, useLocalization } from '../ui/environment';
 import { Icon } from '../ui/Icon';
 import { Text } from '../ui/Text';
 import { RADIUS, SPACE } from '../ui/theme';
@@ -26,7 +26,7 @@ type TabProps = Pick<BottomTabBarProps, 'navigation'> & { name: keyof Tabs; sele
 
 const Tab = memo(function Tab({ name, selected, navigation }: TabProps) {
   const styles = useStyles();
-  const label = useWording().t.tabs[name];
+  const label = useLocalization().t.tabs[name];
   return (
     <Touchable
       // VoiceOver has no trait for the tab role.

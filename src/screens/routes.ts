@@ -4,8 +4,8 @@ import type {
   NativeStackScreenProps,
 } from '@react-navigation/native-stack';
 
-import type { Day } from '../diary/day';
 import type { Reading, Schedule } from '../diary/model';
+import type { Day } from '../diary/time/day';
 
 export type Tabs = Record<'Today' | 'Calendar' | 'Inr' | 'Chart' | 'More', undefined>;
 

@@ -2,36 +2,36 @@ import pLimit from 'p-limit';
 import { createStore } from 'zustand/vanilla';
 
 import { connect, isCorruptionError } from '../db/connection';
-import { NewerDatabase, prepareDatabase } from '../db/migrations';
+import { NewerDatabaseError, prepareDatabase } from '../db/migrations';
 import * as query from '../db/queries';
 import { saveChange } from '../db/saveChange';
 import type { Db } from '../db/schema';
 import type { Device } from '../device';
-import { type Change, NO_HOUSEKEEPING, type Profile } from '../diary/model';
-import { refuseUnless } from '../diary/refusal';
-import { type Now, nowAt } from '../diary/time';
-import { englishWording, wordingFor } from '../i18n/wording';
+import { type Change, INITIAL_DEVICE_STATE, type Profile } from '../diary/model';
+import { type Now, nowAt } from '../diary/time/instant';
+import { assertValid } from '../diary/validation';
+import { createEnglishLocalization, loadLocalization } from '../i18n/localization';
 import { EMPTY_OVERVIEW, readOverview } from './overview';
 import { keepAheadOf } from './planAhead';
 import { createReminderSync } from './reminders/sync';
-import type { AppState, AppStore, Turn } from './state';
+import type { ActionContext, AppState, AppStore } from './state';
 
 /** Printing a report to check an import saves a preset, which must not end its undo. */
 const invalidatesUndo = (change: Change) =>
-  Object.keys(change).some((key) => key !== 'housekeeping' && key !== 'presets');
+  Object.keys(change).some((key) => key !== 'deviceState' && key !== 'presets');
 
 export function createAppStore(device: Device): AppStore {
   const connection = connect(device.database);
-  const inTurn = pLimit(1);
+  const enqueue = pLimit(1);
   const readClock = () => nowAt(device.clock.epochMs(), device.clock.zone());
   const state = createStore<AppState>(() => ({
     phase: 'opening',
     now: readClock(),
-    wording: englishWording(device.locale()),
+    localization: createEnglishLocalization(device.locale()),
     textScale: device.textScale(),
     profile: null,
     overview: EMPTY_OVERVIEW,
-    housekeeping: NO_HOUSEKEEPING,
+    deviceState: INITIAL_DEVICE_STATE,
     revision: 0,
     stale: false,
     hasSafetyCopyFailed: false,
@@ -40,24 +40,24 @@ export function createAppStore(device: Device): AppStore {
     testReminderAt: null,
   }));
 
-  async function beginTurn(db: Db, now: Now): Promise<Turn> {
+  async function createActionContext(db: Db, now: Now): Promise<ActionContext> {
     const { profile } = state.getState();
-    const turn = {
+    const context = {
       db,
       now,
       newId: device.newId,
       isSetUp: profile !== null,
       get profile() {
-        refuseUnless(profile, 'notSetUp');
+        assertValid(profile, 'notSetUp');
         return profile;
       },
     };
-    await keepAheadOf(turn, now.day);
-    return turn;
+    await keepAheadOf(context, now.day);
+    return context;
   }
 
-  const wordingOf = (profile: Profile | null) =>
-    wordingFor(profile?.language ?? null, device.locale(), state.getState().wording);
+  const loadProfileLocalization = (profile: Profile | null) =>
+    loadLocalization(profile?.language ?? null, device.locale(), state.getState().localization);
 
   /** Corruption can lie in pages that start-up never reads, so any later query may find it. */
   function detectCorruption(error: unknown): never {
@@ -66,41 +66,43 @@ export function createAppStore(device: Device): AppStore {
   }
 
   const read: AppStore['read'] = (work) =>
-    inTurn(async () => work(await beginTurn(connection, readClock()))).catch(detectCorruption);
+    enqueue(async () => work(await createActionContext(connection, readClock()))).catch(
+      detectCorruption,
+    );
 
   const reminders = createReminderSync({ device, state, read });
 
   const save: AppStore['write'] = (decide, onProgress) => {
     // The time of the tap, however long the wait for a turn.
     const now = readClock();
-    return inTurn(async () => {
+    return enqueue(async () => {
       const before = state.getState();
       // What the screen needs is read before the commit, so an error always means "not saved".
       const { change, ...shown } = await connection.transaction().execute(async (db) => {
-        const turn = await beginTurn(db, now);
-        const change = await decide(turn);
-        if (before.housekeeping.undo && invalidatesUndo(change)) {
-          change.housekeeping = { undo: null, ...change.housekeeping };
+        const context = await createActionContext(db, now);
+        const change = await decide(context);
+        if (before.deviceState.undo && invalidatesUndo(change)) {
+          change.deviceState = { undo: null, ...change.deviceState };
         }
         await saveChange(db, change, onProgress);
-        if (change.schedules) await keepAheadOf(turn, now.day);
+        if (change.schedules) await keepAheadOf(context, now.day);
         const profile = change.profile ?? (change.removeAll ? null : before.profile);
         const overview = await readOverview(db, now);
-        return { change, profile, overview, wording: await wordingOf(profile) };
+        return { change, profile, overview, localization: await loadProfileLocalization(profile) };
       });
-      const housekeeping = { ...before.housekeeping, ...change.housekeeping };
+      const deviceState = { ...before.deviceState, ...change.deviceState };
       const revision = before.revision + 1;
-      state.setState({ ...shown, now, housekeeping, revision, phase: 'open', stale: false });
+      state.setState({ ...shown, now, deviceState, revision, phase: 'open', stale: false });
       return change;
     }).catch(detectCorruption);
   };
 
   const write: AppStore['write'] = async (decide, onProgress) => {
-    const { wording } = state.getState();
+    const { localization } = state.getState();
     const change = await save(decide, onProgress);
     void reminders.sync(change.removeAll ? 'diaryReplaced' : 'save');
     // The channels and action buttons are named in the app's language.
-    if (state.getState().wording !== wording) void reminders.sync('foreground');
+    if (state.getState().localization !== localization) void reminders.sync('foreground');
     return change;
   };
 
@@ -113,30 +115,30 @@ export function createAppStore(device: Device): AppStore {
   async function openWithoutSaving(error: unknown) {
     if (isCorruptionError(error)) throw error;
     const overview = await readOverview(connection, readClock());
-    const wording = await wordingOf(state.getState().profile);
-    state.setState({ overview, wording, phase: 'open', stale: true });
+    const localization = await loadProfileLocalization(state.getState().profile);
+    state.setState({ overview, localization, phase: 'open', stale: true });
   }
 
   async function open() {
     try {
       await prepareDatabase(connection);
-      const profile = (await query.storedProfile(connection)) ?? null;
+      const profile = (await query.selectProfile(connection)) ?? null;
       if (!profile && (await device.files.safetyCopies.list()).length > 0) {
         throw new Error('The database has no profile although safety copies exist');
       }
-      state.setState({ profile, housekeeping: await query.housekeeping(connection) });
+      state.setState({ profile, deviceState: await query.selectDeviceState(connection) });
       await reloadDiary().catch(openWithoutSaving);
     } catch (error) {
-      const phase = error instanceof NewerDatabase ? 'newer' : 'damaged';
-      state.setState({ phase, profile: null, wording: await wordingOf(null) });
+      const phase = error instanceof NewerDatabaseError ? 'newer' : 'damaged';
+      state.setState({ phase, profile: null, localization: await loadProfileLocalization(null) });
     }
   }
 
   const replaceDatabase = () =>
-    inTurn(async () => {
+    enqueue(async () => {
       await device.database.archiveFile();
       await prepareDatabase(connection);
-      state.setState({ housekeeping: NO_HOUSEKEEPING, hasSafetyCopyFailed: false });
+      state.setState({ deviceState: INITIAL_DEVICE_STATE, hasSafetyCopyFailed: false });
     });
 
   async function refreshState() {

@@ -1,7 +1,7 @@
 import * as query from '../db/queries';
-import { daysBetween } from '../diary/day';
-import { NO_HOUSEKEEPING } from '../diary/model';
-import { dayOfInstant } from '../diary/time';
+import { INITIAL_DEVICE_STATE } from '../diary/model';
+import { daysBetween } from '../diary/time/day';
+import { dayOfInstant } from '../diary/time/instant';
 import type { AppStore } from './state';
 
 const BACKUP_INTERVAL_DAYS = 30;
@@ -9,13 +9,13 @@ const BACKUP_INTERVAL_DAYS = 30;
 /** With no backup yet, the interval runs from the diary's first entry. */
 export const isBackupOverdue = (store: AppStore) =>
   store.read(async ({ db, now }) => {
-    const { lastBackupAt } = store.state.getState().housekeeping;
-    const since = lastBackupAt ? dayOfInstant(lastBackupAt) : await query.firstDay(db);
+    const { lastBackupAt } = store.state.getState().deviceState;
+    const since = lastBackupAt ? dayOfInstant(lastBackupAt) : await query.selectFirstDay(db);
     return since !== null && daysBetween(since, now.day) > BACKUP_INTERVAL_DAYS;
   });
 
 export const dismissPlanPrompt = (store: AppStore) =>
-  store.write(() => ({ housekeeping: { askIfPlanCurrent: false } }));
+  store.write(() => ({ deviceState: { askIfPlanCurrent: false } }));
 
 /** Files are deleted before the commit, so a failure leaves the diary intact and can be retried. */
 export const eraseAllData = (store: AppStore) =>
@@ -24,7 +24,7 @@ export const eraseAllData = (store: AppStore) =>
     await files.clearCache();
     await database.deleteArchivedFiles();
     for (const name of await files.safetyCopies.list()) await files.safetyCopies.remove(name);
-    return { removeAll: true, housekeeping: NO_HOUSEKEEPING };
+    return { removeAll: true, deviceState: INITIAL_DEVICE_STATE };
   });
 
 /** Archives an unreadable database file and opens an empty one. */

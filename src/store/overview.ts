@@ -1,9 +1,9 @@
 import * as query from '../db/queries';
 import type { Db } from '../db/schema';
-import { lastTakenOf } from '../diary/confirming';
-import { addDays } from '../diary/day';
-import type { Check, Dose, Reading, Schedule } from '../diary/model';
-import type { Now } from '../diary/time';
+import { lastTakenOf } from '../diary/intake/confirming';
+import type { Appointment, Dose, Reading, Schedule } from '../diary/model';
+import { addDays } from '../diary/time/day';
+import type { Now } from '../diary/time/instant';
 
 /** What Today shows. Its size does not depend on the length of the history. */
 export type Overview = {
@@ -16,14 +16,14 @@ export type Overview = {
   lastEnded?: Schedule;
   lastTaken?: Dose;
   lastReading?: Reading;
-  check?: Check;
+  check?: Appointment;
 };
 
 export const EMPTY_OVERVIEW: Overview = { doses: [], missed: [], schedules: [] };
 
 export async function readOverview(db: Db, { day, instant, epochMs }: Now): Promise<Overview> {
   return {
-    doses: await query.dosesIn(db, { from: addDays(day, -7), to: addDays(day, 7) }),
+    doses: await query.selectDoses(db, { from: addDays(day, -7), to: addDays(day, 7) }),
     missed: await query.missedDoses(db, day, 2),
     schedules: await query.schedulesReaching(db, day),
     lastEnded: await query.lastEndedSchedule(db, day),
@@ -33,7 +33,7 @@ export async function readOverview(db: Db, { day, instant, epochMs }: Now): Prom
       await query.lastTakenByDay(db, addDays(day, 1)),
       epochMs,
     ),
-    lastReading: (await query.latestReadings(db, 1))[0],
-    check: (await query.openChecks(db))[0],
+    lastReading: (await query.selectLatestReadings(db, 1))[0],
+    check: (await query.selectOpenAppointments(db))[0],
   };
 }

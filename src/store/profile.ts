@@ -1,10 +1,10 @@
 import * as query from '../db/queries';
-import { diaryYears } from '../diary/day';
-import { correctMedicine, switchMedicine } from '../diary/medicineChange';
 import type { Medicine, Settings } from '../diary/model';
 import { newProfile, type SetupAnswers, validateProfile } from '../diary/profile';
+import { correctMedicine, switchMedicine } from '../diary/tablets/medicineChange';
+import { getSupportedSpan } from '../diary/time/day';
 import { planFrom } from './planAhead';
-import type { AppStore, Turn } from './state';
+import type { ActionContext, AppStore } from './state';
 
 export const completeSetup = (store: AppStore, answers: SetupAnswers) =>
   store.write(({ now }) => ({ profile: newProfile(answers, now.zone) }));
@@ -12,19 +12,19 @@ export const completeSetup = (store: AppStore, answers: SetupAnswers) =>
 export const changeSettings = (store: AppStore, settings: Partial<Settings>) =>
   store.write(({ profile }) => ({ profile: validateProfile({ ...profile, ...settings }) }));
 
-const switchTo = async (turn: Turn, next: Medicine) =>
-  switchMedicine(next, await planFrom(turn, turn.now.day), turn);
+const switchTo = async (context: ActionContext, next: Medicine) =>
+  switchMedicine(next, await planFrom(context, context.now.day), context);
 
 export const previewMedicineSwitch = (store: AppStore, next: Medicine) =>
-  store.read(async (turn) => ({
-    removed: (await switchTo(turn, next)).removed,
-    hasDoses: await query.hasDoses(turn.db),
+  store.read(async (context) => ({
+    removed: (await switchTo(context, next)).removed,
+    hasDoses: await query.hasDoses(context.db),
   }));
 
 export const saveMedicineSwitch = (store: AppStore, next: Medicine) =>
-  store.write(async (turn) => (await switchTo(turn, next)).change);
+  store.write(async (context) => (await switchTo(context, next)).change);
 
 export const saveMedicineCorrection = (store: AppStore, next: Medicine) =>
-  store.write(async (turn) =>
-    correctMedicine(next, await planFrom(turn, diaryYears(turn.now.day).from), turn),
+  store.write(async (context) =>
+    correctMedicine(next, await planFrom(context, getSupportedSpan(context.now.day).from), context),
   );

@@ -1,15 +1,15 @@
 import * as query from '../db/queries';
-import { addDays } from '../diary/day';
 import { REPORT_SECTIONS } from '../diary/model';
-import { listPauses } from '../diary/pause';
-import { refuseUnless } from '../diary/refusal';
+import { listPauses } from '../diary/plan/pause';
+import { currentPlan, listLaterPlans, WEEK } from '../diary/plan/schedule';
+import { addDays } from '../diary/time/day';
 import {
   ALL_TIME_DAYS,
   getReportSpan,
   type ReportData,
   type ReportOptions,
-} from '../diary/reportData';
-import { currentPlan, listLaterPlans, WEEK } from '../diary/schedule';
+} from '../diary/trends/reportData';
+import { assertValid } from '../diary/validation';
 import { queryPlannedDoses } from './planAhead';
 import type { AppStore } from './state';
 import { queryTrends } from './trends';
@@ -36,16 +36,17 @@ export const saveReportOptions = (store: AppStore, options: ReportOptions) =>
   });
 
 export const readReportData = (store: AppStore, options: ReportOptions): Promise<ReportData> =>
-  store.read(async (turn) => {
-    const { db, now, profile } = turn;
-    const { overview, wording } = store.state.getState();
-    refuseUnless(options.periodDays > 0, 'endBeforeStart');
+  store.read(async (context) => {
+    const { db, now, profile } = context;
+    const { overview, localization } = store.state.getState();
+    assertValid(options.periodDays > 0, 'endBeforeStart');
     const span = getReportSpan(options, now.day);
-    if (options.periodDays === ALL_TIME_DAYS) span.from = (await query.firstDay(db)) ?? span.to;
+    if (options.periodDays === ALL_TIME_DAYS)
+      span.from = (await query.selectFirstDay(db)) ?? span.to;
 
-    const trends = await queryTrends(turn, span, wording.f.firstWeekday);
-    const doses = await query.dosesIn(db, { from: addDays(span.from, -WEEK), to: span.to });
-    refuseUnless(
+    const trends = await queryTrends(context, span, localization.f.firstWeekday);
+    const doses = await query.selectDoses(db, { from: addDays(span.from, -WEEK), to: span.to });
+    assertValid(
       trends.readings.length > 0 || doses.some(({ date }) => date >= span.from),
       'emptyPeriod',
     );
@@ -64,8 +65,8 @@ export const readReportData = (store: AppStore, options: ReportOptions): Promise
   });
 
 export const readDoseSheetData = (store: AppStore) =>
-  store.read(async (turn) => {
-    const span = { from: turn.now.day, to: addDays(turn.now.day, DOSE_SHEET_DAYS - 1) };
+  store.read(async (context) => {
+    const span = { from: context.now.day, to: addDays(context.now.day, DOSE_SHEET_DAYS - 1) };
     const { check } = store.state.getState().overview;
-    return { span, doses: await queryPlannedDoses(turn, span), profile: turn.profile, check };
+    return { span, doses: await queryPlannedDoses(context, span), profile: context.profile, check };
   });

@@ -3,20 +3,20 @@ import type { StoreApi } from 'zustand/vanilla';
 import type { OnProgress } from '../db/saveChange';
 import type { Db } from '../db/schema';
 import type { Device, ReminderBlock } from '../device';
-import type { Change, Housekeeping, Profile, RuleContext } from '../diary/model';
-import type { Instant, Now, WallTime } from '../diary/time';
-import type { Wording } from '../i18n/wording';
+import type { Change, DeviceState, Profile, RuleContext } from '../diary/model';
+import type { Instant, Now, WallTime } from '../diary/time/instant';
+import type { Localization } from '../i18n/localization';
 import type { Overview } from './overview';
 
 export type AppState = {
   phase: 'opening' | 'open' | 'damaged' | 'newer';
   now: Now;
-  wording: Wording;
+  localization: Localization;
   textScale: number;
   /** Null until setup is done. */
   profile: Profile | null;
   overview: Overview;
-  housekeeping: Housekeeping;
+  deviceState: DeviceState;
   /** Goes up with every save, so that screens read again. */
   revision: number;
   /** The diary could not be read again on a return to the app, or at midnight. */
@@ -28,7 +28,7 @@ export type AppState = {
 };
 
 /** One action's sole use of the database. Before setup, reading `profile` is refused. */
-export type Turn = RuleContext & { db: Db; isSetUp: boolean };
+export type ActionContext = RuleContext & { db: Db; isSetUp: boolean };
 
 export type SyncTrigger = 'save' | 'foreground' | 'diaryReplaced';
 
@@ -43,10 +43,10 @@ export type AppStore = {
   state: StoreApi<AppState>;
   /** The clock itself, where the state's `now` may be up to a minute old. */
   now: () => Now;
-  read: <Result>(work: (turn: Turn) => Promise<Result>) => Promise<Result>;
+  read: <Result>(work: (context: ActionContext) => Promise<Result>) => Promise<Result>;
   /** Saves the decided change in one transaction, and only then shows it. */
   write: (
-    decide: (turn: Turn) => Change | Promise<Change>,
+    decide: (context: ActionContext) => Change | Promise<Change>,
     onProgress?: OnProgress,
   ) => Promise<Change>;
   reminders: ReminderSync;

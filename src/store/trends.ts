@@ -1,5 +1,6 @@
 import * as query from '../db/queries';
 import { selectAdjacentEntryDays, selectDoseAggregates } from '../db/trendQueries';
+import { MAX_INTERPOLATED_DAYS } from '../diary/inr/timeInRange';
 import {
   addDays,
   addMonths,
@@ -8,18 +9,17 @@ import {
   earlier,
   isWithin,
   type Span,
-} from '../diary/day';
-import { MAX_INTERPOLATED_DAYS } from '../diary/timeInRange';
+} from '../diary/time/day';
 import {
   buildTrends,
   findLastIncomparableDate,
   selectGrouping,
   type Trends,
-} from '../diary/trends';
-import type { AppStore, Turn } from './state';
+} from '../diary/trends/trends';
+import type { ActionContext, AppStore } from './state';
 
 export async function queryTrends(
-  { db, now, profile }: Turn,
+  { db, now, profile }: ActionContext,
   span: Span,
   firstWeekday: number,
 ): Promise<Trends> {
@@ -34,7 +34,7 @@ export async function queryTrends(
         options,
       )
     : aggregates;
-  const nearbyReadings = await query.readingsIn(db, {
+  const nearbyReadings = await query.selectReadings(db, {
     from: addDays(span.from, -MAX_INTERPOLATED_DAYS),
     to: addDays(span.to, MAX_INTERPOLATED_DAYS),
   });
@@ -51,21 +51,25 @@ export async function queryTrends(
 
 /** A null `monthCount` means all time. Returns null if the diary has no entry through today. */
 export const readTrends = (store: AppStore, monthCount: number | null) =>
-  store.read(async (turn) => {
-    const today = turn.now.day;
-    const firstDay = await query.firstDay(turn.db);
+  store.read(async (context) => {
+    const today = context.now.day;
+    const firstDay = await query.selectFirstDay(context.db);
     if (!firstDay || firstDay > today) return null;
     const rangeStart = addDays(addMonths(today, -(monthCount ?? 1)), 1);
     const from = monthCount === null ? earlier(firstDay, rangeStart) : rangeStart;
-    return queryTrends(turn, { from, to: today }, store.state.getState().wording.f.firstWeekday);
+    return queryTrends(
+      context,
+      { from, to: today },
+      store.state.getState().localization.f.firstWeekday,
+    );
   });
 
-async function queryDayDetails({ db }: Turn, day: Day, span: Span) {
+async function queryDayDetails({ db }: ActionContext, day: Day, span: Span) {
   const { previousDay, nextDay } = await selectAdjacentEntryDays(db, day);
   return {
     day,
-    dose: await query.doseOn(db, day),
-    readings: await query.readingsIn(db, { from: day, to: day }),
+    dose: await query.selectDoseByDate(db, day),
+    readings: await query.selectReadings(db, { from: day, to: day }),
     previousDay: previousDay && isWithin(previousDay, span) ? previousDay : null,
     nextDay: nextDay && isWithin(nextDay, span) ? nextDay : null,
   };
@@ -73,12 +77,12 @@ async function queryDayDetails({ db }: Turn, day: Day, span: Span) {
 
 /** Reads the date within `span` that has an entry and is nearest to `day`. */
 export const readNearestDay = (store: AppStore, { day, span }: { day: Day; span: Span }) =>
-  store.read(async (turn) => {
-    const details = await queryDayDetails(turn, day, span);
+  store.read(async (context) => {
+    const details = await queryDayDetails(context, day, span);
     if (details.dose || details.readings.length > 0) return details;
     const { previousDay, nextDay } = details;
     const isNextNearer =
       nextDay && (!previousDay || daysBetween(day, nextDay) < daysBetween(previousDay, day));
     const nearestDay = isNextNearer ? nextDay : previousDay;
-    return nearestDay ? queryDayDetails(turn, nearestDay, span) : details;
+    return nearestDay ? queryDayDetails(context, nearestDay, span) : details;
   });

@@ -1,4 +1,4 @@
-import { MINUTE_MS } from '../diary/time';
+import { MINUTE_MS } from '../diary/time/instant';
 import type { AppStore } from './state';
 
 /**

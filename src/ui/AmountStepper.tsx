@@ -1,13 +1,13 @@
 import { useState } from 'react';
 
-import { parseAmount, WHOLE } from '../diary/amount';
-import { type Limits, stepped } from '../diary/limits';
+import { AMOUNT_SCALE, parseAmount } from '../diary/amounts/amount';
+import { type Limits, stepped } from '../diary/amounts/limits';
+import { showQuantity } from '../diary/amounts/shownAmount';
 import type { Medicine } from '../diary/model';
-import { showQuantity } from '../diary/shownAmount';
 import { Button } from './Button';
 import { useShowDialog } from './DialogHost';
 import { DialogBody } from './dialogs';
-import { useWording } from './environment';
+import { useLocalization } from './environment';
 import { Box } from './layout';
 import { Stepper } from './Stepper';
 import { Text } from './Text';
@@ -27,13 +27,13 @@ type Props = {
 type TypedProps = Pick<Props, 'medicine' | 'limits'> & { close: (amount: number | null) => void };
 
 function TypedAmount({ medicine: { unit }, limits, close }: TypedProps) {
-  const { t, f } = useWording();
+  const { t, f } = useLocalization();
   const [text, setText] = useState('');
   const [error, setError] = useState<string | null>(null);
   function submit() {
     const amount = parseAmount(text);
-    if (typeof amount === 'string') setError(t.refusals[amount]);
-    else if (amount > limits.highest) setError(t.refusals.amountOverLimit);
+    if (typeof amount === 'string') setError(t.validationErrors[amount]);
+    else if (amount > limits.highest) setError(t.validationErrors.amountOverLimit);
     else close(amount);
   }
   return (
@@ -46,7 +46,7 @@ function TypedAmount({ medicine: { unit }, limits, close }: TypedProps) {
         kind="number"
         autoFocus
         label={t.amounts.typeIn[unit]}
-        hint={t.amounts.highest(f.measure({ value: limits.highest / WHOLE, unit }))}
+        hint={t.amounts.highest(f.measure({ value: limits.highest / AMOUNT_SCALE, unit }))}
         error={error}
         value={text}
         onChange={setText}
@@ -56,7 +56,7 @@ function TypedAmount({ medicine: { unit }, limits, close }: TypedProps) {
 }
 
 export function AmountStepper({ label, medicine, limits, amount, onChange, compact }: Props) {
-  const { t, f } = useWording();
+  const { t, f } = useLocalization();
   const show = useShowDialog();
   const shownAs = (value: number) => showQuantity({ ...medicine, amount: value }, medicine);
   const shown = amount === null ? null : shownAs(amount);

@@ -1,19 +1,19 @@
 import ArrowDown from 'lucide-react-native/icons/arrow-down';
 import ArrowUp from 'lucide-react-native/icons/arrow-up';
-import Check from 'lucide-react-native/icons/check';
+import Appointment from 'lucide-react-native/icons/check';
 
-import type { RangePosition } from '../diary/reading';
-import { themed, useWording } from './environment';
+import type { RangePosition } from '../diary/inr/reading';
+import { themed, useLocalization } from './environment';
 import { Icon } from './Icon';
 import { Row } from './layout';
 import { Text } from './Text';
 import { SPACE } from './theme';
 
-const GLYPHS = { in: Check, high: ArrowUp, low: ArrowDown };
+const GLYPHS = { in: Appointment, high: ArrowUp, low: ArrowDown };
 
 export function RangeBadge({ position }: { position: RangePosition }) {
   const styles = useStyles();
-  const { t } = useWording();
+  const { t } = useLocalization();
   const colour = position === 'in' ? 'accent' : 'attention';
   return (
     <Row gap="xs" style={[styles.badge, styles[colour]]}>

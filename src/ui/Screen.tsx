@@ -27,7 +27,7 @@ export type ScreenProps = {
 export function Screen(props: ScreenProps) {
   const { title, subtitle, onBack, footer, inTabs, ownScrolling, children } = props;
   const styles = useStyles();
-  const { largeText, wording } = useEnvironment();
+  const { largeText, localization } = useEnvironment();
   const { top, bottom, left, right } = useSafeAreaInsets();
   const closedDialogCount = use(ClosedDialogCountContext);
   // A tab opens away from the tab bar, so a second tap on that cannot reach its content.
@@ -35,7 +35,7 @@ export function Screen(props: ScreenProps) {
     inTabs ? closedDialogCount : `${title} ${closedDialogCount}`,
   );
   const back = onBack && (
-    <IconButton glyph={ChevronLeft} label={wording.t.common.back} onPress={onBack} />
+    <IconButton glyph={ChevronLeft} label={localization.t.common.back} onPress={onBack} />
   );
   const heading = (
     <Row wraps spread style={styles.titles}>

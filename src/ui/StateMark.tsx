@@ -1,7 +1,7 @@
 import { memo } from 'react';
 import Svg, { Path } from 'react-native-svg';
 
-import type { DoseState } from '../diary/dose';
+import type { DoseState } from '../diary/plan/dose';
 import { useEnvironment } from './environment';
 
 const RING = 'M12 4a8 8 0 1 0 .01 0z';

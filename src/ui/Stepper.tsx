@@ -17,8 +17,8 @@ type Props = {
 };
 
 export function Stepper({ label, next, spoken, onChange, children }: Props) {
-  const { device, wording, largeText } = useEnvironment();
-  const { increase, decrease } = wording.t.common;
+  const { device, localization, largeText } = useEnvironment();
+  const { increase, decrease } = localization.t.common;
 
   function renderButton(direction: 1 | -1) {
     const value = next(direction);

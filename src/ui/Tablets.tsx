@@ -1,7 +1,7 @@
 import { memo } from 'react';
 import Svg, { Path } from 'react-native-svg';
 
-import { PIECE_SIZE, tabletPieces } from '../diary/tabletPicture';
+import { PIECE_SIZE, tabletPieces } from '../graphics/tabletShapes';
 import { useEnvironment } from './environment';
 import { Row } from './layout';
 

@@ -1,7 +1,7 @@
-import Check from 'lucide-react-native/icons/check';
+import Appointment from 'lucide-react-native/icons/check';
 import Plus from 'lucide-react-native/icons/plus';
 
-import { withAddition } from '../diary/text';
+import { appendText } from '../diary/text';
 import { themed } from './environment';
 import { Field } from './Field';
 import { type Glyph, Icon } from './Icon';
@@ -79,8 +79,8 @@ export const Suggestions = ({ phrases, text, onChange }: SuggestionsProps) => (
         label={phrase}
         text={phrase}
         on={text.includes(phrase)}
-        glyph={text.includes(phrase) ? Check : Plus}
-        onPress={() => onChange(withAddition(text, phrase) ?? '')}
+        glyph={text.includes(phrase) ? Appointment : Plus}
+        onPress={() => onChange(appendText(text, phrase) ?? '')}
       />
     ))}
   </Row>

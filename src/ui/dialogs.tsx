@@ -3,7 +3,7 @@ import { type HostInstance, ScrollView, View } from 'react-native';
 
 import { Button, type ButtonKind } from './Button';
 import { useShowDialog } from './DialogHost';
-import { useEnvironment, useWording } from './environment';
+import { useEnvironment, useLocalization } from './environment';
 import { Column } from './layout';
 import { Heading, Text } from './Text';
 import { SPACE } from './theme';
@@ -17,7 +17,7 @@ type BodyProps = {
 };
 
 export function DialogBody({ title, children, buttons, cancelLabel, onCancel }: BodyProps) {
-  const { t } = useWording();
+  const { t } = useLocalization();
   const { moveAccessibilityFocus } = useEnvironment().device;
   const titleRef = useRef<HostInstance>(null);
   useEffect(() => {
@@ -70,5 +70,5 @@ export function useDialogs() {
   const confirm = async (message: Message, label: string, kind: ButtonKind = 'danger') =>
     (await ask(message, [{ label, kind, value: true }])) === true;
 
-  return { ask, confirm, tell: (message: Message) => ask<never>(message) };
+  return { ask, confirm, showAlert: (message: Message) => ask<never>(message) };
 }

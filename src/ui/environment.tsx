@@ -2,10 +2,10 @@ import { createContext, type ReactNode, use, useMemo, useState } from 'react';
 import { Dimensions, StyleSheet, useColorScheme, View } from 'react-native';
 
 import type { Device } from '../device';
-import type { Wording } from '../i18n/wording';
+import type { Localization } from '../i18n/localization';
 import { type Colours, LARGE_TEXT, PALETTES } from './theme';
 
-type Given = { device: Device; wording: Wording; textScale: number };
+type Given = { device: Device; localization: Localization; textScale: number };
 
 type Environment = Given & {
   scheme: keyof typeof PALETTES;
@@ -18,13 +18,13 @@ type Environment = Given & {
 const Context = createContext<Environment | null>(null);
 
 export function EnvironmentProvider({ children, ...given }: Given & { children: ReactNode }) {
-  const { device, wording, textScale } = given;
+  const { device, localization, textScale } = given;
   const scheme = useColorScheme() === 'dark' ? 'dark' : 'light';
   const [width, setWidth] = useState(() => Dimensions.get('window').width);
   const environment = useMemo((): Environment => {
     const largeText = textScale >= LARGE_TEXT;
-    return { device, wording, textScale, scheme, colours: PALETTES[scheme], largeText, width };
-  }, [device, wording, textScale, scheme, width]);
+    return { device, localization, textScale, scheme, colours: PALETTES[scheme], largeText, width };
+  }, [device, localization, textScale, scheme, width]);
   return (
     <View
       style={{ flex: 1, backgroundColor: environment.colours.ground }}
@@ -41,12 +41,14 @@ export function useEnvironment(): Environment {
   return environment;
 }
 
-export const useWording = (): Wording => useEnvironment().wording;
+export const useLocalization = (): Localization => useEnvironment().localization;
 
 type Styles = Parameters<typeof StyleSheet.create>[0];
 
 /** Makes a hook that gives these styles in the current colours. */
-export function themed<const Sheet extends Styles>(styles: (colours: Colours) => Sheet) {
+export function themed<const ScheduleFormState extends Styles>(
+  styles: (colours: Colours) => ScheduleFormState,
+) {
   const sheets = {
     light: StyleSheet.create(styles(PALETTES.light)),
     dark: StyleSheet.create(styles(PALETTES.dark)),

@@ -3,10 +3,10 @@ import Clock from 'lucide-react-native/icons/clock';
 import X from 'lucide-react-native/icons/x';
 import { StyleSheet } from 'react-native';
 
-import type { Day, Span } from '../diary/day';
-import type { Time } from '../diary/time';
+import type { Day, Span } from '../diary/time/day';
+import type { Time } from '../diary/time/instant';
 import { IconButton } from './Button';
-import { useEnvironment, useWording } from './environment';
+import { useEnvironment, useLocalization } from './environment';
 import { Field, type FieldProps, useFieldStyles } from './Field';
 import { type Glyph, Icon } from './Icon';
 import { Row } from './layout';
@@ -34,8 +34,8 @@ type PickedProps<Value> = Shared<Value> & {
 function PickedField<Value>(props: PickedProps<Value>) {
   const { glyph, text, pick, onChange, onClear, emptyText, label, hint, error } = props;
   const { frame, wrong } = useFieldStyles();
-  const { largeText, wording } = useEnvironment();
-  const { common } = wording.t;
+  const { largeText, localization } = useEnvironment();
+  const { common } = localization.t;
   const shown = text ?? emptyText ?? common.notSet;
   async function choose() {
     const picked = await pick();
@@ -61,7 +61,7 @@ function PickedField<Value>(props: PickedProps<Value>) {
 }
 
 export function DayField(props: Shared<Day> & Valued<Day> & { within?: Partial<Span> }) {
-  const { f } = useWording();
+  const { f } = useLocalization();
   const { pickDay } = usePicker();
   const start = props.opensAt === undefined ? props.value : (props.value ?? props.opensAt);
   return (
@@ -75,7 +75,7 @@ export function DayField(props: Shared<Day> & Valued<Day> & { within?: Partial<S
 }
 
 export function TimeField(props: Shared<Time> & Valued<Time>) {
-  const { f } = useWording();
+  const { f } = useLocalization();
   const { pickTime } = usePicker();
   const start = props.opensAt === undefined ? props.value : (props.value ?? props.opensAt);
   return (

@@ -1,11 +1,11 @@
-import Check from 'lucide-react-native/icons/check';
+import Appointment from 'lucide-react-native/icons/check';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import Square from 'lucide-react-native/icons/square';
 import SquareCheck from 'lucide-react-native/icons/square-check-big';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
-import { themed, useEnvironment, useWording } from './environment';
+import { themed, useEnvironment, useLocalization } from './environment';
 import { type Glyph, Icon } from './Icon';
 import { Spoken } from './layout';
 import { Hint, Text } from './Text';
@@ -19,7 +19,7 @@ type ControlRowProps = Words &
 
 function ControlRow({ label, detail, before, after, ...rest }: ControlRowProps) {
   const styles = useStyles();
-  const { t } = useWording();
+  const { t } = useLocalization();
   return (
     <Touchable
       label={detail ? t.common.labelled(label, detail) : label}
@@ -54,7 +54,7 @@ export function SwitchRow({ value, onChange, ...words }: ToggleProps) {
   const styles = useStyles();
   const track = (
     <View style={[styles.track, value && styles.trackOn]}>
-      <View style={styles.thumb}>{value && <Icon glyph={Check} size={16} />}</View>
+      <View style={styles.thumb}>{value && <Icon glyph={Appointment} size={16} />}</View>
     </View>
   );
   const onPress = () => onChange(!value);
@@ -77,7 +77,7 @@ export const CheckRow = ({ value, onChange, ...words }: ToggleProps) => (
 export function FactRow(props: { label: string; value: string; spoken?: string }) {
   const { label, value, spoken = value } = props;
   const styles = useStyles();
-  const { t } = useWording();
+  const { t } = useLocalization();
   return (
     <Spoken label={t.common.labelled(label, spoken)} style={styles.fact}>
       <Hint>{label}</Hint>

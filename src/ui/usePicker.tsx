@@ -1,12 +1,12 @@
 import { type ComponentType, useState } from 'react';
 
 import type { PickerWheelProps, PickRequest } from '../device';
-import { type Day, isDay, type Span } from '../diary/day';
-import { isTime, type Time } from '../diary/time';
+import { type Day, isDay, type Span } from '../diary/time/day';
+import { isTime, type Time } from '../diary/time/instant';
 import { Button } from './Button';
 import { useShowDialog } from './DialogHost';
 import { DialogBody } from './dialogs';
-import { useEnvironment, useWording } from './environment';
+import { useEnvironment, useLocalization } from './environment';
 
 const fits = (value: string, { mode, min, max }: PickRequest) =>
   mode === 'time'
@@ -20,7 +20,7 @@ type WheelDialogProps = {
 };
 
 function WheelDialog({ Wheel, request, close }: WheelDialogProps) {
-  const { t } = useWording();
+  const { t } = useLocalization();
   const [value, setValue] = useState(request.value);
   const disabled = !fits(value, request);
   return (
@@ -38,13 +38,13 @@ function WheelDialog({ Wheel, request, close }: WheelDialogProps) {
 
 /** The device's own date and time pickers. Each gives null when cancelled. */
 export function usePicker() {
-  const { device, wording } = useEnvironment();
+  const { device, localization } = useEnvironment();
   const show = useShowDialog();
 
   function pick(asked: Pick<PickRequest, 'mode' | 'label' | 'value' | 'min' | 'max'>) {
     const { picker } = device;
-    const { uses24Hours, firstWeekday } = wording.f;
-    const request = { ...asked, locale: wording.tag, uses24Hours, firstWeekday };
+    const { uses24Hours, firstWeekday } = localization.f;
+    const request = { ...asked, locale: localization.tag, uses24Hours, firstWeekday };
     if ('open' in picker) return picker.open(request);
     return show<string>(asked.label, (close) => (
       <WheelDialog Wheel={picker.Wheel} request={request} close={close} />

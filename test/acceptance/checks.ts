@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
 
-import { daysIn } from '../../src/diary/day';
+import { listDays } from '../../src/diary/time/day';
 import type { Driver } from './driver';
 import {
   addReading,
@@ -110,7 +110,7 @@ export const CHECKS: Record<string, (app: Driver) => Promise<void>> = {
 
   async 'a report of 30 doses and 3 readings contains matching tables and the chart'(app) {
     const inrByDate = { '2027-02-08': 1.8, '2027-02-15': 2.5, '2027-03-01': 3.4 };
-    const rows = daysIn({ from: '2027-02-01', to: '2027-03-02' }).map(
+    const rows = listDays({ from: '2027-02-01', to: '2027-03-02' }).map(
       (date, index) => `${date},${index % 7 === 2 ? 0.5 : 1},5,${inrByDate[date] ?? ''}`,
     );
     await setUp(app, { strength: '5' });

@@ -12,9 +12,9 @@ function createBrowserDriver(page) {
     ROLES.map((role) => page.getByRole(role, { name, exact: true, disabled: false }))
       .reduce((all, one) => all.or(one))
       .and(page.locator('[role=dialog] *, body:not(:has([role=dialog])) :not(#tray *)'));
-  const text = (wording) =>
+  const text = (matcher) =>
     page
-      .getByText(wording, { exact: true })
+      .getByText(matcher, { exact: true })
       .and(page.locator(':not([aria-hidden=true] *)'))
       .filter({ visible: true });
   const setControls = (values) =>
@@ -78,8 +78,8 @@ function createBrowserDriver(page) {
       await page.mouse.move(x + width * (1 - fraction), y + height / 2, { steps: 20 });
       await page.mouse.up();
     },
-    see: (wording) => expect(text(wording).first()).toBeVisible(),
-    dontSee: (wording) => expect(text(wording)).toHaveCount(0),
+    see: (matcher) => expect(text(matcher).first()).toBeVisible(),
+    dontSee: (matcher) => expect(text(matcher)).toHaveCount(0),
     seeControl: (label) => expect(control(label).first()).toBeVisible(),
     seeNotifications: (count) => expect(page.getByTestId('notification')).toHaveCount(count),
     async tapToOpenSettings(label) {

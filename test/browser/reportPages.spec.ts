@@ -1,6 +1,6 @@
 import { expect, test } from '@playwright/test';
 
-import { addDays, daysIn } from '../../src/diary/day';
+import { addDays, listDays } from '../../src/diary/time/day';
 import { patient } from '../support/patient';
 import { createReport } from '../support/report';
 import { importCsv } from '../support/transfer';
@@ -17,7 +17,7 @@ const LOCALES = {
 /** A time on every dose, a reading every two weeks, and an 80-character comment on every fifth. */
 async function createDenseDiary(dayCount, locale) {
   const app = await patient({ locale });
-  const days = daysIn({ from: addDays('2027-03-04', 1 - dayCount), to: '2027-03-03' });
+  const days = listDays({ from: addDays('2027-03-04', 1 - dayCount), to: '2027-03-03' });
   const rows = days.map(
     (day, index) =>
       `${day};1.5;5;22:04;${index % 14 ? '' : 3.4};${index % 70 ? '' : COMMENT};10:30`,

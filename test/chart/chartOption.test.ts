@@ -4,7 +4,7 @@ import { SAMPLE_DAYS, sampleDiary } from '../../dev/sampleDiary';
 import { createDayScale } from '../../src/chart/axes';
 import { buildChartOption } from '../../src/chart/chartOption';
 import { chartSvg } from '../../src/chart/chartSvg';
-import { dayNumber } from '../../src/diary/day';
+import { dayNumber } from '../../src/diary/time/day';
 import { readTrends } from '../../src/store/trends';
 import { openApp, patient } from '../support/patient';
 
@@ -20,7 +20,7 @@ const PALETTE = {
 
 async function buildAllTimeChart(app) {
   const trends = await readTrends(app.store, null);
-  const option = buildChartOption(trends, SIZE, PALETTE, app.state.wording);
+  const option = buildChartOption(trends, SIZE, PALETTE, app.state.localization);
   return { trends, option, svg: chartSvg(option, SIZE.width, SIZE.height) };
 }
 

@@ -1,4 +1,4 @@
-import { confirmDose } from '../../src/store/doses';
+import { confirmDose } from '../../src/store/plan/doses';
 import { patient } from '../support/patient';
 
 test('the database itself refuses a second dose on a day', async () => {

@@ -1,7 +1,7 @@
-import { parseAmount, totalOf } from '../../src/diary/amount';
-import { limitsFor, stepped } from '../../src/diary/limits';
+import { parseAmount, sumQuantities } from '../../src/diary/amounts/amount';
+import { getLimits, stepped } from '../../src/diary/amounts/limits';
 import { DEFAULT_SETTINGS } from '../../src/diary/profile';
-import { tabletPieces } from '../../src/diary/tabletPicture';
+import { tabletPieces } from '../../src/graphics/tabletShapes';
 import { stored } from '../support/patient';
 
 test.each([
@@ -45,7 +45,7 @@ test.each([
   ['An unlisted drug', 'mg', 20, 0.5],
   ['Dindevan', 'mg', 300, 5],
 ])('%s in %s goes up to %s by %s', (drug, unit, highest, step) => {
-  expect(limitsFor({ drug, unit }, DEFAULT_SETTINGS)).toEqual({
+  expect(getLimits({ drug, unit }, DEFAULT_SETTINGS)).toEqual({
     highest: stored(highest),
     step: stored(step),
   });
@@ -59,7 +59,7 @@ test.each([
   [0, -1, null],
   [20, 1, null],
 ])('from %s mg, a step of %s gives %s', (from, direction, to) => {
-  const limits = limitsFor({ drug: 'Warfarin', unit: 'mg' }, DEFAULT_SETTINGS);
+  const limits = getLimits({ drug: 'Warfarin', unit: 'mg' }, DEFAULT_SETTINGS);
   expect(stepped(stored(from), direction, limits)).toBe(stored(to));
 });
 
@@ -87,7 +87,7 @@ describe('a total', () => {
     ['never mixes those with mg', [of(1, 'tablet'), of(5, 'mg')], null],
     ['never mixes drugs', [of(5, 'mg'), of(3, 'mg', null, 'Marcumar')], null],
   ])('%s', (_name, quantities, total) => {
-    expect(totalOf(quantities)).toEqual(total);
+    expect(sumQuantities(quantities)).toEqual(total);
   });
 });
 

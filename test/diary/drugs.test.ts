@@ -1,4 +1,4 @@
-import { findNonAntagonist, proposedUnit, searchDrugs } from '../../src/diary/drugs';
+import { findNonAntagonist, proposedUnit, searchDrugs } from '../../src/diary/tablets/drugs';
 
 test('with nothing typed, the picker lists the eleven substances', () => {
   expect(new Set(searchDrugs('').map(({ substance }) => substance.name)).size).toBe(11);

@@ -1,5 +1,5 @@
-import { isDay, monthOf, weekOf } from '../../src/diary/day';
-import { correctedInstant, instantAt } from '../../src/diary/time';
+import { isDay, monthOf, weekOf } from '../../src/diary/time/day';
+import { correctedInstant, instantAt } from '../../src/diary/time/instant';
 
 test.each([
   ['2028-02-29', true],

@@ -1,4 +1,4 @@
-import { computeTimeInRange } from '../../src/diary/timeInRange';
+import { computeTimeInRange } from '../../src/diary/inr/timeInRange';
 import { edges, series } from '../fixtures/time-in-range.json';
 
 function computeForCase({ readings, range: [low, high] }, span) {

@@ -1,11 +1,11 @@
-import * as doses from '../../src/store/doses';
+import { deleteReading, setNextCheck } from '../../src/store/inr/readings';
 import { dismissPlanPrompt, eraseAllData } from '../../src/store/maintenance';
-import { savePause, saveResume } from '../../src/store/pause';
+import * as doses from '../../src/store/plan/doses';
+import { savePause, saveResume } from '../../src/store/plan/pause';
+import { stopPlan } from '../../src/store/plan/schedules';
 import * as profile from '../../src/store/profile';
-import { deleteReading, setNextCheck } from '../../src/store/readings';
 import { handleReminderResponse } from '../../src/store/reminders/actions';
 import { saveReportOptions } from '../../src/store/report';
-import { stopPlan } from '../../src/store/schedules';
 import { saveBackup } from '../../src/store/transfer/exportFiles';
 import { readSafetyCopy, undoTransfer } from '../../src/store/transfer/restore';
 import { writeWeeklyCopyIfDue } from '../../src/store/transfer/safetyCopies';
@@ -47,7 +47,7 @@ const WRITES = [
   ['undoing a dose', ({ store }) => doses.undoDose(store, TAKEN_DATE)],
   [
     'settling doses',
-    ({ store }) => doses.settleDoses(store, ['2027-03-01', '2027-03-03'], 'taken'),
+    ({ store }) => doses.saveDoseOutcomes(store, ['2027-03-01', '2027-03-03'], 'taken'),
   ],
   ['entering a distant dose', (app) => app.enter('2027-08-01', 2), createPatientWithPlan],
   ['moving a dose', (app) => app.enter('2027-02-20', 2, { from: TAKEN_DATE })],
@@ -93,11 +93,11 @@ function resetIds(device) {
   device.newId = () => `id-${++idCount}`;
 }
 
-const getDiaryState = ({ state: { phase, profile, overview, housekeeping } }) => ({
+const getDiaryState = ({ state: { phase, profile, overview, deviceState } }) => ({
   phase,
   profile,
   overview,
-  housekeeping,
+  deviceState,
 });
 
 async function expectStoredState(app, expectedTables, failedOperation) {

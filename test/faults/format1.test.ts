@@ -119,7 +119,7 @@ const EXPECTED_DIARY = {
       createdAt: UPDATED_AT,
     },
   ],
-  checks: [
+  appointments: [
     { id: 'check-1', date: '2027-03-04', sourceReadingId: null, done: true },
     { id: 'check-2', date: '2027-03-18', sourceReadingId: 'reading-3', done: false },
   ],
@@ -177,7 +177,7 @@ describe.each([
   });
 });
 
-test('a format 1 database keeps its housekeeping', async () => {
+test('a format 1 database keeps its device state', async () => {
   const app = await openDatabaseDump();
-  expect(app.state.housekeeping).toMatchObject(EXPECTED_HOUSEKEEPING);
+  expect(app.state.deviceState).toMatchObject(EXPECTED_HOUSEKEEPING);
 });

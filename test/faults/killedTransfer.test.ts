@@ -1,7 +1,7 @@
 import { readFileSync, writeFileSync } from 'node:fs';
 
-import { daysIn } from '../../src/diary/day';
-import { confirmDose } from '../../src/store/doses';
+import { listDays } from '../../src/diary/time/day';
+import { confirmDose } from '../../src/store/plan/doses';
 import { createPatientWithPlan, openApp, patient } from '../support/patient';
 import { setUpTempDirectory } from '../support/tempDirectory';
 import { createBackupText, CSV_HEADER, importCsv, restoreText } from '../support/transfer';
@@ -13,7 +13,7 @@ const HISTORY = { from: '2020-01-01', to: '2026-12-31' };
 const resolveTempPath = setUpTempDirectory();
 
 const createLongCsv = () =>
-  [CSV_HEADER, ...daysIn(HISTORY).map((date) => `${date},5,mg,2.5,`)].join('\n');
+  [CSV_HEADER, ...listDays(HISTORY).map((date) => `${date},5,mg,2.5,`)].join('\n');
 
 async function createLongBackup() {
   const app = await patient({ drug: 'Sintrom', strength: 4 });

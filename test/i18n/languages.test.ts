@@ -1,4 +1,4 @@
-import { wordingFor } from '../../src/i18n/wording';
+import { loadLocalization } from '../../src/i18n/localization';
 import { changeSettings } from '../../src/store/profile';
 import { CATALOGUES_BY_LOCALE } from '../support/catalogues';
 import { createPatientWithPlan, patient } from '../support/patient';
@@ -14,7 +14,7 @@ const createLocale = (tag, overrides) => ({
 });
 
 const loadFormats = async (tag, overrides) =>
-  (await wordingFor(null, createLocale(tag, overrides))).f;
+  (await loadLocalization(null, createLocale(tag, overrides))).f;
 
 test.each([
   ['en-GB', ['½ tablet', '1 tablet', '1½ tablets', '2 tablets']],
@@ -49,7 +49,9 @@ test.each([
   [['ca-ES', 'es-ES'], 'es'],
   [['ja-JP'], 'en'],
 ])("the phone's languages %j select %s", async (languageTags, expected) => {
-  expect((await wordingFor(null, createLocale('en-GB', { languageTags }))).language).toBe(expected);
+  expect((await loadLocalization(null, createLocale('en-GB', { languageTags }))).language).toBe(
+    expected,
+  );
 });
 
 test('changing the language rewrites the pending notifications', async () => {

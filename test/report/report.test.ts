@@ -1,5 +1,5 @@
 import { REPORT_SECTIONS } from '../../src/diary/model';
-import { savePause } from '../../src/store/pause';
+import { savePause } from '../../src/store/plan/pause';
 import { readReportOptions, saveReportOptions } from '../../src/store/report';
 import { createPatientWithPlan, patient } from '../support/patient';
 import { createReport, extractText } from '../support/report';

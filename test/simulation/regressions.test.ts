@@ -1,8 +1,8 @@
-import { confirmDose, deleteDose, settleDoses, undoDose } from '../../src/store/doses';
-import { savePause } from '../../src/store/pause';
+import { confirmDose, deleteDose, saveDoseOutcomes, undoDose } from '../../src/store/plan/doses';
+import { savePause } from '../../src/store/plan/pause';
+import { stopPlan } from '../../src/store/plan/schedules';
 import { changeSettings, saveMedicineSwitch } from '../../src/store/profile';
 import { handleReminderResponse } from '../../src/store/reminders/actions';
-import { stopPlan } from '../../src/store/schedules';
 import { createPatientWithPlan, patient, stored } from '../support/patient';
 import { createBackupText, CSV_HEADER, importCsv, restoreText } from '../support/transfer';
 
@@ -62,7 +62,7 @@ test('tablets of unknown strength imported over a Skip get no strength', async (
 test('a later day taken with no time does not hide a dose taken within twelve hours', async () => {
   const app = await patient({ now: '2027-03-04T22:00Z', zone: 'Australia/Sydney' });
   await app.plan([1], { from: '2027-03-03' });
-  await settleDoses(app.store, ['2027-03-05'], 'taken');
+  await saveDoseOutcomes(app.store, ['2027-03-05'], 'taken');
   await app.returnAt('2027-03-04T23:00Z', 'America/Los_Angeles');
   await confirmDose(app.store, '2027-03-03');
   const [reminder] = await app.listPending('dose_2027-03-04');

@@ -2,7 +2,7 @@ import assert from 'node:assert/strict';
 
 import * as fc from 'fast-check';
 
-import { Refusal } from '../../src/diary/refusal';
+import { ValidationError } from '../../src/diary/validation';
 import { openApp } from '../support/patient';
 import { ACTIONS } from './actions';
 import { setClock } from './actions/device';
@@ -58,7 +58,7 @@ async function runAction(model, app, kind, input) {
   const action = await ACTIONS[kind].prepare(context, input);
   if (!action) return null;
 
-  const actual = await catchRefusal(Refusal, action.run);
+  const actual = await catchRefusal(ValidationError, action.run);
   await app.store.reminders.waitUntilIdle();
   const expected = await catchRefusal(ModelRefusal, () => action.updateModel?.(actual.result));
   if (expected.refusal) {

@@ -1,13 +1,13 @@
-import { editedAs, showDose } from '../../src/diary/shownAmount';
-import { confirmDose, undoDose } from '../../src/store/doses';
+import { editedAs, showDose } from '../../src/diary/amounts/shownAmount';
+import { confirmDose, undoDose } from '../../src/store/plan/doses';
+import { saveSchedule } from '../../src/store/plan/schedules';
 import {
   changeSettings,
   previewMedicineSwitch,
   saveMedicineCorrection,
   saveMedicineSwitch,
 } from '../../src/store/profile';
-import { saveSchedule } from '../../src/store/schedules';
-import { patient, refusedAs, stored } from '../support/patient';
+import { expectedError, patient, stored } from '../support/patient';
 
 const tablets = (strength, drug = 'Warfarin') => ({
   drug,
@@ -111,7 +111,7 @@ describe('new tablets', () => {
     const draft = app.draft([1]);
     await saveMedicineSwitch(app.store, tablets(2));
     await expect(saveSchedule(app.store, draft, { existing: 'replace' })).rejects.toMatchObject(
-      refusedAs('medicineChanged'),
+      expectedError('medicineChanged'),
     );
   });
 
@@ -128,13 +128,17 @@ describe('new tablets', () => {
 describe('limits', () => {
   test('six tablets are refused until the highest daily dose is raised, for those tablets only', async () => {
     const app = await patient({ strength: 1 });
-    await expect(app.enter('2027-03-04', 6)).rejects.toMatchObject(refusedAs('amountOverLimit'));
-    await expect(app.plan([1, 6])).rejects.toMatchObject(refusedAs('amountOverLimit'));
+    await expect(app.enter('2027-03-04', 6)).rejects.toMatchObject(
+      expectedError('amountOverLimit'),
+    );
+    await expect(app.plan([1, 6])).rejects.toMatchObject(expectedError('amountOverLimit'));
     await changeSettings(app.store, { highestTablets: stored(6) });
     await app.enter('2027-03-04', 6);
     expect(await app.amountOn('2027-03-04')).toBe('6 tablets');
     await saveMedicineSwitch(app.store, tablets(5));
-    await expect(app.enter('2027-03-04', 6)).rejects.toMatchObject(refusedAs('amountOverLimit'));
+    await expect(app.enter('2027-03-04', 6)).rejects.toMatchObject(
+      expectedError('amountOverLimit'),
+    );
   });
 
   test('a stored amount is not held to a limit lowered since', async () => {
@@ -161,7 +165,7 @@ describe('limits', () => {
     const app = await patient();
     const planned = { ...app.quantity(1), amount: 3333.3 };
     await expect(app.enter('2027-03-04', 1, { planned })).rejects.toMatchObject(
-      refusedAs('amountInexact'),
+      expectedError('amountInexact'),
     );
   });
 });

@@ -1,5 +1,5 @@
-import { confirmDose } from '../../src/store/doses';
 import { dismissPlanPrompt, isBackupOverdue } from '../../src/store/maintenance';
+import { confirmDose } from '../../src/store/plan/doses';
 import { saveBackup } from '../../src/store/transfer/exportFiles';
 import { previewRestore, readBackupFile, undoTransfer } from '../../src/store/transfer/restore';
 import { fileOf } from '../stubs/files';
@@ -198,9 +198,9 @@ describe('restoring an older backup', () => {
   ])('asks whether the plan is current until it is %s', async (_name, resolvePrompt) => {
     await restoreText(app, backupText);
     await app.restart();
-    expect(app.state.housekeeping.askIfPlanCurrent).toBe(true);
+    expect(app.state.deviceState.askIfPlanCurrent).toBe(true);
     await resolvePrompt();
-    expect(app.state.housekeeping.askIfPlanCurrent).toBe(false);
+    expect(app.state.deviceState.askIfPlanCurrent).toBe(false);
   });
 
   test('names an upcoming pause that it would remove', async () => {
@@ -224,21 +224,21 @@ describe('saving a backup', () => {
   test('records its time once the file reads back', async () => {
     const app = await createPatientWithPlan();
     expect(await saveBackup(app.store)).toBe(true);
-    expect(app.state.housekeeping.lastBackupAt).toBe('2027-03-04T12:00:00.000+00:00');
+    expect(app.state.deviceState.lastBackupAt).toBe('2027-03-04T12:00:00.000+00:00');
   });
 
   test('fails if the file reads back truncated', async () => {
     const app = await createPatientWithPlan();
     app.device.files.onWrite = (text) => text.slice(0, -1);
     await expect(saveBackup(app.store)).rejects.toMatchObject({ reason: 'readBackMismatch' });
-    expect(app.state.housekeeping.lastBackupAt).toBeNull();
+    expect(app.state.deviceState.lastBackupAt).toBeNull();
   });
 
   test('records nothing if cancelled', async () => {
     const app = await createPatientWithPlan();
     app.device.files.saveToDirectory = async () => null;
     expect(await saveBackup(app.store)).toBe(false);
-    expect(app.state.housekeeping.lastBackupAt).toBeNull();
+    expect(app.state.deviceState.lastBackupAt).toBeNull();
   });
 
   test.each([

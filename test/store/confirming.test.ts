@@ -1,15 +1,15 @@
-import { isDoubleTap, mayMeanYesterday, takenRecently } from '../../src/diary/confirming';
+import { isDoubleTap, mayMeanYesterday, takenRecently } from '../../src/diary/intake/confirming';
 import {
   confirmDose,
   editTakenTime,
   readMissed,
   reviewDoseEdit,
   saveDose,
-  settleDoses,
+  saveDoseOutcomes,
   undoDose,
-} from '../../src/store/doses';
+} from '../../src/store/plan/doses';
 import { watchClock } from '../../src/store/watchClock';
-import { createPatientWithPlan, patient, refusedAs } from '../support/patient';
+import { createPatientWithPlan, expectedError, patient } from '../support/patient';
 
 test('Missed is derived: after the clock visits 2037, every day reads as before', async () => {
   const app = await createPatientWithPlan();
@@ -25,7 +25,7 @@ test('a Skip cannot be confirmed, never becomes Missed, and is not an empty day'
   const app = await patient();
   await app.enter('2027-03-04', 0);
   await expect(confirmDose(app.store, '2027-03-04')).rejects.toMatchObject(
-    refusedAs('skipNotConfirmable'),
+    expectedError('skipNotConfirmable'),
   );
   await app.returnAt('2027-03-09T12:00Z');
   expect(await app.stateOn('2027-03-04')).toBe('Skip');
@@ -34,17 +34,17 @@ test('a Skip cannot be confirmed, never becomes Missed, and is not an empty day'
 
 test('nothing is confirmed in the future', async () => {
   const { store } = await createPatientWithPlan();
-  await expect(confirmDose(store, '2027-03-05')).rejects.toMatchObject(refusedAs('futureDay'));
-  await expect(settleDoses(store, ['2027-03-05'], 'taken')).rejects.toMatchObject(
-    refusedAs('futureDay'),
+  await expect(confirmDose(store, '2027-03-05')).rejects.toMatchObject(expectedError('futureDay'));
+  await expect(saveDoseOutcomes(store, ['2027-03-05'], 'taken')).rejects.toMatchObject(
+    expectedError('futureDay'),
   );
   await confirmDose(store, '2027-03-04');
   await expect(
     editTakenTime(store, '2027-03-04', { day: '2027-03-04', time: '12:01' }),
-  ).rejects.toMatchObject(refusedAs('futureTime'));
+  ).rejects.toMatchObject(expectedError('futureTime'));
   await expect(
     saveDose(store, { from: '2027-03-04', date: '2027-03-05', planned: null, note: null }),
-  ).rejects.toMatchObject(refusedAs('futureDay'));
+  ).rejects.toMatchObject(expectedError('futureDay'));
 });
 
 test('two taps within a second confirm once, at the time of the first', async () => {
@@ -80,7 +80,7 @@ test.each([
   ],
   [
     'as not taken',
-    (store) => settleDoses(store, ['2027-03-04'], 'notTaken'),
+    (store) => saveDoseOutcomes(store, ['2027-03-04'], 'notTaken'),
     { outcome: 'notTaken', late: false, takenAt: null },
   ],
 ])('a Missed dose answered %s', async (_name, answer, record) => {
@@ -146,7 +146,7 @@ test('after five weeks away nothing is confirmed, and the days can be marked tog
   await app.returnAt('2027-04-08T12:00Z');
   const days = (await readMissed(app.store)).map(({ date }) => date);
   expect(days).toHaveLength(35);
-  await settleDoses(app.store, days.slice(1), 'taken');
+  await saveDoseOutcomes(app.store, days.slice(1), 'taken');
   expect(await readMissed(app.store)).toMatchObject([{ date: '2027-04-07' }]);
 });
 
@@ -181,9 +181,11 @@ describe('editing a dose', () => {
     const app = await createPatientWithPlan();
     await confirmDose(app.store, '2027-03-04');
     await expect(app.enter('2027-03-04', 2, { from: null })).rejects.toMatchObject(
-      refusedAs('dayAlreadyTaken'),
+      expectedError('dayAlreadyTaken'),
     );
-    await expect(app.enter('2027-03-04', 0)).rejects.toMatchObject(refusedAs('takenCannotBeSkip'));
+    await expect(app.enter('2027-03-04', 0)).rejects.toMatchObject(
+      expectedError('takenCannotBeSkip'),
+    );
   });
 });
 

@@ -1,6 +1,6 @@
-import { daysIn } from '../../src/diary/day';
-import { confirmDose } from '../../src/store/doses';
-import { setNextCheck } from '../../src/store/readings';
+import { listDays } from '../../src/diary/time/day';
+import { setNextCheck } from '../../src/store/inr/readings';
+import { confirmDose } from '../../src/store/plan/doses';
 import { readReportOptions, saveReportOptions } from '../../src/store/report';
 import { createCsvFile } from '../../src/store/transfer/exportFiles';
 import { saveImport } from '../../src/store/transfer/importCsv';
@@ -117,7 +117,7 @@ test('an imported reading completes the check that was due', async () => {
 });
 
 test('a long import reports increasing progress', async () => {
-  const rows = daysIn({ from: '2016-01-01', to: '2026-12-13' }).map((day) => `${day},5,mg,,,`);
+  const rows = listDays({ from: '2016-01-01', to: '2026-12-13' }).map((day) => `${day},5,mg,,,`);
   const fractions = [];
   await importCsv(await patient(), createCsv(...rows), {}, (fraction) => fractions.push(fraction));
   expect(fractions).toEqual([0.25, 0.5, 0.75, 1]);

@@ -1,6 +1,11 @@
-import { confirmDose } from '../../src/store/doses';
-import { previewPause, readUpcomingPauses, savePause, saveResume } from '../../src/store/pause';
-import { previewSchedule, saveSchedule, stopPlan } from '../../src/store/schedules';
+import { confirmDose } from '../../src/store/plan/doses';
+import {
+  previewPause,
+  readUpcomingPauses,
+  savePause,
+  saveResume,
+} from '../../src/store/plan/pause';
+import { previewSchedule, saveSchedule, stopPlan } from '../../src/store/plan/schedules';
 import { createPatientWithPlan } from '../support/patient';
 
 const PAUSE = { from: '2027-03-04', to: '2027-03-06', reason: 'Surgery' };

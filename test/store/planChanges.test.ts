@@ -1,7 +1,7 @@
-import { draftOf, moveStartDate, newSheet } from '../../src/diary/sheet';
-import { confirmDose, reviewDoseEdit, saveDose, undoDose } from '../../src/store/doses';
+import { draftOf, moveStartDate, newSheet } from '../../src/screens/scheduleEditor/formState';
+import { confirmDose, reviewDoseEdit, saveDose, undoDose } from '../../src/store/plan/doses';
+import { saveSchedule, stopPlan } from '../../src/store/plan/schedules';
 import { saveMedicineCorrection, saveMedicineSwitch } from '../../src/store/profile';
-import { saveSchedule, stopPlan } from '../../src/store/schedules';
 import { createPatientWithPlan, stored } from '../support/patient';
 
 const TODAY = '2027-03-04';

@@ -1,9 +1,9 @@
-import { isOverdue } from '../../src/diary/check';
-import { parseInr, rangePosition } from '../../src/diary/reading';
+import { isOverdue } from '../../src/diary/inr/appointment';
+import { getRangePosition, parseInr } from '../../src/diary/inr/reading';
 import { en } from '../../src/i18n/en';
+import { deleteReading, setNextCheck } from '../../src/store/inr/readings';
 import { changeSettings } from '../../src/store/profile';
-import { deleteReading, setNextCheck } from '../../src/store/readings';
-import { patient, refusedAs } from '../support/patient';
+import { expectedError, patient } from '../support/patient';
 
 test.each([
   ['2,5', 250],
@@ -22,7 +22,7 @@ test.each([
 });
 
 test('the refusal of a value above 10 mentions ">10"', () => {
-  expect(en.refusals[parseInr('12')]).toContain('>10');
+  expect(en.validationErrors[parseInr('12')]).toContain('>10');
 });
 
 test.each([
@@ -34,7 +34,7 @@ test.each([
   ['<', 200, 'low'],
   ['>', 800, 'high'],
 ])('%s %s at 2.0–3.0 is %s', (sign, value, position) => {
-  expect(rangePosition({ sign, value }, { targetLow: 200, targetHigh: 300 })).toBe(position);
+  expect(getRangePosition({ sign, value }, { targetLow: 200, targetHigh: 300 })).toBe(position);
 });
 
 test('the last INR goes by the time measured, and two on one day are both kept', async () => {
@@ -42,7 +42,7 @@ test('the last INR goes by the time measured, and two on one day are both kept',
   await app.addInr('2027-03-03', 8, { time: '15:00', sign: '>' });
   await app.addInr('2027-03-03', 2.4, { time: '09:00' });
   await app.addInr('2027-03-01', 2.2);
-  expect(app.state.wording.f.inr(app.state.overview.lastReading)).toBe('>8.0');
+  expect(app.state.localization.f.inr(app.state.overview.lastReading)).toBe('>8.0');
   expect((await app.diary()).readings.map(({ value }) => value)).toEqual([220, 240, 800]);
 });
 
@@ -52,17 +52,17 @@ test("a reading's date and time read the same from another zone, also after an e
   await app.returnAt('2027-03-03T20:00-08:00', 'America/Los_Angeles');
   await app.addInr('2027-03-04', 2.6, { id: reading.id, time: '07:30' });
   expect(app.state.overview.lastReading).toEqual({ ...reading, value: 260 });
-  expect(app.state.wording.f.measured(reading)).toBe('4 Mar 2027, 07:30');
+  expect(app.state.localization.f.measured(reading)).toBe('4 Mar 2027, 07:30');
 });
 
 test('a future reading and an inverted range are refused', async () => {
   const app = await patient();
   await expect(app.addInr('2027-03-04', 2.5, { time: '12:01' })).rejects.toMatchObject(
-    refusedAs('futureTime'),
+    expectedError('futureTime'),
   );
-  await expect(app.addInr('2027-03-05', 2.5)).rejects.toMatchObject(refusedAs('futureTime'));
+  await expect(app.addInr('2027-03-05', 2.5)).rejects.toMatchObject(expectedError('futureTime'));
   await expect(changeSettings(app.store, { targetLow: 300 })).rejects.toMatchObject(
-    refusedAs('rangeInverted'),
+    expectedError('rangeInverted'),
   );
 });
 
@@ -71,9 +71,9 @@ describe('the check appointment', () => {
     const app = await patient();
     await setNextCheck(app.store, '2027-03-10');
     await setNextCheck(app.store, '2027-03-12');
-    expect((await app.diary()).checks).toMatchObject([{ date: '2027-03-12' }]);
+    expect((await app.diary()).appointments).toMatchObject([{ date: '2027-03-12' }]);
     await setNextCheck(app.store, null);
-    expect((await app.diary()).checks).toEqual([]);
+    expect((await app.diary()).appointments).toEqual([]);
   });
 
   test('is overdue until a reading on or after its date marks it done', async () => {
@@ -83,7 +83,7 @@ describe('the check appointment', () => {
     await app.addInr('2027-03-09', 2.5);
     expect(isOverdue(app.state.overview.check, '2027-03-12')).toBe(true);
     await app.addInr('2027-03-10', 2.5, { nextCheck: '2027-04-01' });
-    expect((await app.diary()).checks).toMatchObject([
+    expect((await app.diary()).appointments).toMatchObject([
       { date: '2027-03-10', done: true },
       { date: '2027-04-01', done: false },
     ]);

@@ -1,6 +1,6 @@
-import { confirmDose, deleteDose, undoDose } from '../../src/store/doses';
+import { setNextCheck } from '../../src/store/inr/readings';
+import { confirmDose, deleteDose, undoDose } from '../../src/store/plan/doses';
 import { changeSettings } from '../../src/store/profile';
-import { setNextCheck } from '../../src/store/readings';
 import { sendTestReminder } from '../../src/store/reminders/actions';
 import { createPatientWithPlan } from '../support/patient';
 

@@ -1,8 +1,8 @@
 import { readFileSync } from 'node:fs';
 
-import { addDays } from '../../src/diary/day';
-import { confirmDose } from '../../src/store/doses';
+import { addDays } from '../../src/diary/time/day';
 import { eraseAllData } from '../../src/store/maintenance';
+import { confirmDose } from '../../src/store/plan/doses';
 import { readSafetyCopy } from '../../src/store/transfer/restore';
 import { listSafetyCopies, writeWeeklyCopyIfDue } from '../../src/store/transfer/safetyCopies';
 import { createPatientWithPlan } from '../support/patient';

@@ -1,8 +1,13 @@
-import { computeWeeklyTotal, currentPlan, planRunsOut } from '../../src/diary/schedule';
-import { draftOf, newSheet, sheetRows, withLength } from '../../src/diary/sheet';
-import { confirmDose, deleteDose, readMonth } from '../../src/store/doses';
-import { previewSchedule, stopPlan } from '../../src/store/schedules';
-import { patient, refusedAs, stored } from '../support/patient';
+import { computeWeeklyTotal, currentPlan, planRunsOut } from '../../src/diary/plan/schedule';
+import {
+  draftOf,
+  newSheet,
+  sheetRows,
+  withLength,
+} from '../../src/screens/scheduleEditor/formState';
+import { confirmDose, deleteDose, readMonth } from '../../src/store/plan/doses';
+import { previewSchedule, stopPlan } from '../../src/store/plan/schedules';
+import { expectedError, patient, stored } from '../support/patient';
 
 describe('a plan with no end', () => {
   test.each([[[]], [['2027-07-01', '2028-04-05']]])(
@@ -70,7 +75,7 @@ test.each([
   ['dayOutOfReach', [1], { to: '2207-03-03' }],
 ])('a plan is refused as %s', async (reason, cycle, options) => {
   const app = await patient();
-  await expect(app.plan(cycle, options)).rejects.toMatchObject(refusedAs(reason));
+  await expect(app.plan(cycle, options)).rejects.toMatchObject(expectedError(reason));
   expect((await app.diary()).doses).toEqual([]);
 });
 
@@ -96,7 +101,7 @@ describe('over an older plan', () => {
     '"keep existing" from %s says that it was not applied',
     async (from) => {
       await expect(app.plan([2], { from, existing: 'keep' })).rejects.toMatchObject(
-        refusedAs('planNotApplied'),
+        expectedError('planNotApplied'),
       );
     },
   );

@@ -1,4 +1,4 @@
-import { confirmDose, saveTakenAmount, undoDose } from '../../src/store/doses';
+import { confirmDose, saveTakenAmount, undoDose } from '../../src/store/plan/doses';
 import { createCsvFile } from '../../src/store/transfer/exportFiles';
 import { readTrends } from '../../src/store/trends';
 import { patient, stored } from '../support/patient';

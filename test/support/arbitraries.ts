@@ -1,7 +1,7 @@
 import * as fc from 'fast-check';
 
-import { addDays, compareByDate } from '../../src/diary/day';
 import { LANGUAGES, REPORT_SECTIONS } from '../../src/diary/model';
+import { addDays, compareByDate } from '../../src/diary/time/day';
 
 /** The default date of the test clock. */
 const TODAY = '2027-03-04';
@@ -158,6 +158,6 @@ export const arbitraryDiary = createRecord({
   doses: createList(dose, 'date', 30).map((doses) => doses.sort(compareByDate)),
   schedules: createList(schedule, 'id', 2),
   readings: createList(reading, 'id', 10),
-  checks: createList(check, 'id', 3),
+  appointments: createList(check, 'id', 3),
   presets: createList(preset, 'id', 2),
 });

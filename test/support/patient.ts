@@ -1,16 +1,16 @@
-import { addDays, daysIn } from '../../src/diary/day';
+import { addDays, listDays } from '../../src/diary/time/day';
 import { createAppStore } from '../../src/store/createStore';
-import { readDay, saveDose } from '../../src/store/doses';
+import { saveReading } from '../../src/store/inr/readings';
+import { readDay, saveDose } from '../../src/store/plan/doses';
+import { saveSchedule } from '../../src/store/plan/schedules';
 import { completeSetup } from '../../src/store/profile';
-import { saveReading } from '../../src/store/readings';
-import { saveSchedule } from '../../src/store/schedules';
 import { readDiary } from '../../src/store/transfer/readDiary';
 import { testDevice } from '../stubs/device';
 
 /** A plain number as it is stored. */
 export const stored = (value) => (value === null ? null : Math.round(value * 10_000));
 
-export const refusedAs = (reason) => ({ reason });
+export const expectedError = (reason) => ({ reason });
 
 /** The real store on real SQLite, with short ways to do and see things. It is noon on Thursday 4 March 2027. */
 export async function openApp(options = {}) {
@@ -76,12 +76,14 @@ export async function openApp(options = {}) {
     diary: () => app.store.read(readDiary),
     /** The amount as the screens word it. */
     async amountOn(day) {
-      const { wording, profile, now } = app.state;
-      return wording.f.doseAmount(await app.dose(day), profile, now.day).replace('\u00a0', ' ');
+      const { localization, profile, now } = app.state;
+      return localization.f
+        .doseAmount(await app.dose(day), profile, now.day)
+        .replace('\u00a0', ' ');
     },
     amountsFrom: (from, count) =>
-      Promise.all(daysIn({ from, to: addDays(from, count - 1) }).map(app.amountOn)),
-    stateOn: async (day) => app.state.wording.f.state(await app.dose(day), app.state.now.day),
+      Promise.all(listDays({ from, to: addDays(from, count - 1) }).map(app.amountOn)),
+    stateOn: async (day) => app.state.localization.f.state(await app.dose(day), app.state.now.day),
   };
   await app.store.open();
   return app;

@@ -6,7 +6,7 @@ export async function createReport(app, options = {}) {
   const defaults = { periodDays: 30, periodEnd: null, sections: REPORT_SECTIONS, headerName: null };
   return renderReport(
     await readReportData(app.store, { ...defaults, ...options }),
-    app.state.wording,
+    app.state.localization,
   );
 }
 

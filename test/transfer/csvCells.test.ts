@@ -1,6 +1,6 @@
-import { daysIn } from '../../src/diary/day';
-import { instantAt } from '../../src/diary/time';
-import { createZoneConverter } from '../../src/diary/zoneConverter';
+import { listDays } from '../../src/diary/time/day';
+import { instantAt } from '../../src/diary/time/instant';
+import { createZoneConverter } from '../../src/diary/time/zoneConverter';
 import { patient, stored } from '../support/patient';
 import { readCsv } from '../support/transfer';
 
@@ -136,7 +136,7 @@ test.each([
 test.each(['Europe/London', 'America/Santiago', 'Australia/Lord_Howe'])(
   'bulk time conversion matches luxon in %s',
   (zone) => {
-    const wallTimes = daysIn({ from: '2026-01-01', to: '2026-12-31' }).flatMap((day) =>
+    const wallTimes = listDays({ from: '2026-01-01', to: '2026-12-31' }).flatMap((day) =>
       ['00:30', '01:30', '23:30'].map((time) => ({ day, time })),
     );
     expect(wallTimes.map(createZoneConverter(zone)).map(Date.parse)).toEqual(

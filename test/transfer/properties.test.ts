@@ -2,8 +2,8 @@ import { readFileSync } from 'node:fs';
 
 import * as fc from 'fast-check';
 
-import { holdsDose } from '../../src/diary/dose';
-import { getReadingKey } from '../../src/diary/reading';
+import { getReadingKey } from '../../src/diary/inr/reading';
+import { hasDose } from '../../src/diary/plan/dose';
 import { createCsvFile } from '../../src/store/transfer/exportFiles';
 import { readBackupFile, restoreBackup } from '../../src/store/transfer/restore';
 import { FileError } from '../../src/transfer/fileText';
@@ -31,11 +31,11 @@ test('backup then restore gives an identical diary', () =>
 
 test('every database column is in the backup round trip or is an explained exclusion', async () => {
   const exclusions = {
-    'housekeeping.lastBackupAt': 'Describes this phone, not the diary.',
-    'housekeeping.snoozes': 'Expires within 30 minutes.',
-    'housekeeping.askIfPlanCurrent': 'Every restore sets it.',
-    'housekeeping.confirmedNotifications': 'Names notifications on this phone.',
-    'housekeeping.undo': 'Names a file on this phone.',
+    'deviceState.lastBackupAt': 'Describes this phone, not the diary.',
+    'deviceState.snoozes': 'Expires within 30 minutes.',
+    'deviceState.askIfPlanCurrent': 'Every restore sets it.',
+    'deviceState.confirmedNotifications': 'Names notifications on this phone.',
+    'deviceState.undo': 'Names a file on this phone.',
   };
   const diaries = await fc.sample(arbitraryDiary, { seed: 2027, numRuns: 20 });
   const roundTripColumns = diaries
@@ -58,7 +58,7 @@ function selectExportedContent({ doses, readings }) {
   const exportedDoses = doses.filter(({ date }) => date <= '2027-04-03');
   return {
     doses: exportedDoses.map(({ id, scheduleId, createdAt, updatedAt, ...content }) =>
-      holdsDose(content) ? content : { date: content.date, note: content.note },
+      hasDose(content) ? content : { date: content.date, note: content.note },
     ),
     readings: readings.map(getReadingKey).sort(),
   };

@@ -1,4 +1,4 @@
-import type { RefusalReason } from '../../diary/refusal';
+import type { ValidationReason } from '../../diary/validation';
 
 const SPOKEN_QUARTERS = {
   1: 'eine Vierteltablette',
@@ -91,7 +91,7 @@ export const basics = {
     crash: 'Alles, was Sie gespeichert haben, steht noch in Ihrem Tagebuch.',
     crashWayBack: 'Zurück zum Tagebuch',
   },
-  refusals: {
+  validationErrors: {
     amountUnreadable: 'Tragen Sie genau eine Menge ein, zum Beispiel 5 oder 2,5 oder 1 1/2.',
     amountAmbiguous:
       'Das kann eine Kommazahl oder eine Tausenderzahl sein. Schreiben Sie zum Beispiel 1,5 oder 1500.',
@@ -139,5 +139,5 @@ export const basics = {
     undoExpired:
       'Das lässt sich nicht mehr rückgängig machen, weil das Tagebuch inzwischen geändert wurde.',
     notSetUp: 'Schließen Sie zuerst die Einrichtung ab.',
-  } satisfies Record<RefusalReason, string>,
+  } satisfies Record<ValidationReason, string>,
 };

@@ -1,4 +1,4 @@
-import type { RefusalReason } from '../../diary/refusal';
+import type { ValidationReason } from '../../diary/validation';
 
 export const basics = {
   common: {
@@ -77,7 +77,7 @@ export const basics = {
     crash: 'Everything that you saved is still in your diary.',
     crashWayBack: 'Back to the diary',
   },
-  refusals: {
+  validationErrors: {
     amountUnreadable: 'Enter one amount, such as 5, 2.5 or 1 1/2.',
     amountAmbiguous: 'This could mean a decimal or thousands. Write it as 1.5 or as 1500.',
     amountInexact: 'An amount can have four decimals at most.',
@@ -115,5 +115,5 @@ export const basics = {
     emptyPeriod: 'Nothing to report for this period',
     undoExpired: 'This can no longer be undone, because the diary has changed since.',
     notSetUp: 'Finish setting up first.',
-  } satisfies Record<RefusalReason, string>,
+  } satisfies Record<ValidationReason, string>,
 };

@@ -1,4 +1,4 @@
-import type { RefusalReason } from '../../diary/refusal';
+import type { ValidationReason } from '../../diary/validation';
 import { formatAtTime } from './grammar';
 
 export const basics = {
@@ -81,7 +81,7 @@ export const basics = {
     crash: 'Todo lo que guardó sigue en su diario.',
     crashWayBack: 'Volver al diario',
   },
-  refusals: {
+  validationErrors: {
     amountUnreadable: 'Escriba una sola cantidad, por ejemplo «5», «2,5» o «1 1/2».',
     amountAmbiguous: 'No queda claro si son decimales o miles. Escríbalo como 1,5 o como 1500.',
     amountInexact: 'Una cantidad puede tener cuatro decimales como máximo.',
@@ -124,5 +124,5 @@ export const basics = {
     emptyPeriod: 'No hay datos de este periodo para el informe',
     undoExpired: 'Ya no se puede deshacer, porque el diario ha cambiado desde entonces.',
     notSetUp: 'Primero termine la configuración.',
-  } satisfies Record<RefusalReason, string>,
+  } satisfies Record<ValidationReason, string>,
 };

@@ -1,4 +1,4 @@
-import type { RefusalReason } from '../../diary/refusal';
+import type { ValidationReason } from '../../diary/validation';
 
 const getTabletNoun = (count: number): string => (count < 2 ? 'comprimé' : 'comprimés');
 
@@ -82,7 +82,7 @@ export const basics = {
     crash: 'Tout ce que vous avez enregistré est toujours dans votre carnet.',
     crashWayBack: 'Retour au carnet',
   },
-  refusals: {
+  validationErrors: {
     amountUnreadable:
       'Saisissez une seule quantité, par exemple «\u00a05\u00a0», «\u00a02,5\u00a0» ou «\u00a01\u00a01/2\u00a0».',
     amountAmbiguous: 'Ce nombre peut se lire de deux façons. Écrivez-le sous la forme 1,5 ou 1500.',
@@ -129,5 +129,5 @@ export const basics = {
     emptyPeriod: 'Aucune donnée pour cette période',
     undoExpired: 'Il n’est plus possible d’annuler, car le carnet a changé depuis.',
     notSetUp: 'Terminez d’abord la configuration.',
-  } satisfies Record<RefusalReason, string>,
+  } satisfies Record<ValidationReason, string>,
 };

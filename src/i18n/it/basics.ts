@@ -1,4 +1,4 @@
-import type { RefusalReason } from '../../diary/refusal';
+import type { ValidationReason } from '../../diary/validation';
 
 const getTabletNoun = (count: number): string =>
   count > 0 && count <= 1 ? 'compressa' : 'compresse';
@@ -81,7 +81,7 @@ export const basics = {
     crash: 'Tutto ciò che ha salvato è ancora nel diario.',
     crashWayBack: 'Torna al diario',
   },
-  refusals: {
+  validationErrors: {
     amountUnreadable: 'Inserisca una sola quantità, ad esempio «5», «2,5» o «1\u00a01/2».',
     amountAmbiguous:
       'Questo numero si può leggere in due modi. Lo scriva nella forma 1,5 oppure 1500.',
@@ -123,5 +123,5 @@ export const basics = {
     emptyPeriod: 'Nessun dato in questo periodo',
     undoExpired: 'Non è più possibile annullare, perché nel frattempo il diario è cambiato.',
     notSetUp: 'Prima completi la configurazione.',
-  } satisfies Record<RefusalReason, string>,
+  } satisfies Record<ValidationReason, string>,
 };

@@ -1,4 +1,4 @@
-import type { RefusalReason } from '../../diary/refusal';
+import type { ValidationReason } from '../../diary/validation';
 
 const SPOKEN_QUARTERS = { 1: 'een kwart tablet', 2: 'een halve tablet', 3: 'driekwart tablet' };
 
@@ -88,7 +88,7 @@ export const basics = {
     crash: 'Alles wat u hebt opgeslagen, staat nog in uw dagboek.',
     crashWayBack: 'Terug naar het dagboek',
   },
-  refusals: {
+  validationErrors: {
     amountUnreadable: 'Vul één hoeveelheid in, bijvoorbeeld 5 of 2,5 of 1 1/2.',
     amountAmbiguous:
       'Dit kan een kommagetal of een duizendtal zijn. Schrijf bijvoorbeeld 1,5 of 1500.',
@@ -132,5 +132,5 @@ export const basics = {
     emptyPeriod: 'Er zijn geen gegevens over deze periode',
     undoExpired: 'U kunt dit niet meer ongedaan maken, omdat het dagboek intussen is gewijzigd.',
     notSetUp: 'Rond eerst het instellen af.',
-  } satisfies Record<RefusalReason, string>,
+  } satisfies Record<ValidationReason, string>,
 };

@@ -1,4 +1,4 @@
-import type { RefusalReason } from '../../diary/refusal';
+import type { ValidationReason } from '../../diary/validation';
 import { formatAtTime } from './grammar';
 
 export const basics = {
@@ -81,7 +81,7 @@ export const basics = {
     crash: 'Tudo o que guardou continua no seu diário.',
     crashWayBack: 'Voltar ao diário',
   },
-  refusals: {
+  validationErrors: {
     amountUnreadable: 'Escreva uma só quantidade, por exemplo “5”, “2,5” ou “1 1/2”.',
     amountAmbiguous: 'Não fica claro se são decimais ou milhares. Escreva no formato 1,5 ou 1500.',
     amountInexact: 'Uma quantidade pode ter no máximo quatro casas decimais.',
@@ -123,5 +123,5 @@ export const basics = {
     emptyPeriod: 'Não há dados deste período para o relatório',
     undoExpired: 'Já não é possível desfazer, porque o diário foi alterado depois disso.',
     notSetUp: 'Primeiro conclua a configuração.',
-  } satisfies Record<RefusalReason, string>,
+  } satisfies Record<ValidationReason, string>,
 };

@@ -14,18 +14,18 @@ import {
 import { Button } from '../../ui/Button';
 import { useDialogs } from '../../ui/dialogs';
 import { EmptyState } from '../../ui/EmptyState';
-import { useWording } from '../../ui/environment';
+import { useLocalization } from '../../ui/environment';
 import { ListBox } from '../../ui/layout';
 import { Notice } from '../../ui/Notice';
 import { FactRow } from '../../ui/rows';
-import { Page } from '../shared/Page';
-import { type Action, useAction } from '../shared/useAction';
-import { useLastBackupText } from '../shared/useLastBackupText';
+import { Page } from '../forms/Page';
+import { type Action, useAction } from '../state/useAction';
+import { useLastBackupText } from './useLastBackupText';
 
 type Props = { title: string; saveFile: Action; shareFile: Action; children: ReactNode };
 
 function ExportPage({ title, saveFile, shareFile, children }: Props) {
-  const { t } = useWording();
+  const { t } = useLocalization();
   const runAction = useAction();
   const footer = (
     <>
@@ -41,7 +41,7 @@ function ExportPage({ title, saveFile, shareFile, children }: Props) {
 }
 
 export function BackupScreen() {
-  const { t } = useWording();
+  const { t } = useLocalization();
   const messages = t.backup;
   const { confirm } = useDialogs();
 
@@ -68,7 +68,7 @@ export function BackupScreen() {
 }
 
 export function CsvExportScreen() {
-  const messages = useWording().t.backup;
+  const messages = useLocalization().t.backup;
 
   async function saveCsv(store: AppStore) {
     const isSaved = await saveVerifiedFile(store, await createCsvFile(store));

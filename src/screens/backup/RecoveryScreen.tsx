@@ -1,15 +1,15 @@
 import { startNewDiary } from '../../store/maintenance';
 import { Button } from '../../ui/Button';
 import { useDialogs } from '../../ui/dialogs';
-import { useWording } from '../../ui/environment';
+import { useLocalization } from '../../ui/environment';
 import { Notice } from '../../ui/Notice';
 import { Screen } from '../../ui/Screen';
 import type { RouteProps } from '../routes';
-import { useAppState } from '../shared/store';
-import { useAction } from '../shared/useAction';
+import { useAppState } from '../state/store';
+import { useAction } from '../state/useAction';
 
 export function RecoveryScreen({ navigation }: RouteProps<'Recovery'>) {
-  const { t } = useWording();
+  const { t } = useLocalization();
   const messages = t.recovery;
   const { confirm } = useDialogs();
   const runAction = useAction();

@@ -1,28 +1,28 @@
 import { memo, useState } from 'react';
 
-import { sameTablets } from '../../diary/amount';
-import { later } from '../../diary/day';
+import { hasSameTablets } from '../../diary/amounts/amount';
+import { later } from '../../diary/time/day';
 import { restoreBackup } from '../../store/transfer/restore';
 import type { Backup } from '../../transfer/backup/parseBackup';
 import type { RestorePlan } from '../../transfer/backup/planRestore';
 import { Button } from '../../ui/Button';
 import { Choice } from '../../ui/chips';
-import { useWording } from '../../ui/environment';
+import { useLocalization } from '../../ui/environment';
 import { ListBox } from '../../ui/layout';
 import { Notice } from '../../ui/Notice';
 import { ProgressBar } from '../../ui/ProgressBar';
 import { FactRow, SwitchRow } from '../../ui/rows';
 import { Text } from '../../ui/Text';
+import { Page } from '../forms/Page';
 import { useRoutes } from '../routes';
-import { Page } from '../shared/Page';
-import { useAppState } from '../shared/store';
-import { useAction } from '../shared/useAction';
-import { useProgress } from '../shared/useProgress';
+import { useAppState } from '../state/store';
+import { useAction } from '../state/useAction';
+import { useProgress } from '../state/useProgress';
 
 export type RestoreCandidate = { backup: Backup; plan: RestorePlan };
 
 const BackupSummary = memo(function BackupSummary({ backup }: { backup: Backup }) {
-  const { t, f } = useWording();
+  const { t, f } = useLocalization();
   const { diary, exportedAt } = backup;
   const takenDoses = diary.doses.filter(({ outcome }) => outcome === 'taken');
   const entryDates = [...takenDoses, ...diary.readings].map(({ date }) => date);
@@ -42,13 +42,13 @@ const BackupSummary = memo(function BackupSummary({ backup }: { backup: Backup }
 type Props = RestoreCandidate & { leaveScreen: (navigate: () => void) => void };
 
 export function RestoreConfirmation({ backup, plan, leaveScreen }: Props) {
-  const { t, f } = useWording();
+  const { t, f } = useLocalization();
   const messages = t.restore;
   const navigation = useRoutes();
   const runAction = useAction();
   const profile = useAppState((state) => state.profile);
   const hasDiary = profile !== null;
-  const hasOtherTablets = hasDiary && !sameTablets(profile, backup.diary.profile);
+  const hasOtherTablets = hasDiary && !hasSameTablets(profile, backup.diary.profile);
   const [keepCurrentMedicine, setKeepCurrentMedicine] = useState<boolean>();
   const { progress, trackProgress } = useProgress();
   const [keepRecentDoses, setKeepRecentDoses] = useState(true);

@@ -5,14 +5,14 @@ import { previewRestore, readBackupFile, readSafetyCopy } from '../../store/tran
 import { listSafetyCopies } from '../../store/transfer/safetyCopies';
 import type { Backup } from '../../transfer/backup/parseBackup';
 import { Button } from '../../ui/Button';
-import { useWording } from '../../ui/environment';
+import { useLocalization } from '../../ui/environment';
 import { ListBox, Section } from '../../ui/layout';
 import { LinkRow } from '../../ui/rows';
 import { Text } from '../../ui/Text';
-import { Page } from '../shared/Page';
-import { useAction } from '../shared/useAction';
-import { useLeaveGuard } from '../shared/useLeaveGuard';
-import { useQuery } from '../shared/useQuery';
+import { Page } from '../forms/Page';
+import { useLeaveGuard } from '../forms/useLeaveGuard';
+import { useAction } from '../state/useAction';
+import { useQuery } from '../state/useQuery';
 import { type RestoreCandidate, RestoreConfirmation } from './RestoreConfirmation';
 
 const readCopies = (store: AppStore) => listSafetyCopies(store.device.files);
@@ -23,7 +23,7 @@ async function pickBackup(store: AppStore) {
 }
 
 export function RestoreScreen() {
-  const { t, f } = useWording();
+  const { t, f } = useLocalization();
   const messages = t.restore;
   const runAction = useAction(messages.unreadable);
   const { data: copies = [], failure } = useQuery(readCopies, undefined);

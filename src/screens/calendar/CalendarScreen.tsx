@@ -2,21 +2,21 @@ import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import { useState } from 'react';
 
-import { addMonths, type Day, diaryYears, isWithin } from '../../diary/day';
-import { readMonth } from '../../store/doses';
+import { addMonths, type Day, getSupportedSpan, isWithin } from '../../diary/time/day';
+import { readMonth } from '../../store/plan/doses';
 import { Button, ButtonRow, IconButton } from '../../ui/Button';
-import { useEnvironment, useWording } from '../../ui/environment';
+import { useEnvironment, useLocalization } from '../../ui/environment';
 import { Column, Row } from '../../ui/layout';
 import { Screen } from '../../ui/Screen';
 import { Text } from '../../ui/Text';
 import { useRoutes } from '../routes';
-import { useToday } from '../shared/store';
-import { useQuery } from '../shared/useQuery';
+import { useToday } from '../state/store';
+import { useQuery } from '../state/useQuery';
 import { Legend } from './Legend';
 import { MonthDays } from './MonthDays';
 
 function Month() {
-  const { t, f } = useWording();
+  const { t, f } = useLocalization();
   const { device } = useEnvironment();
   const today = useToday();
   // Null follows today, also over the turn of a month.
@@ -25,7 +25,7 @@ function Month() {
 
   function changeMonth(monthOffset: number) {
     const day = addMonths(chosen ?? today, monthOffset);
-    if (!isWithin(day, diaryYears(today))) return;
+    if (!isWithin(day, getSupportedSpan(today))) return;
     setChosen(day);
     device.announce(f.day(day, 'month'));
   }
@@ -53,7 +53,7 @@ function Month() {
 }
 
 export function CalendarScreen() {
-  const { t } = useWording();
+  const { t } = useLocalization();
   const { navigate } = useRoutes();
   return (
     <Screen inTabs title={t.tabs.Calendar}>

@@ -1,14 +1,14 @@
-import { useWording } from '../../ui/environment';
+import { useLocalization } from '../../ui/environment';
 import { Row } from '../../ui/layout';
 import { StateMark } from '../../ui/StateMark';
 import { Text } from '../../ui/Text';
 import { SPACE } from '../../ui/theme';
-import { useProfile } from '../shared/store';
+import { useProfile } from '../state/store';
 
 const MARKS = ['taken', 'planned', 'missed', 'notTaken', 'differentAmount', 'note'] as const;
 
 export function Legend() {
-  const { t } = useWording();
+  const { t } = useLocalization();
   const { unit } = useProfile();
   const labels = {
     ...t.states,

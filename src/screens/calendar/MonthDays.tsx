@@ -1,15 +1,15 @@
 import { memo } from 'react';
 import { View } from 'react-native';
 
-import { dayOfMonth, daysBetween, daysIn, type Span, weekOf } from '../../diary/day';
 import type { Dose } from '../../diary/model';
-import { themed, useWording } from '../../ui/environment';
+import { dayOfMonth, daysBetween, listDays, type Span, weekOf } from '../../diary/time/day';
+import { themed, useLocalization } from '../../ui/environment';
 import { ListBox } from '../../ui/layout';
 import { Text } from '../../ui/Text';
 import { SPACE } from '../../ui/theme';
 import { SymbolicTouchable } from '../../ui/Touchable';
 import { useRoutes } from '../routes';
-import { DayCell, DayLine, useDayStyles, useDayViews } from '../shared/days';
+import { DayCell, DayLine, useDayStyles, useDayViews } from './days';
 
 type Props = { month: Span; doses: Dose[] };
 
@@ -17,7 +17,7 @@ type Props = { month: Span; doses: Dose[] };
 export const MonthDays = memo(function MonthDays({ month, doses }: Props) {
   const styles = useStyles();
   const dayStyles = useDayStyles();
-  const { f } = useWording();
+  const { f } = useLocalization();
   const { navigate } = useRoutes();
   const { days, fitsCells } = useDayViews(month, doses, 0);
   const firstWeek = weekOf(month.from, f.firstWeekday);
@@ -42,7 +42,7 @@ export const MonthDays = memo(function MonthDays({ month, doses }: Props) {
 
   return (
     <View style={styles.grid}>
-      {daysIn(firstWeek).map((day, column) => (
+      {listDays(firstWeek).map((day, column) => (
         <View key={column} aria-hidden style={dayStyles.cell}>
           <Text variant="small" colour="soft">
             {f.shortWeekday(day)}

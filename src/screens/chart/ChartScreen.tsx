@@ -2,29 +2,29 @@ import ChartLine from 'lucide-react-native/icons/chart-line';
 import FileText from 'lucide-react-native/icons/file-text';
 import { useState } from 'react';
 
-import type { Trends } from '../../diary/trends';
+import type { Trends } from '../../diary/trends/trends';
 import { formatTimeInRange } from '../../i18n/trendFormats';
 import { readTrends } from '../../store/trends';
 import { Button } from '../../ui/Button';
 import { Choice } from '../../ui/chips';
 import { EmptyState } from '../../ui/EmptyState';
-import { useWording } from '../../ui/environment';
+import { useLocalization } from '../../ui/environment';
 import { ListBox, Section } from '../../ui/layout';
 import { Notice } from '../../ui/Notice';
 import { FactRow } from '../../ui/rows';
 import { Screen } from '../../ui/Screen';
 import { Hint } from '../../ui/Text';
 import { useRoutes } from '../routes';
-import { useQuery } from '../shared/useQuery';
+import { useQuery } from '../state/useQuery';
 import { InteractiveChart } from './InteractiveChart';
 
 function Statistics({ trends }: { trends: Trends }) {
-  const wording = useWording();
-  const messages = wording.t.statistics;
+  const localization = useLocalization();
+  const messages = localization.t.statistics;
   return (
     <Section title={messages.timeInRange}>
       <ListBox>
-        {formatTimeInRange(trends, wording).map((item) => (
+        {formatTimeInRange(trends, localization).map((item) => (
           <FactRow key={item.label} {...item} />
         ))}
         <FactRow
@@ -38,7 +38,7 @@ function Statistics({ trends }: { trends: Trends }) {
 }
 
 export function ChartScreen() {
-  const { t } = useWording();
+  const { t } = useLocalization();
   const { navigate } = useRoutes();
   const [monthCount, setMonthCount] = useState<number | null>(3);
   const { data: trends, failure } = useQuery(readTrends, monthCount);

@@ -1,22 +1,22 @@
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 
-import type { Day } from '../../diary/day';
-import { doseState } from '../../diary/dose';
+import { getRangePosition } from '../../diary/inr/reading';
 import type { Dose, Reading } from '../../diary/model';
-import { rangePosition } from '../../diary/reading';
+import { getDoseState } from '../../diary/plan/dose';
+import type { Day } from '../../diary/time/day';
 import { IconButton } from '../../ui/Button';
-import { useEnvironment, useWording } from '../../ui/environment';
+import { useEnvironment, useLocalization } from '../../ui/environment';
 import { Box, Column, Row, Spoken } from '../../ui/layout';
 import { RangeBadge } from '../../ui/RangeBadge';
 import { Hint, Text } from '../../ui/Text';
-import { useProfile, useToday } from '../shared/store';
+import { useProfile, useToday } from '../state/store';
 
 function DoseDetails({ day, dose }: { day: Day; dose: Dose | undefined }) {
-  const { f } = useWording();
+  const { f } = useLocalization();
   const profile = useProfile();
   const today = useToday();
-  const hasState = dose && !['skip', 'none'].includes(doseState(dose, today));
+  const hasState = dose && !['skip', 'none'].includes(getDoseState(dose, today));
   const detail = dose && f.stateDetail(dose, profile, today);
   return (
     <Spoken label={f.spokenDay(day, dose, profile, today)}>
@@ -39,8 +39,8 @@ type Props = {
 };
 
 export function DayCard({ day, dose, readings, previousDay, nextDay, onSelectDay }: Props) {
-  const { device, wording } = useEnvironment();
-  const { t, f } = wording;
+  const { device, localization } = useEnvironment();
+  const { t, f } = localization;
   const profile = useProfile();
 
   function selectDay(target: Day | null) {
@@ -76,7 +76,7 @@ export function DayCard({ day, dose, readings, previousDay, nextDay, onSelectDay
         <Column key={reading.id} gap="xs">
           <Row wraps spread>
             <Text variant="strong">{`${t.inr.name} ${f.inr(reading)}`}</Text>
-            <RangeBadge position={rangePosition(reading, profile)} />
+            <RangeBadge position={getRangePosition(reading, profile)} />
           </Row>
           {reading.comment ? <Text>{reading.comment}</Text> : null}
         </Column>

@@ -5,15 +5,15 @@ import Svg, { Path } from 'react-native-svg';
 import { type ChartSize, createDayScale, getPlotInsets } from '../../chart/axes';
 import { buildChartOption } from '../../chart/chartOption';
 import { type ChartPalette, formatChartCaption, listLegendItems } from '../../chart/legend';
-import { type Day, isWithin } from '../../diary/day';
-import type { Trends } from '../../diary/trends';
+import { type Day, isWithin } from '../../diary/time/day';
+import type { Trends } from '../../diary/trends/trends';
 import { formatChartSummary } from '../../i18n/trendFormats';
 import { readNearestDay } from '../../store/trends';
 import { themed, useEnvironment } from '../../ui/environment';
 import { Box, Column, Row } from '../../ui/layout';
 import { Text } from '../../ui/Text';
 import { type Colours, SPACE } from '../../ui/theme';
-import { useQuery } from '../shared/useQuery';
+import { useQuery } from '../state/useQuery';
 import { DayCard } from './DayCard';
 
 const CHART_HEIGHT = 250;
@@ -49,8 +49,8 @@ function findTappedDay(x: number, trends: Trends, size: ChartSize): Day {
 }
 
 const Plot = memo(function Plot({ trends, size }: { trends: Trends; size: ChartSize }) {
-  const { device, colours, wording } = useEnvironment();
-  const option = buildChartOption(trends, size, createPalette(colours), wording);
+  const { device, colours, localization } = useEnvironment();
+  const option = buildChartOption(trends, size, createPalette(colours), localization);
   return (
     <View aria-hidden style={{ pointerEvents: 'none', height: size.height }}>
       <Suspense>
@@ -61,11 +61,11 @@ const Plot = memo(function Plot({ trends, size }: { trends: Trends; size: ChartS
 });
 
 function ChartLegend({ trends }: { trends: Trends }) {
-  const { colours, wording } = useEnvironment();
+  const { colours, localization } = useEnvironment();
   return (
     <Column style={{ padding: SPACE.m, paddingTop: 0 }}>
       <Row wraps aria-hidden gap="m" style={{ rowGap: SPACE.xs }}>
-        {listLegendItems(trends, createPalette(colours), wording).map(
+        {listLegendItems(trends, createPalette(colours), localization).map(
           ({ label, path, ...paint }) => (
             <Row key={label} gap="xs">
               <Svg width={14} height={14} viewBox="-1 -1 14 14">
@@ -79,7 +79,7 @@ function ChartLegend({ trends }: { trends: Trends }) {
         )}
       </Row>
       <Text variant="small" colour="soft">
-        {formatChartCaption(trends, wording)}
+        {formatChartCaption(trends, localization)}
       </Text>
     </Column>
   );
@@ -87,7 +87,7 @@ function ChartLegend({ trends }: { trends: Trends }) {
 
 export function InteractiveChart({ trends }: { trends: Trends }) {
   const styles = useStyles();
-  const { wording, width, textScale } = useEnvironment();
+  const { localization, width, textScale } = useEnvironment();
   const { span, readings } = trends;
   const size = useMemo(
     () => ({
@@ -109,7 +109,7 @@ export function InteractiveChart({ trends }: { trends: Trends }) {
         <View
           accessible
           role="img"
-          aria-label={formatChartSummary(trends, wording)}
+          aria-label={formatChartSummary(trends, localization)}
           // A scroll takes the responder over, so only a tap is released here.
           onStartShouldSetResponder={() => true}
           onResponderRelease={({ nativeEvent }) =>

@@ -1,10 +1,10 @@
 import { textOrNull } from '../../diary/text';
-import { useWording } from '../../ui/environment';
+import { useLocalization } from '../../ui/environment';
 import { Hint } from '../../ui/Text';
 import { TextField } from '../../ui/TextField';
+import { Page } from '../forms/Page';
 import { useSettingsForm } from '../settings/useSettingsForm';
-import { Page } from '../shared/Page';
-import { useProfile } from '../shared/store';
+import { useProfile } from '../state/store';
 
 const FIELDS = [
   { name: 'patientName', kind: 'name' },
@@ -15,7 +15,7 @@ const FIELDS = [
 ] as const;
 
 export function AlertCardEditorScreen() {
-  const messages = useWording().t.alertCard;
+  const messages = useLocalization().t.alertCard;
   const { draft, edit, save } = useSettingsForm(useProfile(), (values) =>
     Object.fromEntries(FIELDS.map(({ name }) => [name, textOrNull(values[name])])),
   );

@@ -3,27 +3,27 @@ import { View } from 'react-native';
 import { formatAlertCard } from '../../i18n/alertCardFormats';
 import { renderAlertCard } from '../../report/renderAlertCard';
 import { Button } from '../../ui/Button';
-import { themed, useWording } from '../../ui/environment';
+import { themed, useLocalization } from '../../ui/environment';
 import { Box, Column } from '../../ui/layout';
 import { Hint, Text } from '../../ui/Text';
 import { SPACE } from '../../ui/theme';
+import { Page } from '../forms/Page';
 import type { RouteProps } from '../routes';
-import { CallButton } from '../shared/CallButtons';
-import { Page } from '../shared/Page';
-import { useAppState, useProfile } from '../shared/store';
-import { usePdfGenerator } from '../shared/usePdfGenerator';
+import { useAppState, useProfile } from '../state/store';
+import { CallButton } from '../visit/CallButtons';
+import { usePdfGenerator } from './usePdfGenerator';
 
 export function AlertCardScreen({ navigation }: RouteProps<'AlertCard'>) {
   const styles = useStyles();
-  const wording = useWording();
-  const messages = wording.t.alertCard;
+  const localization = useLocalization();
+  const messages = localization.t.alertCard;
   const profile = useProfile();
   const { lastReading, lastTaken } = useAppState((state) => state.overview);
   const { isGenerating, generatePdf } = usePdfGenerator();
   const data = { profile, lastReading, lastTaken };
-  const { front, back } = formatAlertCard(data, wording);
+  const { front, back } = formatAlertCard(data, localization);
   const generateCard = () =>
-    generatePdf((store) => renderAlertCard(data, store.now().day, wording));
+    generatePdf((store) => renderAlertCard(data, store.now().day, localization));
   return (
     <Page title={messages.title}>
       <Box style={styles.card}>
@@ -41,7 +41,7 @@ export function AlertCardScreen({ navigation }: RouteProps<'AlertCard'>) {
       </Box>
       <Column>
         <CallButton label={messages.callContact} phoneNumber={profile.emergencyPhone} />
-        <CallButton label={wording.t.visit.callClinic} phoneNumber={profile.clinicPhone} />
+        <CallButton label={localization.t.visit.callClinic} phoneNumber={profile.clinicPhone} />
         <Button label={messages.edit} onPress={() => navigation.navigate('AlertCardEditor')} />
         <Button label={messages.print} disabled={isGenerating} onPress={generateCard} />
       </Column>

@@ -4,17 +4,17 @@ import { renderDoseSheet } from '../../report/renderDoseSheet';
 import { readDoseSheetData } from '../../store/report';
 import { Button } from '../../ui/Button';
 import { EmptyState } from '../../ui/EmptyState';
-import { useWording } from '../../ui/environment';
+import { useLocalization } from '../../ui/environment';
 import { Notice } from '../../ui/Notice';
-import { Page } from '../shared/Page';
-import { usePdfGenerator } from '../shared/usePdfGenerator';
+import { Page } from '../forms/Page';
+import { usePdfGenerator } from './usePdfGenerator';
 
 export function DoseSheetScreen() {
-  const wording = useWording();
-  const { t } = wording;
+  const localization = useLocalization();
+  const { t } = localization;
   const { isGenerating, generatePdf } = usePdfGenerator();
   const generateSheet = () =>
-    generatePdf(async (store) => renderDoseSheet(await readDoseSheetData(store), wording));
+    generatePdf(async (store) => renderDoseSheet(await readDoseSheetData(store), localization));
   return (
     <Page
       title={t.doseSheet.title}

@@ -1,13 +1,13 @@
-import { readDay } from '../../store/doses';
-import { useWording } from '../../ui/environment';
+import { readDay } from '../../store/plan/doses';
+import { useLocalization } from '../../ui/environment';
+import { Page } from '../forms/Page';
 import type { RouteProps } from '../routes';
-import { Page } from '../shared/Page';
-import { useToday } from '../shared/store';
-import { useQuery } from '../shared/useQuery';
+import { useToday } from '../state/store';
+import { useQuery } from '../state/useQuery';
 import { DoseForm } from './DoseForm';
 
 export function DoseEditorScreen({ route }: RouteProps<'DoseEditor'>) {
-  const { t } = useWording();
+  const { t } = useLocalization();
   const today = useToday();
   const opened = route.params?.date;
   const { data, failure } = useQuery(readDay, opened ?? today);

@@ -1,22 +1,22 @@
-import { type Day, diaryYears } from '../../diary/day';
-import { holdsDose } from '../../diary/dose';
-import { limitsFor } from '../../diary/limits';
+import { getLimits } from '../../diary/amounts/limits';
+import { editedAs, showDose } from '../../diary/amounts/shownAmount';
 import type { Dose, Quantity } from '../../diary/model';
-import { editedAs, showDose } from '../../diary/shownAmount';
+import { hasDose } from '../../diary/plan/dose';
 import { textOrNull } from '../../diary/text';
+import { type Day, getSupportedSpan } from '../../diary/time/day';
 import { AmountStepper } from '../../ui/AmountStepper';
 import { Button } from '../../ui/Button';
 import { Suggestions } from '../../ui/chips';
-import { useWording } from '../../ui/environment';
+import { useLocalization } from '../../ui/environment';
 import { Field } from '../../ui/Field';
 import { Column } from '../../ui/layout';
 import { DayField } from '../../ui/pickerFields';
 import { TextField } from '../../ui/TextField';
+import { Page } from '../forms/Page';
+import { useDraft } from '../forms/useDraft';
+import { useLeaveGuard } from '../forms/useLeaveGuard';
 import { useRoutes } from '../routes';
-import { Page } from '../shared/Page';
-import { useProfile, useToday } from '../shared/store';
-import { useDraft } from '../shared/useDraft';
-import { useLeaveGuard } from '../shared/useLeaveGuard';
+import { useProfile, useToday } from '../state/store';
 import { DoseStatus } from './DoseStatus';
 import { useDoseSaving } from './useDoseSaving';
 
@@ -27,7 +27,7 @@ type Props = { day: Day; dose: Dose | undefined; isNewEntry?: boolean };
 
 export function DoseForm({ day, dose, isNewEntry }: Props) {
   const { navigate } = useRoutes();
-  const { t, f } = useWording();
+  const { t, f } = useLocalization();
   const messages = t.doseEditor;
   const profile = useProfile();
   const today = useToday();
@@ -53,7 +53,7 @@ export function DoseForm({ day, dose, isNewEntry }: Props) {
       <DayField
         label={messages.date}
         value={draft.date}
-        within={diaryYears(today)}
+        within={getSupportedSpan(today)}
         onChange={(date) => edit({ date })}
       />
       <Field
@@ -63,14 +63,14 @@ export function DoseForm({ day, dose, isNewEntry }: Props) {
         <AmountStepper
           label={t.amounts.amount}
           medicine={draft.planned ?? medicine}
-          limits={limitsFor(medicine, profile)}
+          limits={getLimits(medicine, profile)}
           amount={draft.planned?.amount ?? stored}
           onChange={(amount) =>
             edit({ planned: amount === stored ? null : { ...(draft.planned ?? medicine), amount } })
           }
         />
       </Field>
-      {showsSavedDose && dose && holdsDose(dose) && <DoseStatus dose={dose} />}
+      {showsSavedDose && dose && hasDose(dose) && <DoseStatus dose={dose} />}
       {showsSavedDose && day <= today && (
         <Button
           label={t.takenAmount.title}

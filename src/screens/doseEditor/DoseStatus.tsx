@@ -1,20 +1,20 @@
 import { View } from 'react-native';
 
-import { doseState } from '../../diary/dose';
 import type { Dose } from '../../diary/model';
+import { getDoseState } from '../../diary/plan/dose';
 import { Button, ButtonRow } from '../../ui/Button';
-import { useWording } from '../../ui/environment';
+import { useLocalization } from '../../ui/environment';
 import { Box, Row } from '../../ui/layout';
 import { StateMark } from '../../ui/StateMark';
 import { Hint, Text } from '../../ui/Text';
-import { useProfile, useToday } from '../shared/store';
-import { useConfirming } from '../shared/useConfirming';
+import { useConfirming } from '../intake/useConfirming';
+import { useProfile, useToday } from '../state/store';
 
 export function DoseStatus({ dose }: { dose: Dose }) {
-  const { t, f } = useWording();
+  const { t, f } = useLocalization();
   const today = useToday();
   const { tap, undo, editTime, markNotTaken } = useConfirming();
-  const state = doseState(dose, today);
+  const state = getDoseState(dose, today);
   const dueToday = state === 'planned' && dose.date === today;
   const detail = f.stateDetail(dose, useProfile(), today);
   const actions = [

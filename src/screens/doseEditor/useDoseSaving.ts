@@ -1,14 +1,14 @@
-import type { DoseEdit } from '../../diary/doseEdit';
 import type { Dose } from '../../diary/model';
-import { deleteDose, reviewDoseEdit, saveDose } from '../../store/doses';
+import type { DoseEdit } from '../../diary/plan/doseEdit';
+import { deleteDose, reviewDoseEdit, saveDose } from '../../store/plan/doses';
 import { useDialogs } from '../../ui/dialogs';
-import { useWording } from '../../ui/environment';
-import { useProfile, useToday } from '../shared/store';
-import { useAction } from '../shared/useAction';
-import { useAskIfTaken } from '../shared/useAskIfTaken';
+import { useLocalization } from '../../ui/environment';
+import { useAskIfTaken } from '../intake/useAskIfTaken';
+import { useProfile, useToday } from '../state/store';
+import { useAction } from '../state/useAction';
 
 export function useDoseSaving(leave: () => void) {
-  const { t, f } = useWording();
+  const { t, f } = useLocalization();
   const messages = t.doseEditor;
   const profile = useProfile();
   const today = useToday();
@@ -22,7 +22,7 @@ export function useDoseSaving(leave: () => void) {
 
   const save = (edit: DoseEdit) =>
     run(async (store) => {
-      const { questions, occupant } = await reviewDoseEdit(store, edit);
+      const { questions, targetDateDose } = await reviewDoseEdit(store, edit);
       if (edit.from && questions.includes('move')) {
         const [from, to] = [f.day(edit.from, 'short'), f.day(edit.date, 'short')];
         const message = `${from} → ${to}\n${t.common.labelled(from, t.states.none)}`;
@@ -33,8 +33,8 @@ export function useDoseSaving(leave: () => void) {
         const question = { title: messages.changeTakenTitle, message: messages.changeTakenMessage };
         if (!(await confirm(question, messages.change))) return null;
       }
-      if (occupant && questions.includes('replaceOccupant')) {
-        const question = { title: messages.occupiedTitle, message: describe(occupant) };
+      if (targetDateDose && questions.includes('replaceOccupant')) {
+        const question = { title: messages.occupiedTitle, message: describe(targetDateDose) };
         if (!(await confirm(question, messages.replace))) return null;
       }
       const wasTaken = questions.includes('wasTaken') && (await askIfTaken([edit.date]));

@@ -3,12 +3,12 @@ import { useMemo, useState } from 'react';
 import { hasRequiredColumns, sampleColumn } from '../../transfer/csv/columns';
 import type { ColumnIndexes, CsvField, CsvTable, ImportAnswers } from '../../transfer/csv/types';
 import { Button } from '../../ui/Button';
+import { CappedList } from '../../ui/CappedList';
 import { useDialogs } from '../../ui/dialogs';
-import { useWording } from '../../ui/environment';
+import { useLocalization } from '../../ui/environment';
 import { LinkRow } from '../../ui/rows';
 import { Heading } from '../../ui/Text';
-import { CappedList } from '../shared/CappedList';
-import { Page } from '../shared/Page';
+import { Page } from '../forms/Page';
 
 const SELECTABLE_FIELDS = [
   'date',
@@ -30,7 +30,7 @@ type Props = {
 };
 
 export function ColumnsStep({ table, initialColumns, onAnswer }: Props) {
-  const { t } = useWording();
+  const { t } = useLocalization();
   const messages = t.csvImport;
   const { ask } = useDialogs();
   const [columns, setColumns] = useState(initialColumns);

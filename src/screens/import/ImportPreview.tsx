@@ -1,21 +1,21 @@
 import { useMemo, useState } from 'react';
 
-import { compareByDate } from '../../diary/day';
+import { compareByDate } from '../../diary/time/day';
 import { previewImport, saveImport } from '../../store/transfer/importCsv';
 import { DEFAULT_IMPORT_OPTIONS, type ImportOptions } from '../../transfer/csv/planImport';
 import type { ImportEntries } from '../../transfer/csv/types';
 import { Button } from '../../ui/Button';
+import { CappedList } from '../../ui/CappedList';
 import { Choice } from '../../ui/chips';
-import { useWording } from '../../ui/environment';
+import { useLocalization } from '../../ui/environment';
 import { ListBox, Section } from '../../ui/layout';
 import { ProgressBar } from '../../ui/ProgressBar';
 import { SwitchRow } from '../../ui/rows';
 import { Hint } from '../../ui/Text';
-import { CappedList } from '../shared/CappedList';
-import { Page } from '../shared/Page';
-import { useAction } from '../shared/useAction';
-import { useProgress } from '../shared/useProgress';
-import { useQuery } from '../shared/useQuery';
+import { Page } from '../forms/Page';
+import { useAction } from '../state/useAction';
+import { useProgress } from '../state/useProgress';
+import { useQuery } from '../state/useQuery';
 import { ImportSummary } from './ImportSummary';
 import { DuplicateRow, RecordRow, SkippedRowItem } from './previewRows';
 
@@ -27,7 +27,7 @@ type Props = {
 };
 
 export function ImportPreview({ header, entries, onChooseColumns, onImported }: Props) {
-  const messages = useWording().t.csvImport;
+  const messages = useLocalization().t.csvImport;
   const runAction = useAction();
   const { progress, trackProgress } = useProgress();
   const [request, setRequest] = useState({ entries, options: DEFAULT_IMPORT_OPTIONS });

@@ -6,12 +6,12 @@ import { readEntries, type ReadResult } from '../../transfer/csv/readEntries';
 import type { CsvTable, ImportAnswers } from '../../transfer/csv/types';
 import { Button } from '../../ui/Button';
 import { EmptyState } from '../../ui/EmptyState';
-import { useWording } from '../../ui/environment';
+import { useLocalization } from '../../ui/environment';
 import { Notice } from '../../ui/Notice';
-import { Page } from '../shared/Page';
-import { useAppStore, useProfile } from '../shared/store';
-import { useAction } from '../shared/useAction';
-import { useLeaveGuard } from '../shared/useLeaveGuard';
+import { Page } from '../forms/Page';
+import { useLeaveGuard } from '../forms/useLeaveGuard';
+import { useAppStore, useProfile } from '../state/store';
+import { useAction } from '../state/useAction';
 import { ColumnsStep } from './ColumnsStep';
 import { ImportPreview } from './ImportPreview';
 import { QuestionStep } from './QuestionStep';
@@ -19,7 +19,7 @@ import { QuestionStep } from './QuestionStep';
 type Step = { table: CsvTable; answers: ImportAnswers; result: ReadResult };
 
 export function ImportScreen() {
-  const { t } = useWording();
+  const { t } = useLocalization();
   const store = useAppStore();
   const profile = useProfile();
   const runAction = useAction();

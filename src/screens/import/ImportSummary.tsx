@@ -1,9 +1,9 @@
 import { memo } from 'react';
 
-import { earlier, later } from '../../diary/day';
-import { holdsDose } from '../../diary/dose';
+import { hasDose } from '../../diary/plan/dose';
+import { earlier, later } from '../../diary/time/day';
 import type { ImportEntries } from '../../transfer/csv/types';
-import { useWording } from '../../ui/environment';
+import { useLocalization } from '../../ui/environment';
 import { ListBox, Section } from '../../ui/layout';
 import { FactRow } from '../../ui/rows';
 
@@ -14,9 +14,9 @@ export const ImportSummary = memo(function ImportSummary({
   entries,
   unchangedCount,
 }: Props) {
-  const { t, f } = useWording();
+  const { t, f } = useLocalization();
   const messages = t.csvImport;
-  const doses = entries.doses.filter(holdsDose);
+  const doses = entries.doses.filter(hasDose);
   const dates = [...entries.doses, ...entries.readings].map(({ date }) => date);
   const medicines = [...new Set(doses.filter(({ amount }) => amount !== 0).map(f.medicine))];
   const mappedIndexes = Object.values(entries.columns);

@@ -3,13 +3,13 @@ import { useState } from 'react';
 import type { Catalogue } from '../../i18n/en';
 import type { ImportAnswers, ImportQuestion } from '../../transfer/csv/types';
 import { Button } from '../../ui/Button';
-import { useWording } from '../../ui/environment';
+import { CappedList } from '../../ui/CappedList';
+import { useLocalization } from '../../ui/environment';
 import { LinkRow } from '../../ui/rows';
 import { Heading, Hint } from '../../ui/Text';
 import { TextField } from '../../ui/TextField';
-import { CappedList } from '../shared/CappedList';
-import { readStrength } from '../shared/medicineFields';
-import { Page } from '../shared/Page';
+import { Page } from '../forms/Page';
+import { readStrength } from '../tablets/medicineFields';
 
 type Props = {
   question: Exclude<ImportQuestion, { kind: 'columns' }>;
@@ -41,7 +41,7 @@ function listOptions(question: Props['question'], t: Catalogue): Option[] {
 }
 
 export function QuestionStep({ question, onAnswer }: Props) {
-  const { t } = useWording();
+  const { t } = useLocalization();
   const [strengthText, setStrengthText] = useState('');
   const [strengthError, setStrengthError] = useState<string | null>(null);
   const asksStrength = question.kind === 'strength';
@@ -49,7 +49,7 @@ export function QuestionStep({ question, onAnswer }: Props) {
   function submitStrength() {
     const strength = readStrength(strengthText);
     if (typeof strength === 'number') onAnswer({ strength });
-    else setStrengthError(t.refusals.strengthInvalid);
+    else setStrengthError(t.validationErrors.strengthInvalid);
   }
 
   return (

@@ -1,13 +1,13 @@
 import type { Dose, Reading } from '../../diary/model';
 import type { Duplicate } from '../../transfer/csv/planImport';
 import type { SkippedRow } from '../../transfer/csv/types';
-import { useWording } from '../../ui/environment';
+import { useLocalization } from '../../ui/environment';
 import { DetailRow, FactRow } from '../../ui/rows';
-import { ChangeRow } from '../shared/ChangeRow';
-import { useProfile, useToday } from '../shared/store';
+import { ChangeRow } from '../plan/ChangeRow';
+import { useProfile, useToday } from '../state/store';
 
 function useDescribeRecord() {
-  const { f } = useWording();
+  const { f } = useLocalization();
   const profile = useProfile();
   const today = useToday();
   return (record: Dose | Reading) =>
@@ -15,13 +15,13 @@ function useDescribeRecord() {
 }
 
 export function RecordRow({ record }: { record: Dose | Reading }) {
-  const { f } = useWording();
+  const { f } = useLocalization();
   const describeRecord = useDescribeRecord();
   return <FactRow label={f.day(record.date, 'date')} value={describeRecord(record)} />;
 }
 
 export function DuplicateRow({ duplicate: { date, old, next } }: { duplicate: Duplicate }) {
-  const { f } = useWording();
+  const { f } = useLocalization();
   const describeRecord = useDescribeRecord();
   const describeAll = (records: Dose | Reading[]) =>
     [records].flat().map(describeRecord).join('; ');
@@ -29,7 +29,7 @@ export function DuplicateRow({ duplicate: { date, old, next } }: { duplicate: Du
 }
 
 export function SkippedRowItem({ row: { line, reason, value } }: { row: SkippedRow }) {
-  const { t } = useWording();
-  const causes = { ...t.refusals, ...t.rowProblems };
+  const { t } = useLocalization();
+  const causes = { ...t.validationErrors, ...t.rowProblems };
   return <DetailRow label={t.csvImport.line(line, value)} detail={causes[reason]} />;
 }

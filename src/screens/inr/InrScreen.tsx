@@ -4,7 +4,7 @@ import { useState } from 'react';
 import { FlatList, StyleSheet, View } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 
-import { readLatestReadings } from '../../store/readings';
+import { readLatestReadings } from '../../store/inr/readings';
 import { Button } from '../../ui/Button';
 import { EmptyState } from '../../ui/EmptyState';
 import { useEnvironment } from '../../ui/environment';
@@ -12,16 +12,16 @@ import { Column } from '../../ui/layout';
 import { Screen } from '../../ui/Screen';
 import { SPACE } from '../../ui/theme';
 import { useRoutes } from '../routes';
-import { CallClinicButton } from '../shared/CallButtons';
-import { useProfile } from '../shared/store';
-import { useQuery } from '../shared/useQuery';
+import { useProfile } from '../state/store';
+import { useQuery } from '../state/useQuery';
+import { CallClinicButton } from '../visit/CallButtons';
 import { ReadingRow } from './ReadingRow';
 
 const PAGE = 40;
 
 export function InrScreen() {
-  const { wording, largeText } = useEnvironment();
-  const { t, f } = wording;
+  const { localization, largeText } = useEnvironment();
+  const { t, f } = localization;
   const { navigate } = useRoutes();
   const target = t.inr.target(f.range(useProfile()));
   const [limit, setLimit] = useState(PAGE);

@@ -2,24 +2,24 @@ import { memo, useState } from 'react';
 import { View } from 'react-native';
 import Swipeable from 'react-native-gesture-handler/ReanimatedSwipeable';
 
+import { getRangePosition } from '../../diary/inr/reading';
 import type { Reading } from '../../diary/model';
-import { rangePosition } from '../../diary/reading';
 import { Button } from '../../ui/Button';
-import { useWording } from '../../ui/environment';
+import { useLocalization } from '../../ui/environment';
 import { SPACE } from '../../ui/theme';
 import { Touchable } from '../../ui/Touchable';
 import { useRoutes } from '../routes';
-import { ReadingCard } from '../shared/ReadingCard';
-import { useProfile } from '../shared/store';
-import { useDeleteReading } from '../shared/useDeleteReading';
+import { useProfile } from '../state/store';
+import { ReadingCard } from './ReadingCard';
+import { useDeleteReading } from './useDeleteReading';
 
 /** A swipe of any length only reveals Delete. The editor has the same button. */
 export const ReadingRow = memo(function ReadingRow({ reading }: { reading: Reading }) {
-  const { t, f } = useWording();
+  const { t, f } = useLocalization();
   const { navigate } = useRoutes();
   const remove = useDeleteReading();
   const [swiped, setSwiped] = useState(false);
-  const badge = t.inr.badge[rangePosition(reading, useProfile())];
+  const badge = t.inr.badge[getRangePosition(reading, useProfile())];
   const parts = [`${t.inr.name} ${f.inr(reading)}`, badge, f.measured(reading), reading.comment];
   return (
     <Swipeable

@@ -7,25 +7,25 @@ import Undo from 'lucide-react-native/icons/undo-2';
 
 import { eraseAllData, isBackupOverdue } from '../../store/maintenance';
 import { useDialogs } from '../../ui/dialogs';
-import { useWording } from '../../ui/environment';
+import { useLocalization } from '../../ui/environment';
 import { ListBox, Section } from '../../ui/layout';
 import { Notice } from '../../ui/Notice';
 import { LinkRow } from '../../ui/rows';
 import { Hint } from '../../ui/Text';
+import { useLastBackupText } from '../backup/useLastBackupText';
 import { useRoutes } from '../routes';
-import { useAppState } from '../shared/store';
-import { useAction } from '../shared/useAction';
-import { useLastBackupText } from '../shared/useLastBackupText';
-import { useQuery } from '../shared/useQuery';
+import { useAppState } from '../state/store';
+import { useAction } from '../state/useAction';
+import { useQuery } from '../state/useQuery';
 
 export function DataSection() {
-  const { t } = useWording();
+  const { t } = useLocalization();
   const { navigate } = useRoutes();
   const { confirm } = useDialogs();
   const runAction = useAction();
   const lastBackup = useLastBackupText();
   const { data: isOverdue } = useQuery(isBackupOverdue, undefined);
-  const undo = useAppState(({ housekeeping }) => housekeeping.undo);
+  const undo = useAppState(({ deviceState }) => deviceState.undo);
   const hasSafetyCopyFailed = useAppState((state) => state.hasSafetyCopyFailed);
 
   const confirmUndo = (title: string) =>

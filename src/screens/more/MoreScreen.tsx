@@ -10,24 +10,24 @@ import Pill from 'lucide-react-native/icons/pill';
 import Printer from 'lucide-react-native/icons/printer';
 import Target from 'lucide-react-native/icons/target';
 
-import { WHOLE } from '../../diary/amount';
-import { limitsFor } from '../../diary/limits';
-import { LANGUAGE_NAMES } from '../../i18n/wording';
-import { useWording } from '../../ui/environment';
+import { AMOUNT_SCALE } from '../../diary/amounts/amount';
+import { getLimits } from '../../diary/amounts/limits';
+import { LANGUAGE_NAMES } from '../../i18n/localization';
+import { useLocalization } from '../../ui/environment';
 import { ListBox, Section } from '../../ui/layout';
 import { LinkRow } from '../../ui/rows';
 import { Screen } from '../../ui/Screen';
 import { Hint } from '../../ui/Text';
 import { useRoutes } from '../routes';
-import { useProfile } from '../shared/store';
+import { useProfile } from '../state/store';
 import { DataSection } from './DataSection';
 
 export function MoreScreen() {
-  const { t, f, language } = useWording();
+  const { t, f, language } = useLocalization();
   const { navigate } = useRoutes();
   const profile = useProfile();
   const highest = f.measure({
-    value: limitsFor(profile, profile).highest / WHOLE,
+    value: getLimits(profile, profile).highest / AMOUNT_SCALE,
     unit: profile.unit,
   });
   return (

@@ -1,27 +1,27 @@
-import { daysBetween, type Span } from '../../diary/day';
-import { MAX_PAUSE_DAYS } from '../../diary/pause';
-import { previewPause, savePause } from '../../store/pause';
+import { MAX_PAUSE_DAYS } from '../../diary/plan/pause';
+import { daysBetween, type Span } from '../../diary/time/day';
+import { previewPause, savePause } from '../../store/plan/pause';
 import { Button } from '../../ui/Button';
+import { CappedList } from '../../ui/CappedList';
 import { Suggestions } from '../../ui/chips';
-import { useWording } from '../../ui/environment';
+import { useLocalization } from '../../ui/environment';
 import { ErrorText } from '../../ui/Field';
 import { Column, ListBox, Section } from '../../ui/layout';
 import { FactRow } from '../../ui/rows';
 import { Hint } from '../../ui/Text';
 import { TextField } from '../../ui/TextField';
-import { CappedList } from '../shared/CappedList';
-import { ChangeRow } from '../shared/ChangeRow';
-import { Page } from '../shared/Page';
-import { SpanFields } from '../shared/SpanFields';
-import { useProfile, useToday } from '../shared/store';
-import { useAction } from '../shared/useAction';
-import { useDraft } from '../shared/useDraft';
-import { useLeaveGuard } from '../shared/useLeaveGuard';
-import { useQuery } from '../shared/useQuery';
+import { Page } from '../forms/Page';
+import { SpanFields } from '../forms/SpanFields';
+import { useDraft } from '../forms/useDraft';
+import { useLeaveGuard } from '../forms/useLeaveGuard';
+import { ChangeRow } from '../plan/ChangeRow';
+import { useProfile, useToday } from '../state/store';
+import { useAction } from '../state/useAction';
+import { useQuery } from '../state/useQuery';
 import { UpcomingPauses } from './UpcomingPauses';
 
 function PausePreview({ span }: { span: Span }) {
-  const { t, f } = useWording();
+  const { t, f } = useLocalization();
   const profile = useProfile();
   const today = useToday();
   const { data: preview, failure } = useQuery(previewPause, span);
@@ -61,7 +61,7 @@ function PausePreview({ span }: { span: Span }) {
 }
 
 export function PauseScreen() {
-  const { t } = useWording();
+  const { t } = useLocalization();
   const messages = t.pause;
   const runAction = useAction();
   const { draft, edit, unsaved } = useDraft<{ span: Span | null; reason: string }>({
@@ -93,7 +93,7 @@ export function PauseScreen() {
         <TextField label={messages.reason} value={reason} onChange={setReason} />
         <Suggestions phrases={messages.suggestions} text={reason} onChange={setReason} />
       </Column>
-      {isTooLong && <ErrorText>{t.refusals.pauseTooLong}</ErrorText>}
+      {isTooLong && <ErrorText>{t.validationErrors.pauseTooLong}</ErrorText>}
       {span && !isTooLong && <PausePreview span={span} />}
     </Page>
   );

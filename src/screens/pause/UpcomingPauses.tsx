@@ -1,16 +1,16 @@
-import { byDate, daysIn, type Span } from '../../diary/day';
-import { previewResume, readUpcomingPauses, saveResume } from '../../store/pause';
+import { indexByDate, listDays, type Span } from '../../diary/time/day';
+import { previewResume, readUpcomingPauses, saveResume } from '../../store/plan/pause';
+import { CappedList } from '../../ui/CappedList';
 import { useDialogs } from '../../ui/dialogs';
-import { useWording } from '../../ui/environment';
+import { useLocalization } from '../../ui/environment';
 import { Field } from '../../ui/Field';
 import { LinkRow } from '../../ui/rows';
-import { CappedList } from '../shared/CappedList';
-import { useProfile, useToday } from '../shared/store';
-import { useAction } from '../shared/useAction';
-import { useQuery } from '../shared/useQuery';
+import { useProfile, useToday } from '../state/store';
+import { useAction } from '../state/useAction';
+import { useQuery } from '../state/useQuery';
 
 export function UpcomingPauses() {
-  const { t, f } = useWording();
+  const { t, f } = useLocalization();
   const messages = t.pause;
   const profile = useProfile();
   const today = useToday();
@@ -21,8 +21,8 @@ export function UpcomingPauses() {
 
   const confirmRemoval = (span: Span) =>
     runAction(async (store) => {
-      const dosesByDate = byDate((await previewResume(store, span)).doses);
-      const lines = daysIn(span).map((day) =>
+      const dosesByDate = indexByDate((await previewResume(store, span)).doses);
+      const lines = listDays(span).map((day) =>
         t.common.labelled(f.day(day, 'short'), f.doseAmount(dosesByDate.get(day), profile, today)),
       );
       const message = [messages.removeMessage, '', ...lines].join('\n');

@@ -1,20 +1,20 @@
 import ClipboardList from 'lucide-react-native/icons/clipboard-list';
 
 import type { Schedule } from '../../diary/model';
-import { currentPlan, listLaterPlans } from '../../diary/schedule';
+import { currentPlan, listLaterPlans } from '../../diary/plan/schedule';
 import { Button } from '../../ui/Button';
 import { EmptyState } from '../../ui/EmptyState';
-import { useWording } from '../../ui/environment';
+import { useLocalization } from '../../ui/environment';
 import { Section } from '../../ui/layout';
+import { Page } from '../forms/Page';
 import type { RouteProps } from '../routes';
-import { Page } from '../shared/Page';
-import { PlanExceptions } from '../shared/PlanExceptions';
-import { PlanRows } from '../shared/PlanRows';
-import { useAppState, useToday } from '../shared/store';
+import { useAppState, useToday } from '../state/store';
+import { PlanExceptions } from './PlanExceptions';
+import { PlanRows } from './PlanRows';
 import { useStopPlan } from './useStopPlan';
 
 function StoppablePlan({ plan }: { plan: Schedule }) {
-  const { t } = useWording();
+  const { t } = useLocalization();
   const stopPlan = useStopPlan();
   return (
     <>
@@ -25,7 +25,7 @@ function StoppablePlan({ plan }: { plan: Schedule }) {
 }
 
 export function PlanScreen({ navigation }: RouteProps<'Plan'>) {
-  const { t } = useWording();
+  const { t } = useLocalization();
   const today = useToday();
   const { schedules, lastEnded } = useAppState((state) => state.overview);
   const plan = currentPlan(schedules, today);

@@ -1,14 +1,14 @@
-import { later } from '../../diary/day';
 import type { Dose, Schedule } from '../../diary/model';
-import { previewStop, stopPlan } from '../../store/schedules';
+import { later } from '../../diary/time/day';
+import { previewStop, stopPlan } from '../../store/plan/schedules';
 import { useDialogs } from '../../ui/dialogs';
-import { useWording } from '../../ui/environment';
+import { useLocalization } from '../../ui/environment';
 import { usePicker } from '../../ui/usePicker';
-import { useProfile, useToday } from '../shared/store';
-import { useAction } from '../shared/useAction';
+import { useProfile, useToday } from '../state/store';
+import { useAction } from '../state/useAction';
 
 export function useStopPlan() {
-  const { t, f } = useWording();
+  const { t, f } = useLocalization();
   const messages = t.plan;
   const profile = useProfile();
   const today = useToday();

@@ -1,22 +1,22 @@
-import { diaryYears, later } from '../../diary/day';
+import { getSupportedSpan, later } from '../../diary/time/day';
 import {
   ALL_TIME_DAYS,
   createReportPeriod,
   getReportSpan,
   type ReportPeriod,
-} from '../../diary/reportData';
+} from '../../diary/trends/reportData';
 import { Choice } from '../../ui/chips';
-import { useWording } from '../../ui/environment';
-import { SpanFields } from '../shared/SpanFields';
-import { useToday } from '../shared/store';
+import { useLocalization } from '../../ui/environment';
+import { SpanFields } from '../forms/SpanFields';
+import { useToday } from '../state/store';
 
 type Props = { period: ReportPeriod; onChange: (period: ReportPeriod) => void };
 
 export function ReportPeriodFields({ period, onChange }: Props) {
-  const { t } = useWording();
+  const { t } = useLocalization();
   const today = useToday();
   const { from, to } = getReportSpan(period, today);
-  const span = { from: later(from, diaryYears(today).from), to };
+  const span = { from: later(from, getSupportedSpan(today).from), to };
   const options = [
     ...[1, 3, 6].map((monthCount) => ({
       value: 30 * monthCount,

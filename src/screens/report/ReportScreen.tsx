@@ -1,24 +1,24 @@
 import { useState } from 'react';
 
 import { REPORT_SECTIONS, type ReportSection } from '../../diary/model';
-import type { ReportOptions } from '../../diary/reportData';
 import { textOrNull } from '../../diary/text';
+import type { ReportOptions } from '../../diary/trends/reportData';
 import { renderReport } from '../../report/renderReport';
 import { readReportData, readReportOptions, saveReportOptions } from '../../store/report';
 import { Button } from '../../ui/Button';
-import { useWording } from '../../ui/environment';
+import { useLocalization } from '../../ui/environment';
 import { Field } from '../../ui/Field';
 import { ListBox } from '../../ui/layout';
 import { CheckRow } from '../../ui/rows';
 import { TextField } from '../../ui/TextField';
-import { Page } from '../shared/Page';
-import { usePdfGenerator } from '../shared/usePdfGenerator';
-import { useQuery } from '../shared/useQuery';
+import { usePdfGenerator } from '../documents/usePdfGenerator';
+import { Page } from '../forms/Page';
+import { useQuery } from '../state/useQuery';
 import { ReportPeriodFields } from './ReportPeriodFields';
 
 function ReportForm({ initialOptions }: { initialOptions: ReportOptions }) {
-  const wording = useWording();
-  const messages = wording.t.reportBuilder;
+  const localization = useLocalization();
+  const messages = localization.t.reportBuilder;
   const { isGenerating, generatePdf } = usePdfGenerator();
   const [options, setOptions] = useState(initialOptions);
   const { sections } = options;
@@ -40,7 +40,7 @@ function ReportForm({ initialOptions }: { initialOptions: ReportOptions }) {
       const trimmedOptions = { ...options, headerName: textOrNull(options.headerName) };
       const data = await readReportData(store, trimmedOptions);
       await saveReportOptions(store, trimmedOptions);
-      return renderReport(data, wording);
+      return renderReport(data, localization);
     });
 
   const footer = (
@@ -79,7 +79,7 @@ function ReportForm({ initialOptions }: { initialOptions: ReportOptions }) {
 }
 
 export function ReportScreen() {
-  const { t } = useWording();
+  const { t } = useLocalization();
   const { data, failure } = useQuery(readReportOptions, undefined);
   return data ? (
     <ReportForm initialOptions={data} />

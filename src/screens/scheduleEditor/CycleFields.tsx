@@ -1,9 +1,8 @@
 import { View } from 'react-native';
 
-import { medicineOf } from '../../diary/amount';
-import { limitsFor } from '../../diary/limits';
-import { LONGEST_CYCLE, WEEK } from '../../diary/schedule';
-import { sheetRows, withLength } from '../../diary/sheet';
+import { getMedicine } from '../../diary/amounts/amount';
+import { getLimits } from '../../diary/amounts/limits';
+import { MAX_CYCLE_LENGTH, WEEK } from '../../diary/plan/schedule';
 import { AmountStepper } from '../../ui/AmountStepper';
 import { useEnvironment } from '../../ui/environment';
 import { Field } from '../../ui/Field';
@@ -11,14 +10,15 @@ import { ListBox, Row } from '../../ui/layout';
 import { Stepper } from '../../ui/Stepper';
 import { Text } from '../../ui/Text';
 import { SPACE } from '../../ui/theme';
-import { useProfile } from '../shared/store';
+import { useProfile } from '../state/store';
+import { sheetRows, withLength } from './formState';
 import type { SheetProps } from './PeriodFields';
 
 export function CycleFields({ sheet, onChange }: SheetProps) {
-  const { wording, textScale, width } = useEnvironment();
-  const { t, f } = wording;
+  const { localization, textScale, width } = useEnvironment();
+  const { t, f } = localization;
   const messages = t.scheduleEditor;
-  const limits = limitsFor(sheet, useProfile());
+  const limits = getLimits(sheet, useProfile());
   const { length, cells } = sheet;
   const byWeekday = length === WEEK;
   const roomy = width >= 375 || textScale > 1;
@@ -29,7 +29,7 @@ export function CycleFields({ sheet, onChange }: SheetProps) {
         <Stepper
           label={messages.cycleLength}
           next={(step) =>
-            length + step >= 1 && length + step <= LONGEST_CYCLE ? length + step : null
+            length + step >= 1 && length + step <= MAX_CYCLE_LENGTH ? length + step : null
           }
           spoken={messages.days}
           onChange={(next) => onChange(withLength(sheet, next))}
@@ -54,7 +54,7 @@ export function CycleFields({ sheet, onChange }: SheetProps) {
                   <AmountStepper
                     compact
                     label={label}
-                    medicine={medicineOf(sheet)}
+                    medicine={getMedicine(sheet)}
                     limits={limits}
                     amount={cells[cell] ?? null}
                     onChange={(amount) =>

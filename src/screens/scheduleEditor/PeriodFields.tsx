@@ -1,11 +1,14 @@
-import { diaryYears } from '../../diary/day';
-import { moveStartDate, type Sheet } from '../../diary/sheet';
-import { useWording } from '../../ui/environment';
+import { getSupportedSpan } from '../../diary/time/day';
+import { useLocalization } from '../../ui/environment';
 import { SideBySide } from '../../ui/layout';
 import { DayField } from '../../ui/pickerFields';
-import { useToday } from '../shared/store';
+import { useToday } from '../state/store';
+import { moveStartDate, type ScheduleFormState } from './formState';
 
-export type SheetProps = { sheet: Sheet; onChange: (fields: Partial<Sheet>) => void };
+export type SheetProps = {
+  sheet: ScheduleFormState;
+  onChange: (fields: Partial<ScheduleFormState>) => void;
+};
 
 export function PeriodFields({
   sheet,
@@ -13,9 +16,9 @@ export function PeriodFields({
   continuesPlan,
 }: SheetProps & { continuesPlan: boolean }) {
   const { startDate, endDate } = sheet;
-  const { t } = useWording();
+  const { t } = useLocalization();
   const messages = t.scheduleEditor;
-  const years = diaryYears(useToday());
+  const years = getSupportedSpan(useToday());
   return (
     <SideBySide least={240}>
       <DayField
@@ -30,7 +33,7 @@ export function PeriodFields({
         opensAt={startDate}
         within={years}
         emptyText={messages.noEnd}
-        error={endDate && endDate < startDate ? t.refusals.endBeforeStart : null}
+        error={endDate && endDate < startDate ? t.validationErrors.endBeforeStart : null}
         onChange={(endDate) => onChange({ endDate })}
         onClear={() => onChange({ endDate: null })}
       />

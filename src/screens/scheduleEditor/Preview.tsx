@@ -1,19 +1,19 @@
-import { addDays, daysIn, earlier } from '../../diary/day';
-import type { ScheduleDraft } from '../../diary/newSchedule';
-import { useWording } from '../../ui/environment';
+import type { ScheduleDraft } from '../../diary/plan/scheduleDraft';
+import { addDays, earlier, listDays } from '../../diary/time/day';
+import { useLocalization } from '../../ui/environment';
 import { ListBox, Section } from '../../ui/layout';
-import { AmountRow } from '../shared/AmountRow';
+import { AmountRow } from '../plan/AmountRow';
 
 const PREVIEW_DAYS = 14;
 
 export function Preview({ draft }: { draft: ScheduleDraft }) {
-  const { t, f } = useWording();
+  const { t, f } = useLocalization();
   const { startDate, endDate, cycle } = draft;
   const last = addDays(startDate, PREVIEW_DAYS - 1);
   return (
     <Section title={t.scheduleEditor.preview}>
       <ListBox>
-        {daysIn({ from: startDate, to: earlier(endDate ?? last, last) }).map((day, index) => (
+        {listDays({ from: startDate, to: earlier(endDate ?? last, last) }).map((day, index) => (
           <AmountRow
             key={day}
             label={f.day(day, 'short')}

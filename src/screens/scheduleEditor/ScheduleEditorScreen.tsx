@@ -1,26 +1,26 @@
 import { useState } from 'react';
 
-import type { Day } from '../../diary/day';
-import type { ScheduleAnswers, ScheduleOutcome } from '../../diary/newSchedule';
-import { refuseUnless } from '../../diary/refusal';
-import { draftOf, newSheet } from '../../diary/sheet';
-import { previewSchedule, saveSchedule } from '../../store/schedules';
+import type { ScheduleAnswers, ScheduleOutcome } from '../../diary/plan/scheduleDraft';
+import type { Day } from '../../diary/time/day';
+import { assertValid } from '../../diary/validation';
+import { previewSchedule, saveSchedule } from '../../store/plan/schedules';
 import type { AppStore } from '../../store/state';
 import { Button } from '../../ui/Button';
 import { useDialogs } from '../../ui/dialogs';
-import { useWording } from '../../ui/environment';
+import { useLocalization } from '../../ui/environment';
 import { ListBox } from '../../ui/layout';
 import { SwitchRow } from '../../ui/rows';
+import { Page } from '../forms/Page';
+import { useDraft } from '../forms/useDraft';
+import { useLeaveGuard } from '../forms/useLeaveGuard';
+import { useAskIfTaken } from '../intake/useAskIfTaken';
+import { PlanExceptions } from '../plan/PlanExceptions';
 import type { RouteProps } from '../routes';
-import { Page } from '../shared/Page';
-import { PlanExceptions } from '../shared/PlanExceptions';
-import { useAppState, useProfile, useToday } from '../shared/store';
-import { useAction } from '../shared/useAction';
-import { useAskIfTaken } from '../shared/useAskIfTaken';
-import { useDraft } from '../shared/useDraft';
-import { useLeaveGuard } from '../shared/useLeaveGuard';
+import { useAppState, useProfile, useToday } from '../state/store';
+import { useAction } from '../state/useAction';
 import { useFinishVisit } from '../visit/useFinishVisit';
 import { CycleFields } from './CycleFields';
+import { draftOf, newSheet } from './formState';
 import { PeriodFields } from './PeriodFields';
 import { Preview } from './Preview';
 import { ScheduleReview } from './ScheduleReview';
@@ -28,7 +28,7 @@ import { WeeklyTotalLine } from './WeeklyTotalLine';
 
 export function ScheduleEditorScreen({ route }: RouteProps<'ScheduleEditor'>) {
   const { basedOn, visit } = route.params ?? {};
-  const { t, f } = useWording();
+  const { t, f } = useLocalization();
   const { confirm } = useDialogs();
   const runAction = useAction();
   const askIfTaken = useAskIfTaken();
@@ -49,7 +49,7 @@ export function ScheduleEditorScreen({ route }: RouteProps<'ScheduleEditor'>) {
 
   async function applyDraft(store: AppStore, existing: ScheduleAnswers['existing']) {
     const { applied, pastDays } = await previewSchedule(store, draft, existing);
-    refuseUnless(applied, 'planNotApplied');
+    assertValid(applied, 'planNotApplied');
     const pastTaken = await askIfTaken(pastDays);
     if (pastTaken === null) return null;
     await saveSchedule(store, draft, { existing, pastTaken });

@@ -1,15 +1,19 @@
-import { runsOf } from '../../diary/day';
-import type { ScheduleAnswers, ScheduleDraft, ScheduleOutcome } from '../../diary/newSchedule';
-import { showQuantity } from '../../diary/shownAmount';
+import { showQuantity } from '../../diary/amounts/shownAmount';
+import type {
+  ScheduleAnswers,
+  ScheduleDraft,
+  ScheduleOutcome,
+} from '../../diary/plan/scheduleDraft';
+import { groupConsecutiveDays } from '../../diary/time/day';
 import { Button, ButtonRow } from '../../ui/Button';
-import { useWording } from '../../ui/environment';
+import { CappedList } from '../../ui/CappedList';
+import { useLocalization } from '../../ui/environment';
 import { Section } from '../../ui/layout';
 import { Notice } from '../../ui/Notice';
 import { Text } from '../../ui/Text';
-import { CappedList } from '../shared/CappedList';
-import { ChangeRow } from '../shared/ChangeRow';
-import { Page } from '../shared/Page';
-import { useProfile, useToday } from '../shared/store';
+import { Page } from '../forms/Page';
+import { ChangeRow } from '../plan/ChangeRow';
+import { useProfile, useToday } from '../state/store';
 
 type Props = {
   draft: ScheduleDraft;
@@ -19,12 +23,12 @@ type Props = {
 };
 
 export function ScheduleReview({ draft: { startDate, endDate }, outcome, onAnswer }: Props) {
-  const { t, f } = useWording();
+  const { t, f } = useLocalization();
   const messages = t.scheduleReview;
   const profile = useProfile();
   const today = useToday();
   const { differences, keptSkips, endedPlans, follows } = outcome;
-  const skips = runsOf(keptSkips.map(({ date }) => date)).map(f.span);
+  const skips = groupConsecutiveDays(keptSkips.map(({ date }) => date)).map(f.span);
   const lastDay = endDate && f.day(endDate, 'date');
   const footer = (
     <ButtonRow>

@@ -1,14 +1,14 @@
 import { type Language, LANGUAGES } from '../../diary/model';
-import { LANGUAGE_NAMES } from '../../i18n/wording';
+import { LANGUAGE_NAMES } from '../../i18n/localization';
 import { changeSettings } from '../../store/profile';
 import { Choice } from '../../ui/chips';
-import { useWording } from '../../ui/environment';
-import { Page } from '../shared/Page';
-import { useProfile } from '../shared/store';
-import { useAction } from '../shared/useAction';
+import { useLocalization } from '../../ui/environment';
+import { Page } from '../forms/Page';
+import { useProfile } from '../state/store';
+import { useAction } from '../state/useAction';
 
 export function LanguageScreen() {
-  const messages = useWording().t.language;
+  const messages = useLocalization().t.language;
   const runAction = useAction();
   const options = [
     { value: null, label: messages.system },

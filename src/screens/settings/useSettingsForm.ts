@@ -2,17 +2,17 @@ import { useState } from 'react';
 
 import type { Settings } from '../../diary/model';
 import { changeSettings } from '../../store/profile';
-import { useWording } from '../../ui/environment';
-import { useAction } from '../shared/useAction';
-import { useDraft } from '../shared/useDraft';
-import { useLeaveGuard } from '../shared/useLeaveGuard';
+import { useLocalization } from '../../ui/environment';
+import { useDraft } from '../forms/useDraft';
+import { useLeaveGuard } from '../forms/useLeaveGuard';
+import { useAction } from '../state/useAction';
 
 /** A form that saves some settings and closes. `read` may refuse what was typed. */
 export function useSettingsForm<Draft extends object>(
   opening: Draft,
   read: (draft: Draft) => Partial<Settings>,
 ) {
-  const { t } = useWording();
+  const { t } = useLocalization();
   const run = useAction();
   const [checked, setChecked] = useState(false);
   const { draft, edit, unsaved } = useDraft(opening);

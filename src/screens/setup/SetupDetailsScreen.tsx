@@ -1,26 +1,26 @@
 import { useState } from 'react';
 
-import { proposedUnit } from '../../diary/drugs';
 import { DEFAULT_SETTINGS, parseTargetRange } from '../../diary/profile';
-import { accepted } from '../../diary/refusal';
+import { proposedUnit } from '../../diary/tablets/drugs';
+import { unwrapParsed } from '../../diary/validation';
 import { completeSetup } from '../../store/profile';
 import { requestReminderPermission } from '../../store/reminders/actions';
 import { Button } from '../../ui/Button';
-import { useWording } from '../../ui/environment';
+import { useLocalization } from '../../ui/environment';
 import { ListBox, Section } from '../../ui/layout';
 import { TimeField } from '../../ui/pickerFields';
 import { SwitchRow } from '../../ui/rows';
+import { Page } from '../forms/Page';
+import { useDraft } from '../forms/useDraft';
+import { useLeaveGuard } from '../forms/useLeaveGuard';
+import { RangeFields } from '../inr/RangeFields';
 import type { RouteProps } from '../routes';
-import { readStrength, StrengthField, UnitChoice } from '../shared/medicineFields';
-import { Page } from '../shared/Page';
-import { RangeFields } from '../shared/RangeFields';
-import { useAction } from '../shared/useAction';
-import { useDraft } from '../shared/useDraft';
-import { useLeaveGuard } from '../shared/useLeaveGuard';
+import { useAction } from '../state/useAction';
+import { readStrength, StrengthField, UnitChoice } from '../tablets/medicineFields';
 
 export function SetupDetailsScreen({ route }: RouteProps<'SetupDetails'>) {
   const { drug } = route.params;
-  const { t, f } = useWording();
+  const { t, f } = useLocalization();
   const run = useAction();
   const [checked, setChecked] = useState(false);
   const { draft, edit, unsaved } = useDraft({
@@ -37,8 +37,8 @@ export function SetupDetailsScreen({ route }: RouteProps<'SetupDetails'>) {
   const finish = () =>
     run(async (store) => {
       setChecked(true);
-      const strength = accepted(readStrength(draft.strength));
-      const range = accepted(parseTargetRange(draft));
+      const strength = unwrapParsed(readStrength(draft.strength));
+      const range = unwrapParsed(parseTargetRange(draft));
       await completeSetup(store, { drug, unit, strength, ...range, reminderEnabled, reminderTime });
       await requestReminderPermission(store);
     });

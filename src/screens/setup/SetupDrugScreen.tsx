@@ -1,5 +1,5 @@
 import type { RouteProps } from '../routes';
-import { DrugPicker } from '../shared/DrugPicker';
+import { DrugPicker } from '../tablets/DrugPicker';
 
 export const SetupDrugScreen = ({ navigation }: RouteProps<'SetupDrug'>) => (
   <DrugPicker onPick={(drug) => navigation.navigate('SetupDetails', { drug })} />

@@ -2,7 +2,7 @@ import Lock from 'lucide-react-native/icons/lock';
 import Stethoscope from 'lucide-react-native/icons/stethoscope';
 
 import { Button } from '../../ui/Button';
-import { useWording } from '../../ui/environment';
+import { useLocalization } from '../../ui/environment';
 import { Column } from '../../ui/layout';
 import { Notice } from '../../ui/Notice';
 import { Screen } from '../../ui/Screen';
@@ -11,7 +11,7 @@ import { Text } from '../../ui/Text';
 import type { RouteProps } from '../routes';
 
 export function WelcomeScreen({ navigation }: RouteProps<'Welcome'>) {
-  const { t } = useWording();
+  const { t } = useLocalization();
   const footer = (
     <>
       <Button kind="main" label={t.setup.start} onPress={() => navigation.navigate('SetupDrug')} />

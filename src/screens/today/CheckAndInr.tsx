@@ -1,7 +1,7 @@
 import Droplet from 'lucide-react-native/icons/droplet';
 import Plus from 'lucide-react-native/icons/plus';
 
-import { rangePosition } from '../../diary/reading';
+import { getRangePosition } from '../../diary/inr/reading';
 import { IconButton } from '../../ui/Button';
 import { useEnvironment } from '../../ui/environment';
 import { Icon } from '../../ui/Icon';
@@ -10,12 +10,12 @@ import { RangeBadge } from '../../ui/RangeBadge';
 import { Hint, Text } from '../../ui/Text';
 import { SPACE } from '../../ui/theme';
 import { useRoutes } from '../routes';
-import { NextCheckRow } from '../shared/NextCheckRow';
-import { useAppState, useProfile } from '../shared/store';
+import { useAppState, useProfile } from '../state/store';
+import { NextCheckRow } from '../visit/NextCheckRow';
 
 export function CheckAndInr() {
-  const { wording, largeText } = useEnvironment();
-  const { t, f } = wording;
+  const { localization, largeText } = useEnvironment();
+  const { t, f } = localization;
   const { navigate } = useRoutes();
   const profile = useProfile();
   const reading = useAppState(({ overview }) => overview.lastReading);
@@ -30,7 +30,7 @@ export function CheckAndInr() {
           </Text>
           <Row wraps style={{ rowGap: SPACE.xs }}>
             <Hint>{reading ? f.day(reading.date, 'date') : t.today.noneYet}</Hint>
-            {reading && <RangeBadge position={rangePosition(reading, profile)} />}
+            {reading && <RangeBadge position={getRangePosition(reading, profile)} />}
           </Row>
         </Column>
         <IconButton

@@ -1,19 +1,19 @@
 import Clock from 'lucide-react-native/icons/clock';
 
-import { takenRecently } from '../../diary/confirming';
-import { daysBetween } from '../../diary/day';
-import { dayOfInstant, timeOfInstant } from '../../diary/time';
-import { themed, useWording } from '../../ui/environment';
+import { takenRecently } from '../../diary/intake/confirming';
+import { daysBetween } from '../../diary/time/day';
+import { dayOfInstant, timeOfInstant } from '../../diary/time/instant';
+import { themed, useLocalization } from '../../ui/environment';
 import { Icon } from '../../ui/Icon';
 import { Row } from '../../ui/layout';
 import { Text } from '../../ui/Text';
 import { RADIUS, SPACE } from '../../ui/theme';
-import { useAppState, useToday } from '../shared/store';
+import { useAppState, useToday } from '../state/store';
 
 /** Answers "did I take it?", and stands out while another dose would be a double one. */
 export function LastDose() {
   const styles = useStyles();
-  const { t, f } = useWording();
+  const { t, f } = useLocalization();
   const today = useToday();
   const dose = useAppState(({ overview }) => overview.lastTaken);
   const recent = useAppState(({ overview, now }) => takenRecently(overview.lastTaken, now.epochMs));

@@ -1,17 +1,17 @@
-import { addDays } from '../../diary/day';
-import { useWording } from '../../ui/environment';
+import { addDays } from '../../diary/time/day';
+import { useLocalization } from '../../ui/environment';
 import { ListBox } from '../../ui/layout';
 import { LinkRow } from '../../ui/rows';
+import { useConfirming } from '../intake/useConfirming';
 import { useRoutes } from '../routes';
-import { useAppState, useToday } from '../shared/store';
-import { useConfirming } from '../shared/useConfirming';
+import { useAppState, useToday } from '../state/store';
 
 /** Older unconfirmed days stop being mentioned here, and stay under More. */
 const MENTIONED_FOR_DAYS = 60;
 
 /** Shows no amount, so that it cannot be read as a dose to take. */
 export function PastDays() {
-  const { t } = useWording();
+  const { t } = useLocalization();
   const { navigate } = useRoutes();
   const { tap } = useConfirming();
   const today = useToday();

@@ -1,12 +1,12 @@
-import { planRunsOut } from '../../diary/schedule';
+import { planRunsOut } from '../../diary/plan/schedule';
 import { Button } from '../../ui/Button';
-import { useWording } from '../../ui/environment';
+import { useLocalization } from '../../ui/environment';
 import { Notice } from '../../ui/Notice';
 import { useRoutes } from '../routes';
-import { useAppState, useToday } from '../shared/store';
+import { useAppState, useToday } from '../state/store';
 
 export function PlanEndNotice() {
-  const { t, f } = useWording();
+  const { t, f } = useLocalization();
   const { navigate } = useRoutes();
   const today = useToday();
   const lastDay = useAppState(({ overview }) =>

@@ -1,17 +1,17 @@
 import { dismissPlanPrompt } from '../../store/maintenance';
 import { Button, ButtonRow } from '../../ui/Button';
-import { useWording } from '../../ui/environment';
+import { useLocalization } from '../../ui/environment';
 import { Notice } from '../../ui/Notice';
 import { useRoutes } from '../routes';
-import { useAppState } from '../shared/store';
-import { useAction } from '../shared/useAction';
+import { useAppState } from '../state/store';
+import { useAction } from '../state/useAction';
 
 /** Stays until the patient confirms the restored plan, or replaces or stops it. */
 export function RestoredPlanPrompt() {
-  const { t } = useWording();
+  const { t } = useLocalization();
   const { navigate } = useRoutes();
   const runAction = useAction();
-  const isVisible = useAppState(({ housekeeping }) => housekeeping.askIfPlanCurrent);
+  const isVisible = useAppState(({ deviceState }) => deviceState.askIfPlanCurrent);
   if (!isVisible) return null;
   return (
     <Notice attention message={t.restore.planPrompt}>

@@ -1,9 +1,9 @@
-import { useEnvironment, useWording } from '../../ui/environment';
+import { useEnvironment, useLocalization } from '../../ui/environment';
 import { Column } from '../../ui/layout';
 import { Screen } from '../../ui/Screen';
-import { ReminderBanner } from '../shared/ReminderBanner';
-import { useAppState, useToday } from '../shared/store';
-import { ReadFailure } from '../shared/useQuery';
+import { ReminderBanner } from '../reminders/ReminderBanner';
+import { useAppState, useToday } from '../state/store';
+import { ReadFailure } from '../state/useQuery';
 import { CheckAndInr } from './CheckAndInr';
 import { LastDose } from './LastDose';
 import { PastDays } from './PastDays';
@@ -13,7 +13,7 @@ import { TodaysDose } from './TodaysDose';
 import { WeekStrip } from './WeekStrip';
 
 export function TodayScreen() {
-  const { t, f } = useWording();
+  const { t, f } = useLocalization();
   const { largeText } = useEnvironment();
   const today = useToday();
   const stale = useAppState((state) => state.stale);

@@ -1,12 +1,12 @@
 import Circle from 'lucide-react-native/icons/circle';
 import { View } from 'react-native';
 
-import { doseState } from '../../diary/dose';
+import { showDose, type ShownAmount } from '../../diary/amounts/shownAmount';
 import type { Dose } from '../../diary/model';
-import { showDose, type ShownAmount } from '../../diary/shownAmount';
-import { getDrawnTabletCount } from '../../diary/tabletPicture';
+import { getDoseState } from '../../diary/plan/dose';
+import { getDrawnTabletCount } from '../../graphics/tabletShapes';
 import { Button } from '../../ui/Button';
-import { themed, useEnvironment, useWording } from '../../ui/environment';
+import { themed, useEnvironment, useLocalization } from '../../ui/environment';
 import { Icon } from '../../ui/Icon';
 import { Box, Row } from '../../ui/layout';
 import { StateMark } from '../../ui/StateMark';
@@ -14,12 +14,12 @@ import { Tablets } from '../../ui/Tablets';
 import { Hint, Text } from '../../ui/Text';
 import { RADIUS, SPACE } from '../../ui/theme';
 import { SymbolicTouchable } from '../../ui/Touchable';
+import { useConfirming } from '../intake/useConfirming';
 import { useRoutes } from '../routes';
-import { useAppState, useProfile, useToday } from '../shared/store';
-import { useConfirming } from '../shared/useConfirming';
+import { useAppState, useProfile, useToday } from '../state/store';
 
 function NoDose() {
-  const { t } = useWording();
+  const { t } = useLocalization();
   const { navigate } = useRoutes();
   const date = useToday();
   return (
@@ -40,7 +40,7 @@ function NoDose() {
 type DoseProps = { dose: Dose; shown: ShownAmount };
 
 function LargeAmount({ dose, shown }: DoseProps) {
-  const { f } = useWording();
+  const { f } = useLocalization();
   const { width, largeText } = useEnvironment();
   if (shown.outdated || shown.value === 0) {
     return <Text variant={shown.outdated ? 'title' : 'display'}>{f.amount(shown)}</Text>;
@@ -61,12 +61,12 @@ function LargeAmount({ dose, shown }: DoseProps) {
 
 function DoseCard({ dose, shown }: DoseProps) {
   const styles = useStyles();
-  const { wording, largeText } = useEnvironment();
-  const { t, f } = wording;
+  const { localization, largeText } = useEnvironment();
+  const { t, f } = localization;
   const { navigate } = useRoutes();
   const { tap } = useConfirming();
   const { date } = dose;
-  const state = doseState(dose, date);
+  const state = getDoseState(dose, date);
   const isConfirmable = state !== 'skip' && !shown.outdated;
   const isPending = isConfirmable && state === 'planned';
   const amountDetail = f.amountDetail(shown);

@@ -1,13 +1,13 @@
-import { weekOf } from '../../diary/day';
-import { useWording } from '../../ui/environment';
+import { weekOf } from '../../diary/time/day';
+import { useLocalization } from '../../ui/environment';
 import { Box, ListBox, Section, Spoken } from '../../ui/layout';
 import { SPACE } from '../../ui/theme';
-import { DayCell, DayLine, useDayStyles, useDayViews } from '../shared/days';
-import { useAppState, useToday } from '../shared/store';
+import { DayCell, DayLine, useDayStyles, useDayViews } from '../calendar/days';
+import { useAppState, useToday } from '../state/store';
 
 export function WeekStrip() {
   const styles = useDayStyles();
-  const { t, f } = useWording();
+  const { t, f } = useLocalization();
   const doses = useAppState(({ overview }) => overview.doses);
   const week = weekOf(useToday(), f.firstWeekday);
   const { days, fitsCells } = useDayViews(week, doses, 2 * (SPACE.l + SPACE.xs));

@@ -1,29 +1,29 @@
-import { sameTablets } from '../../diary/amount';
-import { currentPlan } from '../../diary/schedule';
+import { hasSameTablets } from '../../diary/amounts/amount';
+import { currentPlan } from '../../diary/plan/schedule';
 import { Button } from '../../ui/Button';
-import { useWording } from '../../ui/environment';
+import { useLocalization } from '../../ui/environment';
 import { Section } from '../../ui/layout';
 import { Hint } from '../../ui/Text';
+import { Page } from '../forms/Page';
+import { ReadingCard } from '../inr/ReadingCard';
+import { PlanExceptions } from '../plan/PlanExceptions';
+import { PlanRows } from '../plan/PlanRows';
 import type { RouteProps } from '../routes';
-import { CallClinicButton } from '../shared/CallButtons';
-import { Page } from '../shared/Page';
-import { PlanExceptions } from '../shared/PlanExceptions';
-import { PlanRows } from '../shared/PlanRows';
-import { ReadingCard } from '../shared/ReadingCard';
-import { useAppState, useProfile, useToday } from '../shared/store';
+import { useAppState, useProfile, useToday } from '../state/store';
+import { CallClinicButton } from './CallButtons';
 import { useFinishVisit } from './useFinishVisit';
 
 /** The step between saving an INR and setting the next check. */
 export function VisitScreen({ route, navigation }: RouteProps<'Visit'>) {
   const visit = route.params;
-  const { t } = useWording();
+  const { t } = useLocalization();
   const finishVisit = useFinishVisit();
   const { schedules, lastEnded } = useAppState((state) => state.overview);
   const today = useToday();
   const profile = useProfile();
   const plan =
     currentPlan(schedules, today) ??
-    (lastEnded && sameTablets(lastEnded, profile) ? lastEnded : undefined);
+    (lastEnded && hasSameTablets(lastEnded, profile) ? lastEnded : undefined);
 
   const openScheduleEditor = () => navigation.replace('ScheduleEditor', { basedOn: plan, visit });
   // A plan never extends itself, so continuing one that has run out means saving it again.

@@ -1,10 +1,15 @@
 import * as query from '../../db/queries';
 import type { NotificationResponse } from '../../device';
-import { confirm, takenRecently } from '../../diary/confirming';
-import { addDays, type Day } from '../../diary/day';
+import { confirm, takenRecently } from '../../diary/intake/confirming';
 import type { Dose } from '../../diary/model';
-import { formatReminderId, isDoseKind, parseReminderId, SNOOZE_MS } from '../../diary/reminderPlan';
-import { epochOf, nowAt } from '../../diary/time';
+import {
+  formatReminderId,
+  isDoseKind,
+  parseReminderId,
+  SNOOZE_MS,
+} from '../../diary/reminders/reminderPlan';
+import { addDays, type Day } from '../../diary/time/day';
+import { epochOf, nowAt } from '../../diary/time/instant';
 import type { AppStore } from '../state';
 import { formatDoseTitles, isNotificationCurrent } from './notifications';
 
@@ -31,20 +36,20 @@ export async function handleReminderResponse(
   if (response.action === 'open') return result;
 
   await store.write(async ({ db, now, profile }) => {
-    const { wording, overview, housekeeping } = store.state.getState();
-    const context = { profile, wording };
-    const dose = await query.doseOn(db, date);
+    const { localization, overview, deviceState } = store.state.getState();
+    const context = { profile, localization };
+    const dose = await query.selectDoseByDate(db, date);
     if (!dose || !isNotificationCurrent(response, dose, context, now)) return {};
 
     if (response.action === 'snooze') {
       // `planReminders` receives no dose older than yesterday's.
       if (date < addDays(now.day, -1)) return {};
       result.appliedAction = 'snoozed';
-      const otherSnoozes = housekeeping.snoozes.filter(
+      const otherSnoozes = deviceState.snoozes.filter(
         (snooze) => snooze.date !== date && epochOf(snooze.until) > now.epochMs,
       );
       const until = nowAt(now.epochMs + SNOOZE_MS, now.zone).instant;
-      return { housekeeping: { snoozes: [...otherSnoozes, { date, until }] } };
+      return { deviceState: { snoozes: [...otherSnoozes, { date, until }] } };
     }
 
     if (response.title !== formatDoseTitles(dose, context).withAmount || date > now.day) return {};
@@ -54,12 +59,12 @@ export async function handleReminderResponse(
     }
     // `isNotificationCurrent` compares times, so it misses an undo after the clock was set back.
     const notificationKey = `${response.id}@${response.shownAtMs}`;
-    if (housekeeping.confirmedNotifications.includes(notificationKey)) return {};
-    const confirmedNotifications = [...housekeeping.confirmedNotifications, notificationKey].slice(
+    if (deviceState.confirmedNotifications.includes(notificationKey)) return {};
+    const confirmedNotifications = [...deviceState.confirmedNotifications, notificationKey].slice(
       -MAX_STORED_KEY_COUNT,
     );
     result.appliedAction = 'confirmed';
-    return { ...confirm(dose, now), housekeeping: { confirmedNotifications } };
+    return { ...confirm(dose, now), deviceState: { confirmedNotifications } };
   });
   // Android keeps the notification after an action. A failed dismissal is not a failed save.
   await Promise.allSettled([store.device.reminders.dismiss(response.id)]);

@@ -1,16 +1,16 @@
 import type { DeliveredNotification, Notification } from '../../device';
-import { takenRecently } from '../../diary/confirming';
-import { isDue } from '../../diary/dose';
+import { showDose } from '../../diary/amounts/shownAmount';
+import { takenRecently } from '../../diary/intake/confirming';
 import type { Dose, Profile } from '../../diary/model';
-import { formatReminderId, isDoseKind, type Reminder } from '../../diary/reminderPlan';
-import { showDose } from '../../diary/shownAmount';
-import { epochOf, type Now, timeOfInstant } from '../../diary/time';
-import type { Wording } from '../../i18n/wording';
+import { isDue } from '../../diary/plan/dose';
+import { formatReminderId, isDoseKind, type Reminder } from '../../diary/reminders/reminderPlan';
+import { epochOf, type Now, timeOfInstant } from '../../diary/time/instant';
+import type { Localization } from '../../i18n/localization';
 
-type FormatContext = { profile: Profile; wording: Wording };
+type FormatContext = { profile: Profile; localization: Localization };
 
 /** Both titles include `dose.date`, because a notification can stay in the tray past midnight. */
-export function formatDoseTitles(dose: Dose, { profile, wording: { t, f } }: FormatContext) {
+export function formatDoseTitles(dose: Dose, { profile, localization: { t, f } }: FormatContext) {
   const day = f.day(dose.date, 'long');
   const amount = profile.reminderShowsAmount ? showDose(dose, profile, dose.date) : null;
   return {
@@ -25,7 +25,7 @@ export function buildNotification(
   context: FormatContext,
 ): Notification {
   const { kind, date, at } = reminder;
-  const { t, f } = context.wording;
+  const { t, f } = context.localization;
   const messages = t.notifications;
   const id = formatReminderId(reminder);
   if (kind === 'check' || kind === 'checkTomorrow') {

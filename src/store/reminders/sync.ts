@@ -2,45 +2,45 @@ import pLimit from 'p-limit';
 
 import * as query from '../../db/queries';
 import type { DeliveredNotification, Notification, ReminderBlock } from '../../device';
-import { addDays, byDate } from '../../diary/day';
-import { holdsDose } from '../../diary/dose';
 import type { Settings } from '../../diary/model';
+import { hasDose } from '../../diary/plan/dose';
 import {
   isDoseKind,
   parseReminderId,
   planReminders,
   REMINDER_WINDOW_DAYS,
-} from '../../diary/reminderPlan';
-import type { AppState, AppStore, ReminderSync, SyncTrigger, Turn } from '../state';
+} from '../../diary/reminders/reminderPlan';
+import { addDays, indexByDate } from '../../diary/time/day';
+import type { ActionContext, AppState, AppStore, ReminderSync, SyncTrigger } from '../state';
 import { buildNotification, isNotificationCurrent } from './notifications';
 
-async function buildExpectedNotifications({ db, now, profile }: Turn, state: AppState) {
-  const { overview, housekeeping, wording, testReminderAt: testAt } = state;
+async function buildExpectedNotifications({ db, now, profile }: ActionContext, state: AppState) {
+  const { overview, deviceState, localization, testReminderAt: testAt } = state;
   const span = { from: addDays(now.day, -1), to: addDays(now.day, REMINDER_WINDOW_DAYS + 1) };
   const doses = [
-    ...(await query.dosesIn(db, span)),
+    ...(await query.selectDoses(db, span)),
     ...(await query.selectNextDueDose(db, span.to)),
   ];
   const schedules = await query.schedulesReaching(db, span.from);
   const { check, lastTaken } = overview;
-  const input = { profile, doses, schedules, check, snoozes: housekeeping.snoozes, testAt };
-  const dosesByDate = byDate(doses);
+  const input = { profile, doses, schedules, check, snoozes: deviceState.snoozes, testAt };
+  const dosesByDate = indexByDate(doses);
   return planReminders(input, now).map((reminder) => {
     const dose = dosesByDate.get(reminder.date);
-    return buildNotification(reminder, { dose, lastTaken }, { profile, wording });
+    return buildNotification(reminder, { dose, lastTaken }, { profile, localization });
   });
 }
 
-async function isStale(delivered: DeliveredNotification, turn: Turn, state: AppState) {
+async function isStale(delivered: DeliveredNotification, context: ActionContext, state: AppState) {
   const reminder = parseReminderId(delivered.id);
-  if (!reminder || !turn.isSetUp) return true;
+  if (!reminder || !context.isSetUp) return true;
   const { kind, date } = reminder;
   if (kind === 'test') return false;
   if (kind === 'check' || kind === 'checkTomorrow') return state.overview.check?.date !== date;
-  const dose = await query.doseOn(turn.db, date);
-  if (kind === 'planEnded') return holdsDose(dose);
-  const context = { profile: turn.profile, wording: state.wording };
-  return !isDoseKind(kind) || !isNotificationCurrent(delivered, dose, context, turn.now);
+  const dose = await query.selectDoseByDate(context.db, date);
+  if (kind === 'planEnded') return hasDose(dose);
+  const formatContext = { profile: context.profile, localization: state.localization };
+  return !isDoseKind(kind) || !isNotificationCurrent(delivered, dose, formatContext, context.now);
 }
 
 /** Returns the most severe problem that affects a reminder enabled in `settings`. */
@@ -90,7 +90,7 @@ export function createReminderSync({
       // Android still lists alarms that a force-stop cancelled, so all are scheduled again.
       scheduledPayloads.clear();
       await catchFailure(
-        reminders.registerChannels(state.getState().wording.t.notifications.names),
+        reminders.registerChannels(state.getState().localization.t.notifications.names),
       );
     }
     const pendingIds = (await catchFailure(reminders.listPendingIds())) ?? [
@@ -98,18 +98,18 @@ export function createReminderSync({
     ];
     const delivered = (await catchFailure(reminders.listDelivered())) ?? [];
     const plan = await catchFailure(
-      read(async (turn) => {
+      read(async (context) => {
         const staleIds = [];
         for (const notification of delivered) {
           if (
             trigger === 'diaryReplaced' ||
-            (await isStale(notification, turn, state.getState()))
+            (await isStale(notification, context, state.getState()))
           ) {
             staleIds.push(notification.id);
           }
         }
-        const expected = turn.isSetUp
-          ? await buildExpectedNotifications(turn, state.getState())
+        const expected = context.isSetUp
+          ? await buildExpectedNotifications(context, state.getState())
           : [];
         return { staleIds, expected };
       }),

@@ -6,17 +6,17 @@ import type { AppStore } from '../state';
 import { readDiary } from './readDiary';
 
 export const createBackupFile = (store: AppStore): Promise<TextFile> =>
-  store.read(async (turn) => ({
-    name: `anticoagulant-diary-backup-${turn.now.day}.json`,
+  store.read(async (context) => ({
+    name: `anticoagulant-diary-backup-${context.now.day}.json`,
     mimeType: 'application/json',
-    text: serializeBackup(await readDiary(turn), turn.now),
+    text: serializeBackup(await readDiary(context), context.now),
   }));
 
 export const createCsvFile = (store: AppStore): Promise<TextFile> =>
-  store.read(async (turn) => ({
-    name: `anticoagulant-diary-${turn.now.day}.csv`,
+  store.read(async (context) => ({
+    name: `anticoagulant-diary-${context.now.day}.csv`,
     mimeType: 'text/csv',
-    text: serializeCsv(await readDiary(turn), turn.now.day),
+    text: serializeCsv(await readDiary(context), context.now.day),
   }));
 
 /** Returns false if cancelled. Throws unless the saved file reads back as `file.text`. */
@@ -31,7 +31,7 @@ export async function saveVerifiedFile(store: AppStore, file: TextFile): Promise
 }
 
 export const recordBackupTime = (store: AppStore) =>
-  store.write(({ now }) => ({ housekeeping: { lastBackupAt: now.instant } }));
+  store.write(({ now }) => ({ deviceState: { lastBackupAt: now.instant } }));
 
 /** Returns false if cancelled. */
 export async function saveBackup(store: AppStore): Promise<boolean> {

@@ -1,12 +1,12 @@
 import * as query from '../../db/queries';
 import type { OnProgress } from '../../db/saveChange';
-import type { Day, Span } from '../../diary/day';
+import type { Day, Span } from '../../diary/time/day';
 import { parseTable } from '../../transfer/csv/parseTable';
 import { type ImportOptions, type ImportPlan, planImport } from '../../transfer/csv/planImport';
 import type { CsvTable, ImportEntries } from '../../transfer/csv/types';
 import { type InputFile, readFileText } from '../../transfer/fileText';
 import { queryPlannedDoses } from '../planAhead';
-import type { AppStore, Turn } from '../state';
+import type { ActionContext, AppStore } from '../state';
 import { readDiary } from './readDiary';
 import { writeSafetyCopy } from './safetyCopies';
 
@@ -20,30 +20,30 @@ function getDateSpan(sortedRecords: readonly { date: Day }[]): Span | undefined 
   return first && last && { from: first.date, to: last.date };
 }
 
-async function buildImportPlan(turn: Turn, { entries, options }: ImportRequest) {
+async function buildImportPlan(context: ActionContext, { entries, options }: ImportRequest) {
   const doseSpan = getDateSpan(entries.doses);
   const readingSpan = getDateSpan(entries.readings);
   const existing = {
-    doses: doseSpan ? await queryPlannedDoses(turn, doseSpan) : [],
-    readings: readingSpan ? await query.readingsIn(turn.db, readingSpan) : [],
-    openChecks: await query.openChecks(turn.db),
+    doses: doseSpan ? await queryPlannedDoses(context, doseSpan) : [],
+    readings: readingSpan ? await query.selectReadings(context.db, readingSpan) : [],
+    openAppointments: await query.selectOpenAppointments(context.db),
   };
-  return planImport(entries, existing, options, turn);
+  return planImport(entries, existing, options, context);
 }
 
 type ImportPreview = ImportPlan & { request: ImportRequest; revision: number };
 
 export const previewImport = (store: AppStore, request: ImportRequest): Promise<ImportPreview> =>
-  store.read(async (turn) => {
+  store.read(async (context) => {
     const { revision } = store.state.getState();
-    return { ...(await buildImportPlan(turn, request)), request, revision };
+    return { ...(await buildImportPlan(context, request)), request, revision };
   });
 
 /** Saves the previewed change, or plans it again if the diary has been written to since. */
 export const saveImport = (store: AppStore, preview: ImportPreview, onProgress?: OnProgress) =>
-  store.write(async (turn) => {
+  store.write(async (context) => {
     const isCurrent = preview.revision === store.state.getState().revision;
-    const { change } = isCurrent ? preview : await buildImportPlan(turn, preview.request);
-    const copy = await writeSafetyCopy(store, await readDiary(turn), 'import', turn.now);
-    return { ...change, housekeeping: { undo: { of: 'import', copy } } };
+    const { change } = isCurrent ? preview : await buildImportPlan(context, preview.request);
+    const copy = await writeSafetyCopy(store, await readDiary(context), 'import', context.now);
+    return { ...change, deviceState: { undo: { of: 'import', copy } } };
   }, onProgress);

@@ -1,7 +1,7 @@
 import * as query from '../../db/queries';
 import type { Db } from '../../db/schema';
 import type { Diary, Dose, Profile } from '../../diary/model';
-import type { Turn } from '../state';
+import type { ActionContext } from '../state';
 
 const DOSE_PAGE_SIZE = 1000;
 
@@ -22,10 +22,10 @@ export async function readDiaryInPages(profile: Profile, runQuery: RunQuery): Pr
     doses,
     schedules,
     readings: await runQuery(query.selectAllReadings),
-    checks: await runQuery(query.selectAllChecks),
+    appointments: await runQuery(query.selectAllAppointments),
     presets: await runQuery(query.selectReportPresets),
   };
 }
 
-export const readDiary = ({ db, profile }: Turn): Promise<Diary> =>
+export const readDiary = ({ db, profile }: ActionContext): Promise<Diary> =>
   readDiaryInPages(profile, (select) => select(db));

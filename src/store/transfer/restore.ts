@@ -1,10 +1,10 @@
 import type { OnProgress } from '../../db/saveChange';
-import { applyMedicineSwitch } from '../../diary/medicineChange';
-import { refuseUnless } from '../../diary/refusal';
+import { applyMedicineSwitch } from '../../diary/tablets/medicineChange';
+import { assertValid } from '../../diary/validation';
 import { type Backup, parseBackup } from '../../transfer/backup/parseBackup';
 import { planRestore, type RestorePlan } from '../../transfer/backup/planRestore';
 import { decodeUtf8, type InputFile, readFileText } from '../../transfer/fileText';
-import type { AppStore, Turn } from '../state';
+import type { ActionContext, AppStore } from '../state';
 import { readDiary } from './readDiary';
 import { writeSafetyCopy } from './safetyCopies';
 
@@ -19,7 +19,8 @@ export async function readSafetyCopy(store: AppStore, name: string): Promise<Bac
 
 const isDatabaseOpen = (store: AppStore) => store.state.getState().phase === 'open';
 
-const readCurrentDiary = async (turn: Turn) => (turn.isSetUp ? readDiary(turn) : null);
+const readCurrentDiary = async (context: ActionContext) =>
+  context.isSetUp ? readDiary(context) : null;
 
 /** Assumes that recent doses are kept. */
 export async function previewRestore(store: AppStore, { diary }: Backup): Promise<RestorePlan> {
@@ -40,24 +41,24 @@ export async function restoreBackup(
   onProgress?: OnProgress,
 ): Promise<void> {
   if (!isDatabaseOpen(store)) await store.replaceDatabase();
-  await store.write(async (turn) => {
-    const { now } = turn;
-    const current = await readCurrentDiary(turn);
+  await store.write(async (context) => {
+    const { now } = context;
+    const current = await readCurrentDiary(context);
     const restored =
-      current && keepCurrentMedicine ? applyMedicineSwitch(diary, current.profile, turn) : diary;
+      current && keepCurrentMedicine ? applyMedicineSwitch(diary, current.profile, context) : diary;
     const { change } = planRestore(restored, current, keepRecentDoses, now);
     const copy = current && (await writeSafetyCopy(store, current, 'restore', now));
     const undo = copy ? ({ of: 'restore', copy } as const) : null;
-    return { ...change, housekeeping: { ...change.housekeeping, undo } };
+    return { ...change, deviceState: { ...change.deviceState, undo } };
   }, onProgress);
 }
 
 /** Restores the safety copy made before the last import or restore. */
 export const undoTransfer = (store: AppStore) =>
   store.write(async () => {
-    const { undo } = store.state.getState().housekeeping;
-    refuseUnless(undo, 'undoExpired');
+    const { undo } = store.state.getState().deviceState;
+    assertValid(undo, 'undoExpired');
     const { diary } = await readSafetyCopy(store, undo.copy);
-    const housekeeping = undo.of === 'restore' ? { askIfPlanCurrent: false } : undefined;
-    return { ...diary, removeAll: true, housekeeping };
+    const deviceState = undo.of === 'restore' ? { askIfPlanCurrent: false } : undefined;
+    return { ...diary, removeAll: true, deviceState };
   });

@@ -1,7 +1,7 @@
 import type { Files } from '../../device';
-import { type Day, daysBetween } from '../../diary/day';
 import type { Diary } from '../../diary/model';
-import type { Now, Time, WallTime } from '../../diary/time';
+import { type Day, daysBetween } from '../../diary/time/day';
+import type { Now, Time, WallTime } from '../../diary/time/instant';
 import { serializeBackup } from '../../transfer/backup/serializeBackup';
 import type { AppStore } from '../state';
 import { readDiaryInPages } from './readDiary';
@@ -59,7 +59,7 @@ export async function writeSafetyCopy(
     throw error;
   }
 
-  const undoCopyName = store.state.getState().housekeeping.undo?.copy;
+  const undoCopyName = store.state.getState().deviceState.undo?.copy;
   const evictedCopies = copies
     .filter((copy) => copy.reason === reason)
     .slice(MAX_COPY_COUNTS[reason] - 1);

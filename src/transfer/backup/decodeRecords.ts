@@ -1,17 +1,17 @@
-import { WHOLE } from '../../diary/amount';
-import { addDays, type Day, earlier, isDay, later } from '../../diary/day';
+import { AMOUNT_SCALE } from '../../diary/amounts/amount';
+import { INR_SCALE } from '../../diary/inr/reading';
 import type { Dose, Profile, Reading, Schedule } from '../../diary/model';
 import { DEFAULT_SETTINGS, findProfileProblem } from '../../diary/profile';
-import { INR_ONE } from '../../diary/reading';
-import { dayOfInstant, epochOf } from '../../diary/time';
+import { addDays, type Day, earlier, isDay, later } from '../../diary/time/day';
+import { dayOfInstant, epochOf } from '../../diary/time/instant';
 import { FileError } from '../fileText';
 import type { BackupDose, BackupProfile, BackupReading, BackupSchedule } from './schema';
 
 /** The schema has verified that `value` is exact at this scale, so rounding loses nothing. */
 const decodeAmount = (value: number | null | undefined) =>
-  value === null || value === undefined ? null : Math.round(value * WHOLE);
+  value === null || value === undefined ? null : Math.round(value * AMOUNT_SCALE);
 
-const decodeInr = (value: number) => Math.round(value * INR_ONE);
+const decodeInr = (value: number) => Math.round(value * INR_SCALE);
 
 /** An absent strength is the profile's. An explicit null means unknown. */
 const decodeStrength = (strengthMg: number | null | undefined, profile: Profile) =>
@@ -118,7 +118,7 @@ export function decodeSchedules(
       id,
       startDate,
       endDate,
-      cycle: cycle.map((value) => Math.round(value * WHOLE)),
+      cycle: cycle.map((value) => Math.round(value * AMOUNT_SCALE)),
       drug: record.drugName ?? profile.drug,
       unit: record.unit ?? lastDose?.unit ?? profile.unit,
       strength: decodeStrength(record.tabletStrengthMg, profile),

@@ -1,8 +1,8 @@
 import * as z from 'zod/mini';
 
-import { compareByDate } from '../../diary/day';
 import type { Diary } from '../../diary/model';
-import type { Instant } from '../../diary/time';
+import { compareByDate } from '../../diary/time/day';
+import type { Instant } from '../../diary/time/instant';
 import { FileError, MAX_ROW_COUNT } from '../fileText';
 import { decodeDose, decodeProfile, decodeReading, decodeSchedules } from './decodeRecords';
 import {
@@ -95,10 +95,12 @@ export function parseBackup(text: string, maxRowCount = MAX_ROW_COUNT): Backup {
       profile,
     ),
     readings: validateList(compiledReadingSchema, file.readings, 'readings').map(decodeReading),
-    checks: validateList(appointmentSchema, file.appointments, 'appointments').map((check) => ({
-      sourceReadingId: null,
-      ...check,
-    })),
+    appointments: validateList(appointmentSchema, file.appointments, 'appointments').map(
+      (check) => ({
+        sourceReadingId: null,
+        ...check,
+      }),
+    ),
     presets: validateList(presetSchema, reportPresets, 'reportPresets').map((preset) => ({
       periodEnd: null,
       headerName: null,

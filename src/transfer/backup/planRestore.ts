@@ -1,10 +1,10 @@
-import { addDays, byDate, type Span } from '../../diary/day';
-import { hasSameContent, holdsDose, isComing } from '../../diary/dose';
+import { getReadingKey } from '../../diary/inr/reading';
 import type { Change, Diary, Dose } from '../../diary/model';
-import { listPauses } from '../../diary/pause';
-import { getReadingKey } from '../../diary/reading';
-import { currentPlan } from '../../diary/schedule';
-import { epochOf, HOUR_MS, type Now } from '../../diary/time';
+import { hasDose, hasSameContent, isComing } from '../../diary/plan/dose';
+import { listPauses } from '../../diary/plan/pause';
+import { currentPlan } from '../../diary/plan/schedule';
+import { addDays, indexByDate, type Span } from '../../diary/time/day';
+import { epochOf, HOUR_MS, type Now } from '../../diary/time/instant';
 
 const RECENT_DOSE_DAYS = 2;
 
@@ -30,16 +30,16 @@ const isEntered = (dose: Dose) =>
   dose.outcome !== 'unconfirmed' || dose.scheduleId === null || dose.note !== null;
 
 function findMissingRecords(restored: Diary, current: Diary) {
-  const restoredDoses = byDate(restored.doses);
+  const restoredDoses = indexByDate(restored.doses);
   const readingKeys = new Set(restored.readings.map(getReadingKey));
-  const recordIds = new Set([...restored.schedules, ...restored.checks].map(({ id }) => id));
+  const recordIds = new Set([...restored.schedules, ...restored.appointments].map(({ id }) => id));
   const doses = current.doses.filter((dose) => {
     const restoredDose = restoredDoses.get(dose.date);
     return isEntered(dose) && !(restoredDose && hasSameContent(restoredDose, dose));
   });
   const readings = current.readings.filter((reading) => !readingKeys.has(getReadingKey(reading)));
-  const openChecks = current.checks.filter(({ done }) => !done);
-  const others = [...current.schedules, ...openChecks].filter(({ id }) => !recordIds.has(id));
+  const openAppointments = current.appointments.filter(({ done }) => !done);
+  const others = [...current.schedules, ...openAppointments].filter(({ id }) => !recordIds.has(id));
   return { doses, count: doses.length + readings.length + others.length };
 }
 
@@ -56,14 +56,14 @@ export function planRestore(
     current && keepRecentDoses ? current.doses.filter((dose) => wasTakenRecently(dose, now)) : [];
   const hasPlan =
     currentPlan(restored.schedules, now.day) !== undefined ||
-    restored.doses.some((dose) => isComing(dose, now.day) && holdsDose(dose));
+    restored.doses.some((dose) => isComing(dose, now.day) && hasDose(dose));
   return {
     // Doses are upserted by date, so each kept dose replaces the backup's.
     change: {
       ...restored,
       removeAll: true,
       doses: [...restored.doses, ...keptDoses],
-      housekeeping: { snoozes: [], askIfPlanCurrent: hasPlan },
+      deviceState: { snoozes: [], askIfPlanCurrent: hasPlan },
     },
     recentDoses,
     lostPauses: listPauses(missing.doses.filter(({ date }) => date >= now.day)),

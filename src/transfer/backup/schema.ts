@@ -1,12 +1,12 @@
 import * as z from 'zod/mini';
 
-import { exactAmount, WHOLE } from '../../diary/amount';
-import type { Day } from '../../diary/day';
-import { MAX_AMOUNTS } from '../../diary/limits';
+import { AMOUNT_SCALE, exactAmount } from '../../diary/amounts/amount';
+import { MAX_AMOUNTS } from '../../diary/amounts/limits';
+import { exactInr } from '../../diary/inr/reading';
 import { FOLLOW_UP_MINUTES, LANGUAGES, REPORT_SECTIONS } from '../../diary/model';
-import { exactInr } from '../../diary/reading';
-import { LONGEST_CYCLE } from '../../diary/schedule';
-import type { Instant, Time } from '../../diary/time';
+import { MAX_CYCLE_LENGTH } from '../../diary/plan/schedule';
+import type { Day } from '../../diary/time/day';
+import type { Instant, Time } from '../../diary/time/instant';
 import { BACKUP_VERSION } from './version';
 
 /** Gives a validated string its branded type. */
@@ -20,7 +20,7 @@ const instant = castString<Instant>(z.iso.datetime({ offset: true }).check(plaus
 const time = castString<Time>(z.iso.time({ precision: -1 }));
 
 const isStorableAmount = (value: number) =>
-  value >= 0 && value * WHOLE <= MAX_AMOUNTS.mg && exactAmount(value) !== null;
+  value >= 0 && value * AMOUNT_SCALE <= MAX_AMOUNTS.mg && exactAmount(value) !== null;
 
 const amount = z.number().check(z.refine(isStorableAmount));
 const positiveAmount = amount.check(z.positive());
@@ -76,7 +76,7 @@ export const scheduleSchema = z.object({
   endDate: z.nullish(day),
   // The length is checked first, so that a huge array does not produce an issue per element.
   cycle: z.pipe(
-    z.array(z.unknown()).check(z.minLength(1), z.maxLength(LONGEST_CYCLE)),
+    z.array(z.unknown()).check(z.minLength(1), z.maxLength(MAX_CYCLE_LENGTH)),
     z.array(amount),
   ),
   createdAt: instant,

@@ -1,21 +1,21 @@
-import { WHOLE } from '../../diary/amount';
-import type { Day } from '../../diary/day';
-import { isDue } from '../../diary/dose';
+import { AMOUNT_SCALE } from '../../diary/amounts/amount';
+import { INR_SCALE } from '../../diary/inr/reading';
 import type { Diary, Dose, Profile, Reading, Schedule } from '../../diary/model';
-import { INR_ONE } from '../../diary/reading';
-import type { Now } from '../../diary/time';
+import { isDue } from '../../diary/plan/dose';
+import type { Day } from '../../diary/time/day';
+import type { Now } from '../../diary/time/instant';
 import type { BackupDose, BackupProfile, BackupReading, BackupSchedule } from './schema';
 import { BACKUP_VERSION } from './version';
 
-const encodeAmount = (amount: number | null) => (amount === null ? null : amount / WHOLE);
+const encodeAmount = (amount: number | null) => (amount === null ? null : amount / AMOUNT_SCALE);
 
 function encodeProfile({ drug, strength, ...settings }: Profile): BackupProfile {
   return {
     drugName: drug,
     tabletStrengthMg: encodeAmount(strength),
     ...settings,
-    targetLow: settings.targetLow / INR_ONE,
-    targetHigh: settings.targetHigh / INR_ONE,
+    targetLow: settings.targetLow / INR_SCALE,
+    targetHigh: settings.targetHigh / INR_SCALE,
     highestTablets: encodeAmount(settings.highestTablets),
     highestMg: encodeAmount(settings.highestMg),
   };
@@ -50,14 +50,14 @@ function encodeDose(dose: Dose, today: Day): BackupDose {
 function encodeSchedule({ drug, strength, cycle, ...schedule }: Schedule): BackupSchedule {
   return {
     ...schedule,
-    cycle: cycle.map((amount) => amount / WHOLE),
+    cycle: cycle.map((amount) => amount / AMOUNT_SCALE),
     drugName: drug,
     tabletStrengthMg: encodeAmount(strength),
   };
 }
 
 function encodeReading({ date, measuredAt, value, ...reading }: Reading): BackupReading {
-  return { ...reading, measuredAt: measuredAt ?? date, value: value / INR_ONE };
+  return { ...reading, measuredAt: measuredAt ?? date, value: value / INR_SCALE };
 }
 
 export function serializeBackup(diary: Diary, now: Now): string {
@@ -68,7 +68,7 @@ export function serializeBackup(diary: Diary, now: Now): string {
     doses: diary.doses.map((dose) => encodeDose(dose, now.day)),
     schedules: diary.schedules.map(encodeSchedule),
     readings: diary.readings.map(encodeReading),
-    appointments: diary.checks,
+    appointments: diary.appointments,
     reportPresets: diary.presets,
   });
 }

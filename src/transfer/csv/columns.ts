@@ -1,7 +1,7 @@
-import { parseAmount } from '../../diary/amount';
-import { findDrug } from '../../diary/drugs';
+import { parseAmount } from '../../diary/amounts/amount';
+import { parseInr } from '../../diary/inr/reading';
 import type { Unit } from '../../diary/model';
-import { parseInr } from '../../diary/reading';
+import { findDrug } from '../../diary/tablets/drugs';
 import type { ColumnIndexes, CsvField, CsvTable } from './types';
 import {
   FALLBACK_HEADER_FIELDS,

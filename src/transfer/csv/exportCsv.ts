@@ -1,10 +1,10 @@
 import Papa from 'papaparse';
 
-import { WHOLE } from '../../diary/amount';
-import { addDays, compareByDate, type Day } from '../../diary/day';
-import { doseState } from '../../diary/dose';
+import { AMOUNT_SCALE } from '../../diary/amounts/amount';
+import { formatInrValue } from '../../diary/inr/reading';
 import type { Diary, Dose, Reading } from '../../diary/model';
-import { formatInrValue } from '../../diary/reading';
+import { getDoseState } from '../../diary/plan/dose';
+import { addDays, compareByDate, type Day } from '../../diary/time/day';
 import { EXPORT_HEADER, FORMULA_PATTERN, STATUS_LABELS, UNPLANNED } from './exportFormat';
 
 const EXPORTED_DAYS_AHEAD = 30;
@@ -14,7 +14,8 @@ const BYTE_ORDER_MARK = '\ufeff';
 
 type ExportRow = Partial<Record<(typeof EXPORT_HEADER)[number], string | null>> & { date: Day };
 
-const formatAmount = (amount: number | null) => (amount === null ? null : String(amount / WHOLE));
+const formatAmount = (amount: number | null) =>
+  amount === null ? null : String(amount / AMOUNT_SCALE);
 
 function createDoseRow(dose: Dose, today: Day): ExportRow {
   const { date, amount, takenAmount, note } = dose;
@@ -24,7 +25,7 @@ function createDoseRow(dose: Dose, today: Day): ExportRow {
     dose: formatAmount(takenAmount ?? amount),
     unit: dose.unit,
     comment: note,
-    status: dose.late ? 'taken late' : STATUS_LABELS[doseState(dose, today)],
+    status: dose.late ? 'taken late' : STATUS_LABELS[getDoseState(dose, today)],
     taken_at: dose.takenAt,
     drug: dose.drug,
     strength_mg: formatAmount(dose.strength),

@@ -1,4 +1,4 @@
-import type { DoseState } from '../../diary/dose';
+import type { DoseState } from '../../diary/plan/dose';
 
 export const EXPORT_HEADER = [
   'date',

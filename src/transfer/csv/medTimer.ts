@@ -1,5 +1,5 @@
-import { MINUTE_MS, nowAt } from '../../diary/time';
-import { formatUtcOffset } from '../../diary/zoneConverter';
+import { MINUTE_MS, nowAt } from '../../diary/time/instant';
+import { formatUtcOffset } from '../../diary/time/zoneConverter';
 import { parseHeader } from './columns';
 import { isDateCell, parseDateTime } from './parseDateTime';
 import type { CsvRow, CsvTable } from './types';

@@ -1,7 +1,7 @@
-import { parseAmount } from '../../diary/amount';
-import { findDrug, fold } from '../../diary/drugs';
+import { parseAmount } from '../../diary/amounts/amount';
 import type { Medicine } from '../../diary/model';
 import { strengthProblem } from '../../diary/profile';
+import { findDrug, normalizeSearchText } from '../../diary/tablets/drugs';
 import { splitWords, UNITS } from './vocabulary';
 
 export type NamedMedicine = Pick<Medicine, 'drug' | 'strength'>;
@@ -14,7 +14,9 @@ function parseMedicineName(name: string, profileDrug: string) {
   const strength = typeof amount === 'number' && !strengthProblem(amount) ? amount : null;
   const bareName = name.replace(STRENGTH, '');
   const words = splitWords(bareName).filter((word) => !UNITS.has(word));
-  const isProfileDrug = [name, bareName].some((text) => fold(text) === fold(profileDrug));
+  const isProfileDrug = [name, bareName].some(
+    (text) => normalizeSearchText(text) === normalizeSearchText(profileDrug),
+  );
   const exactDrug = isProfileDrug
     ? profileDrug
     : (findDrug(bareName) ?? findDrug(words.join(' ')))?.name;

@@ -1,7 +1,7 @@
-import { parseAmount } from '../../diary/amount';
+import { parseAmount } from '../../diary/amounts/amount';
+import { parseInr } from '../../diary/inr/reading';
 import type { Inr, Unit } from '../../diary/model';
 import { strengthProblem } from '../../diary/profile';
-import { parseInr } from '../../diary/reading';
 import type { SkippedRow } from './types';
 import { normalizeTerm, STATUSES, UNITS } from './vocabulary';
 

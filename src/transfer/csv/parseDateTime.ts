@@ -1,6 +1,6 @@
-import { type Day, isDay, weekdayOf } from '../../diary/day';
-import { fold } from '../../diary/drugs';
-import { isTime, type Time } from '../../diary/time';
+import { normalizeSearchText } from '../../diary/tablets/drugs';
+import { type Day, isDay, weekdayOf } from '../../diary/time/day';
+import { isTime, type Time } from '../../diary/time/instant';
 import { findMonthNumber, findWeekdayNumbers } from './vocabulary';
 
 export type DateOrder = 'dmy' | 'mdy';
@@ -101,7 +101,7 @@ function matchDateTime(text: string, { dateOrder, currentYear }: DateOptions): D
 
 /** Parses a date with an optional weekday before it and time after it. Null if it is invalid. */
 export function parseDateTime(cell: string, options: DateOptions): DateTimeResult {
-  const text = fold(cell);
+  const text = normalizeSearchText(cell);
   const result = matchDateTime(text, options);
   if (result) return result;
   // The weekday is tried second, because "mar" abbreviates both March and martes.

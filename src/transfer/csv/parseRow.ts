@@ -1,10 +1,10 @@
-import { type Day, diaryYears, isWithin } from '../../diary/day';
-import { UNCONFIRMED } from '../../diary/dose';
-import { limitsFor, MAX_AMOUNTS } from '../../diary/limits';
-import { memoize } from '../../diary/memoize';
+import { getLimits, MAX_AMOUNTS } from '../../diary/amounts/limits';
 import type { Profile } from '../../diary/model';
-import { dayOfInstant, epochOf, type Instant, type Now } from '../../diary/time';
-import { createZoneConverter } from '../../diary/zoneConverter';
+import { UNCONFIRMED } from '../../diary/plan/dose';
+import { type Day, getSupportedSpan, isWithin } from '../../diary/time/day';
+import { dayOfInstant, epochOf, type Instant, type Now } from '../../diary/time/instant';
+import { createZoneConverter } from '../../diary/time/zoneConverter';
+import { memoize } from '../../memoize';
 import { parseHeader } from './columns';
 import { isExportHeader, unescapeFormula, UNPLANNED } from './exportFormat';
 import type { NamedMedicine } from './medicineNames';
@@ -55,7 +55,7 @@ function getValue(cells: string[], index: number | undefined): string {
 
 function createTimeParser({ columns, answers, now }: RowContext) {
   const dateOptions = { dateOrder: answers.dateOrder, currentYear: Number(now.day.slice(0, 4)) };
-  const validDays = diaryYears(now.day);
+  const validDays = getSupportedSpan(now.day);
   const convertWallTime = createZoneConverter(now.zone);
 
   function parseDateCell(cell: string, invalidReason: 'dateInvalid' | 'timeInvalid') {
@@ -139,7 +139,7 @@ export function createRowParser(context: RowContext): (row: CsvRow) => ParsedRow
 
     // The history in the app's own export may predate the current limit.
     const isStoredHistory = isOwnExport && (isAnswered || date.day < now.day);
-    const maxAmount = isStoredHistory ? MAX_AMOUNTS[unit] : limitsFor(quantity, profile).highest;
+    const maxAmount = isStoredHistory ? MAX_AMOUNTS[unit] : getLimits(quantity, profile).highest;
     if (amount > maxAmount) throw new CellError('amountOverLimit', doseCell);
 
     const plannedCell = outcome === 'taken' ? getValue(cells, columns.plannedDose) : '';

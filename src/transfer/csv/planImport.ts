@@ -1,11 +1,17 @@
-import { sameQuantity } from '../../diary/amount';
-import { completeChecks } from '../../diary/check';
-import { byDate, compareByDate, type Day, groupByDate } from '../../diary/day';
-import { actualQuantity, hasSameContent, holdsDose, isComing, updated } from '../../diary/dose';
-import { sameSubstance } from '../../diary/drugs';
-import type { Change, Check, Dose, Reading, Stamp } from '../../diary/model';
-import { getReadingKey } from '../../diary/reading';
-import { withAddition } from '../../diary/text';
+import { isSameQuantity } from '../../diary/amounts/amount';
+import { completeChecks } from '../../diary/inr/appointment';
+import { getReadingKey } from '../../diary/inr/reading';
+import type { Appointment, Change, Dose, Reading, RecordContext } from '../../diary/model';
+import {
+  getActualQuantity,
+  hasDose,
+  hasSameContent,
+  isComing,
+  updated,
+} from '../../diary/plan/dose';
+import { isSameSubstance } from '../../diary/tablets/drugs';
+import { appendText } from '../../diary/text';
+import { compareByDate, type Day, groupByDate, indexByDate } from '../../diary/time/day';
 import type { ImportedDose, ImportedReading, ImportEntries } from './types';
 
 export type ImportOptions = {
@@ -22,7 +28,11 @@ export const DEFAULT_IMPORT_OPTIONS: ImportOptions = {
 };
 
 /** The diary's records within the file's date range. */
-export type ExistingRecords = { doses: Dose[]; readings: Reading[]; openChecks: Check[] };
+export type ExistingRecords = {
+  doses: Dose[];
+  readings: Reading[];
+  openAppointments: Appointment[];
+};
 
 /** A date on which the file and the diary differ. `next` is the result of overwriting. */
 export type Duplicate =
@@ -30,7 +40,7 @@ export type Duplicate =
   | { kind: 'readings'; date: Day; old: Reading[]; next: Reading[] };
 
 export type ImportPlan = {
-  change: Required<Pick<Change, 'doses' | 'readings' | 'removedReadings' | 'checks'>>;
+  change: Required<Pick<Change, 'doses' | 'readings' | 'removedReadings' | 'appointments'>>;
   duplicates: Duplicate[];
   /** Unconfirmed doses from today on, whether or not `includeUpcoming` is set. */
   upcomingDoses: Dose[];
@@ -49,7 +59,11 @@ function createIdSequence(uuid: string): () => string {
   return () => prefix + (counter++).toString(16);
 }
 
-function createDose(imported: ImportedDose, markPastTaken: boolean, { now, newId }: Stamp): Dose {
+function createDose(
+  imported: ImportedDose,
+  markPastTaken: boolean,
+  { now, newId }: RecordContext,
+): Dose {
   const defaultOutcome = markPastTaken && imported.date < now.day ? 'taken' : 'unconfirmed';
   const outcome = imported.outcome ?? defaultOutcome;
   return {
@@ -74,20 +88,20 @@ function createDose(imported: ImportedDose, markPastTaken: boolean, { now, newId
 function overwriteDose(old: Dose, incoming: Dose, hasStatus: boolean): Dose {
   const { updatedAt } = incoming;
   const note = incoming.note ?? old.note;
-  if (old.outcome === 'taken' && actualQuantity(incoming)?.amount === 0)
+  if (old.outcome === 'taken' && getActualQuantity(incoming)?.amount === 0)
     return { ...old, note, updatedAt };
 
-  const oldQuantity = actualQuantity(old);
+  const oldQuantity = getActualQuantity(old);
   // The strength stored with a Skip was never entered for an amount.
   const inheritsStrength =
-    incoming.strength === null && !!oldQuantity?.amount && sameSubstance(incoming.drug, old.drug);
+    incoming.strength === null && !!oldQuantity?.amount && isSameSubstance(incoming.drug, old.drug);
   const next = { ...incoming, strength: inheritsStrength ? old.strength : incoming.strength };
-  const nextQuantity = actualQuantity(next);
+  const nextQuantity = getActualQuantity(next);
   const keepsAmounts =
     next.takenAmount === null &&
     oldQuantity &&
     nextQuantity &&
-    sameQuantity(oldQuantity, nextQuantity);
+    isSameQuantity(oldQuantity, nextQuantity);
   const keepsOutcome = old.outcome === 'taken' || (old.outcome === 'notTaken' && !hasStatus);
   const outcome = keepsOutcome ? old.outcome : incoming.outcome;
   const timeSource = keepsOutcome && !(outcome === 'taken' && incoming.takenAt) ? old : incoming;
@@ -107,32 +121,28 @@ function planDoses(
   importedDoses: ImportedDose[],
   existing: Dose[],
   options: ImportOptions,
-  stamp: Stamp,
+  context: RecordContext,
 ) {
-  const { now } = stamp;
-  const existingByDate = byDate(existing);
+  const { now } = context;
+  const existingByDate = indexByDate(existing);
   const doses: Dose[] = [];
   const duplicates: Duplicate[] = [];
   const upcomingDoses: Dose[] = [];
   let unchangedCount = 0;
   for (const imported of importedDoses) {
     const old = existingByDate.get(imported.date);
-    let next = createDose(imported, options.markPastTaken, stamp);
-    const isDuplicate = old && holdsDose(old) && holdsDose(next);
+    let next = createDose(imported, options.markPastTaken, context);
+    const isDuplicate = old && hasDose(old) && hasDose(next);
     if (isDuplicate) {
       next = overwriteDose(old, next, imported.outcome !== null);
     } else if (old) {
-      next = updated(
-        holdsDose(next) ? next : old,
-        { note: withAddition(old.note, next.note) },
-        now,
-      );
+      next = updated(hasDose(next) ? next : old, { note: appendText(old.note, next.note) }, now);
     }
     if (old && hasSameContent(old, next)) {
       unchangedCount++;
       continue;
     }
-    if (isComing(next, now.day) && holdsDose(imported)) {
+    if (isComing(next, now.day) && hasDose(imported)) {
       upcomingDoses.push(next);
       if (!options.includeUpcoming) continue;
     }
@@ -143,7 +153,11 @@ function planDoses(
 }
 
 /** Pairs each imported reading of one day with an old one, whose fields fill its blank cells. */
-function overwriteReadings(old: Reading[], imported: ImportedReading[], { now, newId }: Stamp) {
+function overwriteReadings(
+  old: Reading[],
+  imported: ImportedReading[],
+  { now, newId }: RecordContext,
+) {
   const unpaired = [...old];
   function takeUnpaired(isMatch: (reading: Reading) => boolean) {
     const index = unpaired.findIndex(isMatch);
@@ -173,7 +187,7 @@ function planReadings(
   imported: ImportedReading[],
   existing: Reading[],
   options: ImportOptions,
-  stamp: Stamp,
+  context: RecordContext,
 ) {
   const existingByDate = groupByDate(existing);
   const readings: Reading[][] = [];
@@ -182,7 +196,7 @@ function planReadings(
   let unchangedCount = 0;
   for (const [date, dayReadings] of groupByDate(imported)) {
     const old = existingByDate.get(date) ?? [];
-    const next = overwriteReadings(old, dayReadings, stamp);
+    const next = overwriteReadings(old, dayReadings, context);
     if (old.length === 0) {
       readings.push(next);
     } else if (hasSameReadings(old, next) || hasSameReadings(old, dayReadings)) {
@@ -203,22 +217,22 @@ export function planImport(
   entries: Pick<ImportEntries, 'doses' | 'readings'>,
   existing: ExistingRecords,
   options: ImportOptions,
-  stamp: Stamp,
+  context: RecordContext,
 ): ImportPlan {
   const dosePlan = planDoses(entries.doses, existing.doses, options, {
-    now: stamp.now,
-    newId: createIdSequence(stamp.newId()),
+    now: context.now,
+    newId: createIdSequence(context.newId()),
   });
-  const readingPlan = planReadings(entries.readings, existing.readings, options, stamp);
+  const readingPlan = planReadings(entries.readings, existing.readings, options, context);
   const lastReading = readingPlan.readings.at(-1);
   const isPastWithoutStatus = ({ outcome, date }: ImportedDose) =>
-    outcome === null && date < stamp.now.day;
+    outcome === null && date < context.now.day;
   return {
     change: {
       doses: dosePlan.doses,
       readings: readingPlan.readings,
       removedReadings: readingPlan.removedIds,
-      checks: lastReading ? completeChecks(existing.openChecks, lastReading.date) : [],
+      appointments: lastReading ? completeChecks(existing.openAppointments, lastReading.date) : [],
     },
     duplicates: [...dosePlan.duplicates, ...readingPlan.duplicates].sort(compareByDate),
     upcomingDoses: dosePlan.upcomingDoses,

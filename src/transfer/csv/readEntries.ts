@@ -1,9 +1,9 @@
-import { sameQuantity } from '../../diary/amount';
-import { compareByDate, type Day } from '../../diary/day';
-import { holdsDose } from '../../diary/dose';
-import { limitsFor } from '../../diary/limits';
+import { isSameQuantity } from '../../diary/amounts/amount';
+import { getLimits } from '../../diary/amounts/limits';
 import type { Profile } from '../../diary/model';
-import type { Now } from '../../diary/time';
+import { hasDose } from '../../diary/plan/dose';
+import { compareByDate, type Day } from '../../diary/time/day';
+import type { Now } from '../../diary/time/instant';
 import { FileError } from '../fileText';
 import { detectColumns, parseHeader } from './columns';
 import { isExportHeader, unescapeFormula } from './exportFormat';
@@ -30,7 +30,7 @@ function isSameDose(a: ImportedDose, b: ImportedDose): boolean {
     amount: dose.takenAmount ?? dose.amount ?? 0,
   });
   return (
-    sameQuantity(getQuantity(a), getQuantity(b)) &&
+    isSameQuantity(getQuantity(a), getQuantity(b)) &&
     a.outcome === b.outcome &&
     a.takenAt === b.takenAt &&
     (!a.note || !b.note || a.note === b.note)
@@ -49,11 +49,11 @@ function mergeDoses(rows: readonly ParsedRow[]) {
       dosesByDate.set(dose.date, dose);
       continue;
     }
-    if (holdsDose(previous) && holdsDose(dose) && !isSameDose(previous, dose))
+    if (hasDose(previous) && hasDose(dose) && !isSameDose(previous, dose))
       conflictingDates.add(dose.date);
     const notes = notesByDate.get(dose.date) ?? new Set([previous.note]);
     notesByDate.set(dose.date, notes.add(dose.note));
-    if (!holdsDose(previous)) dosesByDate.set(dose.date, dose);
+    if (!hasDose(previous)) dosesByDate.set(dose.date, dose);
   }
   for (const [date, notes] of notesByDate) {
     const dose = dosesByDate.get(date);
@@ -70,7 +70,7 @@ function mergeRows(rows: readonly ParsedRow[]) {
   const conflictingRows: SkippedRow[] = [];
   for (const row of rows) {
     const { line, dose } = row;
-    const isConflicting = dose && conflictingDates.has(dose.date) && holdsDose(dose);
+    const isConflicting = dose && conflictingDates.has(dose.date) && hasDose(dose);
     if (isConflicting) conflictingRows.push({ line, reason: 'conflictingDoses', value: dose.date });
     else validRows.push(row);
   }
@@ -96,7 +96,7 @@ export function readEntries(
   profile: Profile,
   now: Now,
 ): ReadResult {
-  const detected = detectColumns(table, limitsFor({ ...profile, unit: 'mg' }, profile).highest);
+  const detected = detectColumns(table, getLimits({ ...profile, unit: 'mg' }, profile).highest);
   if (!answers.columns && !detected.isCertain) {
     return { question: { kind: 'columns', detected: detected.columns } };
   }

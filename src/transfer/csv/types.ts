@@ -1,5 +1,5 @@
 import type { Dose, Reading, Unit } from '../../diary/model';
-import type { RefusalReason } from '../../diary/refusal';
+import type { ValidationReason } from '../../diary/validation';
 import type { DateOrder } from './parseDateTime';
 
 export type CsvField =
@@ -56,7 +56,7 @@ export type RowProblem =
   | 'splitDecimal'
   | 'conflictingDoses';
 
-export type SkippedRow = { line: number; reason: RowProblem | RefusalReason; value: string };
+export type SkippedRow = { line: number; reason: RowProblem | ValidationReason; value: string };
 
 type GeneratedFields = 'id' | 'createdAt' | 'updatedAt' | 'scheduleId';
 

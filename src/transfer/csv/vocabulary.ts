@@ -1,11 +1,12 @@
-import { fold } from '../../diary/drugs';
+import { normalizeSearchText } from '../../diary/tablets/drugs';
 
 // Terms in English, Spanish, Italian, German, French, Portuguese and Dutch. Each is written as
 // `normalizeTerm` returns it: lower case, with no accents, spaces or punctuation.
 
 const SEPARATORS = /[\s.,;:_*?!'’"°º/()[\]{}-]+/;
 
-export const splitWords = (text: string): string[] => fold(text).split(SEPARATORS).filter(Boolean);
+export const splitWords = (text: string): string[] =>
+  normalizeSearchText(text).split(SEPARATORS).filter(Boolean);
 
 export const normalizeTerm = (text: string): string => splitWords(text).join('');
 

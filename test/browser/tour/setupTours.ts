@@ -16,7 +16,7 @@ export const SETUP_TOURS = {
     await app.tap(t.calendar.addSchedule);
     await captureScreen('schedule-empty', t.scheduleEditor.preview);
     await app.tap(t.common.save);
-    await captureScreen('dialog-refusal', t.refusals.cycleIncomplete);
+    await captureScreen('dialog-refusal', t.validationErrors.cycleIncomplete);
     await app.tap(t.common.ok);
     await app.tap(t.common.back);
     await app.tap(t.tabs.Inr);

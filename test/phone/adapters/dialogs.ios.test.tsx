@@ -1,7 +1,7 @@
 import { fireEvent, render, screen } from '@testing-library/react-native';
 import { SafeAreaInsetsContext } from 'react-native-safe-area-context';
 
-import { englishWording } from '../../../src/i18n/wording';
+import { createEnglishLocalization } from '../../../src/i18n/localization';
 import { Button } from '../../../src/ui/Button';
 import { DialogHost } from '../../../src/ui/DialogHost';
 import { useDialogs } from '../../../src/ui/dialogs';
@@ -9,14 +9,18 @@ import { EnvironmentProvider } from '../../../src/ui/environment';
 
 const device = { doubleTapTimeoutMs: 0, moveAccessibilityFocus: jest.fn() };
 const opener = { isConnected: true };
-const wording = englishWording({ region: 'GB', uses24Hours: true, firstWeekday: 1 });
+const localization = createEnglishLocalization({
+  region: 'GB',
+  uses24Hours: true,
+  firstWeekday: 1,
+});
 
 function DialogOpener() {
-  const { tell } = useDialogs();
+  const { showAlert } = useDialogs();
   return (
     <Button
       label="Open"
-      onPress={() => tell({ title: 'First' }).then(() => tell({ title: 'Second' }))}
+      onPress={() => showAlert({ title: 'First' }).then(() => showAlert({ title: 'Second' }))}
     />
   );
 }
@@ -24,7 +28,7 @@ function DialogOpener() {
 beforeEach(async () => {
   await render(
     <SafeAreaInsetsContext value={{ top: 0, bottom: 0 }}>
-      <EnvironmentProvider device={device} wording={wording} textScale={1}>
+      <EnvironmentProvider device={device} localization={localization} textScale={1}>
         <DialogHost>
           <DialogOpener />
         </DialogHost>

@@ -1,4 +1,4 @@
-import { epochOf, instantAt } from '../../../src/diary/time';
+import { epochOf, instantAt } from '../../../src/diary/time/instant';
 
 const GRANTED = { status: 'granted', granted: true, canAskAgain: true };
 

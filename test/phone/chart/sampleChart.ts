@@ -1,5 +1,5 @@
 import { buildChartOption } from '../../../src/chart/chartOption';
-import { englishWording } from '../../../src/i18n/wording';
+import { createEnglishLocalization } from '../../../src/i18n/localization';
 
 /** The plot spans x = 38–438 px and y = 20–220 px. Day `n` of March is centred on x = 18 + 40n. */
 export const CHART_SIZE = { width: 488, height: 260, fontSize: 20 };
@@ -31,6 +31,6 @@ const TRENDS = {
 };
 
 export function buildSampleOption(trendOverrides = {}) {
-  const wording = englishWording({ region: 'GB' });
-  return buildChartOption({ ...TRENDS, ...trendOverrides }, CHART_SIZE, PALETTE, wording);
+  const localization = createEnglishLocalization({ region: 'GB' });
+  return buildChartOption({ ...TRENDS, ...trendOverrides }, CHART_SIZE, PALETTE, localization);
 }

@@ -2,8 +2,8 @@ import assert from 'node:assert/strict';
 
 import * as fc from 'fast-check';
 
-import { editedAs } from '../../../src/diary/shownAmount';
-import * as doses from '../../../src/store/doses';
+import { editedAs } from '../../../src/diary/amounts/shownAmount';
+import * as doses from '../../../src/store/plan/doses';
 import { getEditorMedicine, getMedicine, getShownAmount } from '../model/amounts';
 import { formatDay } from '../model/calendar';
 import * as expected from '../model/doses';
@@ -118,7 +118,7 @@ export const doseActions = {
       };
     },
   },
-  settleDoses: {
+  saveDoseOutcomes: {
     weight: 4,
     input: {
       offsets: fc.uniqueArray(fc.integer({ min: -6, max: 1 }), { minLength: 1, maxLength: 3 }),
@@ -127,8 +127,8 @@ export const doseActions = {
     prepare({ model, store, day }, { offsets, outcome }) {
       const days = offsets.map((offset) => day + offset);
       return {
-        run: () => doses.settleDoses(store, days.map(formatDay), outcome),
-        updateModel: () => expected.settleDoses(model, days, outcome),
+        run: () => doses.saveDoseOutcomes(store, days.map(formatDay), outcome),
+        updateModel: () => expected.saveDoseOutcomes(model, days, outcome),
       };
     },
   },

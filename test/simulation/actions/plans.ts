@@ -1,7 +1,7 @@
 import * as fc from 'fast-check';
 
-import { readUpcomingPauses, savePause, saveResume } from '../../../src/store/pause';
-import { saveSchedule, stopPlan } from '../../../src/store/schedules';
+import { readUpcomingPauses, savePause, saveResume } from '../../../src/store/plan/pause';
+import { saveSchedule, stopPlan } from '../../../src/store/plan/schedules';
 import { getMedicine } from '../model/amounts';
 import { formatDay, parseDate } from '../model/calendar';
 import * as expected from '../model/plans';

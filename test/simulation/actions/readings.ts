@@ -1,6 +1,6 @@
 import * as fc from 'fast-check';
 
-import { deleteReading, saveReading, setNextCheck } from '../../../src/store/readings';
+import { deleteReading, saveReading, setNextCheck } from '../../../src/store/inr/readings';
 import { formatDay } from '../model/calendar';
 import * as expected from '../model/readings';
 import { dayOffset, index, makeOptional, note, recentDayOffset, selectItem, time } from './inputs';

@@ -110,7 +110,7 @@ export const transferActions = {
       keepsUndo: true,
       async run() {
         await dismissPlanPrompt(store);
-        assert.equal(app.state.housekeeping.askIfPlanCurrent, false);
+        assert.equal(app.state.deviceState.askIfPlanCurrent, false);
       },
     }),
   },

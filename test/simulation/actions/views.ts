@@ -1,9 +1,9 @@
 import * as fc from 'fast-check';
 
-import { readMonth } from '../../../src/store/doses';
-import { previewPause } from '../../../src/store/pause';
+import { readMonth } from '../../../src/store/plan/doses';
+import { previewPause } from '../../../src/store/plan/pause';
+import { previewSchedule } from '../../../src/store/plan/schedules';
 import { previewMedicineSwitch } from '../../../src/store/profile';
-import { previewSchedule } from '../../../src/store/schedules';
 import { checkDose, checkShownAmount } from '../invariants/diary';
 import { formatDay, listDays, parseDate } from '../model/calendar';
 import { dayOffset, medicine } from './inputs';

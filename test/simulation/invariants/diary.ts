@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
 
-import { showDose } from '../../../src/diary/shownAmount';
+import { showDose } from '../../../src/diary/amounts/shownAmount';
 import { getMedicine, getShownAmount, isSameTablet } from '../model/amounts';
 import { formatDay, listDays, parseDate, parseInstant } from '../model/calendar';
 import { sortReadings } from '../model/readings';
@@ -97,7 +97,7 @@ function checkReadings({ diary }, app) {
 }
 
 function checkAppointments({ diary }, app) {
-  const actual = selectRows(app, 'select * from checks').map(
+  const actual = selectRows(app, 'select * from appointments').map(
     ({ date, done }) => `${date} ${done ? 'done' : 'open'}`,
   );
   const expected = diary.doneCheckDays.map((day) => `${formatDay(day)} done`);

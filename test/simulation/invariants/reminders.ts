@@ -18,7 +18,7 @@ export function getDoseDay({ id }) {
 /** Null if a notification for `day` may show no amount. */
 export function formatAmountTitle(model, app, day) {
   const { profile } = model.diary;
-  const { t, f } = app.state.wording;
+  const { t, f } = app.state.localization;
   const shown = profile.reminderShowsAmount && getShownAmount(getDose(model, day), profile, true);
   return shown ? t.common.labelled(f.day(formatDay(day), 'long'), f.amount(shown)) : null;
 }

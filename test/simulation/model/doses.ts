@@ -47,7 +47,7 @@ export function undoDose(model, day) {
     updateDose(model, day, getPlannedFields(plans[0], day));
 }
 
-export function settleDoses(model, days, outcome) {
+export function saveDoseOutcomes(model, days, outcome) {
   const openDays = days.filter(
     (day) => model.diary.doses.has(day) && isUnconfirmed(getDose(model, day)),
   );
@@ -72,8 +72,8 @@ function changePlannedAmount(model, day, dose, { amount, ...medicine }) {
 export function saveDose(model, { from, day, planned, note, wasTaken }) {
   const today = model.now.day;
   const original = getDose(model, from);
-  const occupant = from === day ? EMPTY_DAY : getDose(model, day);
-  const mergedNote = appendNote(occupant.note, note);
+  const targetDateDose = from === day ? EMPTY_DAY : getDose(model, day);
+  const mergedNote = appendNote(targetDateDose.note, note);
 
   if (!planned && !hasAmount(original)) {
     requireThat(note || original.note, 'there is an amount or a note');
@@ -82,7 +82,7 @@ export function saveDose(model, { from, day, planned, note, wasTaken }) {
     return;
   }
 
-  requireThat(occupant.outcome !== 'taken', 'a taken dose is not replaced');
+  requireThat(targetDateDose.outcome !== 'taken', 'a taken dose is not replaced');
   let dose = { ...original, note: mergedNote };
   if (from !== day) {
     requireThat(isUnconfirmed(original) || day <= today, 'an answered dose is not in the future');

@@ -1,0 +1,94 @@
+import type { Medicine, Quantity, Unit } from '../model';
+import { isSameSubstance } from '../tablets/drugs';
+
+/** One tablet or one milligram, in the ten-thousandths that amounts are stored in. */
+export const AMOUNT_SCALE = 10_000;
+export const QUARTER = AMOUNT_SCALE / 4;
+
+/** A plain number with its unit, ready to be worded. */
+export type Measure = { value: number; unit: Unit };
+
+export type AmountProblem = 'amountUnreadable' | 'amountAmbiguous' | 'amountInexact';
+
+/** Indexed by eighths. */
+export const FRACTION_GLYPHS = ['', '⅛', '¼', '⅜', '½', '⅝', '¾', '⅞'];
+
+const DECIMAL = /^(\d{0,5})(?:[.,](\d+))?$/;
+const FRACTION = /^(?:(\d{1,3})?\s*([⅛¼⅜½⅝¾⅞])|(?:(\d{1,3})\s+)?([1357])\s*[/⁄]\s*([248]))$/;
+const THOUSANDS = /^[1-9]\d{0,2}[.,]\d\d0$/;
+
+/** Reads "5", "0,75", ".5", "1/2", "1 1/2" or "1½" exactly, or says why not. */
+export function parseAmount(typed: string): number | AmountProblem {
+  const text = typed.trim();
+  const decimal = text === '' ? null : DECIMAL.exec(text);
+  if (decimal) {
+    if (THOUSANDS.test(text)) return 'amountAmbiguous';
+    return exactAmount(Number(`${decimal[1]}.${decimal[2] ?? 0}`)) ?? 'amountInexact';
+  }
+  const fraction = FRACTION.exec(text);
+  if (!fraction) return 'amountUnreadable';
+  const [, wholeBeforeGlyph, glyph, whole, above, below] = fraction;
+  const part = glyph ? FRACTION_GLYPHS.indexOf(glyph) / 8 : Number(above) / Number(below);
+  // "5/4" is more likely two alternating doses than a fraction.
+  return part < 1
+    ? (Number(wholeBeforeGlyph ?? whole ?? 0) + part) * AMOUNT_SCALE
+    : 'amountUnreadable';
+}
+
+/** A plain number as a stored amount, or null where that would round it. */
+export function exactAmount(value: number): number | null {
+  const amount = Math.round(value * AMOUNT_SCALE);
+  return amount / AMOUNT_SCALE === value ? amount : null;
+}
+
+// A product of two stored values is an integer at this scale, so sums stay exact.
+const FINE = AMOUNT_SCALE * AMOUNT_SCALE;
+
+function fineMg(amount: number, { unit, strength }: Medicine): number | null {
+  if (unit === 'mg') return amount * AMOUNT_SCALE;
+  return strength === null ? null : amount * strength;
+}
+
+/** Plain milligrams, or null for tablets of unknown strength. */
+export function milligrams(amount: number, medicine: Medicine): number | null {
+  const fine = fineMg(amount, medicine);
+  return fine === null ? null : fine / FINE;
+}
+
+/** In mg where known, else in tablets. Null for different drugs, or a mix of the two. */
+export function sumQuantities(quantities: readonly Quantity[]): Measure | null {
+  const first = quantities.find(({ amount }) => amount > 0) ?? quantities[0];
+  if (!first) return null;
+  const inMg = fineMg(0, first) !== null;
+  let sum = 0;
+  for (const quantity of quantities) {
+    if (quantity.amount === 0) continue;
+    if (!isComparable(quantity, first)) return null;
+    sum += fineMg(quantity.amount, quantity) ?? quantity.amount * AMOUNT_SCALE;
+  }
+  return { value: sum / FINE, unit: inMg ? 'mg' : 'tablet' };
+}
+
+/** True if amounts of `a` and `b` can be summed or drawn on one scale. */
+export const isComparable = (a: Medicine, b: Medicine): boolean =>
+  (fineMg(0, a) === null) === (fineMg(0, b) === null) && isSameSubstance(a.drug, b.drug);
+
+export const getMedicine = ({ drug, unit, strength }: Medicine): Medicine => ({
+  drug,
+  unit,
+  strength,
+});
+
+export const hasSameTablets = (a: Medicine, b: Medicine): boolean =>
+  a.strength === b.strength && isSameSubstance(a.drug, b.drug);
+
+/** True also for one 5 mg tablet and 5 mg. */
+export function isSameQuantity(a: Quantity, b: Quantity): boolean {
+  if (a.amount === 0 || b.amount === 0) return a.amount === b.amount;
+  const mg = fineMg(a.amount, a);
+  return (
+    isSameSubstance(a.drug, b.drug) &&
+    mg === fineMg(b.amount, b) &&
+    (mg !== null || a.amount === b.amount)
+  );
+}

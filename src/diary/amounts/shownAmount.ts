@@ -1,0 +1,90 @@
+import type { Dose, Medicine, Quantity } from '../model';
+import { getActualQuantity, getPlannedQuantity, isComing } from '../plan/dose';
+import { isSameSubstance } from '../tablets/drugs';
+import type { Day } from '../time/day';
+import {
+  AMOUNT_SCALE,
+  exactAmount,
+  getMedicine,
+  hasSameTablets,
+  type Measure,
+  milligrams,
+} from './amount';
+
+/** How a stored amount reads with today's drug, unit and strength. */
+export type ShownAmount = Measure & {
+  /** Goes beneath a tablet count. */
+  mg: number | null;
+  /** Goes beneath the mg of a dose that was entered in tablets of another strength or drug. */
+  formerTablets: { count: number; strengthMg: number } | null;
+  formerDrug: string | null;
+  /** Still to take, but planned for another medicine: no figure of it is safe to show. */
+  outdated: boolean;
+};
+
+/** Only the tablets now in the patient's box are counted as tablets. Others read in mg. */
+function measureOf(quantity: Quantity, current: Medicine): Measure {
+  const { amount, unit, strength } = quantity;
+  const mg = milligrams(amount, quantity);
+  if (mg === null) return { value: amount / AMOUNT_SCALE, unit };
+  if (current.unit === 'tablet' && strength !== null && hasSameTablets(quantity, current)) {
+    if (unit === 'tablet') return { value: amount / AMOUNT_SCALE, unit };
+    if ((amount * 4) % strength === 0) return { value: amount / strength, unit: 'tablet' };
+  }
+  return { value: mg, unit: 'mg' };
+}
+
+export function showQuantity(quantity: Quantity, current: Medicine): ShownAmount {
+  const { amount, strength, drug } = quantity;
+  const { value, unit } = measureOf(quantity, current);
+  const inFormerTablets = quantity.unit === 'tablet' && !hasSameTablets(quantity, current);
+  return {
+    value,
+    unit,
+    mg: unit === 'tablet' ? milligrams(amount, quantity) : null,
+    formerTablets:
+      inFormerTablets && strength !== null
+        ? { count: amount / AMOUNT_SCALE, strengthMg: strength / AMOUNT_SCALE }
+        : null,
+    formerDrug: isSameSubstance(drug, current.drug) ? null : drug,
+    outdated: false,
+  };
+}
+
+/**
+ * For an amount that is still to be taken. A change of medicine clears those of the former one,
+ * but an undo, an import or a date that goes back can bring one round again.
+ */
+export function showComing(quantity: Quantity, current: Medicine): ShownAmount {
+  const shown = showQuantity(quantity, current);
+  if (quantity.amount === 0 || hasSameTablets(quantity, current)) return shown;
+  const outdated = shown.unit === 'tablet' || shown.formerDrug !== null;
+  return { ...shown, formerTablets: null, outdated };
+}
+
+/** What was taken, else what is planned. Null for a note alone. */
+export function showDose(dose: Dose, current: Medicine, today: Day): ShownAmount | null {
+  const quantity = getActualQuantity(dose);
+  return quantity && (isComing(dose, today) ? showComing : showQuantity)(quantity, current);
+}
+
+/** A stored amount in another medicine's unit, or null where it does not read so. */
+export function amountIn(quantity: Quantity, medicine: Medicine): number | null {
+  const { value, unit } = measureOf(quantity, medicine);
+  return value === 0 || unit === medicine.unit ? exactAmount(value) : null;
+}
+
+/** A day's planned amount in the terms that its editor shows and takes it in. */
+export function editedAs(dose: Dose | undefined, current: Medicine, today: Day) {
+  const planned = dose && getPlannedQuantity(dose);
+  const shown = dose && showDose(dose, current, today);
+  const asStored = dose && { medicine: getMedicine(dose), amount: dose.amount };
+  // Planned and taken amounts share one unit.
+  if (asStored && dose.takenAmount !== null) return asStored;
+  if (!asStored || !planned || !shown || shown.outdated || planned.amount === 0) {
+    return { medicine: getMedicine(current), amount: planned?.amount === 0 ? 0 : null };
+  }
+  const medicine = { ...getMedicine(isComing(dose, today) ? current : dose), unit: shown.unit };
+  const amount = amountIn(planned, medicine);
+  return amount === null ? asStored : { medicine, amount };
+}

@@ -1,0 +1,98 @@
+import type { Appointment, Change, Inr, Reading, RecordContext, TargetRange } from '../model';
+import { textOrNull } from '../text';
+import type { Day } from '../time/day';
+import { correctedInstant, epochOf, type Time } from '../time/instant';
+import { assertNoProblem, assertSupportedDay, assertValid } from '../validation';
+import { completeChecks, replaceCheck } from './appointment';
+
+/** An INR of 1.0, in the hundredths that readings are stored in. */
+export const INR_SCALE = 100;
+
+export type InrProblem = 'inrUnreadable' | 'inrTooPrecise' | 'inrTooLow' | 'inrTooHigh';
+
+export function inrProblem(value: number): InrProblem | null {
+  if (!Number.isInteger(value)) return 'inrTooPrecise';
+  if (value < 0.5 * INR_SCALE) return 'inrTooLow';
+  return value > 10 * INR_SCALE ? 'inrTooHigh' : null;
+}
+
+/** A plain number as a stored INR, or why it cannot be one. */
+export function exactInr(plain: number): number | InrProblem {
+  const value = Math.round(plain * INR_SCALE);
+  return value / INR_SCALE === plain ? (inrProblem(value) ?? value) : 'inrTooPrecise';
+}
+
+/** Reads "2,5", "2.5" or "3". The sign has its own control. */
+export function parseInr(typed: string): number | InrProblem {
+  const text = typed.trim();
+  return /^(\d+|\d*[.,]\d+)$/.test(text)
+    ? exactInr(Number(text.replace(',', '.')))
+    : 'inrUnreadable';
+}
+
+/** Formats a stored INR with one decimal, or two if the second is not 0. */
+export const formatInrValue = (value: number): string =>
+  (value / INR_SCALE).toFixed(value % 10 ? 2 : 1);
+
+/** Equal for two readings whose patient-entered fields are equal. */
+export const getReadingKey = (reading: Omit<Reading, 'id' | 'createdAt'>): string =>
+  JSON.stringify([reading.date, reading.measuredAt, reading.sign, reading.value, reading.comment]);
+
+export type RangePosition = 'low' | 'in' | 'high';
+
+/** Both bounds are in range, but ">3.0" lies above 3.0. */
+export function getRangePosition({ value, sign }: Inr, range: TargetRange): RangePosition {
+  const nudged = value + (sign === '>' ? 0.5 : sign === '<' ? -0.5 : 0);
+  if (nudged < range.targetLow) return 'low';
+  return nudged > range.targetHigh ? 'high' : 'in';
+}
+
+export type ReadingEntry = Inr & {
+  /** The reading being edited, or null for a new one. */
+  id: string | null;
+  date: Day;
+  time: Time | null;
+  comment: string | null;
+  /** Null leaves the appointment as it is. */
+  nextCheck: Day | null;
+};
+
+export function enterReading(
+  entry: ReadingEntry,
+  original: Reading | undefined,
+  openAppointments: readonly Appointment[],
+  context: RecordContext,
+): Change {
+  const { now } = context;
+  const { date, time, value, sign, nextCheck } = entry;
+  assertValid(entry.id === null || original, 'noReading');
+  assertNoProblem(inrProblem(value));
+  const recorded = original?.measuredAt ?? null;
+  const measuredAt = time && correctedInstant(recorded, { day: date, time }, now.zone);
+  const isNewDay = original?.date !== date;
+  if (isNewDay || measuredAt !== recorded) {
+    assertValid(measuredAt ? epochOf(measuredAt) <= now.epochMs : date <= now.day, 'futureTime');
+    assertSupportedDay(date, now.day);
+  }
+  const reading: Reading = {
+    id: original?.id ?? context.newId(),
+    date,
+    measuredAt,
+    value,
+    sign,
+    comment: textOrNull(entry.comment),
+    createdAt: original?.createdAt ?? now.instant,
+  };
+
+  const done = isNewDay ? completeChecks(openAppointments, date) : [];
+  if (nextCheck === null) return { readings: [reading], appointments: done };
+  assertValid(nextCheck > date, 'checkNotAfterReading');
+  const stillOpen = openAppointments.filter((check) => !done.some(({ id }) => id === check.id));
+  const { appointments, removedAppointments } = replaceCheck(
+    stillOpen,
+    nextCheck,
+    reading.id,
+    context,
+  );
+  return { readings: [reading], appointments: [...done, ...appointments], removedAppointments };
+}

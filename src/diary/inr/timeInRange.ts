@@ -1,0 +1,71 @@
+import type { Reading, TargetRange } from '../model';
+import { dayNumber, groupByDate, type Span } from '../time/day';
+import type { RangePosition } from './reading';
+
+export const MAX_INTERPOLATED_DAYS = 56;
+
+export type TimeInRange = {
+  /** Unrounded. The three values sum to 100. */
+  percentages: Record<RangePosition, number>;
+  dayCount: number;
+};
+
+type Point = { dayIndex: number; value: number };
+
+function averageByDay(readings: readonly Pick<Reading, 'date' | 'value'>[]): Point[] {
+  const points = [...groupByDate(readings)].map(([date, dayReadings]) => ({
+    dayIndex: dayNumber(date),
+    value: dayReadings.reduce((sum, { value }) => sum + value, 0) / dayReadings.length,
+  }));
+  return points.sort((a, b) => a.dayIndex - b.dayIndex);
+}
+
+function interpolateValue(start: Point, end: Point, dayIndex: number): number {
+  return (
+    start.value +
+    ((end.value - start.value) * (dayIndex - start.dayIndex)) / (end.dayIndex - start.dayIndex)
+  );
+}
+
+/** The fraction of a linear change of size `spread` that lies beyond a limit by up to `excess`. */
+function computeFractionBeyond(excess: number, spread: number): number {
+  if (excess <= 0) return 0;
+  return excess >= spread ? 1 : excess / spread;
+}
+
+/**
+ * Rosendaal's linear interpolation by calendar day, clipped to `span`. `readings` should include
+ * those up to `MAX_INTERPOLATED_DAYS` outside `span`. Returns null if no interval qualifies.
+ */
+export function computeTimeInRange(
+  readings: readonly Pick<Reading, 'date' | 'value'>[],
+  { targetLow, targetHigh }: TargetRange,
+  span?: Span,
+): TimeInRange | null {
+  const firstIndex = span ? dayNumber(span.from) : -Infinity;
+  const lastIndex = span ? dayNumber(span.to) : Infinity;
+  const points = averageByDay(readings);
+  let [dayCount, daysBelow, daysAbove] = [0, 0, 0];
+  points.forEach((end, index) => {
+    const start = points[index - 1];
+    if (!start || end.dayIndex - start.dayIndex > MAX_INTERPOLATED_DAYS) return;
+    const from = Math.max(start.dayIndex, firstIndex);
+    const to = Math.min(end.dayIndex, lastIndex);
+    if (from >= to) return;
+    const fromValue = interpolateValue(start, end, from);
+    const toValue = interpolateValue(start, end, to);
+    const spread = Math.abs(toValue - fromValue);
+    dayCount += to - from;
+    daysBelow +=
+      (to - from) * computeFractionBeyond(targetLow - Math.min(fromValue, toValue), spread);
+    daysAbove +=
+      (to - from) * computeFractionBeyond(Math.max(fromValue, toValue) - targetHigh, spread);
+  });
+  if (dayCount === 0) return null;
+  const low = (100 * daysBelow) / dayCount;
+  const high = (100 * daysAbove) / dayCount;
+  return {
+    percentages: { low, in: (100 * (dayCount - daysBelow - daysAbove)) / dayCount, high },
+    dayCount,
+  };
+}

@@ -1,0 +1,88 @@
+import { DateTime } from 'luxon';
+
+/** A calendar day with no zone, as YYYY-MM-DD, so that days compare as text. */
+export type Day = string & { readonly brand: 'Day' };
+
+/** Both ends are included. */
+export type Span = { from: Day; to: Day };
+
+const DAY_MS = 86_400_000;
+
+// Plain arithmetic: these run once per row, where a luxon object costs 25 times more.
+export const dayNumber = (day: Day): number => Date.parse(day) / DAY_MS;
+
+export const dayFromNumber = (number: number): Day =>
+  new Date(number * DAY_MS).toISOString().slice(0, 10) as Day;
+
+export const addDays = (day: Day, count: number): Day => dayFromNumber(dayNumber(day) + count);
+
+export const daysBetween = (from: Day, to: Day): number => dayNumber(to) - dayNumber(from);
+
+export function isDay(text: string): text is Day {
+  if (!/^\d{4}-(0[1-9]|1[0-2])-(0[1-9]|[12]\d|3[01])$/.test(text)) return false;
+  const dayText = text.slice(8);
+  // Date parses 30 February as a day in March.
+  return dayText <= '28' || new Date(text).getUTCDate() === Number(dayText);
+}
+
+export const earlier = (a: Day, b: Day): Day => (a < b ? a : b);
+
+export const later = (a: Day, b: Day): Day => (a > b ? a : b);
+
+export function listDays({ from, to }: Span): Day[] {
+  const first = dayNumber(from);
+  return Array.from({ length: dayNumber(to) - first + 1 }, (_, i) => dayFromNumber(first + i));
+}
+
+/** Monday is 1 and Sunday is 7. */
+export const weekdayOf = (day: Day): number => new Date(day).getUTCDay() || 7;
+
+export function weekOf(day: Day, firstWeekday: number): Span {
+  const from = addDays(day, -((weekdayOf(day) - firstWeekday + 7) % 7));
+  return { from, to: addDays(from, 6) };
+}
+
+export const dayOfMonth = (day: Day): number => Number(day.slice(8));
+
+export const addMonths = (day: Day, months: number): Day =>
+  DateTime.fromISO(day, { zone: 'utc' }).plus({ months }).toISODate() as Day;
+
+export function monthOf(day: Day): Span {
+  const from = `${day.slice(0, 8)}01` as Day;
+  return { from, to: addDays(addMonths(from, 1), -1) };
+}
+
+/** The days an entry may have. Anything else is a slip, and could generate centuries of doses. */
+export const getSupportedSpan = (today: Day): Span => ({
+  from: '1940-01-01' as Day,
+  to: addDays(today, 3653),
+});
+
+export const isWithin = (day: Day, { from, to }: Span): boolean => from <= day && day <= to;
+
+export const indexByDate = <T extends { date: Day }>(records: readonly T[]): Map<Day, T> =>
+  new Map(records.map((record) => [record.date, record]));
+
+export function groupByDate<T extends { date: Day }>(records: readonly T[]): Map<Day, T[]> {
+  const groups = new Map<Day, T[]>();
+  for (const record of records) {
+    const group = groups.get(record.date);
+    if (group) group.push(record);
+    else groups.set(record.date, [record]);
+  }
+  return groups;
+}
+
+export const compareByDate = (a: { date: Day }, b: { date: Day }): number =>
+  a.date > b.date ? 1 : a.date < b.date ? -1 : 0;
+
+/** Sorted days as spans of consecutive ones. */
+export function groupConsecutiveDays(days: readonly Day[]): Span[] {
+  const runs: Span[] = [];
+  for (const day of days) {
+    const run = runs.at(-1);
+    if (run && addDays(run.to, 1) === day) run.to = day;
+    else runs.push({ from: day, to: day });
+  }
+  return runs;
+}

@@ -1,0 +1,115 @@
+import { AMOUNT_SCALE, isComparable, milligrams } from '../amounts/amount';
+import { getRangePosition } from '../inr/reading';
+import { computeTimeInRange, type TimeInRange } from '../inr/timeInRange';
+import type { Medicine, Reading, TargetRange, Unit } from '../model';
+import { type Day, daysBetween, isWithin, later, type Span } from '../time/day';
+
+const MAX_DAILY_SPAN_DAYS = 100;
+const MAX_WEEKLY_SPAN_DAYS = 550;
+
+export type Grouping = 'day' | 'week' | 'month';
+
+/** The doses of one medicine within one day, week or month. */
+export type DoseAggregate = Medicine & {
+  bucketStart: Day;
+  /** The last date with an amount above 0, if any. */
+  lastDoseDate: Day | null;
+  /** Includes Skips and doses not taken. */
+  dayCount: number;
+  takenSum: number;
+  unconfirmedSum: number;
+  takenCount: number;
+  /** Taken, not taken or missed. A dose that is still planned is not counted. */
+  dueCount: number;
+  differentAmountCount: number;
+};
+
+/** Amounts are daily averages in `Trends.doseUnit`. */
+export type DoseBar = {
+  start: Day;
+  taken: number;
+  unconfirmed: number;
+  hasDifferentAmount: boolean;
+};
+
+export type Trends = {
+  span: Span;
+  range: TargetRange;
+  grouping: Grouping;
+  bars: DoseBar[];
+  doseUnit: Unit;
+  /** Doses through this date are not comparable with the later ones, so they have no bars. */
+  incomparableThrough: Day | null;
+  readings: Reading[];
+  inRangeCount: number;
+  timeInRange: TimeInRange | null;
+  takenCount: number;
+  dueCount: number;
+};
+
+export function selectGrouping({ from, to }: Span): Grouping {
+  const dayCount = daysBetween(from, to);
+  if (dayCount <= MAX_DAILY_SPAN_DAYS) return 'day';
+  return dayCount <= MAX_WEEKLY_SPAN_DAYS ? 'week' : 'month';
+}
+
+function findLatest(aggregates: readonly DoseAggregate[]): DoseAggregate | undefined {
+  const dates = aggregates.flatMap(({ lastDoseDate }) => lastDoseDate ?? []);
+  const lastDate = dates.length > 0 && dates.reduce(later);
+  return aggregates.find(({ lastDoseDate }) => lastDoseDate === lastDate);
+}
+
+/** Returns the date of the last dose that cannot share a scale with the latest one. */
+export function findLastIncomparableDate(aggregates: readonly DoseAggregate[]): Day | null {
+  const latest = findLatest(aggregates);
+  const incomparable = latest ? aggregates.filter((other) => !isComparable(other, latest)) : [];
+  return findLatest(incomparable)?.lastDoseDate ?? null;
+}
+
+function buildBars(aggregates: readonly DoseAggregate[]): DoseBar[] {
+  const dayCounts = new Map<Day, number>();
+  for (const { bucketStart, dayCount } of aggregates) {
+    dayCounts.set(bucketStart, (dayCounts.get(bucketStart) ?? 0) + dayCount);
+  }
+  const bars = new Map<Day, DoseBar>();
+  for (const aggregate of aggregates) {
+    const start = aggregate.bucketStart;
+    const computeAverage = (sum: number) =>
+      (milligrams(sum, aggregate) ?? sum / AMOUNT_SCALE) / (dayCounts.get(start) ?? 1);
+    const bar = bars.get(start) ?? { start, taken: 0, unconfirmed: 0, hasDifferentAmount: false };
+    bar.taken += computeAverage(aggregate.takenSum);
+    bar.unconfirmed += computeAverage(aggregate.unconfirmedSum);
+    bar.hasDifferentAmount ||= aggregate.differentAmountCount > 0;
+    bars.set(start, bar);
+  }
+  return [...bars.values()];
+}
+
+type TrendsInput = Pick<Trends, 'span' | 'range' | 'grouping' | 'incomparableThrough'> & {
+  aggregates: DoseAggregate[];
+  /** The aggregates of the days after `incomparableThrough`. */
+  comparableAggregates: DoseAggregate[];
+  /** Includes the readings around `span` that time in range needs. */
+  nearbyReadings: Reading[];
+};
+
+export function buildTrends({
+  aggregates,
+  comparableAggregates,
+  nearbyReadings,
+  ...input
+}: TrendsInput): Trends {
+  const { span, range } = input;
+  const readings = nearbyReadings.filter(({ date }) => isWithin(date, span));
+  const latest = findLatest(comparableAggregates);
+  return {
+    ...input,
+    bars: buildBars(comparableAggregates),
+    doseUnit: latest && milligrams(0, latest) === null ? 'tablet' : 'mg',
+    readings,
+    inRangeCount: readings.filter((reading) => getRangePosition(reading, range) === 'in').length,
+    timeInRange: computeTimeInRange(nearbyReadings, range, span),
+    takenCount: aggregates.reduce((sum, { takenCount }) => sum + takenCount, 0),
+    dueCount: aggregates.reduce((sum, { dueCount }) => sum + dueCount, 0),
+  };
+}

@@ -1,0 +1,55 @@
+import type { Locale } from '../device';
+import { type Language, LANGUAGES } from '../diary/model';
+import { amountFormats } from './amountFormats';
+import { dateFormats } from './dateFormats';
+import { doseFormats } from './doseFormats';
+import { type Catalogue, en } from './en';
+
+/** Only the language in use is evaluated. */
+const CATALOGUE_LOADERS: Record<Language, () => Promise<Catalogue>> = {
+  en: () => Promise.resolve(en),
+  es: async () => (await import('./es')).es,
+  it: async () => (await import('./it')).it,
+  de: async () => (await import('./de')).de,
+  fr: async () => (await import('./fr')).fr,
+  pt: async () => (await import('./pt')).pt,
+  nl: async () => (await import('./nl')).nl,
+};
+
+/** Each name is in its own language, so that it can be found whichever language is active. */
+export const LANGUAGE_NAMES: Record<Language, string> = {
+  en: 'English',
+  es: 'Español',
+  it: 'Italiano',
+  de: 'Deutsch',
+  fr: 'Français',
+  pt: 'Português',
+  nl: 'Nederlands',
+};
+
+const languageOf = (tag: string) => LANGUAGES.find((language) => language === tag.split('-')[0]);
+
+function createLocalization(language: Language, t: Catalogue, locale: Locale) {
+  const tag = locale.region ? `${language}-${locale.region}` : language;
+  const formats = { ...dateFormats(tag, locale), ...amountFormats(tag, t) };
+  return { language, locale, tag, t, f: { ...formats, ...doseFormats(t, formats) } };
+}
+
+/** `t` holds the texts and `f` the formats of amounts, dates and numbers. */
+export type Localization = ReturnType<typeof createLocalization>;
+
+export const createEnglishLocalization = (locale: Locale): Localization =>
+  createLocalization('en', en, locale);
+
+/** Gives the current wording back when nothing has changed, so that no screen redraws. */
+export async function loadLocalization(
+  chosen: Language | null,
+  locale: Locale,
+  current?: Localization,
+) {
+  const language = chosen ?? locale.languageTags.map(languageOf).find(Boolean) ?? 'en';
+  if (current?.language === language && JSON.stringify(current.locale) === JSON.stringify(locale)) {
+    return current;
+  }
+  return createLocalization(language, await CATALOGUE_LOADERS[language](), locale);
+}

@@ -1,0 +1,67 @@
+import { useState } from 'react';
+
+import type { Pdf, Printable } from '../../device';
+import type { AppStore } from '../../store/state';
+import { Button } from '../../ui/Button';
+import { useShowDialog } from '../../ui/DialogHost';
+import { DialogBody } from '../../ui/dialogs';
+import { useLocalization } from '../../ui/environment';
+import { ErrorText } from '../../ui/Field';
+import { useAction } from '../state/useAction';
+
+/** Stays open under the system's preview and share sheet, so that the patient can use both. */
+function PdfDialog({ pdf, onClose }: { pdf: Pdf; onClose: () => void }) {
+  const { t } = useLocalization();
+  const [status, setStatus] = useState<'idle' | 'busy' | 'failed'>('idle');
+
+  async function presentPdf(present: () => Promise<void>) {
+    // Android rejects a second share request while one is open.
+    if (status === 'busy') return;
+    setStatus('busy');
+    try {
+      await present();
+      setStatus('idle');
+    } catch {
+      setStatus('failed');
+    }
+  }
+
+  const buttons = (
+    <>
+      <Button label={t.reportBuilder.preview} onPress={() => presentPdf(pdf.preview)} />
+      <Button kind="main" label={t.reportBuilder.share} onPress={() => presentPdf(pdf.share)} />
+    </>
+  );
+  return (
+    <DialogBody
+      title={t.reportBuilder.ready}
+      buttons={buttons}
+      cancelLabel={t.common.done}
+      onCancel={onClose}
+    >
+      {status === 'failed' && <ErrorText>{t.failures.title}</ErrorText>}
+    </DialogBody>
+  );
+}
+
+export function usePdfGenerator() {
+  const { t } = useLocalization();
+  const showDialog = useShowDialog();
+  const runAction = useAction();
+  const [isGenerating, setIsGenerating] = useState(false);
+
+  const generatePdf = (render: (store: AppStore) => Printable | Promise<Printable>) =>
+    runAction(async (store) => {
+      setIsGenerating(true);
+      try {
+        const pdf = await store.device.makePdf(await render(store));
+        void showDialog(t.reportBuilder.ready, (close) => (
+          <PdfDialog pdf={pdf} onClose={() => close(null)} />
+        ));
+      } finally {
+        setIsGenerating(false);
+      }
+    });
+
+  return { isGenerating, generatePdf };
+}

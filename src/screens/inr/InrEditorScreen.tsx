@@ -1,0 +1,141 @@
+import { useState } from 'react';
+
+import { getRangePosition, parseInr, type ReadingEntry } from '../../diary/inr/reading';
+import { daysBetween, getSupportedSpan, later } from '../../diary/time/day';
+import { timeOfInstant } from '../../diary/time/instant';
+import { unwrapParsed } from '../../diary/validation';
+import { saveReading } from '../../store/inr/readings';
+import { Button } from '../../ui/Button';
+import { Choice } from '../../ui/chips';
+import { useLocalization } from '../../ui/environment';
+import { Column, Row } from '../../ui/layout';
+import { DayField, TimeField } from '../../ui/pickerFields';
+import { RangeBadge } from '../../ui/RangeBadge';
+import { Hint } from '../../ui/Text';
+import { TextField } from '../../ui/TextField';
+import { Page } from '../forms/Page';
+import { useDraft } from '../forms/useDraft';
+import { useLeaveGuard } from '../forms/useLeaveGuard';
+import type { RouteProps } from '../routes';
+import { useAppState, useProfile } from '../state/store';
+import { useAction } from '../state/useAction';
+import { CallClinicButton } from '../visit/CallButtons';
+import { NextCheckFields } from '../visit/NextCheckFields';
+import { CommentField } from './CommentField';
+import { useDeleteReading } from './useDeleteReading';
+
+type Draft = Omit<ReadingEntry, 'id' | 'value' | 'comment'> & {
+  typed: string;
+  comment: string;
+  timeStated: boolean;
+};
+
+/** An older result is history being filled in, so it does not lead on to the plan. */
+const MAX_VISIT_AGE_DAYS = 7;
+
+const SIGNS = [null, '>', '<'] as const;
+
+export function InrEditorScreen({ route, navigation }: RouteProps<'InrEditor'>) {
+  const reading = route.params?.reading;
+  const { t, f } = useLocalization();
+  const messages = t.inrEditor;
+  const profile = useProfile();
+  const now = useAppState((state) => state.now);
+  const check = useAppState(({ overview }) => overview.check);
+  const run = useAction();
+  const [checked, setChecked] = useState(false);
+  const { draft, edit, unsaved } = useDraft<Draft>({
+    typed: reading ? f.inrValue(reading.value) : '',
+    sign: reading?.sign ?? null,
+    date: reading?.date ?? now.day,
+    time: reading ? reading.measuredAt && timeOfInstant(reading.measuredAt) : now.time,
+    comment: reading?.comment ?? '',
+    timeStated: reading !== undefined,
+    nextCheck: null,
+  });
+  const leave = useLeaveGuard(unsaved);
+  const remove = useDeleteReading(leave);
+  const value = parseInr(draft.typed);
+  const position =
+    typeof value === 'number' && getRangePosition({ value, sign: draft.sign }, profile);
+
+  const save = () =>
+    run(async (store) => {
+      setChecked(true);
+      const change = await saveReading(store, {
+        ...draft,
+        id: reading?.id ?? null,
+        value: unwrapParsed(value),
+      });
+      const newReading = reading ? undefined : change.readings?.[0];
+      if (newReading && daysBetween(newReading.date, now.day) <= MAX_VISIT_AGE_DAYS) {
+        leave(() =>
+          navigation.replace('Visit', {
+            reading: newReading,
+            hasNextCheck: draft.nextCheck !== null,
+          }),
+        );
+      } else {
+        leave();
+      }
+      return messages.saved;
+    });
+
+  return (
+    <Page title={messages.title} onSave={save}>
+      <Column>
+        <TextField
+          kind="number"
+          autoFocus={!reading}
+          label={messages.value}
+          value={draft.typed}
+          error={checked && typeof value === 'string' ? t.validationErrors[value] : null}
+          onChange={(typed) => edit({ typed })}
+        />
+        <Row wraps spread style={{ minHeight: 28 }}>
+          <Hint>{t.inr.target(f.range(profile))}</Hint>
+          {position && <RangeBadge position={position} />}
+        </Row>
+      </Column>
+      <Choice
+        label={messages.sign}
+        options={SIGNS.map((sign) => ({ value: sign, label: messages.signs[sign ?? 'none'] }))}
+        value={draft.sign}
+        onChange={(sign) => edit({ sign })}
+      />
+      <CommentField
+        highlighted={position === 'high' || position === 'low'}
+        value={draft.comment}
+        onChange={(comment) => edit({ comment })}
+      />
+      {reading && <CallClinicButton inr={reading} />}
+      <DayField
+        label={messages.date}
+        value={draft.date}
+        within={{ from: getSupportedSpan(now.day).from, to: later(now.day, draft.date) }}
+        // The clock's time stands for a result of today only.
+        onChange={(date) =>
+          edit({ date, ...(!draft.timeStated && date !== now.day && { time: null }) })
+        }
+      />
+      <TimeField
+        label={messages.time}
+        value={draft.time}
+        opensAt={now.time}
+        onChange={(time) => edit({ time, timeStated: true })}
+        onClear={() => edit({ time: null })}
+      />
+      {reading ? (
+        <Button kind="danger" label={t.common.delete} onPress={() => remove(reading)} />
+      ) : (
+        <NextCheckFields
+          after={draft.date}
+          value={draft.nextCheck}
+          emptyText={check && check.date > draft.date ? f.day(check.date, 'full') : undefined}
+          onChange={(nextCheck) => edit({ nextCheck })}
+          onClear={() => edit({ nextCheck: null })}
+        />
+      )}
+    </Page>
+  );
+}

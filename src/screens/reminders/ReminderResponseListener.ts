@@ -1,0 +1,35 @@
+import { useEffect, useEffectEvent } from 'react';
+
+import type { NotificationResponse } from '../../device';
+import { handleReminderResponse } from '../../store/reminders/actions';
+import { useLocalization } from '../../ui/environment';
+import { useConfirming } from '../intake/useConfirming';
+import { useRoutes } from '../routes';
+import { useAppStore } from '../state/store';
+import { useReportFailure } from '../state/useAction';
+
+/** Handles taps on notifications and on their action buttons. Renders nothing. */
+export function ReminderResponseListener(): null {
+  const store = useAppStore();
+  const navigation = useRoutes();
+  const { t } = useLocalization();
+  const { tap } = useConfirming();
+  const reportFailure = useReportFailure();
+
+  async function handleResponse(response: NotificationResponse) {
+    const { day, appliedAction, doseToPrompt } = await handleReminderResponse(store, response);
+    // An open editor may hold unsaved input, so the day is pushed on top of it.
+    const opensToday = navigation.isFocused() && (day === null || day === store.now().day);
+    if (opensToday) navigation.navigate('Tabs', { screen: 'Today' });
+    else if (day && !appliedAction) navigation.navigate('DoseEditor', { date: day });
+    if (appliedAction === 'confirmed') store.device.toast(t.confirming.confirmed);
+    if (appliedAction === 'snoozed') store.device.toast(t.reminders.snoozed);
+    if (doseToPrompt) await tap(doseToPrompt);
+  }
+
+  const onResponse = useEffectEvent(
+    (response: NotificationResponse) => void handleResponse(response).catch(reportFailure),
+  );
+  useEffect(() => store.device.reminders.onResponse((response) => onResponse(response)), [store]);
+  return null;
+}

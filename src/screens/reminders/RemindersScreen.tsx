@@ -1,0 +1,88 @@
+import { FOLLOW_UP_MINUTES, type Settings } from '../../diary/model';
+import { CHECK_DAY_TIME } from '../../diary/reminders/reminderPlan';
+import { changeSettings } from '../../store/profile';
+import { requestReminderPermission, sendTestReminder } from '../../store/reminders/actions';
+import { Button } from '../../ui/Button';
+import { Choice } from '../../ui/chips';
+import { useDialogs } from '../../ui/dialogs';
+import { useLocalization } from '../../ui/environment';
+import { ListBox } from '../../ui/layout';
+import { TimeField } from '../../ui/pickerFields';
+import { FactRow, SwitchRow } from '../../ui/rows';
+import { Page } from '../forms/Page';
+import { useAppState, useProfile } from '../state/store';
+import { useAction } from '../state/useAction';
+import { ReminderBanner } from './ReminderBanner';
+
+export function RemindersScreen() {
+  const { t, f } = useLocalization();
+  const messages = t.reminders;
+  const profile = useProfile();
+  const next = useAppState((state) =>
+    state.reminderProblem === 'permission' ? null : state.nextReminder,
+  );
+  const { showAlert } = useDialogs();
+  const run = useAction();
+
+  const bindSetting = <Key extends keyof Settings>(key: Key) => ({
+    value: profile[key],
+    onChange: (value: Settings[Key]) =>
+      run(async (store) => {
+        await changeSettings(store, { [key]: value });
+        if (key === 'reminderEnabled' && value) void requestReminderPermission(store);
+      }),
+  });
+
+  const sendTest = () =>
+    run(async (store) => {
+      const problem = (await sendTestReminder(store))
+        ? store.state.getState().reminderProblem
+        : 'failed';
+      if (!problem) return messages.testSent;
+      return showAlert({ title: messages.title, message: messages.problems[problem] });
+    });
+
+  return (
+    <Page title={messages.title}>
+      <ReminderBanner />
+      <ListBox>
+        <FactRow
+          label={messages.next}
+          value={next ? `${f.day(next.day, 'short')}, ${f.time(next.time)}` : messages.noneDue}
+        />
+        <SwitchRow label={t.setup.reminder} {...bindSetting('reminderEnabled')} />
+      </ListBox>
+      {profile.reminderEnabled && (
+        <>
+          <TimeField label={t.setup.reminderTime} {...bindSetting('reminderTime')} />
+          <Choice
+            label={messages.followUp}
+            options={[null, ...FOLLOW_UP_MINUTES].map((value) => ({
+              value,
+              label: value ? messages.minutes(value) : messages.off,
+            }))}
+            {...bindSetting('followUpMinutes')}
+          />
+          <ListBox>
+            <SwitchRow
+              label={messages.showAmount}
+              detail={messages.showAmountHint}
+              {...bindSetting('reminderShowsAmount')}
+            />
+          </ListBox>
+        </>
+      )}
+      <ListBox>
+        <SwitchRow
+          label={messages.check}
+          detail={messages.checkHint(f.time(CHECK_DAY_TIME))}
+          {...bindSetting('checkReminderEnabled')}
+        />
+      </ListBox>
+      {profile.checkReminderEnabled && (
+        <TimeField label={messages.checkTime} {...bindSetting('checkReminderTime')} />
+      )}
+      <Button label={messages.sendTest} onPress={sendTest} />
+    </Page>
+  );
+}

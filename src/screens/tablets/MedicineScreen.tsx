@@ -1,0 +1,86 @@
+import { useState } from 'react';
+
+import { AMOUNT_SCALE } from '../../diary/amounts/amount';
+import type { Dose, Medicine } from '../../diary/model';
+import { proposedUnit } from '../../diary/tablets/drugs';
+import { unwrapParsed } from '../../diary/validation';
+import {
+  changeSettings,
+  previewMedicineSwitch,
+  saveMedicineCorrection,
+  saveMedicineSwitch,
+} from '../../store/profile';
+import type { AppStore } from '../../store/state';
+import { useLocalization } from '../../ui/environment';
+import { ListBox } from '../../ui/layout';
+import { LinkRow } from '../../ui/rows';
+import { Page } from '../forms/Page';
+import { useDraft } from '../forms/useDraft';
+import { useLeaveGuard } from '../forms/useLeaveGuard';
+import type { RouteProps } from '../routes';
+import { useProfile } from '../state/store';
+import { useAction } from '../state/useAction';
+import { DrugPicker } from './DrugPicker';
+import { readStrength, StrengthField, UnitChoice } from './medicineFields';
+import { ObsoleteDoses } from './ObsoleteDoses';
+import { useAskKindOfChange } from './useAskKindOfChange';
+
+type Step = 'drug' | { next: Medicine; removed: Dose[] } | null;
+
+export function MedicineScreen({ navigation }: RouteProps<'Medicine'>) {
+  const { t, f } = useLocalization();
+  const { drug, unit, strength } = useProfile();
+  const run = useAction();
+  const askKindOfChange = useAskKindOfChange();
+  const [checked, setChecked] = useState(false);
+  const [step, setStep] = useState<Step>(null);
+  const saved = {
+    drug,
+    unit,
+    strength: strength === null ? '' : f.number(strength / AMOUNT_SCALE),
+  };
+  const { draft, edit, unsaved } = useDraft(saved);
+  const leave = useLeaveGuard(unsaved, step && (() => setStep(null)));
+
+  async function save(store: AppStore) {
+    setChecked(true);
+    const next = { ...draft, strength: unwrapParsed(readStrength(draft.strength)) };
+    const { removed, hasDoses } = await previewMedicineSwitch(store, next);
+    const kind = hasDoses ? await askKindOfChange(next) : 'switch';
+    if (kind === null) return null;
+    if (kind === 'switch' && removed.length > 0) return setStep({ next, removed });
+    if (kind === 'unit') await changeSettings(store, { unit: next.unit });
+    else await (kind === 'switch' ? saveMedicineSwitch : saveMedicineCorrection)(store, next);
+    leave();
+    return t.common.saved;
+  }
+
+  function pick(picked: string) {
+    // Another drug's strength is never carried over.
+    edit(picked === drug ? saved : { drug: picked, unit: proposedUnit(picked), strength: '' });
+    setStep(null);
+  }
+
+  if (step === 'drug') return <DrugPicker onPick={pick} />;
+  if (step) {
+    const proceed = async (store: AppStore) => {
+      await saveMedicineSwitch(store, step.next);
+      leave(() => navigation.replace('ScheduleEditor'));
+      return t.common.saved;
+    };
+    return <ObsoleteDoses doses={step.removed} onConfirm={() => run(proceed)} />;
+  }
+  return (
+    <Page title={t.medicine.title} onSave={() => run(save)}>
+      <ListBox>
+        <LinkRow label={t.medicine.drug} detail={draft.drug} onPress={() => setStep('drug')} />
+      </ListBox>
+      <UnitChoice value={draft.unit} onChange={(unit) => edit({ unit })} />
+      <StrengthField
+        value={draft.strength}
+        onChange={(strength) => edit({ strength })}
+        checked={checked}
+      />
+    </Page>
+  );
+}

@@ -1,0 +1,27 @@
+import Phone from 'lucide-react-native/icons/phone';
+
+import { getRangePosition } from '../../diary/inr/reading';
+import type { Inr } from '../../diary/model';
+import { Button } from '../../ui/Button';
+import { useDialogs } from '../../ui/dialogs';
+import { useEnvironment, useLocalization } from '../../ui/environment';
+import { useProfile } from '../state/store';
+
+/** Renders nothing without `phoneNumber`. */
+export function CallButton({ label, phoneNumber }: { label: string; phoneNumber: string | null }) {
+  const { device } = useEnvironment();
+  const { showAlert } = useDialogs();
+  if (!phoneNumber) return null;
+  // A device without a dialler shows the number instead.
+  const callNumber = () =>
+    device.dial(phoneNumber).catch(() => showAlert({ title: label, message: phoneNumber }));
+  return <Button glyph={Phone} label={label} onPress={callNumber} />;
+}
+
+/** Renders nothing if `inr` is in range. */
+export function CallClinicButton({ inr }: { inr: Inr }) {
+  const { t } = useLocalization();
+  const profile = useProfile();
+  if (getRangePosition(inr, profile) === 'in') return null;
+  return <CallButton label={t.visit.callClinic} phoneNumber={profile.clinicPhone} />;
+}

@@ -1,0 +1,42 @@
+import { addDays, type Day, getSupportedSpan } from '../../diary/time/day';
+import { Choice } from '../../ui/chips';
+import { useLocalization } from '../../ui/environment';
+import { DayField } from '../../ui/pickerFields';
+import { useToday } from '../state/store';
+
+const WEEKS = [1, 2, 3, 4, 5, 6, 7, 8];
+
+type Props = {
+  /** The day that the weeks are counted from. */
+  after: Day;
+  value: Day | null;
+  onChange: (day: Day) => unknown;
+  onClear?: () => void;
+  emptyText?: string;
+};
+
+export function NextCheckFields({ after, ...field }: Props) {
+  const { t } = useLocalization();
+  const today = useToday();
+  const options = WEEKS.map((weeks) => ({
+    value: addDays(after, weeks * 7),
+    label: t.check.weeks(weeks),
+  }));
+  return (
+    <>
+      <DayField
+        label={t.check.title}
+        opensAt={addDays(today, 1)}
+        within={{ from: today, to: getSupportedSpan(today).to }}
+        {...field}
+      />
+      <Choice
+        bare
+        label={t.check.inWeeks}
+        options={options.filter(({ value }) => value >= today)}
+        value={field.value ?? undefined}
+        onChange={field.onChange}
+      />
+    </>
+  );
+}
