@@ -60,7 +60,7 @@ export function createReadingSummaries(
   const paddedItems = padItems(latestItems, latestItems.length > 0 ? LATEST_READING_COUNT : 0);
   return [
     createSummaryTable(paddedItems, {
-      title: `${t.report.selectLatestReadings} · ${f.span(trends.span)}`,
+      title: `${t.report.latestReadings} · ${f.span(trends.span)}`,
       width,
     }),
     createSummaryTable(formatTimeInRange(trends, localization), {

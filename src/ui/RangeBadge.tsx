@@ -1,6 +1,6 @@
 import ArrowDown from 'lucide-react-native/icons/arrow-down';
 import ArrowUp from 'lucide-react-native/icons/arrow-up';
-import Appointment from 'lucide-react-native/icons/check';
+import Check from 'lucide-react-native/icons/check';
 
 import type { RangePosition } from '../diary/inr/reading';
 import { themed, useLocalization } from './environment';
@@ -9,7 +9,7 @@ import { Row } from './layout';
 import { Text } from './Text';
 import { SPACE } from './theme';
 
-const GLYPHS = { in: Appointment, high: ArrowUp, low: ArrowDown };
+const GLYPHS = { in: Check, high: ArrowUp, low: ArrowDown };
 
 export function RangeBadge({ position }: { position: RangePosition }) {
   const styles = useStyles();

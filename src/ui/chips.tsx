@@ -1,4 +1,4 @@
-import Appointment from 'lucide-react-native/icons/check';
+import Check from 'lucide-react-native/icons/check';
 import Plus from 'lucide-react-native/icons/plus';
 
 import { appendText } from '../diary/text';
@@ -79,7 +79,7 @@ export const Suggestions = ({ phrases, text, onChange }: SuggestionsProps) => (
         label={phrase}
         text={phrase}
         on={text.includes(phrase)}
-        glyph={text.includes(phrase) ? Appointment : Plus}
+        glyph={text.includes(phrase) ? Check : Plus}
         onPress={() => onChange(appendText(text, phrase) ?? '')}
       />
     ))}

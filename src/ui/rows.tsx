@@ -1,4 +1,4 @@
-import Appointment from 'lucide-react-native/icons/check';
+import Check from 'lucide-react-native/icons/check';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import Square from 'lucide-react-native/icons/square';
 import SquareCheck from 'lucide-react-native/icons/square-check-big';
@@ -54,7 +54,7 @@ export function SwitchRow({ value, onChange, ...words }: ToggleProps) {
   const styles = useStyles();
   const track = (
     <View style={[styles.track, value && styles.trackOn]}>
-      <View style={styles.thumb}>{value && <Icon glyph={Appointment} size={16} />}</View>
+      <View style={styles.thumb}>{value && <Icon glyph={Check} size={16} />}</View>
     </View>
   );
   const onPress = () => onChange(!value);

@@ -55,7 +55,7 @@ export const reports = {
     page: (page: number, total: number) => `Seite ${page} von ${total}`,
     source: 'Alle Daten sind Patienten\u00adangaben.',
     printedOn: (day: string) => `Gedruckt am ${day}.`,
-    selectLatestReadings: 'Letzte INR-Werte',
+    latestReadings: 'Letzte INR-Werte',
     position: 'Lage zum Zielbereich',
     totalBefore: 'Bestätigte Menge der 7 Tage davor',
     unconfirmedDays: (count: number) => `${count} ${count === 1 ? 'Tag' : 'Tage'} nicht bestätigt`,

@@ -57,7 +57,7 @@ export const reports = {
     page: (page: number, total: number) => `page ${page} of ${total}`,
     source: 'All data was entered by the patient.',
     printedOn: (day: string) => `Printed on ${day}.`,
-    selectLatestReadings: 'Latest INR results',
+    latestReadings: 'Latest INR results',
     position: 'Against the target',
     totalBefore: 'Confirmed in the 7 days before',
     unconfirmedDays: (count: number) => `${count} not confirmed`,

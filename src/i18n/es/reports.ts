@@ -57,7 +57,7 @@ export const reports = {
     page: (page: number, total: number) => `página ${page} de ${total}`,
     source: 'Todos los datos han sido anotados por el paciente.',
     printedOn: (day: string) => `Impreso el ${day}.`,
-    selectLatestReadings: 'Últimos resultados de INR',
+    latestReadings: 'Últimos resultados de INR',
     position: 'Respecto al rango',
     totalBefore: 'Confirmado en los 7 días previos',
     unconfirmedDays: (count: number) => `${count} ${count === 1 ? 'día' : 'días'} sin confirmar`,

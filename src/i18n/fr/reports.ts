@@ -57,7 +57,7 @@ export const reports = {
     page: (page: number, total: number) => `page ${page} sur ${total}`,
     source: 'Toutes les données ont été saisies par le patient.',
     printedOn: (day: string) => `Imprimé le ${day}.`,
-    selectLatestReadings: 'Derniers résultats d’INR',
+    latestReadings: 'Derniers résultats d’INR',
     position: 'Par rapport à la cible',
     totalBefore: 'Total confirmé des 7 jours précédents',
     unconfirmedDays: (count: number) =>

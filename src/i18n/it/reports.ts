@@ -59,7 +59,7 @@ export const reports = {
     page: (page: number, total: number) => `pagina ${page} di ${total}`,
     source: 'Tutti i dati sono stati inseriti dal paziente.',
     printedOn: (day: string) => `Data di stampa: ${day}.`,
-    selectLatestReadings: 'Ultimi risultati INR',
+    latestReadings: 'Ultimi risultati INR',
     position: 'Rispetto al range',
     totalBefore: 'Totale confermato dei 7 giorni precedenti',
     unconfirmedDays: (count: number) =>

@@ -57,7 +57,7 @@ export const reports = {
     page: (page: number, total: number) => `pagina ${page} van ${total}`,
     source: 'Alle gegevens zijn door de patiënt ingevuld.',
     printedOn: (day: string) => `Afgedrukt op ${day}.`,
-    selectLatestReadings: 'Laatste INR-uitslagen',
+    latestReadings: 'Laatste INR-uitslagen',
     position: 'T.o.v. streefgebied',
     totalBefore: 'Bevestigd totaal van de 7 dagen ervoor',
     unconfirmedDays: (count: number) => `${count} ${count === 1 ? 'dag' : 'dagen'} niet bevestigd`,

@@ -57,7 +57,7 @@ export const reports = {
     page: (page: number, total: number) => `página ${page} de ${total}`,
     source: 'Todos os dados foram anotados pelo paciente.',
     printedOn: (day: string) => `Impresso em ${day}.`,
-    selectLatestReadings: 'Últimos resultados de INR',
+    latestReadings: 'Últimos resultados de INR',
     position: 'Em relação ao alvo',
     totalBefore: 'Confirmado nos 7 dias anteriores',
     unconfirmedDays: (count: number) => `${count} ${count === 1 ? 'dia' : 'dias'} sem confirmação`,
