@@ -2,7 +2,8 @@ import { addDays, listDays } from '../../src/diary/time/day';
 import { createAppStore } from '../../src/store/createStore';
 import { saveReading } from '../../src/store/inr/readings';
 import { readDay, saveDose } from '../../src/store/plan/doses';
-import { saveSchedule } from '../../src/store/plan/schedules';
+import { readUpcomingPauses, savePause, saveResume } from '../../src/store/plan/pause';
+import { saveSchedule, stopPlan } from '../../src/store/plan/schedules';
 import { completeSetup } from '../../src/store/profile';
 import { readDiary } from '../../src/store/transfer/readDiary';
 import { testDevice } from '../stubs/device';
@@ -53,6 +54,15 @@ export async function openApp(options = {}) {
     },
     plan: (cycle, { from, to, existing = 'replace', pastTaken = false } = {}) =>
       saveSchedule(app.store, app.draft(cycle, from, to), { existing, pastTaken }),
+    pause: (from, to, reason = null) => savePause(app.store, { from, to, reason }),
+    async removePause(day) {
+      const spans = await readUpcomingPauses(app.store);
+      return saveResume(
+        app.store,
+        spans.find(({ from, to }) => from <= day && day <= to),
+      );
+    },
+    stopPlan: (from) => stopPlan(app.store, app.state.overview.schedules[0].id, from),
     enter: (date, amount, more) =>
       saveDose(app.store, {
         from: date,
