@@ -1,6 +1,7 @@
 import { basics } from './basics';
 import { clinic } from './clinic';
 import { doses } from './doses';
+import { fileImport } from './fileImport';
 import { plans } from './plans';
 import { readings } from './readings';
 import { reminders } from './reminders';
@@ -15,6 +16,7 @@ export const en = {
   ...readings,
   ...reminders,
   ...settings,
+  ...fileImport,
   ...transfer,
   ...reports,
   ...clinic,

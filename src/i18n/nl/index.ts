@@ -2,6 +2,7 @@ import type { Catalogue } from '../en';
 import { basics } from './basics';
 import { clinic } from './clinic';
 import { doses } from './doses';
+import { fileImport } from './fileImport';
 import { plans } from './plans';
 import { readings } from './readings';
 import { reminders } from './reminders';
@@ -16,6 +17,7 @@ export const nl: Catalogue = {
   ...readings,
   ...reminders,
   ...settings,
+  ...fileImport,
   ...transfer,
   ...reports,
   ...clinic,

@@ -1,0 +1,87 @@
+export const fileImport = {
+  csvImport: {
+    title: 'Importeren',
+    intro:
+      'Haal doses en INR-uitslagen uit een spreadsheet die is opgeslagen als ‘CSV UTF-8’, of uit een export van MedTimer of MyTherapy.',
+    format:
+      'De spreadsheet moet één rij per dag hebben, met de kolommen datum, dosis, eenheid, INR en opmerking. U ziet een overzicht voordat er iets wordt opgeslagen.',
+    chooseFile: 'Bestand kiezen',
+    example: (line: number, value: string) => `In rij ${line} staat ‘${value}’.`,
+    questions: {
+      columns: 'Wat staat er in elke kolom? Kies de datum, en de dosis of de INR.',
+      medicine: 'Welk medicijn is uw anti\u00adstollings\u00admiddel?',
+      dateOrder: 'Staat in deze datums de dag of de maand voorop?',
+      unit: 'Staat de dosis in tabletten of in mg?',
+      strength: 'Hoeveel mg zat er in één van deze tabletten?',
+    },
+    dateOrders: { dmy: 'Dag voorop', mdy: 'Maand voorop' },
+    noMedicine: 'Geen van deze',
+    strengthInMg: 'Sterkte van één tablet in mg',
+    unknownStrength: 'Onbekend',
+    chooseColumns: 'Kolommen kiezen',
+    column: (position: number) => `Kolom ${position}`,
+    fields: {
+      date: 'Datum',
+      time: 'Tijd',
+      dose: 'Dosis',
+      unit: 'Eenheid',
+      inr: 'INR',
+      comment: 'Opmerking',
+      status: 'Ingenomen of niet',
+      takenAt: 'Tijd van inname',
+      measuredAt: 'Tijd van de INR-meting',
+      drug: 'Medicijn',
+      strength: 'Tabletsterkte',
+      plannedDose: 'Geplande dosis',
+    },
+    leftOut: 'Weggelaten',
+    rowCounts: (valid: number, skipped: number) =>
+      `Rijen: ${valid} geldig, ${skipped} overgeslagen`,
+    unchanged: 'Al in uw dagboek',
+    entries: 'Te importeren gegevens',
+    skipped: 'Overgeslagen rijen',
+    line: (line: number, value: string) => `Rij ${line}: ‘${value}’`,
+    markPastTaken: 'Eerdere doses noteren als ingenomen',
+    markPastTakenHint:
+      'Er komt geen tijd bij. Zet u dit uit, dan staat er ‘Gemist’ bij deze dagen.',
+    upcoming: 'Vandaag en later',
+    includeUpcoming: 'Deze noteren als gepland',
+    duplicates: 'Dagen die al in uw dagboek staan',
+    skipDuplicates: 'Niet wijzigen',
+    overwriteDuplicates: 'Vervangen',
+    overwriteHint: 'Bij vervangen verandert dit:',
+    confirm: 'Importeren',
+    inProgress: 'Bezig met importeren',
+    complete: 'Importeren voltooid',
+  },
+  rowProblems: {
+    dateInvalid: 'Dit is geen geldige datum.',
+    timeInvalid: 'Dit is geen geldig tijdstip op die dag.',
+    unitInvalid: 'De eenheid moet ‘mg’ of ‘tabletten’ zijn.',
+    statusInvalid: 'De status moet ‘ingenomen’, ‘niet ingenomen’ of ‘gepland’ zijn.',
+    otherMedicine: 'Dit is niet de naam van uw antistollings\u00admiddel.',
+    doseMissing: 'In deze rij ontbreekt de hoeveelheid.',
+    extraCell: 'Deze cel staat voorbij de laatste kolom.',
+    splitDecimal:
+      'De komma kan bij het getal horen of een nieuwe cel beginnen. Schrijf kommagetallen in dit bestand met een punt.',
+    conflictingDoses: 'In het bestand staan verschillende doses voor deze dag.',
+  },
+  fileErrors: {
+    tooLarge: () => 'Het bestand is groter dan het maximum van 20 MB.',
+    tooManyRows: () => 'Het bestand heeft meer dan het maximum van 100.000 rijen.',
+    notUtf8: () =>
+      'Dit is geen CSV-bestand in UTF-8. Kies in uw spreadsheet ‘Opslaan als’ en dan ‘CSV UTF-8’. Pak een zipbestand eerst uit.',
+    noRows: () => 'Geen rijen om te importeren',
+    unclosedQuote: (line: string) =>
+      `In rij ${line} staat een los aanhalings\u00adteken. Zet het tweede erbij of haal het eerste weg.`,
+    lineTooLong: (line: string) => `Regel ${line} is langer dan de grens van 100.000 tekens.`,
+    secondHeader: (line: string) =>
+      `Op regel ${line} begint een tabel met andere kolommen. Sla elke tabel op als apart bestand.`,
+    notBackup: () => 'Het bestand is geen back-up van dit dagboek, of het is onvolledig.',
+    unsupportedVersion: (version: string) =>
+      `Deze app kan bestands\u00adversie ${version} niet lezen. Werk de app bij.`,
+    invalidField: (path: string) => `Een waarde ontbreekt of klopt niet: ${path}`,
+    duplicateDose: (day: string) => `In het bestand staan twee doses voor ${day}.`,
+    readBackMismatch: () => 'Het bestand is niet volledig opgeslagen. Probeer een andere map.',
+  },
+};

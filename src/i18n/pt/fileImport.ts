@@ -1,0 +1,87 @@
+export const fileImport = {
+  csvImport: {
+    title: 'Importar',
+    intro:
+      'Importe doses e resultados de INR de uma tabela no formato “CSV UTF-8” ou de uma exportação do MedTimer ou do MyTherapy.',
+    format:
+      'A tabela deve ter uma linha por dia, com as colunas data, dose, unidade, INR e comentário. Os dados são mostrados antes de serem guardados.',
+    chooseFile: 'Escolher arquivo',
+    example: (line: number, value: string) => `A linha ${line} contém “${value}”.`,
+    questions: {
+      columns: 'O que há em cada coluna? Escolha a data e também a dose ou o INR.',
+      medicine: 'Qual destes é o seu anticoagulante?',
+      dateOrder: 'Nestas datas, vem primeiro o dia ou o mês?',
+      unit: 'Estas doses estão em comprimidos ou em mg?',
+      strength: 'Quantos mg tinha cada um destes comprimidos?',
+    },
+    dateOrders: { dmy: 'Primeiro o dia', mdy: 'Primeiro o mês' },
+    noMedicine: 'Nenhum destes',
+    strengthInMg: 'Miligramas por comprimido',
+    unknownStrength: 'Não sei',
+    chooseColumns: 'Escolher colunas',
+    column: (position: number) => `Coluna ${position}`,
+    fields: {
+      date: 'Data',
+      time: 'Hora',
+      dose: 'Dose',
+      unit: 'Unidade',
+      inr: 'INR',
+      comment: 'Comentário',
+      status: 'Tomada ou não',
+      takenAt: 'Hora em que tomou',
+      measuredAt: 'Hora do INR',
+      drug: 'Medicamento',
+      strength: 'Miligramas por comprimido',
+      plannedDose: 'Dose prevista',
+    },
+    leftOut: 'Fica de fora',
+    rowCounts: (valid: number, skipped: number) =>
+      `Linhas: ${valid} ${valid === 1 ? 'válida' : 'válidas'}, ${skipped} ${skipped === 1 ? 'ignorada' : 'ignoradas'}`,
+    unchanged: 'Já no seu diário',
+    entries: 'Dados a importar',
+    skipped: 'Linhas ignoradas',
+    line: (line: number, value: string) => `Linha ${line}: “${value}”`,
+    markPastTaken: 'Marcar as doses passadas como tomadas',
+    markPastTakenHint:
+      'A hora não é anotada. Com esta opção desativada, aparecem como “Sem resposta”.',
+    upcoming: 'De hoje em diante',
+    includeUpcoming: 'Anotar como doses previstas',
+    duplicates: 'Datas que já estão no diário',
+    skipDuplicates: 'Não importar',
+    overwriteDuplicates: 'Substituir',
+    overwriteHint: 'Se substituir, muda o seguinte:',
+    confirm: 'Importar',
+    inProgress: 'Importação em curso',
+    complete: 'Importação concluída',
+  },
+  rowProblems: {
+    dateInvalid: 'Não é uma data do calendário.',
+    timeInvalid: 'Não é uma hora válida para esse dia.',
+    unitInvalid: 'A unidade deve ser mg ou comprimidos.',
+    statusInvalid: 'O estado deve ser “tomada”, “não tomada” ou “prevista”.',
+    otherMedicine: 'Não é o nome do seu anticoagulante.',
+    doseMissing: 'Falta a quantidade nesta linha.',
+    extraCell: 'Esta célula está depois da última coluna.',
+    splitDecimal:
+      'A vírgula pode ser decimal ou separar duas células. No arquivo, escreva os decimais com ponto.',
+    conflictingDoses: 'A tabela tem doses diferentes para este dia.',
+  },
+  fileErrors: {
+    tooLarge: () => 'O arquivo ultrapassa o limite de 20 MB.',
+    tooManyRows: () => 'O arquivo ultrapassa o limite de 100 mil linhas.',
+    notUtf8: () =>
+      'Não é um arquivo CSV em UTF-8. No programa da tabela, escolha “Guardar Como” ou “Salvar como” e depois “CSV UTF-8”. Se for um zip, extraia primeiro o conteúdo.',
+    noRows: () => 'Não há linhas para importar',
+    unclosedQuote: (line: string) =>
+      `Na linha ${line} há aspas que não foram fechadas. Feche ou remova essas aspas.`,
+    lineTooLong: (line: string) => `A linha ${line} ultrapassa o limite de 100 000 caracteres.`,
+    secondHeader: (line: string) =>
+      `Na linha ${line} começa uma tabela com outros cabeçalhos. Guarde cada tabela num arquivo separado.`,
+    notBackup: () => 'O arquivo não é uma cópia de segurança deste diário ou está incompleto.',
+    unsupportedVersion: (version: string) =>
+      `O arquivo usa a versão ${version} do formato, que este diário não consegue ler. Instale a atualização do diário.`,
+    invalidField: (path: string) => `Um valor está ausente ou incorreto: ${path}`,
+    duplicateDose: (day: string) => `O arquivo tem duas doses com a data ${day}.`,
+    readBackMismatch: () => 'O arquivo não foi guardado por inteiro. Tente outra pasta.',
+  },
+};
