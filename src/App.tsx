@@ -1,3 +1,4 @@
+import { QueryClientProvider } from '@tanstack/react-query';
 import { StatusBar } from 'expo-status-bar';
 import { useEffect, useState } from 'react';
 import { ErrorBoundary } from 'react-error-boundary';
@@ -8,6 +9,7 @@ import type { Device } from './device';
 import { Navigation } from './navigation';
 import { useWeeklySafetyCopy } from './screens/backup/useWeeklySafetyCopy';
 import { CrashScreen } from './screens/CrashScreen';
+import { createQueryClient } from './screens/state/queryClient';
 import { StoreContext } from './screens/state/store';
 import { createAppStore } from './store/createStore';
 import { watchClock } from './store/watchClock';
@@ -16,6 +18,7 @@ import { EnvironmentProvider } from './ui/environment';
 
 export function App({ device }: { device: Device }) {
   const [store] = useState(() => createAppStore(device));
+  const [queryClient] = useState(() => createQueryClient(device));
   const phase = useStore(store.state, (state) => state.phase);
   const localization = useStore(store.state, (state) => state.localization);
   const textScale = useStore(store.state, (state) => state.textScale);
@@ -24,7 +27,7 @@ export function App({ device }: { device: Device }) {
   useEffect(() => {
     // The cache is cleared at start-up, because another app may still read a file just after
     // it was shared. A failure is retried at the next start.
-    void store.open().then(() => Promise.allSettled([store.device.files.clearCache()]));
+    store.open().then(store.device.files.clearCache).catch(store.device.logError);
     return watchClock(store);
   }, [store]);
 
@@ -33,8 +36,10 @@ export function App({ device }: { device: Device }) {
       <SafeAreaProvider initialMetrics={initialWindowMetrics}>
         <EnvironmentProvider device={device} localization={localization} textScale={textScale}>
           <StatusBar style="auto" />
-          <ErrorBoundary FallbackComponent={CrashScreen}>
-            <DialogHost>{phase !== 'opening' && <Navigation />}</DialogHost>
+          <ErrorBoundary FallbackComponent={CrashScreen} onError={device.logError}>
+            <QueryClientProvider client={queryClient}>
+              <DialogHost>{phase !== 'opening' && <Navigation />}</DialogHost>
+            </QueryClientProvider>
           </ErrorBoundary>
         </EnvironmentProvider>
       </SafeAreaProvider>

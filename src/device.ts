@@ -17,6 +17,7 @@ export type Database = {
   deleteArchivedFiles: () => Promise<void>;
 };
 
+/** `zone` returns a name that luxon accepts: an IANA zone, or a fixed offset such as UTC+8. */
 export type Clock = { epochMs: () => number; zone: () => string };
 
 export type NotificationAction = 'taken' | 'snooze';
@@ -143,4 +144,6 @@ export type Device = {
   moveAccessibilityFocus: (view: HostInstance) => void;
   successHaptic: () => void;
   dial: (phoneNumber: string) => Promise<void>;
+  /** Records an unexpected error in the local log. Nothing leaves the device. */
+  logError: (error: unknown) => void;
 };

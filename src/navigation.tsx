@@ -34,6 +34,7 @@ import { LanguageScreen } from './screens/settings/LanguageScreen';
 import { SetupDetailsScreen } from './screens/setup/SetupDetailsScreen';
 import { SetupDrugScreen } from './screens/setup/SetupDrugScreen';
 import { WelcomeScreen } from './screens/setup/WelcomeScreen';
+import { StartFailureScreen } from './screens/StartFailureScreen';
 import { useAppState } from './screens/state/store';
 import { TabBar } from './screens/TabBar';
 import { MedicineScreen } from './screens/tablets/MedicineScreen';
@@ -67,6 +68,7 @@ function TabScreens() {
 }
 
 function selectFlow({ phase, profile }: AppState) {
+  if (phase === 'failed') return 'startFailure';
   if (phase !== 'open') return 'recovery';
   return profile ? 'diary' : 'setup';
 }
@@ -79,6 +81,7 @@ export function Navigation() {
     () => ({ ...DefaultTheme, colors: { ...DefaultTheme.colors, background: colours.ground } }),
     [colours],
   );
+  if (flow === 'startFailure') return <StartFailureScreen />;
   return (
     // The key drops every screen at once when the diary is set up, restored or erased.
     <NavigationContainer key={flow} theme={theme} documentTitle={{ enabled: false }}>

@@ -2,6 +2,7 @@ import { persist } from 'zustand/middleware';
 import { createStore } from 'zustand/vanilla';
 
 import type { Clock, ReminderBlock } from '../../src/device';
+import { clock as systemClock } from '../../src/phone/clock';
 
 type Controls = {
   clockShiftMs: number;
@@ -20,7 +21,7 @@ export const controls = createStore<Controls>()(
 
 export const clock: Clock = {
   epochMs: () => Date.now() + controls.getState().clockShiftMs,
-  zone: () => new Intl.DateTimeFormat().resolvedOptions().timeZone,
+  zone: systemClock.zone,
 };
 
 export function setClock(epochMs: number): void {

@@ -48,7 +48,7 @@ export const database: Database = {
       statement.free();
     }
     databaseStats.rowCount += rows.length;
-    if (/^pragma \w+ = on/.test(sql)) pragmas.add(sql);
+    if (/^pragma \w+ = (on|memory)/.test(sql)) pragmas.add(sql);
     changed ||= /^\s*(insert|update|delete|create)/.test(sql);
     if (sql === 'commit' && changed && saves) await save(db);
     return rows;

@@ -57,5 +57,6 @@ export const browserDevice: Device = {
   // The Modal of react-native-web moves the focus itself.
   moveAccessibilityFocus: () => undefined,
   successHaptic: () => void ('vibrate' in navigator && navigator.vibrate(20)),
+  logError: (error) => console.error(error),
   dial: (phoneNumber) => Promise.resolve(showIn('toast')(`Calling ${phoneNumber}`)),
 };

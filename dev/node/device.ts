@@ -1,6 +1,7 @@
 import { DatabaseSync } from 'node:sqlite';
 
 import type { Device, Notification } from '../../src/device';
+import { clock } from '../../src/phone/clock';
 
 function throwUnsupported(): never {
   throw new Error('This Device method is not implemented by the Node stand-in');
@@ -12,7 +13,7 @@ const resolveVoid = () => Promise.resolve();
 export function createNodeDevice(connection = new DatabaseSync(':memory:')): Device {
   const safetyCopies = new Map<string, string>();
   const notifications = new Map<string, Notification>();
-  const zone = new Intl.DateTimeFormat().resolvedOptions().timeZone;
+  const zone = clock.zone();
   return {
     database: {
       execute: (sql, parameters) =>
@@ -59,5 +60,6 @@ export function createNodeDevice(connection = new DatabaseSync(':memory:')): Dev
     moveAccessibilityFocus: throwUnsupported,
     successHaptic: throwUnsupported,
     dial: throwUnsupported,
+    logError: (error) => console.error(error),
   };
 }

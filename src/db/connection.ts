@@ -11,10 +11,18 @@ import {
 import type { Database, SqlValue } from '../device';
 import { type Db, DECODERS } from './schema';
 
-function decode(rows: Record<string, unknown>[]) {
+/** The file's contents are not a valid diary. */
+export class DamagedDatabaseError extends Error {}
+
+function decodeRows(rows: Record<string, unknown>[]) {
   for (const column of Object.keys(rows[0] ?? {})) {
     const decoder = DECODERS[column];
-    if (decoder) for (const row of rows) row[column] = decoder(row[column]);
+    if (!decoder) continue;
+    try {
+      for (const row of rows) row[column] = decoder(row[column]);
+    } catch (cause) {
+      throw new DamagedDatabaseError(`Column ${column} cannot be decoded`, { cause });
+    }
   }
   return rows;
 }
@@ -26,7 +34,7 @@ export function connect(database: Database): Db {
   const connection: DatabaseConnection = {
     async executeQuery<Row>({ sql, parameters }: CompiledQuery) {
       const rows = await database.execute(sql, parameters as SqlValue[]);
-      return { rows: decode(rows as Record<string, unknown>[]) as Row[] };
+      return { rows: decodeRows(rows as Record<string, unknown>[]) as Row[] };
     },
     streamQuery() {
       throw new Error('The device cannot stream rows');
@@ -52,6 +60,11 @@ export function connect(database: Database): Db {
   });
 }
 
-/** Matches SQLite's messages for SQLITE_CORRUPT and SQLITE_NOTADB. */
+/** Also matches SQLite's messages for SQLITE_CORRUPT and SQLITE_NOTADB. */
 export const isCorruptionError = (error: unknown): boolean =>
-  /disk image is malformed|file is not a database/.test(String(error));
+  error instanceof DamagedDatabaseError ||
+  /disk image is malformed|malformed database schema|file is not a database/.test(String(error));
+
+/** The tables or rows are not those of the file's `user_version`, so opening it again cannot help. */
+export const isSchemaError = (error: unknown): boolean =>
+  /no such (table|column)|(table|index) \S+ already exists|constraint failed/.test(String(error));

@@ -107,6 +107,8 @@ export class NewerDatabaseError extends Error {}
 export async function prepareDatabase(db: Db): Promise<void> {
   await sql`pragma foreign_keys = on`.execute(db);
   await sql`pragma secure_delete = on`.execute(db);
+  // Android 12 and lower give SQLite no temporary directory for a large statement journal.
+  await sql`pragma temp_store = memory`.execute(db);
   const { rows } = await sql<{ user_version: number }>`pragma user_version`.execute(db);
   const version = rows[0]?.user_version ?? 0;
   if (version > MIGRATIONS.length) throw new NewerDatabaseError();

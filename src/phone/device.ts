@@ -43,6 +43,7 @@ export const phoneDevice: Device = {
     }, FOCUS_DELAY_MS);
   },
   successHaptic: () => void notificationAsync(NotificationFeedbackType.Success),
+  logError: (error) => console.error(error),
   async dial(phoneNumber) {
     await Linking.openURL(encodeURI(`tel:${phoneNumber.replace(/\s/g, '')}`));
   },

@@ -17,7 +17,8 @@ function buildNativeProps({ mode, value, min, max, onChange }: PickerWheelProps,
   const parseDay = (day: string) => parseDate(`${day}T12:00`);
   return {
     mode: mode === 'day' ? ('date' as const) : mode,
-    timeZoneName: zone,
+    // A fixed offset is UTC+8 to luxon and GMT+8 to java.util.TimeZone.
+    timeZoneName: zone.replace(/^UTC(?=[+-])/, 'GMT'),
     value: mode === 'day' ? parseDay(value) : parseDate(`${TIME_PICKER_DAY}T${value}`),
     minimumDate: min && parseDay(min),
     maximumDate: max && parseDay(max),

@@ -1,7 +1,7 @@
 import pLimit from 'p-limit';
 import { createStore } from 'zustand/vanilla';
 
-import { connect, isCorruptionError } from '../db/connection';
+import { connect, DamagedDatabaseError, isCorruptionError, isSchemaError } from '../db/connection';
 import { NewerDatabaseError, prepareDatabase } from '../db/migrations';
 import * as query from '../db/queries';
 import { saveChange } from '../db/saveChange';
@@ -19,6 +19,12 @@ import type { ActionContext, AppState, AppStore } from './state';
 /** Printing a report to check an import saves a preset, which must not end its undo. */
 const invalidatesUndo = (change: Change) =>
   Object.keys(change).some((key) => key !== 'deviceState' && key !== 'presets');
+
+/** Only the file's own contents lead to recovery, which offers to replace the diary. */
+function selectFailurePhase(error: unknown): AppState['phase'] {
+  if (error instanceof NewerDatabaseError) return 'newer';
+  return isCorruptionError(error) || isSchemaError(error) ? 'damaged' : 'failed';
+}
 
 export function createAppStore(device: Device): AppStore {
   const connection = connect(device.database);
@@ -56,7 +62,7 @@ export function createAppStore(device: Device): AppStore {
     return context;
   }
 
-  const loadProfileLocalization = (profile: Profile | null) =>
+  const loadProfileLocalization = async (profile: Profile | null) =>
     loadLocalization(profile?.language ?? null, device.locale(), state.getState().localization);
 
   /** Corruption can lie in pages that start-up never reads, so any later query may find it. */
@@ -114,6 +120,7 @@ export function createAppStore(device: Device): AppStore {
   /** A failed write, as on a full disk, does not make the diary unreadable. */
   async function openWithoutSaving(error: unknown) {
     if (isCorruptionError(error)) throw error;
+    device.logError(error);
     const overview = await readOverview(connection, readClock());
     const localization = await loadProfileLocalization(state.getState().profile);
     state.setState({ overview, localization, phase: 'open', stale: true });
@@ -124,13 +131,18 @@ export function createAppStore(device: Device): AppStore {
       await prepareDatabase(connection);
       const profile = (await query.selectProfile(connection)) ?? null;
       if (!profile && (await device.files.safetyCopies.list()).length > 0) {
-        throw new Error('The database has no profile although safety copies exist');
+        throw new DamagedDatabaseError('The database has no profile although safety copies exist');
       }
       state.setState({ profile, deviceState: await query.selectDeviceState(connection) });
       await reloadDiary().catch(openWithoutSaving);
     } catch (error) {
-      const phase = error instanceof NewerDatabaseError ? 'newer' : 'damaged';
-      state.setState({ phase, profile: null, localization: await loadProfileLocalization(null) });
+      device.logError(error);
+      // If the catalogue is what failed, the message is shown in the current language.
+      await loadProfileLocalization(state.getState().profile).then(
+        (localization) => state.setState({ localization }),
+        device.logError,
+      );
+      state.setState({ phase: selectFailurePhase(error), profile: null });
     }
   }
 
@@ -144,7 +156,10 @@ export function createAppStore(device: Device): AppStore {
   async function refreshState() {
     state.setState({ now: readClock(), textScale: device.textScale() });
     if (state.getState().phase !== 'open') return;
-    await reloadDiary().catch(() => state.setState({ stale: true }));
+    await reloadDiary().catch((error) => {
+      device.logError(error);
+      state.setState({ stale: true });
+    });
   }
 
   return {

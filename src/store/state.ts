@@ -9,7 +9,8 @@ import type { Localization } from '../i18n/localization';
 import type { Overview } from './overview';
 
 export type AppState = {
-  phase: 'opening' | 'open' | 'damaged' | 'newer';
+  /** 'damaged' and 'newer' describe the database file. 'failed' is any other failure to open. */
+  phase: 'opening' | 'open' | 'failed' | 'damaged' | 'newer';
   now: Now;
   localization: Localization;
   textScale: number;

@@ -69,3 +69,42 @@ test("a full disk at start-up shows today's dose with a warning, not the recover
     expect.objectContaining({ date: '2027-03-05', amount: 10_000 }),
   );
 });
+
+test('a start that fails at any operation never reports a damaged diary', async () => {
+  const app = await openApp();
+  for (let failureIndex = 0; ; failureIndex++) {
+    await app.store.reminders.waitUntilIdle();
+    await app.device.database.archiveFile();
+    const { failedOperation } = await runWithFailure(app, { failureIndex }, app.restart);
+    expect(app.state.phase).toMatch(/^(open|failed)$/);
+    if (!failedOperation) break;
+  }
+});
+
+describe('a start at which the localization cannot be loaded', () => {
+  const error = new Error('The locale is unavailable');
+
+  async function reopenWithoutLocale() {
+    const app = await createPatientWithPlan();
+    const spy = jest.spyOn(app.device, 'locale').mockImplementation(() => {
+      throw error;
+    });
+    await app.store.open();
+    spy.mockRestore();
+    return app;
+  }
+
+  test('ends in the failed phase', async () => {
+    expect((await reopenWithoutLocale()).state.phase).toBe('failed');
+  });
+
+  test('logs the error', async () => {
+    expect((await reopenWithoutLocale()).device.loggedErrors).toContain(error);
+  });
+
+  test('opens the diary on the next attempt', async () => {
+    const app = await reopenWithoutLocale();
+    await app.store.open();
+    expect(app.state).toMatchObject({ phase: 'open', profile: { drug: 'Warfarin' } });
+  });
+});

@@ -75,3 +75,14 @@ test('corruption in a page that start-up does not read opens the recovery phase 
   await expect(app.diary()).rejects.toThrow('malformed');
   expect(app.state.phase).toBe('damaged');
 });
+
+test.each([
+  ['a missing table', 'drop table deviceState'],
+  ['a column with invalid JSON', `update deviceState set snoozes = '['`],
+])('a database with %s opens the recovery phase', async (_description, statement) => {
+  const app = await createPatientWithPlan();
+  await app.store.reminders.waitUntilIdle();
+  app.device.database.open().exec(statement);
+  await app.restart();
+  expect(app.state.phase).toBe('damaged');
+});

@@ -18,6 +18,7 @@ export function testDevice({
 } = {}) {
   const time = { epochMs: Date.parse(now), zone };
   const clock = { epochMs: () => time.epochMs, zone: () => time.zone };
+  const loggedErrors = [];
   let ids = 0;
   return {
     time,
@@ -28,6 +29,8 @@ export function testDevice({
     newId: () => `${now}-${++ids}`,
     locale: () => locale,
     textScale: () => 1,
+    loggedErrors,
+    logError: (error) => void loggedErrors.push(error),
     onForeground: () => () => {},
   };
 }

@@ -87,6 +87,7 @@ export const basics = {
     unexpected:
       'Ihr Tagebuch ist unverändert. Prüfen Sie, ob auf dem Handy Speicher frei ist, und versuchen Sie es erneut.',
     read: 'Das Tagebuch konnte gerade nicht gelesen werden.',
+    startTitle: 'Die App konnte nicht starten',
     crashTitle: 'Auf dieser Seite gab es einen Fehler',
     crash: 'Alles, was Sie gespeichert haben, steht noch in Ihrem Tagebuch.',
     crashWayBack: 'Zurück zum Tagebuch',

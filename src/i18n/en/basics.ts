@@ -73,6 +73,7 @@ export const basics = {
     title: 'That did not work',
     unexpected: 'Your diary is unchanged. Try again, and check that the phone has free space.',
     read: 'The diary could not be read just now.',
+    startTitle: 'The app could not start',
     crashTitle: 'This screen stopped working',
     crash: 'Everything that you saved is still in your diary.',
     crashWayBack: 'Back to the diary',

@@ -77,6 +77,7 @@ export const basics = {
     unexpected:
       'Su diario no ha cambiado. Vuelva a intentarlo y compruebe que el teléfono tiene espacio libre.',
     read: 'No se ha podido leer el diario en este momento.',
+    startTitle: 'No se ha podido abrir la aplicación',
     crashTitle: 'Esta pantalla ha fallado',
     crash: 'Todo lo que guardó sigue en su diario.',
     crashWayBack: 'Volver al diario',

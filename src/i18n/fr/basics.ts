@@ -78,6 +78,7 @@ export const basics = {
     unexpected:
       'Votre carnet n’a pas changé. Réessayez, et vérifiez qu’il reste de la place sur le téléphone.',
     read: 'Impossible de lire le carnet pour le moment.',
+    startTitle: 'L’application n’a pas pu démarrer',
     crashTitle: 'Cet écran ne fonctionne plus',
     crash: 'Tout ce que vous avez enregistré est toujours dans votre carnet.',
     crashWayBack: 'Retour au carnet',

@@ -77,6 +77,7 @@ export const basics = {
     unexpected:
       'Il diario non è cambiato. Riprovi e verifichi che sul telefono ci sia spazio libero.',
     read: 'Al momento non è possibile leggere il diario.',
+    startTitle: 'Impossibile avviare l’app',
     crashTitle: 'Questa schermata si è bloccata',
     crash: 'Tutto ciò che ha salvato è ancora nel diario.',
     crashWayBack: 'Torna al diario',

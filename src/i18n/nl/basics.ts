@@ -84,6 +84,7 @@ export const basics = {
     unexpected:
       'Uw dagboek is niet veranderd. Kijk of er nog ruimte vrij is op de telefoon en probeer het opnieuw.',
     read: 'Het dagboek kon even niet worden gelezen.',
+    startTitle: 'De app kon niet starten',
     crashTitle: 'Dit scherm is vastgelopen',
     crash: 'Alles wat u hebt opgeslagen, staat nog in uw dagboek.',
     crashWayBack: 'Terug naar het dagboek',

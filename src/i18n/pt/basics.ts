@@ -77,6 +77,7 @@ export const basics = {
     unexpected:
       'O seu diário não foi alterado. Tente de novo e verifique se o telefone tem espaço livre.',
     read: 'Não foi possível ler o diário neste momento.',
+    startTitle: 'Não foi possível iniciar',
     crashTitle: 'Esta página parou de funcionar',
     crash: 'Tudo o que guardou continua no seu diário.',
     crashWayBack: 'Voltar ao diário',

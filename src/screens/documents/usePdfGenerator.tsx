@@ -5,13 +5,14 @@ import type { AppStore } from '../../store/state';
 import { Button } from '../../ui/Button';
 import { useShowDialog } from '../../ui/DialogHost';
 import { DialogBody } from '../../ui/dialogs';
-import { useLocalization } from '../../ui/environment';
+import { useEnvironment, useLocalization } from '../../ui/environment';
 import { ErrorText } from '../../ui/Field';
 import { useAction } from '../state/useAction';
 
 /** Stays open under the system's preview and share sheet, so that the patient can use both. */
 function PdfDialog({ pdf, onClose }: { pdf: Pdf; onClose: () => void }) {
   const { t } = useLocalization();
+  const { device } = useEnvironment();
   const [status, setStatus] = useState<'idle' | 'busy' | 'failed'>('idle');
 
   async function presentPdf(present: () => Promise<void>) {
@@ -21,7 +22,8 @@ function PdfDialog({ pdf, onClose }: { pdf: Pdf; onClose: () => void }) {
     try {
       await present();
       setStatus('idle');
-    } catch {
+    } catch (error) {
+      device.logError(error);
       setStatus('failed');
     }
   }

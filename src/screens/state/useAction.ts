@@ -8,17 +8,25 @@ import { useDialogs } from '../../ui/dialogs';
 import { useLocalization } from '../../ui/environment';
 import { useAppStore } from './store';
 
-function formatError(error: unknown, t: Catalogue): string {
+/** Returns null for an error that the patient's input does not explain. */
+function formatInputError(error: unknown, t: Catalogue): string | null {
   if (error instanceof ValidationError) return t.validationErrors[error.reason];
   if (error instanceof FileError) return t.fileErrors[error.reason](error.detail);
-  return t.failures.unexpected;
+  return null;
 }
 
 export function useReportFailure(failureTitle?: string) {
   const { t } = useLocalization();
   const { showAlert } = useDialogs();
-  return (error: unknown) =>
-    showAlert({ title: failureTitle ?? t.failures.title, message: formatError(error, t) });
+  const { device } = useAppStore();
+  return (error: unknown) => {
+    const message = formatInputError(error, t);
+    if (message === null) device.logError(error);
+    return showAlert({
+      title: failureTitle ?? t.failures.title,
+      message: message ?? t.failures.unexpected,
+    });
+  };
 }
 
 /** Returns the text of the success toast, or nothing if it was cancelled or needs no toast. */

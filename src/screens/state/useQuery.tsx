@@ -1,5 +1,6 @@
 import { useFocusEffect } from '@react-navigation/native';
-import { type ReactNode, useCallback, useRef, useState } from 'react';
+import { useQuery as useReactQuery } from '@tanstack/react-query';
+import { type ReactNode, useCallback, useState } from 'react';
 
 import type { AppStore } from '../../store/state';
 import { Button } from '../../ui/Button';
@@ -17,33 +18,45 @@ export function ReadFailure() {
   );
 }
 
-type Result<Data> = { data?: Data; failure?: ReactNode };
+const objectIds = new WeakMap<object, number>();
+let nextObjectId = 0;
 
 /**
- * Reads while the screen is in view, and again after each save. The last data stays until the
- * next is there. `argument` must keep its identity between renders.
+ * Keys a function or an object by identity. A minified function has no unique name, and hashing
+ * an import's whole table on every render would be slow.
  */
-export function useQuery<Data, Argument>(
-  query: (store: AppStore, argument: Argument) => Promise<Data>,
-  argument: Argument,
-): Result<Data> {
-  const store = useAppStore();
-  const [result, setResult] = useState<Result<Data>>({});
-  const latest = useRef<{ argument: Argument; revision: number }>(null);
+function getKeyPart(value: unknown) {
+  if (value === null || (typeof value !== 'object' && typeof value !== 'function')) return value;
+  if (!objectIds.has(value)) objectIds.set(value, nextObjectId++);
+  return { objectId: objectIds.get(value) };
+}
+
+/** Follows the diary's revision only while the screen is in view. */
+function useFocusedRevision({ state }: AppStore): number {
+  const [revision, setRevision] = useState(state.getState().revision);
   useFocusEffect(
     useCallback(() => {
-      function refresh() {
-        const { revision } = store.state.getState();
-        if (latest.current?.revision === revision && latest.current.argument === argument) return;
-        const request = (latest.current = { argument, revision });
-        void query(store, argument)
-          .then((data) => ({ data }))
-          .catch(() => ({ failure: <ReadFailure /> }))
-          .then((next) => latest.current === request && setResult(next));
-      }
-      refresh();
-      return store.state.subscribe(refresh);
-    }, [store, query, argument]),
+      setRevision(state.getState().revision);
+      return state.subscribe((current) => setRevision(current.revision));
+    }, [state]),
   );
-  return result;
+  return revision;
+}
+
+/**
+ * Calls `read`, and again after each save while the screen is in view. The previous data stays
+ * only while the next read is running. `argument` must keep its identity between renders.
+ */
+export function useQuery<Data, Argument>(
+  read: (store: AppStore, argument: Argument) => Promise<Data>,
+  argument: Argument,
+): { data?: Data; failure?: ReactNode } {
+  const store = useAppStore();
+  const revision = useFocusedRevision(store);
+  const { data: result, isError } = useReactQuery({
+    queryKey: [getKeyPart(read), getKeyPart(argument), revision],
+    // The wrapper lets `read` return undefined, which React Query treats as an error.
+    queryFn: async () => ({ data: await read(store, argument) }),
+  });
+  return isError ? { failure: <ReadFailure /> } : { data: result?.data };
 }

@@ -14,7 +14,10 @@ export function CallButton({ label, phoneNumber }: { label: string; phoneNumber:
   if (!phoneNumber) return null;
   // A device without a dialler shows the number instead.
   const callNumber = () =>
-    device.dial(phoneNumber).catch(() => showAlert({ title: label, message: phoneNumber }));
+    device.dial(phoneNumber).catch((error) => {
+      device.logError(error);
+      return showAlert({ title: label, message: phoneNumber });
+    });
   return <Button glyph={Phone} label={label} onPress={callNumber} />;
 }
 

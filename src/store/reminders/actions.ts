@@ -67,7 +67,7 @@ export async function handleReminderResponse(
     return { ...confirm(dose, now), deviceState: { confirmedNotifications } };
   });
   // Android keeps the notification after an action. A failed dismissal is not a failed save.
-  await Promise.allSettled([store.device.reminders.dismiss(response.id)]);
+  await store.device.reminders.dismiss(response.id).catch(store.device.logError);
   return result;
 }
 
@@ -75,7 +75,7 @@ export async function handleReminderResponse(
 export async function requestReminderPermission(store: AppStore): Promise<void> {
   // Android shows no prompt until the first sync has created the channels.
   await store.reminders.waitUntilIdle();
-  await Promise.allSettled([store.device.reminders.requestPermission()]);
+  await store.device.reminders.requestPermission().catch(store.device.logError);
   await store.reminders.sync('foreground');
 }
 

@@ -81,7 +81,8 @@ export function createReminderSync({
     let hasFailed = false;
     // Each call fails separately, so that one rejection does not drop the other reminders.
     const catchFailure = <Result>(call: Promise<Result>) =>
-      call.catch(() => {
+      call.catch((error) => {
+        device.logError(error);
         hasFailed = true;
         return undefined;
       });

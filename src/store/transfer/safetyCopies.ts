@@ -55,7 +55,7 @@ export async function writeSafetyCopy(
     await files.safetyCopies.write(name, serializeBackup(diary, now));
   } catch (error) {
     // A truncated file would count as the latest copy and evict a readable one.
-    await Promise.allSettled([files.safetyCopies.remove(name)]);
+    await files.safetyCopies.remove(name).catch(store.device.logError);
     throw error;
   }
 
@@ -95,5 +95,8 @@ async function writeWeeklyCopy(store: AppStore): Promise<void> {
 /** Never rejects: a failure sets `hasSafetyCopyFailed`, which also stops retries until a restart. */
 export async function writeWeeklyCopyIfDue(store: AppStore): Promise<void> {
   if (store.state.getState().hasSafetyCopyFailed) return;
-  await writeWeeklyCopy(store).catch(() => store.state.setState({ hasSafetyCopyFailed: true }));
+  await writeWeeklyCopy(store).catch((error) => {
+    store.device.logError(error);
+    store.state.setState({ hasSafetyCopyFailed: true });
+  });
 }
