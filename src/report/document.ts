@@ -26,10 +26,13 @@ export function createPrintable(
 ): Printable {
   const paper = selectPaper(localization);
   const { width, height, margin } = paper;
+  // WebKit lays a page out at 1.25 px per point instead of 1.333, which enlarges everything by a
+  // fifteenth. With the content width on `body`, it shrinks the page back to its true size.
   const baseCss = `
     @page { size: ${width}pt ${height}pt; margin: ${margin}pt }
     * { box-sizing: border-box; margin: 0 }
     body {
+      width: ${getContentWidth(paper)}pt;
       font-family: Helvetica, Roboto, Arial, sans-serif; color: #000; overflow-wrap: anywhere;
       -webkit-text-size-adjust: none; -webkit-print-color-adjust: exact; print-color-adjust: exact
     }

@@ -1,10 +1,11 @@
-import { expect, test } from '@playwright/test';
+import { expect } from '@playwright/test';
 
+import { REPORT_SECTIONS } from '../../src/diary/model';
 import { addDays, listDays } from '../../src/diary/time/day';
 import { patient } from '../support/patient';
 import { createReport } from '../support/report';
 import { importCsv } from '../support/transfer';
-import { printedPages } from './print';
+import { listTextRuns, test } from './print';
 
 const NAME = 'Иван Łukasz 王';
 const COMMENT = 'Started a course of antibiotics for a chest infection, and ate less than usual..';
@@ -44,56 +45,60 @@ for (const [paperName, locale] of Object.entries(LOCALES)) {
     [3653, 30],
   ]) {
     test(`${periodDays} days print whole on at most ${maxPageCount} ${paperName} pages`, async ({
-      context,
+      printPages,
     }) => {
       const { app, doseCount, readingCount } = await createDenseDiary(periodDays, locale);
-      const pages = await printedPages(
-        context,
-        (await createReport(app, { periodDays, headerName: NAME })).html,
-      );
+      const pages = await printPages(await createReport(app, { periodDays, headerName: NAME }));
       expectNumberedPages(pages);
       expect(pages.length).toBeLessThanOrEqual(maxPageCount);
       expect(countMatches(pages.join(), /1½ (22:04|10:04 PM)/g)).toBe(doseCount);
       expect(countMatches(pages.join(), /10:30( AM)? 3\.4 High/g)).toBe(readingCount);
     });
   }
+
+  test(`a report without the chart prints only its numbered ${paperName} pages`, async ({
+    printPages,
+  }) => {
+    const { app } = await createDenseDiary(366, locale);
+    const sections = REPORT_SECTIONS.filter((section) => section !== 'chart');
+    expectNumberedPages(await printPages(await createReport(app, { periodDays: 366, sections })));
+  });
 }
 
 test.describe('a report of one year', () => {
-  let html;
+  let report;
   test.beforeAll(async () => {
     const { app } = await createDenseDiary(366, LOCALES.Letter);
-    ({ html } = await createReport(app, { periodDays: 366, headerName: NAME }));
+    report = await createReport(app, { periodDays: 366, headerName: NAME });
   });
 
-  test('has the whole summary on page 1', async ({ context }) => {
-    const [firstPage] = await printedPages(context, html);
+  test('has the whole summary on page 1', async ({ printPages }) => {
+    const [firstPage] = await printPages(report);
     expect(firstPage).toMatch(
       /Period.*Next check.*Warfarin, 5 mg tablets 2\.0–3\.0.*3\.4 High.*Rosendaal.*37\.5 mg a week.*Line: INR/,
     );
   });
 
-  test('repeats the name, a table header and the disclaimer on every page', async ({ context }) => {
-    for (const text of await printedPages(context, html)) {
+  test('repeats the name, a table header and the disclaimer on every page', async ({
+    printPages,
+  }) => {
+    for (const text of await printPages(report)) {
       expect(text).toMatch(
         /Иван Łukasz 王.*(Date INR|Date Comment|Week of Sun).*entered by the patient.*no dosing advice/,
       );
     }
   });
 
-  test('uses no type below 9 pt', async ({ page }) => {
-    await page.setContent(html);
-    const sizesInPx = await page.$$eval('body *', (elements) =>
-      elements.map((element) => parseFloat(getComputedStyle(element).fontSize)),
-    );
-    expect(Math.min(...sizesInPx)).toBe(12);
+  test('uses no type below 9 pt', async ({ printPdf }) => {
+    const runs = await listTextRuns(await printPdf(report));
+    expect(Math.min(...runs.map(({ fontSize }) => fontSize))).toBeCloseTo(9, 1);
   });
 });
 
-test('markup in a comment prints as typed', async ({ context }) => {
+test('markup in a comment prints as typed', async ({ printPages }) => {
   const app = await patient();
   await app.addInr('2027-03-04', 1.8, { comment: 'INR <2 & <b>ill</b>' });
-  const [text] = await printedPages(context, (await createReport(app)).html);
+  const [text] = await printPages(await createReport(app));
   expect(text).toContain('INR <2 & <b>ill</b>');
 });
 
@@ -103,10 +108,12 @@ for (const [name, unit, marker] of [
   ['Chinese', '今天鼻子出血了王去看医生', /王/g],
   ['short lines', 'Ж\n', /Ж/g],
 ]) {
-  test(`a comment of ${name} that is longer than a page is printed whole`, async ({ context }) => {
+  test(`a comment of ${name} that is longer than a page is printed whole`, async ({
+    printPages,
+  }) => {
     const app = await patient();
     await app.addInr('2027-03-04', 2.5, { comment: unit.repeat(400) });
-    const pages = await printedPages(context, (await createReport(app)).html);
+    const pages = await printPages(await createReport(app));
     expectNumberedPages(pages);
     expect(countMatches(pages.join().normalize('NFKC'), marker)).toBe(400);
   });
