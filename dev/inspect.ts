@@ -119,7 +119,7 @@ async function inspectFile() {
     entries,
     options: { ...DEFAULT_IMPORT_OPTIONS, includeUpcoming: true },
   });
-  const { doses, readings } = preview.change;
+  const { doses, readings } = preview;
   if (options.report) {
     await saveImport(store, preview);
     await writeReport(

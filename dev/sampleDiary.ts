@@ -3,9 +3,10 @@ import { xoroshiro128plus } from 'pure-rand/generator/xoroshiro128plus';
 
 import { AMOUNT_SCALE, QUARTER } from '../src/diary/amounts/amount';
 import type { Diary, Dose, Schedule } from '../src/diary/model';
-import { scheduledDose } from '../src/diary/plan/schedule';
+import { toIntake } from '../src/diary/plan/dose';
+import { resolveSpan } from '../src/diary/plan/resolveDay';
 import { newProfile } from '../src/diary/profile';
-import { addDays, type Day, later, listDays } from '../src/diary/time/day';
+import { addDays, type Day, later } from '../src/diary/time/day';
 import { type Instant, instantAt, type Now } from '../src/diary/time/instant';
 
 export const SAMPLE_DAYS = new Map([
@@ -37,10 +38,15 @@ export function sampleDiary(days: number, now: Now, seed: number): Diary {
   const first = addDays(now.day, -days);
   const diary: Diary = {
     profile: newProfile(MEDICINE, now.zone),
-    doses: [],
+    intakes: [],
+    pauses: [],
+    overrides: [],
+    notes: [],
     schedules: [],
     readings: [],
-    appointments: [{ id: newId(), date: addDays(now.day, 14), sourceReadingId: null, done: false }],
+    appointments: [
+      { id: newId(), date: addDays(now.day, 14), sourceReadingId: null, isClosed: false },
+    ],
     presets: [],
   };
 
@@ -48,14 +54,19 @@ export function sampleDiary(days: number, now: Now, seed: number): Diary {
   const at = (day: Day, hour: string) =>
     `${day}T${hour}:${between(0, 2)}${between(0, 9)}:00.000${offset}` as Instant;
 
-  function lived(dose: Dose): Dose {
-    const luck = between(1, 200);
-    if (dose.date === now.day) return dose;
-    if (luck <= 2 && dose.date < addDays(now.day, -60)) return dose;
-    if (luck === 3) return { ...dose, outcome: 'notTaken', note: 'Away from home' };
-    const late = luck === 4 && dose.date < addDays(now.day, -2);
-    const takenAt = late ? at(addDays(dose.date, 1), '00') : at(dose.date, '18');
-    return { ...dose, outcome: 'taken', takenAt, late };
+  function addIntake(dose: Dose) {
+    const { date, createdAt } = dose;
+    const roll = between(1, 200);
+    if (date === now.day || (roll <= 2 && date < addDays(now.day, -60))) return;
+    if (roll === 3) {
+      const note = { startDate: date, endDate: date, text: 'Away from home' };
+      diary.notes.push({ ...note, id: dose.id, createdAt, updatedAt: createdAt });
+      diary.intakes.push(toIntake({ ...dose, outcome: 'notTaken' }));
+      return;
+    }
+    const late = roll === 4 && date < addDays(now.day, -2);
+    const takenAt = late ? at(addDays(date, 1), '00') : at(date, '18');
+    diary.intakes.push(toIntake({ ...dose, outcome: 'taken', takenAt, late }));
   }
 
   function addReading(date: Day, outOfRange: boolean) {
@@ -70,10 +81,11 @@ export function sampleDiary(days: number, now: Now, seed: number): Diary {
       measuredAt,
       value,
       sign: null,
+      source: null,
       comment,
       createdAt: measuredAt,
     });
-    diary.appointments.push({ id: newId(), date, sourceReadingId: null, done: true });
+    diary.appointments.push({ id: newId(), date, sourceReadingId: null, isClosed: false });
   }
 
   for (let last = now.day; last >= first;) {
@@ -85,26 +97,33 @@ export function sampleDiary(days: number, now: Now, seed: number): Diary {
       startDate = later(first, addDays(startDate, -7 * weeks));
       addReading(startDate, left === 1 || startDate === first);
     }
+    const planId = newId();
     const schedule: Schedule = {
       ...MEDICINE,
-      id: newId(),
+      id: planId,
+      planId,
       startDate,
       endDate: last === now.day ? null : last,
       cycle: (WEEKS[last === now.day ? 1 : between(0, 3)] ?? []).map(
         (quarters) => quarters * QUARTER,
       ),
-      generatedThrough: last,
       createdAt: at(startDate, '11'),
     };
-    const context = { newId, now: { ...now, instant: schedule.createdAt } };
     diary.schedules.push(schedule);
-    for (const day of listDays({ from: startDate, to: last }).reverse()) {
-      diary.doses.push(lived(scheduledDose(schedule, day, undefined, context)));
+    const records = { intakes: [], pauses: [], overrides: [], notes: [], schedules: [schedule] };
+    for (const dose of resolveSpan(records, { from: startDate, to: last }).reverse()) {
+      addIntake({ ...dose, id: newId() });
     }
     last = addDays(startDate, -1);
   }
 
-  for (const records of [diary.doses, diary.schedules, diary.readings, diary.appointments])
+  for (const records of [
+    diary.intakes,
+    diary.notes,
+    diary.schedules,
+    diary.readings,
+    diary.appointments,
+  ])
     records.reverse();
   return diary;
 }

@@ -45,10 +45,20 @@ export function connect(database: Database): Db {
     destroy: nothing,
     acquireConnection: () => Promise.resolve(connection),
     releaseConnection: nothing,
-    beginTransaction: () => run('begin immediate'),
-    commitTransaction: () => run('commit'),
+    async beginTransaction() {
+      await run('pragma query_only = off');
+      await run('begin immediate');
+    },
+    async commitTransaction() {
+      // Set before the commit, so that no statement can fail after the change is saved.
+      await run('pragma query_only = on');
+      await run('commit');
+    },
     // On a full disk SQLite has rolled back by itself, and that first error is the one to report.
-    rollbackTransaction: () => run('rollback').catch(nothing),
+    async rollbackTransaction() {
+      await run('rollback').catch(nothing);
+      await run('pragma query_only = on').catch(nothing);
+    },
   };
   return new Kysely({
     dialect: {

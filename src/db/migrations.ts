@@ -1,11 +1,11 @@
 import { sql } from 'kysely';
 
+import { migrateFormat1, type MigrationContext } from './migrateFormat1';
 import type { Db } from './schema';
 
-/** A list of statements for each version. Once released, a version is never edited. */
-const MIGRATIONS = [
-  [
-    `create table profile (
+/** Released, so never edited. */
+const VERSION_1_STATEMENTS = [
+  `create table profile (
       drug text not null,
       unit text not null check (unit in ('tablet', 'mg')),
       strength integer check (strength > 0),
@@ -27,7 +27,7 @@ const MIGRATIONS = [
       clinicPhone text,
       timezone text not null
     ) strict`,
-    `create table doses (
+  `create table doses (
       id text not null,
       date text not null,
       amount integer check (amount >= 0),
@@ -47,10 +47,10 @@ const MIGRATIONS = [
       check (outcome = 'taken' or (takenAt is null and takenAmount is null and not late)),
       check (outcome = 'unconfirmed' or coalesce(takenAmount, amount, 0) > 0)
     ) strict`,
-    `create unique index dosesByDate on doses (date)`,
-    `create index dosesByTimeTaken on doses (julianday(takenAt)) where takenAt is not null`,
-    `create index dosesToConfirm on doses (date) where outcome = 'unconfirmed' and amount > 0`,
-    `create table schedules (
+  `create unique index dosesByDate on doses (date)`,
+  `create index dosesByTimeTaken on doses (julianday(takenAt)) where takenAt is not null`,
+  `create index dosesToConfirm on doses (date) where outcome = 'unconfirmed' and amount > 0`,
+  `create table schedules (
       id text primary key,
       startDate text not null,
       endDate text check (endDate >= startDate),
@@ -61,10 +61,10 @@ const MIGRATIONS = [
       generatedThrough text not null,
       createdAt text not null
     ) strict`,
-    `create index schedulesByEnd on schedules (endDate)`,
-    `create index schedulesToExtend on schedules (generatedThrough)
+  `create index schedulesByEnd on schedules (endDate)`,
+  `create index schedulesToExtend on schedules (generatedThrough)
       where endDate is not generatedThrough`,
-    `create table readings (
+  `create table readings (
       id text primary key,
       date text not null,
       measuredAt text,
@@ -73,51 +73,57 @@ const MIGRATIONS = [
       comment text,
       createdAt text not null
     ) strict`,
-    `create index readingsByDate on readings (date)`,
-    `create index readingsByTime on readings (julianday(coalesce(measuredAt, date || 'T12:00')))`,
-    `create table checks (
+  `create index readingsByDate on readings (date)`,
+  `create index readingsByTime on readings (julianday(coalesce(measuredAt, date || 'T12:00')))`,
+  `create table checks (
       id text primary key,
       date text not null,
       sourceReadingId text,
       done integer not null
     ) strict`,
-    `create index openChecks on checks (date) where not done`,
-    `create table presets (
+  `create index openChecks on checks (date) where not done`,
+  `create table presets (
       id text primary key,
       periodDays integer not null check (periodDays > 0),
       periodEnd text,
       sections text not null,
       headerName text
     ) strict`,
-    `create table housekeeping (
+  `create table housekeeping (
       lastBackupAt text,
       snoozes text not null,
       askIfPlanCurrent integer not null,
       undo text,
       confirmedNotifications text not null
     ) strict`,
-    `insert into housekeeping values (null, '[]', 0, null, '[]')`,
-  ],
-  [`alter table housekeeping rename to deviceState`, `alter table checks rename to appointments`],
+  `insert into housekeeping values (null, '[]', 0, null, '[]')`,
 ];
+
+async function createFormat1(db: Db) {
+  for (const statement of VERSION_1_STATEMENTS) await sql.raw(statement).execute(db);
+}
+
+/** The step at index N brings a database from version N to version N + 1. */
+const MIGRATIONS = [createFormat1, migrateFormat1];
 
 export class NewerDatabaseError extends Error {}
 
 /** Sets the connection up and brings the file to the latest version. */
-export async function prepareDatabase(db: Db): Promise<void> {
+export async function prepareDatabase(db: Db, context: MigrationContext): Promise<void> {
   await sql`pragma foreign_keys = on`.execute(db);
   await sql`pragma secure_delete = on`.execute(db);
   // Android 12 and lower give SQLite no temporary directory for a large statement journal.
   await sql`pragma temp_store = memory`.execute(db);
+  // Only a transaction lifts this, so no read can change a record.
+  await sql`pragma query_only = on`.execute(db);
   const { rows } = await sql<{ user_version: number }>`pragma user_version`.execute(db);
   const version = rows[0]?.user_version ?? 0;
   if (version > MIGRATIONS.length) throw new NewerDatabaseError();
-  for (const [index, statements] of MIGRATIONS.entries()) {
+  for (const [index, migrate] of MIGRATIONS.entries()) {
     if (index < version) continue;
-    await db.transaction().execute(async (step) => {
-      for (const statement of [...statements, `pragma user_version = ${index + 1}`]) {
-        await sql.raw(statement).execute(step);
-      }
+    await db.transaction().execute(async (transaction) => {
+      await migrate(transaction, context);
+      await sql.raw(`pragma user_version = ${index + 1}`).execute(transaction);
     });
   }
 }

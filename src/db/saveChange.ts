@@ -1,19 +1,11 @@
 import { CompiledQuery, sql } from 'kysely';
 
+import { RECORD_LISTS } from '../diary/change';
 import type { Change } from '../diary/model';
 import { type Db, encodeValue } from './schema';
 
 /** SQLite allows 32,766 parameters per statement. */
 const ROWS_PER_STATEMENT = 1000;
-
-/** Each table of records, its key, and the part of a change that removes from it. */
-const RECORD_TABLES = [
-  ['doses', 'date', 'removedDoses'],
-  ['schedules', 'id', 'removedSchedules'],
-  ['readings', 'id', 'removedReadings'],
-  ['appointments', 'id', 'removedAppointments'],
-  ['presets', 'id', null],
-] as const;
 
 export type OnProgress = (fraction: number) => void;
 
@@ -21,7 +13,7 @@ export type OnProgress = (fraction: number) => void;
  * The SQL is assembled as text, because Kysely's builder costs more per row than the insert.
  * A column with one value for the whole batch is bound once, which halves the cost of an import.
  */
-async function upsertRecords(
+export async function upsertRecords(
   db: Db,
   table: string,
   key: string,
@@ -52,9 +44,9 @@ export async function saveChange(db: Db, change: Change, onProgress?: OnProgress
   if (removeAll || profile) await db.deleteFrom('profile').execute();
   if (profile) await upsertRecords(db, 'profile', 'rowid', [profile]);
 
-  const total = RECORD_TABLES.reduce((sum, [table]) => sum + (change[table]?.length ?? 0), 0);
+  const total = RECORD_LISTS.reduce((sum, { name }) => sum + (change[name]?.length ?? 0), 0);
   let saved = 0;
-  for (const [table, key, removal] of RECORD_TABLES) {
+  for (const { name: table, key, removal } of RECORD_LISTS) {
     const removed = removal && change[removal];
     if (removeAll) await db.deleteFrom(table).execute();
     if (removed?.length) {

@@ -2,8 +2,11 @@ import type { Kysely } from 'kysely';
 
 import type {
   Appointment,
+  DayOverride,
   DeviceState,
-  Dose,
+  Intake,
+  Note,
+  Pause,
   Profile,
   Reading,
   ReportPreset,
@@ -13,7 +16,10 @@ import type {
 /** Columns are named as the records' fields are. */
 export type Tables = {
   profile: Profile;
-  doses: Dose;
+  intakes: Intake;
+  pauses: Pause;
+  overrides: DayOverride;
+  notes: Note;
   schedules: Schedule;
   readings: Reading;
   appointments: Appointment;
@@ -29,6 +35,7 @@ const fromJson = (text: unknown): unknown => JSON.parse(String(text));
 export const DECODERS: Record<string, (stored: unknown) => unknown> = {
   late: Boolean,
   done: Boolean,
+  isClosed: Boolean,
   reminderEnabled: Boolean,
   reminderShowsAmount: Boolean,
   checkReminderEnabled: Boolean,

@@ -1,16 +1,20 @@
 import { sql } from 'kysely';
 
-import type { Day, Span } from '../diary/time/day';
-import type { DoseAggregate, Grouping } from '../diary/trends/trends';
+import { createDayResolver } from '../diary/plan/resolveDay';
+import { addDays, type Day, listDays, type Span } from '../diary/time/day';
+import {
+  type AggregateOptions,
+  aggregateUnansweredDoses,
+  type DoseAggregate,
+} from '../diary/trends/trends';
+import { isDateWithin, selectPlanRecords } from './dayQueries';
 import type { Db } from './schema';
 
-export type AggregateOptions = { grouping: Grouping; firstWeekday: number; today: Day };
-
 /** Aggregates in SQL, so that a chart of 50 years reads 600 rows instead of 18,000. */
-export async function selectDoseAggregates(
+async function selectIntakeAggregates(
   db: Db,
-  { from, to }: Span,
-  { grouping, firstWeekday, today }: AggregateOptions,
+  span: Span,
+  { grouping, firstWeekday }: AggregateOptions,
 ) {
   const bucketStart = {
     day: sql`date`,
@@ -20,32 +24,70 @@ export async function selectDoseAggregates(
   }[grouping];
   const { rows } = await sql<DoseAggregate>`
     select ${bucketStart} as bucketStart, drug, unit, strength,
-      max(date) filter (where coalesce(takenAmount, amount) > 0) as lastDoseDate,
+      max(date) as lastDoseDate,
       count(*) as dayCount,
       total(coalesce(takenAmount, amount)) filter (where outcome = 'taken') as takenSum,
-      total(amount) filter (where outcome = 'unconfirmed') as unconfirmedSum,
+      0 as unconfirmedSum,
       sum(outcome = 'taken') as takenCount,
-      sum(outcome <> 'unconfirmed' or (amount > 0 and date < ${today})) as dueCount,
+      count(*) as dueCount,
       count(takenAmount) as differentAmountCount
-    from doses
-    where date between ${from} and ${to} and coalesce(takenAmount, amount) is not null
+    from intakes
+    where ${isDateWithin(span)}
     group by bucketStart, drug, unit, strength
-    order by bucketStart
   `.execute(db);
   return rows;
 }
 
+/** Returns the runs of days within `span` that have no intake. */
+async function selectUnansweredSpans(db: Db, span: Span): Promise<Span[]> {
+  const { rows } = await sql<Span>`
+    select date(previousDate, '+1 day') as "from", date(date, '-1 day') as "to"
+    from (
+      select date, lag(date, 1, ${addDays(span.from, -1)}) over (order by date) as previousDate
+      from (select date from intakes where ${isDateWithin(span)} union all select ${addDays(span.to, 1)})
+    )
+    where julianday(date) - julianday(previousDate) > 1
+  `.execute(db);
+  return rows;
+}
+
+export async function selectDoseAggregates(db: Db, span: Span, options: AggregateOptions) {
+  const resolve = createDayResolver({
+    ...(await selectPlanRecords(db, span)),
+    intakes: [],
+    notes: [],
+  });
+  const unansweredDoses = (await selectUnansweredSpans(db, span))
+    .flatMap(listDays)
+    .flatMap((day) => resolve(day) ?? []);
+  return [
+    ...(await selectIntakeAggregates(db, span, options)),
+    ...aggregateUnansweredDoses(unansweredDoses, options),
+  ];
+}
+
 type AdjacentDays = { previousDay: Day | null; nextDay: Day | null };
 
-/** Returns the nearest dates before and after `day` that have a dose or a reading. */
+/** Returns the nearest dates before and after `day` that any record covers. */
 export async function selectAdjacentEntryDays(db: Db, day: Day): Promise<AdjacentDays> {
+  const [dayBefore, dayAfter] = [addDays(day, -1), addDays(day, 1)];
+  const selectNearestDates = (table: string, column: string) => sql`
+    select (select max(${sql.ref(column)}) from ${sql.table(table)} where ${sql.ref(column)} < ${day}) as previousDay,
+      (select min(${sql.ref(column)}) from ${sql.table(table)} where ${sql.ref(column)} > ${day}) as nextDay`;
+  const selectNearestPeriodDays = (table: string) => sql`
+    select null, (select min(startDate) from ${sql.table(table)} where startDate > ${day})
+    union all
+    select case when startDate < ${day} then min(coalesce(endDate, ${day}), ${dayBefore}) end,
+      case when endDate is null or endDate > ${day} then ${dayAfter} end
+    from (select * from ${sql.table(table)} where startDate <= ${day} order by startDate desc limit 2)`;
   const { rows } = await sql<AdjacentDays>`
     select max(previousDay) as previousDay, min(nextDay) as nextDay from (
-      select (select max(date) from doses where date < ${day}) as previousDay,
-        (select min(date) from doses where date > ${day}) as nextDay
-      union all
-      select (select max(date) from readings where date < ${day}),
-        (select min(date) from readings where date > ${day})
+      ${selectNearestDates('intakes', 'date')}
+      union all ${selectNearestDates('overrides', 'date')}
+      union all ${selectNearestDates('readings', 'date')}
+      union all ${selectNearestDates('notes', 'startDate')}
+      union all ${selectNearestPeriodDays('schedules')}
+      union all ${selectNearestPeriodDays('pauses')}
     )
   `.execute(db);
   return rows[0] ?? { previousDay: null, nextDay: null };

@@ -13,34 +13,63 @@ export type Medicine = {
 
 export type Quantity = Medicine & { amount: number };
 
-/** One day's record. Missed is not stored: see `doseState`. */
-export type Dose = Medicine & {
-  id: string;
-  date: Day;
-  /** What was planned. 0 is Skip. Null is a day with only a note or an unplanned intake. */
-  amount: number | null;
-  /** Null when the amount was entered by hand. The schedule itself may be gone. */
-  scheduleId: string | null;
-  outcome: 'unconfirmed' | 'taken' | 'notTaken';
-  takenAt: Instant | null;
-  /** Set only when it differs from what was planned. */
-  takenAmount: number | null;
-  /** Confirmed after its day had passed. */
-  late: boolean;
-  note: string | null;
-  createdAt: Instant;
-  updatedAt: Instant;
+/** Both ends are included. A null `endDate` means no end. */
+export type Period = { startDate: Day; endDate: Day | null };
+
+type RecordMetadata = { id: string; createdAt: Instant; updatedAt: Instant };
+
+/** The patient's answer for one day. It keeps the amount planned then, whatever changes later. */
+export type Intake = Medicine &
+  RecordMetadata & {
+    date: Day;
+    /** The planned amount. 0 is Skip, and null means that nothing was planned. */
+    amount: number | null;
+    /** Null unless a schedule gave `amount`. That schedule may have been removed since. */
+    scheduleId: string | null;
+    outcome: 'taken' | 'notTaken';
+    takenAt: Instant | null;
+    /** Set only when it differs from `amount`. */
+    takenAmount: number | null;
+    /** Confirmed after its day had passed. */
+    late: boolean;
+  };
+
+/** Its days are Skips, and the records beneath it stay unchanged. Pauses never overlap. */
+export type Pause = Medicine &
+  RecordMetadata & { startDate: Day; endDate: Day; reason: string | null };
+
+/** One day's amount, entered by hand. An `amount` of 0 is Skip, and null is a deleted day. */
+export type DayOverride = Medicine & RecordMetadata & { date: Day; amount: number | null };
+
+/** One segment of a plan. Schedules never overlap. */
+export type Schedule = Medicine &
+  Period & {
+    id: string;
+    /** Shared by the segments that were entered in one save. */
+    planId: string;
+    /** The first amount falls on `startDate`. */
+    cycle: number[];
+    createdAt: Instant;
+  };
+
+export type Note = Period & RecordMetadata & { text: string };
+
+/** The records that a day is computed from. Each list is sorted by date. */
+export type DayRecords = {
+  intakes: Intake[];
+  pauses: Pause[];
+  overrides: DayOverride[];
+  schedules: Schedule[];
+  notes: Note[];
 };
 
-export type Schedule = Medicine & {
-  id: string;
-  startDate: Day;
-  endDate: Day | null;
-  /** The first amount falls on `startDate`. */
-  cycle: number[];
-  /** Days up to here are never filled again, so a deleted one stays deleted. */
-  generatedThrough: Day;
-  createdAt: Instant;
+/** A day as screens and files see it. It is never stored: see `resolveDay`. */
+export type Dose = Omit<Intake, 'outcome'> & {
+  outcome: Intake['outcome'] | 'unconfirmed';
+  /** The kind of record that decided the day. With 'note', the day has no dose. */
+  source: 'intake' | 'pause' | 'override' | 'schedule' | 'note';
+  /** The text of the notes that cover this day only. */
+  note: string | null;
 };
 
 export type Sign = '>' | '<';
@@ -48,15 +77,26 @@ export type Sign = '>' | '<';
 /** INRs are integers, in hundredths. */
 export type Inr = { value: number; sign: Sign | null };
 
+export const READING_SOURCES = ['meter', 'lab'] as const;
+export type ReadingSource = (typeof READING_SOURCES)[number];
+
 export type Reading = Inr & {
   id: string;
   date: Day;
   measuredAt: Instant | null;
+  source: ReadingSource | null;
   comment: string | null;
   createdAt: Instant;
 };
 
-export type Appointment = { id: string; date: Day; sourceReadingId: string | null; done: boolean };
+/** Whether it is done is derived from the readings: see `isAppointmentDone`. */
+export type Appointment = {
+  id: string;
+  date: Day;
+  sourceReadingId: string | null;
+  /** A restored file marked it done, although it holds no reading for it. */
+  isClosed: boolean;
+};
 
 export const REPORT_SECTIONS = ['doses', 'readings', 'chart', 'comments', 'times'] as const;
 export type ReportSection = (typeof REPORT_SECTIONS)[number];
@@ -103,14 +143,13 @@ export type Profile = Medicine &
   Settings & {
     /** The zone at setup. Never compute with it: another phone may not know the name. */
     timezone: string;
+    /** The start of the current medicine period. Null if no change of tablets is recorded. */
+    medicineChangedAt: Instant | null;
   };
 
 /** All that a backup holds. */
-export type Diary = {
+export type Diary = DayRecords & {
   profile: Profile;
-  doses: Dose[];
-  /** Oldest first: where two overlap, the older one fills the day. */
-  schedules: Schedule[];
   readings: Reading[];
   appointments: Appointment[];
   presets: ReportPreset[];
@@ -136,11 +175,14 @@ export const INITIAL_DEVICE_STATE: DeviceState = {
   confirmedNotifications: [],
 };
 
-/** A rule's answer, saved whole or not at all. Removals happen first; records replace their like. */
+/** A rule's result, saved atomically. Removals are applied first, then records are upserted by key. */
 export type Change = Partial<Diary> & {
-  /** Empties the diary, but not the housekeeping. */
+  /** Empties the diary, but not the device state. */
   removeAll?: boolean;
-  removedDoses?: Day[];
+  removedIntakes?: Day[];
+  removedPauses?: string[];
+  removedOverrides?: Day[];
+  removedNotes?: string[];
   removedSchedules?: string[];
   removedReadings?: string[];
   removedAppointments?: string[];

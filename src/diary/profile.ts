@@ -24,6 +24,9 @@ export const DEFAULT_SETTINGS: Omit<Settings, 'unit'> = {
   clinicPhone: null,
 };
 
+/** The values of a new profile, and of any field that an older database or backup lacks. */
+export const PROFILE_DEFAULTS = { ...DEFAULT_SETTINGS, medicineChangedAt: null };
+
 const isAmountUpTo = (amount: number | null, maxAmount: number) =>
   amount === null || (Number.isInteger(amount) && amount > 0 && amount <= maxAmount);
 
@@ -64,4 +67,4 @@ export function validateProfile(profile: Profile): Profile {
 export type SetupAnswers = Medicine & Partial<Settings>;
 
 export const newProfile = (answers: SetupAnswers, timezone: string): Profile =>
-  validateProfile({ ...DEFAULT_SETTINGS, ...answers, timezone });
+  validateProfile({ ...PROFILE_DEFAULTS, ...answers, timezone });

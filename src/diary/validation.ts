@@ -33,6 +33,10 @@ export type ValidationReason =
   | 'checkNotAfterReading'
   | 'takenAmountMissing'
   | 'pauseTooLong'
+  | 'pauseOverlaps'
+  | 'noPause'
+  | 'dayPaused'
+  | 'editedDaysUnanswered'
   | 'emptyPeriod'
   | 'undoExpired'
   | 'notSetUp';

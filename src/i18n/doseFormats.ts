@@ -1,5 +1,5 @@
 import { showDose, showQuantity } from '../diary/amounts/shownAmount';
-import type { Dose, Medicine, Reading, Schedule } from '../diary/model';
+import type { DayOverride, Dose, Medicine, Period, Reading, Schedule } from '../diary/model';
 import { getDoseState, getPlannedQuantity } from '../diary/plan/dose';
 import { computeWeeklyTotal } from '../diary/plan/schedule';
 import type { Day, Span } from '../diary/time/day';
@@ -23,7 +23,7 @@ export function doseFormats(t: Catalogue, f: DateFormats & AmountFormats) {
       : t.states.takenOn(instant(takenAt, 'short'));
   }
 
-  function describePlannedAmount(dose: Dose | undefined, current: Medicine): string {
+  function describePlannedAmount(dose: DayOverride | undefined, current: Medicine): string {
     const planned = dose && getPlannedQuantity(dose);
     return planned ? f.amount(showQuantity(planned, current)) : t.states.none;
   }
@@ -64,7 +64,10 @@ export function doseFormats(t: Catalogue, f: DateFormats & AmountFormats) {
   const datedDose = (dose: Dose, current: Medicine, today: Day) =>
     t.common.labelled(f.day(dose.date, 'full'), doseAmount(dose, current, today));
 
-  const planPeriod = ({ startDate, endDate }: Schedule) =>
+  const describeOverride = (override: DayOverride, current: Medicine) =>
+    t.common.labelled(f.day(override.date, 'full'), describePlannedAmount(override, current));
+
+  const planPeriod = ({ startDate, endDate }: Period) =>
     endDate ? f.span({ from: startDate, to: endDate }) : t.plan.from(f.day(startDate, 'date'));
 
   function describeDose(dose: Dose, current: Medicine, today: Day): string {
@@ -101,6 +104,7 @@ export function doseFormats(t: Catalogue, f: DateFormats & AmountFormats) {
   return {
     describePlanExceptions,
     describeDose,
+    describeOverride,
     describePlannedAmount,
     describeReading,
     instant,

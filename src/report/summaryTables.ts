@@ -1,6 +1,6 @@
 import { isOverdue } from '../diary/inr/appointment';
 import { getRangePosition } from '../diary/inr/reading';
-import { computeWeeklyTotal, planDays, WEEK } from '../diary/plan/schedule';
+import { computeWeeklyTotal, listCycleDays, WEEK } from '../diary/plan/schedule';
 import type { ReportData } from '../diary/trends/reportData';
 import type { Localization } from '../i18n/localization';
 import { formatTimeInRange } from '../i18n/trendFormats';
@@ -87,7 +87,7 @@ export function createPlanSummaries(
     ];
 
   const isWeekly = plan.cycle.length === WEEK;
-  const items = planDays(plan, today, f.firstWeekday).map(({ day, amount }) => ({
+  const items = listCycleDays(plan, today, f.firstWeekday).map(({ day, amount }) => ({
     label: f.day(day, isWeekly ? 'weekday' : 'short'),
     value: formatCellAmount(amount, plan, profile, localization),
   }));

@@ -12,9 +12,9 @@ import { type Now, nowAt } from '../diary/time/instant';
 import { assertValid } from '../diary/validation';
 import { createEnglishLocalization, loadLocalization } from '../i18n/localization';
 import { EMPTY_OVERVIEW, readOverview } from './overview';
-import { keepAheadOf } from './planAhead';
 import { createReminderSync } from './reminders/sync';
 import type { ActionContext, AppState, AppStore } from './state';
+import { writeUpgradeCopy } from './transfer/safetyCopies';
 
 /** Printing a report to check an import saves a preset, which must not end its undo. */
 const invalidatesUndo = (change: Change) =>
@@ -46,9 +46,9 @@ export function createAppStore(device: Device): AppStore {
     testReminderAt: null,
   }));
 
-  async function createActionContext(db: Db, now: Now): Promise<ActionContext> {
+  function createActionContext(db: Db, now: Now): ActionContext {
     const { profile } = state.getState();
-    const context = {
+    return {
       db,
       now,
       newId: device.newId,
@@ -58,8 +58,6 @@ export function createAppStore(device: Device): AppStore {
         return profile;
       },
     };
-    await keepAheadOf(context, now.day);
-    return context;
   }
 
   const loadProfileLocalization = async (profile: Profile | null) =>
@@ -72,26 +70,22 @@ export function createAppStore(device: Device): AppStore {
   }
 
   const read: AppStore['read'] = (work) =>
-    enqueue(async () => work(await createActionContext(connection, readClock()))).catch(
-      detectCorruption,
-    );
+    enqueue(() => work(createActionContext(connection, readClock()))).catch(detectCorruption);
 
   const reminders = createReminderSync({ device, state, read });
 
   const save: AppStore['write'] = (decide, onProgress) => {
-    // The time of the tap, however long the wait for a turn.
+    // The time of the tap, however long it waits in the queue.
     const now = readClock();
     return enqueue(async () => {
       const before = state.getState();
       // What the screen needs is read before the commit, so an error always means "not saved".
       const { change, ...shown } = await connection.transaction().execute(async (db) => {
-        const context = await createActionContext(db, now);
-        const change = await decide(context);
+        const change = await decide(createActionContext(db, now));
         if (before.deviceState.undo && invalidatesUndo(change)) {
           change.deviceState = { undo: null, ...change.deviceState };
         }
         await saveChange(db, change, onProgress);
-        if (change.schedules) await keepAheadOf(context, now.day);
         const profile = change.profile ?? (change.removeAll ? null : before.profile);
         const overview = await readOverview(db, now);
         return { change, profile, overview, localization: await loadProfileLocalization(profile) };
@@ -113,28 +107,40 @@ export function createAppStore(device: Device): AppStore {
   };
 
   async function reloadDiary() {
-    await save(() => ({}));
+    await enqueue(async () => {
+      const now = readClock();
+      const { profile, revision } = state.getState();
+      const overview = await readOverview(connection, now);
+      const localization = await loadProfileLocalization(profile);
+      state.setState({
+        now,
+        overview,
+        localization,
+        revision: revision + 1,
+        phase: 'open',
+        stale: false,
+      });
+    }).catch(detectCorruption);
     void reminders.sync('foreground');
   }
 
-  /** A failed write, as on a full disk, does not make the diary unreadable. */
-  async function openWithoutSaving(error: unknown) {
-    if (isCorruptionError(error)) throw error;
-    device.logError(error);
-    const overview = await readOverview(connection, readClock());
-    const localization = await loadProfileLocalization(state.getState().profile);
-    state.setState({ overview, localization, phase: 'open', stale: true });
+  function prepareConnection() {
+    const now = readClock();
+    return prepareDatabase(connection, {
+      today: now.day,
+      writeSafetyCopy: (diary) => writeUpgradeCopy(device, diary, now),
+    });
   }
 
   async function open() {
     try {
-      await prepareDatabase(connection);
+      await prepareConnection();
       const profile = (await query.selectProfile(connection)) ?? null;
       if (!profile && (await device.files.safetyCopies.list()).length > 0) {
         throw new DamagedDatabaseError('The database has no profile although safety copies exist');
       }
       state.setState({ profile, deviceState: await query.selectDeviceState(connection) });
-      await reloadDiary().catch(openWithoutSaving);
+      await reloadDiary();
     } catch (error) {
       device.logError(error);
       // If the catalogue is what failed, the message is shown in the current language.
@@ -149,7 +155,7 @@ export function createAppStore(device: Device): AppStore {
   const replaceDatabase = () =>
     enqueue(async () => {
       await device.database.archiveFile();
-      await prepareDatabase(connection);
+      await prepareConnection();
       state.setState({ deviceState: INITIAL_DEVICE_STATE, hasSafetyCopyFailed: false });
     });
 

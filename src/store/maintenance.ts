@@ -1,4 +1,4 @@
-import * as query from '../db/queries';
+import { selectFirstDay } from '../db/dayQueries';
 import { INITIAL_DEVICE_STATE } from '../diary/model';
 import { daysBetween } from '../diary/time/day';
 import { dayOfInstant } from '../diary/time/instant';
@@ -10,7 +10,7 @@ const BACKUP_INTERVAL_DAYS = 30;
 export const isBackupOverdue = (store: AppStore) =>
   store.read(async ({ db, now }) => {
     const { lastBackupAt } = store.state.getState().deviceState;
-    const since = lastBackupAt ? dayOfInstant(lastBackupAt) : await query.selectFirstDay(db);
+    const since = lastBackupAt ? dayOfInstant(lastBackupAt) : await selectFirstDay(db);
     return since !== null && daysBetween(since, now.day) > BACKUP_INTERVAL_DAYS;
   });
 

@@ -1,39 +1,67 @@
+import {
+  selectDayRecordsFrom,
+  selectDoseByDate,
+  selectLastTakenByDate,
+  selectLastTakenByTime,
+} from '../db/dayQueries';
 import * as query from '../db/queries';
 import type { Db } from '../db/schema';
-import { lastTakenOf } from '../diary/intake/confirming';
+import { findLastTaken } from '../diary/intake/confirming';
 import type { Appointment, Dose, Reading, Schedule } from '../diary/model';
-import { addDays } from '../diary/time/day';
+import { getDoseState } from '../diary/plan/dose';
+import { findPlanEnd } from '../diary/plan/planEnd';
+import { resolveSpan } from '../diary/plan/resolveDay';
+import { WEEK } from '../diary/plan/schedule';
+import { addDays, type Day } from '../diary/time/day';
 import type { Now } from '../diary/time/instant';
+import { reachesDay } from '../diary/time/period';
+
+/** Today mentions no unconfirmed day older than this. */
+const LOOKBACK_DAYS = 60;
 
 /** What Today shows. Its size does not depend on the length of the history. */
 export type Overview = {
   /** A week either side of today. */
   doses: Dose[];
-  /** The latest two. */
+  /** The latest two, newest first. */
   missed: Dose[];
-  /** Those that reach today. */
+  /** Those that reach today, in date order. */
   schedules: Schedule[];
   lastEnded?: Schedule;
+  /** The last day of a plan that is running out or has run out. */
+  planEnd: Day | null;
   lastTaken?: Dose;
   lastReading?: Reading;
-  check?: Appointment;
+  appointment?: Appointment;
 };
 
-export const EMPTY_OVERVIEW: Overview = { doses: [], missed: [], schedules: [] };
+export const EMPTY_OVERVIEW: Overview = { doses: [], missed: [], schedules: [], planEnd: null };
 
 export async function readOverview(db: Db, { day, instant, epochMs }: Now): Promise<Overview> {
+  const span = { from: addDays(day, -LOOKBACK_DAYS), to: addDays(day, WEEK) };
+  const weekAgo = addDays(day, -WEEK);
+  const records = await selectDayRecordsFrom(db, span.from);
+  const doses = resolveSpan(records, span);
+  const lastTakenDate = findLastTaken(
+    await selectLastTakenByTime(db, instant),
+    // Tomorrow's may be taken already, after a flight across the date line.
+    await selectLastTakenByDate(db, addDays(day, 1)),
+    epochMs,
+  )?.date;
   return {
-    doses: await query.selectDoses(db, { from: addDays(day, -7), to: addDays(day, 7) }),
-    missed: await query.missedDoses(db, day, 2),
-    schedules: await query.schedulesReaching(db, day),
-    lastEnded: await query.lastEndedSchedule(db, day),
-    lastTaken: lastTakenOf(
-      await query.lastTakenByTime(db, instant),
-      // Tomorrow's may be taken already, after a flight across the date line.
-      await query.lastTakenByDay(db, addDays(day, 1)),
-      epochMs,
-    ),
+    doses: doses.filter(({ date }) => date >= weekAgo),
+    missed: doses
+      .filter((dose) => getDoseState(dose, day) === 'missed')
+      .slice(-2)
+      .reverse(),
+    schedules: records.schedules.filter((schedule) => reachesDay(schedule, day)),
+    lastEnded: records.schedules.findLast((schedule) => !reachesDay(schedule, day)),
+    planEnd: findPlanEnd(records, day),
+    lastTaken:
+      lastTakenDate &&
+      (doses.find(({ date }) => date === lastTakenDate) ??
+        (await selectDoseByDate(db, lastTakenDate))),
     lastReading: (await query.selectLatestReadings(db, 1))[0],
-    check: (await query.selectOpenAppointments(db))[0],
+    appointment: (await query.selectOpenAppointments(db))[0],
   };
 }

@@ -1,9 +1,8 @@
-import * as query from '../db/queries';
+import { hasDoses, selectDayRecordsFrom } from '../db/dayQueries';
 import type { Medicine, Settings } from '../diary/model';
 import { newProfile, type SetupAnswers, validateProfile } from '../diary/profile';
 import { correctMedicine, switchMedicine } from '../diary/tablets/medicineChange';
-import { getSupportedSpan } from '../diary/time/day';
-import { planFrom } from './planAhead';
+import { MIN_DAY } from '../diary/time/day';
 import type { ActionContext, AppStore } from './state';
 
 export const completeSetup = (store: AppStore, answers: SetupAnswers) =>
@@ -12,19 +11,19 @@ export const completeSetup = (store: AppStore, answers: SetupAnswers) =>
 export const changeSettings = (store: AppStore, settings: Partial<Settings>) =>
   store.write(({ profile }) => ({ profile: validateProfile({ ...profile, ...settings }) }));
 
-const switchTo = async (context: ActionContext, next: Medicine) =>
-  switchMedicine(next, await planFrom(context, context.now.day), context);
+const buildMedicineSwitch = async (context: ActionContext, next: Medicine) =>
+  switchMedicine(next, await selectDayRecordsFrom(context.db, context.now.day), context);
 
 export const previewMedicineSwitch = (store: AppStore, next: Medicine) =>
   store.read(async (context) => ({
-    removed: (await switchTo(context, next)).removed,
-    hasDoses: await query.hasDoses(context.db),
+    ...(await buildMedicineSwitch(context, next)),
+    hasDoses: await hasDoses(context.db),
   }));
 
 export const saveMedicineSwitch = (store: AppStore, next: Medicine) =>
-  store.write(async (context) => (await switchTo(context, next)).change);
+  store.write(async (context) => (await buildMedicineSwitch(context, next)).change);
 
 export const saveMedicineCorrection = (store: AppStore, next: Medicine) =>
   store.write(async (context) =>
-    correctMedicine(next, await planFrom(context, getSupportedSpan(context.now.day).from), context),
+    correctMedicine(next, await selectDayRecordsFrom(context.db, MIN_DAY), context),
   );

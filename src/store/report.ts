@@ -1,7 +1,8 @@
+import { selectDayRecordsFrom, selectDoses, selectFirstDay } from '../db/dayQueries';
 import * as query from '../db/queries';
 import { REPORT_SECTIONS } from '../diary/model';
-import { listPauses } from '../diary/plan/pause';
-import { currentPlan, listLaterPlans, WEEK } from '../diary/plan/schedule';
+import { listUpcomingPauses } from '../diary/plan/pause';
+import { findCurrentSchedule, listLaterSchedules, WEEK } from '../diary/plan/schedule';
 import { addDays } from '../diary/time/day';
 import {
   ALL_TIME_DAYS,
@@ -10,7 +11,6 @@ import {
   type ReportOptions,
 } from '../diary/trends/reportData';
 import { assertValid } from '../diary/validation';
-import { queryPlannedDoses } from './planAhead';
 import type { AppStore } from './state';
 import { queryTrends } from './trends';
 
@@ -41,11 +41,10 @@ export const readReportData = (store: AppStore, options: ReportOptions): Promise
     const { overview, localization } = store.state.getState();
     assertValid(options.periodDays > 0, 'endBeforeStart');
     const span = getReportSpan(options, now.day);
-    if (options.periodDays === ALL_TIME_DAYS)
-      span.from = (await query.selectFirstDay(db)) ?? span.to;
+    if (options.periodDays === ALL_TIME_DAYS) span.from = (await selectFirstDay(db)) ?? span.to;
 
     const trends = await queryTrends(context, span, localization.f.firstWeekday);
-    const doses = await query.selectDoses(db, { from: addDays(span.from, -WEEK), to: span.to });
+    const doses = await selectDoses(db, { from: addDays(span.from, -WEEK), to: span.to });
     assertValid(
       trends.readings.length > 0 || doses.some(({ date }) => date >= span.from),
       'emptyPeriod',
@@ -57,16 +56,16 @@ export const readReportData = (store: AppStore, options: ReportOptions): Promise
       today: now.day,
       trends,
       doses,
-      plan: currentPlan(overview.schedules, now.day),
-      laterPlans: listLaterPlans(overview.schedules, now.day),
-      pauses: listPauses(await query.dosesFrom(db, now.day)),
-      check: overview.check,
+      plan: findCurrentSchedule(overview.schedules, now.day),
+      laterPlans: listLaterSchedules(overview.schedules, now.day),
+      pauses: listUpcomingPauses(await selectDayRecordsFrom(db, now.day), now.day),
+      check: overview.appointment,
     };
   });
 
 export const readDoseSheetData = (store: AppStore) =>
   store.read(async (context) => {
     const span = { from: context.now.day, to: addDays(context.now.day, DOSE_SHEET_DAYS - 1) };
-    const { check } = store.state.getState().overview;
-    return { span, doses: await queryPlannedDoses(context, span), profile: context.profile, check };
+    const check = store.state.getState().overview.appointment;
+    return { span, doses: await selectDoses(context.db, span), profile: context.profile, check };
   });

@@ -1,3 +1,4 @@
+import { selectDoseByDate, selectFirstDay } from '../db/dayQueries';
 import * as query from '../db/queries';
 import { selectAdjacentEntryDays, selectDoseAggregates } from '../db/trendQueries';
 import { MAX_INTERPOLATED_DAYS } from '../diary/inr/timeInRange';
@@ -53,7 +54,7 @@ export async function queryTrends(
 export const readTrends = (store: AppStore, monthCount: number | null) =>
   store.read(async (context) => {
     const today = context.now.day;
-    const firstDay = await query.selectFirstDay(context.db);
+    const firstDay = await selectFirstDay(context.db);
     if (!firstDay || firstDay > today) return null;
     const rangeStart = addDays(addMonths(today, -(monthCount ?? 1)), 1);
     const from = monthCount === null ? earlier(firstDay, rangeStart) : rangeStart;
@@ -68,7 +69,7 @@ async function queryDayDetails({ db }: ActionContext, day: Day, span: Span) {
   const { previousDay, nextDay } = await selectAdjacentEntryDays(db, day);
   return {
     day,
-    dose: await query.selectDoseByDate(db, day),
+    dose: await selectDoseByDate(db, day),
     readings: await query.selectReadings(db, { from: day, to: day }),
     previousDay: previousDay && isWithin(previousDay, span) ? previousDay : null,
     nextDay: nextDay && isWithin(nextDay, span) ? nextDay : null,

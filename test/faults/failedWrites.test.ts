@@ -1,8 +1,7 @@
 import { deleteReading, setNextCheck } from '../../src/store/inr/readings';
+import * as intakes from '../../src/store/intake/intakes';
 import { dismissPlanPrompt, eraseAllData } from '../../src/store/maintenance';
 import * as doses from '../../src/store/plan/doses';
-import { savePause, saveResume } from '../../src/store/plan/pause';
-import { stopPlan } from '../../src/store/plan/schedules';
 import * as profile from '../../src/store/profile';
 import { handleReminderResponse } from '../../src/store/reminders/actions';
 import { saveReportOptions } from '../../src/store/report';
@@ -25,8 +24,8 @@ async function createFullDiary() {
   const app = await patient({ settings: { reminderShowsAmount: true } });
   await app.plan([1, 0.5], { from: '2027-03-01', to: '2027-03-12' });
   app.olderBackupText = await createBackupText(app);
-  await doses.confirmDose(app.store, TAKEN_DATE, { day: TAKEN_DATE, time: '18:00' });
-  await savePause(app.store, PAUSE);
+  await intakes.confirmDose(app.store, TAKEN_DATE, { day: TAKEN_DATE, time: '18:00' });
+  await app.pause(PAUSE.from, PAUSE.to, PAUSE.reason);
   await app.addInr('2027-03-03', 2.5, { nextCheck: TODAY });
   await restoreText(app, await createBackupText(app));
   await app.returnAt(`${TODAY}T18:04Z`);
@@ -39,28 +38,28 @@ const answerReminder = ({ store, device }, action) =>
 
 const WRITES = [
   ['setup', ({ store }) => profile.completeSetup(store, NEW_MEDICINE), openApp],
-  ['confirming a dose', ({ store }) => doses.confirmDose(store, TODAY)],
+  ['confirming a dose', ({ store }) => intakes.confirmDose(store, TODAY)],
   [
     'editing a time',
-    ({ store }) => doses.editTakenTime(store, TAKEN_DATE, { day: TAKEN_DATE, time: '19:00' }),
+    ({ store }) => intakes.editTakenTime(store, TAKEN_DATE, { day: TAKEN_DATE, time: '19:00' }),
   ],
-  ['undoing a dose', ({ store }) => doses.undoDose(store, TAKEN_DATE)],
+  ['undoing a dose', ({ store }) => intakes.undoDose(store, TAKEN_DATE)],
   [
     'settling doses',
-    ({ store }) => doses.saveDoseOutcomes(store, ['2027-03-01', '2027-03-03'], 'taken'),
+    ({ store }) => intakes.saveDoseOutcomes(store, ['2027-03-01', '2027-03-03'], 'taken'),
   ],
   ['entering a distant dose', (app) => app.enter('2027-08-01', 2), createPatientWithPlan],
   ['moving a dose', (app) => app.enter('2027-02-20', 2, { from: TAKEN_DATE })],
   ['deleting a dose', ({ store }) => doses.deleteDose(store, TODAY)],
   [
     'recording a different amount',
-    (app) => doses.saveTakenAmount(app.store, TODAY, app.quantity(2)),
+    (app) => intakes.saveTakenAmount(app.store, TODAY, app.quantity(2)),
   ],
   ['replacing a plan', (app) => app.plan([2], { to: '2027-03-06' })],
   ['adding to a plan', (app) => app.plan([2], { from: '2027-02-20', to: TODAY, existing: 'keep' })],
-  ['stopping a plan', ({ store, state }) => stopPlan(store, state.overview.schedules[0].id, TODAY)],
-  ['pausing', ({ store }) => savePause(store, { ...PAUSE, from: TODAY })],
-  ['removing a pause', ({ store }) => saveResume(store, PAUSE)],
+  ['stopping a plan', (app) => app.stopPlan(TODAY)],
+  ['pausing', (app) => app.pause(TODAY, '2027-03-06')],
+  ['removing a pause', (app) => app.removePause(PAUSE.from)],
   ['adding a reading', (app) => app.addInr(TODAY, 3.1, { nextCheck: '2027-04-01' })],
   ['deleting a reading', ({ store, state }) => deleteReading(store, state.overview.lastReading.id)],
   ['moving the check', ({ store }) => setNextCheck(store, '2027-04-01')],
@@ -83,7 +82,6 @@ const WRITES = [
   ['restoring', (app) => restoreText(app, app.olderBackupText)],
   ['undoing a restore', ({ store }) => undoTransfer(store)],
   ['dismissing the plan prompt', ({ store }) => dismissPlanPrompt(store)],
-  ['saving a backup', ({ store }) => saveBackup(store)],
   ['erasing all data', ({ store }) => eraseAllData(store)],
 ];
 
@@ -161,6 +159,14 @@ for (const [name, write, createApp] of WRITES) {
 
 test('a write that SQLite has rolled back by itself rejects with the original error', () =>
   expectAtomicWrite((app) => importCsv(app, CSV), { rollsBack: true }));
+
+test('a backup is saved although a full disk cannot record its time', async () => {
+  const app = await createPatientWithPlan();
+  app.device.database.before = (sql) => {
+    if (sql.startsWith('update')) throw new Error(INJECTED_MESSAGE);
+  };
+  expect(await saveBackup(app.store)).toBe(true);
+});
 
 test('a distant month that fails to load at any operation has all its doses on the next attempt', async () => {
   for (let failureIndex = 0; ; failureIndex++) {

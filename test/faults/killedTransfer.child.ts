@@ -8,7 +8,7 @@ const [databasePath, inputPath, transferKind, killPoint] = process.argv.slice(2)
 
 /** Each is given the statement that has just run and the one that is about to. */
 const KILL_POINTS = {
-  midWrite: (previousSql) => /insert into "?doses/.test(previousSql),
+  midWrite: (previousSql) => /insert into "?intakes/.test(previousSql),
   beforeCommit: (_previousSql, sql) => sql === 'commit',
   afterCommit: (previousSql) => previousSql === 'commit',
 };

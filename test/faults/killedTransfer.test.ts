@@ -1,7 +1,7 @@
 import { readFileSync, writeFileSync } from 'node:fs';
 
 import { listDays } from '../../src/diary/time/day';
-import { confirmDose } from '../../src/store/plan/doses';
+import { confirmDose } from '../../src/store/intake/intakes';
 import { createPatientWithPlan, openApp, patient } from '../support/patient';
 import { setUpTempDirectory } from '../support/tempDirectory';
 import { createBackupText, CSV_HEADER, importCsv, restoreText } from '../support/transfer';

@@ -1,5 +1,4 @@
 import { REPORT_SECTIONS } from '../../src/diary/model';
-import { savePause } from '../../src/store/plan/pause';
 import { readReportOptions, saveReportOptions } from '../../src/store/report';
 import { createPatientWithPlan, patient } from '../support/patient';
 import { createReport, extractText } from '../support/report';
@@ -105,7 +104,7 @@ test('the last options are remembered as the only preset', async () => {
 
 test('the current plan names an upcoming pause and a later plan', async () => {
   const plannedApp = await createPatientWithPlan();
-  await savePause(plannedApp.store, { from: '2027-03-05', to: '2027-03-07', reason: null });
+  await plannedApp.pause('2027-03-05', '2027-03-07');
   await plannedApp.plan([2], { from: '2027-03-08' });
   expect(extractText((await createReport(plannedApp)).html)).toContain(
     'Pause: 5 Mar 2027 – 7 Mar 2027 Later plan: From 8 Mar 2027, with no end (70 mg a week)',

@@ -1,5 +1,6 @@
 import { deleteReading, saveReading, setNextCheck } from '../../src/store/inr/readings';
-import { confirmDose, deleteDose, readMonth, undoDose } from '../../src/store/plan/doses';
+import { confirmDose, undoDose } from '../../src/store/intake/intakes';
+import { deleteDose, readMonth } from '../../src/store/plan/doses';
 import { saveMedicineCorrection, saveMedicineSwitch } from '../../src/store/profile';
 import { readTrends } from '../../src/store/trends';
 import { createPatientWithPlan, patient, stored } from '../support/patient';
@@ -9,7 +10,7 @@ const TODAY = '2027-03-04';
 
 const createTablets = (mg) => ({ drug: 'Warfarin', unit: 'tablet', strength: stored(mg) });
 
-test.failing('undoing a dose inside a pause gives a Skip with no reminder', async () => {
+test('undoing a dose inside a pause gives a Skip with no reminder', async () => {
   const app = await createPatientWithPlan();
   await confirmDose(app.store, TODAY);
   await app.pause(TODAY, '2027-03-08');
@@ -18,7 +19,7 @@ test.failing('undoing a dose inside a pause gives a Skip with no reminder', asyn
   expect(await app.listPending(`dose_${TODAY}`)).toEqual([]);
 });
 
-test.failing('undoing a dose after the plan was stopped leaves no dose', async () => {
+test('undoing a dose after the plan was stopped leaves no dose', async () => {
   const app = await createPatientWithPlan();
   await confirmDose(app.store, TODAY);
   await app.stopPlan(TODAY);
@@ -26,7 +27,7 @@ test.failing('undoing a dose after the plan was stopped leaves no dose', async (
   expect(await app.amountOn(TODAY)).toBe('No dose');
 });
 
-test.failing('removing a pause leaves the Skip on the day before it', async () => {
+test('removing a pause leaves the Skip on the day before it', async () => {
   const app = await createPatientWithPlan();
   await app.enter('2027-03-09', 0);
   await app.pause('2027-03-10', '2027-03-12');
@@ -34,7 +35,7 @@ test.failing('removing a pause leaves the Skip on the day before it', async () =
   expect(await app.amountsFrom('2027-03-09', 2)).toEqual(['Skip', '1 tablet']);
 });
 
-test.failing('removing a pause restores deleted and edited days exactly', async () => {
+test('removing a pause restores deleted and edited days exactly', async () => {
   const app = await createPatientWithPlan();
   await deleteDose(app.store, '2027-03-10');
   await app.enter('2027-03-11', 0.5);
@@ -45,7 +46,7 @@ test.failing('removing a pause restores deleted and edited days exactly', async 
   expect(await app.diary()).toEqual(expected);
 });
 
-test.failing('a new pause that overlaps another is refused instead of merged', async () => {
+test('a new pause that overlaps another is refused instead of merged', async () => {
   const app = await createPatientWithPlan();
   await app.pause('2027-03-10', '2027-03-14');
   await expect(app.pause('2027-03-10', '2027-03-12')).rejects.toMatchObject({
@@ -53,20 +54,20 @@ test.failing('a new pause that overlaps another is refused instead of merged', a
   });
 });
 
-test.failing('a plan that ends on the eve of a pause is announced as ending', async () => {
+test('a plan that ends on the eve of a pause is announced as ending', async () => {
   const app = await patient();
   await app.plan([1], { to: '2027-03-09' });
   await app.pause('2027-03-10', '2027-03-12');
   expect(await app.listPending('planEnded')).not.toEqual([]);
 });
 
-test.failing('a changed plan does not refill a deleted day without an answer', async () => {
+test('a changed plan does not refill a deleted day without an answer', async () => {
   const app = await createPatientWithPlan();
   await deleteDose(app.store, '2027-03-10');
   await expect(app.plan([2])).rejects.toMatchObject({ reason: 'editedDaysUnanswered' });
 });
 
-test.failing('"keep existing" stores the new plan from its first free day', async () => {
+test('"keep existing" stores the new plan from its first free day', async () => {
   const app = await patient();
   await app.plan([1], { to: '2027-03-20' });
   await app.plan([2], { from: '2027-03-11', existing: 'keep' });
@@ -76,7 +77,7 @@ test.failing('"keep existing" stores the new plan from its first free day', asyn
   ]);
 });
 
-test.failing('correcting the strength changes only the latest period of tablets', async () => {
+test('correcting the strength changes only the latest period of tablets', async () => {
   const app = await patient();
   await app.enter(TODAY, 1);
   for (const [day, mg] of [
@@ -92,7 +93,7 @@ test.failing('correcting the strength changes only the latest period of tablets'
   expect(doses.map(({ strength }) => strength)).toEqual([5, 3, 2].map(stored));
 });
 
-test.failing.each([
+test.each([
   ['deleting', (app, reading) => deleteReading(app.store, reading.id)],
   [
     'back-dating',
@@ -104,10 +105,10 @@ test.failing.each([
   await setNextCheck(app.store, TODAY);
   await app.addInr(TODAY, 2.5);
   await changeReading(app, app.state.overview.lastReading);
-  expect(app.state.overview.check?.date).toBe(TODAY);
+  expect(app.state.overview.appointment?.date).toBe(TODAY);
 });
 
-test.failing.each([
+test.each([
   ['paging the calendar a year ahead', (app) => readMonth(app.store, '2028-03-04')],
   ['opening the app in 2099', (app) => app.returnAt('2099-01-01T12:00Z')],
 ])('%s changes no record', async (_name, viewFuture) => {
@@ -127,17 +128,17 @@ describe('with a database that cannot be written at midnight', () => {
     return app;
   }
 
-  test.failing('the chart can be read', async () => {
+  test('the chart can be read', async () => {
     const app = await openReadOnly();
     expect((await readTrends(app.store, 1)).bars).toHaveLength(2);
   });
 
-  test.failing('a backup can be made', async () => {
+  test('a backup can be made', async () => {
     const app = await openReadOnly();
     expect(JSON.parse(await createBackupText(app)).doses).toHaveLength(2);
   });
 
-  test.failing('the reminders still cover 30 days', async () => {
+  test('the reminders still cover 30 days', async () => {
     const app = await openReadOnly();
     expect(await app.listPending('dose')).toHaveLength(30);
   });

@@ -3,22 +3,21 @@ import {
   confirmDose,
   editTakenTime,
   readMissed,
-  reviewDoseEdit,
-  saveDose,
   saveDoseOutcomes,
   undoDose,
-} from '../../src/store/plan/doses';
+} from '../../src/store/intake/intakes';
+import { reviewDoseEdit, saveDose } from '../../src/store/plan/doses';
 import { watchClock } from '../../src/store/watchClock';
 import { createPatientWithPlan, expectedError, patient } from '../support/patient';
 
 test('Missed is derived: after the clock visits 2037, every day reads as before', async () => {
   const app = await createPatientWithPlan();
-  const before = (await app.diary()).doses;
+  const before = await app.listDoses();
   await app.returnAt('2037-01-01T12:00Z');
   expect(await app.stateOn('2027-03-05')).toBe('Missed');
   await app.returnAt('2027-03-04T12:00Z');
   expect(await app.stateOn('2027-03-05')).toBe('Planned');
-  expect((await app.diary()).doses.slice(0, before.length)).toEqual(before);
+  expect((await app.listDoses()).slice(0, before.length)).toEqual(before);
 });
 
 test('a Skip cannot be confirmed, never becomes Missed, and is not an empty day', async () => {
@@ -154,8 +153,8 @@ describe('editing a dose', () => {
   test.each([
     ['a taken dose', '2027-03-04', '2027-03-04', 2, ['changeTaken']],
     ['only the note of a taken dose', '2027-03-04', '2027-03-04', null, []],
-    ['onto an occupied day', '2027-03-05', '2027-03-06', null, ['move', 'replaceOccupant']],
-    ['onto a day that the plan has yet to reach', null, '2028-03-06', 2, ['replaceOccupant']],
+    ['onto an occupied day', '2027-03-05', '2027-03-06', null, ['move', 'replaceTargetDose']],
+    ['onto a day that the plan has yet to reach', null, '2028-03-06', 2, ['replaceTargetDose']],
     ['on an empty past day', null, '2027-03-01', 1, ['wasTaken']],
   ])('%s', async (_name, from, date, amount, questions) => {
     const app = await createPatientWithPlan();

@@ -1,6 +1,6 @@
 import { listDays } from '../../src/diary/time/day';
 import { setNextCheck } from '../../src/store/inr/readings';
-import { confirmDose } from '../../src/store/plan/doses';
+import { confirmDose } from '../../src/store/intake/intakes';
 import { readReportOptions, saveReportOptions } from '../../src/store/report';
 import { createCsvFile } from '../../src/store/transfer/exportFiles';
 import { saveImport } from '../../src/store/transfer/importCsv';
@@ -31,7 +31,7 @@ test('doses from today on are listed apart and left out by default', async () =>
   );
   expect(plan).toMatchObject({
     upcomingDoses: [{ date: '2027-03-04' }, { date: '2027-03-05' }],
-    change: { doses: [] },
+    doses: [],
   });
 });
 
@@ -62,7 +62,8 @@ describe('a date that the diary already has', () => {
   test('keeps its notes and times when overwritten by a row without them', async () => {
     await importCsv(app, createCsv('2027-03-04,4,mg,3.1,,'), overwrite);
     expect(await app.diary()).toMatchObject({
-      doses: [{ amount: 40_000, note: 'With food', takenAt: '2027-03-04T12:00:00.000+00:00' }],
+      notes: [{ text: 'With food' }],
+      intakes: [{ amount: 40_000, takenAt: '2027-03-04T12:00:00.000+00:00' }],
       readings: [{ value: 310, comment: 'Lab', measuredAt: expect.stringContaining('T09:00') }],
     });
   });
@@ -113,7 +114,7 @@ test('an imported reading completes the check that was due', async () => {
   const app = await patient();
   await setNextCheck(app.store, '2027-03-04');
   await importCsv(app, createCsv('2027-03-04,,,2.5,,'));
-  expect(app.state.overview.check).toBeUndefined();
+  expect(app.state.overview.appointment).toBeUndefined();
 });
 
 test('a long import reports increasing progress', async () => {
@@ -140,7 +141,7 @@ test('undo stays available after a report is generated', async () => {
   await importCsv(app, createCsv('2027-03-01,5,mg,,,'));
   await saveReportOptions(app.store, await readReportOptions(app.store));
   await undoTransfer(app.store);
-  expect((await app.diary()).doses).toEqual([]);
+  expect(await app.listDoses()).toEqual([]);
 });
 
 test('undo is rejected after the next change', async () => {

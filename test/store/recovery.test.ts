@@ -67,8 +67,7 @@ test('an empty database file beside safety copies opens the recovery phase', asy
 
 test('corruption in a page that start-up does not read opens the recovery phase when it is read', async () => {
   const { app } = await restartWithModifiedFile((bytes) => {
-    // A table row stores the amount 20000 (0x4e20) directly after its date.
-    const pageStart = Math.floor(bytes.indexOf('2020-07-01\x4e\x20') / PAGE_SIZE) * PAGE_SIZE;
+    const pageStart = Math.floor(bytes.indexOf('2020-07-01') / PAGE_SIZE) * PAGE_SIZE;
     return bytes.fill(0xff, pageStart, pageStart + PAGE_SIZE);
   });
   expect(app.state.phase).toBe('open');
@@ -82,7 +81,7 @@ test.each([
 ])('a database with %s opens the recovery phase', async (_description, statement) => {
   const app = await createPatientWithPlan();
   await app.store.reminders.waitUntilIdle();
-  app.device.database.open().exec(statement);
+  app.device.database.executeDirectly(statement);
   await app.restart();
   expect(app.state.phase).toBe('damaged');
 });

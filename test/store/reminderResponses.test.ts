@@ -1,4 +1,4 @@
-import { confirmDose, undoDose } from '../../src/store/plan/doses';
+import { confirmDose, undoDose } from '../../src/store/intake/intakes';
 import { handleReminderResponse } from '../../src/store/reminders/actions';
 import { createPatientWithPlan } from '../support/patient';
 

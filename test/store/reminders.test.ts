@@ -1,5 +1,6 @@
 import { setNextCheck } from '../../src/store/inr/readings';
-import { confirmDose, deleteDose, undoDose } from '../../src/store/plan/doses';
+import { confirmDose, undoDose } from '../../src/store/intake/intakes';
+import { deleteDose } from '../../src/store/plan/doses';
 import { changeSettings } from '../../src/store/profile';
 import { sendTestReminder } from '../../src/store/reminders/actions';
 import { createPatientWithPlan } from '../support/patient';

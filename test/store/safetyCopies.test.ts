@@ -1,8 +1,8 @@
 import { readFileSync } from 'node:fs';
 
 import { addDays } from '../../src/diary/time/day';
+import { confirmDose } from '../../src/store/intake/intakes';
 import { eraseAllData } from '../../src/store/maintenance';
-import { confirmDose } from '../../src/store/plan/doses';
 import { readSafetyCopy } from '../../src/store/transfer/restore';
 import { listSafetyCopies, writeWeeklyCopyIfDue } from '../../src/store/transfer/safetyCopies';
 import { createPatientWithPlan } from '../support/patient';
@@ -50,11 +50,11 @@ test('a write during a weekly copy runs first and cancels the copy', async () =>
   const app = await createPatientWithPlan();
   let confirmation;
   app.device.database.before = (sql) => {
-    if (sql === 'select * from "doses" order by "date" limit ?')
+    if (sql.startsWith('select * from "intakes" where "date" > ?'))
       confirmation = confirmDose(app.store, '2027-03-04');
   };
   await writeWeeklyCopyIfDue(app.store);
-  await expect(confirmation).resolves.toMatchObject({ doses: [{ outcome: 'taken' }] });
+  await expect(confirmation).resolves.toMatchObject({ intakes: [{ outcome: 'taken' }] });
   expect(await listCopyLabels(app)).toEqual([]);
 });
 

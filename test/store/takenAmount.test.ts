@@ -1,4 +1,4 @@
-import { confirmDose, saveTakenAmount, undoDose } from '../../src/store/plan/doses';
+import { confirmDose, saveTakenAmount, undoDose } from '../../src/store/intake/intakes';
 import { createCsvFile } from '../../src/store/transfer/exportFiles';
 import { readTrends } from '../../src/store/trends';
 import { patient, stored } from '../support/patient';

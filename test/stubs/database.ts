@@ -8,6 +8,10 @@ export function testDatabase(path = ':memory:') {
     before: (_sql) => {},
     rowsRead: 0,
     open: () => (connection ??= new DatabaseSync(path)),
+    /** Runs `sql` outside the store, although the store keeps the connection read-only. */
+    executeDirectly(sql) {
+      database.open().exec(`pragma query_only = off; ${sql}`);
+    },
     async execute(sql, parameters) {
       database.before(sql);
       const rows = database

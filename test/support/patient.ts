@@ -1,8 +1,9 @@
-import { addDays, listDays } from '../../src/diary/time/day';
+import { resolveSpan } from '../../src/diary/plan/resolveDay';
+import { addDays, listDays, MIN_DAY } from '../../src/diary/time/day';
 import { createAppStore } from '../../src/store/createStore';
 import { saveReading } from '../../src/store/inr/readings';
 import { readDay, saveDose } from '../../src/store/plan/doses';
-import { readUpcomingPauses, savePause, saveResume } from '../../src/store/plan/pause';
+import { deletePause, readUpcomingPauses, savePause } from '../../src/store/plan/pause';
 import { saveSchedule, stopPlan } from '../../src/store/plan/schedules';
 import { completeSetup } from '../../src/store/profile';
 import { readDiary } from '../../src/store/transfer/readDiary';
@@ -52,17 +53,27 @@ export async function openApp(options = {}) {
       const { drug, unit, strength } = app.state.profile;
       return { drug, unit, strength, startDate, endDate, cycle: cycle.map(stored) };
     },
-    plan: (cycle, { from, to, existing = 'replace', pastTaken = false } = {}) =>
-      saveSchedule(app.store, app.draft(cycle, from, to), { existing, pastTaken }),
-    pause: (from, to, reason = null) => savePause(app.store, { from, to, reason }),
+    plan: (cycle, { from, to, ...answers } = {}) =>
+      saveSchedule(app.store, app.draft(cycle, from, to), {
+        existing: 'replace',
+        pastTaken: false,
+        ...answers,
+      }),
+    pause: (from, to, reason = null) => savePause(app.store, { id: null, from, to, reason }),
     async removePause(day) {
       const spans = await readUpcomingPauses(app.store);
-      return saveResume(
+      return deletePause(
         app.store,
         spans.find(({ from, to }) => from <= day && day <= to),
       );
     },
-    stopPlan: (from) => stopPlan(app.store, app.state.overview.schedules[0].id, from),
+    stopPlan: (from, options) =>
+      stopPlan(app.store, {
+        scheduleId: app.state.overview.schedules[0].id,
+        from,
+        removesManualDoses: false,
+        ...options,
+      }),
     enter: (date, amount, more) =>
       saveDose(app.store, {
         from: date,
@@ -83,6 +94,9 @@ export async function openApp(options = {}) {
         ...more,
       }),
     dose: async (day) => (await readDay(app.store, day)).dose,
+    /** Every day with a dose or a note, through `to`. */
+    listDoses: async (to = addDays(app.state.now.day, 90)) =>
+      resolveSpan(await app.diary(), { from: MIN_DAY, to }),
     diary: () => app.store.read(readDiary),
     /** The amount as the screens word it. */
     async amountOn(day) {

@@ -26,4 +26,4 @@ export const importCsv = async (app, content, options, onProgress) =>
 export const createBackupText = async (app) => (await createBackupFile(app.store)).text;
 
 export const restoreText = async (app, content, keepRecentDoses = true) =>
-  restoreBackup(app.store, await readBackupFile(fileOf(content)), { keepRecentDoses });
+  restoreBackup(app.store, await readBackupFile(app.store, fileOf(content)), { keepRecentDoses });

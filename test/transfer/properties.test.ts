@@ -54,10 +54,11 @@ test('every database column is in the backup round trip or is an explained exclu
   );
 });
 
-function selectExportedContent({ doses, readings }) {
-  const exportedDoses = doses.filter(({ date }) => date <= '2027-04-03');
+async function selectExportedContent(app) {
+  const { readings } = await app.diary();
+  const exportedDoses = await app.listDoses('2027-04-03');
   return {
-    doses: exportedDoses.map(({ id, scheduleId, createdAt, updatedAt, ...content }) =>
+    doses: exportedDoses.map(({ id, scheduleId, source, createdAt, updatedAt, ...content }) =>
       hasDose(content) ? content : { date: content.date, note: content.note },
     ),
     readings: readings.map(getReadingKey).sort(),
@@ -66,18 +67,16 @@ function selectExportedContent({ doses, readings }) {
 
 test('export then import keeps every dose and reading', () =>
   checkProperty(arbitraryDiary, 60, async (diary) => {
-    fc.pre(diary.doses.length > 0);
+    fc.pre(diary.intakes.length > 0);
     const source = await openWithDiary(diary);
     const target = await patient();
     await importCsv(target, (await createCsvFile(source.store)).text, { includeUpcoming: true });
-    expect(selectExportedContent(await target.diary())).toEqual(
-      selectExportedContent(await source.diary()),
-    );
+    expect(await selectExportedContent(target)).toEqual(await selectExportedContent(source));
   }));
 
 test("importing a diary's own export with overwrite changes nothing", () =>
   checkProperty(arbitraryDiary, 40, async (diary) => {
-    fc.pre(diary.doses.length > 0);
+    fc.pre(diary.intakes.length > 0);
     const app = await openWithDiary(diary);
     const expected = await app.diary();
     await importCsv(app, (await createCsvFile(app.store)).text, {
@@ -134,7 +133,7 @@ test('no bytes make a reader throw anything but FileError, or change the diary',
     1500,
     async (bytes) => {
       await readCsv(app, bytes, ALL_ANSWERS).catch(ignoreFileError);
-      await readBackupFile(fileOf(bytes)).catch(ignoreFileError);
+      await readBackupFile(app.store, fileOf(bytes)).catch(ignoreFileError);
     },
   );
   expect(await app.diary()).toEqual(expected);
@@ -153,9 +152,9 @@ test('whatever the CSV reader accepts can be saved', async () => {
 
 test('whatever the backup reader accepts can be restored', async () =>
   checkProperty(createCorruptedBytes([await createBackupSample()]), 60, async (bytes) => {
-    const backup = await readBackupFile(fileOf(bytes)).catch(ignoreFileError);
-    fc.pre(backup !== undefined);
     const app = await openApp();
+    const backup = await readBackupFile(app.store, fileOf(bytes)).catch(ignoreFileError);
+    fc.pre(backup !== undefined);
     await restoreBackup(app.store, backup, { keepRecentDoses: true });
     expect(app.state.profile).toEqual(backup.diary.profile);
   }));

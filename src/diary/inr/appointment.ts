@@ -1,21 +1,20 @@
 import type { Appointment, Change, RecordContext } from '../model';
-import type { Day } from '../time/day';
+import { type Day, later, MIN_DAY } from '../time/day';
 import { assertSupportedDay, assertValid } from '../validation';
 
-export const isOverdue = (check: Appointment, today: Day): boolean =>
-  !check.done && check.date < today;
+/** `appointment` must be open. */
+export const isOverdue = (appointment: Appointment, today: Day): boolean =>
+  appointment.date < today;
 
-/** The appointments that a reading on this day fulfils, marked done. */
-export const completeChecks = (
-  openAppointments: readonly Appointment[],
-  readingDay: Day,
-): Appointment[] =>
-  openAppointments
-    .filter(({ date }) => date <= readingDay)
-    .map((check) => ({ ...check, done: true }));
+/** Derived, so that deleting or back-dating the reading reopens the appointment. */
+export const isAppointmentDone = (appointment: Appointment, lastReadingDate: Day): boolean =>
+  appointment.isClosed || appointment.date <= lastReadingDate;
+
+export const getLastReadingDate = (readings: readonly { date: Day }[]): Day =>
+  readings.reduce((lastDate, { date }) => later(lastDate, date), MIN_DAY);
 
 /** Only one appointment is open at a time. A null date clears it. */
-export function replaceCheck(
+export function replaceAppointment(
   openAppointments: readonly Appointment[],
   date: Day | null,
   sourceReadingId: string | null,
@@ -27,6 +26,6 @@ export function replaceCheck(
   assertSupportedDay(date, now.day);
   return {
     removedAppointments,
-    appointments: [{ id: newId(), date, sourceReadingId, done: false }],
+    appointments: [{ id: newId(), date, sourceReadingId, isClosed: false }],
   };
 }

@@ -3,7 +3,7 @@ import { textOrNull } from '../text';
 import type { Day } from '../time/day';
 import { correctedInstant, epochOf, type Time } from '../time/instant';
 import { assertNoProblem, assertSupportedDay, assertValid } from '../validation';
-import { completeChecks, replaceCheck } from './appointment';
+import { replaceAppointment } from './appointment';
 
 /** An INR of 1.0, in the hundredths that readings are stored in. */
 export const INR_SCALE = 100;
@@ -35,7 +35,7 @@ export const formatInrValue = (value: number): string =>
   (value / INR_SCALE).toFixed(value % 10 ? 2 : 1);
 
 /** Equal for two readings whose patient-entered fields are equal. */
-export const getReadingKey = (reading: Omit<Reading, 'id' | 'createdAt'>): string =>
+export const getReadingKey = (reading: Omit<Reading, 'id' | 'createdAt' | 'source'>): string =>
   JSON.stringify([reading.date, reading.measuredAt, reading.sign, reading.value, reading.comment]);
 
 export type RangePosition = 'low' | 'in' | 'high';
@@ -80,19 +80,13 @@ export function enterReading(
     measuredAt,
     value,
     sign,
+    source: original?.source ?? null,
     comment: textOrNull(entry.comment),
     createdAt: original?.createdAt ?? now.instant,
   };
 
-  const done = isNewDay ? completeChecks(openAppointments, date) : [];
-  if (nextCheck === null) return { readings: [reading], appointments: done };
+  if (nextCheck === null) return { readings: [reading] };
   assertValid(nextCheck > date, 'checkNotAfterReading');
-  const stillOpen = openAppointments.filter((check) => !done.some(({ id }) => id === check.id));
-  const { appointments, removedAppointments } = replaceCheck(
-    stillOpen,
-    nextCheck,
-    reading.id,
-    context,
-  );
-  return { readings: [reading], appointments: [...done, ...appointments], removedAppointments };
+  const stillOpen = openAppointments.filter((appointment) => appointment.date > date);
+  return { readings: [reading], ...replaceAppointment(stillOpen, nextCheck, reading.id, context) };
 }

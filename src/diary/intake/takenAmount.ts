@@ -2,7 +2,7 @@ import { getMedicine, isComparable } from '../amounts/amount';
 import { getLimits, type Limits, MAX_AMOUNTS, type OwnLimits } from '../amounts/limits';
 import { amountIn } from '../amounts/shownAmount';
 import type { Change, Dose, Medicine, Quantity, RuleContext } from '../model';
-import { newDose, updated } from '../plan/dose';
+import { createDose, toIntake, updateDose } from '../plan/dose';
 import type { Day } from '../time/day';
 import { assertSupportedDay, assertValid } from '../validation';
 
@@ -38,11 +38,12 @@ export function recordTakenAmount(
   assertValid(Number.isInteger(taken.amount) && taken.amount > 0, 'takenAmountMissing');
   assertValid(taken.amount <= getTakenAmountLimits(taken, profile).highest, 'amountOverLimit');
 
-  const dose = existing ?? newDose(date, taken, null, context);
+  const dose = existing ?? createDose(date, taken, null, context);
   const amounts = convertToCommonUnit(dose, taken);
   const takenAmount = amounts.takenAmount === amounts.amount ? null : amounts.takenAmount;
   // Unless `isJustTaken`, a taken dose keeps its time and a past day gets none.
   const isTakenNow = isJustTaken || (dose.outcome !== 'taken' && date === now.day);
   const time = isTakenNow && { takenAt: now.instant, late: date < now.day };
-  return { doses: [updated(dose, { ...amounts, ...time, takenAmount, outcome: 'taken' }, now)] };
+  const takenDose = updateDose(dose, { ...amounts, ...time, takenAmount, outcome: 'taken' }, now);
+  return { intakes: [toIntake(takenDose)] };
 }

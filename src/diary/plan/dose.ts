@@ -1,4 +1,4 @@
-import type { Change, Dose, Medicine, Quantity, RecordContext } from '../model';
+import type { DayOverride, Dose, Intake, Medicine, Quantity, RecordContext } from '../model';
 import type { Day } from '../time/day';
 import type { Now } from '../time/instant';
 
@@ -17,11 +17,11 @@ export const hasDose = (dose: Pick<Dose, 'amount' | 'takenAmount'> | undefined):
   dose !== undefined && (dose.amount !== null || dose.takenAmount !== null);
 
 /** Planned or Missed. */
-export const isDue = (dose: Dose): boolean => dose.outcome === 'unconfirmed' && !!dose.amount;
+export const isDue = (dose: DoseFields): boolean => dose.outcome === 'unconfirmed' && !!dose.amount;
 
-/** A Skip that no schedule generated, such as a day of a pause. */
-export const isManualSkip = ({ amount, scheduleId, outcome }: Dose): boolean =>
-  amount === 0 && scheduleId === null && outcome === 'unconfirmed';
+/** A day of a pause, or a Skip entered by hand. */
+export const isManualSkip = (dose: Dose | undefined): boolean =>
+  dose?.amount === 0 && (dose.source === 'pause' || dose.source === 'override');
 
 /** Unconfirmed, from today on: the patient may yet act on its amount. */
 export const isComing = (dose: Dose, today: Day): boolean =>
@@ -30,11 +30,15 @@ export const isComing = (dose: Dose, today: Day): boolean =>
 const quantity = ({ drug, unit, strength }: Medicine, amount: number | null): Quantity | null =>
   amount === null ? null : { drug, unit, strength, amount };
 
-export const getPlannedQuantity = (dose: Dose): Quantity | null => quantity(dose, dose.amount);
+export const getPlannedQuantity = (dose: Dose | DayOverride): Quantity | null =>
+  quantity(dose, dose.amount);
 
 /** What was taken where that differs, else what was planned. */
 export const getActualQuantity = (dose: Dose): Quantity | null =>
   quantity(dose, dose.takenAmount ?? dose.amount);
+
+/** A dose as a file or a format 1 database holds it. */
+export type DoseFields = Omit<Dose, 'source'>;
 
 const CONTENT_FIELDS = [
   'amount',
@@ -49,7 +53,7 @@ const CONTENT_FIELDS = [
 ] as const;
 
 /** Compares the fields that the patient sees, ignoring ids and record timestamps. */
-export const hasSameContent = (a: Dose, b: Dose): boolean =>
+export const hasSameContent = (a: DoseFields, b: DoseFields): boolean =>
   CONTENT_FIELDS.every((field) => a[field] === b[field]);
 
 export const UNCONFIRMED = {
@@ -59,7 +63,7 @@ export const UNCONFIRMED = {
   late: false,
 } as const satisfies Partial<Dose>;
 
-export function newDose(
+export function createDose(
   date: Day,
   medicine: Medicine,
   amount: number | null,
@@ -73,6 +77,7 @@ export function newDose(
     unit: medicine.unit,
     strength: medicine.strength,
     scheduleId: null,
+    source: 'override',
     outcome: 'unconfirmed',
     takenAt: null,
     takenAmount: null,
@@ -83,21 +88,39 @@ export function newDose(
   };
 }
 
-export const updated = (dose: Dose, fields: Partial<Dose>, now: Now): Dose => ({
+export const updateDose = (dose: Dose, fields: Partial<Dose>, now: Now): Dose => ({
   ...dose,
   ...fields,
   updatedAt: now.instant,
 });
 
-/** Takes unconfirmed doses off the plan. A day's note outlives its dose. */
-export function unplanDoses(
-  doses: readonly Dose[],
-  now: Now,
-): Required<Pick<Change, 'doses' | 'removedDoses'>> {
+export function toIntake(dose: DoseFields): Intake {
+  if (dose.outcome === 'unconfirmed') throw new Error(`dose ${dose.date} has no outcome`);
   return {
-    removedDoses: doses.filter(({ note }) => note === null).map(({ date }) => date),
-    doses: doses
-      .filter(({ note }) => note !== null)
-      .map((dose) => updated(dose, { amount: null, scheduleId: null }, now)),
+    id: dose.id,
+    date: dose.date,
+    amount: dose.amount,
+    drug: dose.drug,
+    unit: dose.unit,
+    strength: dose.strength,
+    scheduleId: dose.scheduleId,
+    outcome: dose.outcome,
+    takenAt: dose.takenAt,
+    takenAmount: dose.takenAmount,
+    late: dose.late,
+    createdAt: dose.createdAt,
+    updatedAt: dose.updatedAt,
   };
 }
+
+export function toOverride(dose: DayOverride): DayOverride {
+  const { id, date, amount, drug, unit, strength, createdAt, updatedAt } = dose;
+  return { id, date, amount, drug, unit, strength, createdAt, updatedAt };
+}
+
+/**
+ * True for a past answered dose that no schedule gave. Imported history stores such a day as an
+ * intake alone, which halves its rows, and undoing the intake creates the override.
+ */
+export const hasImplicitOverride = (dose: Omit<DoseFields, 'note'>, today: Day): boolean =>
+  dose.outcome !== 'unconfirmed' && dose.scheduleId === null && !!dose.amount && dose.date < today;

@@ -1,52 +1,73 @@
 import { getMedicine, hasSameTablets } from '../amounts/amount';
 import { assertValidAmount } from '../amounts/limits';
-import type { Change, Dose, Quantity, RuleContext } from '../model';
+import { mergeChanges } from '../change';
+import type { Change, DayRecords, Dose, Quantity, RecordContext, RuleContext } from '../model';
+import { setDayNote } from '../notes/dayNote';
 import { appendText } from '../text';
 import type { Day } from '../time/day';
-import { dayOfInstant } from '../time/instant';
+import { dayOfInstant, type Now } from '../time/instant';
+import { findCoveringPeriod } from '../time/period';
 import { assertValid } from '../validation';
-import { hasDose, isComing, newDose, UNCONFIRMED, updated } from './dose';
+import {
+  createDose,
+  hasDose,
+  isComing,
+  isDue,
+  toIntake,
+  toOverride,
+  UNCONFIRMED,
+  updateDose,
+} from './dose';
+import { clearDays } from './overrides';
+import { createDayResolver, resolveDay } from './resolveDay';
 
 export type DoseEdit = {
-  /** The day of the record being edited, or null for a new one. */
+  /** The day being edited, or null for a new entry. */
   from: Day | null;
   date: Day;
-  /** Null leaves the stored amount exactly as it is. */
+  /** Null leaves the planned amount exactly as it is. */
   planned: Quantity | null;
   note: string | null;
   /** The answer to "was it taken?", for a dose entered on a past day. */
   wasTaken?: boolean;
 };
 
-/** The record being edited, and any other that is on the chosen day. */
-export type EditedDays = { original: Dose | undefined; targetDateDose: Dose | undefined };
+export type DoseQuestion = 'move' | 'changeTaken' | 'replaceTargetDose' | 'wasTaken';
 
-export type DoseQuestion = 'move' | 'changeTaken' | 'replaceOccupant' | 'wasTaken';
+/** Returns the dose being edited, and any other that is on the chosen date. */
+export function resolveEditedDays({ from, date }: DoseEdit, records: DayRecords) {
+  const resolve = createDayResolver(records);
+  return {
+    original: from === null ? undefined : resolve(from),
+    targetDateDose: from === date ? undefined : resolve(date),
+  };
+}
 
 function entersPastDose(edit: DoseEdit, original: Dose | undefined, today: Day): boolean {
   const amount = edit.planned?.amount ?? original?.amount;
-  const wasDueThere = original?.date === edit.date && !!original.amount;
-  const answered = !!original && original.outcome !== 'unconfirmed';
-  return edit.date < today && !!amount && !wasDueThere && !answered;
+  const wasDueOnDate = original?.date === edit.date && !!original.amount;
+  const isAnswered = !!original && original.outcome !== 'unconfirmed';
+  return edit.date < today && !!amount && !wasDueOnDate && !isAnswered;
 }
 
-/** What to ask before saving, in order. */
-export function doseQuestions(edit: DoseEdit, days: EditedDays, today: Day): DoseQuestion[] {
-  const { original, targetDateDose } = days;
-  const changesDose = edit.planned !== null || (hasDose(original) && edit.from !== edit.date);
+/** Returns what to ask before saving, in order. */
+export function listDoseQuestions(edit: DoseEdit, records: DayRecords, today: Day): DoseQuestion[] {
+  const { original, targetDateDose } = resolveEditedDays(edit, records);
+  const movesDose = hasDose(original) && edit.from !== edit.date;
+  const changesDose = edit.planned !== null || movesDose;
   const questions: DoseQuestion[] = [];
-  if (hasDose(original) && edit.from !== edit.date) questions.push('move');
+  if (movesDose) questions.push('move');
   if (changesDose && original?.outcome === 'taken') questions.push('changeTaken');
-  if (changesDose && hasDose(targetDateDose)) questions.push('replaceOccupant');
+  if (changesDose && hasDose(targetDateDose)) questions.push('replaceTargetDose');
   if (entersPastDose(edit, original, today)) questions.push('wasTaken');
   return questions;
 }
 
-function withPlanned(dose: Dose, planned: Quantity, { profile, now }: RuleContext): Dose {
+function setPlannedAmount(dose: Dose, planned: Quantity, { profile, now }: RuleContext): Dose {
   assertValidAmount(planned, profile);
   assertValid(!isComing(dose, now.day) || hasSameTablets(planned, profile), 'medicineChanged');
   const { amount } = planned;
-  const changed = { ...dose, ...getMedicine(planned), amount, scheduleId: null };
+  const changed = { ...dose, ...getMedicine(planned), amount };
   if (dose.takenAmount !== null) {
     assertValid(planned.unit === dose.unit && hasSameTablets(planned, dose), 'medicineChanged');
     return dose.takenAmount === amount ? { ...changed, takenAmount: null } : changed;
@@ -56,33 +77,55 @@ function withPlanned(dose: Dose, planned: Quantity, { profile, now }: RuleContex
   return { ...changed, ...UNCONFIRMED };
 }
 
-export function editDose(edit: DoseEdit, days: EditedDays, context: RuleContext): Change {
-  const { original, targetDateDose } = days;
+/** Within a pause only an intake can be removed, so that the records beneath stay unchanged. */
+function removeDose(dose: Dose, { pauses, schedules }: DayRecords, now: Now): Change {
+  assertValid(dose.source !== 'pause', 'dayPaused');
+  const removedIntakes = [dose.date];
+  if (findCoveringPeriod(pauses, dose.date)) return { removedIntakes };
+  return { removedIntakes, ...clearDays([dose], schedules, now) };
+}
+
+export function editDose(edit: DoseEdit, records: DayRecords, context: RuleContext): Change {
+  const { original, targetDateDose } = resolveEditedDays(edit, records);
   const { profile, now } = context;
   const { date, planned } = edit;
-  const moves = original !== undefined && original.date !== date;
-  assertValid(!moves || original.outcome === 'unconfirmed' || date <= now.day, 'futureDay');
-  assertValid(
-    !moves || !original.takenAt || dayOfInstant(original.takenAt) >= date,
-    'timeBeforeDose',
-  );
-
-  const note = appendText(targetDateDose?.note ?? null, edit.note);
-  const removedDoses = moves ? [original.date] : [];
-  const blank = () => newDose(date, profile, null, context);
-  if (!planned && !hasDose(original)) {
-    if (original && edit.note === null) return { removedDoses: [original.date] };
-    assertValid(edit.note !== null && note !== null, 'amountMissing');
-    return {
-      removedDoses,
-      doses: [updated(targetDateDose ?? original ?? blank(), { date, note }, now)],
-    };
+  const isMove = original !== undefined && original.date !== date;
+  const changes = [
+    isMove ? setDayNote(records.notes, original.date, null, context) : {},
+    setDayNote(records.notes, date, appendText(targetDateDose?.note ?? null, edit.note), context),
+  ];
+  const movesDose = isMove && hasDose(original);
+  if (!planned && !movesDose) {
+    assertValid(original || edit.note !== null, 'amountMissing');
+    return mergeChanges(changes);
   }
 
+  if (movesDose) {
+    assertValid(original.outcome === 'unconfirmed' || date <= now.day, 'futureDay');
+    assertValid(!original.takenAt || dayOfInstant(original.takenAt) >= date, 'timeBeforeDose');
+    changes.push(removeDose(original, records, now));
+  }
   // Replacing a Taken dose would invite taking that day's dose again.
   assertValid(targetDateDose?.outcome !== 'taken', 'dayAlreadyTaken');
-  let dose = updated(original ?? blank(), { date, note, ...(moves && { scheduleId: null }) }, now);
-  if (planned) dose = withPlanned(dose, planned, context);
+
+  const base = original && hasDose(original) ? original : createDose(date, profile, null, context);
+  let dose = updateDose(base, { date, scheduleId: null }, now);
+  if (planned) dose = setPlannedAmount(dose, planned, context);
+  // A pause would hide the override, so the saved amount would not apply.
+  assertValid(!isDue(dose) || !findCoveringPeriod(records.pauses, date), 'dayPaused');
   if (edit.wasTaken && entersPastDose(edit, original, now.day)) dose.outcome = 'taken';
-  return { removedDoses, doses: [dose] };
+  const intakes = dose.outcome === 'unconfirmed' ? [] : [toIntake(dose)];
+  return mergeChanges([
+    ...changes,
+    { removedIntakes: [date], intakes, overrides: [toOverride(dose)] },
+  ]);
+}
+
+/** Removes the dose and the note of `day`. */
+export function deleteDay(day: Day, records: DayRecords, context: RecordContext): Change {
+  const dose = resolveDay(records, day);
+  return mergeChanges([
+    dose && hasDose(dose) ? removeDose(dose, records, context.now) : {},
+    setDayNote(records.notes, day, null, context),
+  ]);
 }

@@ -1,55 +1,56 @@
-import type { Change, Dose, RecordContext, RuleContext } from '../model';
-import { appendText } from '../text';
-import { daysBetween, groupConsecutiveDays, indexByDate, listDays, type Span } from '../time/day';
+import { getMedicine } from '../amounts/amount';
+import type { Change, DayRecords, Pause, RuleContext } from '../model';
+import { textOrNull } from '../text';
+import { type Day, daysBetween, groupConsecutiveDays, isWithin, type Span } from '../time/day';
+import { hasOverlap, toSpan } from '../time/period';
 import { assertSupportedDay, assertValid } from '../validation';
-import { isManualSkip, newDose, unplanDoses, updated } from './dose';
-import { covers, type PlanAhead, scheduledDose } from './schedule';
 
 export const MAX_PAUSE_DAYS = 366;
 
-export type Pause = Span & { reason: string | null };
+export type PauseEdit = Span & {
+  /** The pause being edited, or null for a new one. */
+  id: string | null;
+  reason: string | null;
+};
 
-/** Returns the runs of manual Skips in `doses`, which must be sorted by date. */
-export const listPauses = (doses: readonly Dose[]): Span[] =>
-  groupConsecutiveDays(doses.filter(isManualSkip).map(({ date }) => date));
+/** `pauses` must hold the edited pause and every pause within the edit's span. */
+export function editPause(edit: PauseEdit, pauses: readonly Pause[], context: RuleContext): Change {
+  const { now, profile } = context;
+  assertValid(edit.from <= edit.to, 'endBeforeStart');
+  assertValid(daysBetween(edit.from, edit.to) < MAX_PAUSE_DAYS, 'pauseTooLong');
+  assertSupportedDay(edit.from, now.day);
+  assertSupportedDay(edit.to, now.day);
+  const original = pauses.find(({ id }) => id === edit.id);
+  assertValid(edit.id === null || original, 'noPause');
 
-export function validatePause({ from, to }: Span, { now }: RecordContext): void {
-  assertValid(from <= to, 'endBeforeStart');
-  assertValid(daysBetween(from, to) < MAX_PAUSE_DAYS, 'pauseTooLong');
-  assertSupportedDay(from, now.day);
-  assertSupportedDay(to, now.day);
+  const pause: Pause = {
+    ...(original ?? { ...getMedicine(profile), id: context.newId(), createdAt: now.instant }),
+    startDate: edit.from,
+    endDate: edit.to,
+    reason: textOrNull(edit.reason),
+    updatedAt: now.instant,
+  };
+  const overlapsAnother = pauses.some((other) => other !== original && hasOverlap(other, pause));
+  assertValid(!overlapsAnother, 'pauseOverlaps');
+  return { pauses: [pause] };
 }
 
-/**
- * Returns a manual Skip for each day of `pause`, so that a later plan leaves it in place. A day
- * recorded as taken or not taken is left unchanged.
- */
-export function planPause(pause: Pause, existing: readonly Dose[], context: RuleContext): Dose[] {
-  const existingByDate = indexByDate(existing);
-  return listDays(pause)
-    .map((day) => existingByDate.get(day) ?? newDose(day, context.profile, 0, context))
-    .filter(({ outcome }) => outcome === 'unconfirmed')
-    .map((dose) =>
-      updated(
-        dose,
-        { amount: 0, scheduleId: null, note: appendText(dose.note, pause.reason) },
-        context.now,
-      ),
-    );
+/** A pause, or with a null `id` a run of Skips entered by hand, as format 1 stored its pauses. */
+export type PauseEntry = Span & { id: string | null; reason: string | null };
+
+/** Returns the entries that reach `today`, in date order. */
+export function listUpcomingPauses({ pauses, overrides }: DayRecords, today: Day): PauseEntry[] {
+  const skipDates = overrides.filter(({ amount }) => amount === 0).map(({ date }) => date);
+  return [
+    ...pauses.map((pause) => ({ ...toSpan(pause), id: pause.id, reason: pause.reason })),
+    ...groupConsecutiveDays(skipDates).map((span) => ({ ...span, id: null, reason: null })),
+  ]
+    .filter(({ to }) => to >= today)
+    .sort((a, b) => daysBetween(b.from, a.from));
 }
 
-/** Gives each manual Skip in `doses` the amount of the schedule that covers it, or no dose. */
-export function planResume(
-  { doses, schedules }: PlanAhead,
-  context: RecordContext,
-): Required<Pick<Change, 'doses' | 'removedDoses'>> {
-  const resumedDoses = [];
-  const uncoveredDoses = [];
-  for (const dose of doses.filter(isManualSkip)) {
-    const schedule = schedules.find((candidate) => covers(candidate, dose.date));
-    if (schedule) resumedDoses.push(scheduledDose(schedule, dose.date, dose, context));
-    else uncoveredDoses.push(dose);
-  }
-  const unplanned = unplanDoses(uncoveredDoses, context.now);
-  return { removedDoses: unplanned.removedDoses, doses: [...resumedDoses, ...unplanned.doses] };
+export function removePause(entry: PauseEntry, { overrides }: DayRecords): Change {
+  if (entry.id !== null) return { removedPauses: [entry.id] };
+  const skips = overrides.filter(({ amount, date }) => amount === 0 && isWithin(date, entry));
+  return { removedOverrides: skips.map(({ date }) => date) };
 }

@@ -1,7 +1,9 @@
 import { memoize } from '../../memoize';
-import type { Appointment, DeviceState, Dose, Schedule, Settings } from '../model';
-import { hasDose, isDue } from '../plan/dose';
-import { addDays, type Day, indexByDate, isDay } from '../time/day';
+import type { Appointment, DayRecords, DeviceState, Settings } from '../model';
+import { isDue } from '../plan/dose';
+import { listPlanEndNoticeDays } from '../plan/planEnd';
+import { findNextDueDose, resolveSpan } from '../plan/resolveDay';
+import { addDays, type Day, isDay } from '../time/day';
 import {
   epochOf,
   type Instant,
@@ -53,11 +55,9 @@ export const isDoseKind = (kind: ReminderRef['kind']): kind is (typeof DOSE_KIND
 
 export type ReminderPlanInput = {
   profile: Settings;
-  /** From yesterday through the day after the window, plus the next due dose beyond that. */
-  doses: readonly Dose[];
-  /** The schedules that end yesterday or later. */
-  schedules: readonly Pick<Schedule, 'endDate' | 'cycle'>[];
-  check: Appointment | undefined;
+  /** The records from yesterday on. */
+  records: DayRecords;
+  appointment: Appointment | undefined;
   snoozes: DeviceState['snoozes'];
   testAt: Instant | null;
 };
@@ -80,37 +80,26 @@ function getWindowEnd(reminderTime: Time, now: Now): Day {
   return addDays(now.day, hasFiredToday ? REMINDER_WINDOW_DAYS : REMINDER_WINDOW_DAYS - 1);
 }
 
-function planDailyReminders(
-  { profile, doses, schedules }: ReminderPlanInput,
-  now: Now,
-): Reminder[] {
+function planDailyReminders({ profile, records }: ReminderPlanInput, now: Now): Reminder[] {
   const createReminder = (kind: Reminder['kind'], date: Day, time = profile.reminderTime) => ({
     kind,
     date,
     at: createWallTimeTrigger(date, time, now.zone),
   });
   const windowEnd = getWindowEnd(profile.reminderTime, now);
-  const dueDates = doses.filter(isDue).map(({ date }) => date);
-  // After a long pause, the next dose of a schedule with no end may not be generated yet.
-  const hasOpenEndedDoses = schedules.some(
-    ({ endDate, cycle }) => endDate === null && cycle.some((amount) => amount > 0),
-  );
-  const reminders = dueDates
-    .filter((date) => date <= windowEnd)
-    .map((date) => createReminder('dose', date));
+  const reminders = resolveSpan(records, { from: addDays(now.day, -1), to: windowEnd })
+    .filter(isDue)
+    .map(({ date }) => createReminder('dose', date));
 
   // Only a running app can extend the window, so these two ask the patient to open it.
-  if (hasOpenEndedDoses || dueDates.some((date) => date > windowEnd)) {
+  if (findNextDueDose(records, windowEnd)) {
     const warningDate = addDays(windowEnd, -EXPIRY_WARNING_DAYS);
     reminders.push(createReminder('windowExpiring', warningDate, EXPIRY_WARNING_TIME));
     reminders.push(createReminder('windowExpired', addDays(windowEnd, 1)));
   }
 
-  const dosesByDate = indexByDate(doses);
-  for (const endDate of new Set(schedules.map((schedule) => schedule.endDate))) {
-    if (endDate === null || endDate > windowEnd) continue;
-    const date = addDays(endDate, 1);
-    if (!hasDose(dosesByDate.get(date))) reminders.push(createReminder('planEnded', date));
+  for (const date of listPlanEndNoticeDays(records)) {
+    if (date <= addDays(windowEnd, 1)) reminders.push(createReminder('planEnded', date));
   }
   return reminders;
 }
@@ -129,9 +118,9 @@ function planRepeats({ date, at }: Reminder, input: ReminderPlanInput, zone: str
   return repeats;
 }
 
-function planCheckReminders({ profile, check }: ReminderPlanInput, zone: string): Reminder[] {
-  if (!check || !profile.checkReminderEnabled) return [];
-  const { date } = check;
+function planCheckReminders({ profile, appointment }: ReminderPlanInput, zone: string): Reminder[] {
+  if (!appointment || !profile.checkReminderEnabled) return [];
+  const { date } = appointment;
   const dayBefore = createWallTimeTrigger(addDays(date, -1), profile.checkReminderTime, zone);
   return [
     { kind: 'checkTomorrow', date, at: dayBefore },

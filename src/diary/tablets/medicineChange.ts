@@ -1,33 +1,47 @@
 import { getMedicine } from '../amounts/amount';
-import type { Change, Diary, Dose, Medicine, Profile, RecordContext, RuleContext } from '../model';
-import { isComing, unplanDoses, updated } from '../plan/dose';
-import { endSchedules, type PlanAhead } from '../plan/schedule';
+import { applyChange, mergeChanges } from '../change';
+import { deriveId } from '../ids';
+import type {
+  Change,
+  DayOverride,
+  DayRecords,
+  Diary,
+  Medicine,
+  Profile,
+  RecordContext,
+  RuleContext,
+  Schedule,
+} from '../model';
+import { clearDays } from '../plan/overrides';
+import { removePeriod } from '../plan/schedule';
 import { validateProfile } from '../profile';
-import { type Day, indexByDate } from '../time/day';
+import { type Day, later, MAX_DAY, MIN_DAY } from '../time/day';
+import { dayOfInstant, epochOf, type Instant } from '../time/instant';
 import { isSameSubstance } from './drugs';
 
-function profileWith(profile: Profile, { drug, unit, strength }: Medicine): Profile {
-  const sameDrug = isSameSubstance(drug, profile.drug);
-  const sameStrength = profile.strength === null || strength === profile.strength;
+function setProfileMedicine(profile: Profile, { drug, unit, strength }: Medicine): Profile {
+  const isSameDrug = isSameSubstance(drug, profile.drug);
+  const isSameStrength = profile.strength === null || strength === profile.strength;
   // A limit raised for six 1 mg tablets must not let six 5 mg tablets through.
-  const highestTablets = sameDrug && sameStrength ? profile.highestTablets : null;
-  const highestMg = sameDrug ? profile.highestMg : null;
+  const highestTablets = isSameDrug && isSameStrength ? profile.highestTablets : null;
+  const highestMg = isSameDrug ? profile.highestMg : null;
   return validateProfile({ ...profile, drug, unit, strength, highestTablets, highestMg });
 }
 
 export type MedicineSwitch = {
   change: Change;
-  /** The coming doses that go, for the patient to confirm. */
-  removed: Dose[];
+  /** What is removed from today on, for the patient to confirm. */
+  obsoleteSchedules: Schedule[];
+  obsoleteOverrides: DayOverride[];
 };
 
 /**
  * New tablets from today on. No amount is recalculated: what was planned in the former tablets,
- * or for the former drug, goes. History and Skips stay.
+ * or for the former drug, is removed. History, pauses and manual Skips stay.
  */
 export function switchMedicine(
   next: Medicine,
-  ahead: PlanAhead,
+  records: DayRecords,
   { profile, now }: RuleContext,
 ): MedicineSwitch {
   const { drug, strength } = next;
@@ -35,24 +49,35 @@ export function switchMedicine(
     drug !== profile.drug ||
     !isSameSubstance(planned.drug, drug) ||
     (planned.unit === 'tablet' && planned.strength !== strength);
+  // An amount in mg stays, and is taken from the new tablets.
+  const needsNewStrength = (planned: Medicine) =>
+    !isObsoleteMedicine(planned) && planned.strength !== strength;
 
-  const coming = ahead.doses.filter((dose) => isComing(dose, now.day) && dose.amount);
-  const removed = coming.filter(isObsoleteMedicine);
-  const unplanned = unplanDoses(removed, now);
-  const ended = endSchedules(ahead.schedules.filter(isObsoleteMedicine), now.day);
-  // What stays was planned in mg, and will be taken from the new box.
-  const keptDoses = coming.filter((dose) => !isObsoleteMedicine(dose));
-  const keptPlans = ahead.schedules.filter((schedule) => !isObsoleteMedicine(schedule));
-  return {
-    removed,
-    change: {
-      profile: profileWith(profile, next),
-      removedDoses: unplanned.removedDoses,
-      removedSchedules: ended.removedSchedules,
-      doses: [...unplanned.doses, ...keptDoses.map((dose) => updated(dose, { strength }, now))],
-      schedules: [...ended.schedules, ...keptPlans.map((plan) => ({ ...plan, strength }))],
+  const fromToday = { startDate: now.day, endDate: null };
+  const obsolete = removePeriod(records.schedules.filter(isObsoleteMedicine), fromToday);
+  const continued = removePeriod(records.schedules.filter(needsNewStrength), fromToday);
+  const continuations = continued.removedParts.map((schedule) => ({
+    ...schedule,
+    id: deriveId(schedule.id, schedule.startDate),
+    strength,
+  }));
+  const scheduleChange = mergeChanges([
+    obsolete.change,
+    continued.change,
+    { schedules: continuations },
+  ]);
+
+  const comingOverrides = records.overrides.filter(({ date, amount }) => date >= now.day && amount);
+  const obsoleteOverrides = comingOverrides.filter(isObsoleteMedicine);
+  const change = mergeChanges([
+    scheduleChange,
+    clearDays(obsoleteOverrides, applyChange(records, scheduleChange).schedules, now),
+    {
+      profile: { ...setProfileMedicine(profile, next), medicineChangedAt: now.instant },
+      overrides: comingOverrides.filter(needsNewStrength).map((dose) => ({ ...dose, strength })),
     },
-  };
+  ]);
+  return { change, obsoleteSchedules: obsolete.removedParts, obsoleteOverrides };
 }
 
 /** `switchMedicine` for a diary that is not in the database yet. */
@@ -61,57 +86,61 @@ export function applyMedicineSwitch(
   next: Medicine,
   { now, newId }: RecordContext,
 ): Diary {
-  const activeSchedules = diary.schedules.filter(
-    ({ endDate }) => endDate === null || endDate >= now.day,
-  );
-  const ahead = { doses: diary.doses, schedules: activeSchedules };
-  const { change } = switchMedicine(getMedicine(next), ahead, {
-    profile: diary.profile,
-    now,
-    newId,
-  });
-  const doses = indexByDate([...diary.doses, ...(change.doses ?? [])]);
-  const schedules = new Map(
-    [...diary.schedules, ...(change.schedules ?? [])].map((plan) => [plan.id, plan]),
-  );
-  for (const date of change.removedDoses ?? []) doses.delete(date);
-  for (const id of change.removedSchedules ?? []) schedules.delete(id);
-  return {
-    ...diary,
-    profile: change.profile ?? diary.profile,
-    doses: [...doses.values()],
-    schedules: [...schedules.values()],
-  };
+  const { profile } = diary;
+  const { change } = switchMedicine(getMedicine(next), diary, { profile, now, newId });
+  return { ...diary, ...applyChange(diary, change), profile: change.profile ?? profile };
+}
+
+/** Imported and converted history has no recorded changes of tablets, only their traces. */
+function findLastDayOfOtherTablets(records: DayRecords, current: Medicine, today: Day): Day {
+  const isOtherTablets = ({ drug, strength }: Medicine) =>
+    !isSameSubstance(drug, current.drug) ||
+    (strength !== null && current.strength !== null && strength !== current.strength);
+  const doseDates = [...records.intakes, ...records.overrides]
+    .filter((dose) => dose.amount && isOtherTablets(dose))
+    .map(({ date }) => date);
+  const endDates = records.schedules.filter(isOtherTablets).flatMap(({ endDate }) => endDate ?? []);
+  return [...doseDates, ...endDates].filter((date) => date < today).reduce(later, MIN_DAY);
 }
 
 /**
- * "I entered it wrong", or a first strength that also holds for the doses so far. Records with the
- * profile's drug and strength get those of `next` and keep their amounts. Records from before a
- * plan for other tablets belong to an earlier, separate entry, and are left unchanged.
+ * "I entered it wrong", or a first strength that also holds for the doses so far. The records of
+ * the current medicine period get the drug and strength of `next`, and keep their amounts.
  */
 export function correctMedicine(
   next: Medicine,
-  history: PlanAhead,
+  records: DayRecords,
   { profile, now }: RuleContext,
 ): Change {
-  const matchesProfile = ({ drug, strength }: Medicine) =>
-    drug === profile.drug && strength === profile.strength;
-  const lastSwitchDay = history.schedules
-    .flatMap((plan) =>
-      plan.endDate && plan.endDate < now.day && !matchesProfile(plan) ? plan.endDate : [],
-    )
-    .sort()
-    .at(-1);
-  const needsCorrection = (record: Medicine, lastDay: Day | null) =>
-    matchesProfile(record) && (!lastDay || !lastSwitchDay || lastDay > lastSwitchDay);
-  const correction = { drug: next.drug, strength: next.strength };
+  const { medicineChangedAt } = profile;
+  const lastOtherDay = findLastDayOfOtherTablets(records, profile, now.day);
+
+  function isInCurrentPeriod(record: Medicine & { createdAt: Instant }, lastDay: Day) {
+    if (record.drug !== profile.drug || record.strength !== profile.strength) return false;
+    if (lastDay <= lastOtherDay) return false;
+    if (!medicineChangedAt || lastDay >= dayOfInstant(medicineChangedAt)) return true;
+    // A dose that was back-dated after the change was entered in the current tablets too.
+    return epochOf(record.createdAt) > epochOf(medicineChangedAt);
+  }
+  const correctRecord = <Item extends Medicine>(record: Item): Item => ({
+    ...record,
+    drug: next.drug,
+    strength: next.strength,
+  });
+
   return {
-    profile: profileWith(profile, next),
-    doses: history.doses
-      .filter((dose) => needsCorrection(dose, dose.date))
-      .map((dose) => updated(dose, correction, now)),
-    schedules: history.schedules
-      .filter((plan) => needsCorrection(plan, plan.endDate))
-      .map((plan) => ({ ...plan, ...correction })),
+    profile: setProfileMedicine(profile, next),
+    intakes: records.intakes
+      .filter((intake) => isInCurrentPeriod(intake, intake.date))
+      .map(correctRecord),
+    overrides: records.overrides
+      .filter((override) => isInCurrentPeriod(override, override.date))
+      .map(correctRecord),
+    pauses: records.pauses
+      .filter((pause) => isInCurrentPeriod(pause, pause.endDate))
+      .map(correctRecord),
+    schedules: records.schedules
+      .filter((schedule) => isInCurrentPeriod(schedule, schedule.endDate ?? MAX_DAY))
+      .map(correctRecord),
   };
 }

@@ -6,6 +6,10 @@ export type Day = string & { readonly brand: 'Day' };
 /** Both ends are included. */
 export type Span = { from: Day; to: Day };
 
+/** Bounds for a query or period with no start or no end. */
+export const MIN_DAY = '1000-01-01' as Day;
+export const MAX_DAY = '9000-01-01' as Day;
+
 const DAY_MS = 86_400_000;
 
 // Plain arithmetic: these run once per row, where a luxon object costs 25 times more.
@@ -52,7 +56,7 @@ export function monthOf(day: Day): Span {
   return { from, to: addDays(addMonths(from, 1), -1) };
 }
 
-/** The days an entry may have. Anything else is a slip, and could generate centuries of doses. */
+/** The days an entry may have. Any other is taken for a mistyped year. */
 export const getSupportedSpan = (today: Day): Span => ({
   from: '1940-01-01' as Day,
   to: addDays(today, 3653),

@@ -1,8 +1,8 @@
 import { AMOUNT_SCALE, isComparable, milligrams } from '../amounts/amount';
 import { getRangePosition } from '../inr/reading';
 import { computeTimeInRange, type TimeInRange } from '../inr/timeInRange';
-import type { Medicine, Reading, TargetRange, Unit } from '../model';
-import { type Day, daysBetween, isWithin, later, type Span } from '../time/day';
+import type { Dose, Medicine, Reading, TargetRange, Unit } from '../model';
+import { type Day, daysBetween, isWithin, later, type Span, weekOf } from '../time/day';
 
 const MAX_DAILY_SPAN_DAYS = 100;
 const MAX_WEEKLY_SPAN_DAYS = 550;
@@ -53,6 +53,42 @@ export function selectGrouping({ from, to }: Span): Grouping {
   return dayCount <= MAX_WEEKLY_SPAN_DAYS ? 'week' : 'month';
 }
 
+export type AggregateOptions = { grouping: Grouping; firstWeekday: number; today: Day };
+
+function getBucketStart(day: Day, { grouping, firstWeekday }: AggregateOptions): Day {
+  if (grouping === 'day') return day;
+  return grouping === 'week' ? weekOf(day, firstWeekday).from : (`${day.slice(0, 8)}01` as Day);
+}
+
+/** `doses` must be unconfirmed and sorted by date. */
+export function aggregateUnansweredDoses(doses: readonly Dose[], options: AggregateOptions) {
+  const aggregates = new Map<string, DoseAggregate>();
+  for (const { date, amount, drug, unit, strength } of doses) {
+    const bucketStart = getBucketStart(date, options);
+    const key = `${bucketStart} ${unit} ${strength} ${drug}`;
+    const aggregate = aggregates.get(key) ?? {
+      drug,
+      unit,
+      strength,
+      bucketStart,
+      lastDoseDate: null,
+      dayCount: 0,
+      takenSum: 0,
+      unconfirmedSum: 0,
+      takenCount: 0,
+      dueCount: 0,
+      differentAmountCount: 0,
+    };
+    aggregates.set(key, aggregate);
+    aggregate.dayCount++;
+    if (!amount) continue;
+    aggregate.lastDoseDate = date;
+    aggregate.unconfirmedSum += amount;
+    if (date < options.today) aggregate.dueCount++;
+  }
+  return [...aggregates.values()];
+}
+
 function findLatest(aggregates: readonly DoseAggregate[]): DoseAggregate | undefined {
   const dates = aggregates.flatMap(({ lastDoseDate }) => lastDoseDate ?? []);
   const lastDate = dates.length > 0 && dates.reduce(later);
@@ -82,7 +118,7 @@ function buildBars(aggregates: readonly DoseAggregate[]): DoseBar[] {
     bar.hasDifferentAmount ||= aggregate.differentAmountCount > 0;
     bars.set(start, bar);
   }
-  return [...bars.values()];
+  return [...bars.values()].sort((a, b) => (a.start < b.start ? -1 : 1));
 }
 
 type TrendsInput = Pick<Trends, 'span' | 'range' | 'grouping' | 'incomparableThrough'> & {

@@ -83,6 +83,8 @@ export const basics = {
     hasNote: 'Mit Notiz',
   },
   failures: {
+    storageFull:
+      'Auf dem Handy ist kein Speicher frei, deshalb wurde nichts gespeichert. Löschen Sie einige Fotos oder Apps und versuchen Sie es erneut.',
     title: 'Das hat nicht geklappt',
     unexpected:
       'Ihr Tagebuch ist unverändert. Prüfen Sie, ob auf dem Handy Speicher frei ist, und versuchen Sie es erneut.',
@@ -93,6 +95,11 @@ export const basics = {
     crashWayBack: 'Zurück zum Tagebuch',
   },
   validationErrors: {
+    editedDaysUnanswered: 'Wählen Sie, ob die einzeln geänderten Tage bleiben sollen.',
+    dayPaused: 'Dieser Tag liegt in einer Pause. Ändern oder löschen Sie zuerst die Pause.',
+    noPause: 'Diese Pause steht nicht mehr im Tagebuch.',
+    pauseOverlaps:
+      'Einige dieser Tage liegen schon in einer Pause. Öffnen Sie diese Pause, um sie zu ändern.',
     amountUnreadable: 'Tragen Sie genau eine Menge ein, zum Beispiel 5 oder 2,5 oder 1 1/2.',
     amountAmbiguous:
       'Das kann eine Kommazahl oder eine Tausenderzahl sein. Schreiben Sie zum Beispiel 1,5 oder 1500.',

@@ -18,8 +18,7 @@ export const clinic = {
     saved: 'Pause gespeichert',
     upcoming: 'Eingetragene Pausen',
     remove: 'Pause löschen',
-    removeMessage:
-      'Für diese Tage gilt dann wieder Ihr Plan. Die Notizen bleiben erhalten. Mengen, die Sie für einzelne Tage eingetragen hatten, kommen nicht zurück.',
+    removeMessage: 'Für diese Tage gilt dann wieder, was vor der Pause eingetragen war.',
     removed: 'Pause gelöscht',
   },
   takenAmount: {

@@ -17,6 +17,9 @@ export const plans = {
     saved: 'Plan gespeichert',
   },
   scheduleReview: {
+    replaceEditedDays: 'Nein, neuen Plan verwenden',
+    keepEditedDays: 'Ja, so lassen',
+    editedDaysQuestion: 'Diese Tage haben Sie einzeln geändert. Sollen sie so bleiben?',
     title: 'Änderung prüfen',
     question:
       'Für einige Tage ist schon eine Dosis eingetragen. Was als genommen eingetragen ist, bleibt immer unverändert.',

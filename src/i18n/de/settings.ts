@@ -34,8 +34,7 @@ export const settings = {
     whyTitle: 'Was hat sich geändert?',
     switched: 'Ich habe jetzt andere Tabletten',
     mistaken: 'Meine Angabe war falsch',
-    removeTitle: (count: number) =>
-      `${count} geplante ${count === 1 ? 'Tagesdosis' : 'Tagesdosen'} löschen?`,
+    removeTitle: 'Geplante Tagesdosen löschen?',
     removeMessage:
       'Diese Mengen waren für Ihre früheren Tabletten geplant. Es wird nichts umgerechnet. Tragen Sie als Nächstes den neuen Plan Ihrer Praxis ein. Pausen und vergangene Tage bleiben erhalten.',
     remove: 'Löschen und weiter',

@@ -26,6 +26,7 @@ export const transfer = {
     unreadable: 'Die Sicherung ist nicht lesbar',
     copies: 'Automatische Kopien auf diesem Handy',
     copyReasons: {
+      upgrade: 'Vor einem Update der App',
       weekly: 'Wöchentliche Kopie',
       import: 'Vor einem Import',
       restore: 'Vor dem Laden einer Sicherung',

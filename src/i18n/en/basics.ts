@@ -70,6 +70,8 @@ export const basics = {
     hasNote: 'Has a note',
   },
   failures: {
+    storageFull:
+      'The phone has no free space, so nothing was saved. Delete some photos or apps, then try again.',
     title: 'That did not work',
     unexpected: 'Your diary is unchanged. Try again, and check that the phone has free space.',
     read: 'The diary could not be read just now.',
@@ -79,6 +81,10 @@ export const basics = {
     crashWayBack: 'Back to the diary',
   },
   validationErrors: {
+    editedDaysUnanswered: 'Choose whether the days that you changed one by one stay.',
+    dayPaused: 'This day is in a pause. Change or remove the pause first.',
+    noPause: 'This pause is no longer in the diary.',
+    pauseOverlaps: 'Some of these days are already in a pause. Open that pause to change it.',
     amountUnreadable: 'Enter one amount, such as 5, 2.5 or 1 1/2.',
     amountAmbiguous: 'This could mean a decimal or thousands. Write it as 1.5 or as 1500.',
     amountInexact: 'An amount can have four decimals at most.',

@@ -18,8 +18,7 @@ export const clinic = {
     saved: 'Pause saved',
     upcoming: 'Pauses already entered',
     remove: 'Remove this pause',
-    removeMessage:
-      'These days go back to your plan. Their notes stay. An amount that you had entered for a single day does not come back.',
+    removeMessage: 'These days go back to what they were before the pause.',
     removed: 'Pause removed',
   },
   takenAmount: {

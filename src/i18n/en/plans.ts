@@ -16,6 +16,9 @@ export const plans = {
     saved: 'Schedule saved',
   },
   scheduleReview: {
+    replaceEditedDays: 'No, use the new plan',
+    keepEditedDays: 'Yes, keep them',
+    editedDaysQuestion: 'You changed these days one by one. Do they stay as they are?',
     title: 'Review the change',
     question: 'Some days already have a dose. Doses that you have taken never change.',
     replace: 'Replace unconfirmed',

@@ -34,7 +34,7 @@ export const settings = {
     whyTitle: 'What has changed?',
     switched: 'I have new tablets',
     mistaken: 'I entered it wrong',
-    removeTitle: (count: number) => `Remove ${count} planned ${count === 1 ? 'dose' : 'doses'}?`,
+    removeTitle: 'Remove the planned doses?',
     removeMessage:
       'These were planned for your former tablets, and nothing is recalculated. Enter your clinic’s new plan next. Past doses and Skip days stay.',
     remove: 'Remove and continue',

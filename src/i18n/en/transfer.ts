@@ -23,7 +23,12 @@ export const transfer = {
     intro: 'You see what the backup holds before anything is replaced.',
     unreadable: 'Backup could not be read',
     copies: 'Safety copies on this phone',
-    copyReasons: { weekly: 'Weekly copy', import: 'Before an import', restore: 'Before a restore' },
+    copyReasons: {
+      upgrade: 'Before an app update',
+      weekly: 'Weekly copy',
+      import: 'Before an import',
+      restore: 'Before a restore',
+    },
     copyFailed: 'The weekly safety copy could not be made. Check that the phone has free space.',
     whichTablets: 'Which tablets do you have now?',
     lostPause: (period: string) =>

@@ -73,6 +73,8 @@ export const basics = {
     hasNote: 'Con nota',
   },
   failures: {
+    storageFull:
+      'El teléfono no tiene espacio libre y no se ha guardado nada. Borre algunas fotos o aplicaciones y vuelva a intentarlo.',
     title: 'Algo ha fallado',
     unexpected:
       'Su diario no ha cambiado. Vuelva a intentarlo y compruebe que el teléfono tiene espacio libre.',
@@ -83,6 +85,10 @@ export const basics = {
     crashWayBack: 'Volver al diario',
   },
   validationErrors: {
+    editedDaysUnanswered: 'Elija si se mantienen los días que cambió uno a uno.',
+    dayPaused: 'Este día está en una pausa. Cambie o quite antes la pausa.',
+    noPause: 'Esta pausa ya no está en el diario.',
+    pauseOverlaps: 'Algunos de estos días ya están en una pausa. Abra esa pausa para cambiarla.',
     amountUnreadable: 'Escriba una sola cantidad, por ejemplo «5», «2,5» o «1 1/2».',
     amountAmbiguous: 'No queda claro si son decimales o miles. Escríbalo como 1,5 o como 1500.',
     amountInexact: 'Una cantidad puede tener cuatro decimales como máximo.',

@@ -19,8 +19,7 @@ export const clinic = {
     saved: 'Días de pausa guardados',
     upcoming: 'Pausas ya anotadas',
     remove: 'Quitar esta pausa',
-    removeMessage:
-      'Estos días vuelven a seguir su pauta. Las notas se conservan. Las cantidades anotadas para un solo día no se recuperan.',
+    removeMessage: 'Estos días vuelven a estar como antes de la pausa.',
     removed: 'Se han quitado los días de pausa',
   },
   takenAmount: {

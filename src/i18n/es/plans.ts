@@ -16,6 +16,9 @@ export const plans = {
     saved: 'Pauta guardada',
   },
   scheduleReview: {
+    replaceEditedDays: 'No, usar la nueva pauta',
+    keepEditedDays: 'Sí, mantenerlos',
+    editedDaysQuestion: 'Cambió estos días uno a uno. ¿Se quedan como están?',
     title: 'Revisar el cambio',
     question: 'Algunos días ya tienen dosis. Las que ya ha tomado nunca cambian.',
     replace: 'Sustituir las no confirmadas',

@@ -34,8 +34,7 @@ export const settings = {
     whyTitle: '¿Qué ha cambiado?',
     switched: 'Tengo comprimidos distintos',
     mistaken: 'Lo anoté mal',
-    removeTitle: (count: number) =>
-      `¿Quitar ${count} dosis ${count === 1 ? 'prevista' : 'previstas'}?`,
+    removeTitle: '¿Quitar las dosis previstas?',
     removeMessage:
       'Lo previsto era para sus comprimidos anteriores y no se recalcula. A continuación, anote la nueva pauta de su centro médico. Las dosis pasadas y los días de pausa se conservan.',
     remove: 'Quitar y continuar',

@@ -24,6 +24,7 @@ export const transfer = {
     unreadable: 'No se ha podido leer la copia',
     copies: 'Copias automáticas en este teléfono',
     copyReasons: {
+      upgrade: 'Antes de actualizar la aplicación',
       weekly: 'Copia semanal',
       import: 'Antes de importar',
       restore: 'Antes de restaurar',

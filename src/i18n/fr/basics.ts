@@ -74,6 +74,8 @@ export const basics = {
     hasNote: 'Avec une note',
   },
   failures: {
+    storageFull:
+      'Le téléphone n’a plus de place, donc rien n’a été enregistré. Supprimez des photos ou des applications, puis réessayez.',
     title: 'Cela n’a pas fonctionné',
     unexpected:
       'Votre carnet n’a pas changé. Réessayez, et vérifiez qu’il reste de la place sur le téléphone.',
@@ -84,6 +86,11 @@ export const basics = {
     crashWayBack: 'Retour au carnet',
   },
   validationErrors: {
+    editedDaysUnanswered: 'Choisissez si les jours modifiés un par un sont conservés.',
+    dayPaused: 'Ce jour est dans une pause. Modifiez ou supprimez d’abord la pause.',
+    noPause: 'Cette pause n’est plus dans le carnet.',
+    pauseOverlaps:
+      'Certains de ces jours sont déjà dans une pause. Ouvrez cette pause pour la modifier.',
     amountUnreadable:
       'Saisissez une seule quantité, par exemple «\u00a05\u00a0», «\u00a02,5\u00a0» ou «\u00a01\u00a01/2\u00a0».',
     amountAmbiguous: 'Ce nombre peut se lire de deux façons. Écrivez-le sous la forme 1,5 ou 1500.',

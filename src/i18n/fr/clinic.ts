@@ -18,8 +18,7 @@ export const clinic = {
     saved: 'Pause enregistrée',
     upcoming: 'Pauses déjà saisies',
     remove: 'Supprimer cette pause',
-    removeMessage:
-      'Ces jours suivront à nouveau votre schéma. Leurs notes sont conservées. Les quantités saisies pour un seul jour ne sont pas rétablies.',
+    removeMessage: 'Ces jours redeviennent ce qu’ils étaient avant la pause.',
     removed: 'Pause supprimée',
   },
   takenAmount: {

@@ -16,6 +16,9 @@ export const plans = {
     saved: 'Schéma enregistré',
   },
   scheduleReview: {
+    replaceEditedDays: 'Non, suivre le nouveau schéma',
+    keepEditedDays: 'Oui, les garder',
+    editedDaysQuestion: 'Vous avez modifié ces jours un par un. Restent-ils ainsi\u00a0?',
     title: 'Vérifier le changement',
     question: 'Certains jours ont déjà une dose. Les doses déjà prises ne changent jamais.',
     replace: 'Remplacer les doses non confirmées',

@@ -34,8 +34,7 @@ export const settings = {
     whyTitle: 'Qu’est-ce qui a changé\u00a0?',
     switched: 'J’ai changé de comprimés',
     mistaken: 'C’était une erreur de saisie',
-    removeTitle: (count: number) =>
-      `Supprimer ${count} ${count < 2 ? 'dose prévue' : 'doses prévues'}\u00a0?`,
+    removeTitle: 'Supprimer les doses prévues\u00a0?',
     removeMessage:
       'Ces doses étaient prévues pour vos anciens comprimés, et rien n’est recalculé. Saisissez ensuite le nouveau schéma donné par votre médecin. Les doses passées et les jours de pause sont conservés.',
     remove: 'Supprimer et continuer',

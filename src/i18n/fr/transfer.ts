@@ -26,6 +26,7 @@ export const transfer = {
     unreadable: 'Sauvegarde illisible',
     copies: 'Copies de secours sur ce téléphone',
     copyReasons: {
+      upgrade: 'Avant une mise à jour',
       weekly: 'Copie hebdomadaire',
       import: 'Avant une importation',
       restore: 'Avant une restauration',

@@ -73,6 +73,8 @@ export const basics = {
     hasNote: 'Con una nota',
   },
   failures: {
+    storageFull:
+      'Il telefono non ha spazio libero, quindi non è stato salvato nulla. Elimini alcune foto o app e riprovi.',
     title: 'Operazione non riuscita',
     unexpected:
       'Il diario non è cambiato. Riprovi e verifichi che sul telefono ci sia spazio libero.',
@@ -83,6 +85,11 @@ export const basics = {
     crashWayBack: 'Torna al diario',
   },
   validationErrors: {
+    editedDaysUnanswered: 'Scelga se mantenere i giorni modificati uno per uno.',
+    dayPaused: 'Questo giorno è in una pausa. Prima modifichi o elimini la pausa.',
+    noPause: 'Questa pausa non è più nel diario.',
+    pauseOverlaps:
+      'Alcuni di questi giorni sono già in una pausa. Apra quella pausa per modificarla.',
     amountUnreadable: 'Inserisca una sola quantità, ad esempio «5», «2,5» o «1\u00a01/2».',
     amountAmbiguous:
       'Questo numero si può leggere in due modi. Lo scriva nella forma 1,5 oppure 1500.',

@@ -19,8 +19,7 @@ export const clinic = {
     saved: 'Pausa salvata',
     upcoming: 'Pause già inserite',
     remove: 'Elimina questa pausa',
-    removeMessage:
-      'Questi giorni torneranno a seguire lo schema. Le note restano. Le quantità inserite per un solo giorno non vengono ripristinate.',
+    removeMessage: 'Questi giorni tornano com’erano prima della pausa.',
     removed: 'Pausa eliminata',
   },
   takenAmount: {

@@ -22,6 +22,9 @@ export const plans = {
     saved: 'Schema salvato',
   },
   scheduleReview: {
+    replaceEditedDays: 'No, usa il nuovo schema',
+    keepEditedDays: 'Sì, mantienili',
+    editedDaysQuestion: 'Ha modificato questi giorni uno per uno. Restano così?',
     title: 'Verifica delle modifiche',
     question: 'Alcuni giorni hanno già una dose. Le dosi già prese non cambiano mai.',
     replace: 'Sostituisci le dosi non confermate',

@@ -34,8 +34,7 @@ export const settings = {
     whyTitle: 'Che cosa è cambiato?',
     switched: 'Ho cambiato compresse',
     mistaken: 'Avevo sbagliato a scrivere',
-    removeTitle: (count: number) =>
-      `Eliminare ${count} ${count === 1 ? 'dose prevista' : 'dosi previste'}?`,
+    removeTitle: 'Eliminare le dosi previste?',
     removeMessage:
       'Queste dosi erano previste per le compresse di prima e non vengono ricalcolate. Inserisca poi il nuovo schema del medico o del centro TAO. Le dosi passate e i giorni di pausa restano.',
     remove: 'Elimina e continua',

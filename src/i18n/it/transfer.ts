@@ -25,6 +25,7 @@ export const transfer = {
     unreadable: 'Impossibile leggere il backup',
     copies: 'Copie di sicurezza su questo telefono',
     copyReasons: {
+      upgrade: 'Prima di aggiornare l’app',
       weekly: 'Copia settimanale',
       import: 'Prima di importare',
       restore: 'Prima di ripristinare',

@@ -80,6 +80,8 @@ export const basics = {
     hasNote: 'Met notitie',
   },
   failures: {
+    storageFull:
+      'Er is geen ruimte vrij op de telefoon, dus er is niets opgeslagen. Verwijder wat foto’s of apps en probeer het opnieuw.',
     title: 'Dat is niet gelukt',
     unexpected:
       'Uw dagboek is niet veranderd. Kijk of er nog ruimte vrij is op de telefoon en probeer het opnieuw.',
@@ -90,6 +92,11 @@ export const basics = {
     crashWayBack: 'Terug naar het dagboek',
   },
   validationErrors: {
+    editedDaysUnanswered: 'Kies of de dagen die u apart hebt gewijzigd zo blijven.',
+    dayPaused: 'Deze dag valt in een pauze. Wijzig of verwijder eerst de pauze.',
+    noPause: 'Deze pauze staat niet meer in het dagboek.',
+    pauseOverlaps:
+      'Sommige van deze dagen vallen al in een pauze. Open die pauze om haar te wijzigen.',
     amountUnreadable: 'Vul één hoeveelheid in, bijvoorbeeld 5 of 2,5 of 1 1/2.',
     amountAmbiguous:
       'Dit kan een kommagetal of een duizendtal zijn. Schrijf bijvoorbeeld 1,5 of 1500.',

@@ -18,8 +18,7 @@ export const clinic = {
     saved: 'Pauze opgeslagen',
     upcoming: 'Al ingevulde pauzes',
     remove: 'Pauze verwijderen',
-    removeMessage:
-      'Voor deze dagen geldt dan weer uw schema. De notities blijven staan. Een hoeveelheid die u voor één dag had ingevuld, komt niet terug.',
+    removeMessage: 'Deze dagen worden weer zoals ze vóór de pauze waren.',
     removed: 'Pauze verwijderd',
   },
   takenAmount: {

@@ -16,6 +16,9 @@ export const plans = {
     saved: 'Schema opgeslagen',
   },
   scheduleReview: {
+    replaceEditedDays: 'Nee, het nieuwe schema gebruiken',
+    keepEditedDays: 'Ja, zo laten',
+    editedDaysQuestion: 'U hebt deze dagen apart gewijzigd. Blijven ze zo?',
     title: 'Wijziging nakijken',
     question:
       'Bij sommige dagen staat al een dosis. Een dosis die u hebt ingenomen, verandert nooit.',

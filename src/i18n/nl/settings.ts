@@ -34,8 +34,7 @@ export const settings = {
     whyTitle: 'Wat is er veranderd?',
     switched: 'Ik heb nu andere tabletten',
     mistaken: 'Ik had het verkeerd ingevuld',
-    removeTitle: (count: number) =>
-      `${count} geplande ${count === 1 ? 'dosis' : 'doses'} verwijderen?`,
+    removeTitle: 'Geplande doses verwijderen?',
     removeMessage:
       'Deze hoeveelheden waren gepland voor uw vorige tabletten. Er wordt niets omgerekend. Vul hierna het nieuwe schema van de trombose\u00addienst in. Pauzes en eerdere dagen blijven staan.',
     remove: 'Verwijderen en doorgaan',

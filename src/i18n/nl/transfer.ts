@@ -25,6 +25,7 @@ export const transfer = {
     unreadable: 'De back-up is niet leesbaar',
     copies: 'Automatische kopieën op deze telefoon',
     copyReasons: {
+      upgrade: 'Vóór een update van de app',
       weekly: 'Wekelijkse kopie',
       import: 'Vóór het importeren',
       restore: 'Vóór het terugzetten',

@@ -73,6 +73,8 @@ export const basics = {
     hasNote: 'Com nota',
   },
   failures: {
+    storageFull:
+      'O telefone não tem espaço livre, por isso nada foi guardado. Apague algumas fotos ou apps e tente de novo.',
     title: 'Ocorreu um erro',
     unexpected:
       'O seu diário não foi alterado. Tente de novo e verifique se o telefone tem espaço livre.',
@@ -83,6 +85,10 @@ export const basics = {
     crashWayBack: 'Voltar ao diário',
   },
   validationErrors: {
+    editedDaysUnanswered: 'Escolha se quer manter os dias que alterou um a um.',
+    dayPaused: 'Este dia está numa pausa. Altere ou remova primeiro a pausa.',
+    noPause: 'Esta pausa já não está no diário.',
+    pauseOverlaps: 'Alguns destes dias já estão numa pausa. Abra essa pausa para alterá-la.',
     amountUnreadable: 'Escreva uma só quantidade, por exemplo “5”, “2,5” ou “1 1/2”.',
     amountAmbiguous: 'Não fica claro se são decimais ou milhares. Escreva no formato 1,5 ou 1500.',
     amountInexact: 'Uma quantidade pode ter no máximo quatro casas decimais.',

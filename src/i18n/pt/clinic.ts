@@ -19,8 +19,7 @@ export const clinic = {
     saved: 'Pausa guardada',
     upcoming: 'Pausas já anotadas',
     remove: 'Remover esta pausa',
-    removeMessage:
-      'Estes dias voltam a seguir o seu esquema. As notas são mantidas. As quantidades anotadas para um só dia não são repostas.',
+    removeMessage: 'Estes dias voltam a ficar como antes da pausa.',
     removed: 'Pausa removida',
   },
   takenAmount: {

@@ -16,6 +16,9 @@ export const plans = {
     saved: 'Esquema guardado',
   },
   scheduleReview: {
+    replaceEditedDays: 'Não, usar o novo esquema',
+    keepEditedDays: 'Sim, mantê-los',
+    editedDaysQuestion: 'Alterou estes dias um a um. Ficam como estão?',
     title: 'Rever a alteração',
     question: 'Alguns dias já têm dose. As doses que já tomou nunca mudam.',
     replace: 'Substituir as não confirmadas',

@@ -34,8 +34,7 @@ export const settings = {
     whyTitle: 'O que mudou?',
     switched: 'Tenho comprimidos diferentes',
     mistaken: 'Errei ao anotar',
-    removeTitle: (count: number) =>
-      `Remover ${count} ${count === 1 ? 'dose prevista' : 'doses previstas'}?`,
+    removeTitle: 'Remover as doses previstas?',
     removeMessage:
       'O que estava previsto era para os comprimidos anteriores, e nada é recalculado. A seguir, anote o novo esquema da sua clínica. As doses passadas e os dias de pausa são mantidos.',
     remove: 'Remover e continuar',

@@ -24,6 +24,7 @@ export const transfer = {
     unreadable: 'Não foi possível ler a cópia',
     copies: 'Cópias automáticas neste telefone',
     copyReasons: {
+      upgrade: 'Antes de uma atualização',
       weekly: 'Cópia semanal',
       import: 'Antes de importar',
       restore: 'Antes de restaurar',

@@ -24,7 +24,7 @@ export type RestoreCandidate = { backup: Backup; plan: RestorePlan };
 const BackupSummary = memo(function BackupSummary({ backup }: { backup: Backup }) {
   const { t, f } = useLocalization();
   const { diary, exportedAt } = backup;
-  const takenDoses = diary.doses.filter(({ outcome }) => outcome === 'taken');
+  const takenDoses = diary.intakes.filter(({ outcome }) => outcome === 'taken');
   const entryDates = [...takenDoses, ...diary.readings].map(({ date }) => date);
   return (
     <ListBox>

@@ -19,7 +19,7 @@ const readCopies = (store: AppStore) => listSafetyCopies(store.device.files);
 
 async function pickBackup(store: AppStore) {
   const file = await store.device.files.pick();
-  return file && readBackupFile(file);
+  return file && readBackupFile(store, file);
 }
 
 export function RestoreScreen() {

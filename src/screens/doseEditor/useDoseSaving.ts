@@ -33,7 +33,7 @@ export function useDoseSaving(leave: () => void) {
         const question = { title: messages.changeTakenTitle, message: messages.changeTakenMessage };
         if (!(await confirm(question, messages.change))) return null;
       }
-      if (targetDateDose && questions.includes('replaceOccupant')) {
+      if (targetDateDose && questions.includes('replaceTargetDose')) {
         const question = { title: messages.occupiedTitle, message: describe(targetDateDose) };
         if (!(await confirm(question, messages.replace))) return null;
       }

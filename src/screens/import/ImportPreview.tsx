@@ -33,7 +33,7 @@ export function ImportPreview({ header, entries, onChooseColumns, onImported }: 
   const [request, setRequest] = useState({ entries, options: DEFAULT_IMPORT_OPTIONS });
   const { data: plan, failure } = useQuery(previewImport, request);
   const records = useMemo(
-    () => (plan ? [...plan.change.readings, ...plan.change.doses].sort(compareByDate) : []),
+    () => (plan ? [...plan.readings, ...plan.doses].sort(compareByDate) : []),
     [plan],
   );
   if (!plan) return <Page title={messages.title}>{failure}</Page>;

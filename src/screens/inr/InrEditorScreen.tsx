@@ -41,7 +41,7 @@ export function InrEditorScreen({ route, navigation }: RouteProps<'InrEditor'>) 
   const messages = t.inrEditor;
   const profile = useProfile();
   const now = useAppState((state) => state.now);
-  const check = useAppState(({ overview }) => overview.check);
+  const check = useAppState(({ overview }) => overview.appointment);
   const run = useAction();
   const [checked, setChecked] = useState(false);
   const { draft, edit, unsaved } = useDraft<Draft>({

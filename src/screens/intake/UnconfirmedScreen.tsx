@@ -2,7 +2,7 @@ import CalendarCheck from 'lucide-react-native/icons/calendar-check';
 import { useState } from 'react';
 
 import type { Day } from '../../diary/time/day';
-import { readMissed, saveDoseOutcomes } from '../../store/plan/doses';
+import { readMissed, saveDoseOutcomes } from '../../store/intake/intakes';
 import { Button, ButtonRow } from '../../ui/Button';
 import { EmptyState } from '../../ui/EmptyState';
 import { useLocalization } from '../../ui/environment';

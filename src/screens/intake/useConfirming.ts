@@ -3,7 +3,7 @@ import type { Dose } from '../../diary/model';
 import { getDoseState } from '../../diary/plan/dose';
 import { addDays, type Day, later } from '../../diary/time/day';
 import { dayOfInstant, timeOfInstant, type WallTime } from '../../diary/time/instant';
-import { confirmDose, editTakenTime, saveDoseOutcomes, undoDose } from '../../store/plan/doses';
+import { confirmDose, editTakenTime, saveDoseOutcomes, undoDose } from '../../store/intake/intakes';
 import { useDialogs } from '../../ui/dialogs';
 import { useLocalization } from '../../ui/environment';
 import { usePicker } from '../../ui/usePicker';

@@ -1,3 +1,5 @@
+import { useMemo } from 'react';
+
 import { MAX_PAUSE_DAYS } from '../../diary/plan/pause';
 import { daysBetween, type Span } from '../../diary/time/day';
 import { previewPause, savePause } from '../../store/plan/pause';
@@ -24,15 +26,18 @@ function PausePreview({ span }: { span: Span }) {
   const { t, f } = useLocalization();
   const profile = useProfile();
   const today = useToday();
-  const { data: preview, failure } = useQuery(previewPause, span);
+  const { data: preview, failure } = useQuery(
+    previewPause,
+    useMemo(() => ({ ...span, id: null }), [span]),
+  );
   if (!preview) return failure;
   return (
     <>
       <Section title={t.pause.days}>
         <CappedList
           items={preview.days}
-          row={({ day, old, isPaused }) =>
-            old && !isPaused ? (
+          row={({ day, old }) =>
+            old?.source === 'intake' ? (
               <FactRow key={day} label={f.day(day, 'short')} value={f.state(old, today)} />
             ) : (
               <ChangeRow
@@ -47,7 +52,7 @@ function PausePreview({ span }: { span: Span }) {
       </Section>
       <Section title={t.pause.daysAfter}>
         <ListBox>
-          {preview.daysAfter.map(({ day, dose }) => (
+          {preview.daysAfter.map(({ day, next: dose }) => (
             <FactRow
               key={day}
               label={f.day(day, 'short')}
@@ -76,7 +81,7 @@ export function PauseScreen() {
   const submitPause = () =>
     runAction(async (store) => {
       if (!span) return null;
-      await savePause(store, { ...span, reason });
+      await savePause(store, { ...span, id: null, reason });
       leaveScreen();
       return messages.saved;
     });

@@ -1,5 +1,5 @@
-import { indexByDate, listDays, type Span } from '../../diary/time/day';
-import { previewResume, readUpcomingPauses, saveResume } from '../../store/plan/pause';
+import type { PauseEntry } from '../../diary/plan/pause';
+import { deletePause, previewPauseRemoval, readUpcomingPauses } from '../../store/plan/pause';
 import { CappedList } from '../../ui/CappedList';
 import { useDialogs } from '../../ui/dialogs';
 import { useLocalization } from '../../ui/environment';
@@ -19,15 +19,14 @@ export function UpcomingPauses() {
   const { data: spans = [] } = useQuery(readUpcomingPauses, undefined);
   if (spans.length === 0) return null;
 
-  const confirmRemoval = (span: Span) =>
+  const confirmRemoval = (span: PauseEntry) =>
     runAction(async (store) => {
-      const dosesByDate = indexByDate((await previewResume(store, span)).doses);
-      const lines = listDays(span).map((day) =>
-        t.common.labelled(f.day(day, 'short'), f.doseAmount(dosesByDate.get(day), profile, today)),
+      const lines = (await previewPauseRemoval(store, span)).map(({ day, next }) =>
+        t.common.labelled(f.day(day, 'short'), f.doseAmount(next, profile, today)),
       );
       const message = [messages.removeMessage, '', ...lines].join('\n');
       if (!(await confirm({ title: f.span(span), message }, messages.remove))) return null;
-      await saveResume(store, span);
+      await deletePause(store, span);
       return messages.removed;
     });
 
@@ -37,7 +36,7 @@ export function UpcomingPauses() {
         items={spans}
         row={(span) => (
           <LinkRow
-            key={span.from}
+            key={span.id ?? span.from}
             label={f.span(span)}
             detail={messages.remove}
             onPress={() => confirmRemoval(span)}

@@ -1,4 +1,4 @@
-import { listLaterPlans } from '../../diary/plan/schedule';
+import { listLaterSchedules } from '../../diary/plan/schedule';
 import { readUpcomingPauses } from '../../store/plan/pause';
 import { useLocalization } from '../../ui/environment';
 import { Notice } from '../../ui/Notice';
@@ -10,6 +10,6 @@ export function PlanExceptions() {
   const { f } = useLocalization();
   const schedules = useAppState(({ overview }) => overview.schedules);
   const { data: pauses = [], failure } = useQuery(readUpcomingPauses, undefined);
-  const lines = f.describePlanExceptions(pauses, listLaterPlans(schedules, useToday()));
+  const lines = f.describePlanExceptions(pauses, listLaterSchedules(schedules, useToday()));
   return lines.length > 0 ? <Notice attention message={lines.join('\n')} /> : failure;
 }

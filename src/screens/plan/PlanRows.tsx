@@ -1,5 +1,5 @@
 import type { Schedule } from '../../diary/model';
-import { computeWeeklyTotal, planDays, WEEK } from '../../diary/plan/schedule';
+import { computeWeeklyTotal, listCycleDays, WEEK } from '../../diary/plan/schedule';
 import { useLocalization } from '../../ui/environment';
 import { Column, ListBox } from '../../ui/layout';
 import { FactRow } from '../../ui/rows';
@@ -11,7 +11,7 @@ export function PlanRows({ plan }: { plan: Schedule }) {
   const { t, f } = useLocalization();
   const messages = t.scheduleEditor;
   const total = computeWeeklyTotal(plan);
-  const days = planDays(plan, useToday(), f.firstWeekday);
+  const days = listCycleDays(plan, useToday(), f.firstWeekday);
   return (
     <Column gap="xs">
       <Text variant="strong">{f.medicine(plan)}</Text>

@@ -1,7 +1,7 @@
 import ClipboardList from 'lucide-react-native/icons/clipboard-list';
 
 import type { Schedule } from '../../diary/model';
-import { currentPlan, listLaterPlans } from '../../diary/plan/schedule';
+import { findCurrentSchedule, listLaterSchedules } from '../../diary/plan/schedule';
 import { Button } from '../../ui/Button';
 import { EmptyState } from '../../ui/EmptyState';
 import { useLocalization } from '../../ui/environment';
@@ -28,8 +28,8 @@ export function PlanScreen({ navigation }: RouteProps<'Plan'>) {
   const { t } = useLocalization();
   const today = useToday();
   const { schedules, lastEnded } = useAppState((state) => state.overview);
-  const plan = currentPlan(schedules, today);
-  const laterPlans = listLaterPlans(schedules, today);
+  const plan = findCurrentSchedule(schedules, today);
+  const laterPlans = listLaterSchedules(schedules, today);
   const footer = (
     <Button
       kind="main"

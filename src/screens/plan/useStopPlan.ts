@@ -1,4 +1,4 @@
-import type { Dose, Schedule } from '../../diary/model';
+import type { DayOverride, Schedule } from '../../diary/model';
 import { later } from '../../diary/time/day';
 import { previewStop, stopPlan } from '../../store/plan/schedules';
 import { useDialogs } from '../../ui/dialogs';
@@ -16,8 +16,8 @@ export function useStopPlan() {
   const { ask, confirm } = useDialogs();
   const runAction = useAction();
 
-  function askToRemoveDoses(doses: Dose[]) {
-    const message = doses.map((dose) => f.datedDose(dose, profile, today)).join('\n');
+  function askToRemoveDoses(doses: DayOverride[]) {
+    const message = doses.map((dose) => f.describeOverride(dose, profile)).join('\n');
     return ask({ title: messages.remainingDoses, message }, [
       { label: messages.removeRemaining, value: true },
       { label: messages.keepRemaining, value: false },
@@ -30,10 +30,11 @@ export function useStopPlan() {
       const day = await pickDay(messages.stopFrom, from, { from, to: plan.endDate ?? undefined });
       if (!day) return null;
 
-      const { otherPlans, manualDoses } = await previewStop(store, plan.id, day);
-      const otherPlanLines = otherPlans.map((other) =>
-        t.common.labelled(messages.alsoStops, f.planPeriod(other)),
-      );
+      const request = { scheduleId: plan.id, from: day };
+      const { stoppedSchedules, manualDoses } = await previewStop(store, request);
+      const otherPlanLines = stoppedSchedules
+        .filter(({ id }) => id !== plan.id)
+        .map((other) => t.common.labelled(messages.alsoStops, f.planPeriod(other)));
       const message = [messages.stopMessage, ...otherPlanLines].join('\n');
       if (
         !(await confirm({ title: messages.stopTitle(f.day(day, 'long')), message }, messages.stop))
@@ -42,7 +43,7 @@ export function useStopPlan() {
       const removesManualDoses = manualDoses.length > 0 && (await askToRemoveDoses(manualDoses));
       if (removesManualDoses === null) return null;
 
-      await stopPlan(store, plan.id, day, { removesManualDoses });
+      await stopPlan(store, { ...request, removesManualDoses });
       return messages.stopped;
     });
 }

@@ -39,7 +39,8 @@ function ReportForm({ initialOptions }: { initialOptions: ReportOptions }) {
     generatePdf(async (store) => {
       const trimmedOptions = { ...options, headerName: textOrNull(options.headerName) };
       const data = await readReportData(store, trimmedOptions);
-      await saveReportOptions(store, trimmedOptions);
+      // The report is still made if its options cannot be saved, as on a full disk.
+      await saveReportOptions(store, trimmedOptions).catch(store.device.logError);
       return renderReport(data, localization);
     });
 

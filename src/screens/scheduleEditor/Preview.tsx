@@ -8,7 +8,7 @@ const PREVIEW_DAYS = 14;
 
 export function Preview({ draft }: { draft: ScheduleDraft }) {
   const { t, f } = useLocalization();
-  const { startDate, endDate, cycle } = draft;
+  const { startDate, endDate, cycle, firstAmounts = [] } = draft;
   const last = addDays(startDate, PREVIEW_DAYS - 1);
   return (
     <Section title={t.scheduleEditor.preview}>
@@ -18,7 +18,9 @@ export function Preview({ draft }: { draft: ScheduleDraft }) {
             key={day}
             label={f.day(day, 'short')}
             medicine={draft}
-            amount={draft.skipsFirstDay && index === 0 ? 0 : (cycle[index % cycle.length] ?? null)}
+            amount={
+              firstAmounts[index] ?? cycle[(index - firstAmounts.length) % cycle.length] ?? null
+            }
           />
         ))}
       </ListBox>

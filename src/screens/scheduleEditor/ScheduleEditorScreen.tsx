@@ -1,7 +1,7 @@
 import { useState } from 'react';
 
-import type { ScheduleAnswers, ScheduleOutcome } from '../../diary/plan/scheduleDraft';
-import type { Day } from '../../diary/time/day';
+import type { ScheduleAnswers, ScheduleReview } from '../../diary/plan/scheduleReview';
+import { addDays, type Day } from '../../diary/time/day';
 import { assertValid } from '../../diary/validation';
 import { previewSchedule, saveSchedule } from '../../store/plan/schedules';
 import type { AppStore } from '../../store/state';
@@ -20,10 +20,10 @@ import { useAppState, useProfile, useToday } from '../state/store';
 import { useAction } from '../state/useAction';
 import { useFinishVisit } from '../visit/useFinishVisit';
 import { CycleFields } from './CycleFields';
-import { draftOf, newSheet } from './formState';
+import { draftOf, moveStartDate, newSheet } from './formState';
 import { PeriodFields } from './PeriodFields';
 import { Preview } from './Preview';
-import { ScheduleReview } from './ScheduleReview';
+import { ScheduleReviewPage } from './ScheduleReviewPage';
 import { WeeklyTotalLine } from './WeeklyTotalLine';
 
 export function ScheduleEditorScreen({ route }: RouteProps<'ScheduleEditor'>) {
@@ -42,23 +42,28 @@ export function ScheduleEditorScreen({ route }: RouteProps<'ScheduleEditor'>) {
     edit,
     unsaved,
   } = useDraft({ ...newSheet(useProfile(), today, basedOn), skippedDay: null as Day | null });
-  const [review, setReview] = useState<ScheduleOutcome | null>(null);
+  const [review, setReview] = useState<ScheduleReview | null>(null);
   const leaveScreen = useLeaveGuard(unsaved, review && (() => setReview(null)));
   const canSkipToday = sheet.startDate === today && !isTodayAnswered && !!(basedOn ?? visit);
-  const draft = { ...draftOf(sheet), skipsFirstDay: sheet.skippedDay === sheet.startDate };
+  const skipsFirstDay = sheet.skippedDay === sheet.startDate;
+  const draft = { ...draftOf(sheet), editedPlanId: basedOn?.planId };
+  if (skipsFirstDay) {
+    draft.firstAmounts = [0];
+    draft.cycle = draftOf(moveStartDate(sheet, addDays(sheet.startDate, 1))).cycle;
+  }
 
-  async function applyDraft(store: AppStore, existing: ScheduleAnswers['existing']) {
-    const { applied, pastDays } = await previewSchedule(store, draft, existing);
-    assertValid(applied, 'planNotApplied');
+  async function applyDraft(store: AppStore, answers: Omit<ScheduleAnswers, 'pastTaken'>) {
+    const { addedSchedules, pastDays } = await previewSchedule(store, draft, answers);
+    assertValid(addedSchedules.length > 0, 'planNotApplied');
     const pastTaken = await askIfTaken(pastDays);
     if (pastTaken === null) return null;
-    await saveSchedule(store, draft, { existing, pastTaken });
+    await saveSchedule(store, draft, { ...answers, pastTaken });
     leaveScreen(visit && (() => finishVisit(visit)));
     return t.scheduleEditor.saved;
   }
 
   async function submitDraft(store: AppStore) {
-    const outcome = await previewSchedule(store, draft, 'replace');
+    const outcome = await previewSchedule(store, draft, { existing: 'replace' });
     if (basedOn?.endDate && draft.endDate === null) {
       const question = {
         title: t.scheduleEditor.noEndTitle,
@@ -66,16 +71,20 @@ export function ScheduleEditorScreen({ route }: RouteProps<'ScheduleEditor'>) {
       };
       if (!(await confirm(question, t.common.continue, 'outlined'))) return null;
     }
-    const { differences, keptSkips, endedPlans } = outcome;
-    const mayLeaveGap = endedPlans.length > 0 && draft.endDate !== null;
-    const needsReview = differences.length > 0 || keptSkips.length > 0 || mayLeaveGap;
-    return needsReview ? setReview(outcome) : applyDraft(store, 'replace');
+    const { replacedSchedules, keptPauses, keptSkips, editedDays } = outcome;
+    const needsReview = [replacedSchedules, keptPauses, keptSkips, editedDays].some(
+      ({ length }) => length > 0,
+    );
+    return needsReview ? setReview(outcome) : applyDraft(store, { existing: 'replace' });
   }
 
   if (review) {
-    const handleAnswer = (existing: ScheduleAnswers['existing']) =>
-      runAction((store) => applyDraft(store, existing));
-    return <ScheduleReview draft={draft} outcome={review} onAnswer={handleAnswer} />;
+    return (
+      <ScheduleReviewPage
+        review={review}
+        onAnswer={(answers) => runAction((store) => applyDraft(store, answers))}
+      />
+    );
   }
   const footer = (
     <>
@@ -86,11 +95,11 @@ export function ScheduleEditorScreen({ route }: RouteProps<'ScheduleEditor'>) {
   return (
     <Page title={t.scheduleEditor.title} footer={footer}>
       <PeriodFields continuesPlan={!!basedOn} sheet={sheet} onChange={edit} />
-      {(canSkipToday || draft.skipsFirstDay) && (
+      {(canSkipToday || skipsFirstDay) && (
         <ListBox>
           <SwitchRow
             label={t.visit.skipToday}
-            value={draft.skipsFirstDay}
+            value={skipsFirstDay}
             onChange={(isSkipped) => edit({ skippedDay: isSkipped ? sheet.startDate : null })}
           />
         </ListBox>

@@ -1,7 +1,7 @@
 import { getMedicine, hasSameTablets } from '../../diary/amounts/amount';
 import { amountIn } from '../../diary/amounts/shownAmount';
-import type { Medicine, Schedule } from '../../diary/model';
-import { cycleFrom, type Period, WEEK } from '../../diary/plan/schedule';
+import type { Medicine, Period, Schedule } from '../../diary/model';
+import { rotateCycle, WEEK } from '../../diary/plan/schedule';
 import type { ScheduleDraft } from '../../diary/plan/scheduleDraft';
 import {
   addDays,
@@ -70,7 +70,7 @@ export function newSheet(current: Medicine, today: Day, plan?: Schedule): Schedu
   };
   if (!plan || !hasSameTablets(plan, current)) return withCycle(empty, []);
   const startDate = later(today, plan.startDate);
-  const cycle = cycleFrom(plan, startDate);
+  const cycle = rotateCycle(plan, startDate);
   const converted = cycle.map((amount) => amountIn({ ...getMedicine(plan), amount }, current));
   // An end that is still ahead is kept, so that a short course does not become open-ended.
   const endDate = plan.endDate && plan.endDate > today ? plan.endDate : null;

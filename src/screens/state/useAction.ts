@@ -2,6 +2,7 @@ import { useRef } from 'react';
 
 import { ValidationError } from '../../diary/validation';
 import type { Catalogue } from '../../i18n/en';
+import { isStorageFullError } from '../../store/errors';
 import type { AppStore } from '../../store/state';
 import { FileError } from '../../transfer/fileText';
 import { useDialogs } from '../../ui/dialogs';
@@ -24,7 +25,7 @@ export function useReportFailure(failureTitle?: string) {
     if (message === null) device.logError(error);
     return showAlert({
       title: failureTitle ?? t.failures.title,
-      message: message ?? t.failures.unexpected,
+      message: message ?? t.failures[isStorageFullError(error) ? 'storageFull' : 'unexpected'],
     });
   };
 }

@@ -1,8 +1,9 @@
 import { useState } from 'react';
 
 import { AMOUNT_SCALE } from '../../diary/amounts/amount';
-import type { Dose, Medicine } from '../../diary/model';
+import type { Medicine } from '../../diary/model';
 import { proposedUnit } from '../../diary/tablets/drugs';
+import type { MedicineSwitch } from '../../diary/tablets/medicineChange';
 import { unwrapParsed } from '../../diary/validation';
 import {
   changeSettings,
@@ -25,7 +26,7 @@ import { readStrength, StrengthField, UnitChoice } from './medicineFields';
 import { ObsoleteDoses } from './ObsoleteDoses';
 import { useAskKindOfChange } from './useAskKindOfChange';
 
-type Step = 'drug' | { next: Medicine; removed: Dose[] } | null;
+type Step = 'drug' | { next: Medicine; preview: MedicineSwitch } | null;
 
 export function MedicineScreen({ navigation }: RouteProps<'Medicine'>) {
   const { t, f } = useLocalization();
@@ -45,10 +46,11 @@ export function MedicineScreen({ navigation }: RouteProps<'Medicine'>) {
   async function save(store: AppStore) {
     setChecked(true);
     const next = { ...draft, strength: unwrapParsed(readStrength(draft.strength)) };
-    const { removed, hasDoses } = await previewMedicineSwitch(store, next);
-    const kind = hasDoses ? await askKindOfChange(next) : 'switch';
+    const preview = await previewMedicineSwitch(store, next);
+    const kind = preview.hasDoses ? await askKindOfChange(next) : 'switch';
     if (kind === null) return null;
-    if (kind === 'switch' && removed.length > 0) return setStep({ next, removed });
+    const obsoleteCount = preview.obsoleteSchedules.length + preview.obsoleteOverrides.length;
+    if (kind === 'switch' && obsoleteCount > 0) return setStep({ next, preview });
     if (kind === 'unit') await changeSettings(store, { unit: next.unit });
     else await (kind === 'switch' ? saveMedicineSwitch : saveMedicineCorrection)(store, next);
     leave();
@@ -68,7 +70,7 @@ export function MedicineScreen({ navigation }: RouteProps<'Medicine'>) {
       leave(() => navigation.replace('ScheduleEditor'));
       return t.common.saved;
     };
-    return <ObsoleteDoses doses={step.removed} onConfirm={() => run(proceed)} />;
+    return <ObsoleteDoses preview={step.preview} onConfirm={() => run(proceed)} />;
   }
   return (
     <Page title={t.medicine.title} onSave={() => run(save)}>

@@ -1,33 +1,41 @@
-import type { Dose } from '../../diary/model';
+import type { MedicineSwitch } from '../../diary/tablets/medicineChange';
 import { Button } from '../../ui/Button';
 import { CappedList } from '../../ui/CappedList';
 import { useLocalization } from '../../ui/environment';
 import { Notice } from '../../ui/Notice';
 import { FactRow } from '../../ui/rows';
 import { Page } from '../forms/Page';
-import { useProfile, useToday } from '../state/store';
+import { PlanRows } from '../plan/PlanRows';
+import { useProfile } from '../state/store';
+
+type Props = { preview: MedicineSwitch; onConfirm: () => unknown };
 
 /** The coming doses that a change of tablets removes, to be confirmed. */
-export function ObsoleteDoses({ doses, onConfirm }: { doses: Dose[]; onConfirm: () => unknown }) {
+export function ObsoleteDoses({ preview, onConfirm }: Props) {
   const { t, f } = useLocalization();
   const profile = useProfile();
-  const today = useToday();
+  const { obsoleteSchedules, obsoleteOverrides } = preview;
   return (
     <Page
-      title={t.medicine.removeTitle(doses.length)}
+      title={t.medicine.removeTitle}
       footer={<Button kind="danger" label={t.medicine.remove} onPress={onConfirm} />}
     >
       <Notice attention message={t.medicine.removeMessage} />
-      <CappedList
-        items={doses}
-        row={(dose) => (
-          <FactRow
-            key={dose.date}
-            label={f.day(dose.date, 'short')}
-            value={f.doseAmount(dose, profile, today)}
-          />
-        )}
-      />
+      {obsoleteSchedules.map((schedule) => (
+        <PlanRows key={schedule.id} plan={schedule} />
+      ))}
+      {obsoleteOverrides.length > 0 && (
+        <CappedList
+          items={obsoleteOverrides}
+          row={(dose) => (
+            <FactRow
+              key={dose.date}
+              label={f.day(dose.date, 'short')}
+              value={f.describePlannedAmount(dose, profile)}
+            />
+          )}
+        />
+      )}
     </Page>
   );
 }

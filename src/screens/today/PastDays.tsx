@@ -6,9 +6,6 @@ import { useConfirming } from '../intake/useConfirming';
 import { useRoutes } from '../routes';
 import { useAppState, useToday } from '../state/store';
 
-/** Older unconfirmed days stop being mentioned here, and stay under More. */
-const MENTIONED_FOR_DAYS = 60;
-
 /** Shows no amount, so that it cannot be read as a dose to take. */
 export function PastDays() {
   const { t } = useLocalization();
@@ -17,9 +14,7 @@ export function PastDays() {
   const today = useToday();
   const missed = useAppState(({ overview }) => overview.missed);
   const yesterdays = missed.find(({ date }) => date === addDays(today, -1));
-  const hasOthers = missed.some(
-    (dose) => dose !== yesterdays && dose.date >= addDays(today, -MENTIONED_FOR_DAYS),
-  );
+  const hasOthers = missed.some((dose) => dose !== yesterdays);
   if (!yesterdays && !hasOthers) return null;
   return (
     <ListBox>

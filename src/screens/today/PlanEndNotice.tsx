@@ -1,4 +1,3 @@
-import { planRunsOut } from '../../diary/plan/schedule';
 import { Button } from '../../ui/Button';
 import { useLocalization } from '../../ui/environment';
 import { Notice } from '../../ui/Notice';
@@ -9,9 +8,7 @@ export function PlanEndNotice() {
   const { t, f } = useLocalization();
   const { navigate } = useRoutes();
   const today = useToday();
-  const lastDay = useAppState(({ overview }) =>
-    planRunsOut(overview, overview.lastEnded?.endDate ?? null, today),
-  );
+  const lastDay = useAppState(({ overview }) => overview.planEnd);
   if (!lastDay) return null;
   const day = f.day(lastDay, 'long');
   if (lastDay < today) return <Notice attention message={t.today.planEnded(day)} />;

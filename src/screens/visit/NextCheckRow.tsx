@@ -11,7 +11,7 @@ export function NextCheckRow() {
   const { t, f } = useLocalization();
   const { navigate } = useRoutes();
   const today = useToday();
-  const check = useAppState(({ overview }) => overview.check);
+  const check = useAppState(({ overview }) => overview.appointment);
   const wait =
     check &&
     (isOverdue(check, today) ? t.check.overdue : t.check.inDays(daysBetween(today, check.date)));

@@ -16,7 +16,7 @@ export function NextCheckScreen({ route }: RouteProps<'NextCheck'>) {
   const reading = route.params?.after;
   const { t, f } = useLocalization();
   const today = useToday();
-  const check = useAppState(({ overview }) => overview.check);
+  const check = useAppState(({ overview }) => overview.appointment);
   const { confirm } = useDialogs();
   const run = useAction();
   const { draft, edit, unsaved } = useDraft<{ date: Day | null }>({

@@ -1,5 +1,5 @@
 import { hasSameTablets } from '../../diary/amounts/amount';
-import { currentPlan } from '../../diary/plan/schedule';
+import { findCurrentSchedule } from '../../diary/plan/schedule';
 import { Button } from '../../ui/Button';
 import { useLocalization } from '../../ui/environment';
 import { Section } from '../../ui/layout';
@@ -22,7 +22,7 @@ export function VisitScreen({ route, navigation }: RouteProps<'Visit'>) {
   const today = useToday();
   const profile = useProfile();
   const plan =
-    currentPlan(schedules, today) ??
+    findCurrentSchedule(schedules, today) ??
     (lastEnded && hasSameTablets(lastEnded, profile) ? lastEnded : undefined);
 
   const openScheduleEditor = () => navigation.replace('ScheduleEditor', { basedOn: plan, visit });

@@ -1,5 +1,5 @@
 import * as query from '../../db/queries';
-import { replaceCheck } from '../../diary/inr/appointment';
+import { replaceAppointment } from '../../diary/inr/appointment';
 import { enterReading, type ReadingEntry } from '../../diary/inr/reading';
 import type { Day } from '../../diary/time/day';
 import type { AppStore } from '../state';
@@ -19,5 +19,5 @@ export const deleteReading = (store: AppStore, id: string) =>
 
 export const setNextCheck = (store: AppStore, day: Day | null, readingId: string | null = null) =>
   store.write(async (context) =>
-    replaceCheck(await query.selectOpenAppointments(context.db), day, readingId, context),
+    replaceAppointment(await query.selectOpenAppointments(context.db), day, readingId, context),
   );

@@ -1,54 +1,56 @@
-import * as query from '../../db/queries';
+import { selectAllPauses, selectDayRecords, selectDayRecordsFrom } from '../../db/dayQueries';
+import { applyChange } from '../../diary/change';
+import type { Change } from '../../diary/model';
 import {
-  listPauses,
-  type Pause,
-  planPause,
-  planResume,
-  validatePause,
+  editPause,
+  listUpcomingPauses,
+  type PauseEdit,
+  type PauseEntry,
+  removePause,
 } from '../../diary/plan/pause';
+import { createDayResolver } from '../../diary/plan/resolveDay';
 import { WEEK } from '../../diary/plan/schedule';
-import { addDays, indexByDate, later, listDays, type Span } from '../../diary/time/day';
-import { queryPlannedDoses } from '../planAhead';
+import { addDays, listDays, type Span } from '../../diary/time/day';
 import type { ActionContext, AppStore } from '../state';
 
-/** Returns each day of `span` before and after pausing it, and the week that follows. */
-export const previewPause = (store: AppStore, span: Span) =>
-  store.read(async (context) => {
-    validatePause(span, context);
-    const weekAfter = { from: addDays(span.to, 1), to: addDays(span.to, WEEK) };
-    const existing = await queryPlannedDoses(context, { from: span.from, to: weekAfter.to });
-    const existingByDate = indexByDate(existing);
-    const skipsByDate = indexByDate(planPause({ ...span, reason: null }, existing, context));
-    return {
-      days: listDays(span).map((day) => ({
-        day,
-        old: existingByDate.get(day),
-        isPaused: skipsByDate.has(day),
-      })),
-      daysAfter: listDays(weekAfter).map((day) => ({ day, dose: existingByDate.get(day) })),
-    };
-  });
-
-export const savePause = (store: AppStore, pause: Pause) =>
-  store.write(async (context) => {
-    validatePause(pause, context);
-    return { doses: planPause(pause, await queryPlannedDoses(context, pause), context) };
-  });
-
-export const readUpcomingPauses = (store: AppStore) =>
-  store.read(async ({ db, now }) => listPauses(await query.dosesFrom(db, now.day)));
-
-async function buildResumeChange(context: ActionContext, { from, to }: Span) {
-  const span = { from: later(from, context.now.day), to };
-  const doses = await query.selectDoses(context.db, span);
-  return planResume(
-    { doses, schedules: await query.schedulesReaching(context.db, span.from) },
-    context,
-  );
+/** Returns each day of `span` as it is now, and as it would be after `change`. */
+async function compareDays({ db }: ActionContext, span: Span, change: Change) {
+  const records = await selectDayRecords(db, span);
+  const resolveOld = createDayResolver(records);
+  const resolveNext = createDayResolver(applyChange(records, change));
+  return listDays(span).map((day) => ({ day, old: resolveOld(day), next: resolveNext(day) }));
 }
 
-export const previewResume = (store: AppStore, span: Span) =>
-  store.read((context) => buildResumeChange(context, span));
+const buildPauseChange = async (context: ActionContext, edit: PauseEdit) =>
+  editPause(edit, await selectAllPauses(context.db), context);
 
-export const saveResume = (store: AppStore, span: Span) =>
-  store.write((context) => buildResumeChange(context, span));
+/** Compares the days of the pause, and the week that follows. */
+export const previewPause = (store: AppStore, edit: Omit<PauseEdit, 'reason'>) =>
+  store.read(async (context) => {
+    const change = await buildPauseChange(context, { ...edit, reason: null });
+    const days = await compareDays(
+      context,
+      { from: edit.from, to: addDays(edit.to, WEEK) },
+      change,
+    );
+    return { days: days.slice(0, -WEEK), daysAfter: days.slice(-WEEK) };
+  });
+
+export const savePause = (store: AppStore, edit: PauseEdit) =>
+  store.write((context) => buildPauseChange(context, edit));
+
+export const readUpcomingPauses = (store: AppStore) =>
+  store.read(async ({ db, now }) =>
+    listUpcomingPauses(await selectDayRecordsFrom(db, now.day), now.day),
+  );
+
+const buildRemovalChange = async ({ db }: ActionContext, entry: PauseEntry) =>
+  removePause(entry, await selectDayRecords(db, entry));
+
+export const previewPauseRemoval = (store: AppStore, entry: PauseEntry) =>
+  store.read(async (context) =>
+    compareDays(context, entry, await buildRemovalChange(context, entry)),
+  );
+
+export const deletePause = (store: AppStore, entry: PauseEntry) =>
+  store.write((context) => buildRemovalChange(context, entry));

@@ -1,58 +1,47 @@
-import { planStop } from '../../diary/plan/schedule';
-import {
-  applySchedule,
-  checkDraft,
-  comparedThrough,
-  type ScheduleAnswers,
-  type ScheduleDraft,
-} from '../../diary/plan/scheduleDraft';
-import type { Day } from '../../diary/time/day';
+import { selectDayRecordsFrom } from '../../db/dayQueries';
+import type { ScheduleDraft } from '../../diary/plan/scheduleDraft';
+import { reviewSchedule, type ScheduleAnswers } from '../../diary/plan/scheduleReview';
+import { reviewStop, type StopRequest } from '../../diary/plan/stopPlan';
+import { earlier } from '../../diary/time/day';
 import { assertValid } from '../../diary/validation';
-import { generateThrough, planFrom } from '../planAhead';
 import type { ActionContext, AppStore } from '../state';
 
-async function outcomeOf(context: ActionContext, draft: ScheduleDraft, answers: ScheduleAnswers) {
-  checkDraft(draft, context);
-  const ahead = () => planFrom(context, draft.startDate);
-  await generateThrough(context, comparedThrough(draft, await ahead(), context.now.day));
-  return applySchedule(draft, answers, await ahead(), context);
+async function buildScheduleReview(
+  context: ActionContext,
+  draft: ScheduleDraft,
+  answers: ScheduleAnswers,
+) {
+  const records = await selectDayRecordsFrom(context.db, earlier(draft.startDate, context.now.day));
+  return reviewSchedule(draft, answers, records, context);
 }
 
 export const previewSchedule = (
   store: AppStore,
   draft: ScheduleDraft,
-  existing: ScheduleAnswers['existing'],
-) => store.read((context) => outcomeOf(context, draft, { existing, pastTaken: false }));
+  answers: Omit<ScheduleAnswers, 'pastTaken'>,
+) => store.read((context) => buildScheduleReview(context, draft, { ...answers, pastTaken: false }));
 
 export const saveSchedule = (store: AppStore, draft: ScheduleDraft, answers: ScheduleAnswers) =>
   store.write(async (context) => {
-    const { applied, change } = await outcomeOf(context, draft, answers);
-    assertValid(applied, 'planNotApplied');
+    const { addedSchedules, editedDays, change } = await buildScheduleReview(
+      context,
+      draft,
+      answers,
+    );
+    assertValid(addedSchedules.length > 0, 'planNotApplied');
+    const needsAnswer = answers.existing === 'replace' && editedDays.length > 0;
+    assertValid(!needsAnswer || answers.keepsEditedDays !== undefined, 'editedDaysUnanswered');
     return { ...change, deviceState: { askIfPlanCurrent: false } };
   });
 
-async function buildStopPlan(
-  context: ActionContext,
-  scheduleId: string,
-  from: Day,
-  removesManualDoses: boolean,
-) {
-  const ahead = await planFrom(context, from);
-  const schedule = ahead.schedules.find(({ id }) => id === scheduleId);
-  assertValid(schedule, 'noPlan');
-  return planStop(schedule, from, removesManualDoses, ahead, context.now);
-}
+const buildStopReview = async ({ db, now }: ActionContext, request: StopRequest) =>
+  reviewStop(request, await selectDayRecordsFrom(db, request.from), now);
 
-export const previewStop = (store: AppStore, scheduleId: string, from: Day) =>
-  store.read((context) => buildStopPlan(context, scheduleId, from, false));
+export const previewStop = (store: AppStore, request: Omit<StopRequest, 'removesManualDoses'>) =>
+  store.read((context) => buildStopReview(context, { ...request, removesManualDoses: false }));
 
-export const stopPlan = (
-  store: AppStore,
-  scheduleId: string,
-  from: Day,
-  { removesManualDoses = false } = {},
-) =>
+export const stopPlan = (store: AppStore, request: StopRequest) =>
   store.write(async (context) => {
-    const { change } = await buildStopPlan(context, scheduleId, from, removesManualDoses);
+    const { change } = await buildStopReview(context, request);
     return { ...change, deviceState: { askIfPlanCurrent: false } };
   });

@@ -1,4 +1,4 @@
-import * as query from '../../db/queries';
+import { selectDoseByDate } from '../../db/dayQueries';
 import type { NotificationResponse } from '../../device';
 import { confirm, takenRecently } from '../../diary/intake/confirming';
 import type { Dose } from '../../diary/model';
@@ -38,7 +38,7 @@ export async function handleReminderResponse(
   await store.write(async ({ db, now, profile }) => {
     const { localization, overview, deviceState } = store.state.getState();
     const context = { profile, localization };
-    const dose = await query.selectDoseByDate(db, date);
+    const dose = await selectDoseByDate(db, date);
     if (!dose || !isNotificationCurrent(response, dose, context, now)) return {};
 
     if (response.action === 'snooze') {

@@ -1,34 +1,28 @@
 import pLimit from 'p-limit';
 
-import * as query from '../../db/queries';
+import { selectDayRecordsFrom, selectDoseByDate } from '../../db/dayQueries';
 import type { DeliveredNotification, Notification, ReminderBlock } from '../../device';
 import type { Settings } from '../../diary/model';
-import { hasDose } from '../../diary/plan/dose';
-import {
-  isDoseKind,
-  parseReminderId,
-  planReminders,
-  REMINDER_WINDOW_DAYS,
-} from '../../diary/reminders/reminderPlan';
-import { addDays, indexByDate } from '../../diary/time/day';
+import { hasDose, isManualSkip } from '../../diary/plan/dose';
+import { createDayResolver } from '../../diary/plan/resolveDay';
+import { isDoseKind, parseReminderId, planReminders } from '../../diary/reminders/reminderPlan';
+import { addDays } from '../../diary/time/day';
 import type { ActionContext, AppState, AppStore, ReminderSync, SyncTrigger } from '../state';
 import { buildNotification, isNotificationCurrent } from './notifications';
 
 async function buildExpectedNotifications({ db, now, profile }: ActionContext, state: AppState) {
   const { overview, deviceState, localization, testReminderAt: testAt } = state;
-  const span = { from: addDays(now.day, -1), to: addDays(now.day, REMINDER_WINDOW_DAYS + 1) };
-  const doses = [
-    ...(await query.selectDoses(db, span)),
-    ...(await query.selectNextDueDose(db, span.to)),
-  ];
-  const schedules = await query.schedulesReaching(db, span.from);
-  const { check, lastTaken } = overview;
-  const input = { profile, doses, schedules, check, snoozes: deviceState.snoozes, testAt };
-  const dosesByDate = indexByDate(doses);
-  return planReminders(input, now).map((reminder) => {
-    const dose = dosesByDate.get(reminder.date);
-    return buildNotification(reminder, { dose, lastTaken }, { profile, localization });
-  });
+  const { appointment, lastTaken } = overview;
+  const records = await selectDayRecordsFrom(db, addDays(now.day, -1));
+  const input = { profile, records, appointment, snoozes: deviceState.snoozes, testAt };
+  const resolve = createDayResolver(records);
+  return planReminders(input, now).map((reminder) =>
+    buildNotification(
+      reminder,
+      { dose: resolve(reminder.date), lastTaken },
+      { profile, localization },
+    ),
+  );
 }
 
 async function isStale(delivered: DeliveredNotification, context: ActionContext, state: AppState) {
@@ -36,9 +30,10 @@ async function isStale(delivered: DeliveredNotification, context: ActionContext,
   if (!reminder || !context.isSetUp) return true;
   const { kind, date } = reminder;
   if (kind === 'test') return false;
-  if (kind === 'check' || kind === 'checkTomorrow') return state.overview.check?.date !== date;
-  const dose = await query.selectDoseByDate(context.db, date);
-  if (kind === 'planEnded') return hasDose(dose);
+  if (kind === 'check' || kind === 'checkTomorrow')
+    return state.overview.appointment?.date !== date;
+  const dose = await selectDoseByDate(context.db, date);
+  if (kind === 'planEnded') return hasDose(dose) && !isManualSkip(dose);
   const formatContext = { profile: context.profile, localization: state.localization };
   return !isDoseKind(kind) || !isNotificationCurrent(delivered, dose, formatContext, context.now);
 }

@@ -30,8 +30,11 @@ export async function saveVerifiedFile(store: AppStore, file: TextFile): Promise
   return true;
 }
 
+/** Never rejects: on a full disk the backup itself has still succeeded. */
 export const recordBackupTime = (store: AppStore) =>
-  store.write(({ now }) => ({ deviceState: { lastBackupAt: now.instant } }));
+  store
+    .write(({ now }) => ({ deviceState: { lastBackupAt: now.instant } }))
+    .catch(store.device.logError);
 
 /** Returns false if cancelled. */
 export async function saveBackup(store: AppStore): Promise<boolean> {

@@ -1,3 +1,4 @@
+import { selectDayRecords } from '../../db/dayQueries';
 import * as query from '../../db/queries';
 import type { OnProgress } from '../../db/saveChange';
 import type { Day, Span } from '../../diary/time/day';
@@ -5,7 +6,6 @@ import { parseTable } from '../../transfer/csv/parseTable';
 import { type ImportOptions, type ImportPlan, planImport } from '../../transfer/csv/planImport';
 import type { CsvTable, ImportEntries } from '../../transfer/csv/types';
 import { type InputFile, readFileText } from '../../transfer/fileText';
-import { queryPlannedDoses } from '../planAhead';
 import type { ActionContext, AppStore } from '../state';
 import { readDiary } from './readDiary';
 import { writeSafetyCopy } from './safetyCopies';
@@ -21,12 +21,12 @@ function getDateSpan(sortedRecords: readonly { date: Day }[]): Span | undefined 
 }
 
 async function buildImportPlan(context: ActionContext, { entries, options }: ImportRequest) {
-  const doseSpan = getDateSpan(entries.doses);
+  const { db, now } = context;
+  const doseSpan = getDateSpan(entries.doses) ?? { from: now.day, to: now.day };
   const readingSpan = getDateSpan(entries.readings);
   const existing = {
-    doses: doseSpan ? await queryPlannedDoses(context, doseSpan) : [],
-    readings: readingSpan ? await query.selectReadings(context.db, readingSpan) : [],
-    openAppointments: await query.selectOpenAppointments(context.db),
+    ...(await selectDayRecords(db, doseSpan)),
+    readings: readingSpan ? await query.selectReadings(db, readingSpan) : [],
   };
   return planImport(entries, existing, options, context);
 }

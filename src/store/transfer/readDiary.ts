@@ -1,26 +1,28 @@
+import { selectPlanRecords } from '../../db/dayQueries';
 import * as query from '../../db/queries';
 import type { Db } from '../../db/schema';
-import type { Diary, Dose, Profile } from '../../diary/model';
+import type { Diary, Intake, Profile } from '../../diary/model';
+import { MAX_DAY, MIN_DAY } from '../../diary/time/day';
 import type { ActionContext } from '../state';
 
-const DOSE_PAGE_SIZE = 1000;
+const INTAKE_PAGE_SIZE = 1000;
 
 type RunQuery = <Result>(select: (db: Db) => Promise<Result>) => Promise<Result>;
 
 /** Every query goes through `runQuery`, which may yield to other work between them. */
 export async function readDiaryInPages(profile: Profile, runQuery: RunQuery): Promise<Diary> {
-  // Schedules are read first, so that `generatedThrough` is never ahead of the doses read.
-  const schedules = await runQuery(query.selectAllSchedules);
-  const doses: Dose[] = [];
+  const intakes: Intake[] = [];
   let page;
   do {
-    page = await runQuery((db) => query.selectDosePage(db, doses.at(-1)?.date, DOSE_PAGE_SIZE));
-    doses.push(...page);
-  } while (page.length === DOSE_PAGE_SIZE);
+    const afterDate = intakes.at(-1)?.date ?? MIN_DAY;
+    page = await runQuery((db) => query.selectIntakePage(db, afterDate, INTAKE_PAGE_SIZE));
+    intakes.push(...page);
+  } while (page.length === INTAKE_PAGE_SIZE);
   return {
     profile,
-    doses,
-    schedules,
+    intakes,
+    ...(await runQuery((db) => selectPlanRecords(db, { from: MIN_DAY, to: MAX_DAY }))),
+    notes: await runQuery(query.selectAllNotes),
     readings: await runQuery(query.selectAllReadings),
     appointments: await runQuery(query.selectAllAppointments),
     presets: await runQuery(query.selectReportPresets),

@@ -8,13 +8,13 @@ import type { ActionContext, AppStore } from '../state';
 import { readDiary } from './readDiary';
 import { writeSafetyCopy } from './safetyCopies';
 
-export const readBackupFile = async (file: InputFile): Promise<Backup> =>
-  parseBackup(await readFileText(file, 'notBackup'));
+export const readBackupFile = async (store: AppStore, file: InputFile): Promise<Backup> =>
+  parseBackup(await readFileText(file, 'notBackup'), store.now().day);
 
 /** The size limits do not apply: a copy of the diary must be restorable whatever its size. */
 export async function readSafetyCopy(store: AppStore, name: string): Promise<Backup> {
   const bytes = await store.device.files.safetyCopies.read(name);
-  return parseBackup(decodeUtf8(bytes, 'notBackup'), Infinity);
+  return parseBackup(decodeUtf8(bytes, 'notBackup'), store.now().day, Infinity);
 }
 
 const isDatabaseOpen = (store: AppStore) => store.state.getState().phase === 'open';

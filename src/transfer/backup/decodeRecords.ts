@@ -1,11 +1,19 @@
 import { AMOUNT_SCALE } from '../../diary/amounts/amount';
+import type { Format1Schedule } from '../../diary/format1';
 import { INR_SCALE } from '../../diary/inr/reading';
-import type { Dose, Profile, Reading, Schedule } from '../../diary/model';
-import { DEFAULT_SETTINGS, findProfileProblem } from '../../diary/profile';
+import type { DayOverride, Profile, Reading, Schedule } from '../../diary/model';
+import type { DoseFields } from '../../diary/plan/dose';
+import { findProfileProblem, PROFILE_DEFAULTS } from '../../diary/profile';
 import { addDays, type Day, earlier, isDay, later } from '../../diary/time/day';
 import { dayOfInstant, epochOf } from '../../diary/time/instant';
 import { FileError } from '../fileText';
-import type { BackupDose, BackupProfile, BackupReading, BackupSchedule } from './schema';
+import type {
+  BackupDose,
+  BackupOverride,
+  BackupProfile,
+  BackupReading,
+  BackupSchedule,
+} from './schema';
 
 /** The schema has verified that `value` is exact at this scale, so rounding loses nothing. */
 const decodeAmount = (value: number | null | undefined) =>
@@ -19,7 +27,7 @@ const decodeStrength = (strengthMg: number | null | undefined, profile: Profile)
 
 export function decodeProfile({ drugName, tabletStrengthMg, ...settings }: BackupProfile): Profile {
   const profile = {
-    ...DEFAULT_SETTINGS,
+    ...PROFILE_DEFAULTS,
     ...settings,
     drug: drugName,
     strength: decodeAmount(tabletStrengthMg),
@@ -32,14 +40,14 @@ export function decodeProfile({ drugName, tabletStrengthMg, ...settings }: Backu
   return profile;
 }
 
-function isConsistent({ amount, outcome, takenAt, takenAmount, late, note }: Dose): boolean {
+function isConsistent({ amount, outcome, takenAt, takenAmount, late, note }: DoseFields): boolean {
   if (outcome === 'taken') return !!(takenAmount ?? amount);
   if (takenAt !== null || takenAmount !== null || late) return false;
   return outcome === 'notTaken' ? !!amount : amount !== null || note !== null;
 }
 
-export function decodeDose(record: BackupDose, profile: Profile): Dose {
-  const dose: Dose = {
+export function decodeDose(record: BackupDose, profile: Profile): DoseFields {
+  const dose: DoseFields = {
     id: record.id,
     date: record.date,
     amount: decodeAmount(record.amount),
@@ -59,11 +67,38 @@ export function decodeDose(record: BackupDose, profile: Profile): Dose {
   return dose;
 }
 
+export function decodeMedicine<Item extends { drugName: string; tabletStrengthMg: number | null }>({
+  drugName,
+  tabletStrengthMg,
+  ...fields
+}: Item) {
+  return { ...fields, drug: drugName, strength: decodeAmount(tabletStrengthMg) };
+}
+
+export function decodeOverride(record: BackupOverride): DayOverride {
+  return { ...decodeMedicine(record), amount: decodeAmount(record.amount) };
+}
+
+export function decodeSchedule(record: BackupSchedule, profile: Profile): Schedule {
+  return {
+    id: record.id,
+    planId: record.planId ?? record.id,
+    startDate: record.startDate,
+    endDate: record.endDate ?? null,
+    cycle: record.cycle.map((value) => Math.round(value * AMOUNT_SCALE)),
+    drug: record.drugName ?? profile.drug,
+    unit: record.unit ?? profile.unit,
+    strength: decodeStrength(record.tabletStrengthMg, profile),
+    createdAt: record.createdAt,
+  };
+}
+
 export function decodeReading({
   id,
   measuredAt,
   value,
   sign,
+  source,
   comment,
   createdAt,
 }: BackupReading): Reading {
@@ -74,6 +109,7 @@ export function decodeReading({
     measuredAt: isDateOnly ? null : measuredAt,
     value: decodeInr(value),
     sign: sign ?? null,
+    source: source ?? null,
     comment: comment ?? null,
     createdAt,
   };
@@ -95,35 +131,26 @@ function resolveEndDate(
 }
 
 /** `doses` must be sorted by date. */
-export function decodeSchedules(
+export function decodeFormat1Schedules(
   records: BackupSchedule[],
-  doses: Dose[],
+  doses: DoseFields[],
   profile: Profile,
-): Schedule[] {
+): Format1Schedule[] {
   const needsDoses = records.some(({ generatedThrough, unit }) => !generatedThrough || !unit);
   const lastDoses = new Map(needsDoses ? doses.map((dose) => [dose.scheduleId, dose]) : []);
   const newest = [...records].sort((a, b) => epochOf(a.createdAt) - epochOf(b.createdAt)).at(-1);
-  return records.map((record, index) => {
-    const { id, startDate, cycle, createdAt } = record;
+  return records.map((record) => {
+    const { id, startDate } = record;
     const lastDose = lastDoses.get(id);
     const endDate = resolveEndDate(record, newest ?? record, lastDose?.date);
-    if (endDate && endDate < startDate)
-      throw new FileError('invalidField', `schedules.${index}.endDate`);
     const dayBeforeStart = addDays(startDate, -1);
     const generatedThrough = later(
       dayBeforeStart,
       record.generatedThrough ?? lastDose?.date ?? dayBeforeStart,
     );
     return {
-      id,
-      startDate,
-      endDate,
-      cycle: cycle.map((value) => Math.round(value * AMOUNT_SCALE)),
-      drug: record.drugName ?? profile.drug,
-      unit: record.unit ?? lastDose?.unit ?? profile.unit,
-      strength: decodeStrength(record.tabletStrengthMg, profile),
+      ...decodeSchedule({ ...record, endDate, unit: record.unit ?? lastDose?.unit }, profile),
       generatedThrough: earlier(generatedThrough, endDate ?? generatedThrough),
-      createdAt,
     };
   });
 }

@@ -1,10 +1,14 @@
+import { applyChange } from '../../diary/change';
+import { getLastReadingDate, isAppointmentDone } from '../../diary/inr/appointment';
 import { getReadingKey } from '../../diary/inr/reading';
-import type { Change, Diary, Dose } from '../../diary/model';
-import { hasDose, hasSameContent, isComing } from '../../diary/plan/dose';
-import { listPauses } from '../../diary/plan/pause';
-import { currentPlan } from '../../diary/plan/schedule';
-import { addDays, indexByDate, type Span } from '../../diary/time/day';
+import type { Change, Diary, Dose, Intake, Note } from '../../diary/model';
+import { isDayNote } from '../../diary/notes/dayNote';
+import { hasSameContent, isManualSkip } from '../../diary/plan/dose';
+import { listUpcomingPauses } from '../../diary/plan/pause';
+import { createDayResolver, findNextDueDose } from '../../diary/plan/resolveDay';
+import { addDays, listDays, type Span } from '../../diary/time/day';
 import { epochOf, HOUR_MS, type Now } from '../../diary/time/instant';
+import { findCoveringPeriod } from '../../diary/time/period';
 
 const RECENT_DOSE_DAYS = 2;
 
@@ -18,29 +22,61 @@ export type RestorePlan = {
   lostPauses: Span[];
 };
 
-function wasTakenRecently({ outcome, takenAt, date }: Dose, now: Now): boolean {
+function wasTakenRecently({ outcome, takenAt, date }: Dose | Intake, now: Now): boolean {
   if (outcome !== 'taken') return false;
   return takenAt
     ? now.epochMs - epochOf(takenAt) <= RECENT_DOSE_DAYS * 24 * HOUR_MS
     : date >= addDays(now.day, -RECENT_DOSE_DAYS);
 }
 
-/** An untouched generated dose is counted through its schedule. */
-const isEntered = (dose: Dose) =>
-  dose.outcome !== 'unconfirmed' || dose.scheduleId === null || dose.note !== null;
+function findMissingRecords(restored: Diary, current: Diary, now: Now) {
+  const resolveRestored = createDayResolver(restored);
+  const enteredDates = new Set([
+    ...[...current.intakes, ...current.overrides].map(({ date }) => date),
+    ...current.notes.filter(isDayNote).map(({ startDate }) => startDate),
+  ]);
+  const doses = [...enteredDates]
+    .map(createDayResolver(current))
+    .filter((dose) => dose !== undefined)
+    .filter((dose) => {
+      const restoredDose = resolveRestored(dose.date);
+      return !restoredDose || !hasSameContent(restoredDose, dose);
+    });
 
-function findMissingRecords(restored: Diary, current: Diary) {
-  const restoredDoses = indexByDate(restored.doses);
   const readingKeys = new Set(restored.readings.map(getReadingKey));
-  const recordIds = new Set([...restored.schedules, ...restored.appointments].map(({ id }) => id));
-  const doses = current.doses.filter((dose) => {
-    const restoredDose = restoredDoses.get(dose.date);
-    return isEntered(dose) && !(restoredDose && hasSameContent(restoredDose, dose));
-  });
   const readings = current.readings.filter((reading) => !readingKeys.has(getReadingKey(reading)));
-  const openAppointments = current.appointments.filter(({ done }) => !done);
-  const others = [...current.schedules, ...openAppointments].filter(({ id }) => !recordIds.has(id));
-  return { doses, count: doses.length + readings.length + others.length };
+  const restoredIds = new Set(
+    [...restored.schedules, ...restored.pauses, ...restored.appointments].map(({ id }) => id),
+  );
+  const lastReadingDate = getLastReadingDate(current.readings);
+  const openAppointments = current.appointments.filter(
+    (appointment) => !isAppointmentDone(appointment, lastReadingDate),
+  );
+  const others = [...current.schedules, ...current.pauses, ...openAppointments].filter(
+    ({ id }) => !restoredIds.has(id),
+  );
+  const pauses = listUpcomingPauses(current, now.day).filter((span) =>
+    listDays(span).some(
+      (day) =>
+        day >= now.day &&
+        !isManualSkip(resolveRestored(day)) &&
+        !findCoveringPeriod(restored.pauses, day),
+    ),
+  );
+  return { doses, pauses, count: doses.length + readings.length + others.length };
+}
+
+/** Returns `restored` with the recent intakes of `current`, and the notes of their days. */
+function keepRecentIntakes(restored: Diary, current: Diary, now: Now): Diary {
+  const intakes = current.intakes.filter((intake) => wasTakenRecently(intake, now));
+  const isOnKeptDay = (note: Note) =>
+    isDayNote(note) && intakes.some(({ date }) => date === note.startDate);
+  const change = {
+    intakes,
+    removedNotes: restored.notes.filter(isOnKeptDay).map(({ id }) => id),
+    notes: current.notes.filter(isOnKeptDay),
+  };
+  return { ...restored, ...applyChange(restored, change) };
 }
 
 /** `current` is null if there is no readable diary. Used for both the preview and the save. */
@@ -50,23 +86,19 @@ export function planRestore(
   keepRecentDoses: boolean,
   now: Now,
 ): RestorePlan {
-  const missing = current ? findMissingRecords(restored, current) : { doses: [], count: 0 };
+  const missing = current
+    ? findMissingRecords(restored, current, now)
+    : { doses: [], pauses: [], count: 0 };
   const recentDoses = missing.doses.filter((dose) => wasTakenRecently(dose, now));
-  const keptDoses =
-    current && keepRecentDoses ? current.doses.filter((dose) => wasTakenRecently(dose, now)) : [];
-  const hasPlan =
-    currentPlan(restored.schedules, now.day) !== undefined ||
-    restored.doses.some((dose) => isComing(dose, now.day) && hasDose(dose));
+  const hasPlan = findNextDueDose(restored, addDays(now.day, -1)) !== undefined;
   return {
-    // Doses are upserted by date, so each kept dose replaces the backup's.
     change: {
-      ...restored,
+      ...(current && keepRecentDoses ? keepRecentIntakes(restored, current, now) : restored),
       removeAll: true,
-      doses: [...restored.doses, ...keptDoses],
       deviceState: { snoozes: [], askIfPlanCurrent: hasPlan },
     },
     recentDoses,
-    lostPauses: listPauses(missing.doses.filter(({ date }) => date >= now.day)),
+    lostPauses: missing.pauses,
     lostEntryCount: missing.count - (keepRecentDoses ? recentDoses.length : 0),
   };
 }

@@ -3,7 +3,7 @@ import * as z from 'zod/mini';
 import { AMOUNT_SCALE, exactAmount } from '../../diary/amounts/amount';
 import { MAX_AMOUNTS } from '../../diary/amounts/limits';
 import { exactInr } from '../../diary/inr/reading';
-import { FOLLOW_UP_MINUTES, LANGUAGES, REPORT_SECTIONS } from '../../diary/model';
+import { FOLLOW_UP_MINUTES, LANGUAGES, READING_SOURCES, REPORT_SECTIONS } from '../../diary/model';
 import { MAX_CYCLE_LENGTH } from '../../diary/plan/schedule';
 import type { Day } from '../../diary/time/day';
 import type { Instant, Time } from '../../diary/time/instant';
@@ -13,7 +13,7 @@ import { BACKUP_VERSION } from './version';
 const castString = <Brand extends string>(schema: z.ZodMiniType<string>) =>
   schema as z.ZodMiniType<Brand>;
 
-/** The year is bounded so that a schedule cannot generate millennia of doses. */
+/** The year is bounded so that a schedule cannot cover millennia. */
 const plausibleYear = z.regex(/^(19|2[01])/);
 const day = castString<Day>(z.iso.date().check(plausibleYear));
 const instant = castString<Instant>(z.iso.datetime({ offset: true }).check(plausibleYear));
@@ -50,6 +50,7 @@ export const profileSchema = z.object({
   emergencyName: optionalText,
   emergencyPhone: optionalText,
   clinicPhone: optionalText,
+  medicineChangedAt: z.nullish(instant),
 });
 
 export const doseSchema = z.object({
@@ -83,7 +84,37 @@ export const scheduleSchema = z.object({
   unit: z.optional(unit),
   drugName: z.optional(nonBlankText),
   tabletStrengthMg: z.nullish(positiveAmount),
+  planId: z.optional(nonBlankText),
   generatedThrough: z.optional(day),
+});
+
+const medicineFields = {
+  drugName: nonBlankText,
+  unit,
+  tabletStrengthMg: z.nullable(positiveAmount),
+};
+const metadataFields = { id: nonBlankText, createdAt: instant, updatedAt: instant };
+
+export const overrideSchema = z.object({
+  ...metadataFields,
+  ...medicineFields,
+  date: day,
+  amount: z.nullable(amount),
+});
+
+export const pauseSchema = z.object({
+  ...metadataFields,
+  ...medicineFields,
+  startDate: day,
+  endDate: day,
+  reason: z.nullable(z.string()),
+});
+
+export const noteSchema = z.object({
+  ...metadataFields,
+  startDate: day,
+  endDate: z.nullable(day),
+  text: z.string(),
 });
 
 export const readingSchema = z.object({
@@ -93,6 +124,7 @@ export const readingSchema = z.object({
   comment: optionalText,
   createdAt: instant,
   sign: z.nullish(z.enum(['>', '<'])),
+  source: z.nullish(z.enum(READING_SOURCES)),
 });
 
 export const appointmentSchema = z.object({
@@ -100,6 +132,7 @@ export const appointmentSchema = z.object({
   date: day,
   sourceReadingId: optionalText,
   done: z.boolean(),
+  isClosed: z.optional(z.boolean()),
 });
 
 export const presetSchema = z.object({
@@ -125,9 +158,14 @@ export const backupSchema = z.object({
   readings: records,
   appointments: records,
   reportPresets: z.optional(records),
+  dayOverrides: z.optional(records),
+  pauses: z.optional(records),
+  notes: z.optional(records),
 });
 
 export type BackupProfile = z.infer<typeof profileSchema>;
 export type BackupDose = z.infer<typeof doseSchema>;
 export type BackupSchedule = z.infer<typeof scheduleSchema>;
+export type BackupOverride = z.infer<typeof overrideSchema>;
 export type BackupReading = z.infer<typeof readingSchema>;
+export type BackupFile = z.infer<typeof backupSchema>;

@@ -1,45 +1,58 @@
 import { AMOUNT_SCALE } from '../../diary/amounts/amount';
+import type { Format1Diary, Format1Schedule } from '../../diary/format1';
+import { getLastReadingDate, isAppointmentDone } from '../../diary/inr/appointment';
 import { INR_SCALE } from '../../diary/inr/reading';
-import type { Diary, Dose, Profile, Reading, Schedule } from '../../diary/model';
-import { isDue } from '../../diary/plan/dose';
-import type { Day } from '../../diary/time/day';
+import type { DayOverride, Diary, Medicine, Profile, Reading, Schedule } from '../../diary/model';
+import { type DoseFields, isDue } from '../../diary/plan/dose';
+import { createDayResolver, resolveSpan } from '../../diary/plan/resolveDay';
+import { type Day, MIN_DAY } from '../../diary/time/day';
 import type { Now } from '../../diary/time/instant';
-import type { BackupDose, BackupProfile, BackupReading, BackupSchedule } from './schema';
+import type {
+  BackupDose,
+  BackupOverride,
+  BackupProfile,
+  BackupReading,
+  BackupSchedule,
+} from './schema';
 import { BACKUP_VERSION } from './version';
 
 const encodeAmount = (amount: number | null) => (amount === null ? null : amount / AMOUNT_SCALE);
 
-function encodeProfile({ drug, strength, ...settings }: Profile): BackupProfile {
+function encodeMedicine<Item extends Medicine>({ drug, strength, ...fields }: Item) {
+  return { drugName: drug, tabletStrengthMg: encodeAmount(strength), ...fields };
+}
+
+function encodeProfile(profile: Profile): BackupProfile {
   return {
-    drugName: drug,
-    tabletStrengthMg: encodeAmount(strength),
-    ...settings,
-    targetLow: settings.targetLow / INR_SCALE,
-    targetHigh: settings.targetHigh / INR_SCALE,
-    highestTablets: encodeAmount(settings.highestTablets),
-    highestMg: encodeAmount(settings.highestMg),
+    ...encodeMedicine(profile),
+    targetLow: profile.targetLow / INR_SCALE,
+    targetHigh: profile.targetHigh / INR_SCALE,
+    highestTablets: encodeAmount(profile.highestTablets),
+    highestMg: encodeAmount(profile.highestMg),
   };
 }
 
-function encodeStatus(dose: Dose, today: Day): BackupDose['status'] {
+function encodeStatus(dose: DoseFields, today: Day): BackupDose['status'] {
   if (dose.outcome === 'taken') return 'taken';
   return dose.outcome === 'notTaken' || (isDue(dose) && dose.date < today) ? 'missed' : 'planned';
 }
 
-function encodeDose(dose: Dose, today: Day): BackupDose {
+function encodeDose(dose: DoseFields, profile: Profile, today: Day): BackupDose {
+  // A day with only a note has no medicine of its own.
+  const { drug, unit, strength } = dose.drug === '' ? profile : dose;
   return {
     id: dose.id,
     date: dose.date,
     amount: encodeAmount(dose.amount),
-    unit: dose.unit,
+    unit,
     scheduleId: dose.scheduleId,
     status: encodeStatus(dose, today),
     takenAt: dose.takenAt,
     note: dose.note,
     createdAt: dose.createdAt,
     updatedAt: dose.updatedAt,
-    drugName: dose.drug,
-    tabletStrengthMg: encodeAmount(dose.strength),
+    drugName: drug,
+    tabletStrengthMg: encodeAmount(strength),
     // JSON.stringify omits undefined, which keeps these rare fields out of most records.
     takenAmount: encodeAmount(dose.takenAmount) ?? undefined,
     notTaken: dose.outcome === 'notTaken' || undefined,
@@ -47,28 +60,59 @@ function encodeDose(dose: Dose, today: Day): BackupDose {
   };
 }
 
-function encodeSchedule({ drug, strength, cycle, ...schedule }: Schedule): BackupSchedule {
+function encodeSchedule(schedule: Schedule | Format1Schedule): BackupSchedule {
   return {
-    ...schedule,
-    cycle: cycle.map((amount) => amount / AMOUNT_SCALE),
-    drugName: drug,
-    tabletStrengthMg: encodeAmount(strength),
+    ...encodeMedicine(schedule),
+    cycle: schedule.cycle.map((amount) => amount / AMOUNT_SCALE),
   };
+}
+
+function encodeOverride(override: DayOverride): BackupOverride {
+  return { ...encodeMedicine(override), amount: encodeAmount(override.amount) };
 }
 
 function encodeReading({ date, measuredAt, value, ...reading }: Reading): BackupReading {
   return { ...reading, measuredAt: measuredAt ?? date, value: value / INR_SCALE };
 }
 
-export function serializeBackup(diary: Diary, now: Now): string {
-  return JSON.stringify({
+function encodeCommonFields(diary: Diary | Format1Diary, doses: DoseFields[], now: Now) {
+  return {
     version: BACKUP_VERSION,
     exportedAt: now.instant,
     profile: encodeProfile(diary.profile),
-    doses: diary.doses.map((dose) => encodeDose(dose, now.day)),
+    doses: doses.map((dose) => encodeDose(dose, diary.profile, now.day)),
     schedules: diary.schedules.map(encodeSchedule),
     readings: diary.readings.map(encodeReading),
-    appointments: diary.appointments,
     reportPresets: diary.presets,
+  };
+}
+
+/** Every day through `today`, and any later day that was answered while the clock was ahead. */
+function listBackupDoses(diary: Diary, today: Day): DoseFields[] {
+  const futureIntakes = diary.intakes.filter(({ date }) => date > today);
+  const resolve = createDayResolver({ ...diary, intakes: futureIntakes });
+  return [
+    ...resolveSpan(diary, { from: MIN_DAY, to: today }),
+    ...futureIntakes.flatMap(({ date }) => resolve(date) ?? []),
+  ];
+}
+
+export function serializeBackup(diary: Diary, now: Now): string {
+  const lastReadingDate = getLastReadingDate(diary.readings);
+  return JSON.stringify({
+    ...encodeCommonFields(diary, listBackupDoses(diary, now.day), now),
+    appointments: diary.appointments.map((appointment) => ({
+      ...appointment,
+      done: isAppointmentDone(appointment, lastReadingDate),
+    })),
+    dayOverrides: diary.overrides.map(encodeOverride),
+    pauses: diary.pauses.map(encodeMedicine),
+    notes: diary.notes,
   });
+}
+
+/** Writes a diary as the first release did, so that its safety copy does not depend on the conversion. */
+export function serializeFormat1Backup(diary: Format1Diary, now: Now): string {
+  const { doses, appointments } = diary;
+  return JSON.stringify({ ...encodeCommonFields(diary, doses, now), appointments });
 }

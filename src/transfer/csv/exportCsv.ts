@@ -4,7 +4,8 @@ import { AMOUNT_SCALE } from '../../diary/amounts/amount';
 import { formatInrValue } from '../../diary/inr/reading';
 import type { Diary, Dose, Reading } from '../../diary/model';
 import { getDoseState } from '../../diary/plan/dose';
-import { addDays, compareByDate, type Day } from '../../diary/time/day';
+import { resolveSpan } from '../../diary/plan/resolveDay';
+import { addDays, compareByDate, type Day, MIN_DAY } from '../../diary/time/day';
 import { EXPORT_HEADER, FORMULA_PATTERN, STATUS_LABELS, UNPLANNED } from './exportFormat';
 
 const EXPORTED_DAYS_AHEAD = 30;
@@ -38,14 +39,11 @@ function createReadingRow({ date, sign, value, comment, measuredAt }: Reading): 
 }
 
 /** Writes one row per record, so that a dose's note and a reading's comment never share a cell. */
-export function serializeCsv(
-  { doses, readings }: Pick<Diary, 'doses' | 'readings'>,
-  today: Day,
-): string {
-  const lastDay = addDays(today, EXPORTED_DAYS_AHEAD);
+export function serializeCsv(diary: Diary, today: Day): string {
+  const doses = resolveSpan(diary, { from: MIN_DAY, to: addDays(today, EXPORTED_DAYS_AHEAD) });
   const data = [
-    ...readings.map(createReadingRow),
-    ...doses.filter(({ date }) => date <= lastDay).map((dose) => createDoseRow(dose, today)),
+    ...diary.readings.map(createReadingRow),
+    ...doses.map((dose) => createDoseRow(dose, today)),
   ].sort(compareByDate);
   const csv = Papa.unparse(
     { fields: [...EXPORT_HEADER], data },

@@ -1,17 +1,21 @@
 import { isSameQuantity } from '../../diary/amounts/amount';
-import { completeChecks } from '../../diary/inr/appointment';
 import { getReadingKey } from '../../diary/inr/reading';
-import type { Appointment, Change, Dose, Reading, RecordContext } from '../../diary/model';
+import type { Change, DayRecords, Dose, Reading, RecordContext } from '../../diary/model';
+import { setDayNote } from '../../diary/notes/dayNote';
 import {
   getActualQuantity,
   hasDose,
+  hasImplicitOverride,
   hasSameContent,
   isComing,
-  updated,
+  toIntake,
+  toOverride,
+  updateDose,
 } from '../../diary/plan/dose';
+import { createDayResolver } from '../../diary/plan/resolveDay';
 import { isSameSubstance } from '../../diary/tablets/drugs';
 import { appendText } from '../../diary/text';
-import { compareByDate, type Day, groupByDate, indexByDate } from '../../diary/time/day';
+import { compareByDate, type Day, groupByDate } from '../../diary/time/day';
 import type { ImportedDose, ImportedReading, ImportEntries } from './types';
 
 export type ImportOptions = {
@@ -28,11 +32,7 @@ export const DEFAULT_IMPORT_OPTIONS: ImportOptions = {
 };
 
 /** The diary's records within the file's date range. */
-export type ExistingRecords = {
-  doses: Dose[];
-  readings: Reading[];
-  openAppointments: Appointment[];
-};
+export type ExistingRecords = DayRecords & { readings: Reading[] };
 
 /** A date on which the file and the diary differ. `next` is the result of overwriting. */
 export type Duplicate =
@@ -40,7 +40,10 @@ export type Duplicate =
   | { kind: 'readings'; date: Day; old: Reading[]; next: Reading[] };
 
 export type ImportPlan = {
-  change: Required<Pick<Change, 'doses' | 'readings' | 'removedReadings' | 'appointments'>>;
+  change: Change;
+  /** The days and readings that `change` saves. */
+  doses: Dose[];
+  readings: Reading[];
   duplicates: Duplicate[];
   /** Unconfirmed doses from today on, whether or not `includeUpcoming` is set. */
   upcomingDoses: Dose[];
@@ -74,6 +77,7 @@ function createDose(
     unit: imported.unit,
     strength: imported.strength,
     scheduleId: null,
+    source: 'override',
     outcome,
     takenAt: outcome === 'taken' ? imported.takenAt : null,
     takenAmount: imported.takenAmount,
@@ -119,24 +123,24 @@ function overwriteDose(old: Dose, incoming: Dose, hasStatus: boolean): Dose {
 
 function planDoses(
   importedDoses: ImportedDose[],
-  existing: Dose[],
+  existing: DayRecords,
   options: ImportOptions,
   context: RecordContext,
 ) {
   const { now } = context;
-  const existingByDate = indexByDate(existing);
+  const resolve = createDayResolver(existing);
   const doses: Dose[] = [];
   const duplicates: Duplicate[] = [];
   const upcomingDoses: Dose[] = [];
   let unchangedCount = 0;
   for (const imported of importedDoses) {
-    const old = existingByDate.get(imported.date);
+    const old = resolve(imported.date);
     let next = createDose(imported, options.markPastTaken, context);
     const isDuplicate = old && hasDose(old) && hasDose(next);
     if (isDuplicate) {
       next = overwriteDose(old, next, imported.outcome !== null);
     } else if (old) {
-      next = updated(hasDose(next) ? next : old, { note: appendText(old.note, next.note) }, now);
+      next = updateDose(hasDose(next) ? next : old, { note: appendText(old.note, next.note) }, now);
     }
     if (old && hasSameContent(old, next)) {
       unchangedCount++;
@@ -150,6 +154,25 @@ function planDoses(
     if (!isDuplicate || options.overwriteDuplicates) doses.push(next);
   }
   return { doses, duplicates, upcomingDoses, unchangedCount };
+}
+
+function createDoseChange(doses: Dose[], existing: DayRecords, context: RecordContext): Change {
+  const noteChanges = doses
+    .filter(({ note }) => note !== null)
+    .map(({ date, note }) => setDayNote(existing.notes, date, note, context));
+  const needsOverride = (dose: Dose) =>
+    dose.source === 'override' &&
+    dose.amount !== null &&
+    !hasImplicitOverride(dose, context.now.day);
+  return {
+    removedIntakes: doses
+      .filter(({ outcome }) => outcome === 'unconfirmed')
+      .map(({ date }) => date),
+    intakes: doses.filter(({ outcome }) => outcome !== 'unconfirmed').map(toIntake),
+    overrides: doses.filter(needsOverride).map(toOverride),
+    removedNotes: noteChanges.flatMap(({ removedNotes }) => removedNotes ?? []),
+    notes: noteChanges.flatMap(({ notes }) => notes ?? []),
+  };
 }
 
 /** Pairs each imported reading of one day with an old one, whose fields fill its blank cells. */
@@ -171,6 +194,7 @@ function overwriteReadings(
     return {
       ...reading,
       id: pair?.id ?? newId(),
+      source: pair?.source ?? null,
       measuredAt: reading.measuredAt ?? pair?.measuredAt ?? null,
       comment: reading.comment ?? pair?.comment ?? null,
       createdAt: pair?.createdAt ?? now.instant,
@@ -219,21 +243,21 @@ export function planImport(
   options: ImportOptions,
   context: RecordContext,
 ): ImportPlan {
-  const dosePlan = planDoses(entries.doses, existing.doses, options, {
+  const dosePlan = planDoses(entries.doses, existing, options, {
     now: context.now,
     newId: createIdSequence(context.newId()),
   });
   const readingPlan = planReadings(entries.readings, existing.readings, options, context);
-  const lastReading = readingPlan.readings.at(-1);
   const isPastWithoutStatus = ({ outcome, date }: ImportedDose) =>
     outcome === null && date < context.now.day;
   return {
     change: {
-      doses: dosePlan.doses,
+      ...createDoseChange(dosePlan.doses, existing, context),
       readings: readingPlan.readings,
       removedReadings: readingPlan.removedIds,
-      appointments: lastReading ? completeChecks(existing.openAppointments, lastReading.date) : [],
     },
+    doses: dosePlan.doses,
+    readings: readingPlan.readings,
     duplicates: [...dosePlan.duplicates, ...readingPlan.duplicates].sort(compareByDate),
     upcomingDoses: dosePlan.upcomingDoses,
     unchangedCount: dosePlan.unchangedCount + readingPlan.unchangedCount,

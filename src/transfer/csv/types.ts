@@ -58,7 +58,7 @@ export type RowProblem =
 
 export type SkippedRow = { line: number; reason: RowProblem | ValidationReason; value: string };
 
-type GeneratedFields = 'id' | 'createdAt' | 'updatedAt' | 'scheduleId';
+type GeneratedFields = 'id' | 'createdAt' | 'updatedAt' | 'scheduleId' | 'source';
 
 export type ImportedDose = Omit<Dose, GeneratedFields | 'outcome'> & {
   /** Null if the row has no status. */

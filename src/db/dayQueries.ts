@@ -1,0 +1,118 @@
+import { sql, type SqlBool } from 'kysely';
+
+import type { DayRecords } from '../diary/model';
+import { resolveDay, resolveSpan } from '../diary/plan/resolveDay';
+import { type Day, MAX_DAY, type Span } from '../diary/time/day';
+import type { Instant } from '../diary/time/instant';
+import type { Db } from './schema';
+
+// SQLite uses an expression index only for a query that repeats the expression.
+const TIME_TAKEN = sql<number>`julianday(takenAt)`;
+
+export const isDateWithin = ({ from, to }: Span) => sql<SqlBool>`date between ${from} and ${to}`;
+
+/** Rows of `table` never overlap, so only the last one to start by `from` can reach into the span. */
+const mayOverlap = (table: 'schedules' | 'pauses', { from, to }: Span) =>
+  sql<SqlBool>`startDate <= ${to} and startDate >=
+    coalesce((select max(startDate) from ${sql.table(table)} where startDate <= ${from}), ${from})`;
+
+/** Also returns the last schedule and pause that ended before `span`, if none covers its start. */
+export async function selectDayRecords(db: Db, span: Span): Promise<DayRecords> {
+  return {
+    intakes: await db
+      .selectFrom('intakes')
+      .selectAll()
+      .where(isDateWithin(span))
+      .orderBy('date')
+      .execute(),
+    ...(await selectPlanRecords(db, span)),
+    notes: await db
+      .selectFrom('notes')
+      .selectAll()
+      .where(sql<SqlBool>`startDate between ${span.from} and ${span.to}`)
+      .orderBy('startDate')
+      .orderBy(sql`rowid`)
+      .execute(),
+  };
+}
+
+/** The records that give an unanswered day its amount. */
+export async function selectPlanRecords(db: Db, span: Span) {
+  return {
+    pauses: await db
+      .selectFrom('pauses')
+      .selectAll()
+      .where(mayOverlap('pauses', span))
+      .orderBy('startDate')
+      .execute(),
+    overrides: await db
+      .selectFrom('overrides')
+      .selectAll()
+      .where(isDateWithin(span))
+      .orderBy('date')
+      .execute(),
+    schedules: await db
+      .selectFrom('schedules')
+      .selectAll()
+      .where(mayOverlap('schedules', span))
+      .orderBy('startDate')
+      .execute(),
+  };
+}
+
+export const selectDayRecordsFrom = (db: Db, from: Day) =>
+  selectDayRecords(db, { from, to: MAX_DAY });
+
+/** `span.to` must be a real day, because a schedule with no end has a dose on every day. */
+export const selectDoses = async (db: Db, span: Span) =>
+  resolveSpan(await selectDayRecords(db, span), span);
+
+export const selectDoseByDate = async (db: Db, day: Day) =>
+  resolveDay(await selectDayRecords(db, { from: day, to: day }), day);
+
+export const selectAllPauses = (db: Db) =>
+  db.selectFrom('pauses').selectAll().orderBy('startDate').execute();
+
+/** Looks half a day ahead, for a clock that was set back a little. */
+export const selectLastTakenByTime = (db: Db, now: Instant) =>
+  db
+    .selectFrom('intakes')
+    .selectAll()
+    .where('takenAt', 'is not', null)
+    .where(TIME_TAKEN, '<', sql<number>`julianday(${now}) + 0.5`)
+    .orderBy(TIME_TAKEN, 'desc')
+    .limit(1)
+    .executeTakeFirst();
+
+export const selectLastTakenByDate = (db: Db, through: Day) =>
+  db
+    .selectFrom('intakes')
+    .selectAll()
+    .where('outcome', '=', 'taken')
+    .where('date', '<=', through)
+    .orderBy('date', 'desc')
+    .limit(1)
+    .executeTakeFirst();
+
+const FIRST_DOSE_DAYS = sql`
+  select min(date) as day from intakes
+  union all select min(date) from overrides where amount is not null
+  union all select min(startDate) from schedules
+  union all select min(startDate) from pauses`;
+
+export async function hasDoses(db: Db): Promise<boolean> {
+  const { rows } = await sql<{ day: Day | null }>`${FIRST_DOSE_DAYS}`.execute(db);
+  return rows.some(({ day }) => day !== null);
+}
+
+/** Returns the first day with a dose, a note or a reading. */
+export async function selectFirstDay(db: Db): Promise<Day | null> {
+  const { rows } = await sql<{ day: Day | null }>`
+    select min(day) as day from (
+      ${FIRST_DOSE_DAYS}
+      union all select min(startDate) from notes
+      union all select min(date) from readings
+    )
+  `.execute(db);
+  return rows[0]?.day ?? null;
+}

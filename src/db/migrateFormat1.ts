@@ -1,0 +1,66 @@
+import { sql } from 'kysely';
+
+import {
+  convertFormat1,
+  type Format1Appointment,
+  type Format1Diary,
+  type Format1Schedule,
+} from '../diary/format1';
+import { type DeviceState, INITIAL_DEVICE_STATE, type Profile, type Reading } from '../diary/model';
+import type { DoseFields } from '../diary/plan/dose';
+import { PROFILE_DEFAULTS } from '../diary/profile';
+import type { Day } from '../diary/time/day';
+import { saveChange, upsertRecords } from './saveChange';
+import type { Db } from './schema';
+import { VERSION_2_STATEMENTS } from './schemaVersion2';
+
+const FORMAT_1_TABLES = [
+  'profile',
+  'doses',
+  'schedules',
+  'readings',
+  'checks',
+  'presets',
+  'housekeeping',
+] as const;
+
+export type MigrationContext = {
+  today: Day;
+  /** Called before the first write. A rejection cancels the migration. */
+  writeSafetyCopy: (diary: Format1Diary) => Promise<unknown>;
+};
+
+async function selectRows<Row>(
+  db: Db,
+  table: (typeof FORMAT_1_TABLES)[number],
+  orderColumn = 'rowid',
+) {
+  const statement = sql<Row>`select * from ${sql.table(table)} order by ${sql.ref(orderColumn)}`;
+  return (await statement.execute(db)).rows;
+}
+
+async function selectFormat1Diary(db: Db): Promise<Format1Diary | null> {
+  const [profile] = await selectRows<Profile>(db, 'profile');
+  if (!profile) return null;
+  const readings = await selectRows<Omit<Reading, 'source'>>(db, 'readings');
+  return {
+    profile: { ...PROFILE_DEFAULTS, ...profile },
+    doses: await selectRows<DoseFields>(db, 'doses', 'date'),
+    schedules: await selectRows<Format1Schedule>(db, 'schedules'),
+    readings: readings.map((reading) => ({ ...reading, source: null })),
+    appointments: await selectRows<Format1Appointment>(db, 'checks'),
+    presets: await selectRows(db, 'presets'),
+  };
+}
+
+/** Rebuilds a format 1 database as format 2. Call it inside a transaction. */
+export async function migrateFormat1(db: Db, context: MigrationContext): Promise<void> {
+  const diary = await selectFormat1Diary(db);
+  const [deviceState] = await selectRows<DeviceState>(db, 'housekeeping');
+  if (diary) await context.writeSafetyCopy(diary);
+
+  for (const table of FORMAT_1_TABLES) await sql`drop table ${sql.table(table)}`.execute(db);
+  for (const statement of VERSION_2_STATEMENTS) await sql.raw(statement).execute(db);
+  await upsertRecords(db, 'deviceState', 'rowid', [{ ...INITIAL_DEVICE_STATE, ...deviceState }]);
+  if (diary) await saveChange(db, convertFormat1(diary, context.today));
+}

@@ -1,0 +1,124 @@
+import { deriveId } from '../ids';
+import type { DayOverride, DayRecords, Dose, Medicine } from '../model';
+import { indexDayNotes, isDayNote } from '../notes/dayNote';
+import {
+  addDays,
+  type Day,
+  earlier,
+  indexByDate,
+  later,
+  listDays,
+  MAX_DAY,
+  type Span,
+} from '../time/day';
+import { findCoveringPeriod } from '../time/period';
+import { isDue } from './dose';
+import { getCycleAmount, MAX_CYCLE_LENGTH } from './schedule';
+
+/** A day with only a note has no amount, so nothing reads its medicine. */
+const NO_MEDICINE: Medicine = { drug: '', unit: 'mg', strength: null };
+
+type SourceRecord = Medicine &
+  Pick<DayOverride, 'id' | 'createdAt'> &
+  Partial<Pick<DayOverride, 'updatedAt'>>;
+
+function createUnconfirmedDose(
+  source: Dose['source'],
+  record: SourceRecord,
+  { date, amount, note }: Pick<Dose, 'date' | 'amount' | 'note'>,
+): Dose {
+  return {
+    id: source === 'override' ? record.id : deriveId(record.id, date),
+    date,
+    amount,
+    drug: record.drug,
+    unit: record.unit,
+    strength: record.strength,
+    scheduleId: source === 'schedule' ? record.id : null,
+    outcome: 'unconfirmed',
+    takenAt: null,
+    takenAmount: null,
+    late: false,
+    createdAt: record.createdAt,
+    updatedAt: record.updatedAt ?? record.createdAt,
+    source,
+    note,
+  };
+}
+
+/** Returns `resolveDay` for `records`, indexed once for many days. */
+export function createDayResolver(records: DayRecords): (day: Day) => Dose | undefined {
+  const intakes = indexByDate(records.intakes);
+  const overrides = indexByDate(records.overrides);
+  const noteTexts = indexDayNotes(records.notes);
+  const notes = new Map(records.notes.filter(isDayNote).map((note) => [note.startDate, note]));
+
+  return (date) => {
+    const note = noteTexts.get(date) ?? null;
+    const intake = intakes.get(date);
+    if (intake) return { ...intake, source: 'intake', note };
+
+    const pause = findCoveringPeriod(records.pauses, date);
+    if (pause) return createUnconfirmedDose('pause', pause, { date, amount: 0, note });
+
+    const override = overrides.get(date);
+    if (override && override.amount !== null) {
+      return createUnconfirmedDose('override', override, { date, amount: override.amount, note });
+    }
+
+    const schedule = override ? undefined : findCoveringPeriod(records.schedules, date);
+    if (schedule) {
+      const amount = getCycleAmount(schedule, date);
+      return createUnconfirmedDose('schedule', schedule, { date, amount, note });
+    }
+
+    const noteRecord = notes.get(date);
+    return (
+      noteRecord &&
+      createUnconfirmedDose('note', { ...NO_MEDICINE, ...noteRecord }, { date, amount: null, note })
+    );
+  };
+}
+
+/**
+ * The one answer for a day: the first of its intake, pause, override and schedule. Returns
+ * undefined for a day with neither a dose nor a note of its own.
+ */
+export const resolveDay = (records: DayRecords, day: Day): Dose | undefined =>
+  createDayResolver(records)(day);
+
+function getFirstRecordDate({ intakes, pauses, overrides, schedules, notes }: DayRecords): Day {
+  return [
+    intakes[0]?.date,
+    overrides[0]?.date,
+    pauses[0]?.startDate,
+    schedules[0]?.startDate,
+    notes[0]?.startDate,
+  ].reduce<Day>((firstDate, date) => earlier(firstDate, date ?? MAX_DAY), MAX_DAY);
+}
+
+/** Returns the days of `span` that have a dose or a note. `span.from` may be `MIN_DAY`. */
+export function resolveSpan(records: DayRecords, span: Span): Dose[] {
+  const from = later(span.from, getFirstRecordDate(records));
+  return listDays({ from, to: span.to })
+    .map(createDayResolver(records))
+    .filter((dose) => dose !== undefined);
+}
+
+/** `records` must hold everything after `afterDay`. */
+export function findNextDueDose(records: DayRecords, afterDay: Day): Dose | undefined {
+  const resolve = createDayResolver(records);
+  const lastBoundary = [
+    ...[...records.schedules, ...records.pauses].map(
+      (period) => period.endDate ?? period.startDate,
+    ),
+    ...[...records.intakes, ...records.overrides].map(({ date }) => date),
+  ].reduce(later, afterDay);
+  // Beyond the last boundary the days only repeat, so one more cycle settles it.
+  const lastDay = addDays(lastBoundary, MAX_CYCLE_LENGTH);
+  for (let day = addDays(afterDay, 1); day <= lastDay; day = addDays(day, 1)) {
+    const dose = resolve(day);
+    if (dose && isDue(dose)) return dose;
+  }
+  return undefined;
+}

@@ -1,0 +1,101 @@
+import * as z from 'zod/mini';
+
+import { convertAppointments, convertFormat1 } from '../../diary/format1';
+import type { Diary } from '../../diary/model';
+import { type DoseFields, hasDose, hasSameContent, toIntake } from '../../diary/plan/dose';
+import { createDayResolver } from '../../diary/plan/resolveDay';
+import type { Day } from '../../diary/time/day';
+import { compareByStartDate } from '../../diary/time/period';
+import { FileError } from '../fileText';
+import {
+  decodeDose,
+  decodeFormat1Schedules,
+  decodeMedicine,
+  decodeOverride,
+  decodeProfile,
+  decodeReading,
+  decodeSchedule,
+} from './decodeRecords';
+import {
+  appointmentSchema,
+  type BackupFile,
+  doseSchema,
+  noteSchema,
+  overrideSchema,
+  pauseSchema,
+  presetSchema,
+  readingSchema,
+  scheduleSchema,
+} from './schema';
+import {
+  sortDisjointPeriods,
+  sortUniqueDates,
+  validateList,
+  validatePeriods,
+  validateValue,
+} from './validateRecords';
+
+// Compiling pays off for the long lists.
+const compiledDoseSchema = z.compile(doseSchema);
+const compiledReadingSchema = z.compile(readingSchema);
+
+/** Unanswered days and notes are in the file twice. If the two differ, neither can be trusted. */
+function assertDosesMatchRecords(doses: readonly DoseFields[], diary: Diary): void {
+  const resolve = createDayResolver(diary);
+  for (const dose of doses) {
+    if (dose.outcome !== 'unconfirmed' && dose.note === null) continue;
+    const resolved = resolve(dose.date);
+    const isMatch =
+      resolved &&
+      (hasDose(dose) || hasDose(resolved)
+        ? hasSameContent(dose, resolved)
+        : dose.note === resolved.note);
+    if (!isMatch) throw new FileError('invalidField', `doses.${dose.date}`);
+  }
+}
+
+/** A file without `dayOverrides` is in format 1, where `doses` is the only record of each day. */
+export function decodeDiary(file: BackupFile, today: Day): Diary {
+  const profile = decodeProfile(file.profile);
+  const doses = sortUniqueDates(
+    file.doses.map((value, index) =>
+      decodeDose(validateValue(compiledDoseSchema, value, 'doses', index), profile),
+    ),
+  );
+  const scheduleRecords = validatePeriods(scheduleSchema, file.schedules, 'schedules');
+  const readings = validateList(compiledReadingSchema, file.readings, 'readings').map(
+    decodeReading,
+  );
+  const appointments = validateList(appointmentSchema, file.appointments, 'appointments').map(
+    (appointment) => ({ sourceReadingId: null, ...appointment }),
+  );
+  const presets = validateList(presetSchema, file.reportPresets ?? [], 'reportPresets').map(
+    (preset) => ({ periodEnd: null, headerName: null, ...preset }),
+  );
+  if (!file.dayOverrides) {
+    const schedules = decodeFormat1Schedules(scheduleRecords, doses, profile);
+    return convertFormat1({ profile, doses, schedules, readings, appointments, presets }, today);
+  }
+
+  const diary: Diary = {
+    profile,
+    intakes: doses.filter(({ outcome }) => outcome !== 'unconfirmed').map(toIntake),
+    pauses: sortDisjointPeriods(
+      validatePeriods(pauseSchema, file.pauses ?? [], 'pauses').map(decodeMedicine),
+    ),
+    overrides: sortUniqueDates(
+      file.dayOverrides.map((value, index) =>
+        decodeOverride(validateValue(overrideSchema, value, 'dayOverrides', index)),
+      ),
+    ),
+    schedules: sortDisjointPeriods(
+      scheduleRecords.map((record) => decodeSchedule(record, profile)),
+    ),
+    notes: validatePeriods(noteSchema, file.notes ?? [], 'notes').sort(compareByStartDate),
+    readings,
+    appointments: convertAppointments(appointments, readings),
+    presets,
+  };
+  assertDosesMatchRecords(doses, diary);
+  return diary;
+}
