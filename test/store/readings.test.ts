@@ -81,7 +81,7 @@ describe('the check appointment', () => {
     await setNextCheck(app.store, '2027-03-10');
     await app.returnAt('2027-03-12T12:00Z');
     await app.addInr('2027-03-09', 2.5);
-    expect(isOverdue(app.state.overview.check, '2027-03-12')).toBe(true);
+    expect(isOverdue(app.state.overview.appointment, '2027-03-12')).toBe(true);
     await app.addInr('2027-03-10', 2.5, { nextCheck: '2027-04-01' });
     expect(app.state.overview.appointment.date).toBe('2027-04-01');
   });
@@ -91,6 +91,6 @@ describe('the check appointment', () => {
     const [{ id }] = (await app.addInr('2027-03-04', 2.5, { nextCheck: '2027-03-25' })).readings;
     await app.addInr('2027-03-03', 2.6, { id });
     await deleteReading(app.store, id);
-    expect(app.state.overview.check).toMatchObject({ date: '2027-03-25' });
+    expect(app.state.overview.appointment).toMatchObject({ date: '2027-03-25' });
   });
 });
