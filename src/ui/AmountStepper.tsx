@@ -12,7 +12,7 @@ import { Box } from './layout';
 import { Stepper } from './Stepper';
 import { Text } from './Text';
 import { TextField } from './TextField';
-import { SymbolicTouchable } from './Touchable';
+import { Touchable } from './Touchable';
 
 type Props = {
   label: string;
@@ -76,7 +76,8 @@ export function AmountStepper({ label, medicine, limits, amount, onChange, compa
       spoken={(value) => f.spokenAmount(shownAs(value))}
       onChange={onChange}
     >
-      <SymbolicTouchable
+      <Touchable
+        testID="amount-value"
         label={t.common.labelled(label, shown ? f.spokenAmount(shown) : t.common.notSet)}
         accessibilityHint={t.amounts.other}
         onPress={type}
@@ -94,7 +95,7 @@ export function AmountStepper({ label, medicine, limits, amount, onChange, compa
             {detail}
           </Text>
         ) : null}
-      </SymbolicTouchable>
+      </Touchable>
     </Stepper>
   );
   if (compact) return stepper;

@@ -5,7 +5,6 @@ import {
   Pressable,
   type PressableProps,
   StyleSheet,
-  View,
   type ViewProps,
 } from 'react-native';
 
@@ -28,43 +27,19 @@ function handlePress(event: GestureResponderEvent, onPress: () => unknown) {
   onPress();
 }
 
-const PressTarget = ({
-  onPress,
-  style,
-  role = 'button',
-  ...rest
-}: Omit<TouchableProps, 'label'>) => (
+/**
+ * `label` must contain the control's visible text, so that voice control can address it. Symbols,
+ * such as "1½" or a state mark, are spelled out instead.
+ */
+export const Touchable = ({ label, onPress, style, role = 'button', ...rest }: TouchableProps) => (
   <Pressable
     role={role}
+    aria-label={label}
     onPress={(event) => handlePress(event, onPress)}
     style={({ pressed }) => [styles.target, style, (pressed || rest.disabled) && styles.faded]}
     {...rest}
   />
 );
-
-/** `label` must contain the control's visible text, so that voice control can address it. */
-export const Touchable = ({ label, ...rest }: TouchableProps) => (
-  <PressTarget aria-label={label} {...rest} />
-);
-
-/**
- * For content with symbols, such as "1½" or a state mark. `label` is the text alternative of that
- * content, and iOS and Android both derive the control's name from it.
- */
-export function SymbolicTouchable({
-  label,
-  contentStyle,
-  children,
-  ...rest
-}: TouchableProps & { contentStyle?: ViewProps['style'] }) {
-  return (
-    <PressTarget {...rest}>
-      <View collapsable={false} role="group" aria-label={label} style={contentStyle}>
-        {children}
-      </View>
-    </PressTarget>
-  );
-}
 
 const styles = StyleSheet.create({
   target: { minHeight: TARGET, minWidth: TARGET, maxWidth: '100%' },

@@ -7,7 +7,7 @@ import { themed, useLocalization } from '../../ui/environment';
 import { ListBox } from '../../ui/layout';
 import { Text } from '../../ui/Text';
 import { SPACE } from '../../ui/theme';
-import { SymbolicTouchable } from '../../ui/Touchable';
+import { Touchable } from '../../ui/Touchable';
 import { useRoutes } from '../routes';
 import { DayCell, DayLine, useDayStyles, useDayViews } from './days';
 
@@ -23,11 +23,11 @@ export const MonthDays = memo(function MonthDays({ month, doses }: Props) {
   const firstWeek = weekOf(month.from, f.firstWeekday);
   const blankCellCount = daysBetween(firstWeek.from, month.from);
   const items = days.map((view, index) => (
-    <SymbolicTouchable
+    <Touchable
       // Keyed by grid index, so that a weekly plan's amounts stay in place when the month changes.
       key={blankCellCount + index}
       label={view.spoken}
-      contentStyle={fitsCells && styles.cellContent}
+      testID="calendar-day"
       onPress={() => navigate('DoseEditor', { date: view.day })}
       style={[fitsCells ? dayStyles.cell : dayStyles.line, view.isToday && dayStyles.today]}
     >
@@ -36,12 +36,12 @@ export const MonthDays = memo(function MonthDays({ month, doses }: Props) {
       ) : (
         <DayLine view={view} />
       )}
-    </SymbolicTouchable>
+    </Touchable>
   ));
   if (!fitsCells) return <ListBox>{items}</ListBox>;
 
   return (
-    <View style={styles.grid}>
+    <View testID="month-grid" style={styles.grid}>
       {listDays(firstWeek).map((day, column) => (
         <View key={column} aria-hidden style={dayStyles.cell}>
           <Text variant="small" colour="soft">
@@ -58,7 +58,6 @@ export const MonthDays = memo(function MonthDays({ month, doses }: Props) {
 });
 
 const useStyles = themed((colours) => ({
-  cellContent: { flexGrow: 1, alignItems: 'center' },
   grid: {
     flexDirection: 'row',
     flexWrap: 'wrap',

@@ -125,6 +125,8 @@ export const useDayStyles = themed((colours) => ({
     width: '14.28%',
     minWidth: 0,
     alignItems: 'center',
+    // Not `flexGrow` on the figure: Yoga's errata can stretch that to all the available height.
+    justifyContent: 'space-between',
     paddingVertical: SPACE.xs,
     borderWidth: 1.5,
     borderRadius: 10,
@@ -132,6 +134,6 @@ export const useDayStyles = themed((colours) => ({
   },
   line: { padding: SPACE.m },
   today: { borderColor: colours.accent, backgroundColor: colours.accentTint },
-  figure: { flexGrow: 1, minHeight: 26, alignItems: 'center', justifyContent: 'center' },
+  figure: { minHeight: 26, alignItems: 'center', justifyContent: 'center' },
   marks: { flexDirection: 'row', minHeight: 18 },
 }));

@@ -13,7 +13,7 @@ import { StateMark } from '../../ui/StateMark';
 import { Tablets } from '../../ui/Tablets';
 import { Hint, Text } from '../../ui/Text';
 import { RADIUS, SPACE } from '../../ui/theme';
-import { SymbolicTouchable } from '../../ui/Touchable';
+import { Touchable } from '../../ui/Touchable';
 import { useConfirming } from '../intake/useConfirming';
 import { useRoutes } from '../routes';
 import { useAppState, useProfile, useToday } from '../state/store';
@@ -78,7 +78,7 @@ function DoseCard({ dose, shown }: DoseProps) {
   const stateColour = isPending ? 'onAccent' : 'accent';
   const medicineLine = <Hint>{shown.unit === 'tablet' ? f.medicine(dose) : dose.drug}</Hint>;
   return (
-    <SymbolicTouchable
+    <Touchable
       testID="today-dose"
       label={[dose.drug, f.spokenAmount(shown), amountDetail, stateText, stateDetail, skipReason]
         .filter(Boolean)
@@ -116,7 +116,7 @@ function DoseCard({ dose, shown }: DoseProps) {
       </Row>
       {/* With large text this line comes last, so that the state is visible without scrolling. */}
       {largeText && <View style={styles.amount}>{medicineLine}</View>}
-    </SymbolicTouchable>
+    </Touchable>
   );
 }
 
