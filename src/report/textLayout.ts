@@ -19,7 +19,8 @@ const getGlyphWidth = memoize(
     GLYPH_WIDTHS.find(([pattern]) => pattern.test(glyph))?.[1] ?? FALLBACK_GLYPH_WIDTH,
 );
 
-function measureText(text: string): number {
+/** Returns the width of `text` in em. */
+export function measureText(text: string): number {
   let width = 0;
   for (const glyph of text) width += getGlyphWidth(glyph);
   return width;

@@ -1,13 +1,15 @@
 import { readFile } from 'node:fs/promises';
 
-import { expect, test as base } from '@playwright/test';
+import { expect as baseExpect, test as base } from '@playwright/test';
 
 import { printedPages } from './print';
+
+const expect = baseExpect.configure({ timeout: 15_000 });
 
 const ROLES = ['button', 'tab', 'radio', 'switch', 'checkbox'];
 
 /** The acceptance checks' driver in Chromium, and a little more for the browser's own tests. */
-function createBrowserDriver(page) {
+export function createBrowserDriver(page) {
   const control = (name) =>
     ROLES.map((role) => page.getByRole(role, { name, exact: true, disabled: false }))
       .reduce((all, one) => all.or(one))
@@ -22,9 +24,6 @@ function createBrowserDriver(page) {
 
   const app = {
     page,
-    control,
-    setControls,
-    taps: 0,
     async install(
       now,
       { denyNotifications = false, sample = '', textScale = 1, doubleTapTimeoutMs = 0 } = {},
@@ -58,10 +57,7 @@ function createBrowserDriver(page) {
       await page.goto('/');
     },
     setClock: (now) => setControls({ clockShiftMs: Date.parse(now) - Date.now() }),
-    async tap(label) {
-      app.taps++;
-      await control(label).click();
-    },
+    tap: (label) => control(label).click(),
     /** Taps the row whose accessible name is `label`, a colon and any value. */
     tapRow: (label) => app.tap(new RegExp(`^${RegExp.escape(label)}\\s?: `)),
     type: (label, typed) => page.getByRole('textbox', { name: label, exact: true }).fill(typed),
@@ -70,6 +66,7 @@ function createBrowserDriver(page) {
       await page.locator('.wheel').fill(value);
       await page.getByRole('dialog').getByRole('button').first().click();
     },
+    cancelPicker: () => page.getByRole('dialog').getByRole('button').last().click(),
     async swipeLeft(label, fraction) {
       await control(label).hover();
       const { x, y, width, height } = await control(label).boundingBox();
@@ -81,6 +78,7 @@ function createBrowserDriver(page) {
     see: (matcher) => expect(text(matcher).first()).toBeVisible(),
     dontSee: (matcher) => expect(text(matcher)).toHaveCount(0),
     seeControl: (label) => expect(control(label).first()).toBeVisible(),
+    seeChart: () => page.locator('[role=img] svg').waitFor(),
     seeNotifications: (count) => expect(page.getByTestId('notification')).toHaveCount(count),
     async tapToOpenSettings(label) {
       await Promise.all([

@@ -4,16 +4,18 @@ const rootDir = path.resolve(__dirname, '../..');
 
 /** These packages publish only ES modules or untranspiled source. */
 const TRANSFORMED_PACKAGES =
-  'react-native|@react-native|@react-navigation|standard-navigation|expo|@expo|@shopify|@wuba|@op-engineering|burnt|lucide|echarts|zrender|kysely|p-limit|yocto-queue|hono';
+  'react-native|@react-native|@react-navigation|standard-navigation|expo|@expo|@shopify|@wuba|@op-engineering|burnt|lucide|echarts|zrender|kysely|p-limit|yocto-queue|hono|yoga-layout';
 
 function defineExpoProject(displayName, platform, options) {
-  const { transform } = require(`jest-expo/${platform}/jest-preset`);
+  const transformer = [require.resolve('./transformer'), { platform }];
   return {
     displayName,
+    // Names the transform cache. The default is derived from the checkout's path.
+    id: `dose-diary-${displayName}`,
     rootDir,
     preset: `jest-expo/${platform}`,
     roots: ['<rootDir>/test/phone'],
-    transform: { '\\.mjs$': transform['\\.[jt]sx?$'] },
+    transform: { '\\.[jt]sx?$': transformer, '\\.mjs$': transformer },
     transformIgnorePatterns: [`/node_modules/(?!${TRANSFORMED_PACKAGES})`],
     clearMocks: true,
     ...options,
@@ -24,6 +26,16 @@ const defineAdapterProject = (platform) =>
   defineExpoProject(platform, platform, {
     testMatch: [`<rootDir>/test/phone/adapters/+([a-zA-Z])?(.${platform}).test.ts?(x)`],
     setupFiles: ['<rootDir>/test/phone/adapters/setup.ts'],
+  });
+
+const defineNativeProject = (platform) =>
+  defineExpoProject(`native-${platform}`, platform, {
+    roots: ['<rootDir>/test/native'],
+    testMatch: ['<rootDir>/test/native/*.test.ts'],
+    resolver: 'react-native-reanimated/jest/resolver',
+    setupFiles: ['react-native-gesture-handler/jestSetup.js'],
+    setupFilesAfterEnv: ['<rootDir>/test/native/setup.ts'],
+    fakeTimers: { enableGlobally: true, doNotFake: ['nextTick', 'queueMicrotask', 'setImmediate'] },
   });
 
 module.exports = {
@@ -38,6 +50,8 @@ module.exports = {
     },
     defineAdapterProject('ios'),
     defineAdapterProject('android'),
+    defineNativeProject('ios'),
+    defineNativeProject('android'),
     defineExpoProject('chart', 'ios', {
       testMatch: ['<rootDir>/test/phone/chart/*.test.tsx'],
       testEnvironment: '<rootDir>/test/phone/chart/environment.js',

@@ -1,4 +1,4 @@
-import { tapTodaysDose, THURSDAY_NOON } from '../../acceptance/steps';
+import { tapTodaysDose, THURSDAY_NOON } from '../acceptance/steps';
 
 const CSV = 'date;dose;inr\n01.01.2027;1;2,4\n30.02.2027;1;\n02.03.2027;0,75;\n05.03.2027;2;';
 

@@ -1,4 +1,4 @@
-import { tapTodaysDose, THURSDAY_NOON } from '../../acceptance/steps';
+import { tapTodaysDose, THURSDAY_NOON } from '../acceptance/steps';
 
 export const DIARY_TOURS = {
   async 'daily doses'({ app, t, textScale, captureScreen }) {
@@ -36,8 +36,8 @@ export const DIARY_TOURS = {
     await captureScreen('dialog-other-amount', t.amounts.typeIn.tablet);
     await app.tap(t.common.cancel);
     await app.tapRow(t.doseEditor.date);
-    await captureScreen('dialog-date', t.common.ok);
-    await app.tap(t.common.cancel);
+    await captureScreen('dialog-date', t.doseEditor.date);
+    await app.cancelPicker();
     await app.tap(t.common.delete);
     await captureScreen('dialog-delete', t.doseEditor.deleteTitle);
   },
@@ -77,7 +77,7 @@ export const DIARY_TOURS = {
   async 'the chart and printouts'({ app, t, textScale, captureScreen }) {
     await app.install(THURSDAY_NOON, { textScale, sample: '5y' });
     await app.tap(t.tabs.Chart);
-    await app.page.locator('[role=img] svg').waitFor();
+    await app.seeChart();
     await captureScreen('chart', t.statistics.method);
     await app.tap(t.chart.allTime);
     await captureScreen('chart-all-time', `${t.chart.line} ${t.chart.bars.month(t.amounts.mg)}`);

@@ -1,4 +1,4 @@
-import { THURSDAY_NOON } from '../../acceptance/steps';
+import { THURSDAY_NOON } from '../acceptance/steps';
 
 export const SETUP_TOURS = {
   async 'setup and empty states'({ app, t, textScale, captureScreen }) {

@@ -9,8 +9,6 @@ export const TOURS = { ...SETUP_TOURS, ...DIARY_TOURS, ...TRANSFER_TOURS };
 export function runTour(tour, { app, t, textScale = 1, onScreen }) {
   async function captureScreen(screenName, expectedText) {
     await app.see(expectedText);
-    // The dev entry's notification tray is not part of the app.
-    await app.page.addStyleTag({ content: '#tray { display: none }' });
     await onScreen(screenName);
   }
   return tour({ app, t, textScale, captureScreen });

@@ -1,0 +1,37 @@
+import { THURSDAY_NOON } from '../../acceptance/steps';
+import { app } from '../app';
+import { expectWarning } from '../warnings';
+
+function throwInjectedFailure() {
+  throw new Error('Injected failure');
+}
+
+beforeEach(() => app.install(THURSDAY_NOON, { sample: 'month' }));
+afterEach(() => expectWarning(/Injected failure/));
+
+test('a screen that throws offers a way back to the diary', async () => {
+  app.device.ChartSurface = throwInjectedFailure;
+  await app.tap('Chart');
+  app.see('This screen stopped working');
+  await app.tap('Back to the diary');
+  app.see('Planned');
+});
+
+describe('a failed save', () => {
+  beforeEach(async () => {
+    await app.tap('Add INR');
+    await app.type('INR value', '3.6');
+    app.device.database.before = (sql) => sql.startsWith('insert') && throwInjectedFailure();
+    await app.tap('Save');
+  });
+
+  test('shows an error instead of a toast', () => {
+    app.see('That did not work');
+    expect(app.device.toasts).toEqual([]);
+  });
+
+  test('keeps the input', async () => {
+    await app.tap('OK');
+    expect(app.getFieldValue('INR value')).toBe('3.6');
+  });
+});

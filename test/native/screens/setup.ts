@@ -1,0 +1,57 @@
+import { setUp, stepUp, tapTodaysDose } from '../../acceptance/steps';
+import { app } from '../app';
+
+describe('the drug picker', () => {
+  beforeEach(async () => {
+    await app.install();
+    await app.tap('Get started');
+  });
+
+  test('rejects a direct anticoagulant', async () => {
+    await app.type('Search by the name on the box', 'xarelto');
+    app.see(/^Xarelto is not a vitamin K antagonist/);
+  });
+
+  test('accepts an unlisted name', async () => {
+    await app.type('Search by the name on the box', 'Kumadin');
+    await app.tap(/^Other/);
+    await app.tap('Continue');
+    await app.tap('Finish setup');
+    await app.tap('More');
+    app.seeControl('Drug and tablets: Kumadin');
+  });
+});
+
+test("a first day's entries on Sintrom are all there after a restart", async () => {
+  await setUp(app, { drug: 'Sintrom', strength: '4' });
+  await app.tap('Add schedule');
+  const tabletsByWeekday = {
+    Monday: 0.5,
+    Tuesday: 0.25,
+    Wednesday: 0.5,
+    Thursday: 0.5,
+    Friday: 0.25,
+    Saturday: 0.5,
+    Sunday: 0.5,
+  };
+  for (const [weekday, tabletCount] of Object.entries(tabletsByWeekday)) {
+    await stepUp(app, weekday, tabletCount);
+  }
+  app.see('12 mg a week');
+  await app.tap('Save');
+  await tapTodaysDose(app);
+  await app.tap('Add INR');
+  await app.type('INR value', '3,4');
+  await app.tap('Illness');
+  await app.tap('3 weeks');
+  await app.tap('Save');
+  app.see('Result saved');
+
+  await app.restart();
+  app.seeControl(/^Sintrom, half a tablet, 2 mg, Taken at 12:00/);
+  app.see('Thu 25 Mar · In 21 days');
+  await app.tap('Calendar');
+  app.seeControl('Friday 5 March, a quarter of a tablet, Planned');
+  await app.tap('INR');
+  app.seeControl(/^INR 3\.4, Out of range: High, .*Illness$/);
+});

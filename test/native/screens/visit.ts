@@ -1,0 +1,92 @@
+import { THURSDAY_NOON } from '../../acceptance/steps';
+import { app } from '../app';
+
+beforeEach(() => app.install(THURSDAY_NOON, { sample: 'month' }));
+
+async function saveInr(value) {
+  await app.tap('Add INR');
+  await app.type('INR value', value);
+  await app.tap('Save');
+}
+
+async function saveCheckInFourWeeks() {
+  await app.tap('4 weeks');
+  await app.tap('Save');
+  app.see('Thu 1 Apr · In 28 days');
+}
+
+test('a visit with an unchanged plan takes at most 6 taps', async () => {
+  await saveInr('2.4');
+  await app.tap('Same as before');
+  await saveCheckInFourWeeks();
+  expect(app.tapCount).toBeLessThanOrEqual(6);
+});
+
+test('a visit that changes three weekdays takes at most 12 taps', async () => {
+  await saveInr('3.6');
+  await app.tap('The plan has changed');
+  for (const weekday of ['Tuesday', 'Thursday', 'Saturday']) await app.tap(`Decrease: ${weekday}`);
+  app.see('38.75 mg a week');
+  app.see('Before: 42.5 mg');
+  await app.tap('Save');
+  await app.tap('Replace unconfirmed');
+  await saveCheckInFourWeeks();
+  app.seeControl(/^Warfarin, one and a quarter tablets/);
+  expect(app.tapCount).toBeLessThanOrEqual(12);
+});
+
+test('a visit preselects no next check', async () => {
+  await saveInr('2.4');
+  await app.tap('Same as before');
+  const radios = app.listControls().filter(({ role }) => role === 'radio');
+  expect(radios.map(({ checked }) => checked)).toEqual(Array(8).fill(false));
+});
+
+test('a visit can skip today and then continue the plan', async () => {
+  await saveInr('5.1');
+  await app.tap('The plan has changed');
+  await app.tap('None today, then this plan');
+  await app.tap('Save');
+  app.see('1½ tablets → Skip');
+  await app.tap('Replace unconfirmed');
+  await saveCheckInFourWeeks();
+  app.see('No dose today');
+});
+
+test('continuing a plan that has run out asks before it becomes open-ended', async () => {
+  await app.tap('More');
+  await app.tap('Current plan');
+  await app.tap('Stop plan');
+  await app.pick('2027-03-05');
+  await app.tap('Stop plan');
+  await app.tap('Back');
+  await app.tap('Today');
+  await saveInr('2.4');
+  await app.tap('Same as before');
+  await app.tap('Save');
+  app.see('Save this plan with no end date?');
+});
+
+describe("with the clinic's number saved", () => {
+  beforeEach(async () => {
+    await app.tap('More');
+    await app.tap('Alert card');
+    await app.tap('Edit details');
+    await app.type('Clinic’s number', '020 7946 0000');
+    await app.tap('Save');
+    await app.tap('Back');
+  });
+
+  test('a reading in range does not offer to call the clinic', async () => {
+    await app.tap('INR');
+    app.seeControl(/^INR 2\.2, In range/);
+    app.dontSee('Call the clinic');
+  });
+
+  test('a reading out of range offers to call the clinic', async () => {
+    await app.tap('Today');
+    await saveInr('4.8');
+    await app.tap('Call the clinic');
+    expect(app.device.dialledNumbers).toEqual([expect.stringMatching(/^020 ?7946 ?0000$/)]);
+  });
+});

@@ -1,0 +1,25 @@
+import { formatWithOptions } from 'node:util';
+
+/** Patterns of the warnings that fail no test. Give each one a comment with its reason. */
+const EXPLAINED_WARNINGS = [];
+
+let warnings = [];
+
+/** Receives `console.warn`, `console.error` and `device.logError`. */
+export function recordWarning(...parameters) {
+  // React logs a caught error together with its whole fiber tree.
+  const message = formatWithOptions({ depth: 0, maxStringLength: 500 }, ...parameters);
+  if (!EXPLAINED_WARNINGS.some((pattern) => pattern.test(message))) warnings.push(message);
+}
+
+/** Asserts that a warning or error matching `pattern` was logged, and exempts it in this test. */
+export function expectWarning(pattern) {
+  expect(warnings).toContainEqual(expect.stringMatching(pattern));
+  warnings = warnings.filter((message) => !pattern.test(message));
+}
+
+export function assertNoWarnings() {
+  const messages = [...new Set(warnings.splice(0))];
+  if (messages.length > 0)
+    throw new Error(`Unexpected warnings or errors:\n${messages.join('\n\n')}`);
+}
