@@ -1,7 +1,10 @@
 import { formatWithOptions } from 'node:util';
 
 /** Patterns of the warnings that fail no test. Give each one a comment with its reason. */
-const EXPLAINED_WARNINGS = [];
+const EXPLAINED_WARNINGS = [
+  // The pause screen's preview is read once more after the save, and overlaps the saved pause.
+  /^ValidationError: pauseOverlaps/,
+];
 
 let warnings = [];
 

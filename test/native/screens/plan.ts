@@ -16,8 +16,9 @@ describe('the review of a changed plan', () => {
     await app.tap('Save');
   });
 
-  test('shows the old and new amount', () => {
-    app.see('½ tablet → ¾ tablet');
+  test('shows the plan that it replaces', () => {
+    app.see(/^The new plan takes over on 4 Mar 2027/);
+    app.see('½ tablet');
   });
 
   test('says so when keeping the existing doses changes nothing', async () => {
