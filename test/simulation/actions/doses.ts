@@ -1,0 +1,77 @@
+import assert from 'node:assert/strict';
+
+import * as fc from 'fast-check';
+
+import { editedAs } from '../../../src/diary/amounts/shownAmount';
+import { addDays } from '../../../src/diary/time/day';
+import { deleteDose, reviewDoseEdit, saveDose } from '../../../src/store/plan/doses';
+import { stored } from '../../support/patient';
+import { amount, dayOffset, makeOptional, note } from '../inputs';
+import { assertEqual, formatPlanned, includesDay } from '../snapshot';
+
+/** Returns `plainAmount` in the medicine that the editor of `day` takes amounts in. */
+export function createEditorQuantity({ days, profile, today }, day, plainAmount) {
+  return { ...editedAs(days.get(day), profile, today).medicine, amount: stored(plainAmount) };
+}
+
+/** `from` is the day that the editor was opened on, or null for a new dose. */
+function prepareEdit({ app, before }, from, date, input) {
+  const planned = input.amount === null ? null : createEditorQuantity(before, from, input.amount);
+  const edit = { from, date, planned, note: input.note, wasTaken: input.wasTaken };
+  const original = before.days.get(from);
+  return {
+    namedDays: [from ?? date, date],
+    mayChangeAnswered: planned !== null || from !== date,
+    async run() {
+      const { questions } = await reviewDoseEdit(app.store, edit);
+      await saveDose(app.store, edit);
+      return questions;
+    },
+    check({ after, result: questions }) {
+      const dose = after.days.get(date);
+      const entered = planned ?? original;
+      if (typeof entered?.amount === 'number') {
+        assertEqual(formatPlanned(dose), formatPlanned(entered), date);
+      }
+      if (input.note) assert.ok(dose.note.includes(input.note), `${date} lacks the note`);
+      if (planned && original?.outcome === 'taken') {
+        assert.ok(questions.length > 0, 'A taken dose was changed without a question');
+      }
+      if (before.days.get(date)?.outcome === 'taken') assert.equal(dose.outcome, 'taken');
+    },
+  };
+}
+
+const editFields = { dayOffset, amount: fc.option(amount), note, wasTaken: fc.boolean() };
+
+export const doseActions = {
+  addDose: {
+    weight: 4,
+    input: editFields,
+    prepare: (context, input) => prepareEdit(context, null, context.day, input),
+  },
+  editDose: {
+    weight: 6,
+    input: editFields,
+    prepare: (context, input) => prepareEdit(context, context.day, context.day, input),
+  },
+  moveDose: {
+    weight: 3,
+    input: { ...editFields, amount: makeOptional(amount), shift: fc.constantFrom(1, -1, 3, -3) },
+    prepare: (context, input) =>
+      prepareEdit(context, context.day, addDays(context.day, input.shift), input),
+  },
+  deleteDose: {
+    weight: 4,
+    input: { dayOffset },
+    prepare: ({ app, day }) => ({
+      namedDays: [day],
+      mayChangeAnswered: true,
+      run: () => deleteDose(app.store, day),
+      check({ after }) {
+        const expected = includesDay(after.diary.pauses, day) ? 'skip' : 'none';
+        assertEqual(formatPlanned(after.days.get(day)), expected, day);
+      },
+    }),
+  },
+};

@@ -1,0 +1,121 @@
+import assert from 'node:assert/strict';
+
+import * as fc from 'fast-check';
+import Papa from 'papaparse';
+
+import { addDays } from '../../../src/diary/time/day';
+import { undoTransfer } from '../../../src/store/transfer/restore';
+import { writeWeeklyCopyIfDue } from '../../../src/store/transfer/safetyCopies';
+import { createBackupText, importCsv, restoreText } from '../../support/transfer';
+import {
+  amount,
+  createRecord,
+  dayOffset,
+  index,
+  makeOptional,
+  note,
+  selectItem,
+  strength,
+  unit,
+} from '../inputs';
+import { ALL_DAYS, assertEqual, formatDose, listChangedDays } from '../snapshot';
+
+const csvRow = createRecord({
+  dayOffset,
+  dose: amount,
+  unit,
+  inr: makeOptional(fc.constantFrom(2.5, 3.04)),
+  comment: note,
+  status: makeOptional(fc.constantFrom('taken', 'not taken', 'planned')),
+});
+
+const formatCsv = (rows, today) =>
+  Papa.unparse(
+    rows.map(({ dayOffset: offset, ...cells }) => ({ date: addDays(today, offset), ...cells })),
+  );
+
+export const transferActions = {
+  importCsv: {
+    weight: 4,
+    input: {
+      rows: fc.uniqueArray(csvRow, {
+        selector: (row) => row.dayOffset,
+        minLength: 1,
+        maxLength: 4,
+      }),
+      markPastTaken: fc.boolean(),
+      includeUpcoming: fc.boolean(),
+      overwriteDuplicates: fc.boolean(),
+      answers: createRecord({ strength }),
+    },
+    prepare: ({ app, before, memory }, { rows, ...options }) => ({
+      namedDays: rows.map((row) => addDays(before.today, row.dayOffset)),
+      mayChangeAnswered: options.overwriteDuplicates,
+      async run() {
+        await importCsv(app, formatCsv(rows, before.today), options);
+        memory.beforeTransfer = before;
+      },
+      check({ after, changedDays }) {
+        for (const date of changedDays) {
+          if (before.days.get(date)?.outcome !== 'taken') continue;
+          assertEqual(after.days.get(date)?.outcome, 'taken', date);
+        }
+      },
+    }),
+  },
+  saveBackup: {
+    weight: 2,
+    prepare: ({ app, before, memory }) => ({
+      keepsRecords: true,
+      async run() {
+        memory.backups ??= [];
+        memory.backups.push({ text: await createBackupText(app), snapshot: before });
+      },
+    }),
+  },
+  restoreBackup: {
+    weight: 2,
+    input: { index, keepRecentDoses: fc.boolean() },
+    prepare({ app, before, memory }, input) {
+      const backup = selectItem(memory.backups ?? [], input.index);
+      if (!backup) return null;
+      return {
+        namedDays: [ALL_DAYS],
+        mayChangeAnswered: true,
+        async run() {
+          await restoreText(app, backup.text, input.keepRecentDoses);
+          memory.beforeTransfer = before;
+        },
+        check({ after }) {
+          for (const date of listChangedDays(backup.snapshot, after)) {
+            const dose = after.days.get(date);
+            assert.ok(
+              input.keepRecentDoses && dose?.outcome === 'taken',
+              `${date} is not restored`,
+            );
+            assertEqual(formatDose(dose), formatDose(before.days.get(date)), date);
+          }
+        },
+      };
+    },
+  },
+  undoTransfer: {
+    weight: 8,
+    prepare({ app, before, memory: { beforeTransfer } }) {
+      if (!before.deviceState.undo) return null;
+      return {
+        namedDays: [ALL_DAYS],
+        mayChangeAnswered: true,
+        run: () => undoTransfer(app.store),
+        check({ after }) {
+          assertEqual(listChangedDays(beforeTransfer, after).join(), '', 'Days not reverted');
+          assert.deepEqual(after.diary.readings, beforeTransfer.diary.readings);
+        },
+      };
+    },
+  },
+  writeWeeklyCopy: {
+    weight: 1,
+    prepare: ({ app }) => ({ keepsRecords: true, run: () => writeWeeklyCopyIfDue(app.store) }),
+  },
+};

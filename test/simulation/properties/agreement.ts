@@ -1,0 +1,130 @@
+import assert from 'node:assert/strict';
+
+import Papa from 'papaparse';
+
+import { addDays, daysBetween, indexByDate, listDays } from '../../../src/diary/time/day';
+import { readMonth } from '../../../src/store/plan/doses';
+import { readDoseSheetData, readReportData } from '../../../src/store/report';
+import { createCsvFile } from '../../../src/store/transfer/exportFiles';
+import { stored } from '../../support/patient';
+import { createBackupText } from '../../support/transfer';
+import {
+  assertEqual,
+  formatActual,
+  formatDose,
+  formatPlanned,
+  formatQuantity,
+  includesDay,
+  isDue,
+} from '../snapshot';
+
+const createSpanAround = (day, dayCount) => ({
+  from: addDays(day, -dayCount),
+  to: addDays(day, dayCount),
+});
+
+/** Asserts that a view's `doses` are the snapshot's on every day of `span`. */
+function assertSameDoses(doses, span, { days }, format = formatDose) {
+  const dosesByDate = indexByDate(doses);
+  for (const date of listDays(span)) {
+    assertEqual(format(dosesByDate.get(date)), format(days.get(date)), date);
+  }
+}
+
+/** Asserts that a file's `doses` have the snapshot's amount and outcome on every day up to `to`. */
+function assertFileDoses(doses, to, snapshot) {
+  const [from = to] = snapshot.days.keys();
+  const format = (dose) => `${formatActual(dose)} taken=${dose?.outcome === 'taken'}`;
+  assertSameDoses(doses, { from, to }, snapshot, format);
+}
+
+export const agreementProperties = {
+  'Today agrees on every day': {
+    check({ after }) {
+      assertSameDoses(after.overview.doses, createSpanAround(after.today, 6), after);
+    },
+  },
+  'a dose to take is never shown in former tablets': {
+    check({ app, after: { days, profile, today } }) {
+      for (const date of listDays({ from: today, to: addDays(today, 3) })) {
+        const dose = days.get(date);
+        if (!isDue(dose) || dose.strength === profile.strength) continue;
+        assert.doesNotMatch(
+          app.state.localization.f.doseAmount(dose, profile, today),
+          /^[\d.¼½¾⅛]+\stablet/,
+        );
+      }
+    },
+  },
+  'Calendar and the dose editor agree on every day': {
+    interval: 4,
+    async check({ app, after, changedDays: [day = after.today] }) {
+      const { month, doses } = await readMonth(app.store, day);
+      assertSameDoses(doses, month, after);
+      assertEqual(formatDose(await app.dose(day)), formatDose(after.days.get(day)), day);
+    },
+  },
+  'the plan agrees on every day that has no exception': {
+    interval: 4,
+    check({ after: { diary, overview, days, today } }) {
+      const exceptions = [...diary.intakes, ...diary.pauses, ...diary.overrides];
+      for (const date of listDays({ from: today, to: addDays(today, 40) })) {
+        if (includesDay(exceptions, date)) continue;
+        const schedule = overview.schedules.find((candidate) => includesDay([candidate], date));
+        const amount =
+          schedule?.cycle[daysBetween(schedule.startDate, date) % schedule.cycle.length];
+        assertEqual(formatQuantity(amount, schedule), formatPlanned(days.get(date)), date);
+      }
+    },
+  },
+  'the dose sheet agrees on every day': {
+    interval: 10,
+    async check({ app, after }) {
+      if (!isDue(after.days.get(addDays(after.today, 1)))) return;
+      const { span, doses } = await readDoseSheetData(app.store);
+      assertSameDoses(doses, span, after);
+    },
+  },
+  'the report and its chart agree on every day': {
+    interval: 10,
+    async check({ app, after }) {
+      const span = { from: addDays(after.today, -29), to: after.today };
+      const expectedDoses = listDays(span).flatMap((date) => after.days.get(date) ?? []);
+      if (!expectedDoses.some(({ amount }) => amount)) return;
+      const options = { periodDays: 30, periodEnd: span.to, sections: ['doses'], headerName: null };
+      const { doses, trends } = await readReportData(app.store, options);
+      assertSameDoses(doses, span, after);
+      const takenDoses = expectedDoses.filter(({ outcome }) => outcome === 'taken');
+      assertEqual(trends.takenCount, takenDoses.length, 'takenCount');
+    },
+  },
+  'the export agrees on every day': {
+    interval: 10,
+    async check({ app, after }) {
+      const { data: rows } = Papa.parse((await createCsvFile(app.store)).text, { header: true });
+      const doses = rows
+        .filter((row) => row.dose)
+        .map((row) => ({
+          ...row,
+          amount: stored(row.dose),
+          strength: stored(row.strength_mg || null),
+          outcome: row.status.replace(' late', ''),
+        }));
+      assertFileDoses(doses, addDays(after.today, 30), after);
+    },
+  },
+  "a backup's doses agree on every day up to today": {
+    interval: 10,
+    async check({ app, after }) {
+      const doses = JSON.parse(await createBackupText(app)).doses.map((record) => ({
+        date: record.date,
+        amount: stored(record.takenAmount ?? record.amount),
+        drug: record.drugName,
+        unit: record.unit,
+        strength: stored(record.tabletStrengthMg),
+        outcome: record.status,
+      }));
+      assertFileDoses(doses, after.today, after);
+    },
+  },
+};

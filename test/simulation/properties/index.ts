@@ -1,0 +1,13 @@
+import { agreementProperties } from './agreement';
+import { recordProperties } from './records';
+import { reminderProperties } from './reminders';
+
+/**
+ * Each property has a `check(step)` that asserts a promise, and if it is slow an `interval` in steps.
+ * `step` is `{ app, kind, action, result, refusal, before, after, changedDays, memory }`.
+ */
+export const PROPERTIES = {
+  ...recordProperties,
+  ...agreementProperties,
+  ...reminderProperties,
+};

@@ -1,0 +1,53 @@
+import assert from 'node:assert/strict';
+
+import { addDays, listDays } from '../../../src/diary/time/day';
+import { assertEqual, isDue } from '../snapshot';
+
+const MAX_PENDING_COUNT = 60;
+
+/** Returns undefined for a notification that is not about a dose. */
+export const getDoseDate = ({ id }) => /^(?:dose|followUp|snooze)_(.{10})/.exec(id)?.[1];
+
+const listDoseNotifications = ({ device: { reminders } }) =>
+  [...reminders.pending.values(), ...reminders.tray.values()].filter(getDoseDate);
+
+export const reminderProperties = {
+  'only a due dose has a notification': {
+    check({ app, after }) {
+      for (const notification of listDoseNotifications(app)) {
+        assert.ok(isDue(after.days.get(getDoseDate(notification))), notification.id);
+      }
+    },
+  },
+  "a notification that shows an amount shows its day's": {
+    check({ app, after: { days, profile } }) {
+      for (const notification of listDoseNotifications(app)) {
+        const shownAmount = /\S+\s(tablets?|mg)/.exec(notification.title)?.[0];
+        if (!shownAmount) continue;
+        const date = getDoseDate(notification);
+        const expected = app.state.localization.f.doseAmount(days.get(date), profile, date);
+        assertEqual(shownAmount, expected, notification.id);
+      }
+    },
+  },
+  'each due dose of the next 30 days is reminded at the local reminder time': {
+    check({ app, after: { days, profile, now, today } }) {
+      if (!profile.reminderEnabled) return;
+      const { pending, arrived } = app.device.reminders;
+      const remindedDates = new Set(arrived.map(getDoseDate));
+      const from = now.time < profile.reminderTime ? today : addDays(today, 1);
+      for (const date of listDays({ from, to: addDays(today, 29) })) {
+        if (!isDue(days.get(date)) || remindedDates.has(date)) continue;
+        const { at, disarmed } = pending.get(`dose_${date}`) ?? {};
+        assert.ok(at && !disarmed, `${date} has no reminder`);
+        assertEqual(`${at.day} ${at.time}`, `${date} ${profile.reminderTime}`, 'trigger');
+      }
+    },
+  },
+  'the pending notifications fit the budget': {
+    check({ app }) {
+      const { size } = app.device.reminders.pending;
+      assert.ok(size <= MAX_PENDING_COUNT, `${size} notifications are pending`);
+    },
+  },
+};
