@@ -42,10 +42,11 @@ async function selectRows<Row>(
 async function selectFormat1Diary(db: Db): Promise<Format1Diary | null> {
   const [profile] = await selectRows<Profile>(db, 'profile');
   if (!profile) return null;
+  const doses = await selectRows<Omit<DoseFields, 'earlierTimes'>>(db, 'doses', 'date');
   const readings = await selectRows<Omit<Reading, 'source'>>(db, 'readings');
   return {
     profile: { ...PROFILE_DEFAULTS, ...profile },
-    doses: await selectRows<DoseFields>(db, 'doses', 'date'),
+    doses: doses.map((dose) => ({ ...dose, earlierTimes: null })),
     schedules: await selectRows<Format1Schedule>(db, 'schedules'),
     readings: readings.map((reading) => ({ ...reading, source: null })),
     appointments: await selectRows<Format1Appointment>(db, 'checks'),

@@ -29,7 +29,7 @@ export type Tables = {
 
 export type Db = Kysely<Tables>;
 
-const fromJson = (text: unknown): unknown => JSON.parse(String(text));
+const fromJson = (text: unknown): unknown => (text === null ? null : JSON.parse(text as string));
 
 /** The columns that SQLite has no type for. */
 export const DECODERS: Record<string, (stored: unknown) => unknown> = {
@@ -40,6 +40,7 @@ export const DECODERS: Record<string, (stored: unknown) => unknown> = {
   reminderShowsAmount: Boolean,
   checkReminderEnabled: Boolean,
   askIfPlanCurrent: Boolean,
+  earlierTimes: fromJson,
   cycle: fromJson,
   sections: fromJson,
   snoozes: fromJson,

@@ -47,6 +47,7 @@ export const VERSION_2_STATEMENTS = [
     scheduleId text,
     outcome text not null check (outcome in ('taken', 'notTaken')),
     takenAt text,
+    earlierTimes text check (earlierTimes is null or takenAt is not null),
     takenAmount integer check (takenAmount > 0),
     late integer not null,
     ${TIMESTAMP_COLUMNS},

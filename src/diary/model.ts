@@ -27,7 +27,10 @@ export type Intake = Medicine &
     /** Null unless a schedule gave `amount`. That schedule may have been removed since. */
     scheduleId: string | null;
     outcome: 'taken' | 'notTaken';
+    /** The latest time at which some of this day's amount was taken. */
     takenAt: Instant | null;
+    /** The times before `takenAt`, oldest first. Null unless it was taken at several times. */
+    earlierTimes: Instant[] | null;
     /** Set only when it differs from `amount`. */
     takenAmount: number | null;
     /** Confirmed after its day had passed. */

@@ -1,7 +1,13 @@
 import { hasSameTablets, sumQuantities } from '../diary/amounts/amount';
 import { showQuantity } from '../diary/amounts/shownAmount';
 import type { Dose, Medicine, Profile } from '../diary/model';
-import { getActualQuantity, getDoseState, hasDose, isDue } from '../diary/plan/dose';
+import {
+  getActualQuantity,
+  getDoseState,
+  hasDose,
+  isDue,
+  listIntakeTimes,
+} from '../diary/plan/dose';
 import { WEEK } from '../diary/plan/schedule';
 import { isSameSubstance } from '../diary/tablets/drugs';
 import { type Day, indexByDate, isWithin, listDays, weekOf } from '../diary/time/day';
@@ -100,10 +106,10 @@ export function createDoseTable(
     const dose = dosesByDate.get(day);
     if (!dose) return isWithin(day, trends.span) ? MARKS.noEntry : '';
     let text = formatMarkedAmount(dose, data, localization);
-    if (showsTimes && dose.takenAt) {
-      const takenDay = dayOfInstant(dose.takenAt);
+    for (const takenAt of showsTimes ? listIntakeTimes(dose) : []) {
+      const takenDay = dayOfInstant(takenAt);
       if (takenDay !== day) text += `\n${f.day(takenDay, 'dayMonth')}`;
-      text += `\n${formatTime(timeOfInstant(dose.takenAt))}`;
+      text += `\n${formatTime(timeOfInstant(takenAt))}`;
     }
     return showsDrug ? `${text}\n${dose.drug}` : text;
   }

@@ -105,6 +105,7 @@ const intake = createRecord({
   outcome: fc.constantFrom('taken', 'notTaken'),
   takenTime: fc.option(isoTime),
   takenAmount: fc.option(positiveAmount, { freq: 2 }),
+  earlierTimes: fc.constant(null),
   late: fc.boolean(),
 }).map(normalizeIntake);
 

@@ -1,6 +1,6 @@
 import type { DayOverride, Dose, Intake, Medicine, Quantity, RecordContext } from '../model';
 import type { Day } from '../time/day';
-import type { Now } from '../time/instant';
+import type { Instant, Now } from '../time/instant';
 
 /** "none" is a day that holds only a note. */
 export type DoseState = 'planned' | 'taken' | 'missed' | 'notTaken' | 'skip' | 'none';
@@ -37,6 +37,13 @@ export const getPlannedQuantity = (dose: Dose | DayOverride): Quantity | null =>
 export const getActualQuantity = (dose: Dose): Quantity | null =>
   quantity(dose, dose.takenAmount ?? dose.amount);
 
+/** Oldest first. */
+export const listIntakeTimes = ({
+  takenAt,
+  earlierTimes,
+}: Pick<Intake, 'takenAt' | 'earlierTimes'>): Instant[] =>
+  takenAt ? [...(earlierTimes ?? []), takenAt] : [];
+
 /** A dose as a file or a format 1 database holds it. */
 export type DoseFields = Omit<Dose, 'source'>;
 
@@ -54,11 +61,13 @@ const CONTENT_FIELDS = [
 
 /** Compares the fields that the patient sees, ignoring ids and record timestamps. */
 export const hasSameContent = (a: DoseFields, b: DoseFields): boolean =>
-  CONTENT_FIELDS.every((field) => a[field] === b[field]);
+  CONTENT_FIELDS.every((field) => a[field] === b[field]) &&
+  a.earlierTimes?.join() === b.earlierTimes?.join();
 
 export const UNCONFIRMED = {
   outcome: 'unconfirmed',
   takenAt: null,
+  earlierTimes: null,
   takenAmount: null,
   late: false,
 } as const satisfies Partial<Dose>;
@@ -80,6 +89,7 @@ export function createDose(
     source: 'override',
     outcome: 'unconfirmed',
     takenAt: null,
+    earlierTimes: null,
     takenAmount: null,
     late: false,
     note: null,
@@ -106,6 +116,7 @@ export function toIntake(dose: DoseFields): Intake {
     scheduleId: dose.scheduleId,
     outcome: dose.outcome,
     takenAt: dose.takenAt,
+    earlierTimes: dose.earlierTimes,
     takenAmount: dose.takenAmount,
     late: dose.late,
     createdAt: dose.createdAt,

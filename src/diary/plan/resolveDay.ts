@@ -37,6 +37,7 @@ function createUnconfirmedDose(
     scheduleId: source === 'schedule' ? record.id : null,
     outcome: 'unconfirmed',
     takenAt: null,
+    earlierTimes: null,
     takenAmount: null,
     late: false,
     createdAt: record.createdAt,

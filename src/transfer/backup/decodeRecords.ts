@@ -40,7 +40,9 @@ export function decodeProfile({ drugName, tabletStrengthMg, ...settings }: Backu
   return profile;
 }
 
-function isConsistent({ amount, outcome, takenAt, takenAmount, late, note }: DoseFields): boolean {
+function isConsistent(dose: DoseFields): boolean {
+  const { amount, outcome, takenAt, earlierTimes, takenAmount, late, note } = dose;
+  if (earlierTimes?.some((time) => !takenAt || epochOf(time) > epochOf(takenAt))) return false;
   if (outcome === 'taken') return !!(takenAmount ?? amount);
   if (takenAt !== null || takenAmount !== null || late) return false;
   return outcome === 'notTaken' ? !!amount : amount !== null || note !== null;
@@ -57,6 +59,7 @@ export function decodeDose(record: BackupDose, profile: Profile): DoseFields {
     scheduleId: record.scheduleId ?? null,
     outcome: record.status === 'taken' ? 'taken' : record.notTaken ? 'notTaken' : 'unconfirmed',
     takenAt: record.takenAt ?? null,
+    earlierTimes: record.earlierTimes ?? null,
     takenAmount: decodeAmount(record.takenAmount),
     late: record.late ?? false,
     note: record.note ?? null,

@@ -69,6 +69,7 @@ export const doseSchema = z.object({
   takenAmount: z.nullish(positiveAmount),
   notTaken: z.optional(z.boolean()),
   late: z.optional(z.boolean()),
+  earlierTimes: z.optional(z.array(instant).check(z.minLength(1))),
 });
 
 export const scheduleSchema = z.object({

@@ -57,6 +57,7 @@ function encodeDose(dose: DoseFields, profile: Profile, today: Day): BackupDose 
     takenAmount: encodeAmount(dose.takenAmount) ?? undefined,
     notTaken: dose.outcome === 'notTaken' || undefined,
     late: dose.late || undefined,
+    earlierTimes: dose.earlierTimes ?? undefined,
   };
 }
 

@@ -161,6 +161,7 @@ export function createRowParser(context: RowContext): (row: CsvRow) => ParsedRow
       strength,
       outcome,
       takenAt,
+      earlierTimes: null,
       takenAmount: plannedAmount === amount ? null : amount,
       late: status === 'takenLate' || wasTakenLater,
       note: null,
