@@ -1,11 +1,12 @@
 import { randomUUID } from 'expo-crypto';
 import { notificationAsync, NotificationFeedbackType } from 'expo-haptics';
 import { lazy } from 'react';
-import { AccessibilityInfo, AppState, Linking, PixelRatio } from 'react-native';
+import { AccessibilityInfo, AppState, PixelRatio } from 'react-native';
 
 import type { Device } from '../device';
 import { clock } from './clock';
 import { database } from './database';
+import { dial } from './dial';
 import { files } from './files';
 import { getLocale } from './locale';
 import { picker } from './picker';
@@ -44,7 +45,5 @@ export const phoneDevice: Device = {
   },
   successHaptic: () => void notificationAsync(NotificationFeedbackType.Success),
   logError: (error) => console.error(error),
-  async dial(phoneNumber) {
-    await Linking.openURL(encodeURI(`tel:${phoneNumber.replace(/\s/g, '')}`));
-  },
+  dial,
 };
