@@ -4,6 +4,7 @@ import {
   getExactAlarmPermissionsAsync,
   getNotificationChannelAsync,
   getPermissionsAsync,
+  type NotificationPermissionsStatus,
   PermissionStatus,
   requestExactAlarmPermissionsAsync,
   requestPermissionsAsync,
@@ -16,17 +17,25 @@ type Channel = Notification['channel'];
 
 const PACKAGE_EXTRA = { key: 'android.provider.extra.APP_PACKAGE', value: applicationId as string };
 
-async function isChannelMuted(channel: Channel) {
-  if (Platform.OS !== 'android') return false;
-  return (await getNotificationChannelAsync(channel))?.importance === AndroidImportance.NONE;
+/** Android's "Silent" is LOW, or MIN when it is also minimised. */
+const MUTED_IMPORTANCES = [AndroidImportance.NONE, AndroidImportance.MIN, AndroidImportance.LOW];
+
+async function isChannelMuted(channel: Channel, { ios }: NotificationPermissionsStatus) {
+  // iOS has no channels, and the permission stays granted with banners or sounds turned off.
+  if (Platform.OS === 'ios') return ios?.allowsAlert === false || ios?.allowsSound === false;
+  const settings = await getNotificationChannelAsync(channel);
+  if (!settings) return false;
+  const { importance, sound, enableVibrate } = settings;
+  return MUTED_IMPORTANCES.includes(importance) || (!sound && !enableVibrate);
 }
 
 export async function listBlocks(): Promise<ReminderBlock[]> {
   const blocks: ReminderBlock[] = [];
+  const permissions = await getPermissionsAsync();
   // Unlike `granted`, `status` includes Android's app-wide notification switch.
-  if ((await getPermissionsAsync()).status !== PermissionStatus.GRANTED) blocks.push('permission');
-  if (await isChannelMuted('doses')) blocks.push('dosesMuted');
-  if (await isChannelMuted('checks')) blocks.push('checksMuted');
+  if (permissions.status !== PermissionStatus.GRANTED) blocks.push('permission');
+  if (await isChannelMuted('doses', permissions)) blocks.push('dosesMuted');
+  if (await isChannelMuted('checks', permissions)) blocks.push('checksMuted');
   if (!(await getExactAlarmPermissionsAsync()).granted) blocks.push('inexact');
   return blocks;
 }
@@ -43,6 +52,7 @@ async function requestPermissionOrOpenSettings() {
 }
 
 function openChannelSettings(channel: Channel) {
+  if (Platform.OS === 'ios') return Linking.openSettings();
   return Linking.sendIntent('android.settings.CHANNEL_NOTIFICATION_SETTINGS', [
     PACKAGE_EXTRA,
     { key: 'android.provider.extra.CHANNEL_ID', value: channel },

@@ -50,3 +50,7 @@ test('a dismissed dialog resolves to null', async () => {
   dialog.onDismiss();
   expect(await result).toBeNull();
 });
+
+test('a fixed-offset zone is named as java.util.TimeZone expects', () => {
+  expect(openPicker(DAY_REQUEST, 'GMT+08:00').dialog.timeZoneName).toBe('GMT+08:00');
+});

@@ -23,13 +23,23 @@ test('the app-wide switch blocks reminders although the permission is granted', 
   expect(await reminders.listBlocks()).toEqual(['permission']);
 });
 
-test('a muted doses channel is a block', async () => {
-  const { NONE, HIGH } = Notifications.AndroidImportance;
-  Notifications.getNotificationChannelAsync.mockImplementationOnce(async (channel) => ({
-    importance: channel === 'doses' ? NONE : HIGH,
-  }));
-  expect(await reminders.listBlocks()).toEqual(['dosesMuted']);
-});
+test.each([
+  ['NONE', 'default', true, ['dosesMuted']],
+  ['MIN', 'default', true, ['dosesMuted']],
+  ['LOW', 'default', true, ['dosesMuted']],
+  ['HIGH', null, false, ['dosesMuted']],
+  ['HIGH', null, true, []],
+  ['DEFAULT', 'default', false, []],
+])(
+  'a doses channel with importance %s, sound %s and vibration %s has the blocks %j',
+  async (importanceName, sound, enableVibrate, expectedBlocks) => {
+    const importance = Notifications.AndroidImportance[importanceName];
+    Notifications.getNotificationChannelAsync.mockImplementationOnce(async (channel) =>
+      channel === 'doses' ? { importance, sound, enableVibrate } : null,
+    );
+    expect(await reminders.listBlocks()).toEqual(expectedBlocks);
+  },
+);
 
 test('a denied exact alarm permission is a block', async () => {
   Notifications.getExactAlarmPermissionsAsync.mockResolvedValueOnce({ granted: false });

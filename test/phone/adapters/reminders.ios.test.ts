@@ -58,3 +58,19 @@ test('openSettings opens the app settings after a denial', async () => {
   await reminders.openSettings('permission');
   expect(Linking.openSettings).toHaveBeenCalled();
 });
+
+test.each([
+  [{ allowsAlert: true, allowsSound: true }, []],
+  [{ allowsAlert: null, allowsSound: null }, []],
+  [{ allowsAlert: false, allowsSound: false }, ['dosesMuted', 'checksMuted']],
+  [{ allowsAlert: true, allowsSound: false }, ['dosesMuted', 'checksMuted']],
+  [{ allowsAlert: false, allowsSound: true }, ['dosesMuted', 'checksMuted']],
+])('a granted permission with %j has the blocks %j', async (ios, expectedBlocks) => {
+  Notifications.getPermissionsAsync.mockResolvedValueOnce({ status: 'granted', ios });
+  expect(await reminders.listBlocks()).toEqual(expectedBlocks);
+});
+
+test('openSettings opens the app settings for muted reminders', async () => {
+  await reminders.openSettings('dosesMuted');
+  expect(Linking.openSettings).toHaveBeenCalled();
+});
