@@ -4,6 +4,8 @@ const importSort = require('eslint-plugin-simple-import-sort');
 const globals = require('globals');
 const typescript = require('typescript-eslint');
 
+const hermesFeatures = require('./dev/eslint/hermesFeatures');
+
 const localDateGetters = {
   selector:
     'CallExpression[callee.property.name=/^(get(FullYear|Month|Date|Day|Hours|Minutes|TimezoneOffset)|toLocale(Date|Time)?String)$/]',
@@ -73,7 +75,9 @@ module.exports = defineConfig([
   },
   {
     files: ['index.tsx', '{src,modules}/**/*.{ts,tsx}'],
+    plugins: { local: { rules: { 'hermes-features': hermesFeatures } } },
     rules: {
+      'local/hermes-features': 'error',
       'no-restricted-syntax': [
         'error',
         localDateGetters,

@@ -1,4 +1,4 @@
-import { spawnSync } from 'node:child_process';
+import { lintStatements } from './lintStatements';
 
 const NETWORK_MESSAGE = 'The app must not use the network.';
 const PUSH_MESSAGE = 'The app must not register for push notifications.';
@@ -24,24 +24,12 @@ const ALLOWED_STATEMENTS = [
 ];
 const SOURCE_LINES = [...BANNED_STATEMENTS.map(([statement]) => statement), ...ALLOWED_STATEMENTS];
 
-let lintProblems;
-
+let listProblems;
 beforeAll(() => {
-  // Typed linting accepts only the name of a file that exists. Its content comes from stdin.
-  const args = ['--stdin', '--stdin-filename', 'src/phone/device.ts', '--format', 'json'];
-  const { stdout } = spawnSync(process.execPath, ['node_modules/eslint/bin/eslint.js', ...args], {
-    input: SOURCE_LINES.join('\n'),
-    stdio: ['pipe', 'pipe', 'inherit'],
-    // In single-run mode, typescript-eslint parses the file on disk instead of stdin.
-    env: { ...process.env, TSESTREE_SINGLE_RUN: 'false' },
-  });
-  lintProblems = JSON.parse(stdout)[0].messages;
+  listProblems = lintStatements(SOURCE_LINES);
 });
 
-const listMessages = (statement) =>
-  lintProblems
-    .filter(({ line }) => SOURCE_LINES[line - 1] === statement)
-    .map(({ message }) => message);
+const listMessages = (statement) => listProblems(statement).map(({ message }) => message);
 
 test.each(BANNED_STATEMENTS)('lint rejects %s', (statement, expectedMessage) => {
   expect(listMessages(statement)).toContain(expectedMessage);
