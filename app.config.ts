@@ -4,7 +4,7 @@ import { version } from './package.json';
 
 /** Each variant is a separate app, so only the release can open a patient's diary. */
 const VARIANTS = [
-  { id: 'release', name: 'Anticoagulant Diary', appId: 'org.anticoagulantdiary.app' },
+  { id: 'release', name: 'Dose Diary', appId: 'org.anticoagulantdiary.app' },
   { id: 'development', name: 'Diary Dev', appId: 'org.anticoagulantdiary.dev' },
   { id: 'detox', name: 'Diary Detox', appId: 'org.anticoagulantdiary.detox' },
 ];

@@ -36,6 +36,16 @@ describe('the default build', () => {
     ]);
   });
 
+  test('is installed as "Dose Diary", which names no treatment on the lock screen', () => {
+    expect(project.infoPlist.CFBundleDisplayName).toBe('Dose Diary');
+    expect(project.androidStrings).toContain('<string name="app_name">Dose Diary</string>');
+  });
+
+  test('has the released identifier, so that an update keeps the diary', () => {
+    expect(project.buildGradle).toMatch(/applicationId\W+org\.anticoagulantdiary\.app\b/);
+    expect(project.xcodeProject).toMatch(/BUNDLE_IDENTIFIER\W+org\.anticoagulantdiary\.app\b/);
+  });
+
   test('disables Android backup', () => {
     expect(project.manifest.application[0].$).toMatchObject({
       'android:allowBackup': 'false',

@@ -33,6 +33,9 @@ export async function runPrebuild(appVariant?: string) {
     return {
       manifest,
       dataExtractionRules: rules['data-extraction-rules'],
+      androidStrings: readOutput('android/app/src/main/res/values/strings.xml'),
+      buildGradle: readOutput('android/app/build.gradle'),
+      xcodeProject: readOutput('ios/*.xcodeproj/project.pbxproj'),
       proguardRules: readOutput('android/app/proguard-rules.pro'),
       entitlements: plist.parse(readOutput('ios/*/*.entitlements')),
       infoPlist: plist.parse(readOutput('ios/*/Info.plist')),
