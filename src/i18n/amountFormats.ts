@@ -5,9 +5,11 @@ import type { Inr, Medicine, TargetRange } from '../diary/model';
 import type { WeeklyTotal } from '../diary/plan/schedule';
 import type { Catalogue } from './en';
 
-export function amountFormats(tag: string, t: Catalogue) {
-  // Only the separator is asked of Intl: it would round, and a stored value must read exactly.
-  const separator = new Intl.NumberFormat(tag).format(0.5).includes(',') ? ',' : '.';
+export const getDecimalSeparator = (tag: string) =>
+  new Intl.NumberFormat(tag).format(0.5).includes(',') ? ',' : '.';
+
+export function amountFormats(separator: string, t: Catalogue) {
+  // Intl.NumberFormat would round, and a stored value must read exactly.
   const localised = (digits: string) => digits.replace('.', separator);
   const number = (value: number) => localised(String(value));
   const mg = (value: number) => `${number(value)}\u00a0${t.amounts.mg}`;

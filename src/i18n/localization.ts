@@ -1,6 +1,6 @@
 import type { Locale } from '../device';
 import { type Language, LANGUAGES } from '../diary/model';
-import { amountFormats } from './amountFormats';
+import { amountFormats, getDecimalSeparator } from './amountFormats';
 import { dateFormats } from './dateFormats';
 import { doseFormats } from './doseFormats';
 import { type Catalogue, en } from './en';
@@ -29,9 +29,21 @@ export const LANGUAGE_NAMES: Record<Language, string> = {
 
 const languageOf = (tag: string) => LANGUAGES.find((language) => language === tag.split('-')[0]);
 
-function createLocalization(language: Language, t: Catalogue, locale: Locale) {
+/** An iPhone's decimal keypad has only the region's separator, so examples must use that one. */
+function localizeExamples(catalogue: Catalogue, separator: string): Catalogue {
+  const entries = Object.entries(catalogue.validationErrors).map(([reason, message]) => [
+    reason,
+    message.replace(/(\d)[.,](\d\d?)(?!\d)/g, `$1${separator}$2`),
+  ]);
+  const validationErrors = Object.fromEntries(entries) as Catalogue['validationErrors'];
+  return { ...catalogue, validationErrors };
+}
+
+function createLocalization(language: Language, catalogue: Catalogue, locale: Locale) {
   const tag = locale.region ? `${language}-${locale.region}` : language;
-  const formats = { ...dateFormats(tag, locale), ...amountFormats(tag, t) };
+  const separator = getDecimalSeparator(tag);
+  const t = localizeExamples(catalogue, separator);
+  const formats = { ...dateFormats(tag, locale), ...amountFormats(separator, t) };
   return { language, locale, tag, t, f: { ...formats, ...doseFormats(t, formats) } };
 }
 

@@ -89,3 +89,22 @@ describe.each(Object.entries(CATALOGUES_BY_LOCALE))('the %s catalogue', (_tag, t
     ]);
   });
 });
+
+// The iPhone's decimal keypad has only the digits and the region's decimal separator.
+test.each([
+  ['en-GB', '.'],
+  ['en-DE', ','],
+  ['es-ES', ','],
+  ['es-MX', '.'],
+  ['it-IT', ','],
+  ['de-DE', ','],
+  ['de-CH', '.'],
+  ['fr-FR', ','],
+  ['pt-PT', ','],
+  ['nl-NL', ','],
+])('in %s, the examples in number errors need only digits and "%s"', async (tag, separator) => {
+  const { t } = await loadLocalization(null, createLocale(tag));
+  const { amountUnreadable, amountAmbiguous, inrUnreadable } = t.validationErrors;
+  const messages = [amountUnreadable, amountAmbiguous, inrUnreadable].join(' ');
+  expect(new Set(messages.match(/(?<=\d)\D(?=\d)|\p{No}/gu))).toEqual(new Set(separator));
+});

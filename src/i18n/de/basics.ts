@@ -15,7 +15,7 @@ const SPOKEN_HALVES: Partial<Record<number, string>> = {
 
 export const basics = {
   common: {
-    appName: 'Gerinnungs\u00adtage\u00adbuch',
+    appName: 'Dose Diary',
     save: 'Speichern',
     saved: 'Gespeichert',
     cancel: 'Abbrechen',
@@ -100,7 +100,7 @@ export const basics = {
     noPause: 'Diese Pause steht nicht mehr im Tagebuch.',
     pauseOverlaps:
       'Einige dieser Tage liegen schon in einer Pause. Öffnen Sie diese Pause, um sie zu ändern.',
-    amountUnreadable: 'Tragen Sie genau eine Menge ein, zum Beispiel 5 oder 2,5 oder 1 1/2.',
+    amountUnreadable: 'Tragen Sie genau eine Menge ein, zum Beispiel 5 oder 2,5 oder 0,75.',
     amountAmbiguous:
       'Das kann eine Kommazahl oder eine Tausenderzahl sein. Schreiben Sie zum Beispiel 1,5 oder 1500.',
     amountInexact: 'Eine Menge kann höchstens vier Stellen nach dem Komma haben.',

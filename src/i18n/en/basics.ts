@@ -2,7 +2,8 @@ import type { ValidationReason } from '../../diary/validation';
 
 export const basics = {
   common: {
-    appName: 'Anticoagulant Diary',
+    /** The installed name, which is not translated. */
+    appName: 'Dose Diary',
     save: 'Save',
     saved: 'Saved',
     cancel: 'Cancel',
@@ -85,7 +86,7 @@ export const basics = {
     dayPaused: 'This day is in a pause. Change or remove the pause first.',
     noPause: 'This pause is no longer in the diary.',
     pauseOverlaps: 'Some of these days are already in a pause. Open that pause to change it.',
-    amountUnreadable: 'Enter one amount, such as 5, 2.5 or 1 1/2.',
+    amountUnreadable: 'Enter one amount, such as 5, 2.5 or 0.75.',
     amountAmbiguous: 'This could mean a decimal or thousands. Write it as 1.5 or as 1500.',
     amountInexact: 'An amount can have four decimals at most.',
     amountOverLimit:

@@ -3,7 +3,7 @@ import { formatAtTime } from './grammar';
 
 export const basics = {
   common: {
-    appName: 'Diario de anticoagulación',
+    appName: 'Dose Diary',
     save: 'Guardar',
     saved: 'Guardado',
     cancel: 'Cancelar',
@@ -89,7 +89,7 @@ export const basics = {
     dayPaused: 'Este día está en una pausa. Cambie o quite antes la pausa.',
     noPause: 'Esta pausa ya no está en el diario.',
     pauseOverlaps: 'Algunos de estos días ya están en una pausa. Abra esa pausa para cambiarla.',
-    amountUnreadable: 'Escriba una sola cantidad, por ejemplo «5», «2,5» o «1 1/2».',
+    amountUnreadable: 'Escriba una sola cantidad, por ejemplo «5», «2,5» o «0,75».',
     amountAmbiguous: 'No queda claro si son decimales o miles. Escríbalo como 1,5 o como 1500.',
     amountInexact: 'Una cantidad puede tener cuatro decimales como máximo.',
     amountOverLimit:

@@ -4,7 +4,7 @@ const getTabletNoun = (count: number): string => (count < 2 ? 'comprimé' : 'com
 
 export const basics = {
   common: {
-    appName: 'Carnet de suivi AVK',
+    appName: 'Dose Diary',
     save: 'Enregistrer',
     saved: 'Enregistré',
     // `cancel` and `undo` share dialogs, so neither can be the usual "Annuler".
@@ -92,7 +92,7 @@ export const basics = {
     pauseOverlaps:
       'Certains de ces jours sont déjà dans une pause. Ouvrez cette pause pour la modifier.',
     amountUnreadable:
-      'Saisissez une seule quantité, par exemple «\u00a05\u00a0», «\u00a02,5\u00a0» ou «\u00a01\u00a01/2\u00a0».',
+      'Saisissez une seule quantité, par exemple «\u00a05\u00a0», «\u00a02,5\u00a0» ou «\u00a00,75\u00a0».',
     amountAmbiguous: 'Ce nombre peut se lire de deux façons. Écrivez-le sous la forme 1,5 ou 1500.',
     amountInexact: 'Une quantité peut avoir quatre décimales au plus.',
     amountOverLimit:

@@ -5,7 +5,7 @@ const getTabletNoun = (count: number): string =>
 
 export const basics = {
   common: {
-    appName: 'Diario TAO',
+    appName: 'Dose Diary',
     save: 'Salva',
     saved: 'Salvato',
     // `cancel` and `undo` share dialogs, so neither can be the usual "Annulla".
@@ -90,7 +90,7 @@ export const basics = {
     noPause: 'Questa pausa non è più nel diario.',
     pauseOverlaps:
       'Alcuni di questi giorni sono già in una pausa. Apra quella pausa per modificarla.',
-    amountUnreadable: 'Inserisca una sola quantità, ad esempio «5», «2,5» o «1\u00a01/2».',
+    amountUnreadable: 'Inserisca una sola quantità, ad esempio «5», «2,5» o «0,75».',
     amountAmbiguous:
       'Questo numero si può leggere in due modi. Lo scriva nella forma 1,5 oppure 1500.',
     amountInexact: 'Una quantità può avere al massimo quattro decimali.',

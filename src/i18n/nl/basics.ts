@@ -11,7 +11,7 @@ const SPOKEN_HALVES: Partial<Record<number, string>> = {
 
 export const basics = {
   common: {
-    appName: 'Anti\u00adstollings\u00addag\u00adboek',
+    appName: 'Dose Diary',
     save: 'Opslaan',
     saved: 'Opgeslagen',
     cancel: 'Annuleren',
@@ -97,7 +97,7 @@ export const basics = {
     noPause: 'Deze pauze staat niet meer in het dagboek.',
     pauseOverlaps:
       'Sommige van deze dagen vallen al in een pauze. Open die pauze om haar te wijzigen.',
-    amountUnreadable: 'Vul één hoeveelheid in, bijvoorbeeld 5 of 2,5 of 1 1/2.',
+    amountUnreadable: 'Vul één hoeveelheid in, bijvoorbeeld 5 of 2,5 of 0,75.',
     amountAmbiguous:
       'Dit kan een kommagetal of een duizendtal zijn. Schrijf bijvoorbeeld 1,5 of 1500.',
     amountInexact: 'Een hoeveelheid heeft hoogstens vier cijfers achter de komma.',

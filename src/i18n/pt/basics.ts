@@ -3,7 +3,7 @@ import { formatAtTime } from './grammar';
 
 export const basics = {
   common: {
-    appName: 'Diário de anticoagulação',
+    appName: 'Dose Diary',
     save: 'Guardar',
     saved: 'Guardado',
     cancel: 'Cancelar',
@@ -89,7 +89,7 @@ export const basics = {
     dayPaused: 'Este dia está numa pausa. Altere ou remova primeiro a pausa.',
     noPause: 'Esta pausa já não está no diário.',
     pauseOverlaps: 'Alguns destes dias já estão numa pausa. Abra essa pausa para alterá-la.',
-    amountUnreadable: 'Escreva uma só quantidade, por exemplo “5”, “2,5” ou “1 1/2”.',
+    amountUnreadable: 'Escreva uma só quantidade, por exemplo “5”, “2,5” ou “0,75”.',
     amountAmbiguous: 'Não fica claro se são decimais ou milhares. Escreva no formato 1,5 ou 1500.',
     amountInexact: 'Uma quantidade pode ter no máximo quatro casas decimais.',
     amountOverLimit:
