@@ -54,8 +54,13 @@ export const browserDevice: Device = {
   },
   toast: showIn('toast'),
   announce: showIn('announcement'),
-  // The Modal of react-native-web moves the focus itself.
-  moveAccessibilityFocus: () => undefined,
+  moveAccessibilityFocus(view) {
+    // A page has one focus, so moving it would take the keyboard from an auto-focused input.
+    if (document.activeElement instanceof HTMLInputElement) return;
+    const element = view as unknown as HTMLElement;
+    if (!element.hasAttribute('tabindex')) element.tabIndex = -1;
+    element.focus({ preventScroll: true });
+  },
   successHaptic: () => void ('vibrate' in navigator && navigator.vibrate(20)),
   logError: (error) => console.error(error),
   dial: (phoneNumber) => Promise.resolve(showIn('toast')(`Calling ${phoneNumber}`)),

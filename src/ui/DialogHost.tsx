@@ -8,10 +8,10 @@ import {
   useState,
 } from 'react';
 import {
+  BackHandler,
   type HostInstance,
   Keyboard,
   KeyboardAvoidingView,
-  Modal,
   Platform,
   StyleSheet,
   View,
@@ -65,26 +65,29 @@ function useFocusReturn(isOpen: boolean) {
   }, [isOpen, moveAccessibilityFocus]);
 }
 
+/**
+ * Not a Modal. UIKit drops one that is presented while another, or a system sheet, is open or
+ * closing. On Android it is a separate window, and keyboard events come only from the activity's.
+ */
 function DialogOverlay({ dialog }: { dialog: Dialog }) {
-  const panel = <DialogPanel key={dialog.id} dialog={dialog} />;
-  // UIKit drops a Modal that is presented while another one, or a system sheet, is open or closing.
-  if (Platform.OS === 'ios') {
-    return (
-      <View accessibilityViewIsModal style={StyleSheet.absoluteFill}>
-        {panel}
-      </View>
-    );
-  }
+  useEffect(() => {
+    if (Platform.OS !== 'android') return undefined;
+    const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
+      dialog.cancel();
+      return true;
+    });
+    return () => subscription.remove();
+  }, [dialog]);
   return (
-    <Modal
-      transparent
-      statusBarTranslucent
-      navigationBarTranslucent
+    <View
+      role="dialog"
+      aria-modal
+      accessibilityViewIsModal
       aria-label={dialog.title}
-      onRequestClose={dialog.cancel}
+      style={StyleSheet.absoluteFill}
     >
-      {panel}
-    </Modal>
+      <DialogPanel key={dialog.id} dialog={dialog} />
+    </View>
   );
 }
 
@@ -113,7 +116,13 @@ export function DialogHost({ children }: { children: ReactNode }) {
 
   return (
     <Context value={showDialog}>
-      <ClosedDialogCountContext value={closedCount}>{children}</ClosedDialogCountContext>
+      <View
+        collapsable={false}
+        importantForAccessibility={queue[0] ? 'no-hide-descendants' : 'auto'}
+        style={{ flex: 1 }}
+      >
+        <ClosedDialogCountContext value={closedCount}>{children}</ClosedDialogCountContext>
+      </View>
       {queue[0] && <DialogOverlay dialog={queue[0]} />}
     </Context>
   );

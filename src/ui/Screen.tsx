@@ -1,11 +1,12 @@
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import { type ReactNode, use } from 'react';
-import { KeyboardAvoidingView, ScrollView, View } from 'react-native';
+import { KeyboardAvoidingView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { IconButton } from './Button';
 import { ClosedDialogCountContext } from './DialogHost';
 import { themed, useEnvironment } from './environment';
+import { FormScrollView } from './FormScrollView';
 import { Column, Row } from './layout';
 import { Hint, Text } from './Text';
 import { SPACE } from './theme';
@@ -66,15 +67,11 @@ export function Screen(props: ScreenProps) {
         {ownScrolling ? (
           children
         ) : (
-          <ScrollView
-            testID="scroll"
-            keyboardShouldPersistTaps="handled"
-            contentContainerStyle={styles.content}
-          >
+          <FormScrollView testID="scroll" contentContainerStyle={styles.content}>
             {scrollsWhole && heading}
             {children}
             {scrollsWhole && footer}
-          </ScrollView>
+          </FormScrollView>
         )}
         {footer && !scrollsWhole ? <Column style={styles.footer}>{footer}</Column> : null}
       </KeyboardAvoidingView>

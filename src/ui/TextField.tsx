@@ -1,8 +1,9 @@
-import { type ComponentRef, useEffect, useRef } from 'react';
-import { Platform, TextInput } from 'react-native';
+import { type ComponentRef, use, useRef } from 'react';
+import { TextInput } from 'react-native';
 
 import { useEnvironment } from './environment';
 import { Field, type FieldProps, useFieldStyles } from './Field';
+import { FocusedInputContext } from './FormScrollView';
 import { typeStyle } from './Text';
 
 const KINDS = {
@@ -11,9 +12,6 @@ const KINDS = {
   phone: { inputMode: 'tel' },
   note: { inputMode: 'text', multiline: true },
 } as const;
-
-/** Android opens no keyboard for an input that is focused before its dialog window is. */
-const AUTO_FOCUS_DELAY_MS = Platform.OS === 'android' ? 300 : 0;
 
 type Props = FieldProps & {
   value: string;
@@ -27,11 +25,18 @@ export function TextField({ value, onChange, kind = 'name', autoFocus, ...field 
   const { colours, textScale, scheme } = useEnvironment();
   const { fontSize, fontWeight } = typeStyle(kind === 'number' ? 'title' : 'body', textScale);
   const inputRef = useRef<ComponentRef<typeof TextInput>>(null);
-  useEffect(() => {
-    if (!autoFocus) return undefined;
-    const timer = setTimeout(() => inputRef.current?.focus(), AUTO_FOCUS_DELAY_MS);
-    return () => clearTimeout(timer);
-  }, [autoFocus]);
+  const isFocusedRef = useRef(false);
+  const revealInput = use(FocusedInputContext);
+
+  function handleFocusChange(isFocused: boolean) {
+    isFocusedRef.current = isFocused;
+    revealInput?.(isFocused ? inputRef.current : null);
+  }
+
+  function handleLayout() {
+    if (isFocusedRef.current) revealInput?.(inputRef.current);
+  }
+
   return (
     <Field {...field}>
       <TextInput
@@ -39,6 +44,10 @@ export function TextField({ value, onChange, kind = 'name', autoFocus, ...field 
         value={value}
         onChangeText={onChange}
         ref={inputRef}
+        autoFocus={autoFocus}
+        onFocus={() => handleFocusChange(true)}
+        onBlur={() => handleFocusChange(false)}
+        onLayout={handleLayout}
         autoComplete="off"
         allowFontScaling={false}
         keyboardAppearance={scheme}

@@ -1,9 +1,10 @@
 import { type ReactNode, useEffect, useRef } from 'react';
-import { type HostInstance, ScrollView, View } from 'react-native';
+import { type HostInstance, View } from 'react-native';
 
 import { Button, type ButtonKind } from './Button';
 import { useShowDialog } from './DialogHost';
 import { useEnvironment, useLocalization } from './environment';
+import { FormScrollView } from './FormScrollView';
 import { Column } from './layout';
 import { Heading, Text } from './Text';
 import { SPACE } from './theme';
@@ -24,9 +25,8 @@ export function DialogBody({ title, children, buttons, cancelLabel, onCancel }: 
     if (titleRef.current) moveAccessibilityFocus(titleRef.current);
   }, [moveAccessibilityFocus]);
   return (
-    <ScrollView
+    <FormScrollView
       testID="dialog"
-      keyboardShouldPersistTaps="handled"
       onAccessibilityEscape={onCancel}
       contentContainerStyle={{ gap: SPACE.m, padding: SPACE.l, paddingTop: SPACE.xl }}
     >
@@ -42,7 +42,7 @@ export function DialogBody({ title, children, buttons, cancelLabel, onCancel }: 
           onPress={onCancel}
         />
       </Column>
-    </ScrollView>
+    </FormScrollView>
   );
 }
 

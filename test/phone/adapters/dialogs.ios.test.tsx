@@ -1,19 +1,10 @@
-import { fireEvent, render, screen } from '@testing-library/react-native';
-import { SafeAreaInsetsContext } from 'react-native-safe-area-context';
+import { fireEvent, screen } from '@testing-library/react-native';
 
-import { createEnglishLocalization } from '../../../src/i18n/localization';
 import { Button } from '../../../src/ui/Button';
-import { DialogHost } from '../../../src/ui/DialogHost';
 import { useDialogs } from '../../../src/ui/dialogs';
-import { EnvironmentProvider } from '../../../src/ui/environment';
+import { device, renderWithProviders } from './renderWithProviders';
 
-const device = { doubleTapTimeoutMs: 0, moveAccessibilityFocus: jest.fn() };
 const opener = { isConnected: true };
-const localization = createEnglishLocalization({
-  region: 'GB',
-  uses24Hours: true,
-  firstWeekday: 1,
-});
 
 function DialogOpener() {
   const { showAlert } = useDialogs();
@@ -26,15 +17,7 @@ function DialogOpener() {
 }
 
 beforeEach(async () => {
-  await render(
-    <SafeAreaInsetsContext value={{ top: 0, bottom: 0 }}>
-      <EnvironmentProvider device={device} localization={localization} textScale={1}>
-        <DialogHost>
-          <DialogOpener />
-        </DialogHost>
-      </EnvironmentProvider>
-    </SafeAreaInsetsContext>,
-  );
+  await renderWithProviders(<DialogOpener />);
   await fireEvent.press(screen.getByRole('button', { name: 'Open' }), { currentTarget: opener });
 });
 
