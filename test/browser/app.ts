@@ -8,6 +8,14 @@ const expect = baseExpect.configure({ timeout: 15_000 });
 
 const ROLES = ['button', 'tab', 'radio', 'switch', 'checkbox'];
 
+/** Gives access to the origin's storage without starting the app, which would hold it open. */
+async function openBlankPage(page) {
+  await page.route('/blank', (route) => route.fulfill({ contentType: 'text/html', body: '' }), {
+    times: 1,
+  });
+  await page.goto('/blank');
+}
+
 /** The acceptance checks' driver in Chromium, and a little more for the browser's own tests. */
 export function createBrowserDriver(page) {
   const control = (name) =>
@@ -28,7 +36,7 @@ export function createBrowserDriver(page) {
       now,
       { denyNotifications = false, sample = '', textScale = 1, doubleTapTimeoutMs = 0 } = {},
     ) {
-      await page.goto('/metadata.json');
+      await openBlankPage(page);
       const state = {
         clockShiftMs: Date.parse(now) - Date.now(),
         textScale,
@@ -45,7 +53,7 @@ export function createBrowserDriver(page) {
     restart: () => page.reload(),
     /** Overwrites the stored database file with invalid bytes, and restarts. */
     async corruptDatabase() {
-      await page.goto('/metadata.json');
+      await openBlankPage(page);
       await page.evaluate(async () => {
         const { target } = await new Promise(
           (resolve) => (indexedDB.open('keyval-store').onsuccess = resolve),

@@ -25,7 +25,7 @@ const containsControlOrHeading = (element) =>
   element.props.role === 'heading' ||
   listChildren(element).some(containsControlOrHeading);
 
-const isDialog = ({ type, props }) => type === 'Modal' || props.accessibilityViewIsModal;
+const isDialog = ({ props }) => props.accessibilityViewIsModal;
 
 export function listVisibleElements(element = screen.container, elements = []) {
   if (isCovered(element)) return elements;

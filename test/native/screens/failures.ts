@@ -35,3 +35,21 @@ describe('a failed save', () => {
     expect(app.getFieldValue('INR value')).toBe('3.6');
   });
 });
+
+describe('a start that fails although the database is intact', () => {
+  beforeEach(async () => {
+    app.device.database.before = throwInjectedFailure;
+    await app.restart();
+  });
+
+  test('offers nothing that replaces the diary', () => {
+    app.see('The app could not start');
+    expect(app.listControls().map(({ label }) => label)).toEqual(['Try again']);
+  });
+
+  test('opens the diary on Try again', async () => {
+    app.device.database.before = () => {};
+    await app.tap('Try again');
+    app.see('Planned');
+  });
+});
