@@ -2,14 +2,12 @@ import { StyleSheet } from 'react-native';
 
 import { getLabel, getText, isControl, isCovered, isField } from '../queries';
 
-/** Native code gives these the size of their parent. */
-const FILLING_TYPES = new Set(['Modal', 'RNSScreen']);
-
 /** ScrollView's own styles, which its Jest mock omits. */
 const SCROLL_VIEW_STYLE = { flexGrow: 1, flexShrink: 1, overflow: 'scroll' };
 
 function resolveStyle({ type, props, parent }) {
-  if (FILLING_TYPES.has(type)) return [props.style, StyleSheet.absoluteFill];
+  // Native code gives a screen the size of its parent.
+  if (type === 'RNSScreen') return [props.style, StyleSheet.absoluteFill];
   if (type === 'RCTScrollView') return [SCROLL_VIEW_STYLE, props.style];
   if (parent?.type === 'RCTScrollView') return parent.props.contentContainerStyle;
   return props.style;
