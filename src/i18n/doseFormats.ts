@@ -1,14 +1,11 @@
 import { showDose, showQuantity } from '../diary/amounts/shownAmount';
-import type { DayOverride, Dose, Medicine, Period, Reading, Schedule } from '../diary/model';
+import type { DayOverride, Dose, Medicine, Period, Reading } from '../diary/model';
 import { getDoseState, getPlannedQuantity } from '../diary/plan/dose';
-import { computeWeeklyTotal } from '../diary/plan/schedule';
-import type { Day, Span } from '../diary/time/day';
+import type { Day } from '../diary/time/day';
 import { dayOfInstant, type Instant, timeOfInstant } from '../diary/time/instant';
 import type { AmountFormats } from './amountFormats';
 import type { DateFormats, DayStyle } from './dateFormats';
 import type { Catalogue } from './en';
-
-const MAX_LISTED_PAUSE_COUNT = 3;
 
 export function doseFormats(t: Catalogue, f: DateFormats & AmountFormats) {
   const instant = (at: Instant, style: DayStyle) =>
@@ -87,22 +84,7 @@ export function doseFormats(t: Catalogue, f: DateFormats & AmountFormats) {
       .filter(Boolean)
       .join(', ');
 
-  function describePlanExceptions(pauses: Span[], laterPlans: Schedule[]): string[] {
-    const pauseLines = pauses
-      .slice(0, MAX_LISTED_PAUSE_COUNT)
-      .map((span) => t.common.labelled(t.pause.title, f.span(span)));
-    const planLines = laterPlans.map((plan) => {
-      const total = computeWeeklyTotal(plan);
-      return (
-        t.common.labelled(t.plan.later, planPeriod(plan)) +
-        (total ? ` (${f.describeWeeklyTotal(total)})` : '')
-      );
-    });
-    return [...pauseLines, ...(pauses.length > pauseLines.length ? ['…'] : []), ...planLines];
-  }
-
   return {
-    describePlanExceptions,
     describeDose,
     describeOverride,
     describePlannedAmount,

@@ -4,6 +4,7 @@ import { amountFormats, getDecimalSeparator } from './amountFormats';
 import { dateFormats } from './dateFormats';
 import { doseFormats } from './doseFormats';
 import { type Catalogue, en } from './en';
+import { createPlanFormats } from './planFormats';
 
 /** Only the language in use is evaluated. */
 const CATALOGUE_LOADERS: Record<Language, () => Promise<Catalogue>> = {
@@ -44,7 +45,9 @@ function createLocalization(language: Language, catalogue: Catalogue, locale: Lo
   const separator = getDecimalSeparator(tag);
   const t = localizeExamples(catalogue, separator);
   const formats = { ...dateFormats(tag, locale), ...amountFormats(separator, t) };
-  return { language, locale, tag, t, f: { ...formats, ...doseFormats(t, formats) } };
+  const recordFormats = { ...formats, ...doseFormats(t, formats) };
+  const f = { ...recordFormats, ...createPlanFormats(t, recordFormats) };
+  return { language, locale, tag, t, f };
 }
 
 /** `t` holds the texts and `f` the formats of amounts, dates and numbers. */

@@ -8,13 +8,10 @@ import { CHART_CSS, createChartSection } from './chartSection';
 import { createPrintable, getContentWidth, selectPaper } from './document';
 import { createDoseTable } from './doseTable';
 import { paginateSections } from './paginate';
+import { createPlanSummaries } from './planTables';
 import { createNoteTable, createReadingTable } from './readingTables';
 import { measureParagraph, type Section, SECTION_CSS } from './sections';
-import {
-  createPlanSummaries,
-  createReadingSummaries,
-  createTreatmentSummary,
-} from './summaryTables';
+import { createReadingSummaries, createTreatmentSummary } from './summaryTables';
 
 // All lengths are in points.
 const NAME_FONT = { size: 14, lineHeight: 18 };

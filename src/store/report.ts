@@ -1,8 +1,7 @@
-import { selectDayRecordsFrom, selectDoses, selectFirstDay } from '../db/dayQueries';
+import { selectDoses, selectFirstDay } from '../db/dayQueries';
 import * as query from '../db/queries';
 import { REPORT_SECTIONS } from '../diary/model';
-import { listUpcomingPauses } from '../diary/plan/pause';
-import { findCurrentSchedule, listLaterSchedules, WEEK } from '../diary/plan/schedule';
+import { WEEK } from '../diary/plan/schedule';
 import { addDays } from '../diary/time/day';
 import {
   ALL_TIME_DAYS,
@@ -11,6 +10,7 @@ import {
   type ReportOptions,
 } from '../diary/trends/reportData';
 import { assertValid } from '../diary/validation';
+import { queryPlanOutlook } from './plan/outlook';
 import type { AppStore } from './state';
 import { queryTrends } from './trends';
 
@@ -56,9 +56,7 @@ export const readReportData = (store: AppStore, options: ReportOptions): Promise
       today: now.day,
       trends,
       doses,
-      plan: findCurrentSchedule(overview.schedules, now.day),
-      laterPlans: listLaterSchedules(overview.schedules, now.day),
-      pauses: listUpcomingPauses(await selectDayRecordsFrom(db, now.day), now.day),
+      outlook: await queryPlanOutlook(context),
       check: overview.appointment,
     };
   });

@@ -107,6 +107,6 @@ test('the current plan names an upcoming pause and a later plan', async () => {
   await plannedApp.pause('2027-03-05', '2027-03-07');
   await plannedApp.plan([2], { from: '2027-03-08' });
   expect(extractText((await createReport(plannedApp)).html)).toContain(
-    'Pause: 5 Mar 2027 – 7 Mar 2027 Later plan: From 8 Mar 2027, with no end (70 mg a week)',
+    '5 Mar 2027 – 7 Mar 2027 | Pause | From 8 Mar 2027, with no end | Later plan: 2 tablets every day · 70 mg a week',
   );
 });

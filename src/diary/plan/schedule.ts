@@ -71,6 +71,3 @@ export const findCurrentSchedule = (
   sortedSchedules: readonly Schedule[],
   today: Day,
 ): Schedule | undefined => sortedSchedules.find((schedule) => reachesDay(schedule, today));
-
-export const listLaterSchedules = (sortedSchedules: readonly Schedule[], today: Day): Schedule[] =>
-  sortedSchedules.filter((schedule) => reachesDay(schedule, today)).slice(1);

@@ -1,4 +1,5 @@
-import type { Appointment, Dose, Profile, ReportPreset, Schedule } from '../model';
+import type { Appointment, Dose, Profile, ReportPreset } from '../model';
+import type { PlanOutlook } from '../plan/outlook';
 import { addDays, type Day, daysBetween, type Span } from '../time/day';
 import type { Trends } from './trends';
 
@@ -15,9 +16,7 @@ export type ReportData = Pick<ReportPreset, 'sections' | 'headerName'> & {
   trends: Trends;
   /** Starts a week before `trends.span`, for the total before the first reading. */
   doses: Dose[];
-  plan: Schedule | undefined;
-  laterPlans: Schedule[];
-  pauses: Span[];
+  outlook: PlanOutlook;
   check: Appointment | undefined;
 };
 

@@ -3,6 +3,7 @@ import { clinic } from './clinic';
 import { doses } from './doses';
 import { fileImport } from './fileImport';
 import { plans } from './plans';
+import { planWording } from './planWording';
 import { readings } from './readings';
 import { reminders } from './reminders';
 import { reports } from './reports';
@@ -13,6 +14,7 @@ export const en = {
   ...basics,
   ...doses,
   ...plans,
+  ...planWording,
   ...readings,
   ...reminders,
   ...settings,

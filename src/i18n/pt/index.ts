@@ -4,6 +4,7 @@ import { clinic } from './clinic';
 import { doses } from './doses';
 import { fileImport } from './fileImport';
 import { plans } from './plans';
+import { planWording } from './planWording';
 import { readings } from './readings';
 import { reminders } from './reminders';
 import { reports } from './reports';
@@ -14,6 +15,7 @@ export const pt: Catalogue = {
   ...basics,
   ...doses,
   ...plans,
+  ...planWording,
   ...readings,
   ...reminders,
   ...settings,

@@ -1,15 +1,37 @@
-import { listLaterSchedules } from '../../diary/plan/schedule';
-import { readUpcomingPauses } from '../../store/plan/pause';
+import type { Medicine } from '../../diary/model';
+import type { PlanException } from '../../diary/plan/outlook';
+import { readPlanOutlook } from '../../store/plan/outlook';
+import { CappedList } from '../../ui/CappedList';
 import { useLocalization } from '../../ui/environment';
 import { Notice } from '../../ui/Notice';
-import { useAppState, useToday } from '../state/store';
+import { FactRow } from '../../ui/rows';
+import { useProfile } from '../state/store';
 import { useQuery } from '../state/useQuery';
 
-/** Names the upcoming pauses and plans, on whose days the current plan's amounts do not apply. */
+type Props = { exceptions: readonly PlanException[]; medicine: Medicine };
+
+/** Names each coming day on which a plan's usual amounts do not apply. */
+export function PlanExceptionList({ exceptions, medicine }: Props) {
+  const { t, f } = useLocalization();
+  if (exceptions.length === 0) return null;
+  return (
+    <Notice attention message={t.planWording.exceptions}>
+      <CappedList
+        items={exceptions}
+        row={(exception, index) => (
+          <FactRow key={index} {...f.describePlanException(exception, medicine)} />
+        )}
+      />
+    </Notice>
+  );
+}
+
 export function PlanExceptions() {
-  const { f } = useLocalization();
-  const schedules = useAppState(({ overview }) => overview.schedules);
-  const { data: pauses = [], failure } = useQuery(readUpcomingPauses, undefined);
-  const lines = f.describePlanExceptions(pauses, listLaterSchedules(schedules, useToday()));
-  return lines.length > 0 ? <Notice attention message={lines.join('\n')} /> : failure;
+  const profile = useProfile();
+  const { data: outlook, failure } = useQuery(readPlanOutlook, undefined);
+  return outlook ? (
+    <PlanExceptionList exceptions={outlook.exceptions} medicine={profile} />
+  ) : (
+    failure
+  );
 }

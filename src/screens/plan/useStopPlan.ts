@@ -1,5 +1,7 @@
-import type { DayOverride, Schedule } from '../../diary/model';
+import type { DayOverride } from '../../diary/model';
+import { groupPlans, type Plan } from '../../diary/plan/plan';
 import { later } from '../../diary/time/day';
+import { hasOverlap } from '../../diary/time/period';
 import { previewStop, stopPlan } from '../../store/plan/schedules';
 import { useDialogs } from '../../ui/dialogs';
 import { useLocalization } from '../../ui/environment';
@@ -24,7 +26,7 @@ export function useStopPlan() {
     ]);
   }
 
-  return (plan: Schedule) =>
+  return (plan: Plan) =>
     runAction(async (store) => {
       const from = later(today, plan.startDate);
       const day = await pickDay(messages.stopFrom, from, { from, to: plan.endDate ?? undefined });
@@ -32,8 +34,8 @@ export function useStopPlan() {
 
       const request = { scheduleId: plan.id, from: day };
       const { stoppedSchedules, manualDoses } = await previewStop(store, request);
-      const otherPlanLines = stoppedSchedules
-        .filter(({ id }) => id !== plan.id)
+      const otherPlanLines = groupPlans(stoppedSchedules)
+        .filter((other) => !hasOverlap(other, plan))
         .map((other) => t.common.labelled(messages.alsoStops, f.planPeriod(other)));
       const message = [messages.stopMessage, ...otherPlanLines].join('\n');
       if (

@@ -1,3 +1,4 @@
+import { groupPlans } from '../../diary/plan/plan';
 import type { MedicineSwitch } from '../../diary/tablets/medicineChange';
 import { Button } from '../../ui/Button';
 import { CappedList } from '../../ui/CappedList';
@@ -5,7 +6,7 @@ import { useLocalization } from '../../ui/environment';
 import { Notice } from '../../ui/Notice';
 import { FactRow } from '../../ui/rows';
 import { Page } from '../forms/Page';
-import { PlanRows } from '../plan/PlanRows';
+import { PlanSummary } from '../plan/PlanSummary';
 import { useProfile } from '../state/store';
 
 type Props = { preview: MedicineSwitch; onConfirm: () => unknown };
@@ -21,8 +22,8 @@ export function ObsoleteDoses({ preview, onConfirm }: Props) {
       footer={<Button kind="danger" label={t.medicine.remove} onPress={onConfirm} />}
     >
       <Notice attention message={t.medicine.removeMessage} />
-      {obsoleteSchedules.map((schedule) => (
-        <PlanRows key={schedule.id} plan={schedule} />
+      {groupPlans(obsoleteSchedules).map((plan) => (
+        <PlanSummary key={plan.id} plan={plan} />
       ))}
       {obsoleteOverrides.length > 0 && (
         <CappedList

@@ -54,7 +54,7 @@ test('the calendar, reminders and report follow a pause, new tablets and a doubl
   await expectDiary({
     calendarDays: ['Tuesday 9 March, Skip', 'Wednesday 10 March, 1 tablet, Planned'],
     nextReminder: 'Wednesday 10 March: 1 tablet',
-    reportParts: [/1 12:0\d Skip Skip Skip 5 mg/, /Pause: 5 Mar 2027 – 9 Mar 2027/],
+    reportParts: [/1 12:0\d Skip Skip Skip 5 mg/, /5 Mar 2027 – 9 Mar 2027 Pause \(Surgery\)/],
   });
 
   // A new plan during the pause leaves the pause in place.

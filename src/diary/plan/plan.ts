@@ -1,0 +1,95 @@
+import { getMedicine, isSameQuantity } from '../amounts/amount';
+import type { Medicine, Period, Quantity, Schedule } from '../model';
+import { addDays, type Day, daysBetween, listDays, type Span } from '../time/day';
+import { toSpan } from '../time/period';
+import { computeWeeklyTotal, getCycleAmount, WEEK, type WeeklyTotal } from './schedule';
+
+/** A null `quantity` is a day with no dose. */
+export type DatedQuantity = { date: Day; quantity: Quantity | null };
+
+/** The consecutive segments of one save, which the patient sees as one plan. */
+export type Plan = Medicine &
+  Period & {
+    /** The id of the first segment. */
+    id: string;
+    segments: [Schedule, ...Schedule[]];
+    /** The days with their own amounts: those before `pattern`, or all days of a plan without one. */
+    firstDays: DatedQuantity[];
+    /** The segment whose cycle repeats. */
+    pattern: Schedule | undefined;
+  };
+
+export const getScheduledQuantity = (schedule: Schedule, day: Day): Quantity => ({
+  ...getMedicine(schedule),
+  amount: getCycleAmount(schedule, day),
+});
+
+const countDays = (period: Period) => daysBetween(period.startDate, toSpan(period).to) + 1;
+
+function createPlan(segments: Plan['segments']): Plan {
+  const [firstSegment] = segments;
+  const lastSegment = segments.at(-1) ?? firstSegment;
+  const isSingleWeek = segments.length === 1 && firstSegment.cycle.length === WEEK;
+  const isPattern = (segment: Schedule) =>
+    countDays(segment) >= (isSingleWeek ? WEEK : segment.cycle.length + 1);
+  const patternIndex = segments.findIndex(isPattern);
+  const datedSegments = patternIndex === -1 ? segments : segments.slice(0, patternIndex);
+  return {
+    ...getMedicine(lastSegment),
+    id: firstSegment.id,
+    startDate: firstSegment.startDate,
+    endDate: lastSegment.endDate,
+    segments,
+    firstDays: datedSegments.flatMap((segment) =>
+      listDays(toSpan(segment)).map((date) => ({
+        date,
+        quantity: getScheduledQuantity(segment, date),
+      })),
+    ),
+    // New tablets split a pattern in mg into segments with the same amounts.
+    pattern: segments.findLast(isPattern),
+  };
+}
+
+/** A plan that another one interrupts is returned once for each of its periods. */
+export function groupPlans(sortedSchedules: readonly Schedule[]): Plan[] {
+  const groups: Plan['segments'][] = [];
+  for (const schedule of sortedSchedules) {
+    const group = groups.at(-1);
+    const isContinuation =
+      group?.[0].planId === schedule.planId &&
+      group.at(-1)?.endDate === addDays(schedule.startDate, -1);
+    if (isContinuation) group.push(schedule);
+    else groups.push([schedule]);
+  }
+  return groups.map(createPlan);
+}
+
+/** Returns null unless the plan has a pattern that lasts a week. */
+export const computePlanWeeklyTotal = ({ pattern }: Plan): WeeklyTotal | null =>
+  pattern && countDays(pattern) >= WEEK ? computeWeeklyTotal(pattern) : null;
+
+export type QuantityRun = Span & Pick<DatedQuantity, 'quantity'>;
+
+/** Joins consecutive days that have the same quantity. */
+export function groupQuantityRuns(sortedDays: readonly DatedQuantity[]): QuantityRun[] {
+  const runs: QuantityRun[] = [];
+  for (const { date, quantity } of sortedDays) {
+    const run = runs.at(-1);
+    const isContinuation =
+      run?.to === addDays(date, -1) &&
+      (run.quantity && quantity
+        ? isSameQuantity(run.quantity, quantity)
+        : run.quantity === quantity);
+    if (isContinuation) run.to = date;
+    else runs.push({ from: date, to: date, quantity });
+  }
+  return runs;
+}
+
+/** Returns the shortest cycle that gives every day the same amount as `cycle`. */
+export function reduceCycle(cycle: readonly number[]): number[] {
+  const repeatsAfter = (length: number) =>
+    cycle.length % length === 0 && cycle.every((amount, index) => amount === cycle[index % length]);
+  return cycle.slice(0, cycle.findIndex((_, index) => repeatsAfter(index + 1)) + 1);
+}
