@@ -92,6 +92,11 @@ module.exports = defineConfig([
   { files: ['src/ui/**'], rules: { 'no-restricted-imports': ['error', { paths: [iconBarrel] }] } },
   // `async` turns a synchronous native exception into the rejection that callers expect.
   { files: ['src/phone/**'], rules: { '@typescript-eslint/require-await': 'off' } },
+  // gjs provides these modules.
+  {
+    files: ['test/webkit/*.mjs'],
+    rules: { 'import/no-unresolved': ['error', { ignore: ['^gi:', '^system$'] }] },
+  },
   // The root install does not include the dependencies of test/detox.
   {
     files: ['test/detox/**'],
