@@ -8,6 +8,7 @@ import type { GridComponentOption } from 'echarts/components';
 import type { ComposeOption } from 'echarts/core';
 
 import { INR_SCALE } from '../diary/inr/reading';
+import { listRangePeriods } from '../diary/inr/targetRange';
 import { dayNumber } from '../diary/time/day';
 import type { Trends } from '../diary/trends/trends';
 import type { Localization } from '../i18n/localization';
@@ -21,10 +22,11 @@ const DOSE_HEIGHT_RATIO = 0.26;
 
 function computeInrScale({ readings, range, bars }: Trends) {
   const values = readings.map(({ value }) => value);
-  const lowest = Math.floor(
-    values.reduce((a, b) => Math.min(a, b), Math.min(range.targetLow, INR_SCALE)) / INR_SCALE,
-  );
-  const max = Math.ceil(values.reduce((a, b) => Math.max(a, b), range.targetHigh + 1) / INR_SCALE);
+  const periods = listRangePeriods(range);
+  const lowerLimit = Math.min(INR_SCALE, ...periods.map(({ targetLow }) => targetLow));
+  const upperLimit = Math.max(...periods.map(({ targetHigh }) => targetHigh));
+  const lowest = Math.floor(values.reduce((a, b) => Math.min(a, b), lowerLimit) / INR_SCALE);
+  const max = Math.ceil(values.reduce((a, b) => Math.max(a, b), upperLimit + 1) / INR_SCALE);
   const step = max - lowest > 5 ? 2 : 1;
   const ticks = [];
   for (let tick = max; tick >= lowest; tick -= step) ticks.unshift(tick);

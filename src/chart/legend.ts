@@ -1,5 +1,7 @@
+import { listRangePeriods } from '../diary/inr/targetRange';
 import type { Trends } from '../diary/trends/trends';
 import type { Localization } from '../i18n/localization';
+import { formatRangePeriod } from '../i18n/rangeFormats';
 
 export type ChartPalette = Record<'text' | 'grid' | 'band' | 'inr' | 'outOfRange' | 'dose', string>;
 
@@ -20,12 +22,18 @@ const MAX_MARKED_READING_COUNT = 60;
 export const hasDenseReadings = ({ readings }: Trends): boolean =>
   readings.length > MAX_MARKED_READING_COUNT;
 
+type LegendLabel = [keyof typeof MARKERS, string | false];
+
 /** The legend is drawn outside the canvas, where text wraps and has font fallback. */
-export function listLegendItems(trends: Trends, palette: ChartPalette, { t, f }: Localization) {
+export function listLegendItems(trends: Trends, palette: ChartPalette, localization: Localization) {
+  const { t } = localization;
   const { bars, readings } = trends;
   const hasReadings = readings.length > 0;
-  const labels: [keyof typeof MARKERS, string | false][] = [
-    ['target', hasReadings && t.inr.target(f.range(trends.range))],
+  const labels: LegendLabel[] = [
+    ...listRangePeriods(trends.range).map((period): LegendLabel => [
+      'target',
+      hasReadings && t.inr.target(formatRangePeriod(period, localization)),
+    ]),
     ['in', hasReadings && !hasDenseReadings(trends) && t.inr.positions.in],
     ['high', hasReadings && t.inr.positions.high],
     ['low', hasReadings && t.inr.positions.low],

@@ -1,6 +1,11 @@
 import type { BarSeriesOption, LineSeriesOption, ScatterSeriesOption } from 'echarts/charts';
 
-import { getRangePosition, INR_SCALE, type RangePosition } from '../diary/inr/reading';
+import { INR_SCALE, type RangePosition } from '../diary/inr/reading';
+import {
+  getReadingPosition,
+  listRangePeriods,
+  type TargetRangePeriod,
+} from '../diary/inr/targetRange';
 import type { Reading } from '../diary/model';
 import { dayNumber } from '../diary/time/day';
 import type { DoseBar, Trends } from '../diary/trends/trends';
@@ -77,30 +82,42 @@ export function createDoseSeries(trends: Trends, size: ChartSize, palette: Chart
   return series.map((options) => ({ ...options, yAxisIndex: DOSE_AXIS_INDEX, clip: false }));
 }
 
+function createBandSeries(
+  period: TargetRangePeriod,
+  trends: Trends,
+  palette: ChartPalette,
+): LineSeriesOption {
+  const { min, max } = getDayExtent(trends);
+  const edges = [
+    Math.max(dayNumber(period.from) - 0.5, min),
+    Math.min(dayNumber(period.to) + 0.5, max),
+  ];
+  return {
+    name: 'target',
+    type: 'line',
+    data: edges.map((x) => [x, period.targetHigh / INR_SCALE]),
+    symbol: 'none',
+    lineStyle: { width: 0 },
+    areaStyle: { color: palette.band, opacity: 1, origin: period.targetLow / INR_SCALE },
+    clip: false,
+    z: -1,
+  };
+}
+
 export function createInrSeries(trends: Trends, size: ChartSize, palette: ChartPalette): Series[] {
   const { readings, range } = trends;
-  const { min, max } = getDayExtent(trends);
   const isDense = hasDenseReadings(trends);
   const getPoint = ({ date, value }: Reading) => [dayNumber(date), value / INR_SCALE];
   const positions = isDense ? (['high', 'low'] as const) : (['in', 'high', 'low'] as const);
   const markerSeries = positions.map((position) => {
     const points = readings
-      .filter((reading) => getRangePosition(reading, range) === position)
+      .filter((reading) => getReadingPosition(reading, range) === position)
       .map(getPoint);
     const symbolSize = size.fontSize * (isDense ? 0.45 : position === 'in' ? 0.6 : 0.85);
     return createMarkerSeries(position, points, symbolSize, palette);
   });
   return [
-    {
-      id: 'target',
-      type: 'line',
-      data: [min, max].map((x) => [x, range.targetHigh / INR_SCALE]),
-      symbol: 'none',
-      lineStyle: { width: 0 },
-      areaStyle: { color: palette.band, opacity: 1, origin: range.targetLow / INR_SCALE },
-      clip: false,
-      z: -1,
-    },
+    ...listRangePeriods(range).map((period) => createBandSeries(period, trends, palette)),
     {
       id: 'inr',
       type: 'line',

@@ -20,6 +20,9 @@ export const selectDeviceState = (db: Db) =>
 export const selectReadingById = (db: Db, id: string) =>
   readings(db).where('id', '=', id).executeTakeFirst();
 
+export const hasReadingBefore = async (db: Db, day: Day) =>
+  (await readings(db).where('date', '<', day).limit(1).execute()).length > 0;
+
 export const selectReadings = (db: Db, span: Span) =>
   readingsInOrder(db).where(isDateWithin(span)).execute();
 

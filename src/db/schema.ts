@@ -42,6 +42,7 @@ export const DECODERS: Record<string, (stored: unknown) => unknown> = {
   askIfPlanCurrent: Boolean,
   earlierTimes: fromJson,
   cycle: fromJson,
+  formerRanges: fromJson,
   sections: fromJson,
   snoozes: fromJson,
   undo: fromJson,

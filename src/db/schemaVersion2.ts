@@ -22,6 +22,7 @@ export const VERSION_2_STATEMENTS = [
     medicineChangedAt text,
     targetLow integer not null,
     targetHigh integer not null check (targetHigh > targetLow),
+    formerRanges text not null,
     highestTablets integer,
     highestMg integer,
     reminderEnabled integer not null,

@@ -120,6 +120,9 @@ export const FOLLOW_UP_MINUTES = [30, 60, 120] as const;
 
 export type TargetRange = { targetLow: number; targetHigh: number };
 
+/** It held from the day after the previous one's `lastDay`. */
+export type FormerTargetRange = TargetRange & { lastDay: Day };
+
 /** All of the profile that can change without touching a dose. */
 export type Settings = TargetRange & {
   unit: Unit;
@@ -148,6 +151,8 @@ export type Profile = Medicine &
     timezone: string;
     /** The start of the current medicine period. Null if no change of tablets is recorded. */
     medicineChangedAt: Instant | null;
+    /** The ranges before the current one, in date order: see `getTargetRange`. */
+    formerRanges: FormerTargetRange[];
   };
 
 /** All that a backup holds. */

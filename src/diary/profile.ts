@@ -25,7 +25,7 @@ export const DEFAULT_SETTINGS: Omit<Settings, 'unit'> = {
 };
 
 /** The values of a new profile, and of any field that an older database or backup lacks. */
-export const PROFILE_DEFAULTS = { ...DEFAULT_SETTINGS, medicineChangedAt: null };
+export const PROFILE_DEFAULTS = { ...DEFAULT_SETTINGS, medicineChangedAt: null, formerRanges: [] };
 
 const isAmountUpTo = (amount: number | null, maxAmount: number) =>
   amount === null || (Number.isInteger(amount) && amount > 0 && amount <= maxAmount);
@@ -33,7 +33,7 @@ const isAmountUpTo = (amount: number | null, maxAmount: number) =>
 export const strengthProblem = (strength: number | null): ValidationReason | null =>
   isAmountUpTo(strength, 500 * AMOUNT_SCALE) ? null : 'strengthInvalid';
 
-function rangeProblem({ targetLow, targetHigh }: TargetRange): ValidationReason | null {
+function findRangeProblem({ targetLow, targetHigh }: TargetRange): ValidationReason | null {
   const inverted = targetLow >= targetHigh ? 'rangeInverted' : null;
   return inrProblem(targetLow) ?? inrProblem(targetHigh) ?? inverted;
 }
@@ -44,7 +44,7 @@ export function parseTargetRange({ low, high }: TypedRange): TargetRange | Valid
   const [targetLow, targetHigh] = [parseInr(low), parseInr(high)];
   if (typeof targetLow === 'string') return targetLow;
   if (typeof targetHigh === 'string') return targetHigh;
-  return rangeProblem({ targetLow, targetHigh }) ?? { targetLow, targetHigh };
+  return findRangeProblem({ targetLow, targetHigh }) ?? { targetLow, targetHigh };
 }
 
 export function findProfileProblem(profile: Profile): ValidationReason | null {
@@ -54,7 +54,7 @@ export function findProfileProblem(profile: Profile): ValidationReason | null {
     isAmountUpTo(profile.highestMg, MAX_AMOUNTS.mg);
   return (
     strengthProblem(profile.strength) ??
-    rangeProblem(profile) ??
+    [profile, ...profile.formerRanges].map(findRangeProblem).find(Boolean) ??
     (hasValidLimits ? null : 'limitInvalid')
   );
 }

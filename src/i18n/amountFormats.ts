@@ -1,5 +1,5 @@
 import { AMOUNT_SCALE, FRACTION_GLYPHS, type Measure } from '../diary/amounts/amount';
-import type { ShownAmount } from '../diary/amounts/shownAmount';
+import type { ShownAmount, ShownMeasure } from '../diary/amounts/shownAmount';
 import { formatInrValue } from '../diary/inr/reading';
 import type { Inr, Medicine, TargetRange } from '../diary/model';
 import type { WeeklyTotal } from '../diary/plan/schedule';
@@ -19,23 +19,27 @@ export function amountFormats(separator: string, t: Catalogue) {
     return glyph ? `${Math.floor(value) || ''}${glyph}` : number(value);
   }
 
-  const unitWord = ({ value, unit }: Measure) =>
-    unit === 'mg' ? t.amounts.mg : t.amounts.tablets(value);
+  function unitWord({ value, unit, isFormerTablets }: ShownMeasure): string {
+    if (unit === 'mg') return t.amounts.mg;
+    return isFormerTablets ? t.formerTablets.tablets(value) : t.amounts.tablets(value);
+  }
 
   /** For totals and limits, where 0 is a number and not Skip. */
-  const measure = (shown: Measure) =>
+  const measure = (shown: ShownMeasure) =>
     shown.unit === 'mg' ? mg(shown.value) : `${figure(shown)} ${unitWord(shown)}`;
 
-  function spokenMeasure({ value, unit }: Measure): string {
+  function spokenMeasure({ value, unit, isFormerTablets }: ShownMeasure): string {
     if (unit === 'mg') return t.amounts.spokenMg(number(value), value);
     const quarters = (value % 1) * 4;
-    return quarters === 1 || quarters === 2 || quarters === 3
-      ? t.amounts.spokenFraction(Math.floor(value), quarters)
-      : `${number(value)} ${t.amounts.tablets(value)}`;
+    const count =
+      quarters === 1 || quarters === 2 || quarters === 3
+        ? t.amounts.spokenFraction(Math.floor(value), quarters)
+        : `${number(value)} ${t.amounts.tablets(value)}`;
+    return isFormerTablets ? `${count} (${t.formerTablets.tablets(2)})` : count;
   }
 
   const worded =
-    (word: (shown: Measure) => string) => (shown: Measure & { outdated?: boolean }) => {
+    (word: (shown: ShownMeasure) => string) => (shown: ShownMeasure & { outdated?: boolean }) => {
       if (shown.outdated) return t.amounts.outdated;
       return shown.value === 0 ? t.states.skip : word(shown);
     };

@@ -1,5 +1,6 @@
 import type { Trends } from '../diary/trends/trends';
 import type { Localization } from './localization';
+import { formatRangeHistory } from './rangeFormats';
 
 /** The time-in-range figures as labelled values, for the Chart tab and the report. */
 export function formatTimeInRange(
@@ -29,9 +30,10 @@ export function formatTimeInRange(
 /** The chart's accessibility label. */
 export function formatChartSummary(
   { readings, span, range }: Trends,
-  { t, f }: Localization,
+  localization: Localization,
 ): string {
-  const heading = `${t.tabs.Chart}, ${f.span(span)}. ${t.inr.target(f.range(range))}.`;
+  const { t, f } = localization;
+  const heading = `${t.tabs.Chart}, ${f.span(span)}. ${t.inr.target(formatRangeHistory(range, localization))}.`;
   const latest = readings.at(-1);
   if (!latest) return heading;
   const lowest = readings.reduce((a, b) => (b.value < a.value ? b : a));

@@ -1,5 +1,5 @@
-import { hasSameTablets, sumQuantities } from '../diary/amounts/amount';
-import { showQuantity } from '../diary/amounts/shownAmount';
+import { hasSameTablets } from '../diary/amounts/amount';
+import { showQuantity, showTotal } from '../diary/amounts/shownAmount';
 import type { Dose, Medicine, Profile } from '../diary/model';
 import {
   getActualQuantity,
@@ -31,14 +31,21 @@ export function formatCellAmount(
   const { drug, unit, strength } = medicine;
   const shown = showQuantity({ drug, unit, strength, amount }, profile);
   if (shown.unit === 'mg') return profile.unit === 'mg' ? f.figure(shown) : f.measure(shown);
-  if (profile.unit === 'tablet' && hasSameTablets(medicine, profile)) return f.figure(shown);
-  return `${f.figure(shown)} ${t.amounts.tabletsShort}`;
+  if (shown.isFormerTablets) return `${f.figure(shown)} ${t.formerTablets.short}`;
+  return profile.unit === 'tablet'
+    ? f.figure(shown)
+    : `${f.figure(shown)} ${t.amounts.tabletsShort}`;
 }
 
-export function formatConfirmedTotal(doses: readonly Dose[], { f }: Localization): string {
+export function formatConfirmedTotal(
+  doses: readonly Dose[],
+  current: Medicine,
+  { f }: Localization,
+): string {
   const takenDoses = doses.filter(({ outcome }) => outcome === 'taken');
-  const total = sumQuantities(
+  const total = showTotal(
     takenDoses.map(getActualQuantity).filter((quantity) => quantity !== null),
+    current,
   );
   return total ? f.measure(total) : MARKS.noEntry;
 }
@@ -70,7 +77,7 @@ function formatMarkedAmount(
 
 function formatLegend({ doses, profile }: ReportData, { t }: Localization): string {
   const { legend } = t.report;
-  const hasUnknownTablets = doses.some(
+  const hasFormerTablets = doses.some(
     (dose) =>
       dose.unit === 'tablet' &&
       dose.strength === null &&
@@ -85,7 +92,7 @@ function formatLegend({ doses, profile }: ReportData, { t }: Localization): stri
     ['(\u00a0)', legend.planned],
     [t.states.skip, legend.skip],
     [MARKS.noEntry, legend.noEntry],
-    ...(hasUnknownTablets ? [[t.amounts.tabletsShort, legend.unknownTablets]] : []),
+    ...(hasFormerTablets ? [[t.formerTablets.short, t.formerTablets.explanation]] : []),
   ];
   return `${legend.plain} ${entries.map((entry) => entry.join('\u00a0=\u00a0')).join('; ')}.`;
 }
@@ -126,7 +133,7 @@ export function createDoseTable(
     return [
       f.day(firstDay, 'date') + drugLine,
       ...days.map((day) => formatCell(day, hasMixedDrugs)),
-      formatConfirmedTotal(weekDoses, localization) + dayCountLine,
+      formatConfirmedTotal(weekDoses, profile, localization) + dayCountLine,
     ];
   }
 

@@ -1,10 +1,15 @@
-import { getRangePosition } from '../diary/inr/reading';
-import type { Dose } from '../diary/model';
+import {
+  getReadingPosition,
+  getTargetRange,
+  type TargetRangeHistory,
+} from '../diary/inr/targetRange';
+import type { Dose, Medicine, Reading } from '../diary/model';
 import { hasDose, isDue } from '../diary/plan/dose';
 import { WEEK } from '../diary/plan/schedule';
 import { addDays, compareByDate, type Day, indexByDate, listDays } from '../diary/time/day';
 import type { ReportData } from '../diary/trends/reportData';
 import type { Localization } from '../i18n/localization';
+import { formatRangeHistory } from '../i18n/rangeFormats';
 import { formatConfirmedTotal } from './doseTable';
 import { type Column, createTableSection, type Section, splitLongText } from './sections';
 
@@ -12,6 +17,7 @@ import { type Column, createTableSection, type Section, splitLongText } from './
 function formatTotalBefore(
   date: Day,
   dosesByDate: Map<Day, Dose>,
+  current: Medicine,
   localization: Localization,
 ): string {
   const messages = localization.t.report;
@@ -23,12 +29,24 @@ function formatTotalBefore(
     unconfirmedCount > 0 && messages.unconfirmedDays(unconfirmedCount),
     doses.length > 0 && doses.length < WEEK && messages.daysWithoutEntry(WEEK - doses.length),
   ].filter(Boolean);
-  const total = formatConfirmedTotal(doses, localization);
+  const total = formatConfirmedTotal(doses, current, localization);
   return gaps.length > 0 ? `${total} (${gaps.join(', ')})` : total;
 }
 
+/** Names the reading's range too, if the range changed within the report's period. */
+function formatPosition(
+  reading: Reading,
+  history: TargetRangeHistory,
+  { t, f }: Localization,
+): string {
+  const position = t.inr.positions[getReadingPosition(reading, history)];
+  return history.formerRanges?.length
+    ? `${position} (${f.range(getTargetRange(history, reading.date))})`
+    : position;
+}
+
 export function createReadingTable(
-  { trends, doses, sections }: ReportData,
+  { trends, doses, sections, profile }: ReportData,
   localization: Localization,
   width: number,
 ): Section {
@@ -42,13 +60,13 @@ export function createReadingTable(
   ];
   return createTableSection({
     width,
-    title: `${t.backup.readings} · ${t.inr.target(f.range(trends.range))}`,
+    title: `${t.backup.readings} · ${t.inr.target(formatRangeHistory(trends.range, localization))}`,
     columns: showsDoses ? [...columns, { label: t.report.totalBefore, weight: 5 }] : columns,
     rows: trends.readings.map((reading) => [
       f.measured(reading),
       f.inr(reading),
-      t.inr.positions[getRangePosition(reading, trends.range)],
-      ...(showsDoses ? [formatTotalBefore(reading.date, dosesByDate, localization)] : []),
+      formatPosition(reading, trends.range, localization),
+      ...(showsDoses ? [formatTotalBefore(reading.date, dosesByDate, profile, localization)] : []),
     ]),
   });
 }

@@ -1,7 +1,9 @@
 import { isOverdue } from '../diary/inr/appointment';
-import { getRangePosition } from '../diary/inr/reading';
+import { clipRangeHistory, getReadingPosition } from '../diary/inr/targetRange';
+import { MAX_DAY } from '../diary/time/day';
 import type { ReportData } from '../diary/trends/reportData';
 import type { Localization } from '../i18n/localization';
+import { formatRangeHistory } from '../i18n/rangeFormats';
 import { formatTimeInRange } from '../i18n/trendFormats';
 import { createTableSection, type Section } from './sections';
 
@@ -26,10 +28,11 @@ const padItems = (items: Item[], count: number): Item[] =>
   Array.from({ length: count }, (_, index) => items[index] ?? { label: '', value: '' });
 
 export function createTreatmentSummary(
-  { profile, check, today }: ReportData,
-  { t, f }: Localization,
+  { profile, check, today, trends }: ReportData,
+  localization: Localization,
   width: number,
 ): Section {
+  const { t, f } = localization;
   const overdueLine = check && isOverdue(check, today) ? `\n${t.check.overdue}` : '';
   const items = [
     { label: t.medicine.drug, value: f.medicine(profile), weight: 2 },
@@ -39,7 +42,11 @@ export function createTreatmentSummary(
       value: check ? f.day(check.date, 'date') + overdueLine : t.common.notSet,
     },
   ];
-  return createSummaryTable(items, { width });
+  const rangeHistory = clipRangeHistory(profile, { from: trends.span.from, to: MAX_DAY });
+  const footnote = rangeHistory.formerRanges?.length
+    ? t.common.labelled(t.range.title, formatRangeHistory(rangeHistory, localization))
+    : undefined;
+  return createSummaryTable(items, { width, footnote });
 }
 
 export function createReadingSummaries(
@@ -53,7 +60,7 @@ export function createReadingSummaries(
     .reverse()
     .map((reading) => ({
       label: f.day(reading.date, 'date'),
-      value: `${f.inr(reading)}\n${t.inr.positions[getRangePosition(reading, trends.range)]}`,
+      value: `${f.inr(reading)}\n${t.inr.positions[getReadingPosition(reading, trends.range)]}`,
     }));
   const paddedItems = padItems(latestItems, latestItems.length > 0 ? LATEST_READING_COUNT : 0);
   return [

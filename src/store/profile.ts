@@ -1,7 +1,11 @@
 import { hasDoses, selectDayRecordsFrom } from '../db/dayQueries';
 import type { Medicine, Settings } from '../diary/model';
 import { newProfile, type SetupAnswers, validateProfile } from '../diary/profile';
-import { correctMedicine, switchMedicine } from '../diary/tablets/medicineChange';
+import {
+  correctMedicine,
+  getCorrectionStart,
+  switchMedicine,
+} from '../diary/tablets/medicineChange';
 import { MIN_DAY } from '../diary/time/day';
 import type { ActionContext, AppStore } from './state';
 
@@ -23,7 +27,13 @@ export const previewMedicineSwitch = (store: AppStore, next: Medicine) =>
 export const saveMedicineSwitch = (store: AppStore, next: Medicine) =>
   store.write(async (context) => (await buildMedicineSwitch(context, next)).change);
 
-export const saveMedicineCorrection = (store: AppStore, next: Medicine) =>
-  store.write(async (context) =>
-    correctMedicine(next, await selectDayRecordsFrom(context.db, MIN_DAY), context),
+const buildMedicineCorrection = async (context: ActionContext, next: Medicine) =>
+  correctMedicine(next, await selectDayRecordsFrom(context.db, MIN_DAY), context);
+
+export const readCorrectionStart = (store: AppStore, next: Medicine) =>
+  store.read(async (context) =>
+    getCorrectionStart(await buildMedicineCorrection(context, next), context.now.day),
   );
+
+export const saveMedicineCorrection = (store: AppStore, next: Medicine) =>
+  store.write((context) => buildMedicineCorrection(context, next));

@@ -1,6 +1,7 @@
 import { selectDoseByDate, selectFirstDay } from '../db/dayQueries';
 import * as query from '../db/queries';
 import { selectAdjacentEntryDays, selectDoseAggregates } from '../db/trendQueries';
+import { clipRangeHistory } from '../diary/inr/targetRange';
 import { MAX_INTERPOLATED_DAYS } from '../diary/inr/timeInRange';
 import {
   addDays,
@@ -41,7 +42,7 @@ export async function queryTrends(
   });
   return buildTrends({
     span,
-    range: profile,
+    range: clipRangeHistory(profile, span),
     grouping,
     incomparableThrough,
     aggregates,

@@ -63,6 +63,10 @@ const profile = createRecord({
   ...medicineFields,
   targetLow: fc.integer({ min: 50, max: 300 }),
   targetHigh: fc.integer({ min: 301, max: 1000 }),
+  formerRanges: fc.subarray([
+    { targetLow: 150, targetHigh: 255, lastDay: '2020-02-29' },
+    { targetLow: 200, targetHigh: 300, lastDay: '2026-12-31' },
+  ]),
   highestTablets: fc.option(fc.integer({ min: 40_000, max: 400_000 })),
   highestMg: fc.option(fc.integer({ min: 40_000, max: 20_000_000 })),
   reminderEnabled: fc.boolean(),

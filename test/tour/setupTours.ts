@@ -47,6 +47,15 @@ export const SETUP_TOURS = {
       await captureScreen(name, expectedText);
       await app.tap(t.common.back);
     }
+    await app.tapRow(t.range.title);
+    await app.type(t.range.high, '3.5');
+    await app.tap(t.common.save);
+    await captureScreen('dialog-range-change', t.rangeHistory.question);
+    await app.tap(t.rangeHistory.isNew);
+    await app.pick();
+    await app.tapRow(t.range.title);
+    await captureScreen('target-range-history', t.rangeHistory.removeHint);
+    await app.tap(t.common.back);
     await app.tapRow(t.medicine.title);
     await app.type(t.medicine.strength, '2');
     await captureScreen('medicine', t.medicine.strengthHint);

@@ -9,10 +9,14 @@ import {
   hasSameTablets,
   type Measure,
   milligrams,
+  sumQuantities,
 } from './amount';
 
 /** How a stored amount reads with today's drug, unit and strength. */
-export type ShownAmount = Measure & {
+/** `isFormerTablets` marks a count of tablets that the patient no longer has, and whose mg are unknown. */
+export type ShownMeasure = Measure & { isFormerTablets?: boolean };
+
+export type ShownAmount = ShownMeasure & {
   /** Goes beneath a tablet count. */
   mg: number | null;
   /** Goes beneath the mg of a dose that was entered in tablets of another strength or drug. */
@@ -42,6 +46,7 @@ export function showQuantity(quantity: Quantity, current: Medicine): ShownAmount
     value,
     unit,
     mg: unit === 'tablet' ? milligrams(amount, quantity) : null,
+    isFormerTablets: inFormerTablets && strength === null,
     formerTablets:
       inFormerTablets && strength !== null
         ? { count: amount / AMOUNT_SCALE, strengthMg: strength / AMOUNT_SCALE }
@@ -49,6 +54,16 @@ export function showQuantity(quantity: Quantity, current: Medicine): ShownAmount
     formerDrug: isSameSubstance(drug, current.drug) ? null : drug,
     outdated: false,
   };
+}
+
+/** `sumQuantities`, marked if it counts former tablets. */
+export function showTotal(quantities: readonly Quantity[], current: Medicine): ShownMeasure | null {
+  const total = sumQuantities(quantities);
+  if (total?.unit !== 'tablet') return total;
+  const isFormerTablets = quantities.some(
+    (quantity) => quantity.amount > 0 && !hasSameTablets(quantity, current),
+  );
+  return { ...total, isFormerTablets };
 }
 
 /**

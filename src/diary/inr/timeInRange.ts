@@ -1,6 +1,7 @@
-import type { Reading, TargetRange } from '../model';
+import type { Reading } from '../model';
 import { dayNumber, groupByDate, type Span } from '../time/day';
 import type { RangePosition } from './reading';
+import { listRangePeriods, type TargetRangeHistory } from './targetRange';
 
 export const MAX_INTERPOLATED_DAYS = 56;
 
@@ -39,27 +40,35 @@ function computeFractionBeyond(excess: number, spread: number): number {
  */
 export function computeTimeInRange(
   readings: readonly Pick<Reading, 'date' | 'value'>[],
-  { targetLow, targetHigh }: TargetRange,
+  rangeHistory: TargetRangeHistory,
   span?: Span,
 ): TimeInRange | null {
   const firstIndex = span ? dayNumber(span.from) : -Infinity;
   const lastIndex = span ? dayNumber(span.to) : Infinity;
+  // A change of range cuts an interval at the first day of the new range.
+  const ranges = listRangePeriods(rangeHistory).map((period) => ({
+    ...period,
+    startIndex: Math.max(dayNumber(period.from), firstIndex),
+    endIndex: Math.min(dayNumber(period.to) + 1, lastIndex),
+  }));
   const points = averageByDay(readings);
   let [dayCount, daysBelow, daysAbove] = [0, 0, 0];
   points.forEach((end, index) => {
     const start = points[index - 1];
     if (!start || end.dayIndex - start.dayIndex > MAX_INTERPOLATED_DAYS) return;
-    const from = Math.max(start.dayIndex, firstIndex);
-    const to = Math.min(end.dayIndex, lastIndex);
-    if (from >= to) return;
-    const fromValue = interpolateValue(start, end, from);
-    const toValue = interpolateValue(start, end, to);
-    const spread = Math.abs(toValue - fromValue);
-    dayCount += to - from;
-    daysBelow +=
-      (to - from) * computeFractionBeyond(targetLow - Math.min(fromValue, toValue), spread);
-    daysAbove +=
-      (to - from) * computeFractionBeyond(Math.max(fromValue, toValue) - targetHigh, spread);
+    for (const { targetLow, targetHigh, startIndex, endIndex } of ranges) {
+      const from = Math.max(start.dayIndex, startIndex);
+      const to = Math.min(end.dayIndex, endIndex);
+      if (from >= to) continue;
+      const fromValue = interpolateValue(start, end, from);
+      const toValue = interpolateValue(start, end, to);
+      const spread = Math.abs(toValue - fromValue);
+      dayCount += to - from;
+      daysBelow +=
+        (to - from) * computeFractionBeyond(targetLow - Math.min(fromValue, toValue), spread);
+      daysAbove +=
+        (to - from) * computeFractionBeyond(Math.max(fromValue, toValue) - targetHigh, spread);
+    }
   });
   if (dayCount === 0) return null;
   const low = (100 * daysBelow) / dayCount;

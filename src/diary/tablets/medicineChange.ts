@@ -15,9 +15,9 @@ import type {
 import { clearDays } from '../plan/overrides';
 import { removePeriod } from '../plan/schedule';
 import { validateProfile } from '../profile';
-import { type Day, later, MAX_DAY, MIN_DAY } from '../time/day';
+import { type Day, earlier, later, MAX_DAY, MIN_DAY } from '../time/day';
 import { dayOfInstant, epochOf, type Instant } from '../time/instant';
-import { isSameSubstance } from './drugs';
+import { isSameSubstance, proposedUnit } from './drugs';
 
 function setProfileMedicine(profile: Profile, { drug, unit, strength }: Medicine): Profile {
   const isSameDrug = isSameSubstance(drug, profile.drug);
@@ -143,4 +143,23 @@ export function correctMedicine(
       .filter((schedule) => isInCurrentPeriod(schedule, schedule.endDate ?? MAX_DAY))
       .map(correctRecord),
   };
+}
+
+/** Returns the first day that `change`, a result of `correctMedicine`, alters. It is `today` at the latest. */
+export function getCorrectionStart(
+  { intakes = [], overrides = [], schedules = [] }: Change,
+  today: Day,
+): Day {
+  const doseDates = [...intakes, ...overrides].map(({ date }) => date);
+  return [...doseDates, ...schedules.map(({ startDate }) => startDate)].reduce(earlier, today);
+}
+
+/**
+ * Choosing another drug resets the form's unit and strength. If the patient then says that the
+ * drug was entered wrong and has filled in neither, only the name is corrected.
+ */
+export function getCorrectedMedicine(entered: Medicine, current: Medicine): Medicine {
+  if (isSameSubstance(entered.drug, current.drug) || entered.strength !== null) return entered;
+  const unit = entered.unit === proposedUnit(entered.drug) ? current.unit : entered.unit;
+  return { drug: entered.drug, unit, strength: current.strength };
 }

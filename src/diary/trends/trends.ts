@@ -1,7 +1,7 @@
 import { AMOUNT_SCALE, isComparable, milligrams } from '../amounts/amount';
-import { getRangePosition } from '../inr/reading';
+import { getReadingPosition, type TargetRangeHistory } from '../inr/targetRange';
 import { computeTimeInRange, type TimeInRange } from '../inr/timeInRange';
-import type { Dose, Medicine, Reading, TargetRange, Unit } from '../model';
+import type { Dose, Medicine, Reading, Unit } from '../model';
 import { type Day, daysBetween, isWithin, later, type Span, weekOf } from '../time/day';
 
 const MAX_DAILY_SPAN_DAYS = 100;
@@ -34,7 +34,8 @@ export type DoseBar = {
 
 export type Trends = {
   span: Span;
-  range: TargetRange;
+  /** The ranges that held within `span`. */
+  range: TargetRangeHistory;
   grouping: Grouping;
   bars: DoseBar[];
   doseUnit: Unit;
@@ -143,7 +144,7 @@ export function buildTrends({
     bars: buildBars(comparableAggregates),
     doseUnit: latest && milligrams(0, latest) === null ? 'tablet' : 'mg',
     readings,
-    inRangeCount: readings.filter((reading) => getRangePosition(reading, range) === 'in').length,
+    inRangeCount: readings.filter((reading) => getReadingPosition(reading, range) === 'in').length,
     timeInRange: computeTimeInRange(nearbyReadings, range, span),
     takenCount: aggregates.reduce((sum, { takenCount }) => sum + takenCount, 0),
     dueCount: aggregates.reduce((sum, { dueCount }) => sum + dueCount, 0),

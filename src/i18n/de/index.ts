@@ -3,8 +3,10 @@ import { basics } from './basics';
 import { clinic } from './clinic';
 import { doses } from './doses';
 import { fileImport } from './fileImport';
+import { formerTablets } from './formerTablets';
 import { plans } from './plans';
 import { planWording } from './planWording';
+import { rangeHistory } from './rangeHistory';
 import { readings } from './readings';
 import { reminders } from './reminders';
 import { reports } from './reports';
@@ -15,6 +17,8 @@ export const de: Catalogue = {
   ...basics,
   ...doses,
   ...plans,
+  ...formerTablets,
+  ...rangeHistory,
   ...planWording,
   ...readings,
   ...reminders,

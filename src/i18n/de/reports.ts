@@ -69,7 +69,6 @@ export const reports = {
       planned: 'Geplante Menge',
       skip: 'Geplanter Tag ohne Dosis',
       noEntry: 'Kein Eintrag',
-      unknownTablets: 'Tabletten unbekannter Stärke',
     },
   },
 };

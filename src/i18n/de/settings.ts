@@ -39,8 +39,8 @@ export const settings = {
       'Diese Mengen waren für Ihre früheren Tabletten geplant. Es wird nichts umgerechnet. Tragen Sie als Nächstes den neuen Plan Ihrer Praxis ein. Pausen und vergangene Tage bleiben erhalten.',
     remove: 'Löschen und weiter',
     correctTitle: 'Bisherige Einträge korrigieren?',
-    correctMessage: (old: string, next: string) =>
-      `Aus „${old}“ wird bei jeder Dosis „${next}“, auch rückwirkend. Die eingetragenen Mengen bleiben gleich.`,
+    correctMessage: (old: string, next: string, firstDay: string) =>
+      `Ab ${firstDay} wird bei jeder Dosis aus „${old}“ dann „${next}“. Frühere Einträge und die eingetragenen Mengen bleiben gleich.`,
     correct: 'Einträge korrigieren',
   },
   range: {

@@ -2,8 +2,10 @@ import { basics } from './basics';
 import { clinic } from './clinic';
 import { doses } from './doses';
 import { fileImport } from './fileImport';
+import { formerTablets } from './formerTablets';
 import { plans } from './plans';
 import { planWording } from './planWording';
+import { rangeHistory } from './rangeHistory';
 import { readings } from './readings';
 import { reminders } from './reminders';
 import { reports } from './reports';
@@ -14,6 +16,8 @@ export const en = {
   ...basics,
   ...doses,
   ...plans,
+  ...formerTablets,
+  ...rangeHistory,
   ...planWording,
   ...readings,
   ...reminders,

@@ -71,7 +71,6 @@ export const reports = {
       planned: 'Planned amount',
       skip: 'Planned day without a dose',
       noEntry: 'No entry',
-      unknownTablets: 'Tablets of unknown strength',
     },
   },
 };

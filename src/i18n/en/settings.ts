@@ -39,8 +39,8 @@ export const settings = {
       'These were planned for your former tablets, and nothing is recalculated. Enter your clinic’s new plan next. Past doses and Skip days stay.',
     remove: 'Remove and continue',
     correctTitle: 'Correct your history?',
-    correctMessage: (old: string, next: string) =>
-      `Every dose recorded as “${old}”, past ones too, becomes “${next}”. The amounts that you entered stay.`,
+    correctMessage: (old: string, next: string, firstDay: string) =>
+      `From ${firstDay} on, doses recorded as “${old}” become “${next}”. Earlier doses, and the amounts that you entered, stay.`,
     correct: 'Correct history',
   },
   range: {

@@ -71,7 +71,6 @@ export const reports = {
       planned: 'Cantidad prevista',
       skip: 'Día previsto sin toma',
       noEntry: 'Sin datos',
-      unknownTablets: 'Comprimidos cuyos mg se desconocen',
     },
   },
 };

@@ -39,8 +39,8 @@ export const settings = {
       'Lo previsto era para sus comprimidos anteriores y no se recalcula. A continuación, anote la nueva pauta de su centro médico. Las dosis pasadas y los días de pausa se conservan.',
     remove: 'Quitar y continuar',
     correctTitle: '¿Corregir su historial?',
-    correctMessage: (old: string, next: string) =>
-      `Todas las dosis anotadas como «${old}», también las pasadas, figurarán como «${next}». Las cantidades que anotó no cambian.`,
+    correctMessage: (old: string, next: string, firstDay: string) =>
+      `Desde el ${firstDay}, las dosis anotadas como «${old}» figurarán como «${next}». Las dosis anteriores y las cantidades que anotó no cambian.`,
     correct: 'Corregir historial',
   },
   range: {

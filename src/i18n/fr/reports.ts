@@ -72,7 +72,6 @@ export const reports = {
       planned: 'Quantité prévue',
       skip: 'Jour prévu sans dose',
       noEntry: 'Aucune saisie',
-      unknownTablets: 'Comprimés de dosage inconnu',
     },
   },
 };

@@ -39,8 +39,8 @@ export const settings = {
       'Ces doses étaient prévues pour vos anciens comprimés, et rien n’est recalculé. Saisissez ensuite le nouveau schéma donné par votre médecin. Les doses passées et les jours de pause sont conservés.',
     remove: 'Supprimer et continuer',
     correctTitle: 'Corriger votre historique\u00a0?',
-    correctMessage: (old: string, next: string) =>
-      `Chaque dose notée «\u00a0${old}\u00a0», même passée, devient «\u00a0${next}\u00a0». Les quantités que vous avez saisies ne changent pas.`,
+    correctMessage: (old: string, next: string, firstDay: string) =>
+      `À partir du ${firstDay}, chaque dose notée «\u00a0${old}\u00a0» devient «\u00a0${next}\u00a0». Les doses antérieures et les quantités que vous avez saisies ne changent pas.`,
     correct: 'Corriger l’historique',
   },
   range: {

@@ -1,8 +1,4 @@
-const ELIDED_ARTICLES = { il: 'l’', dal: 'dall’' };
-
-/** Elides `article` if `day` starts with 8 or 11, which begin with a vowel: "dall’8 mar 2027". */
-const prependArticle = (article: keyof typeof ELIDED_ARTICLES, day: string): string =>
-  /^(8|11)\b/.test(day) ? `${ELIDED_ARTICLES[article]}${day}` : `${article} ${day}`;
+import { prependArticle } from './grammar';
 
 export const plans = {
   scheduleEditor: {

@@ -74,7 +74,6 @@ export const reports = {
       planned: 'Quantità prevista',
       skip: 'Giorno previsto senza dose',
       noEntry: 'Nessun dato',
-      unknownTablets: 'Compresse di dosaggio sconosciuto',
     },
   },
 };

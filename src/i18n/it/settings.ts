@@ -1,3 +1,5 @@
+import { prependArticle } from './grammar';
+
 export const settings = {
   setup: {
     tagline: 'La dose di ogni giorno e i risultati INR, in un unico diario.',
@@ -39,8 +41,8 @@ export const settings = {
       'Queste dosi erano previste per le compresse di prima e non vengono ricalcolate. Inserisca poi il nuovo schema del medico o del centro TAO. Le dosi passate e i giorni di pausa restano.',
     remove: 'Elimina e continua',
     correctTitle: 'Correggere lo storico?',
-    correctMessage: (old: string, next: string) =>
-      `Ogni dose registrata come «${old}», anche passata, diventa «${next}». Le quantità che ha inserito non cambiano.`,
+    correctMessage: (old: string, next: string, firstDay: string) =>
+      `A partire ${prependArticle('dal', firstDay)}, le dosi registrate come «${old}» diventano «${next}». Le dosi precedenti e le quantità che ha inserito non cambiano.`,
     correct: 'Correggi lo storico',
   },
   range: {

@@ -71,7 +71,6 @@ export const reports = {
       planned: 'Geplande hoeveelheid',
       skip: 'Geplande dag zonder dosis',
       noEntry: 'Niet ingevuld',
-      unknownTablets: 'Tabletten van onbekende sterkte',
     },
   },
 };

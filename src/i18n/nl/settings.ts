@@ -39,8 +39,8 @@ export const settings = {
       'Deze hoeveelheden waren gepland voor uw vorige tabletten. Er wordt niets omgerekend. Vul hierna het nieuwe schema van de trombose\u00addienst in. Pauzes en eerdere dagen blijven staan.',
     remove: 'Verwijderen en doorgaan',
     correctTitle: 'Eerdere gegevens corrigeren?',
-    correctMessage: (old: string, next: string) =>
-      `Bij elke dosis verandert ‘${old}’ in ‘${next}’, ook in het verleden. De ingevulde hoeveelheden blijven gelijk.`,
+    correctMessage: (old: string, next: string, firstDay: string) =>
+      `Vanaf ${firstDay} verandert bij elke dosis ‘${old}’ in ‘${next}’. Eerdere doses en de ingevulde hoeveelheden blijven gelijk.`,
     correct: 'Gegevens corrigeren',
   },
   range: {

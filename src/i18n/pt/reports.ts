@@ -71,7 +71,6 @@ export const reports = {
       planned: 'Quantidade prevista',
       skip: 'Dia programado sem dose',
       noEntry: 'Sem dados',
-      unknownTablets: 'Comprimidos de dosagem desconhecida',
     },
   },
 };

@@ -39,8 +39,8 @@ export const settings = {
       'O que estava previsto era para os comprimidos anteriores, e nada é recalculado. A seguir, anote o novo esquema da sua clínica. As doses passadas e os dias de pausa são mantidos.',
     remove: 'Remover e continuar',
     correctTitle: 'Corrigir o histórico?',
-    correctMessage: (old: string, next: string) =>
-      `Todas as doses anotadas como “${old}”, incluindo as passadas, mudam para “${next}”. As quantidades que anotou ficam iguais.`,
+    correctMessage: (old: string, next: string, firstDay: string) =>
+      `A partir de ${firstDay}, as doses anotadas como “${old}” mudam para “${next}”. As doses anteriores e as quantidades que anotou ficam iguais.`,
     correct: 'Corrigir histórico',
   },
   range: {

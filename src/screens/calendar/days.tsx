@@ -19,7 +19,7 @@ export type DayView = {
   state: DoseState;
   /** The bare amount, for a cell. */
   figure: string;
-  /** Set when the figure is not in the unit that the patient counts in. */
+  /** Set when the figure is not in the unit or the tablets that the patient counts in. */
   otherUnit: string | null;
   spoken: string;
 };
@@ -38,13 +38,14 @@ export function useDayViews(span: Span, doses: readonly Dose[], margins: number)
     const shown = dose && showDose(dose, profile, today);
     const counted = shown && shown.value > 0 && !shown.outdated ? shown : null;
     const units = { mg: t.amounts.mg, tablet: t.amounts.tabletsShort };
+    const otherUnit = counted && counted.unit !== profile.unit ? units[counted.unit] : null;
     return {
       day,
       dose,
       isToday: day === today,
       state: dose ? getDoseState(dose, today) : 'none',
       figure: counted ? f.figure(counted) : !shown ? '' : shown.outdated ? '!' : t.states.skip,
-      otherUnit: counted && counted.unit !== profile.unit ? units[counted.unit] : null,
+      otherUnit: counted?.isFormerTablets ? t.formerTablets.short : otherUnit,
       spoken: f.spokenDay(day, dose, profile, today),
     };
   });

@@ -1,7 +1,7 @@
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 
-import { getRangePosition } from '../../diary/inr/reading';
+import { getReadingPosition } from '../../diary/inr/targetRange';
 import type { Dose, Reading } from '../../diary/model';
 import { getDoseState } from '../../diary/plan/dose';
 import type { Day } from '../../diary/time/day';
@@ -76,7 +76,7 @@ export function DayCard({ day, dose, readings, previousDay, nextDay, onSelectDay
         <Column key={reading.id} gap="xs">
           <Row wraps spread>
             <Text variant="strong">{`${t.inr.name} ${f.inr(reading)}`}</Text>
-            <RangeBadge position={getRangePosition(reading, profile)} />
+            <RangeBadge position={getReadingPosition(reading, profile)} />
           </Row>
           {reading.comment ? <Text>{reading.comment}</Text> : null}
         </Column>

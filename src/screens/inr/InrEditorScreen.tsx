@@ -1,6 +1,7 @@
 import { useState } from 'react';
 
-import { getRangePosition, parseInr, type ReadingEntry } from '../../diary/inr/reading';
+import { parseInr, type ReadingEntry } from '../../diary/inr/reading';
+import { getReadingPosition, getTargetRange } from '../../diary/inr/targetRange';
 import { daysBetween, getSupportedSpan, later } from '../../diary/time/day';
 import { timeOfInstant } from '../../diary/time/instant';
 import { unwrapParsed } from '../../diary/validation';
@@ -57,7 +58,8 @@ export function InrEditorScreen({ route, navigation }: RouteProps<'InrEditor'>) 
   const remove = useDeleteReading(leave);
   const value = parseInr(draft.typed);
   const position =
-    typeof value === 'number' && getRangePosition({ value, sign: draft.sign }, profile);
+    typeof value === 'number' &&
+    getReadingPosition({ value, sign: draft.sign, date: draft.date }, profile);
 
   const save = () =>
     run(async (store) => {
@@ -93,7 +95,7 @@ export function InrEditorScreen({ route, navigation }: RouteProps<'InrEditor'>) 
           onChange={(typed) => edit({ typed })}
         />
         <Row wraps spread style={{ minHeight: 28 }}>
-          <Hint>{t.inr.target(f.range(profile))}</Hint>
+          <Hint>{t.inr.target(f.range(getTargetRange(profile, draft.date)))}</Hint>
           {position && <RangeBadge position={position} />}
         </Row>
       </Column>

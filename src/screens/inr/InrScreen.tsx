@@ -4,6 +4,8 @@ import { useState } from 'react';
 import { FlatList, StyleSheet, View } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 
+import { getLatestRangePeriod } from '../../diary/inr/targetRange';
+import { formatRangePeriod } from '../../i18n/rangeFormats';
 import { readLatestReadings } from '../../store/inr/readings';
 import { Button } from '../../ui/Button';
 import { EmptyState } from '../../ui/EmptyState';
@@ -21,9 +23,9 @@ const PAGE = 40;
 
 export function InrScreen() {
   const { localization, largeText } = useEnvironment();
-  const { t, f } = localization;
+  const { t } = localization;
   const { navigate } = useRoutes();
-  const target = t.inr.target(f.range(useProfile()));
+  const target = t.inr.target(formatRangePeriod(getLatestRangePeriod(useProfile()), localization));
   const [limit, setLimit] = useState(PAGE);
   const { data: readings, failure } = useQuery(readLatestReadings, limit);
   const add = (

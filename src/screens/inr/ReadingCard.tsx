@@ -1,10 +1,11 @@
-import { getRangePosition } from '../../diary/inr/reading';
+import { getReadingPosition } from '../../diary/inr/targetRange';
 import type { Reading } from '../../diary/model';
 import { useLocalization } from '../../ui/environment';
 import { Box, Row } from '../../ui/layout';
 import { RangeBadge } from '../../ui/RangeBadge';
 import { Hint, Text } from '../../ui/Text';
 import { useProfile } from '../state/store';
+import { FormerTargetLine } from './FormerTargetLine';
 
 export function ReadingCard({ reading }: { reading: Reading }) {
   const { f } = useLocalization();
@@ -12,9 +13,10 @@ export function ReadingCard({ reading }: { reading: Reading }) {
     <Box gap="xs">
       <Row wraps spread>
         <Text variant="title">{f.inr(reading)}</Text>
-        <RangeBadge position={getRangePosition(reading, useProfile())} />
+        <RangeBadge position={getReadingPosition(reading, useProfile())} />
       </Row>
       <Hint>{f.measured(reading)}</Hint>
+      <FormerTargetLine day={reading.date} />
       {reading.comment ? <Text>{reading.comment}</Text> : null}
     </Box>
   );

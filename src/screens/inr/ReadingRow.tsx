@@ -2,7 +2,7 @@ import { memo, useState } from 'react';
 import { View } from 'react-native';
 import Swipeable from 'react-native-gesture-handler/ReanimatedSwipeable';
 
-import { getRangePosition } from '../../diary/inr/reading';
+import { getReadingPosition } from '../../diary/inr/targetRange';
 import type { Reading } from '../../diary/model';
 import { Button } from '../../ui/Button';
 import { useLocalization } from '../../ui/environment';
@@ -10,6 +10,7 @@ import { SPACE } from '../../ui/theme';
 import { Touchable } from '../../ui/Touchable';
 import { useRoutes } from '../routes';
 import { useProfile } from '../state/store';
+import { useFormerTargetText } from './FormerTargetLine';
 import { ReadingCard } from './ReadingCard';
 import { useDeleteReading } from './useDeleteReading';
 
@@ -19,8 +20,15 @@ export const ReadingRow = memo(function ReadingRow({ reading }: { reading: Readi
   const { navigate } = useRoutes();
   const remove = useDeleteReading();
   const [swiped, setSwiped] = useState(false);
-  const badge = t.inr.badge[getRangePosition(reading, useProfile())];
-  const parts = [`${t.inr.name} ${f.inr(reading)}`, badge, f.measured(reading), reading.comment];
+  const badge = t.inr.badge[getReadingPosition(reading, useProfile())];
+  const formerTarget = useFormerTargetText(reading.date);
+  const parts = [
+    `${t.inr.name} ${f.inr(reading)}`,
+    badge,
+    f.measured(reading),
+    formerTarget,
+    reading.comment,
+  ];
   return (
     <Swipeable
       overshootRight={false}

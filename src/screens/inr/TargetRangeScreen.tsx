@@ -1,21 +1,85 @@
+import { useState } from 'react';
+
+import {
+  getLatestRangePeriod,
+  isSameRange,
+  type TargetRangeEdit,
+} from '../../diary/inr/targetRange';
+import type { TargetRange } from '../../diary/model';
 import { parseTargetRange } from '../../diary/profile';
+import { getSupportedSpan, later } from '../../diary/time/day';
 import { unwrapParsed } from '../../diary/validation';
+import { needsRangeStartDate, saveTargetRange } from '../../store/inr/targetRange';
+import type { AppStore } from '../../store/state';
+import { useDialogs } from '../../ui/dialogs';
 import { useLocalization } from '../../ui/environment';
+import { usePicker } from '../../ui/usePicker';
 import { Page } from '../forms/Page';
-import { useSettingsForm } from '../settings/useSettingsForm';
-import { useProfile } from '../state/store';
+import { useDraft } from '../forms/useDraft';
+import { useLeaveGuard } from '../forms/useLeaveGuard';
+import { useProfile, useToday } from '../state/store';
+import { useAction } from '../state/useAction';
 import { RangeFields } from './RangeFields';
+import { RangeHistory } from './RangeHistory';
+
+/** The returned function asks which days `range` holds for. It gives null when cancelled. */
+function useAskRangeStart() {
+  const { t, f } = useLocalization();
+  const messages = t.rangeHistory;
+  const profile = useProfile();
+  const today = useToday();
+  const { ask } = useDialogs();
+  const { pickDay } = usePicker();
+
+  return async (range: TargetRange): Promise<TargetRangeEdit | null> => {
+    const latestStart = getLatestRangePeriod(profile).from;
+    const message = `${f.range(profile)} → ${f.range(range)}\n${messages.explanation}`;
+    const answer = await ask<'new' | 'latest' | 'all'>({ title: messages.question, message }, [
+      { label: messages.isNew, value: 'new' },
+      ...(profile.formerRanges.length > 0
+        ? [{ label: messages.correctSince(f.day(latestStart, 'date')), value: 'latest' as const }]
+        : []),
+      { label: messages.correctAll, value: 'all' },
+    ]);
+    if (answer === null) return null;
+    if (answer !== 'new') return { ...range, from: answer === 'latest' ? latestStart : null };
+
+    const validDays = { from: later(latestStart, getSupportedSpan(today).from), to: today };
+    const from = await pickDay(messages.firstDay, today, validDays);
+    return from && { ...range, from };
+  };
+}
 
 export function TargetRangeScreen() {
   const { t, f } = useLocalization();
-  const { targetLow, targetHigh } = useProfile();
-  const { draft, edit, checked, save } = useSettingsForm(
-    { low: f.inrValue(targetLow), high: f.inrValue(targetHigh) },
-    (typed) => unwrapParsed(parseTargetRange(typed)),
-  );
+  const profile = useProfile();
+  const runAction = useAction();
+  const askRangeStart = useAskRangeStart();
+  const [isSubmitted, setIsSubmitted] = useState(false);
+  const { draft, edit, unsaved } = useDraft({
+    low: f.inrValue(profile.targetLow),
+    high: f.inrValue(profile.targetHigh),
+  });
+  const leaveScreen = useLeaveGuard(unsaved);
+
+  async function submitRange(store: AppStore) {
+    setIsSubmitted(true);
+    const range = unwrapParsed(parseTargetRange(draft));
+    if (!isSameRange(range, profile)) {
+      const rangeEdit = (await needsRangeStartDate(store))
+        ? await askRangeStart(range)
+        : { ...range, from: null };
+      if (!rangeEdit) return null;
+      await saveTargetRange(store, rangeEdit);
+    }
+    leaveScreen();
+    return t.common.saved;
+  }
+
   return (
-    <Page title={t.range.title} onSave={save}>
-      <RangeFields value={draft} onChange={edit} checked={checked} />
+    <Page title={t.range.title} onSave={() => runAction(submitRange)}>
+      <RangeFields value={draft} onChange={edit} checked={isSubmitted} />
+      <RangeHistory onRemoved={leaveScreen} />
     </Page>
   );
 }

@@ -2,8 +2,8 @@ import { useState } from 'react';
 
 import { AMOUNT_SCALE } from '../../diary/amounts/amount';
 import type { Medicine } from '../../diary/model';
-import { proposedUnit } from '../../diary/tablets/drugs';
-import type { MedicineSwitch } from '../../diary/tablets/medicineChange';
+import { isSameSubstance, proposedUnit } from '../../diary/tablets/drugs';
+import { getCorrectedMedicine, type MedicineSwitch } from '../../diary/tablets/medicineChange';
 import { unwrapParsed } from '../../diary/validation';
 import {
   changeSettings,
@@ -52,18 +52,22 @@ export function MedicineScreen({ navigation }: RouteProps<'Medicine'>) {
     const obsoleteCount = preview.obsoleteSchedules.length + preview.obsoleteOverrides.length;
     if (kind === 'switch' && obsoleteCount > 0) return setStep({ next, preview });
     if (kind === 'unit') await changeSettings(store, { unit: next.unit });
-    else await (kind === 'switch' ? saveMedicineSwitch : saveMedicineCorrection)(store, next);
+    else if (kind === 'switch') await saveMedicineSwitch(store, next);
+    else await saveMedicineCorrection(store, getCorrectedMedicine(next, { drug, unit, strength }));
     leave();
     return t.common.saved;
   }
 
-  function pick(picked: string) {
-    // Another drug's strength is never carried over.
-    edit(picked === drug ? saved : { drug: picked, unit: proposedUnit(picked), strength: '' });
+  function selectDrug(picked: string) {
+    // Another substance's strength is never carried over.
+    const fields = isSameSubstance(picked, drug)
+      ? saved
+      : { unit: proposedUnit(picked), strength: '' };
+    edit({ ...fields, drug: picked });
     setStep(null);
   }
 
-  if (step === 'drug') return <DrugPicker onPick={pick} />;
+  if (step === 'drug') return <DrugPicker onPick={selectDrug} />;
   if (step) {
     const proceed = async (store: AppStore) => {
       await saveMedicineSwitch(store, step.next);

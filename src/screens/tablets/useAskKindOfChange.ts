@@ -1,15 +1,18 @@
 import { AMOUNT_SCALE } from '../../diary/amounts/amount';
 import type { Medicine } from '../../diary/model';
+import { getCorrectedMedicine } from '../../diary/tablets/medicineChange';
+import { readCorrectionStart } from '../../store/profile';
 import { useDialogs } from '../../ui/dialogs';
 import { useLocalization } from '../../ui/environment';
-import { useProfile } from '../state/store';
+import { useAppStore, useProfile } from '../state/store';
 
 type Kind = 'unit' | 'switch' | 'correction';
 
 /** Finds out what a change of drug, unit or strength means for the doses. Null when cancelled. */
 export function useAskKindOfChange() {
   const { t, f } = useLocalization();
-  const words = t.medicine;
+  const messages = t.medicine;
+  const store = useAppStore();
   const profile = useProfile();
   const { ask, confirm } = useDialogs();
 
@@ -17,22 +20,29 @@ export function useAskKindOfChange() {
     const sameDrug = next.drug === profile.drug;
     if (sameDrug && next.strength === profile.strength) {
       if (next.strength !== null || next.unit === profile.unit) return 'unit';
-      const warning = { title: words.unitWarningTitle, message: words.unitWarning };
-      return (await confirm(warning, words.changeUnit, 'main')) ? 'unit' : null;
+      const warning = { title: messages.unitWarningTitle, message: messages.unitWarning };
+      return (await confirm(warning, messages.changeUnit, 'main')) ? 'unit' : null;
     }
     if (sameDrug && profile.strength === null && next.strength !== null) {
-      return ask({ title: words.firstStrengthTitle(f.mg(next.strength / AMOUNT_SCALE)) }, [
-        { label: words.firstStrengthYes, value: 'correction' },
-        { label: words.firstStrengthNo, value: 'switch' },
+      return ask({ title: messages.firstStrengthTitle(f.mg(next.strength / AMOUNT_SCALE)) }, [
+        { label: messages.firstStrengthYes, value: 'correction' },
+        { label: messages.firstStrengthNo, value: 'switch' },
       ]);
     }
-    const [was, is] = [f.medicine(profile), f.medicine(next)];
-    const kind = await ask({ title: words.whyTitle, message: `${was} → ${is}` }, [
-      { label: words.switched, value: 'switch' },
-      { label: words.mistaken, value: 'correction' },
-    ]);
+    const oldName = f.medicine(profile);
+    const kind = await ask(
+      { title: messages.whyTitle, message: `${oldName} → ${f.medicine(next)}` },
+      [
+        { label: messages.switched, value: 'switch' },
+        { label: messages.mistaken, value: 'correction' },
+      ],
+    );
     if (kind !== 'correction') return kind;
-    const question = { title: words.correctTitle, message: words.correctMessage(was, is) };
-    return (await confirm(question, words.correct)) ? kind : null;
+    const corrected = getCorrectedMedicine(next, profile);
+    const firstDay = f.day(await readCorrectionStart(store, corrected), 'date');
+    const message = messages.correctMessage(oldName, f.medicine(corrected), firstDay);
+    return (await confirm({ title: messages.correctTitle, message }, messages.correct))
+      ? kind
+      : null;
   };
 }

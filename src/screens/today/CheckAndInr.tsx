@@ -1,7 +1,7 @@
 import Droplet from 'lucide-react-native/icons/droplet';
 import Plus from 'lucide-react-native/icons/plus';
 
-import { getRangePosition } from '../../diary/inr/reading';
+import { getReadingPosition } from '../../diary/inr/targetRange';
 import { IconButton } from '../../ui/Button';
 import { useEnvironment } from '../../ui/environment';
 import { Icon } from '../../ui/Icon';
@@ -30,7 +30,7 @@ export function CheckAndInr() {
           </Text>
           <Row wraps style={{ rowGap: SPACE.xs }}>
             <Hint>{reading ? f.day(reading.date, 'date') : t.today.noneYet}</Hint>
-            {reading && <RangeBadge position={getRangePosition(reading, profile)} />}
+            {reading && <RangeBadge position={getReadingPosition(reading, profile)} />}
           </Row>
         </Column>
         <IconButton

@@ -1,7 +1,7 @@
 import Phone from 'lucide-react-native/icons/phone';
 
-import { getRangePosition } from '../../diary/inr/reading';
-import type { Inr } from '../../diary/model';
+import { getReadingPosition } from '../../diary/inr/targetRange';
+import type { Reading } from '../../diary/model';
 import { Button } from '../../ui/Button';
 import { useDialogs } from '../../ui/dialogs';
 import { useEnvironment, useLocalization } from '../../ui/environment';
@@ -22,9 +22,9 @@ export function CallButton({ label, phoneNumber }: { label: string; phoneNumber:
 }
 
 /** Renders nothing if `inr` is in range. */
-export function CallClinicButton({ inr }: { inr: Inr }) {
+export function CallClinicButton({ inr }: { inr: Reading }) {
   const { t } = useLocalization();
   const profile = useProfile();
-  if (getRangePosition(inr, profile) === 'in') return null;
+  if (getReadingPosition(inr, profile) === 'in') return null;
   return <CallButton label={t.visit.callClinic} phoneNumber={profile.clinicPhone} />;
 }

@@ -1,7 +1,7 @@
 import { AMOUNT_SCALE } from '../../diary/amounts/amount';
 import type { Format1Schedule } from '../../diary/format1';
 import { INR_SCALE } from '../../diary/inr/reading';
-import type { DayOverride, Profile, Reading, Schedule } from '../../diary/model';
+import type { DayOverride, Profile, Reading, Schedule, TargetRange } from '../../diary/model';
 import type { DoseFields } from '../../diary/plan/dose';
 import { findProfileProblem, PROFILE_DEFAULTS } from '../../diary/profile';
 import { addDays, type Day, earlier, isDay, later } from '../../diary/time/day';
@@ -21,6 +21,11 @@ const decodeAmount = (value: number | null | undefined) =>
 
 const decodeInr = (value: number) => Math.round(value * INR_SCALE);
 
+const decodeRange = ({ targetLow, targetHigh }: TargetRange): TargetRange => ({
+  targetLow: decodeInr(targetLow),
+  targetHigh: decodeInr(targetHigh),
+});
+
 /** An absent strength is the profile's. An explicit null means unknown. */
 const decodeStrength = (strengthMg: number | null | undefined, profile: Profile) =>
   strengthMg === undefined ? profile.strength : decodeAmount(strengthMg);
@@ -31,8 +36,11 @@ export function decodeProfile({ drugName, tabletStrengthMg, ...settings }: Backu
     ...settings,
     drug: drugName,
     strength: decodeAmount(tabletStrengthMg),
-    targetLow: decodeInr(settings.targetLow),
-    targetHigh: decodeInr(settings.targetHigh),
+    ...decodeRange(settings),
+    formerRanges: (settings.formerRanges ?? []).map((range) => ({
+      ...range,
+      ...decodeRange(range),
+    })),
     highestTablets: decodeAmount(settings.highestTablets),
     highestMg: decodeAmount(settings.highestMg),
   };

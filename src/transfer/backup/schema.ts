@@ -29,12 +29,26 @@ const unit = z.enum(['tablet', 'mg']);
 const nonBlankText = z.string().check(z.regex(/\S/));
 const optionalText = z.nullish(z.string());
 
+const MAX_FORMER_RANGE_COUNT = 1000;
+
+const formerRanges = z.pipe(
+  z.array(z.unknown()).check(z.maxLength(MAX_FORMER_RANGE_COUNT)),
+  z
+    .array(z.object({ targetLow: inr, targetHigh: inr, lastDay: day }))
+    .check(
+      z.refine((ranges) =>
+        ranges.every(({ lastDay }, index) => lastDay > (ranges[index - 1]?.lastDay ?? '')),
+      ),
+    ),
+);
+
 export const profileSchema = z.object({
   drugName: nonBlankText,
   unit,
   tabletStrengthMg: z.nullish(positiveAmount),
   targetLow: inr,
   targetHigh: inr,
+  formerRanges: z.optional(formerRanges),
   reminderEnabled: z.boolean(),
   reminderTime: time,
   checkReminderEnabled: z.boolean(),

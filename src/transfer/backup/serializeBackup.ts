@@ -2,7 +2,15 @@ import { AMOUNT_SCALE } from '../../diary/amounts/amount';
 import type { Format1Diary, Format1Schedule } from '../../diary/format1';
 import { getLastReadingDate, isAppointmentDone } from '../../diary/inr/appointment';
 import { INR_SCALE } from '../../diary/inr/reading';
-import type { DayOverride, Diary, Medicine, Profile, Reading, Schedule } from '../../diary/model';
+import type {
+  DayOverride,
+  Diary,
+  Medicine,
+  Profile,
+  Reading,
+  Schedule,
+  TargetRange,
+} from '../../diary/model';
 import { type DoseFields, isDue } from '../../diary/plan/dose';
 import { createDayResolver, resolveSpan } from '../../diary/plan/resolveDay';
 import { type Day, MIN_DAY } from '../../diary/time/day';
@@ -22,11 +30,16 @@ function encodeMedicine<Item extends Medicine>({ drug, strength, ...fields }: It
   return { drugName: drug, tabletStrengthMg: encodeAmount(strength), ...fields };
 }
 
+const encodeRange = ({ targetLow, targetHigh }: TargetRange): TargetRange => ({
+  targetLow: targetLow / INR_SCALE,
+  targetHigh: targetHigh / INR_SCALE,
+});
+
 function encodeProfile(profile: Profile): BackupProfile {
   return {
     ...encodeMedicine(profile),
-    targetLow: profile.targetLow / INR_SCALE,
-    targetHigh: profile.targetHigh / INR_SCALE,
+    ...encodeRange(profile),
+    formerRanges: profile.formerRanges.map((range) => ({ ...range, ...encodeRange(range) })),
     highestTablets: encodeAmount(profile.highestTablets),
     highestMg: encodeAmount(profile.highestMg),
   };
