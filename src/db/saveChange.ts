@@ -1,13 +1,12 @@
 import { CompiledQuery, sql } from 'kysely';
 
+import type { OnProgress } from '../batches';
 import { RECORD_LISTS } from '../diary/change';
 import type { Change } from '../diary/model';
 import { type Db, encodeValue } from './schema';
 
 /** SQLite allows 32,766 parameters per statement. */
 const ROWS_PER_STATEMENT = 1000;
-
-export type OnProgress = (fraction: number) => void;
 
 /**
  * The SQL is assembled as text, because Kysely's builder costs more per row than the insert.

@@ -6,6 +6,8 @@ import type {
 
 import type { Reading, Schedule } from '../diary/model';
 import type { Day } from '../diary/time/day';
+import type { Backup } from '../transfer/backup/parseBackup';
+import type { Tables } from '../transfer/import/types';
 
 export type Tabs = Record<'Today' | 'Calendar' | 'Inr' | 'Chart' | 'More', undefined>;
 
@@ -36,10 +38,12 @@ export type Routes = {
   AlertCard: undefined;
   AlertCardEditor: undefined;
   Report: undefined;
-  Import: undefined;
+  /** With `tables`, it starts from a file that was picked under Restore. */
+  Import: { tables: Tables } | undefined;
   Backup: undefined;
   CsvExport: undefined;
-  Restore: undefined;
+  /** With `backup`, it starts from a file that was picked under Import. */
+  Restore: { backup: Backup } | undefined;
   Recovery: undefined;
 };
 

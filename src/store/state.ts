@@ -1,6 +1,6 @@
 import type { StoreApi } from 'zustand/vanilla';
 
-import type { OnProgress } from '../db/saveChange';
+import type { OnProgress } from '../batches';
 import type { Db } from '../db/schema';
 import type { Device, ReminderBlock } from '../device';
 import type { Change, DeviceState, Profile, RuleContext } from '../diary/model';

@@ -1,10 +1,13 @@
-const MAX_FILE_BYTES = 20 * 1024 * 1024;
+export const MAX_FILE_BYTES = 20 * 1024 * 1024;
 export const MAX_ROW_COUNT = 100_000;
 
 export type FileErrorReason =
   | 'tooLarge'
+  | 'tooLargeUnpacked'
   | 'tooManyRows'
-  | 'lineTooLong'
+  | 'tooManyCells'
+  | 'unreadableWorkbook'
+  | 'noSpreadsheetInZip'
   | 'notUtf8'
   | 'noRows'
   | 'unclosedQuote'
@@ -38,10 +41,10 @@ export function decodeUtf8(bytes: Uint8Array, invalidReason: FileErrorReason): s
   }
 }
 
-export async function readFileText(
-  file: InputFile,
-  invalidReason: FileErrorReason,
-): Promise<string> {
+export async function readFileBytes(file: InputFile): Promise<Uint8Array> {
   if (file.size > MAX_FILE_BYTES) throw new FileError('tooLarge');
-  return decodeUtf8(await file.bytes(), invalidReason);
+  return file.bytes();
 }
+
+export const readFileText = async (file: InputFile, invalidReason: FileErrorReason) =>
+  decodeUtf8(await readFileBytes(file), invalidReason);

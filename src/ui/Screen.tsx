@@ -18,6 +18,8 @@ export type ScreenProps = {
   onBack?: () => void;
   /** The main action. It stays in view, unless large text leaves too little room for that. */
   footer?: ReactNode;
+  /** Keeps `footer` in view with large text too, for content that may run to many screens. */
+  pinsFooter?: boolean;
   /** The tab bar beneath it keeps clear of the home bar. */
   inTabs?: boolean;
   /** The content is a list that scrolls by itself. */
@@ -26,7 +28,7 @@ export type ScreenProps = {
 };
 
 export function Screen(props: ScreenProps) {
-  const { title, subtitle, onBack, footer, inTabs, ownScrolling, children } = props;
+  const { title, subtitle, onBack, footer, pinsFooter, inTabs, ownScrolling, children } = props;
   const styles = useStyles();
   const { largeText, localization } = useEnvironment();
   const { top, bottom, left, right } = useSafeAreaInsets();
@@ -47,6 +49,7 @@ export function Screen(props: ScreenProps) {
     </Row>
   );
   const scrollsWhole = largeText && !ownScrolling;
+  const scrollsFooter = scrollsWhole && !pinsFooter;
   const paddingBottom = inTabs ? 0 : bottom;
   return (
     <View
@@ -70,10 +73,10 @@ export function Screen(props: ScreenProps) {
           <FormScrollView testID="scroll" contentContainerStyle={styles.content}>
             {scrollsWhole && heading}
             {children}
-            {scrollsWhole && footer}
+            {scrollsFooter && footer}
           </FormScrollView>
         )}
-        {footer && !scrollsWhole ? <Column style={styles.footer}>{footer}</Column> : null}
+        {footer && !scrollsFooter ? <Column style={styles.footer}>{footer}</Column> : null}
       </KeyboardAvoidingView>
     </View>
   );

@@ -45,9 +45,9 @@ describe('with a 256 MB heap', () => {
       'accepted',
       () => CSV_HEADER + `\n${ROW.padEnd(200, 'a')}`.repeat(100_000),
     ],
-    ['of one huge line', 'lineTooLong', () => fillFile('a')],
-    ['with millions of delimiters', 'lineTooLong', () => CSV_START + fillFile('ab,')],
-    ['with millions of quotation marks', 'lineTooLong', () => CSV_START + fillFile('"a')],
+    ['of one huge line', 'noRows', () => fillFile('a')],
+    ['with millions of delimiters', 'tooManyCells', () => CSV_START + fillFile('ab,')],
+    ['with millions of quotation marks', 'tooManyCells', () => CSV_START + fillFile('"a')],
     [
       'with 99,999 different notes on one date',
       'accepted',

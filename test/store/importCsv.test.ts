@@ -3,7 +3,7 @@ import { setNextCheck } from '../../src/store/inr/readings';
 import { confirmDose } from '../../src/store/intake/intakes';
 import { readReportOptions, saveReportOptions } from '../../src/store/report';
 import { createCsvFile } from '../../src/store/transfer/exportFiles';
-import { saveImport } from '../../src/store/transfer/importCsv';
+import { saveImport } from '../../src/store/transfer/importFile';
 import { undoTransfer } from '../../src/store/transfer/restore';
 import { createPatientWithPlan, patient } from '../support/patient';
 import { CSV_HEADER, importCsv, previewCsv } from '../support/transfer';
@@ -54,7 +54,7 @@ describe('a date that the diary already has', () => {
 
   test('is previewed with its old and new values', async () => {
     expect((await previewCsv(app, createCsv('2027-03-04,4,mg,3.1,,'))).duplicates).toMatchObject([
-      { old: { amount: 50_000 }, next: { amount: 40_000 } },
+      { old: [{ amount: 50_000 }], next: [{ amount: 40_000 }] },
       { old: [{ value: 250 }], next: [{ value: 310 }] },
     ]);
   });
@@ -157,19 +157,19 @@ describe('the CSV export', () => {
   test('starts with a byte-order mark and the five import columns', async () => {
     const [header] = await exportLines(await createPatientWithPlan());
     expect(header).toBe(
-      `\ufeff${CSV_HEADER},status,taken_at,measured_at,drug,strength_mg,planned_dose`,
+      `\ufeff${CSV_HEADER},status,taken_at,measured_at,drug,strength_mg,planned_dose,earlier_times,pause_reason,source`,
     );
   });
 
   test('ends 30 days ahead', async () => {
     expect((await exportLines(await createPatientWithPlan())).at(-1)).toBe(
-      '2027-04-03,1,tablet,,,planned,,,Warfarin,5,',
+      '2027-04-03,1,tablet,,,planned,,,Warfarin,5,,,,',
     );
   });
 
   test('escapes a comment that a spreadsheet would evaluate', async () => {
     const app = await patient();
     await app.addInr('2027-03-04', 2.5, { comment: '=1+1' });
-    expect((await exportLines(app))[1]).toBe(`2027-03-04,,,2.5,"'=1+1",,,,,,`);
+    expect((await exportLines(app))[1]).toBe(`2027-03-04,,,2.5,"'=1+1",,,,,,,,,`);
   });
 });

@@ -1,15 +1,19 @@
 import { createBackupFile } from '../../src/store/transfer/exportFiles';
-import { previewImport, readCsvFile, saveImport } from '../../src/store/transfer/importCsv';
+import {
+  previewImport,
+  readImportEntries,
+  readTableFile,
+  saveImport,
+} from '../../src/store/transfer/importFile';
 import { readBackupFile, restoreBackup } from '../../src/store/transfer/restore';
-import { DEFAULT_IMPORT_OPTIONS } from '../../src/transfer/csv/planImport';
-import { readEntries } from '../../src/transfer/csv/readEntries';
+import { DEFAULT_IMPORT_OPTIONS } from '../../src/transfer/import/change/reviewImport';
 import { fileOf } from '../stubs/files';
 
 export const CSV_HEADER = 'date,dose,unit,inr,comment';
 
 export async function readCsv(app, content, answers = {}) {
-  const now = app.store.now();
-  return readEntries(await readCsvFile(fileOf(content), now.zone), answers, app.state.profile, now);
+  const [table] = await readTableFile(fileOf(content));
+  return readImportEntries(app.store, table, answers);
 }
 
 async function createImportRequest(app, content, { answers, ...options } = {}) {

@@ -2,19 +2,43 @@ export const fileImport = {
   csvImport: {
     title: 'Import',
     intro:
-      'Übernehmen Sie Tagesdosen und INR-Werte aus einer Tabelle, die als „CSV UTF-8“ gespeichert ist, oder aus einem Export von MedTimer oder MyTherapy.',
+      'Übernehmen Sie Tagesdosen und INR-Werte aus einer Tabelle (Excel, LibreOffice oder CSV) oder aus dem Export einer App wie MedTimer oder MyTherapy.',
     format:
-      'Die Tabelle braucht eine Zeile pro Tag und die Spalten Datum, Dosis, Einheit, INR und Bemerkung. Bevor etwas gespeichert wird, sehen Sie eine Vorschau.',
+      'Die Tabelle braucht eine Spalte mit dem Datum und daneben Dosis oder INR. Bevor etwas gespeichert wird, sehen Sie eine Vorschau.',
     chooseFile: 'Datei wählen',
+    chooseSheet: 'Anderes Blatt wählen',
+    reading: 'Datei wird gelesen',
+    unreadable: 'Datei konnte nicht gelesen werden',
+    comparing: 'Vergleich mit Ihrem Tagebuch',
+    isBackup: 'Diese Datei ist eine Sicherung',
+    isSpreadsheet: 'Diese Datei ist eine Tabelle, keine Sicherung',
+    setUpFirst:
+      'Richten Sie zuerst Ihr Tagebuch ein. Wählen Sie die Datei dann unter Mehr, Import.',
     example: (line: number, value: string) => `In Zeile ${line} steht „${value}“.`,
     questions: {
       columns: 'Was steht in welcher Spalte? Wählen Sie das Datum und dazu Dosis oder INR.',
       medicine: 'Welches Medikament ist Ihr Gerinnungs\u00adhemmer?',
+      medicineColumn: 'Steht in dieser Spalte, für welches Medikament die Zeile gilt?',
+      amountColumn: 'Ist das jeweils die Dosis Ihres Gerinnungs\u00adhemmers?',
+      doseMeaning: 'Zwischen diesen Angaben liegen immer Tage ohne Dosis. Wofür steht jede Angabe?',
       dateOrder: 'Steht im Datum zuerst der Tag oder der Monat?',
       unit: 'Ist die Dosis in Tabletten oder in mg angegeben?',
       strength: 'Wie viel mg enthielt eine dieser Tabletten?',
     },
     dateOrders: { dmy: 'Tag zuerst', mdy: 'Monat zuerst' },
+    doseMeanings: {
+      day: { label: 'Für die Dosis an diesem Tag' },
+      'until-next': {
+        label: 'Für die tägliche Dosis bis zur nächsten Zeile',
+        detail: 'Die letzte Zeile gilt nur für ihren Tag.',
+      },
+      weekly: {
+        label: 'Für die Summe einer Woche',
+        detail: 'Sie wird als Text gespeichert. Es werden keine Tagesdosen ergänzt.',
+      },
+    },
+    yes: 'Ja',
+    no: 'Nein',
     noMedicine: 'Keines davon',
     strengthInMg: 'Stärke einer Tablette in mg',
     unknownStrength: 'Unbekannt',
@@ -29,18 +53,42 @@ export const fileImport = {
       comment: 'Bemerkung',
       status: 'Genommen oder nicht',
       takenAt: 'Uhrzeit der Einnahme',
+      earlierTimes: 'Frühere Einnahmezeiten',
       measuredAt: 'Uhrzeit der INR-Messung',
       drug: 'Medikament',
       strength: 'Stärke der Tabletten',
+      scheduledTime: 'Geplante Uhrzeit',
+      weekdayDose: 'Dosis an diesem Wochentag',
+      weeklyTotal: 'Wochendosis',
+      source: 'Messgerät oder Labor',
+      pauseReason: 'Grund der Pause',
       plannedDose: 'Geplante Dosis',
     },
     leftOut: 'Nicht verwendet',
+    leftOutKinds: {
+      columns: 'Spalten',
+      sheets: 'Blätter und Dateien',
+      names: 'Andere Medikamente und Einträge',
+    },
     rowCounts: (valid: number, skipped: number) =>
       `Zeilen: ${valid} gültig, ${skipped} übersprungen`,
+    notes: 'Notizen',
+    summed: 'Tage, aus mehreren Zeilen addiert',
+    differenceCount: (count: number) =>
+      count === 1
+        ? 'Die Datei weicht bei 1 Eintrag von Ihrem Tagebuch ab.'
+        : `Die Datei weicht bei ${count} Einträgen von Ihrem Tagebuch ab.`,
+    answered: 'Tage, die die Datei beantwortet',
+    answeredHint: 'Diese Tage sind im Tagebuch noch offen. Deshalb gilt, was in der Datei steht.',
+    contradictions: 'Tage, die unverändert bleiben',
+    contradictionsHint: 'Ein Import entfernt nie eine genommene Dosis oder eine Pause.',
+    inDiary: 'Tagebuch',
+    inFile: 'Datei',
     unchanged: 'Schon im Tagebuch',
     entries: 'Einträge für den Import',
     skipped: 'Übersprungene Zeilen',
     line: (line: number, value: string) => `Zeile ${line}: „${value}“`,
+    lineNumber: (line: number) => `Zeile ${line}`,
     markPastTaken: 'Vergangene Tagesdosen als genommen eintragen',
     markPastTakenHint:
       'Es wird keine Uhrzeit ergänzt. Ist der Schalter aus, erscheinen diese Tage als „Verpasst“.',
@@ -61,6 +109,10 @@ export const fileImport = {
     statusInvalid: 'Der Status muss „genommen“, „nicht genommen“ oder „geplant“ sein.',
     otherMedicine: 'Das ist nicht der Name Ihres Gerinnungs\u00adhemmers.',
     doseMissing: 'In der Zeile fehlt die Menge.',
+    doseIncomplete:
+      'Eine andere Zeile dieses Tages wurde übersprungen. Die ganze Tagesdosis ist daher unbekannt.',
+    notMeasured: 'Die App führt diese Messung nicht als erledigt.',
+    cutOff: 'Diese Zeile bricht ab. Die Datei ist vielleicht unvollständig.',
     extraCell: 'Diese Zelle liegt hinter der letzten Spalte.',
     splitDecimal:
       'Das Komma kann zur Zahl gehören oder eine neue Zelle beginnen. Schreiben Sie Kommazahlen in dieser Datei mit Punkt.',
@@ -69,12 +121,18 @@ export const fileImport = {
   fileErrors: {
     tooLarge: () => 'Die Datei ist größer als die erlaubten 20 MB.',
     tooManyRows: () => 'Die Datei hat mehr als die erlaubten 100.000 Zeilen.',
+    tooLargeUnpacked: () => 'Entpackt ist die Datei größer als die erlaubten 20 MB.',
+    tooManyCells: () =>
+      'Eine Zeile hat mehr als die erlaubten 100.000 Zellen oder Anführungs\u00adzeichen.',
+    unreadableWorkbook: () =>
+      'Diese Arbeitsmappe oder ZIP-Datei ist beschädigt oder hat ein Passwort. Speichern Sie sie erneut ohne Passwort.',
+    noSpreadsheetInZip: () =>
+      'Diese Datei enthält keine Tabelle. Speichern Sie Ihre Tabelle als .xlsx, .ods oder CSV.',
     notUtf8: () =>
-      'Das ist keine CSV-Datei in UTF-8. Wählen Sie in Ihrem Tabellen\u00adprogramm „Speichern unter“ und dann „CSV UTF-8“. Eine ZIP-Datei müssen Sie zuerst entpacken.',
+      'Das ist keine CSV-Datei in UTF-8. Wählen Sie die Arbeitsmappe selbst, oder speichern Sie sie als „CSV UTF-8“.',
     noRows: () => 'Keine Zeilen zum Importieren',
     unclosedQuote: (line: string) =>
       `In Zeile ${line} steht ein Anführungs\u00adzeichen allein. Ergänzen Sie das zweite oder löschen Sie das erste.`,
-    lineTooLong: (line: string) => `Zeile ${line} ist länger als die Grenze von 100.000 Zeichen.`,
     secondHeader: (line: string) =>
       `In Zeile ${line} beginnt eine Tabelle mit anderen Spalten. Speichern Sie jede Tabelle als eigene Datei.`,
     notBackup: () => 'Die Datei ist keine Sicherung dieses Tagebuchs, oder sie ist unvollständig.',

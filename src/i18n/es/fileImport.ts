@@ -2,19 +2,42 @@ export const fileImport = {
   csvImport: {
     title: 'Importar',
     intro:
-      'Importe dosis y resultados de INR desde una hoja de cálculo guardada como «CSV UTF-8» o desde un archivo exportado de MedTimer o MyTherapy.',
+      'Importe dosis y resultados de INR desde una hoja de cálculo (Excel, LibreOffice o CSV) o desde un archivo exportado de una aplicación como MedTimer o MyTherapy.',
     format:
-      'La hoja de cálculo debe tener una fila por día, con las columnas fecha, dosis, unidad, INR y comentario. Podrá revisar los datos antes de guardarlos.',
+      'La hoja de cálculo debe tener una columna de fechas y, al lado, dosis o resultados de INR. Podrá revisar los datos antes de guardarlos.',
     chooseFile: 'Elegir archivo',
+    chooseSheet: 'Elegir otra hoja',
+    reading: 'Leyendo el archivo',
+    unreadable: 'No se ha podido leer el archivo',
+    comparing: 'Comparando con su diario',
+    isBackup: 'Este archivo es una copia de seguridad',
+    isSpreadsheet: 'Este archivo es una hoja de cálculo, no una copia de seguridad',
+    setUpFirst: 'Configure primero su diario. Después elija el archivo en Más, Importar.',
     example: (line: number, value: string) => `La línea ${line} contiene «${value}».`,
     questions: {
       columns: '¿Qué contiene cada columna? Elija la fecha y, además, la dosis o el INR.',
       medicine: '¿Cuál de estos es su anticoagulante?',
+      medicineColumn: '¿Esta columna indica el medicamento de cada fila?',
+      amountColumn: '¿Son estas las dosis de su anticoagulante?',
+      doseMeaning: 'Estas dosis no son de días seguidos. ¿Qué representa cada una?',
       dateOrder: 'En estas fechas, ¿va primero el día o el mes?',
       unit: '¿Estas dosis están en comprimidos o en mg?',
       strength: '¿Cuántos mg tenía cada uno de estos comprimidos?',
     },
     dateOrders: { dmy: 'Primero el día', mdy: 'Primero el mes' },
+    doseMeanings: {
+      day: { label: 'La dosis de ese día' },
+      'until-next': {
+        label: 'La dosis de cada día, hasta la fila siguiente',
+        detail: 'La última fila vale solo para su día.',
+      },
+      weekly: {
+        label: 'El total de una semana',
+        detail: 'Se guarda como texto. No se añaden dosis diarias.',
+      },
+    },
+    yes: 'Sí',
+    no: 'No',
     noMedicine: 'Ninguno',
     strengthInMg: 'Miligramos por comprimido',
     unknownStrength: 'No lo sé',
@@ -29,18 +52,43 @@ export const fileImport = {
       comment: 'Comentario',
       status: 'Tomada o no',
       takenAt: 'Hora de la toma',
+      earlierTimes: 'Horas de tomas anteriores',
       measuredAt: 'Hora del INR',
       drug: 'Medicamento',
       strength: 'Miligramos por comprimido',
+      scheduledTime: 'Hora prevista',
+      weekdayDose: 'Dosis de ese día de la semana',
+      weeklyTotal: 'Total semanal',
+      source: 'Medidor o laboratorio',
+      pauseReason: 'Motivo de la pausa',
       plannedDose: 'Dosis prevista',
     },
     leftOut: 'Sin incluir',
+    leftOutKinds: {
+      columns: 'Columnas',
+      sheets: 'Hojas y archivos',
+      names: 'Otros medicamentos y datos',
+    },
     rowCounts: (valid: number, skipped: number) =>
       `Filas: ${valid} ${valid === 1 ? 'válida' : 'válidas'}, ${skipped} ${skipped === 1 ? 'omitida' : 'omitidas'}`,
+    notes: 'Notas',
+    summed: 'Días sumados a partir de varias filas',
+    differenceCount: (count: number) =>
+      count === 1
+        ? 'Este archivo y su diario difieren en 1 dato.'
+        : `Este archivo y su diario difieren en ${count} datos.`,
+    answered: 'Días que el archivo registra',
+    answeredHint:
+      'Estos días están sin registrar en su diario, así que se anota lo que dice el archivo.',
+    contradictions: 'Días que no cambian',
+    contradictionsHint: 'Al importar nunca se quita una dosis tomada ni una pausa.',
+    inDiary: 'Diario',
+    inFile: 'Archivo',
     unchanged: 'Ya en su diario',
     entries: 'Datos que se importarán',
     skipped: 'Filas omitidas',
     line: (line: number, value: string) => `Línea ${line}: «${value}»`,
+    lineNumber: (line: number) => `Línea ${line}`,
     markPastTaken: 'Registrar las dosis pasadas como tomadas',
     markPastTakenHint: 'No se añade la hora. Si lo desactiva, aparecerán como «Sin registrar».',
     upcoming: 'De hoy en adelante',
@@ -60,6 +108,9 @@ export const fileImport = {
     statusInvalid: 'El estado debe ser «tomada», «no tomada» o «prevista».',
     otherMedicine: 'No es el nombre de su anticoagulante.',
     doseMissing: 'Falta la cantidad en esta fila.',
+    doseIncomplete: 'Se ha omitido otra fila de este día, así que no se conoce la dosis completa.',
+    notMeasured: 'La aplicación no marca esta medición como hecha.',
+    cutOff: 'Esta fila está cortada. Puede que el archivo esté incompleto.',
     extraCell: 'Esta celda está más allá de la última columna.',
     splitDecimal:
       'La coma puede ser decimal o separar dos celdas. En el archivo, escriba los decimales con punto.',
@@ -68,12 +119,17 @@ export const fileImport = {
   fileErrors: {
     tooLarge: () => 'El archivo supera el límite de 20 MB.',
     tooManyRows: () => 'El archivo supera el límite de 100\u00a0000 filas.',
+    tooLargeUnpacked: () => 'Una vez descomprimido, el archivo supera el límite de 20 MB.',
+    tooManyCells: () => 'Una fila supera el límite de 100\u00a0000 celdas o comillas.',
+    unreadableWorkbook: () =>
+      'Este libro o archivo zip está dañado o tiene contraseña. Guárdelo de nuevo sin contraseña.',
+    noSpreadsheetInZip: () =>
+      'Este archivo no contiene ninguna hoja de cálculo. Guarde la suya como .xlsx, .ods o CSV.',
     notUtf8: () =>
-      'No es un archivo CSV en UTF-8. En su hoja de cálculo, elija «Guardar como» y luego «CSV UTF-8». Si es un archivo zip, descomprímalo antes.',
+      'No es un archivo CSV en UTF-8. Elija el propio libro de cálculo o guárdelo como «CSV UTF-8».',
     noRows: () => 'No hay filas que importar',
     unclosedQuote: (line: string) =>
       `En la línea ${line} hay unas comillas sin cerrar. Ciérrelas o quítelas.`,
-    lineTooLong: (line: string) => `La línea ${line} supera el límite de 100 000 caracteres.`,
     secondHeader: (line: string) =>
       `En la línea ${line} empieza una tabla con otros encabezados. Guarde cada tabla en un archivo distinto.`,
     notBackup: () => 'El archivo no es una copia de seguridad de este diario o está incompleto.',

@@ -2,19 +2,42 @@ export const fileImport = {
   csvImport: {
     title: 'Importa',
     intro:
-      'Può importare dosi e risultati INR da un foglio di calcolo salvato come «CSV UTF-8», oppure da un file esportato da MedTimer o MyTherapy.',
+      'Può importare dosi e risultati INR da un foglio di calcolo (Excel, LibreOffice o CSV), oppure da un file esportato da un’app come MedTimer o MyTherapy.',
     format:
-      'Il foglio di calcolo deve avere una riga per ogni giorno, con le colonne data, dose, unità, INR e commento. Prima di salvare vedrà un’anteprima.',
+      'Il foglio di calcolo deve avere una colonna di date e, accanto, dosi o risultati INR. Prima di salvare vedrà un’anteprima.',
     chooseFile: 'Scegli un file',
+    chooseSheet: 'Scegli un altro foglio',
+    reading: 'Lettura del file in corso',
+    unreadable: 'Impossibile leggere il file',
+    comparing: 'Confronto con il diario',
+    isBackup: 'Questo file è un backup',
+    isSpreadsheet: 'Questo file è un foglio di calcolo, non un backup',
+    setUpFirst: 'Prima configuri il diario. Poi scelga il file in Altro, Importa.',
     example: (line: number, value: string) => `La riga ${line} contiene «${value}».`,
     questions: {
       columns: 'Che cosa contiene ogni colonna? Indichi la data, e poi la dose o l’INR.',
       medicine: 'Quale di questi è il Suo anticoagulante?',
+      medicineColumn: 'Questa colonna indica il farmaco di ogni riga?',
+      amountColumn: 'Queste sono le dosi del suo anticoagulante?',
+      doseMeaning: 'Queste dosi non cadono in giorni consecutivi. Che cosa indica ciascuna?',
       dateOrder: 'In queste date viene prima il giorno o il mese?',
       unit: 'Queste dosi sono in compresse o in mg?',
       strength: 'Quanti mg conteneva una di queste compresse?',
     },
     dateOrders: { dmy: 'Prima il giorno', mdy: 'Prima il mese' },
+    doseMeanings: {
+      day: { label: 'La dose di quel giorno' },
+      'until-next': {
+        label: 'La dose di ogni giorno, fino alla riga successiva',
+        detail: 'L’ultima riga vale solo per il suo giorno.',
+      },
+      weekly: {
+        label: 'Il totale di una settimana',
+        detail: 'Viene salvato come testo. Non si aggiungono dosi giornaliere.',
+      },
+    },
+    yes: 'Sì',
+    no: 'No',
     noMedicine: 'Nessuno di questi',
     strengthInMg: 'Milligrammi per compressa',
     unknownStrength: 'Non lo so',
@@ -29,18 +52,38 @@ export const fileImport = {
       comment: 'Commento',
       status: 'Presa o no',
       takenAt: 'Ora di assunzione',
+      earlierTimes: 'Ore di assunzione precedenti',
       measuredAt: 'Ora dell’INR',
       drug: 'Farmaco',
       strength: 'Milligrammi per compressa',
+      scheduledTime: 'Ora prevista',
+      weekdayDose: 'Dose di quel giorno della settimana',
+      weeklyTotal: 'Totale settimanale',
+      source: 'Misuratore o laboratorio',
+      pauseReason: 'Motivo della pausa',
       plannedDose: 'Dose prevista',
     },
     leftOut: 'Da non importare',
+    leftOutKinds: { columns: 'Colonne', sheets: 'Fogli e file', names: 'Altri farmaci e voci' },
     rowCounts: (valid: number, skipped: number) =>
       `Righe: ${valid} ${valid === 1 ? 'valida' : 'valide'}, ${skipped} ${skipped === 1 ? 'ignorata' : 'ignorate'}`,
+    notes: 'Note',
+    summed: 'Giorni sommati da più righe',
+    differenceCount: (count: number) =>
+      count === 1
+        ? 'Il file e il diario differiscono in 1 voce.'
+        : `Il file e il diario differiscono in ${count} voci.`,
+    answered: 'Giorni a cui risponde il file',
+    answeredHint: 'Nel diario questi giorni sono senza risposta, quindi vale quella del file.',
+    contradictions: 'Giorni che restano invariati',
+    contradictionsHint: 'Un’importazione non toglie mai una dose presa o una pausa.',
+    inDiary: 'Nel diario',
+    inFile: 'Nel file',
     unchanged: 'Già nel diario',
     entries: 'Voci da importare',
     skipped: 'Righe ignorate',
     line: (line: number, value: string) => `Riga ${line}: «${value}»`,
+    lineNumber: (line: number) => `Riga ${line}`,
     markPastTaken: 'Segna le dosi passate come prese',
     markPastTakenHint:
       'Non viene aggiunto un orario. Se l’opzione è disattivata, risultano «Senza risposta».',
@@ -61,6 +104,10 @@ export const fileImport = {
     statusInvalid: 'Lo stato deve essere «presa», «non presa» o «prevista».',
     otherMedicine: 'Non è il nome del suo anticoagulante.',
     doseMissing: 'Nella riga manca la quantità.',
+    doseIncomplete:
+      'Un’altra riga di questo giorno è stata ignorata, quindi la dose intera non è nota.',
+    notMeasured: 'L’app non segna questa misurazione come eseguita.',
+    cutOff: 'Questa riga è troncata. Il file potrebbe essere incompleto.',
     extraCell: 'Questa cella si trova oltre l’ultima colonna.',
     splitDecimal:
       'La virgola può indicare i decimali o separare due celle. In questo file scriva i decimali con il punto.',
@@ -69,12 +116,17 @@ export const fileImport = {
   fileErrors: {
     tooLarge: () => 'Il file supera il limite di 20 MB.',
     tooManyRows: () => 'Il file supera il limite di 100.000 righe.',
+    tooLargeUnpacked: () => 'Una volta estratto, il file supera il limite di 20 MB.',
+    tooManyCells: () => 'Una riga supera il limite di 100.000 celle o virgolette.',
+    unreadableWorkbook: () =>
+      'Questa cartella di lavoro o questo file zip è danneggiato o ha una password. Lo salvi di nuovo senza password.',
+    noSpreadsheetInZip: () =>
+      'Questo file non contiene un foglio di calcolo. Salvi il suo come .xlsx, .ods o CSV.',
     notUtf8: () =>
-      'Questo non è un file CSV in UTF-8. Nel foglio di calcolo scelga «Salva con nome» e poi «CSV UTF-8». Se è un file zip, prima lo estragga.',
+      'Questo non è un file CSV in UTF-8. Scelga direttamente la cartella di lavoro, oppure la salvi come «CSV UTF-8».',
     noRows: () => 'Nessuna riga da importare',
     unclosedQuote: (line: string) =>
       `Alla riga ${line} ci sono virgolette non chiuse. Le chiuda o le tolga.`,
-    lineTooLong: (line: string) => `La riga ${line} supera il limite di 100.000 caratteri.`,
     secondHeader: (line: string) =>
       `Alla riga ${line} inizia una tabella con altre intestazioni. Salvi ogni tabella in un file a parte.`,
     notBackup: () => 'Il file non è un backup di questo diario, oppure è incompleto.',

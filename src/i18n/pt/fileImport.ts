@@ -2,19 +2,42 @@ export const fileImport = {
   csvImport: {
     title: 'Importar',
     intro:
-      'Importe doses e resultados de INR de uma tabela no formato “CSV UTF-8” ou de uma exportação do MedTimer ou do MyTherapy.',
+      'Importe doses e resultados de INR de uma tabela (Excel, LibreOffice ou CSV) ou de uma exportação de apps como o MedTimer ou o MyTherapy.',
     format:
-      'A tabela deve ter uma linha por dia, com as colunas data, dose, unidade, INR e comentário. Os dados são mostrados antes de serem guardados.',
+      'A tabela deve ter uma coluna de datas e, ao lado, doses ou resultados de INR. Os dados são mostrados antes de serem guardados.',
     chooseFile: 'Escolher arquivo',
+    chooseSheet: 'Escolher outra folha',
+    reading: 'Leitura do arquivo em curso',
+    unreadable: 'Não foi possível ler o arquivo',
+    comparing: 'Comparação com o seu diário',
+    isBackup: 'Este arquivo é uma cópia de segurança',
+    isSpreadsheet: 'Este arquivo é uma tabela, não uma cópia de segurança',
+    setUpFirst: 'Configure primeiro o seu diário. Depois escolha o arquivo em Mais, Importar.',
     example: (line: number, value: string) => `A linha ${line} contém “${value}”.`,
     questions: {
       columns: 'O que há em cada coluna? Escolha a data e também a dose ou o INR.',
       medicine: 'Qual destes é o seu anticoagulante?',
+      medicineColumn: 'Esta coluna indica o medicamento de cada linha?',
+      amountColumn: 'Estas são as doses do seu anticoagulante?',
+      doseMeaning: 'Estas doses não são de dias seguidos. O que representa cada uma?',
       dateOrder: 'Nestas datas, vem primeiro o dia ou o mês?',
       unit: 'Estas doses estão em comprimidos ou em mg?',
       strength: 'Quantos mg tinha cada um destes comprimidos?',
     },
     dateOrders: { dmy: 'Primeiro o dia', mdy: 'Primeiro o mês' },
+    doseMeanings: {
+      day: { label: 'A dose desse dia' },
+      'until-next': {
+        label: 'A dose de cada dia, até a linha seguinte',
+        detail: 'A última linha vale só para o seu dia.',
+      },
+      weekly: {
+        label: 'O total de uma semana',
+        detail: 'É guardado como texto. Não são anotadas doses diárias.',
+      },
+    },
+    yes: 'Sim',
+    no: 'Não',
     noMedicine: 'Nenhum destes',
     strengthInMg: 'Miligramas por comprimido',
     unknownStrength: 'Não sei',
@@ -29,18 +52,42 @@ export const fileImport = {
       comment: 'Comentário',
       status: 'Tomada ou não',
       takenAt: 'Hora em que tomou',
+      earlierTimes: 'Horas anteriores em que tomou',
       measuredAt: 'Hora do INR',
       drug: 'Medicamento',
       strength: 'Miligramas por comprimido',
+      scheduledTime: 'Hora prevista',
+      weekdayDose: 'Dose desse dia da semana',
+      weeklyTotal: 'Total semanal',
+      source: 'Aparelho ou laboratório',
+      pauseReason: 'Motivo da pausa',
       plannedDose: 'Dose prevista',
     },
     leftOut: 'Fica de fora',
+    leftOutKinds: {
+      columns: 'Colunas',
+      sheets: 'Folhas e arquivos',
+      names: 'Outros medicamentos e dados',
+    },
     rowCounts: (valid: number, skipped: number) =>
       `Linhas: ${valid} ${valid === 1 ? 'válida' : 'válidas'}, ${skipped} ${skipped === 1 ? 'ignorada' : 'ignoradas'}`,
+    notes: 'Notas',
+    summed: 'Dias somados a partir de várias linhas',
+    differenceCount: (count: number) =>
+      count === 1
+        ? 'Este arquivo e o seu diário diferem em 1 dado.'
+        : `Este arquivo e o seu diário diferem em ${count} dados.`,
+    answered: 'Dias a que o arquivo responde',
+    answeredHint: 'Estes dias estão sem resposta no diário, por isso vale a do arquivo.',
+    contradictions: 'Dias que ficam como estão',
+    contradictionsHint: 'Uma importação nunca remove uma dose tomada nem uma pausa.',
+    inDiary: 'Diário',
+    inFile: 'Arquivo',
     unchanged: 'Já no seu diário',
     entries: 'Dados a importar',
     skipped: 'Linhas ignoradas',
     line: (line: number, value: string) => `Linha ${line}: “${value}”`,
+    lineNumber: (line: number) => `Linha ${line}`,
     markPastTaken: 'Marcar as doses passadas como tomadas',
     markPastTakenHint:
       'A hora não é anotada. Com esta opção desativada, aparecem como “Sem resposta”.',
@@ -61,6 +108,9 @@ export const fileImport = {
     statusInvalid: 'O estado deve ser “tomada”, “não tomada” ou “prevista”.',
     otherMedicine: 'Não é o nome do seu anticoagulante.',
     doseMissing: 'Falta a quantidade nesta linha.',
+    doseIncomplete: 'Outra linha deste dia foi ignorada, por isso não se sabe a dose completa.',
+    notMeasured: 'Esta medição não está marcada como feita.',
+    cutOff: 'Esta linha está cortada. O arquivo pode estar incompleto.',
     extraCell: 'Esta célula está depois da última coluna.',
     splitDecimal:
       'A vírgula pode ser decimal ou separar duas células. No arquivo, escreva os decimais com ponto.',
@@ -69,12 +119,17 @@ export const fileImport = {
   fileErrors: {
     tooLarge: () => 'O arquivo ultrapassa o limite de 20 MB.',
     tooManyRows: () => 'O arquivo ultrapassa o limite de 100 mil linhas.',
+    tooLargeUnpacked: () => 'Depois de extraído, o arquivo ultrapassa o limite de 20 MB.',
+    tooManyCells: () => 'Uma linha ultrapassa o limite de 100 mil células ou aspas.',
+    unreadableWorkbook: () =>
+      'Esta tabela ou este zip está danificado ou tem senha. Guarde de novo, sem senha.',
+    noSpreadsheetInZip: () =>
+      'Este arquivo não contém nenhuma tabela. Guarde a sua como .xlsx, .ods ou CSV.',
     notUtf8: () =>
-      'Não é um arquivo CSV em UTF-8. No programa da tabela, escolha “Guardar Como” ou “Salvar como” e depois “CSV UTF-8”. Se for um zip, extraia primeiro o conteúdo.',
+      'Não é um arquivo CSV em UTF-8. Escolha o arquivo original da tabela ou guarde-o como “CSV UTF-8”.',
     noRows: () => 'Não há linhas para importar',
     unclosedQuote: (line: string) =>
       `Na linha ${line} há aspas que não foram fechadas. Feche ou remova essas aspas.`,
-    lineTooLong: (line: string) => `A linha ${line} ultrapassa o limite de 100 000 caracteres.`,
     secondHeader: (line: string) =>
       `Na linha ${line} começa uma tabela com outros cabeçalhos. Guarde cada tabela num arquivo separado.`,
     notBackup: () => 'O arquivo não é uma cópia de segurança deste diário ou está incompleto.',

@@ -1,7 +1,7 @@
-import { useState } from 'react';
+import { useEffect, useEffectEvent, useState } from 'react';
 
 import type { AppStore } from '../../store/state';
-import { previewRestore, readBackupFile, readSafetyCopy } from '../../store/transfer/restore';
+import { previewRestore, readSafetyCopy } from '../../store/transfer/restore';
 import { listSafetyCopies } from '../../store/transfer/safetyCopies';
 import type { Backup } from '../../transfer/backup/parseBackup';
 import { Button } from '../../ui/Button';
@@ -11,31 +11,38 @@ import { LinkRow } from '../../ui/rows';
 import { Text } from '../../ui/Text';
 import { Page } from '../forms/Page';
 import { useLeaveGuard } from '../forms/useLeaveGuard';
+import type { RouteProps } from '../routes';
 import { useAction } from '../state/useAction';
 import { useQuery } from '../state/useQuery';
 import { type RestoreCandidate, RestoreConfirmation } from './RestoreConfirmation';
+import { usePickBackup } from './usePickBackup';
 
 const readCopies = (store: AppStore) => listSafetyCopies(store.device.files);
 
-async function pickBackup(store: AppStore) {
-  const file = await store.device.files.pick();
-  return file && readBackupFile(store, file);
-}
-
-export function RestoreScreen() {
+export function RestoreScreen({ route }: RouteProps<'Restore'>) {
   const { t, f } = useLocalization();
   const messages = t.restore;
   const runAction = useAction(messages.unreadable);
   const { data: copies = [], failure } = useQuery(readCopies, undefined);
   const [candidate, setCandidate] = useState<RestoreCandidate | null>(null);
   const leaveScreen = useLeaveGuard(false, candidate && (() => setCandidate(null)));
-  if (candidate) return <RestoreConfirmation {...candidate} leaveScreen={leaveScreen} />;
+  const pickBackup = usePickBackup();
 
   const selectBackup = (loadBackup: (store: AppStore) => Promise<Backup | null>) =>
     runAction(async (store) => {
       const backup = await loadBackup(store);
       if (backup) setCandidate({ backup, plan: await previewRestore(store, backup) });
     });
+
+  const passedBackup = route.params?.backup;
+  const openBackup = useEffectEvent((backup: Backup) =>
+    selectBackup(() => Promise.resolve(backup)),
+  );
+  useEffect(() => {
+    if (passedBackup) void openBackup(passedBackup);
+  }, [passedBackup]);
+
+  if (candidate) return <RestoreConfirmation {...candidate} leaveScreen={leaveScreen} />;
 
   const footer = (
     <Button kind="main" label={t.csvImport.chooseFile} onPress={() => selectBackup(pickBackup)} />

@@ -1,7 +1,8 @@
-import { useMemo, useState } from 'react';
+import { type ReactNode, useMemo, useState } from 'react';
 
-import { hasRequiredColumns, sampleColumn } from '../../transfer/csv/columns';
-import type { ColumnIndexes, CsvField, CsvTable, ImportAnswers } from '../../transfer/csv/types';
+import { hasRequiredColumns, REPEATABLE_FIELDS } from '../../transfer/import/layouts/detectColumns';
+import { findWeekdayColumns } from '../../transfer/import/layouts/weekdayColumns';
+import type { Columns, Field, ImportAnswers, Table } from '../../transfer/import/types';
 import { Button } from '../../ui/Button';
 import { CappedList } from '../../ui/CappedList';
 import { useDialogs } from '../../ui/dialogs';
@@ -9,54 +10,62 @@ import { useLocalization } from '../../ui/environment';
 import { LinkRow } from '../../ui/rows';
 import { Heading } from '../../ui/Text';
 import { Page } from '../forms/Page';
+import { formatColumnSamples, getColumnName } from './tableTexts';
 
-const SELECTABLE_FIELDS = [
+const SELECTABLE_FIELDS: Field[] = [
   'date',
   'dose',
   'inr',
   'comment',
   'unit',
   'time',
+  'scheduledTime',
+  'takenAt',
   'status',
   'drug',
-] as const;
-const SAMPLE_COUNT = 3;
-const MAX_SAMPLE_LENGTH = 80;
+  'strength',
+  'plannedDose',
+  'weeklyTotal',
+  'source',
+];
 
 type Props = {
-  table: CsvTable;
-  initialColumns: ColumnIndexes;
+  table: Table;
+  initialColumns: Columns;
   onAnswer: (answer: ImportAnswers) => unknown;
+  children: ReactNode;
 };
 
-export function ColumnsStep({ table, initialColumns, onAnswer }: Props) {
+export function ColumnsStep({ table, initialColumns, onAnswer, children }: Props) {
   const { t } = useLocalization();
   const messages = t.csvImport;
   const { ask } = useDialogs();
   const [columns, setColumns] = useState(initialColumns);
-  const mappings = Object.entries(columns) as [CsvField, number][];
   const filledColumns = useMemo(
     () =>
       table.header
-        .map((header, index) => ({
+        .map((_, index) => ({
           index,
-          name: header.trim() || messages.column(index + 1),
-          samples: sampleColumn(table, index, SAMPLE_COUNT).join(' · ').slice(0, MAX_SAMPLE_LENGTH),
+          name: getColumnName(table, index, t),
+          samples: formatColumnSamples(table, index),
         }))
         .filter(({ samples }) => samples !== ''),
-    [table, messages],
+    [table, t],
   );
 
   async function chooseField({ index, name, samples }: (typeof filledColumns)[number]) {
-    const field = await ask<CsvField | 'none'>({ title: name, message: samples }, [
-      ...SELECTABLE_FIELDS.map((value) => ({ value, label: messages.fields[value] })),
+    const isWeekday = findWeekdayColumns(table.header)?.includes(index);
+    const fields: Field[] = isWeekday ? ['weekdayDose'] : SELECTABLE_FIELDS;
+    const choice = await ask<Field | 'none'>({ title: name, message: samples }, [
+      ...fields.map((value) => ({ value, label: messages.fields[value] })),
       { value: 'none', label: messages.leftOut },
     ]);
-    if (!field) return;
-    const otherColumns = Object.fromEntries(
-      mappings.filter(([, mappedIndex]) => mappedIndex !== index),
+    if (!choice) return;
+    const nextColumns = columns.map((field) =>
+      field === choice && !REPEATABLE_FIELDS.includes(field) ? null : field,
     );
-    setColumns(field === 'none' ? otherColumns : { ...otherColumns, [field]: index });
+    nextColumns[index] = choice === 'none' ? null : choice;
+    setColumns(nextColumns);
   }
 
   const footer = (
@@ -68,12 +77,12 @@ export function ColumnsStep({ table, initialColumns, onAnswer }: Props) {
     />
   );
   return (
-    <Page title={messages.chooseColumns} footer={footer}>
+    <Page title={messages.chooseColumns} footer={footer} pinsFooter>
       <Heading>{messages.questions.columns}</Heading>
       <CappedList
         items={filledColumns}
         row={(column) => {
-          const field = mappings.find(([, mappedIndex]) => mappedIndex === column.index)?.[0];
+          const field = columns[column.index];
           return (
             <LinkRow
               key={column.index}
@@ -87,6 +96,7 @@ export function ColumnsStep({ table, initialColumns, onAnswer }: Props) {
           );
         }}
       />
+      {children}
     </Page>
   );
 }

@@ -1,42 +1,55 @@
-import { useMemo, useState } from 'react';
+import { type ReactNode, useCallback, useMemo, useState } from 'react';
 
 import { compareByDate } from '../../diary/time/day';
-import { previewImport, saveImport } from '../../store/transfer/importCsv';
-import { DEFAULT_IMPORT_OPTIONS, type ImportOptions } from '../../transfer/csv/planImport';
-import type { ImportEntries } from '../../transfer/csv/types';
+import type { AppStore } from '../../store/state';
+import { type ImportRequest, previewImport, saveImport } from '../../store/transfer/importFile';
+import {
+  DEFAULT_IMPORT_OPTIONS,
+  type ImportOptions,
+} from '../../transfer/import/change/reviewImport';
+import type { ImportEntries, Table } from '../../transfer/import/types';
 import { Button } from '../../ui/Button';
-import { CappedList } from '../../ui/CappedList';
-import { Choice } from '../../ui/chips';
 import { useLocalization } from '../../ui/environment';
 import { ListBox, Section } from '../../ui/layout';
+import { Notice } from '../../ui/Notice';
 import { ProgressBar } from '../../ui/ProgressBar';
 import { SwitchRow } from '../../ui/rows';
-import { Hint } from '../../ui/Text';
 import { Page } from '../forms/Page';
 import { useAction } from '../state/useAction';
 import { useProgress } from '../state/useProgress';
 import { useQuery } from '../state/useQuery';
+import { Differences } from './Differences';
 import { ImportSummary } from './ImportSummary';
-import { DuplicateRow, RecordRow, SkippedRowItem } from './previewRows';
+import { LeftOutSections } from './LeftOutSections';
+import { RecordList } from './RecordList';
 
-type Props = {
-  header: string[];
-  entries: ImportEntries;
-  onChooseColumns: () => void;
-  onImported: () => void;
-};
+type Props = { table: Table; entries: ImportEntries; onImported: () => void; children: ReactNode };
 
-export function ImportPreview({ header, entries, onChooseColumns, onImported }: Props) {
+export function ImportPreview({ table, entries, onImported, children }: Props) {
   const messages = useLocalization().t.csvImport;
   const runAction = useAction();
   const { progress, trackProgress } = useProgress();
   const [request, setRequest] = useState({ entries, options: DEFAULT_IMPORT_OPTIONS });
-  const { data: plan, failure } = useQuery(previewImport, request);
-  const records = useMemo(
-    () => (plan ? [...plan.readings, ...plan.doses].sort(compareByDate) : []),
-    [plan],
+  const [previewProgress, setPreviewProgress] = useState(0);
+  const readPreview = useCallback(
+    (store: AppStore, current: ImportRequest) => previewImport(store, current, setPreviewProgress),
+    [],
   );
-  if (!plan) return <Page title={messages.title}>{failure}</Page>;
+  const { data: preview, failure } = useQuery(readPreview, request);
+  const { records, summedDoses } = useMemo(() => {
+    const summedDates = new Set(entries.summedDates);
+    return {
+      records: preview ? [...preview.readings, ...preview.doses].sort(compareByDate) : [],
+      summedDoses: preview?.doses.filter(({ date }) => summedDates.has(date)) ?? [],
+    };
+  }, [preview, entries]);
+  if (!preview) {
+    return (
+      <Page title={messages.title}>
+        {failure ?? <ProgressBar label={messages.comparing} fraction={previewProgress} />}
+      </Page>
+    );
+  }
 
   const bindOption = (name: keyof ImportOptions) => ({
     value: request.options[name],
@@ -46,7 +59,7 @@ export function ImportPreview({ header, entries, onChooseColumns, onImported }: 
 
   const confirmImport = () =>
     runAction(async (store) => {
-      await trackProgress((onProgress) => saveImport(store, plan, onProgress));
+      await trackProgress((onProgress) => saveImport(store, preview, onProgress));
       onImported();
       return messages.complete;
     });
@@ -56,16 +69,22 @@ export function ImportPreview({ header, entries, onChooseColumns, onImported }: 
       <Button
         kind="main"
         label={messages.confirm}
-        disabled={records.length === 0 || plan.request !== request}
+        disabled={records.length === 0 || preview.request !== request}
         onPress={confirmImport}
       />
     ) : (
       <ProgressBar label={messages.inProgress} fraction={progress} />
     );
+  const differenceCount =
+    preview.duplicates.length + preview.answeredDays.length + preview.contradictions.length;
   return (
-    <Page title={messages.title} footer={footer}>
-      <ImportSummary header={header} entries={entries} unchangedCount={plan.unchangedCount} />
-      {plan.pastWithoutStatusCount > 0 && (
+    <Page title={messages.title} footer={footer} pinsFooter>
+      {differenceCount > 0 && (
+        <Notice attention message={messages.differenceCount(differenceCount)} />
+      )}
+      <ImportSummary entries={entries} review={preview} />
+      <Differences review={preview} overwriteOption={bindOption('overwriteDuplicates')} />
+      {preview.hasPastWithoutStatus && (
         <ListBox>
           <SwitchRow
             label={messages.markPastTaken}
@@ -74,52 +93,26 @@ export function ImportPreview({ header, entries, onChooseColumns, onImported }: 
           />
         </ListBox>
       )}
-      {entries.skippedRows.length > 0 && (
-        <Section title={messages.skipped}>
-          <CappedList
-            items={entries.skippedRows}
-            row={(row) => <SkippedRowItem key={row.line} row={row} />}
-          />
-        </Section>
-      )}
-      {plan.upcomingDoses.length > 0 && (
+      <LeftOutSections table={table} entries={entries} />
+      {children}
+      {preview.upcomingDoses.length > 0 && (
         <Section title={messages.upcoming}>
           <ListBox>
             <SwitchRow label={messages.includeUpcoming} {...bindOption('includeUpcoming')} />
           </ListBox>
-          <CappedList
-            items={plan.upcomingDoses}
-            row={(dose) => <RecordRow key={dose.date} record={dose} />}
-          />
+          <RecordList records={preview.upcomingDoses} />
         </Section>
       )}
-      {plan.duplicates.length > 0 && (
-        <Section title={messages.duplicates}>
-          <Choice
-            bare
-            label={messages.duplicates}
-            options={[
-              { value: false, label: messages.skipDuplicates },
-              { value: true, label: messages.overwriteDuplicates },
-            ]}
-            {...bindOption('overwriteDuplicates')}
-          />
-          <Hint>{messages.overwriteHint}</Hint>
-          <CappedList
-            items={plan.duplicates}
-            row={(duplicate, index) => <DuplicateRow key={index} duplicate={duplicate} />}
-          />
+      {summedDoses.length > 0 && (
+        <Section title={messages.summed}>
+          <RecordList records={summedDoses} />
         </Section>
       )}
       {records.length > 0 && (
         <Section title={messages.entries}>
-          <CappedList
-            items={records}
-            row={(record, index) => <RecordRow key={index} record={record} />}
-          />
+          <RecordList records={records} />
         </Section>
       )}
-      <Button label={messages.chooseColumns} onPress={onChooseColumns} />
     </Page>
   );
 }

@@ -1,74 +1,152 @@
 import FileInput from 'lucide-react-native/icons/file-input';
-import { useState } from 'react';
+import { useEffect, useEffectEvent, useState } from 'react';
 
-import { readCsvFile } from '../../store/transfer/importCsv';
-import { readEntries, type ReadResult } from '../../transfer/csv/readEntries';
-import type { CsvTable, ImportAnswers } from '../../transfer/csv/types';
+import type { OnProgress } from '../../batches';
+import { pickInputFile, readImportEntries, readTableFile } from '../../store/transfer/importFile';
+import { readBackupFile } from '../../store/transfer/restore';
+import type { ReadResult } from '../../transfer/import/entries/readEntries';
+import type { Columns, ImportAnswers, Table, Tables } from '../../transfer/import/types';
 import { Button } from '../../ui/Button';
+import { useDialogs } from '../../ui/dialogs';
 import { EmptyState } from '../../ui/EmptyState';
 import { useLocalization } from '../../ui/environment';
 import { Notice } from '../../ui/Notice';
+import { ProgressBar } from '../../ui/ProgressBar';
 import { Page } from '../forms/Page';
 import { useLeaveGuard } from '../forms/useLeaveGuard';
-import { useAppStore, useProfile } from '../state/store';
+import type { RouteProps } from '../routes';
+import { useAppStore } from '../state/store';
 import { useAction } from '../state/useAction';
+import { useProgress } from '../state/useProgress';
 import { ColumnsStep } from './ColumnsStep';
 import { ImportPreview } from './ImportPreview';
 import { QuestionStep } from './QuestionStep';
 
-type Step = { table: CsvTable; answers: ImportAnswers; result: ReadResult };
+/** The file is parsed once, into `tables`. Each answer reads `table` with one more of `answers`. */
+type Step = { tables: Tables; table: Table; answers: ImportAnswers; result: ReadResult };
 
-export function ImportScreen() {
+export function ImportScreen({ navigation, route }: RouteProps<'Import'>) {
   const { t } = useLocalization();
+  const messages = t.csvImport;
   const store = useAppStore();
-  const profile = useProfile();
-  const runAction = useAction();
+  const runAction = useAction(messages.unreadable);
+  const { ask, confirm } = useDialogs();
+  const { progress, trackProgress } = useProgress();
   const [steps, setSteps] = useState<Step[]>([]);
   const step = steps.at(-1);
   const leaveScreen = useLeaveGuard(false, step && (() => setSteps(steps.slice(0, -1))));
 
-  function pushStep(table: CsvTable, answers: ImportAnswers) {
-    const result = readEntries(table, answers, profile, store.now());
-    setSteps([...steps, { table, answers, result }]);
+  async function pushStep(next: Omit<Step, 'result'>, onProgress: OnProgress) {
+    const result = await readImportEntries(store, next.table, next.answers, onProgress);
+    setSteps([...steps, { ...next, result }]);
   }
+
+  const readStep = (next: Omit<Step, 'result'>) =>
+    runAction(() => trackProgress((onProgress) => pushStep(next, onProgress)));
+
+  const passedTables = route.params?.tables;
+  const openTables = useEffectEvent((tables: Tables) =>
+    readStep({ tables, table: tables[0], answers: {} }),
+  );
+  useEffect(() => {
+    if (passedTables) void openTables(passedTables);
+  }, [passedTables]);
 
   const pickFile = () =>
     runAction(async () => {
-      const file = await store.device.files.pick();
-      if (file) pushStep(await readCsvFile(file, store.now().zone), {});
+      const file = await pickInputFile(store);
+      if (!file) return;
+      if (file.isJson) {
+        const backup = await readBackupFile(store, file);
+        const offer = { title: messages.isBackup, message: t.restore.intro };
+        if (await confirm(offer, t.restore.title, 'main'))
+          navigation.replace('Restore', { backup });
+        return;
+      }
+      await trackProgress(async (onProgress) => {
+        const tables = await readTableFile(file, (fraction) => onProgress(fraction / 2));
+        await pushStep({ tables, table: tables[0], answers: {} }, (fraction) =>
+          onProgress((1 + fraction) / 2),
+        );
+      });
     });
 
-  if (!step) {
+  // A short file is read before any progress is reported.
+  if (progress) {
     return (
-      <Page
-        title={t.csvImport.title}
-        footer={<Button kind="main" label={t.csvImport.chooseFile} onPress={pickFile} />}
-      >
-        <EmptyState glyph={FileInput} hint={t.csvImport.intro} />
-        <Notice message={t.csvImport.format} />
+      <Page title={messages.title}>
+        <ProgressBar label={messages.reading} fraction={progress} />
       </Page>
     );
   }
 
-  const { table, answers, result } = step;
+  if (!step) {
+    const footer = <Button kind="main" label={messages.chooseFile} onPress={pickFile} />;
+    return (
+      <Page title={messages.title} footer={footer} pinsFooter>
+        <EmptyState glyph={FileInput} hint={messages.intro} />
+        <Notice message={messages.format} />
+      </Page>
+    );
+  }
+
+  const { tables, table, answers, result } = step;
+
+  async function chooseSheet() {
+    const options = tables.map((value) => ({ value, label: value.sheetNames.join(', ') }));
+    const chosen = await ask(
+      { title: messages.chooseSheet },
+      options.filter(({ value }) => value !== table),
+    );
+    if (chosen) await readStep({ tables, table: chosen, answers: {} });
+  }
+
+  const chooseColumns = (detected: Columns) =>
+    setSteps([
+      ...steps,
+      { tables, table, answers: {}, result: { question: { kind: 'columns', detected } } },
+    ]);
+
+  const sheetButton = tables.length > 1 && (
+    <Button label={messages.chooseSheet} onPress={chooseSheet} />
+  );
+
   if ('entries' in result) {
-    const question = { kind: 'columns', detected: result.entries.columns } as const;
+    const { columns } = result.entries;
     return (
       <ImportPreview
-        header={table.header}
+        key={steps.length}
+        table={table}
         entries={result.entries}
-        onChooseColumns={() => setSteps([...steps, { table, answers: {}, result: { question } }])}
         onImported={leaveScreen}
-      />
+      >
+        {columns && (
+          <Button label={messages.chooseColumns} onPress={() => chooseColumns(columns)} />
+        )}
+        {sheetButton}
+      </ImportPreview>
     );
   }
 
   const { question } = result;
   const submitAnswer = (answer: ImportAnswers) =>
-    runAction(() => pushStep(table, { ...answers, ...answer }));
+    readStep({ tables, table, answers: { ...answers, ...answer } });
   return question.kind === 'columns' ? (
-    <ColumnsStep table={table} initialColumns={question.detected} onAnswer={submitAnswer} />
+    <ColumnsStep
+      key={steps.length}
+      table={table}
+      initialColumns={question.detected}
+      onAnswer={submitAnswer}
+    >
+      {sheetButton}
+    </ColumnsStep>
   ) : (
-    <QuestionStep key={question.kind} question={question} onAnswer={submitAnswer} />
+    <QuestionStep
+      key={steps.length}
+      table={table}
+      question={question}
+      answers={answers}
+      onAnswer={submitAnswer}
+    />
   );
 }

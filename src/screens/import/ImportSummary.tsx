@@ -2,45 +2,49 @@ import { memo } from 'react';
 
 import { hasDose } from '../../diary/plan/dose';
 import { earlier, later } from '../../diary/time/day';
-import type { ImportEntries } from '../../transfer/csv/types';
+import type { ImportReview } from '../../transfer/import/change/reviewImport';
+import type { ImportEntries } from '../../transfer/import/types';
 import { useLocalization } from '../../ui/environment';
 import { ListBox, Section } from '../../ui/layout';
 import { FactRow } from '../../ui/rows';
+import { joinFirstItems } from './tableTexts';
 
-type Props = { header: string[]; entries: ImportEntries; unchangedCount: number };
+type Props = { entries: ImportEntries; review: ImportReview };
 
-export const ImportSummary = memo(function ImportSummary({
-  header,
-  entries,
-  unchangedCount,
-}: Props) {
+/** The heading counts the file's rows. The facts beneath it count what would be saved. */
+export const ImportSummary = memo(function ImportSummary({ entries, review }: Props) {
   const { t, f } = useLocalization();
   const messages = t.csvImport;
-  const doses = entries.doses.filter(hasDose);
-  const dates = [...entries.doses, ...entries.readings].map(({ date }) => date);
-  const medicines = [...new Set(doses.filter(({ amount }) => amount !== 0).map(f.medicine))];
-  const mappedIndexes = Object.values(entries.columns);
-  const ignoredNames = [
-    ...header.filter((name, index) => name.trim() && !mappedIndexes.includes(index)),
-    ...entries.ignoredMedicines,
-  ];
+  const { readings, unchangedCount } = review;
+  const doses = review.doses.filter(hasDose);
+  const noteCount = review.change.notes?.length ?? 0;
+  const dates = [review.doses[0], review.doses.at(-1), readings[0], readings.at(-1)].flatMap(
+    (record) => record?.date ?? [],
+  );
+  const firstDosesOfMedicine = doses
+    .filter(({ amount }) => amount !== 0)
+    .filter(
+      ({ drug, strength }, index, all) =>
+        drug !== all[index - 1]?.drug || strength !== all[index - 1]?.strength,
+    );
+  const medicines = [...new Set(firstDosesOfMedicine.map(f.medicine))];
   return (
     <Section title={messages.rowCounts(entries.validRowCount, entries.skippedRows.length)}>
       <ListBox>
         <FactRow label={t.backup.doses} value={String(doses.length)} />
-        <FactRow label={t.backup.readings} value={String(entries.readings.length)} />
+        <FactRow label={t.backup.readings} value={String(readings.length)} />
+        {noteCount > 0 && <FactRow label={messages.notes} value={String(noteCount)} />}
         {dates.length > 0 && (
           <FactRow
             label={t.common.period}
             value={f.span({ from: dates.reduce(earlier), to: dates.reduce(later) })}
           />
         )}
-        {medicines.length > 0 && <FactRow label={t.medicine.drug} value={medicines.join('; ')} />}
+        {medicines.length > 0 && (
+          <FactRow label={t.medicine.drug} value={joinFirstItems(medicines)} />
+        )}
         {unchangedCount > 0 && (
           <FactRow label={messages.unchanged} value={String(unchangedCount)} />
-        )}
-        {ignoredNames.length > 0 && (
-          <FactRow label={messages.leftOut} value={ignoredNames.join(', ')} />
         )}
       </ListBox>
     </Section>

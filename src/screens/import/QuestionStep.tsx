@@ -1,7 +1,12 @@
 import { useState } from 'react';
 
 import type { Catalogue } from '../../i18n/en';
-import type { ImportAnswers, ImportQuestion } from '../../transfer/csv/types';
+import {
+  DOSE_MEANINGS,
+  type ImportAnswers,
+  type ImportQuestion,
+  type Table,
+} from '../../transfer/import/types';
 import { Button } from '../../ui/Button';
 import { CappedList } from '../../ui/CappedList';
 import { useLocalization } from '../../ui/environment';
@@ -10,16 +15,42 @@ import { Heading, Hint } from '../../ui/Text';
 import { TextField } from '../../ui/TextField';
 import { Page } from '../forms/Page';
 import { readStrength } from '../tablets/medicineFields';
+import { formatColumnSamples, getColumnName, prefixSheet } from './tableTexts';
 
 type Props = {
+  table: Table;
+  answers: ImportAnswers;
   question: Exclude<ImportQuestion, { kind: 'columns' }>;
   onAnswer: (answer: ImportAnswers) => unknown;
 };
 
 type Option = { label: string; detail?: string; answer: ImportAnswers };
 
-function listOptions(question: Props['question'], t: Catalogue): Option[] {
+const addStrength = (
+  { strengthsByName }: ImportAnswers,
+  medicineName: string,
+  strength: number | null,
+): ImportAnswers => ({
+  strengthsByName: new Map(strengthsByName).set(medicineName, strength),
+});
+
+function listOptions({ question, answers }: Props, t: Catalogue): Option[] {
+  const listYesNo = (createAnswer: (isYes: boolean) => ImportAnswers) => [
+    { label: t.csvImport.yes, answer: createAnswer(true) },
+    { label: t.csvImport.no, answer: createAnswer(false) },
+  ];
   switch (question.kind) {
+    case 'amountColumn':
+      return listYesNo((isAmountDose) => ({ isAmountDose }));
+    case 'medicineColumn':
+      return listYesNo((isYes) => ({
+        medicineColumns: { ...answers.medicineColumns, [question.columnIndex]: isYes },
+      }));
+    case 'doseMeaning':
+      return DOSE_MEANINGS.map((doseMeaning) => ({
+        ...t.csvImport.doseMeanings[doseMeaning],
+        answer: { doseMeaning },
+      }));
     case 'medicine':
       return [
         ...question.names.map((name) => ({ label: name, answer: { medicineName: name } })),
@@ -36,19 +67,43 @@ function listOptions(question: Props['question'], t: Catalogue): Option[] {
         { label: t.medicine.units.mg, answer: { unit: 'mg' } },
       ];
     case 'strength':
-      return [{ label: t.csvImport.unknownStrength, answer: { strength: null } }];
+      return [
+        {
+          label: t.csvImport.unknownStrength,
+          answer: addStrength(answers, question.medicineName, null),
+        },
+      ];
   }
 }
 
-export function QuestionStep({ question, onAnswer }: Props) {
+/** Quotes the part of the file that the question is about. */
+function describeSubject({ table, question }: Props, t: Catalogue): string | null {
+  if (question.kind === 'medicine') return null;
+  if ('columnIndex' in question) {
+    const { columnIndex } = question;
+    return t.common.labelled(
+      getColumnName(table, columnIndex, t),
+      formatColumnSamples(table, columnIndex),
+    );
+  }
+  const value = [question.kind === 'strength' && question.medicineName, question.value]
+    .filter(Boolean)
+    .join(', ');
+  return prefixSheet(question, t.csvImport.example(question.line, value), t);
+}
+
+export function QuestionStep(props: Props) {
+  const { question, answers, onAnswer } = props;
   const { t } = useLocalization();
   const [strengthText, setStrengthText] = useState('');
   const [strengthError, setStrengthError] = useState<string | null>(null);
   const asksStrength = question.kind === 'strength';
 
-  function submitStrength() {
+  const subject = describeSubject(props, t);
+
+  function submitStrength(medicineName: string) {
     const strength = readStrength(strengthText);
-    if (typeof strength === 'number') onAnswer({ strength });
+    if (typeof strength === 'number') onAnswer(addStrength(answers, medicineName, strength));
     else setStrengthError(t.validationErrors.strengthInvalid);
   }
 
@@ -56,11 +111,17 @@ export function QuestionStep({ question, onAnswer }: Props) {
     <Page
       title={t.csvImport.title}
       footer={
-        asksStrength && <Button kind="main" label={t.common.continue} onPress={submitStrength} />
+        asksStrength && (
+          <Button
+            kind="main"
+            label={t.common.continue}
+            onPress={() => submitStrength(question.medicineName)}
+          />
+        )
       }
     >
       <Heading>{t.csvImport.questions[question.kind]}</Heading>
-      {'line' in question && <Hint>{t.csvImport.example(question.line, question.value)}</Hint>}
+      {subject !== null && <Hint>{subject}</Hint>}
       {asksStrength && (
         <TextField
           kind="number"
@@ -71,7 +132,7 @@ export function QuestionStep({ question, onAnswer }: Props) {
         />
       )}
       <CappedList
-        items={listOptions(question, t)}
+        items={listOptions(props, t)}
         row={({ answer, ...labels }, index) => (
           <LinkRow key={index} {...labels} onPress={() => onAnswer(answer)} />
         )}

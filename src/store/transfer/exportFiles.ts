@@ -1,6 +1,6 @@
 import type { TextFile } from '../../device';
 import { serializeBackup } from '../../transfer/backup/serializeBackup';
-import { serializeCsv } from '../../transfer/csv/exportCsv';
+import { serializeCsv } from '../../transfer/export/exportCsv';
 import { decodeUtf8, FileError } from '../../transfer/fileText';
 import type { AppStore } from '../state';
 import { readDiary } from './readDiary';

@@ -1,4 +1,4 @@
-import type { OnProgress } from '../../db/saveChange';
+import type { OnProgress } from '../../batches';
 import { applyMedicineSwitch } from '../../diary/tablets/medicineChange';
 import { assertValid } from '../../diary/validation';
 import { type Backup, parseBackup } from '../../transfer/backup/parseBackup';

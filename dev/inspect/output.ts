@@ -1,0 +1,56 @@
+import { writeFile } from 'node:fs/promises';
+
+import { AMOUNT_SCALE, milligrams } from '../../src/diary/amounts/amount';
+import { INR_SCALE } from '../../src/diary/inr/reading';
+import { computeTimeInRange } from '../../src/diary/inr/timeInRange';
+import { type Dose, type Reading, REPORT_SECTIONS, type TargetRange } from '../../src/diary/model';
+import { getDoseState, hasDose } from '../../src/diary/plan/dose';
+import { type Day, earlier, later } from '../../src/diary/time/day';
+import { createReportPeriod } from '../../src/diary/trends/reportData';
+import { readReportData } from '../../src/store/report';
+import type { AppStore } from '../../src/store/state';
+import { STATUS_LABELS } from '../../src/transfer/export/exportFormat';
+
+type Entries = { doses: Dose[]; readings: Reading[] };
+
+function formatDose(dose: Dose, today: Day) {
+  const amount = dose.takenAmount ?? dose.amount ?? 0;
+  return {
+    date: dose.date,
+    amount: amount / AMOUNT_SCALE,
+    unit: dose.unit,
+    mg: milligrams(amount, dose),
+    status: STATUS_LABELS[getDoseState(dose, today)],
+  };
+}
+
+export const formatDiary = ({ doses, readings }: Entries, today: Day, range: TargetRange) => ({
+  doses: doses.filter(hasDose).map((dose) => formatDose(dose, today)),
+  readings: readings.map(({ date, value, sign, source, comment }) => ({
+    date,
+    value: value / INR_SCALE,
+    sign,
+    source,
+    comment,
+  })),
+  notes: doses.flatMap(({ date, note }) => (note === null ? [] : { date, text: note })),
+  timeInRange: computeTimeInRange(readings, range)?.percentages.in ?? null,
+});
+
+/** Writes the report of the diary in `store` over the dates of `doses` and `readings`. */
+export async function writeReport(
+  store: AppStore,
+  { doses, readings }: Entries,
+  outputPath: string,
+) {
+  // Imported on demand, because loading echarts doubles the start-up time.
+  const { renderReport } = await import('../../src/report/renderReport');
+  const dates = [...doses, ...readings].map(({ date }) => date);
+  const period = createReportPeriod({ from: dates.reduce(earlier), to: dates.reduce(later) });
+  const data = await readReportData(store, {
+    ...period,
+    sections: [...REPORT_SECTIONS],
+    headerName: null,
+  });
+  await writeFile(outputPath, renderReport(data, store.state.getState().localization).html);
+}

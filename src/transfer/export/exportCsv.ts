@@ -1,0 +1,73 @@
+import Papa from 'papaparse';
+
+import { AMOUNT_SCALE } from '../../diary/amounts/amount';
+import { formatInrValue } from '../../diary/inr/reading';
+import type { Diary, Dose, Reading } from '../../diary/model';
+import { getDoseState, isManualSkip } from '../../diary/plan/dose';
+import { resolveSpan } from '../../diary/plan/resolveDay';
+import { addDays, compareByDate, type Day, MIN_DAY } from '../../diary/time/day';
+import { findCoveringPeriod } from '../../diary/time/period';
+import {
+  EXPORT_HEADER,
+  FORMULA_PATTERN,
+  PAUSE_STATUS,
+  STATUS_LABELS,
+  UNPLANNED,
+} from './exportFormat';
+
+const EXPORTED_DAYS_AHEAD = 30;
+
+/** Excel decodes a CSV file as UTF-8 only if it starts with this. */
+const BYTE_ORDER_MARK = '\ufeff';
+
+type ExportRow = Partial<Record<(typeof EXPORT_HEADER)[number], string | null>> & { date: Day };
+
+const formatAmount = (amount: number | null) =>
+  amount === null ? null : String(amount / AMOUNT_SCALE);
+
+function formatStatus(dose: Dose, today: Day): string {
+  if (isManualSkip(dose)) return PAUSE_STATUS;
+  return dose.late ? 'taken late' : STATUS_LABELS[getDoseState(dose, today)];
+}
+
+function createDoseRow(dose: Dose, { pauses }: Diary, today: Day): ExportRow {
+  const { date, amount, takenAmount, note } = dose;
+  if (amount === null && takenAmount === null) return { date, comment: note };
+  return {
+    date,
+    dose: formatAmount(takenAmount ?? amount),
+    unit: dose.unit,
+    comment: note,
+    status: formatStatus(dose, today),
+    taken_at: dose.takenAt,
+    drug: dose.drug,
+    strength_mg: formatAmount(dose.strength),
+    planned_dose: takenAmount === null ? null : (formatAmount(amount) ?? UNPLANNED),
+    earlier_times: dose.earlierTimes?.join(' '),
+    pause_reason: dose.source === 'pause' ? findCoveringPeriod(pauses, date)?.reason : null,
+  };
+}
+
+function createReadingRow({ date, sign, value, comment, measuredAt, source }: Reading): ExportRow {
+  return {
+    date,
+    inr: `${sign ?? ''}${formatInrValue(value)}`,
+    comment,
+    measured_at: measuredAt,
+    source,
+  };
+}
+
+/** Writes one row per record, so that a dose's note and a reading's comment never share a cell. */
+export function serializeCsv(diary: Diary, today: Day): string {
+  const doses = resolveSpan(diary, { from: MIN_DAY, to: addDays(today, EXPORTED_DAYS_AHEAD) });
+  const data = [
+    ...diary.readings.map(createReadingRow),
+    ...doses.map((dose) => createDoseRow(dose, diary, today)),
+  ].sort(compareByDate);
+  const csv = Papa.unparse(
+    { fields: [...EXPORT_HEADER], data },
+    { escapeFormulae: FORMULA_PATTERN },
+  );
+  return `${BYTE_ORDER_MARK}${csv}\r\n`;
+}

@@ -1,0 +1,198 @@
+import { type OnProgress, visitInBatches } from '../../../batches';
+import type { Change, DayRecords, Dose, Reading, RecordContext } from '../../../diary/model';
+import { hasDose, isComing } from '../../../diary/plan/dose';
+import { createDayResolver } from '../../../diary/plan/resolveDay';
+import { compareByDate, type Day, groupByDate } from '../../../diary/time/day';
+import { findCoveringPeriod } from '../../../diary/time/period';
+import type { ImportedDose, ImportedReading, ImportEntries } from '../types';
+import { compareDay, type DayComparison } from './compareDay';
+import { hasSameReadings, overwriteReadings } from './compareReadings';
+import { createDayChange, type SavedDay } from './dayChange';
+
+export type ImportOptions = {
+  /** Applies to past doses that have no status. */
+  markPastTaken: boolean;
+  includeUpcoming: boolean;
+  overwriteDuplicates: boolean;
+};
+
+export const DEFAULT_IMPORT_OPTIONS: ImportOptions = {
+  markPastTaken: true,
+  includeUpcoming: false,
+  overwriteDuplicates: false,
+};
+
+/** The diary's records within the file's date range. */
+export type ExistingRecords = DayRecords & { readings: Reading[] };
+
+/** One date, as the diary has it and as the file would have it. */
+export type Difference = { date: Day; old: Dose[] | Reading[]; next: Dose[] | Reading[] };
+
+export type ImportReview = {
+  change: Change;
+  /** The days and readings that `change` saves. A day may hold only a note. */
+  doses: Dose[];
+  readings: Reading[];
+  /** Saved only with `overwriteDuplicates`. */
+  duplicates: Difference[];
+  /** Unanswered days that a status in the file answers, under either choice. */
+  answeredDays: Difference[];
+  /** Taken or paused days that the file contradicts. They are never changed. */
+  contradictions: Difference[];
+  /** Unconfirmed doses from today on, whether or not `includeUpcoming` is set. */
+  upcomingDoses: Dose[];
+  /** Records that the diary already contains. */
+  unchangedCount: number;
+  /** `markPastTaken` applies to at least one dose. */
+  hasPastWithoutStatus: boolean;
+};
+
+const ID_COUNTER_START = 0x100000;
+
+/** Replaces the last six digits of one UUID with a counter, which saves a native call per dose. */
+function createIdSequence(uuid: string): () => string {
+  const prefix = uuid.slice(0, -6);
+  let counter = ID_COUNTER_START;
+  return () => prefix + (counter++).toString(16);
+}
+
+function createIncomingDose(
+  imported: ImportedDose,
+  markPastTaken: boolean,
+  { now, newId }: RecordContext,
+): Dose {
+  const defaultOutcome = markPastTaken && imported.date < now.day ? 'taken' : 'unconfirmed';
+  const outcome = hasDose(imported) ? (imported.outcome ?? defaultOutcome) : 'unconfirmed';
+  return {
+    id: newId(),
+    date: imported.date,
+    amount: imported.amount,
+    drug: imported.drug,
+    unit: imported.unit,
+    strength: imported.strength,
+    scheduleId: null,
+    source: imported.pause ? 'pause' : 'override',
+    outcome,
+    takenAt: outcome === 'taken' ? imported.takenAt : null,
+    earlierTimes: outcome === 'taken' ? imported.earlierTimes : null,
+    takenAmount: imported.takenAmount,
+    late: outcome === 'taken' && imported.late,
+    note: imported.note,
+    createdAt: now.instant,
+    updatedAt: now.instant,
+  };
+}
+
+async function reviewDoses(
+  importedDoses: ImportedDose[],
+  existing: DayRecords,
+  options: ImportOptions,
+  context: RecordContext,
+  onProgress?: OnProgress,
+) {
+  const resolve = createDayResolver(existing);
+  const doseContext = { now: context.now, newId: createIdSequence(context.newId()) };
+  const savedDays: SavedDay[] = [];
+  const upcomingDoses: Dose[] = [];
+  const differences: Record<'answered' | 'differs' | 'contradicts', Difference[]> = {
+    answered: [],
+    differs: [],
+    contradicts: [],
+  };
+  let unchangedCount = 0;
+
+  function reviewDose(imported: ImportedDose): void {
+    const { date } = imported;
+    const old = resolve(date);
+    const incoming = createIncomingDose(imported, options.markPastTaken, doseContext);
+    const { kind, next }: DayComparison = old
+      ? compareDay(old, incoming, imported, !!findCoveringPeriod(existing.pauses, date))
+      : { kind: 'added', next: incoming };
+    if (kind === 'unchanged') {
+      unchangedCount++;
+      return;
+    }
+    // A coming pause needs no acceptance: leaving it out would keep its doses due.
+    if (
+      kind !== 'contradicts' &&
+      isComing(next, context.now.day) &&
+      hasDose(next) &&
+      !imported.pause
+    ) {
+      upcomingDoses.push(next);
+      if (!options.includeUpcoming) return;
+    }
+    if (old && kind !== 'added') differences[kind].push({ date, old: [old], next: [next] });
+    if (kind === 'differs' ? options.overwriteDuplicates : kind !== 'contradicts')
+      savedDays.push({ imported, old, next, isAnswer: kind === 'answered' });
+  }
+
+  await visitInBatches(importedDoses, reviewDose, onProgress);
+  return { savedDays, upcomingDoses, differences, unchangedCount };
+}
+
+async function reviewReadings(
+  imported: ImportedReading[],
+  existing: Reading[],
+  options: ImportOptions,
+  context: RecordContext,
+) {
+  const existingByDate = groupByDate(existing);
+  const saved: Reading[][] = [];
+  const replaced: Reading[][] = [];
+  const duplicates: Difference[] = [];
+  let unchangedCount = 0;
+  await visitInBatches([...groupByDate(imported)], ([date, dayReadings]) => {
+    const old = existingByDate.get(date) ?? [];
+    const next = hasSameReadings(old, dayReadings)
+      ? old
+      : overwriteReadings(old, dayReadings, context);
+    if (next === old || hasSameReadings(old, next)) {
+      unchangedCount += old.length;
+      return;
+    }
+    if (old.length > 0) duplicates.push({ date, old, next });
+    if (old.length > 0 && !options.overwriteDuplicates) return;
+    saved.push(next);
+    replaced.push(old);
+  });
+  const removedIds = replaced.flat().map(({ id }) => id);
+  return { readings: saved.flat(), removedIds, duplicates, unchangedCount };
+}
+
+/** Entries to a change, for both the preview and the save. */
+export async function reviewImport(
+  entries: Pick<ImportEntries, 'doses' | 'readings'>,
+  existing: ExistingRecords,
+  options: ImportOptions,
+  context: RecordContext,
+  onProgress?: OnProgress,
+): Promise<ImportReview> {
+  const { savedDays, differences, ...doseReview } = await reviewDoses(
+    entries.doses,
+    existing,
+    options,
+    context,
+    onProgress,
+  );
+  const { readings, removedIds, ...readingReview } = await reviewReadings(
+    entries.readings,
+    existing.readings,
+    options,
+    context,
+  );
+  const dayChange = await createDayChange(savedDays, existing, context);
+  return {
+    change: { ...dayChange, readings, removedReadings: removedIds },
+    doses: savedDays.map(({ next }) => next),
+    readings,
+    duplicates: differences.differs.concat(readingReview.duplicates).sort(compareByDate),
+    answeredDays: differences.answered,
+    contradictions: differences.contradicts,
+    upcomingDoses: doseReview.upcomingDoses,
+    unchangedCount: doseReview.unchangedCount + readingReview.unchangedCount,
+    hasPastWithoutStatus: entries.doses.some(
+      ({ outcome, date }) => outcome === null && date < context.now.day,
+    ),
+  };
+}

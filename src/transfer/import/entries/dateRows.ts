@@ -1,0 +1,92 @@
+import { type OnProgress, visitInBatches } from '../../../batches';
+import { FileError } from '../../fileText';
+import type { NamedMedicine } from '../cells/medicineNames';
+import { CellError, createExcerpt, createSkippedRow } from '../cells/parseCells';
+import { isDateCell, type ParsedDateTime } from '../cells/parseDateTime';
+import { parseHeader } from '../cells/parseHeader';
+import type { Layout, RowFields } from '../layouts/layout';
+import type { CellExcerpt, ImportContext, ImportQuestion, Row, SkippedRow } from '../types';
+import type { TimeParser } from './timeParser';
+
+export type RowContext = ImportContext & {
+  layout: Layout;
+  /** By the text of the drug column. A name that is absent is another medicine. */
+  anticoagulants: Map<string, NamedMedicine>;
+  timeParser: TimeParser;
+};
+
+/** `medicine` is null if the row's dose is of another medicine. */
+export type DatedRow = {
+  row: Row;
+  fields: RowFields;
+  date: ParsedDateTime;
+  medicine: NamedMedicine | null;
+};
+
+export type DatedRows = {
+  datedRows: DatedRow[];
+  skippedRows: SkippedRow[];
+  leftOutCells: CellExcerpt[];
+};
+
+export const hasAmount = (fields: RowFields): boolean =>
+  !!(fields.dose || fields.plannedDose || fields.weeklyTotal || fields.weekdayDoses?.some(Boolean));
+
+const hasContent = (fields: RowFields) =>
+  hasAmount(fields) ||
+  fields.inrs.length > 0 ||
+  !!(fields.comment || fields.status || fields.takenAt);
+
+const isDateHeader = (cell: string) => !/\d/.test(cell) && parseHeader(cell).field === 'date';
+
+/** Selects the rows that concern the diary and reads their dates, or asks for the date order. */
+export async function dateRows(
+  context: RowContext,
+  onProgress?: OnProgress,
+): Promise<DatedRows | ImportQuestion> {
+  const { layout, anticoagulants, timeParser, profile } = context;
+  const defaultMedicine = { drug: layout.headerDrug ?? profile.drug, strength: null };
+  const result: DatedRows = { datedRows: [], skippedRows: [], leftOutCells: [] };
+
+  function addRow(row: Row): ImportQuestion | undefined {
+    const fields = layout.readRow(row);
+    const medicine = fields.drug ? (anticoagulants.get(fields.drug) ?? null) : defaultMedicine;
+    if (!medicine && layout.origin !== 'appLog' && hasAmount(fields))
+      throw new CellError('otherMedicine', fields.drug);
+    if (!medicine && fields.inrs.length === 0) return undefined;
+    if (!hasContent(fields)) {
+      // A heading or remark typed into the date column.
+      if (fields.date && !isDateCell(fields.date))
+        result.leftOutCells.push(createExcerpt(row, fields.date));
+      return undefined;
+    }
+    const ambiguousDate = timeParser.findAmbiguousDate(fields);
+    if (ambiguousDate) return { kind: 'dateOrder', ...createExcerpt(row, ambiguousDate) };
+    result.datedRows.push({
+      row,
+      fields,
+      date: timeParser.parseDate(fields.date, 'dateInvalid'),
+      medicine,
+    });
+    return undefined;
+  }
+
+  function addOrSkipRow(row: Row): ImportQuestion | undefined {
+    try {
+      return addRow(row);
+    } catch (error) {
+      const skippedRow = createSkippedRow(row, error);
+      // The rows below another header may have other units or columns.
+      if (
+        skippedRow.reason === 'dateInvalid' &&
+        result.datedRows.length > 0 &&
+        isDateHeader(skippedRow.value)
+      )
+        throw new FileError('secondHeader', row.line);
+      result.skippedRows.push(skippedRow);
+      return undefined;
+    }
+  }
+
+  return (await visitInBatches(layout.rows, addOrSkipRow, onProgress)) ?? result;
+}

@@ -1,0 +1,62 @@
+import { addDays, type Day, dayNumber, listDays } from '../../../diary/time/day';
+import { createExcerpt } from '../cells/parseCells';
+import type { ImportQuestion, SkippedRow } from '../types';
+import type { DatedRow } from './dateRows';
+import type { ParsedRow } from './parseRow';
+
+const MIN_DOSE_COUNT = 3;
+
+/** Doses that are never on consecutive days may be a dose per visit, or weekly totals. */
+export function findDoseMeaningQuestion(datedRows: readonly DatedRow[]): ImportQuestion | null {
+  const dayNumbers = new Set<number>();
+  let firstRow;
+  for (const datedRow of datedRows) {
+    if (!datedRow.fields.dose) continue;
+    const number = dayNumber(datedRow.date.day);
+    if (dayNumbers.has(number - 1) || dayNumbers.has(number + 1)) return null;
+    dayNumbers.add(number);
+    firstRow ??= datedRow;
+  }
+  if (!firstRow || dayNumbers.size < MIN_DOSE_COUNT) return null;
+  return { kind: 'doseMeaning', ...createExcerpt(firstRow.row, firstRow.fields.dose) };
+}
+
+export const convertToWeeklyTotal = ({ fields, ...datedRow }: DatedRow): DatedRow => ({
+  ...datedRow,
+  fields: { ...fields, dose: '', plannedDose: '', weeklyTotal: fields.dose || fields.weeklyTotal },
+});
+
+/**
+ * The returned function repeats a row's dose on each day before the next of `datedRows`. A row of
+ * `undatedRows` between the two may have changed the dose on any day, so the dose is then not repeated.
+ */
+export function createDoseRepeater(
+  datedRows: readonly DatedRow[],
+  undatedRows: readonly SkippedRow[],
+) {
+  const rowsByDay = new Map(datedRows.map(({ row, date }) => [date.day, row]));
+  const days = [...rowsByDay.keys()].sort();
+  const nextDays = new Map<Day, Day | undefined>(days.map((day, index) => [day, days[index + 1]]));
+
+  return function repeatDose(parsedRow: ParsedRow): void {
+    const [dose] = parsedRow.doses;
+    const nextDay = dose && nextDays.get(dose.date);
+    if (!dose || dose.amount === null || !nextDay || parsedRow.datedRow.fields.weekdayDoses) return;
+    const { line, sheet } = parsedRow.datedRow.row;
+    const nextRow = rowsByDay.get(nextDay);
+    const nextLine = nextRow && nextRow.sheet === sheet ? nextRow.line : Infinity;
+    const isBetween = (row: SkippedRow) =>
+      row.sheet === sheet && row.line > line !== row.line > nextLine;
+    if (undatedRows.some(isBetween)) return;
+    const repeats = listDays({ from: addDays(dose.date, 1), to: addDays(nextDay, -1) }).map(
+      (date) => ({
+        ...dose,
+        date,
+        takenAt: null,
+        late: false,
+        note: null,
+      }),
+    );
+    parsedRow.doses = [dose, ...repeats];
+  };
+}

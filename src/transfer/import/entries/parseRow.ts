@@ -1,0 +1,93 @@
+import { AMOUNT_SCALE, parseAmount } from '../../../diary/amounts/amount';
+import { appendText } from '../../../diary/text';
+import { addDays, weekdayOf } from '../../../diary/time/day';
+import { dayOfInstant } from '../../../diary/time/instant';
+import { CellError, parseInrCell, parseUnitCell } from '../cells/parseCells';
+import { parseSource } from '../cells/parseHeader';
+import { BLANK_FIELDS, type RowFields } from '../layouts/layout';
+import type { ImportedDose, ImportedReading, ImportQuestion } from '../types';
+import type { DatedRow, RowContext } from './dateRows';
+import { createDoseParser, createImportedDose } from './doseParser';
+
+export type ParsedRow = {
+  datedRow: DatedRow;
+  doses: ImportedDose[];
+  readings: readonly ImportedReading[];
+  /** A filled cell that belongs to none of the row's entries, or ''. */
+  leftOutCell: string;
+};
+
+/** Splits a row with weekday columns into one row for each of the seven days from its date. */
+function splitWeek(datedRow: DatedRow, weekdayDoses: string[]): DatedRow[] {
+  const { unit, drug, strength, status } = datedRow.fields;
+  return weekdayDoses.flatMap((_, dayOffset) => {
+    const day = addDays(datedRow.date.day, dayOffset);
+    const dose = weekdayDoses[weekdayOf(day) - 1];
+    if (!dose) return [];
+    const fields = { ...BLANK_FIELDS, dose, unit, drug, strength, status };
+    return { ...datedRow, fields, date: { day, timeOfDay: null } };
+  });
+}
+
+/** The returned function gives a row's entries, or the question that it needs answered first. It throws `CellError`. */
+export function createRowParser(
+  context: RowContext,
+): (row: DatedRow) => ParsedRow | ImportQuestion {
+  const { layout, answers, profile, timeParser } = context;
+  const parseDose = createDoseParser(context);
+
+  function describeWeeklyTotal(fields: RowFields): string {
+    const { weeklyTotal } = fields;
+    const amount = parseAmount(weeklyTotal);
+    const unit = fields.unit ? parseUnitCell(fields.unit) : (layout.headerUnit ?? answers.unit);
+    const measure =
+      unit && typeof amount === 'number' ? { value: amount / AMOUNT_SCALE, unit } : null;
+    return context.formatWeeklyTotal(weeklyTotal, measure);
+  }
+
+  function parseReadings({ fields, date }: DatedRow, comment: string | null): ImportedReading[] {
+    const inrs = fields.inrs.map(({ text, source }) => ({ ...parseInrCell(text), source }));
+    const measuredAt = timeParser.parseInstant(fields.measuredAt, fields, date);
+    if (!measuredAt && date.day > context.now.day) throw new CellError('futureTime', date.day);
+    if (measuredAt && dayOfInstant(measuredAt) !== date.day)
+      throw new CellError('timeInvalid', measuredAt);
+    const rowSource = fields.source ? parseSource(fields.source) : null;
+    return inrs.map(({ value, sign, source }) => ({
+      date: date.day,
+      measuredAt,
+      value,
+      sign,
+      source: source ?? rowSource ?? null,
+      comment,
+    }));
+  }
+
+  return function parseRow(datedRow) {
+    const { fields, date, medicine } = datedRow;
+    const comment = fields.weeklyTotal
+      ? appendText(fields.comment, describeWeeklyTotal(fields))
+      : fields.comment || null;
+    const readings = fields.inrs.length > 0 ? parseReadings(datedRow, comment) : [];
+    const doses = [];
+    for (const dayRow of fields.weekdayDoses
+      ? splitWeek(datedRow, fields.weekdayDoses)
+      : [datedRow]) {
+      const dose = medicine && parseDose(dayRow, medicine);
+      if (dose && 'kind' in dose) return dose;
+      if (dose) doses.push(dose);
+    }
+
+    let leftOutCell = fields.source && !readings[0]?.source ? fields.source : '';
+    if (doses.length === 0 && medicine) {
+      if (fields.drug && fields.status && readings.length === 0)
+        throw new CellError('doseMissing', fields.drug);
+      leftOutCell = [fields.status, fields.takenAt, leftOutCell].filter(Boolean).join(', ');
+    }
+
+    if (comment && readings.length === 0) {
+      if (doses[0]?.date === date.day) doses[0].note = appendText(doses[0].note, comment);
+      else doses.unshift({ ...createImportedDose(date.day, profile, null), note: comment });
+    }
+    return { datedRow, doses, readings, leftOutCell };
+  };
+}

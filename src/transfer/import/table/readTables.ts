@@ -1,0 +1,56 @@
+import { type OnProgress, yieldIfDue } from '../../../batches';
+import { detectFileKind } from '../../fileKind';
+import { FileError, MAX_ROW_COUNT } from '../../fileText';
+import type { Tables } from '../types';
+import { combineSheets } from './combineSheets';
+import { parseCsv } from './parseCsv';
+import { parseWorkbook } from './parseWorkbook';
+import type { Sheet } from './sheet';
+import { openZip, type UnpackedSize, type ZippedFile } from './zip';
+
+const INITIAL_PROGRESS = 0.01;
+
+async function readZippedFiles(files: ZippedFile[], size: UnpackedSize, onProgress?: OnProgress) {
+  const sheets: Sheet[] = [];
+  for (const [index, { name, bytes }] of files.entries()) {
+    const reportProgress = (fraction: number) => onProgress?.((index + fraction) / files.length);
+    // A file that holds no table, such as a PDF or a readme, is named in the preview as left out.
+    const leftOut = [{ name, rows: [], delimiter: null }];
+    try {
+      sheets.push(...(bytes ? await readSheets(name, bytes, size, reportProgress) : leftOut));
+    } catch (error) {
+      if (!(error instanceof FileError && error.reason === 'noRows')) throw error;
+      sheets.push(...leftOut);
+    }
+    // Stops early to bound memory. `combineSheets` applies the exact limit.
+    const rowCount = sheets.reduce((count, { rows }) => count + rows.length, 0);
+    if (rowCount > 2 * MAX_ROW_COUNT) throw new FileError('tooManyRows');
+  }
+  return sheets;
+}
+
+/** `zippedName` is the file's path inside a zip, or '' for the picked file itself. */
+async function readSheets(
+  zippedName: string,
+  bytes: Uint8Array,
+  size: UnpackedSize,
+  onProgress?: OnProgress,
+): Promise<Sheet[]> {
+  const kind = detectFileKind(bytes);
+  if (kind === 'text' || kind === 'json') return [await parseCsv(zippedName, bytes, onProgress)];
+  // The libraries' calls cannot yield, so the progress bar is drawn before them.
+  onProgress?.(INITIAL_PROGRESS);
+  await yieldIfDue();
+  const content = kind === 'zip' ? openZip(bytes, size) : { workbook: bytes };
+  if ('files' in content) {
+    if (zippedName) throw new FileError('unreadableWorkbook');
+    return readZippedFiles(content.files, size, onProgress);
+  }
+  return (await parseWorkbook(content.workbook, onProgress))
+    .filter(({ rows }) => rows.length > 0)
+    .map((sheet) => (zippedName ? { ...sheet, name: `${zippedName}/${sheet.name}` } : sheet));
+}
+
+/** Bytes to table: reads a CSV file, a workbook or a zip of those. */
+export const readTables = async (bytes: Uint8Array, onProgress?: OnProgress): Promise<Tables> =>
+  combineSheets(await readSheets('', bytes, { byteCount: 0 }, onProgress));
