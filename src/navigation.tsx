@@ -68,7 +68,7 @@ function TabScreens() {
 }
 
 function selectFlow({ phase, profile }: AppState) {
-  if (phase === 'failed') return 'startFailure';
+  if (phase === 'failed' || phase === 'storageFull') return 'startFailure';
   if (phase !== 'open') return 'recovery';
   return profile ? 'diary' : 'setup';
 }

@@ -11,6 +11,7 @@ import { type Change, INITIAL_DEVICE_STATE, type Profile } from '../diary/model'
 import { type Now, nowAt } from '../diary/time/instant';
 import { assertValid } from '../diary/validation';
 import { createEnglishLocalization, loadLocalization } from '../i18n/localization';
+import { isStorageFullError } from './errors';
 import { EMPTY_OVERVIEW, readOverview } from './overview';
 import { createReminderSync } from './reminders/sync';
 import type { ActionContext, AppState, AppStore } from './state';
@@ -23,6 +24,7 @@ const invalidatesUndo = (change: Change) =>
 /** Only the file's own contents lead to recovery, which offers to replace the diary. */
 function selectFailurePhase(error: unknown): AppState['phase'] {
   if (error instanceof NewerDatabaseError) return 'newer';
+  if (isStorageFullError(error)) return 'storageFull';
   return isCorruptionError(error) || isSchemaError(error) ? 'damaged' : 'failed';
 }
 

@@ -10,7 +10,7 @@ import type { Overview } from './overview';
 
 export type AppState = {
   /** 'damaged' and 'newer' describe the database file. 'failed' is any other failure to open. */
-  phase: 'opening' | 'open' | 'failed' | 'damaged' | 'newer';
+  phase: 'opening' | 'open' | 'damaged' | 'newer' | 'storageFull' | 'failed';
   now: Now;
   localization: Localization;
   textScale: number;

@@ -76,7 +76,7 @@ test('a start that fails at any operation never reports a damaged diary', async 
     await app.store.reminders.waitUntilIdle();
     await app.device.database.archiveFile();
     const { failedOperation } = await runWithFailure(app, { failureIndex }, app.restart);
-    expect(app.state.phase).toMatch(/^(open|failed)$/);
+    expect(app.state.phase).toMatch(/^(open|storageFull)$/);
     if (!failedOperation) break;
   }
 });

@@ -53,3 +53,11 @@ describe('a start that fails although the database is intact', () => {
     app.see('Planned');
   });
 });
+
+test('a start that fails for lack of space says so', async () => {
+  app.device.database.before = () => {
+    throw new Error('Injected failure: database or disk is full');
+  };
+  await app.restart();
+  app.see(/The phone has no free space/);
+});
