@@ -15,20 +15,12 @@ import type {
 } from './model';
 import { type DoseFields, hasDose, hasImplicitOverride, toIntake, toOverride } from './plan/dose';
 import { getCycleAmount, subtractFromSchedule } from './plan/schedule';
+import { compareByDate, type Day, daysBetween, earlier, listDays, MIN_DAY } from './time/day';
 import {
-  compareByDate,
-  type Day,
-  daysBetween,
-  earlier,
-  later,
-  listDays,
-  MIN_DAY,
-} from './time/day';
-import {
+  addToUnion,
   compareByStartDate,
-  countPeriodsStartedBy,
+  coversDay,
   findCoveringPeriod,
-  toPeriod,
   toSpan,
 } from './time/period';
 
@@ -53,19 +45,19 @@ export type Format1Diary = {
 function flattenSchedules(schedules: readonly Format1Schedule[]): Schedule[] {
   /** The union of the schedules so far, which keeps each step short however many overlap. */
   const coveredPeriods: Period[] = [];
-  const segments = schedules.flatMap(({ generatedThrough: _, ...schedule }) => {
-    const { from, to } = toSpan(schedule);
-    const startedCount = countPeriodsStartedBy(coveredPeriods, from);
-    const firstIndex = findCoveringPeriod(coveredPeriods, from) ? startedCount - 1 : startedCount;
-    const overlapped = coveredPeriods.slice(firstIndex, countPeriodsStartedBy(coveredPeriods, to));
-    const union = toPeriod({
-      from: earlier(from, overlapped[0]?.startDate ?? from),
-      to: later(to, toSpan(overlapped.at(-1) ?? schedule).to),
-    });
-    coveredPeriods.splice(firstIndex, overlapped.length, union);
-    return subtractFromSchedule({ ...schedule, planId: schedule.id }, overlapped);
-  });
+  const segments = schedules.flatMap(({ generatedThrough: _, ...schedule }) =>
+    subtractFromSchedule(
+      { ...schedule, planId: schedule.id },
+      addToUnion(coveredPeriods, schedule),
+    ),
+  );
   return segments.sort(compareByStartDate);
+}
+
+/** Answered before its plan was stopped or replaced. An undo must not bring that plan back. */
+function isFromEndedSchedule(dose: DoseFields, schedule: Period | undefined, today: Day): boolean {
+  if (dose.outcome === 'unconfirmed' || dose.scheduleId === null || dose.date < today) return false;
+  return !schedule || !coversDay(schedule, dose.date);
 }
 
 function needsOverride(dose: DoseFields, segment: Schedule | undefined, today: Day): boolean {
@@ -106,18 +98,23 @@ function listDeletedDays(
 }
 
 function createOverrides(diary: Format1Diary, segments: Schedule[], today: Day): DayOverride[] {
+  const schedulesById = new Map<string | null, Format1Schedule>(
+    diary.schedules.map((schedule) => [schedule.id, schedule]),
+  );
   const editedDays: DayOverride[] = [];
   const doseDatesBySegment = new Map(segments.map((segment) => [segment, [] as Day[]]));
   for (const dose of diary.doses.filter(hasDose)) {
     const segment = findCoveringPeriod(segments, dose.date);
     if (segment) doseDatesBySegment.get(segment)?.push(dose.date);
+    if (isFromEndedSchedule(dose, schedulesById.get(dose.scheduleId), today)) continue;
     if (needsOverride(dose, segment, today)) editedDays.push(toOverride(dose));
   }
-  const generatedThroughById = new Map(
-    diary.schedules.map(({ id, generatedThrough }) => [id, generatedThrough]),
-  );
   const deletedDays = [...doseDatesBySegment].flatMap(([segment, doseDates]) =>
-    listDeletedDays(segment, generatedThroughById.get(segment.planId) ?? MIN_DAY, doseDates),
+    listDeletedDays(
+      segment,
+      schedulesById.get(segment.planId)?.generatedThrough ?? MIN_DAY,
+      doseDates,
+    ),
   );
   return [...editedDays, ...deletedDays].sort(compareByDate);
 }

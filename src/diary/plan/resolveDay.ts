@@ -88,7 +88,14 @@ export function createDayResolver(records: DayRecords): (day: Day) => Dose | und
 export const resolveDay = (records: DayRecords, day: Day): Dose | undefined =>
   createDayResolver(records)(day);
 
-function getFirstRecordDate({ intakes, pauses, overrides, schedules, notes }: DayRecords): Day {
+/** Returns `MAX_DAY` if there is no record. */
+export function getFirstRecordDate({
+  intakes,
+  pauses,
+  overrides,
+  schedules,
+  notes,
+}: DayRecords): Day {
   return [
     intakes[0]?.date,
     overrides[0]?.date,

@@ -48,6 +48,20 @@ export function findCoveringPeriod<Item extends Period>(
   return period && reachesDay(period, day) ? period : undefined;
 }
 
+/** Merges `period` into `union`, which stays sorted and disjoint. Returns what it overlapped. */
+export function addToUnion(union: Period[], period: Period): Period[] {
+  const { from, to } = toSpan(period);
+  const startedCount = countPeriodsStartedBy(union, from);
+  const firstIndex = findCoveringPeriod(union, from) ? startedCount - 1 : startedCount;
+  const overlapped = union.slice(firstIndex, countPeriodsStartedBy(union, to));
+  const merged = toPeriod({
+    from: earlier(from, overlapped[0]?.startDate ?? from),
+    to: later(to, toSpan(overlapped.at(-1) ?? period).to),
+  });
+  union.splice(firstIndex, overlapped.length, merged);
+  return overlapped;
+}
+
 /** Returns the parts of `period` outside `sortedPeriods`, which must not overlap each other. */
 export function subtractPeriods(period: Period, sortedPeriods: readonly Period[]): Period[] {
   const gaps: Period[] = [];

@@ -3,8 +3,9 @@ import * as z from 'zod/mini';
 import { convertAppointments, convertFormat1 } from '../../diary/format1';
 import type { Diary } from '../../diary/model';
 import { type DoseFields, hasDose, hasSameContent, toIntake } from '../../diary/plan/dose';
-import { createDayResolver } from '../../diary/plan/resolveDay';
-import type { Day } from '../../diary/time/day';
+import { createDayResolver, getFirstRecordDate } from '../../diary/plan/resolveDay';
+import { type Day, dayFromNumber, dayNumber } from '../../diary/time/day';
+import { dayOfInstant } from '../../diary/time/instant';
 import { compareByStartDate } from '../../diary/time/period';
 import { FileError } from '../fileText';
 import {
@@ -42,8 +43,9 @@ const compiledReadingSchema = z.compile(readingSchema);
 /** Unanswered days and notes are in the file twice. If the two differ, neither can be trusted. */
 function assertDosesMatchRecords(doses: readonly DoseFields[], diary: Diary): void {
   const resolve = createDayResolver(diary);
+  const noteDates = new Set(diary.notes.map(({ startDate }) => startDate));
   for (const dose of doses) {
-    if (dose.outcome !== 'unconfirmed' && dose.note === null) continue;
+    if (dose.outcome !== 'unconfirmed' && dose.note === null && !noteDates.has(dose.date)) continue;
     const resolved = resolve(dose.date);
     const isMatch =
       resolved &&
@@ -51,6 +53,17 @@ function assertDosesMatchRecords(doses: readonly DoseFields[], diary: Diary): vo
         ? hasSameContent(dose, resolved)
         : dose.note === resolved.note);
     if (!isMatch) throw new FileError('invalidField', `doses.${dose.date}`);
+  }
+}
+
+/** A day that was removed from `doses` alone would silently come back from the other records. */
+function assertNoDayIsOmitted(doses: readonly DoseFields[], diary: Diary, exportDay: Day): void {
+  const listedDayNumbers = new Set(doses.map(({ date }) => dayNumber(date)));
+  const resolve = createDayResolver({ ...diary, intakes: [] });
+  const lastNumber = dayNumber(exportDay);
+  for (let number = dayNumber(getFirstRecordDate(diary)); number <= lastNumber; number++) {
+    const omittedDose = listedDayNumbers.has(number) ? undefined : resolve(dayFromNumber(number));
+    if (omittedDose) throw new FileError('invalidField', omittedDose.date);
   }
 }
 
@@ -97,5 +110,6 @@ export function decodeDiary(file: BackupFile, today: Day): Diary {
     presets,
   };
   assertDosesMatchRecords(doses, diary);
+  if (file.exportedAt) assertNoDayIsOmitted(doses, diary, dayOfInstant(file.exportedAt));
   return diary;
 }

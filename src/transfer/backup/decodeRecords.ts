@@ -1,11 +1,19 @@
 import { AMOUNT_SCALE } from '../../diary/amounts/amount';
 import type { Format1Schedule } from '../../diary/format1';
 import { INR_SCALE } from '../../diary/inr/reading';
-import type { DayOverride, Profile, Reading, Schedule, TargetRange } from '../../diary/model';
+import type {
+  DayOverride,
+  Period,
+  Profile,
+  Reading,
+  Schedule,
+  TargetRange,
+} from '../../diary/model';
 import type { DoseFields } from '../../diary/plan/dose';
 import { findProfileProblem, PROFILE_DEFAULTS } from '../../diary/profile';
-import { addDays, type Day, earlier, isDay, later } from '../../diary/time/day';
+import { addDays, type Day, isDay } from '../../diary/time/day';
 import { dayOfInstant, epochOf } from '../../diary/time/instant';
+import { addToUnion, reachesDay } from '../../diary/time/period';
 import { FileError } from '../fileText';
 import type {
   BackupDose,
@@ -127,18 +135,14 @@ export function decodeReading({
 }
 
 /**
- * A file without `generatedThrough` may leave a replaced schedule open-ended. It would resume
- * after its last dose and override the newer one, so it ends on that dose's date.
+ * A file without `generatedThrough` may leave a replaced schedule open-ended. It would resume and
+ * override the newer ones, so it ends with its last dose, or else before the first of them.
  */
-function resolveEndDate(
-  record: BackupSchedule,
-  newest: BackupSchedule,
-  lastDoseDate: Day | undefined,
-) {
-  const endDate = record.endDate ?? null;
-  const overlapsNewest = record !== newest && (endDate === null || endDate >= newest.startDate);
-  if (record.generatedThrough || !overlapsNewest) return endDate;
-  return later(record.startDate, lastDoseDate ?? record.startDate);
+function resolveEndDate(schedule: Period, newerOverlaps: Period[], lastDoseDate: Day | undefined) {
+  const from = lastDoseDate ? addDays(lastDoseDate, 1) : schedule.startDate;
+  const successor = newerOverlaps.find((period) => reachesDay(period, from));
+  if (!successor) return schedule.endDate;
+  return lastDoseDate ?? addDays(successor.startDate, -1);
 }
 
 /** `doses` must be sorted by date. */
@@ -149,19 +153,23 @@ export function decodeFormat1Schedules(
 ): Format1Schedule[] {
   const needsDoses = records.some(({ generatedThrough, unit }) => !generatedThrough || !unit);
   const lastDoses = new Map(needsDoses ? doses.map((dose) => [dose.scheduleId, dose]) : []);
-  const newest = [...records].sort((a, b) => epochOf(a.createdAt) - epochOf(b.createdAt)).at(-1);
-  return records.map((record) => {
-    const { id, startDate } = record;
-    const lastDose = lastDoses.get(id);
-    const endDate = resolveEndDate(record, newest ?? record, lastDose?.date);
-    const dayBeforeStart = addDays(startDate, -1);
-    const generatedThrough = later(
-      dayBeforeStart,
-      record.generatedThrough ?? lastDose?.date ?? dayBeforeStart,
-    );
+  const incompleteIds = new Set(
+    records.flatMap((record) => (record.generatedThrough ? [] : record.id)),
+  );
+  const schedules = records.map((record) => {
+    const lastDose = lastDoses.get(record.id);
     return {
-      ...decodeSchedule({ ...record, endDate, unit: record.unit ?? lastDose?.unit }, profile),
-      generatedThrough: earlier(generatedThrough, endDate ?? generatedThrough),
+      ...decodeSchedule({ ...record, unit: record.unit ?? lastDose?.unit }, profile),
+      generatedThrough: record.generatedThrough ?? lastDose?.date ?? addDays(record.startDate, -1),
     };
   });
+
+  const newerPeriods: Period[] = [];
+  const oldestFirst = [...schedules].sort((a, b) => epochOf(a.createdAt) - epochOf(b.createdAt));
+  for (const schedule of oldestFirst.reverse()) {
+    const newerOverlaps = addToUnion(newerPeriods, schedule);
+    if (!incompleteIds.has(schedule.id)) continue;
+    schedule.endDate = resolveEndDate(schedule, newerOverlaps, lastDoses.get(schedule.id)?.date);
+  }
+  return schedules.filter((schedule) => reachesDay(schedule, schedule.startDate));
 }

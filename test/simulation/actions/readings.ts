@@ -61,7 +61,7 @@ export const readingActions = {
     },
   },
   addThenDeleteReading: {
-    weight: 1,
+    weight: 2,
     prepare: ({ app, before, day }) => ({
       keepsRecords: true,
       async run() {

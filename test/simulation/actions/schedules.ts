@@ -63,6 +63,22 @@ function assertReviewListsChanges(review, { before, after, changedDays }) {
   }
 }
 
+/** A replaced plan never resumes, and an edited plan that had not begun keeps none of its days. */
+function assertOldPlansEnded(draft, { before, after }) {
+  const listSegments = ({ diary }, planId) =>
+    diary.schedules.filter((schedule) => schedule.planId === planId);
+  if (listSegments(before, draft.editedPlanId).every(({ startDate }) => startDate > before.today)) {
+    assertEqual(listSegments(after, draft.editedPlanId).length, 0, 'Segments of the edited plan');
+  }
+  const replaced = before.diary.schedules.find((schedule) =>
+    includesDay([schedule], draft.startDate),
+  );
+  if (!replaced || (draft.endDate !== null && draft.endDate < before.today)) return;
+  for (const { endDate } of listSegments(after, replaced.planId)) {
+    assert.ok(endDate !== null && endDate < draft.startDate, 'The replaced plan resumes');
+  }
+}
+
 function prepareSchedule({ app, day }, input, existing, editedPlanId) {
   const endDate = input.duration === null ? null : addDays(day, input.duration);
   const draft = { ...app.draft(input.cycle, day, endDate), editedPlanId };
@@ -78,6 +94,7 @@ function prepareSchedule({ app, day }, input, existing, editedPlanId) {
     check(step) {
       assertDraftApplied(draft, listKeptDays(step.result, answers), step);
       assertReviewListsChanges(step.result, step);
+      if (existing === 'replace') assertOldPlansEnded(draft, step);
     },
   };
 }

@@ -1,0 +1,85 @@
+import { readFileSync } from 'node:fs';
+
+import { createAppStore } from '../../src/store/createStore';
+import { dumpTables } from '../faults/dumpTables';
+import { runWithFailure } from '../faults/injectFailure';
+import { runChild } from '../faults/runChild';
+import { testDevice } from '../stubs/device';
+import { openApp } from '../support/patient';
+import { setUpTempDirectory } from '../support/tempDirectory';
+import { createFormat1Device, expectReleasedDiary, readDeviceFixture } from './fixtures';
+
+const DIARY_NAME = 'ended-plan';
+
+const readVersion = ({ database }) =>
+  database.open().prepare('pragma user_version').get().user_version;
+
+/** All that the first release reads from the file. */
+const dumpFile = (device) => ({
+  version: readVersion(device),
+  schema: JSON.stringify(device.database.open().prepare('select sql from sqlite_schema').all()),
+  tables: dumpTables(device),
+});
+
+const FORMAT_1_FILE = dumpFile(createFormat1Device(DIARY_NAME));
+
+test('the safety copy is written before the database changes', async () => {
+  const device = createFormat1Device(DIARY_NAME);
+  const filesAtWrite = [];
+  device.files.onWrite = (text) => {
+    filesAtWrite.push(dumpFile(device));
+    return text;
+  };
+  await openApp({ device });
+  expect(filesAtWrite).toEqual([FORMAT_1_FILE]);
+});
+
+test('with no room for the safety copy, the file stays as it was and the cause is named', async () => {
+  const device = createFormat1Device(DIARY_NAME);
+  device.files.onWrite = () => {
+    throw new Error('ENOSPC');
+  };
+  const app = await openApp({ device });
+  expect(app.state.phase).toBe('storageFull');
+  expect(dumpFile(device)).toEqual(FORMAT_1_FILE);
+});
+
+test('a migration that fails at any operation changes nothing, and the next start completes it', async () => {
+  const failedOperations = [];
+  for (let failureIndex = 0; ; failureIndex++) {
+    const device = createFormat1Device(DIARY_NAME);
+    const store = createAppStore(device);
+    const failure = { failureIndex, rollsBack: failureIndex % 2 === 0 };
+    const { failedOperation } = await runWithFailure({ device, store }, failure, store.open);
+    if (readVersion(device) > 1) break;
+    failedOperations.push(failedOperation);
+    expect(dumpFile(device)).toEqual(FORMAT_1_FILE);
+    expect(device.reminders.calls).toEqual([]);
+
+    await expectReleasedDiary(await openApp({ device }), DIARY_NAME);
+    expect([...device.files.kept.values()].map((text) => JSON.parse(text).version)).toEqual([1]);
+  }
+  expect(failedOperations.at(-1)).toBe('execute(commit)');
+});
+
+describe('a process killed during the migration', () => {
+  const resolveTempPath = setUpTempDirectory();
+
+  test.each(['create table intakes', 'commit'])(
+    'before "%s" leaves the old file, and the next start completes it',
+    async (killStatement) => {
+      const path = resolveTempPath('diary.sqlite');
+      createFormat1Device(DIARY_NAME, path).database.open().close();
+      const oldBytes = readFileSync(path);
+
+      const child = runChild('killedMigration.child.ts', path, killStatement);
+      expect(child).toMatchObject({ signal: 'SIGKILL', stderr: '' });
+      expect(readFileSync(path).equals(oldBytes)).toBe(false);
+
+      const { now, zone } = readDeviceFixture(DIARY_NAME);
+      const device = testDevice({ now, zone, path });
+      expect(dumpFile(device)).toEqual(FORMAT_1_FILE);
+      await expectReleasedDiary(await openApp({ device }), DIARY_NAME);
+    },
+  );
+});
