@@ -20,6 +20,8 @@ export type ScreenProps = {
   footer?: ReactNode;
   /** Keeps `footer` in view with large text too, for content that may run to many screens. */
   pinsFooter?: boolean;
+  /** Stays in view above the footer, at any text size. */
+  keypad?: ReactNode;
   /** The tab bar beneath it keeps clear of the home bar. */
   inTabs?: boolean;
   /** The content is a list that scrolls by itself. */
@@ -28,7 +30,8 @@ export type ScreenProps = {
 };
 
 export function Screen(props: ScreenProps) {
-  const { title, subtitle, onBack, footer, pinsFooter, inTabs, ownScrolling, children } = props;
+  const { title, subtitle, onBack, footer, pinsFooter, keypad, inTabs, ownScrolling, children } =
+    props;
   const styles = useStyles();
   const { largeText, localization } = useEnvironment();
   const { top, bottom, left, right } = useSafeAreaInsets();
@@ -50,6 +53,7 @@ export function Screen(props: ScreenProps) {
   );
   const scrollsWhole = largeText && !ownScrolling;
   const scrollsFooter = scrollsWhole && !pinsFooter;
+  const pinnedFooter = !scrollsFooter && footer;
   const paddingBottom = inTabs ? 0 : bottom;
   return (
     <View
@@ -76,7 +80,12 @@ export function Screen(props: ScreenProps) {
             {scrollsFooter && footer}
           </FormScrollView>
         )}
-        {footer && !scrollsFooter ? <Column style={styles.footer}>{footer}</Column> : null}
+        {keypad || pinnedFooter ? (
+          <Column style={styles.footer}>
+            {keypad}
+            {pinnedFooter}
+          </Column>
+        ) : null}
       </KeyboardAvoidingView>
     </View>
   );

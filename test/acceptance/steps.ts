@@ -22,10 +22,9 @@ export async function stepUp(app: Driver, label, tablets) {
 /** From Today with no plan: 1, 1, ½ from today on. */
 export async function addSchedule(app: Driver) {
   await app.tap('Add schedule');
-  for (let length = 7; length > 3; length--) await app.tap('Decrease: Repeats every');
-  await stepUp(app, 'Thu 4 Mar', 1);
-  await stepUp(app, 'Fri 5 Mar', 1);
-  await stepUp(app, 'Sat 6 Mar', 0.5);
+  await app.tap(/^Alternating days: .*/);
+  await app.tap('Increase: Repeats every');
+  for (const key of ['1 tablet', '1 tablet', 'half a tablet']) await app.tap(key);
   await app.tap('Save');
   await app.see('Planned');
 }

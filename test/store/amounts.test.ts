@@ -143,6 +143,17 @@ describe('limits', () => {
     );
   });
 
+  test.each([
+    [{ highestTablets: stored(2) }, 'mg', 10],
+    [{ highestTablets: stored(6) }, 'mg', 30],
+    [{ highestMg: stored(7.5) }, 'tablet', 1.5],
+    [{ highestMg: stored(25) }, 'tablet', 5],
+  ])('with 5 mg tablets, the limit %j holds in %s at %d', async (settings, unit, limit) => {
+    const app = await patient({ unit, settings });
+    await app.plan([limit]);
+    await expect(app.plan([limit + 0.25])).rejects.toMatchObject(expectedError('amountOverLimit'));
+  });
+
   test('a stored amount is not held to a limit lowered since', async () => {
     const app = await patient();
     await app.enter('2027-03-04', 3);

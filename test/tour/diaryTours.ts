@@ -55,10 +55,15 @@ export const DIARY_TOURS = {
     await app.tap(t.common.save);
     await captureScreen('visit', t.visit.question);
     await app.tap(t.visit.changedPlan);
-    await app.tap(t.visit.skipToday);
+    await captureScreen('schedule-methods', t.scheduleEntry.orNewPlan);
+    await app.tapRow(t.scheduleEntry.copyPlan);
+    await app.tap(t.scheduleEntry.firstDays.add);
+    await captureScreen('dialog-first-days', t.scheduleEntry.firstDays.question);
+    await app.tap('1');
+    await app.tap(t.states.skip);
     await captureScreen('schedule-editor', t.scheduleEditor.preview);
     await app.tap(t.common.save);
-    await captureScreen('schedule-review', t.scheduleReview.question);
+    await captureScreen('schedule-review', t.scheduleChanges.weekTotal);
     await app.tap(t.scheduleReview.replace);
     await captureScreen('next-check', t.check.hint);
     await app.tap(t.common.done);

@@ -14,10 +14,12 @@ export const SETUP_TOURS = {
     await app.tap(t.setup.finish);
     await captureScreen('today-empty', t.reminders.problems.permission);
     await app.tap(t.calendar.addSchedule);
+    await app.tapRow(t.scheduleEntry.kinds.daily);
     await captureScreen('schedule-empty', t.scheduleEditor.preview);
     await app.tap(t.common.save);
     await captureScreen('dialog-refusal', t.validationErrors.cycleIncomplete);
     await app.tap(t.common.ok);
+    await app.tap(t.common.back);
     await app.tap(t.common.back);
     await app.tap(t.tabs.Inr);
     await captureScreen('inr-empty', t.inr.empty);

@@ -1,4 +1,4 @@
-import type { Medicine, Quantity, Settings } from '../model';
+import type { Medicine, Profile, Quantity, Settings } from '../model';
 import { findDrug } from '../tablets/drugs';
 import { assertValid } from '../validation';
 import { AMOUNT_SCALE, QUARTER } from './amount';
@@ -8,13 +8,42 @@ export const MAX_AMOUNTS = { tablet: 40 * AMOUNT_SCALE, mg: 2000 * AMOUNT_SCALE 
 
 export type Limits = { highest: number; step: number };
 
-export type OwnLimits = Pick<Settings, 'highestTablets' | 'highestMg'>;
+/** `highestTablets` counts tablets of `strength`. */
+export type OwnLimits = Pick<Profile, 'highestTablets' | 'highestMg' | 'strength'>;
+
+const convertToMg = (tablets: number, strength: number) =>
+  Math.ceil((tablets * strength) / AMOUNT_SCALE);
+
+/** Returns the patient's limit in mg. If one is set in each unit, the lower holds. */
+function getOwnMgLimit({ highestTablets, highestMg, strength }: OwnLimits): number | null {
+  if (!highestTablets || !strength) return highestMg;
+  return Math.min(convertToMg(highestTablets, strength), highestMg ?? MAX_AMOUNTS.mg);
+}
 
 /** Feeds both the steppers and the checks. Stored and converted amounts are not held to it. */
-export function getLimits({ drug, unit }: Pick<Medicine, 'drug' | 'unit'>, own: OwnLimits): Limits {
-  if (unit === 'tablet') return { highest: own.highestTablets ?? 4 * AMOUNT_SCALE, step: QUARTER };
-  const { highestMg, stepMg } = findDrug(drug)?.substance ?? { highestMg: 20, stepMg: 0.5 };
-  return { highest: own.highestMg ?? highestMg * AMOUNT_SCALE, step: stepMg * AMOUNT_SCALE };
+export function getLimits({ drug, unit, strength }: Medicine, own: OwnLimits): Limits {
+  const ownMgLimit = getOwnMgLimit(own);
+  if (unit === 'mg') {
+    const { highestMg, stepMg } = findDrug(drug)?.substance ?? { highestMg: 20, stepMg: 0.5 };
+    return { highest: ownMgLimit ?? highestMg * AMOUNT_SCALE, step: stepMg * AMOUNT_SCALE };
+  }
+  const highest =
+    ownMgLimit && strength
+      ? Math.min(Math.floor((ownMgLimit * AMOUNT_SCALE) / strength), MAX_AMOUNTS.tablet)
+      : (own.highestTablets ?? 4 * AMOUNT_SCALE);
+  return { highest, step: QUARTER };
+}
+
+/** Returns the settings that make `quantity` the highest daily dose. */
+export function createLimitSettings(
+  { amount, unit, strength }: Quantity,
+  own: OwnLimits,
+): Partial<Settings> {
+  // With the strength known, a limit in the other unit would still hold.
+  const cleared = own.strength === null ? {} : { highestTablets: null, highestMg: null };
+  if (unit === 'mg') return { ...cleared, highestMg: amount };
+  if (strength === null || strength === own.strength) return { ...cleared, highestTablets: amount };
+  return { ...cleared, highestMg: convertToMg(amount, strength) };
 }
 
 export function assertValidAmount(quantity: Quantity, own: OwnLimits): void {

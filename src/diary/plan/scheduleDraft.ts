@@ -6,7 +6,7 @@ import { addDays } from '../time/day';
 import { assertSupportedDay, assertValid } from '../validation';
 import { MAX_CYCLE_LENGTH, WEEK } from './schedule';
 
-const MAX_FIRST_AMOUNT_COUNT = 12 * WEEK;
+export const MAX_FIRST_AMOUNT_COUNT = 12 * WEEK;
 
 /** A cell that was never filled in is null. */
 type DraftAmounts = readonly (number | null)[];
@@ -20,6 +20,10 @@ export type ScheduleDraft = Medicine &
     /** The plan being edited. If it has not begun, the draft replaces all of it. */
     editedPlanId?: string;
   };
+
+export function isDraftComplete({ firstAmounts = [], cycle }: ScheduleDraft): boolean {
+  return !firstAmounts.includes(null) && !cycle.includes(null);
+}
 
 function validateAmounts(amounts: DraftAmounts, medicine: Medicine, { profile }: RuleContext) {
   return amounts.map((amount) => {

@@ -24,6 +24,7 @@ import { isDue, toIntake, updateDose } from './dose';
 import { isFollowedByEmptyDay } from './planEnd';
 import { findNextDueDose, resolveSpan } from './resolveDay';
 import { getCycleAmount, removePeriod, subtractFromSchedule } from './schedule';
+import { compareSchedules } from './scheduleComparison';
 import { createSchedules, type ScheduleDraft } from './scheduleDraft';
 
 export type ScheduleAnswers = {
@@ -43,6 +44,11 @@ export type ScheduleReview = {
   addedSchedules: Schedule[];
   /** The parts of older schedules that are removed, in date order. */
   replacedSchedules: Schedule[];
+  /** The `replacedSchedules` of plans that begin after the draft does. */
+  replacedLaterSchedules: Schedule[];
+  comparison: ReturnType<typeof compareSchedules>;
+  /** True if a plan that began by the draft's start ends there and never resumes. */
+  endsOlderPlan: boolean;
   /** Had no schedule, and get one. */
   filledPeriods: Period[];
   /** Had a schedule, and are left with none. */
@@ -58,7 +64,12 @@ export type ScheduleReview = {
   /** The past days that get a dose to confirm. */
   pastDays: Day[];
   /** Null if the last added schedule has no end. */
-  end: { lastDay: Day; isFollowedByEmptyDay: boolean; nextDose: Dose | undefined } | null;
+  end: {
+    lastDay: Day;
+    isFollowedByEmptyDay: boolean;
+    followingPause: Pause | undefined;
+    nextDose: Dose | undefined;
+  } | null;
 };
 
 /** An overlapped plan ends where `period` starts and never resumes, unless `period` is all past. */
@@ -115,8 +126,28 @@ function describeEnd(schedules: readonly Schedule[], records: DayRecords): Sched
   return {
     lastDay,
     isFollowedByEmptyDay: isFollowedByEmptyDay(records, lastDay),
+    followingPause: findCoveringPeriod(records.pauses, addDays(lastDay, 1)),
     nextDose: findNextDueDose(records, lastDay),
   };
+}
+
+function listLaterPlanSegments(schedules: readonly Schedule[], day: Day): Schedule[] {
+  const begunPlanIds = schedules
+    .filter(({ startDate }) => startDate <= day)
+    .map(({ planId }) => planId);
+  return schedules.filter(({ planId }) => !begunPlanIds.includes(planId));
+}
+
+/** True if "replace unconfirmed" and "keep existing" can have different results. */
+export const replacesDoses = ({ replacedSchedules, editedDays }: ScheduleReview): boolean =>
+  replacedSchedules.length > 0 || editedDays.length > 0;
+
+/** False if the draft only fills empty days and applies exactly as it was entered. */
+export function needsReview(review: ScheduleReview): boolean {
+  const { keptPauses, keptSkips, keptIntakes, end } = review;
+  const hasExceptions = [keptPauses, keptSkips, keptIntakes].some(({ length }) => length > 0);
+  const endsBeforePause = !!end?.followingPause && end.isFollowedByEmptyDay;
+  return replacesDoses(review) || hasExceptions || endsBeforePause;
 }
 
 /** For both the preview and the save. `records` must start by today and by `draft.startDate`. */
@@ -158,6 +189,10 @@ export function reviewSchedule(
     nextRecords,
     addedSchedules,
     replacedSchedules: removal.removedParts,
+    replacedLaterSchedules: listLaterPlanSegments(removal.removedParts, draft.startDate),
+    comparison: compareSchedules(draftSchedules, records.schedules),
+    endsOlderPlan:
+      reachesDay(period, now.day) && !!findCoveringPeriod(removal.removedParts, draft.startDate),
     filledPeriods: subtractPeriods(period, records.schedules),
     emptiedPeriods: removal.removedParts.flatMap((part) =>
       subtractPeriods(part, nextRecords.schedules),

@@ -132,7 +132,7 @@ export const basics = {
       'Die Dosis dieses Tages wurde schon genommen. Um den Eintrag zu ändern, öffnen Sie den Tag unter „Kalender“.',
     cycleLength: 'Ein Plan kann sich nach 1 bis 28 Tagen wiederholen.',
     cycleIncomplete:
-      'Tragen Sie für jeden Tag eine Menge ein. Für einen Tag ohne Dosis tippen Sie auf −, bis „Pause“ erscheint.',
+      'Tragen Sie für jeden Tag eine Menge ein. Für einen Tag ohne Dosis tippen Sie auf „Pause“.',
     endBeforeStart: 'Der letzte Tag kann nicht vor dem ersten liegen.',
     planNotApplied:
       'Der neue Plan wurde nicht übernommen: Für jeden seiner Tage ist schon eine Dosis eingetragen.',

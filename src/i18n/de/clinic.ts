@@ -5,7 +5,6 @@ export const clinic = {
     samePlan: 'Wie bisher',
     changedPlan: 'Der Plan wurde geändert',
     notNow: 'Jetzt nicht',
-    skipToday: 'Heute Pause, danach dieser Plan',
     callClinic: 'Praxis anrufen',
   },
   pause: {

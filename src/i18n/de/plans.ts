@@ -7,7 +7,6 @@ export const plans = {
     cycleLength: 'Wiederholt sich nach',
     /** Dative, because the value completes `cycleLength`. */
     days: (count: number) => `${count} ${count === 1 ? 'Tag' : 'Tagen'}`,
-    typeHint: 'Tippen Sie auf eine Menge, um eine andere einzutragen.',
     total: 'Summe',
     weeklyTotal: (total: string) => `${total} pro Woche`,
     averageWeeklyTotal: (total: string) => `${total} pro Woche im Schnitt`,
@@ -25,8 +24,6 @@ export const plans = {
       'Für einige Tage ist schon eine Dosis eingetragen. Was als genommen eingetragen ist, bleibt immer unverändert.',
     replace: 'Unbestätigte ersetzen',
     keep: 'Bisherige behalten',
-    keepExplanation:
-      'Wenn Sie die bisherigen behalten, gilt der neue Plan nur für Tage ohne Eintrag.',
     ifReplaced: 'Wenn Sie ersetzen',
     differences: (count: number) => `${count} ${count === 1 ? 'Tag weicht' : 'Tage weichen'} ab`,
     olderPlanEnds: (day: string) =>

@@ -111,7 +111,7 @@ export const basics = {
     takenCannotBeSkip: 'A taken dose cannot become a Skip. Undo its confirmation first.',
     dayAlreadyTaken: 'That day’s dose is already taken. To change it, open that day in Calendar.',
     cycleLength: 'A cycle has 1 to 28 days.',
-    cycleIncomplete: 'Set an amount for every day. For a day with no dose, press − to get Skip.',
+    cycleIncomplete: 'Set an amount for every day. For a day with no dose, press Skip.',
     endBeforeStart: 'The last day cannot be before the first.',
     planNotApplied: 'The new plan was not applied: each of its days already has a dose.',
     noPlan: 'This plan has ended by that day.',

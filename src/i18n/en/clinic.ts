@@ -5,7 +5,6 @@ export const clinic = {
     samePlan: 'Same as before',
     changedPlan: 'The plan has changed',
     notNow: 'Not now',
-    skipToday: 'None today, then this plan',
     callClinic: 'Call the clinic',
   },
   pause: {

@@ -9,6 +9,7 @@ import { rangeHistory } from './rangeHistory';
 import { readings } from './readings';
 import { reminders } from './reminders';
 import { reports } from './reports';
+import { scheduleEntry } from './scheduleEntry';
 import { settings } from './settings';
 import { transfer } from './transfer';
 
@@ -20,6 +21,7 @@ export const en = {
   ...rangeHistory,
   ...planWording,
   ...readings,
+  ...scheduleEntry,
   ...reminders,
   ...settings,
   ...fileImport,

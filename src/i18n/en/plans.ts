@@ -6,7 +6,6 @@ export const plans = {
     noEnd: 'No end',
     cycleLength: 'Repeats every',
     days: (count: number) => `${count} ${count === 1 ? 'day' : 'days'}`,
-    typeHint: 'Tap an amount to type another.',
     total: 'Total',
     weeklyTotal: (total: string) => `${total} a week`,
     averageWeeklyTotal: (total: string) => `${total} a week on average`,
@@ -23,8 +22,6 @@ export const plans = {
     question: 'Some days already have a dose. Doses that you have taken never change.',
     replace: 'Replace unconfirmed',
     keep: 'Keep existing',
-    keepExplanation:
-      'If you keep the existing doses, the new plan fills only the days that have no dose.',
     ifReplaced: 'If you replace',
     differences: (count: number) => `${count} ${count === 1 ? 'day differs' : 'days differ'}`,
     olderPlanEnds: (day: string) =>

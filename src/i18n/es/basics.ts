@@ -117,8 +117,7 @@ export const basics = {
     dayAlreadyTaken:
       'La dosis de ese día ya figura como tomada. Para corregirla, abra ese día en «Calendario».',
     cycleLength: 'Un ciclo tiene de 1 a 28 días.',
-    cycleIncomplete:
-      'Indique una cantidad para cada día. Si un día no toca dosis, pulse − hasta ver «Pausa».',
+    cycleIncomplete: 'Indique una cantidad para cada día. Para un día sin dosis, pulse «Pausa».',
     endBeforeStart: 'El último día no puede ser anterior al primero.',
     planNotApplied: 'La nueva pauta no se ha aplicado: todos sus días ya tienen dosis.',
     noPlan: 'En esa fecha, esta pauta ya ha terminado.',

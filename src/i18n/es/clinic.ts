@@ -5,7 +5,6 @@ export const clinic = {
     samePlan: 'Siguen igual',
     changedPlan: 'La pauta ha cambiado',
     notNow: 'Ahora no',
-    skipToday: 'Hoy sin toma; después, esta pauta',
     callClinic: 'Llamar al centro médico',
   },
   pause: {

@@ -6,7 +6,6 @@ export const plans = {
     noEnd: 'Sin fecha',
     cycleLength: 'Se repite cada',
     days: (count: number) => `${count} ${count === 1 ? 'día' : 'días'}`,
-    typeHint: 'Pulse una cantidad para escribir otra.',
     total: 'Total',
     weeklyTotal: (total: string) => `${total} por semana`,
     averageWeeklyTotal: (total: string) => `${total} por semana, en promedio`,
@@ -23,8 +22,6 @@ export const plans = {
     question: 'Algunos días ya tienen dosis. Las que ya ha tomado nunca cambian.',
     replace: 'Sustituir las no confirmadas',
     keep: 'Mantener las actuales',
-    keepExplanation:
-      'Si mantiene las actuales, la nueva pauta solo se aplica a los días sin dosis.',
     ifReplaced: 'Si las sustituye',
     differences: (count: number) => (count === 1 ? 'Cambia 1 día' : `Cambian ${count} días`),
     olderPlanEnds: (day: string) => `La nueva pauta empieza el ${day}. La anterior no se reanuda.`,

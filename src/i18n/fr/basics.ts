@@ -123,7 +123,7 @@ export const basics = {
       'La dose de ce jour-là est déjà prise. Pour la corriger, ouvrez ce jour dans l’onglet «\u00a0Calendrier\u00a0».',
     cycleLength: 'Un cycle dure de 1 à 28 jours.',
     cycleIncomplete:
-      'Indiquez une quantité pour chaque jour. Pour un jour sans dose, appuyez sur − jusqu’à «\u00a0Pause\u00a0».',
+      'Indiquez une quantité pour chaque jour. Pour un jour sans dose, appuyez sur «\u00a0Pause\u00a0».',
     endBeforeStart: 'Le dernier jour ne peut pas précéder le premier.',
     planNotApplied:
       'Le nouveau schéma n’a pas été appliqué\u00a0: chacun de ses jours a déjà une dose.',

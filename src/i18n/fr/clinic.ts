@@ -5,7 +5,6 @@ export const clinic = {
     samePlan: 'Rien ne change',
     changedPlan: 'Le schéma a changé',
     notNow: 'Plus tard',
-    skipToday: 'Pause aujourd’hui, puis ce schéma',
     callClinic: 'Appeler le médecin',
   },
   pause: {

@@ -10,6 +10,7 @@ import { rangeHistory } from './rangeHistory';
 import { readings } from './readings';
 import { reminders } from './reminders';
 import { reports } from './reports';
+import { scheduleEntry } from './scheduleEntry';
 import { settings } from './settings';
 import { transfer } from './transfer';
 
@@ -21,6 +22,7 @@ export const fr: Catalogue = {
   ...rangeHistory,
   ...planWording,
   ...readings,
+  ...scheduleEntry,
   ...reminders,
   ...settings,
   ...fileImport,

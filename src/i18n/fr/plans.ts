@@ -6,7 +6,6 @@ export const plans = {
     noEnd: 'Aucune',
     cycleLength: 'Durée du cycle',
     days: (count: number) => `${count} ${count < 2 ? 'jour' : 'jours'}`,
-    typeHint: 'Appuyez sur une quantité pour en saisir une autre.',
     total: 'Total',
     weeklyTotal: (total: string) => `${total} par semaine`,
     averageWeeklyTotal: (total: string) => `${total} par semaine en moyenne`,
@@ -23,8 +22,6 @@ export const plans = {
     question: 'Certains jours ont déjà une dose. Les doses déjà prises ne changent jamais.',
     replace: 'Remplacer les doses non confirmées',
     keep: 'Garder les doses actuelles',
-    keepExplanation:
-      'Si vous gardez les doses actuelles, le nouveau schéma ne s’applique qu’aux jours sans dose.',
     ifReplaced: 'Si vous remplacez',
     differences(count: number): string {
       if (count === 0) return 'Aucun jour ne change';

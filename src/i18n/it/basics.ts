@@ -118,7 +118,7 @@ export const basics = {
       'La dose di quel giorno è già stata presa. Per correggerla, apra quel giorno in «Calendario».',
     cycleLength: 'Un ciclo dura da 1 a 28 giorni.',
     cycleIncomplete:
-      'Indichi una quantità per ogni giorno. Per un giorno senza dose, prema − finché compare «Pausa».',
+      'Indichi una quantità per ogni giorno. Per un giorno senza dose, prema «Pausa».',
     endBeforeStart: 'L’ultimo giorno non può precedere il primo.',
     planNotApplied: 'Il nuovo schema non è stato applicato: tutti i giorni hanno già una dose.',
     noPlan: 'In quella data lo schema è già terminato.',

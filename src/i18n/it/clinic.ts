@@ -5,7 +5,6 @@ export const clinic = {
     samePlan: 'Come prima',
     changedPlan: 'Lo schema è cambiato',
     notNow: 'Non ora',
-    skipToday: 'Oggi pausa, poi questo schema',
     callClinic: 'Chiama il centro TAO',
   },
   pause: {

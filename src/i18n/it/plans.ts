@@ -8,7 +8,6 @@ export const plans = {
     noEnd: 'Nessuna',
     cycleLength: 'Durata del ciclo',
     days: (count: number) => `${count} ${count === 1 ? 'giorno' : 'giorni'}`,
-    typeHint: 'Tocchi una quantità per scriverne un’altra.',
     total: 'Totale',
     weeklyTotal: (total: string) => `${total} a settimana`,
     averageWeeklyTotal: (total: string) => `${total} a settimana in media`,
@@ -25,8 +24,6 @@ export const plans = {
     question: 'Alcuni giorni hanno già una dose. Le dosi già prese non cambiano mai.',
     replace: 'Sostituisci le dosi non confermate',
     keep: 'Mantieni le dosi attuali',
-    keepExplanation:
-      'Se mantiene le dosi attuali, il nuovo schema vale solo per i giorni senza dose.',
     ifReplaced: 'Se sostituisce',
     differences(count: number): string {
       if (count === 0) return 'Nessun giorno cambia';

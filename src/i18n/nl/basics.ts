@@ -127,7 +127,7 @@ export const basics = {
       'De dosis van die dag is al ingenomen. Wilt u iets wijzigen? Open die dag dan in ‘Kalender’.',
     cycleLength: 'Een schema kan zich na 1 tot en met 28 dagen herhalen.',
     cycleIncomplete:
-      'Vul voor elke dag een hoeveelheid in. Tik voor een dag zonder dosis op − tot er ‘Pauze’ staat.',
+      'Vul voor elke dag een hoeveelheid in. Tik voor een dag zonder dosis op ‘Pauze’.',
     endBeforeStart: 'De laatste dag kan niet vóór de eerste liggen.',
     planNotApplied: 'Het nieuwe schema is niet overgenomen: bij elke dag ervan staat al een dosis.',
     noPlan: 'Op die dag is dit schema al afgelopen.',

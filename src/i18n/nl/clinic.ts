@@ -5,7 +5,6 @@ export const clinic = {
     samePlan: 'Blijft hetzelfde',
     changedPlan: 'Het schema is gewijzigd',
     notNow: 'Niet nu',
-    skipToday: 'Vandaag pauze, daarna dit schema',
     callClinic: 'Trombose\u00addienst bellen',
   },
   pause: {

@@ -6,7 +6,6 @@ export const plans = {
     noEnd: 'Geen einddatum',
     cycleLength: 'Herhaalt zich na',
     days: (count: number) => `${count} ${count === 1 ? 'dag' : 'dagen'}`,
-    typeHint: 'Tik op een hoeveelheid om een andere in te vullen.',
     total: 'Totaal',
     weeklyTotal: (total: string) => `${total} per week`,
     averageWeeklyTotal: (total: string) => `Gemiddeld ${total} per week`,
@@ -24,8 +23,6 @@ export const plans = {
       'Bij sommige dagen staat al een dosis. Een dosis die u hebt ingenomen, verandert nooit.',
     replace: 'Onbevestigde vervangen',
     keep: 'Bestaande houden',
-    keepExplanation:
-      'Als u de bestaande houdt, geldt het nieuwe schema alleen voor dagen zonder dosis.',
     ifReplaced: 'Als u vervangt',
     differences: (count: number) => `${count} ${count === 1 ? 'dag is' : 'dagen zijn'} anders`,
     olderPlanEnds: (day: string) =>

@@ -117,7 +117,7 @@ export const basics = {
       'A dose desse dia já está marcada como tomada. Para corrigir, abra esse dia em “Calendário”.',
     cycleLength: 'Um ciclo tem de 1 a 28 dias.',
     cycleIncomplete:
-      'Indique uma quantidade para cada dia. Nos dias em que não há dose, toque em − até aparecer “Pausa”.',
+      'Indique uma quantidade para cada dia. Nos dias em que não há dose, toque em “Pausa”.',
     endBeforeStart: 'O último dia não pode ser anterior ao primeiro.',
     planNotApplied: 'O novo esquema não foi aplicado: todos os dias dele já têm dose.',
     noPlan: 'Nessa data, este esquema já não está em vigor.',

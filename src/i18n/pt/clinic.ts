@@ -5,7 +5,6 @@ export const clinic = {
     samePlan: 'Ficam iguais',
     changedPlan: 'O esquema mudou',
     notNow: 'Agora não',
-    skipToday: 'Pausa hoje; depois, este esquema',
     callClinic: 'Ligar para a clínica',
   },
   pause: {

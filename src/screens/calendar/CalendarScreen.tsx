@@ -1,17 +1,21 @@
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import CirclePause from 'lucide-react-native/icons/circle-pause';
+import ClipboardList from 'lucide-react-native/icons/clipboard-list';
 import { useState } from 'react';
 
 import { addMonths, type Day, getSupportedSpan, isWithin } from '../../diary/time/day';
 import { readMonth } from '../../store/plan/doses';
 import { Button, ButtonRow, IconButton } from '../../ui/Button';
 import { useEnvironment, useLocalization } from '../../ui/environment';
-import { Column, Row } from '../../ui/layout';
+import { Column, ListBox, Row } from '../../ui/layout';
+import { LinkRow } from '../../ui/rows';
 import { Screen } from '../../ui/Screen';
 import { Text } from '../../ui/Text';
 import { useRoutes } from '../routes';
 import { useToday } from '../state/store';
 import { useQuery } from '../state/useQuery';
+import { NextCheckRow } from '../visit/NextCheckRow';
 import { Legend } from './Legend';
 import { MonthDays } from './MonthDays';
 
@@ -68,6 +72,11 @@ export function CalendarScreen() {
         />
         <Button grows label={t.calendar.addSingle} onPress={() => navigate('DoseEditor')} />
       </ButtonRow>
+      <ListBox>
+        <NextCheckRow />
+        <LinkRow glyph={ClipboardList} label={t.plan.title} onPress={() => navigate('Plan')} />
+        <LinkRow glyph={CirclePause} label={t.pause.title} onPress={() => navigate('Pause')} />
+      </ListBox>
     </Screen>
   );
 }

@@ -16,6 +16,7 @@ import { Page } from '../forms/Page';
 import { useDraft } from '../forms/useDraft';
 import { useLeaveGuard } from '../forms/useLeaveGuard';
 import { useRoutes } from '../routes';
+import { useRaiseLimit } from '../settings/useRaiseLimit';
 import { useProfile, useToday } from '../state/store';
 import { DoseStatus } from './DoseStatus';
 import { useDoseSaving } from './useDoseSaving';
@@ -39,6 +40,7 @@ export function DoseForm({ day, dose, isNewEntry }: Props) {
   const { save, remove } = useDoseSaving(useLeaveGuard(unsaved));
 
   const { medicine, amount: stored } = editedAs(dose, profile, today);
+  const raiseLimit = useRaiseLimit(medicine);
   const outdated = dose && showDose(dose, profile, today)?.outdated;
   const from = dose?.date ?? null;
   // The status buttons act on the saved dose, so they are hidden while the form differs from it.
@@ -64,6 +66,7 @@ export function DoseForm({ day, dose, isNewEntry }: Props) {
           label={t.amounts.amount}
           medicine={draft.planned ?? medicine}
           limits={getLimits(medicine, profile)}
+          onRaiseLimit={raiseLimit}
           amount={draft.planned?.amount ?? stored}
           onChange={(amount) =>
             edit({ planned: amount === stored ? null : { ...(draft.planned ?? medicine), amount } })

@@ -1,29 +1,43 @@
-import type { ScheduleDraft } from '../../diary/plan/scheduleDraft';
-import { addDays, earlier, listDays } from '../../diary/time/day';
+import { listPreviewDays } from '../../diary/plan/schedulePreview';
+import type { ScheduleReview } from '../../diary/plan/scheduleReview';
+import type { Day } from '../../diary/time/day';
 import { useLocalization } from '../../ui/environment';
 import { ListBox, Section } from '../../ui/layout';
-import { AmountRow } from '../plan/AmountRow';
+import { Hint } from '../../ui/Text';
+import { DoseRow } from '../plan/DoseRow';
+import { PlanEndWarning } from './PlanEndWarning';
 
-const PREVIEW_DAYS = 14;
+/** `review` is absent until the draft is valid. */
+type Props = { startDate: Day; review: ScheduleReview | null | undefined };
 
-export function Preview({ draft }: { draft: ScheduleDraft }) {
-  const { t, f } = useLocalization();
-  const { startDate, endDate, cycle, firstAmounts = [] } = draft;
-  const last = addDays(startDate, PREVIEW_DAYS - 1);
+export function Preview({ startDate, review }: Props) {
+  const { t } = useLocalization();
+  if (!review) {
+    return (
+      <Section title={t.scheduleEditor.preview}>
+        <Hint>{t.scheduleEntry.previewHint}</Hint>
+      </Section>
+    );
+  }
+  const exceptionNames = {
+    pause: t.scheduleEntry.pausedDay,
+    override: t.scheduleEntry.editedDay,
+  };
   return (
-    <Section title={t.scheduleEditor.preview}>
-      <ListBox>
-        {listDays({ from: startDate, to: earlier(endDate ?? last, last) }).map((day, index) => (
-          <AmountRow
-            key={day}
-            label={f.day(day, 'short')}
-            medicine={draft}
-            amount={
-              firstAmounts[index] ?? cycle[(index - firstAmounts.length) % cycle.length] ?? null
-            }
-          />
-        ))}
-      </ListBox>
-    </Section>
+    <>
+      <PlanEndWarning end={review.end} />
+      <Section title={t.scheduleEditor.preview}>
+        <ListBox>
+          {listPreviewDays(review.nextRecords, startDate).map(({ day, dose, exception }) => (
+            <DoseRow
+              key={day}
+              day={day}
+              dose={dose}
+              remark={exception && exceptionNames[exception]}
+            />
+          ))}
+        </ListBox>
+      </Section>
+    </>
   );
 }

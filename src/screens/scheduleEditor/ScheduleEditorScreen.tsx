@@ -1,31 +1,27 @@
 import { useState } from 'react';
 
-import type { ScheduleAnswers, ScheduleReview } from '../../diary/plan/scheduleReview';
-import { addDays, type Day } from '../../diary/time/day';
+import { groupPlans } from '../../diary/plan/plan';
+import type { ScheduleDraft } from '../../diary/plan/scheduleDraft';
+import { needsReview, replacesDoses, type ScheduleAnswers } from '../../diary/plan/scheduleReview';
+import { later } from '../../diary/time/day';
 import { assertValid } from '../../diary/validation';
 import { previewSchedule, saveSchedule } from '../../store/plan/schedules';
 import type { AppStore } from '../../store/state';
-import { Button } from '../../ui/Button';
 import { useDialogs } from '../../ui/dialogs';
 import { useLocalization } from '../../ui/environment';
-import { ListBox } from '../../ui/layout';
-import { SwitchRow } from '../../ui/rows';
-import { Page } from '../forms/Page';
-import { useDraft } from '../forms/useDraft';
 import { useLeaveGuard } from '../forms/useLeaveGuard';
 import { useAskIfTaken } from '../intake/useAskIfTaken';
-import { PlanExceptions } from '../plan/PlanExceptions';
 import type { RouteProps } from '../routes';
 import { useAppState, useProfile, useToday } from '../state/store';
 import { useAction } from '../state/useAction';
 import { useFinishVisit } from '../visit/useFinishVisit';
-import { CycleFields } from './CycleFields';
-import { draftOf, moveStartDate, newSheet } from './formState';
-import { PeriodFields } from './PeriodFields';
-import { Preview } from './Preview';
-import { ScheduleReviewPage } from './ScheduleReviewPage';
-import { WeeklyTotalLine } from './WeeklyTotalLine';
+import { AmountsPage } from './AmountsPage';
+import { copyPlanToForm } from './copyPlan';
+import { createDraft, createEmptyForm, type ScheduleFormState } from './formState';
+import { type EntryMethod, MethodPage } from './MethodPage';
+import { type Reviews, ScheduleReviewPage } from './ScheduleReviewPage';
 
+/** Three pages in turn: the entry method, the amounts, and a review if the save needs one. */
 export function ScheduleEditorScreen({ route }: RouteProps<'ScheduleEditor'>) {
   const { basedOn, visit } = route.params ?? {};
   const { t, f } = useLocalization();
@@ -34,25 +30,32 @@ export function ScheduleEditorScreen({ route }: RouteProps<'ScheduleEditor'>) {
   const askIfTaken = useAskIfTaken();
   const finishVisit = useFinishVisit();
   const today = useToday();
-  const isTodayAnswered = useAppState(({ overview }) =>
-    overview.doses.some(({ date, outcome }) => date === today && outcome !== 'unconfirmed'),
+  const profile = useProfile();
+  const schedules = useAppState(({ overview }) => overview.schedules);
+  const [method, setMethod] = useState<EntryMethod | null>(null);
+  // Each method has its own form, so going back to choose another loses nothing.
+  const [editedForms, setEditedForms] = useState<{ [Key in EntryMethod]?: ScheduleFormState }>({});
+  const [reviews, setReviews] = useState<Reviews | null>(null);
+  const stepBack = reviews ? () => setReviews(null) : method && (() => setMethod(null));
+  const leaveScreen = useLeaveGuard(Object.keys(editedForms).length > 0, stepBack);
+
+  const laterSegments = schedules.filter(
+    ({ planId, startDate }) => planId === basedOn?.planId && startDate > basedOn.startDate,
   );
-  const {
-    draft: sheet,
-    edit,
-    unsaved,
-  } = useDraft({ ...newSheet(useProfile(), today, basedOn), skippedDay: null as Day | null });
-  const [review, setReview] = useState<ScheduleReview | null>(null);
-  const leaveScreen = useLeaveGuard(unsaved, review && (() => setReview(null)));
-  const canSkipToday = sheet.startDate === today && !isTodayAnswered && !!(basedOn ?? visit);
-  const skipsFirstDay = sheet.skippedDay === sheet.startDate;
-  const draft = { ...draftOf(sheet), editedPlanId: basedOn?.planId };
-  if (skipsFirstDay) {
-    draft.firstAmounts = [0];
-    draft.cycle = draftOf(moveStartDate(sheet, addDays(sheet.startDate, 1))).cycle;
+  const [basePlan] = groupPlans(basedOn ? [basedOn, ...laterSegments] : []);
+  const copiedForm = basePlan && copyPlanToForm(basePlan, profile, today);
+
+  function getInitialForm(chosenMethod: EntryMethod) {
+    if (chosenMethod === 'copy') return copiedForm;
+    const startDate = later(today, basedOn?.startDate ?? today);
+    return { ...createEmptyForm(chosenMethod, profile, startDate), editedPlanId: basedOn?.planId };
   }
 
-  async function applyDraft(store: AppStore, answers: Omit<ScheduleAnswers, 'pastTaken'>) {
+  async function saveDraft(
+    store: AppStore,
+    draft: ScheduleDraft,
+    answers: Omit<ScheduleAnswers, 'pastTaken'>,
+  ) {
     const { addedSchedules, pastDays } = await previewSchedule(store, draft, answers);
     assertValid(addedSchedules.length > 0, 'planNotApplied');
     const pastTaken = await askIfTaken(pastDays);
@@ -62,51 +65,39 @@ export function ScheduleEditorScreen({ route }: RouteProps<'ScheduleEditor'>) {
     return t.scheduleEditor.saved;
   }
 
-  async function submitDraft(store: AppStore) {
-    const outcome = await previewSchedule(store, draft, { existing: 'replace' });
-    if (basedOn?.endDate && draft.endDate === null) {
+  async function submitDraft(store: AppStore, draft: ScheduleDraft) {
+    const review = await previewSchedule(store, draft, { existing: 'replace' });
+    if (method === 'copy' && basePlan?.endDate && !review.end) {
       const question = {
         title: t.scheduleEditor.noEndTitle,
-        message: t.common.labelled(t.scheduleEditor.before, f.planPeriod(basedOn)),
+        message: t.common.labelled(t.scheduleEditor.before, f.planPeriod(basePlan)),
       };
       if (!(await confirm(question, t.common.continue, 'outlined'))) return null;
     }
-    const { replacedSchedules, keptPauses, keptSkips, editedDays } = outcome;
-    const needsReview = [replacedSchedules, keptPauses, keptSkips, editedDays].some(
-      ({ length }) => length > 0,
-    );
-    return needsReview ? setReview(outcome) : applyDraft(store, { existing: 'replace' });
+    if (!needsReview(review)) return saveDraft(store, draft, { existing: 'replace' });
+    // With `basedOn` or `visit`, the patient has already said that the plan changed.
+    const offersKeep = !basedOn && !visit && replacesDoses(review);
+    const keep = offersKeep ? await previewSchedule(store, draft, { existing: 'keep' }) : null;
+    return setReviews({ replace: review, keep });
   }
 
-  if (review) {
+  const form = method && (editedForms[method] ?? getInitialForm(method));
+  if (!form)
+    return <MethodPage planToCopy={copiedForm ? basePlan : undefined} onChoose={setMethod} />;
+  if (reviews) {
     return (
       <ScheduleReviewPage
-        review={review}
-        onAnswer={(answers) => runAction((store) => applyDraft(store, answers))}
+        reviews={reviews}
+        onAnswer={(answers) => runAction((store) => saveDraft(store, createDraft(form), answers))}
       />
     );
   }
-  const footer = (
-    <>
-      <WeeklyTotalLine draft={draft} previousPlan={basedOn} />
-      <Button kind="main" label={t.common.save} onPress={() => runAction(submitDraft)} />
-    </>
-  );
   return (
-    <Page title={t.scheduleEditor.title} footer={footer}>
-      <PeriodFields continuesPlan={!!basedOn} sheet={sheet} onChange={edit} />
-      {(canSkipToday || skipsFirstDay) && (
-        <ListBox>
-          <SwitchRow
-            label={t.visit.skipToday}
-            value={skipsFirstDay}
-            onChange={(isSkipped) => edit({ skippedDay: isSkipped ? sheet.startDate : null })}
-          />
-        </ListBox>
-      )}
-      <CycleFields sheet={sheet} onChange={edit} />
-      <PlanExceptions />
-      <Preview draft={draft} />
-    </Page>
+    <AmountsPage
+      form={form}
+      previousPlan={basePlan}
+      onChange={(nextForm) => setEditedForms({ ...editedForms, [method]: nextForm })}
+      onSave={() => runAction((store) => submitDraft(store, createDraft(form)))}
+    />
   );
 }

@@ -1,89 +1,106 @@
 import { useState } from 'react';
 
-import type { ScheduleAnswers, ScheduleReview } from '../../diary/plan/scheduleReview';
-import { groupConsecutiveDays } from '../../diary/time/day';
-import { toSpan } from '../../diary/time/period';
-import { Button, ButtonRow } from '../../ui/Button';
+import type { Period } from '../../diary/model';
+import {
+  replacesDoses,
+  type ScheduleAnswers,
+  type ScheduleReview,
+} from '../../diary/plan/scheduleReview';
+import { Button } from '../../ui/Button';
 import { Choice } from '../../ui/chips';
+import { useDialogs } from '../../ui/dialogs';
 import { useLocalization } from '../../ui/environment';
 import { Section } from '../../ui/layout';
 import { Notice } from '../../ui/Notice';
-import { Text } from '../../ui/Text';
+import { Heading, Text } from '../../ui/Text';
 import { Page } from '../forms/Page';
-import { PlanRows } from '../plan/PlanRows';
-import { useProfile, useToday } from '../state/store';
+import { useProfile } from '../state/store';
+import { ComparisonTable } from './ComparisonTable';
+import { ReviewExceptions } from './ReviewExceptions';
+
+/** The outcome of each answer. `keep` is null if "Keep existing" is not offered. */
+export type Reviews = { replace: ScheduleReview; keep: ScheduleReview | null };
 
 type Props = {
-  /** The review for "replace unconfirmed". */
-  review: ScheduleReview;
+  reviews: Reviews;
   onAnswer: (answers: Omit<ScheduleAnswers, 'pastTaken'>) => unknown;
 };
 
-export function ScheduleReviewPage({ review, onAnswer }: Props) {
+function KeepOutcome({ review }: { review: ScheduleReview }) {
+  const { filledPeriods, unappliedPeriods, editedDays } = review;
+  const { t, f } = useLocalization();
+  const messages = t.scheduleChanges;
+  const editedPeriods = editedDays.map(({ date }) => ({ startDate: date, endDate: date }));
+  const unapplied = [...unappliedPeriods, ...editedPeriods];
+  const formatPeriods = (title: string, periods: Period[]) =>
+    [title, ...periods.map(f.planPeriod)].join('\n');
+  return (
+    <Section title={messages.ifKept}>
+      {filledPeriods.length === 0 ? (
+        <Notice attention message={messages.keepAppliesNothing} />
+      ) : (
+        <>
+          <Notice message={formatPeriods(messages.keepFills, filledPeriods)} />
+          <Notice attention message={formatPeriods(messages.keepLeavesOut, unapplied)} />
+        </>
+      )}
+    </Section>
+  );
+}
+
+export function ScheduleReviewPage({ reviews: { replace: review, keep }, onAnswer }: Props) {
   const { t, f } = useLocalization();
   const messages = t.scheduleReview;
   const profile = useProfile();
-  const today = useToday();
+  const { ask } = useDialogs();
   const [keepsEditedDays, setKeepsEditedDays] = useState<boolean>();
-  const { replacedSchedules, keptPauses, keptSkips, editedDays, end } = review;
-  const skipSpans = [
-    ...keptPauses.map(toSpan),
-    ...groupConsecutiveDays(keptSkips.map(({ date }) => date)),
+  const { addedSchedules, editedDays } = review;
+  const editedDaysText = editedDays.map((day) => f.describeOverride(day, profile)).join('\n');
+  const editedDaysOptions = [
+    { value: true, label: messages.keepEditedDays },
+    { value: false, label: messages.replaceEditedDays },
   ];
+
+  async function replaceDoses() {
+    if (editedDays.length === 0) return onAnswer({ existing: 'replace' });
+    // The question on the page may be scrolled out of view, so a dialog repeats it.
+    const question = { title: messages.editedDaysQuestion, message: editedDaysText };
+    const answer = keepsEditedDays ?? (await ask(question, editedDaysOptions));
+    return answer !== null && onAnswer({ existing: 'replace', keepsEditedDays: answer });
+  }
+
   const footer = (
-    <ButtonRow>
+    <>
       <Button
-        grows
-        label={messages.replace}
-        onPress={() => onAnswer({ existing: 'replace', keepsEditedDays })}
+        kind={keep ? 'outlined' : 'main'}
+        label={replacesDoses(review) ? messages.replace : t.common.save}
+        onPress={replaceDoses}
       />
-      <Button grows label={messages.keep} onPress={() => onAnswer({ existing: 'keep' })} />
-    </ButtonRow>
+      {keep && <Button label={messages.keep} onPress={() => onAnswer({ existing: 'keep' })} />}
+    </>
   );
   return (
     <Page title={messages.title} footer={footer}>
-      <Text>{messages.question}</Text>
-      <Text>{messages.keepExplanation}</Text>
-      {skipSpans.length > 0 && (
-        <Notice attention message={messages.skipsStay(skipSpans.map(f.span).join('; '))} />
+      {keep && <Text>{messages.question}</Text>}
+      {keep && <Heading>{messages.ifReplaced}</Heading>}
+      {addedSchedules[0] && review.endsOlderPlan && (
+        <Text>{messages.olderPlanEnds(f.day(addedSchedules[0].startDate, 'date'))}</Text>
       )}
-      {end && (
-        <Notice
-          attention={end.isFollowedByEmptyDay}
-          message={
-            end.nextDose
-              ? messages.follows(
-                  f.day(end.lastDay, 'date'),
-                  f.datedDose(end.nextDose, profile, today),
-                )
-              : messages.nothingFollows(f.day(end.lastDay, 'date'))
-          }
-        />
-      )}
+      <ComparisonTable comparison={review.comparison} />
       {editedDays.length > 0 && (
-        <>
-          <Notice
-            attention
-            message={editedDays.map((day) => f.describeOverride(day, profile)).join('\n')}
-          />
+        <Notice attention message={`${messages.editedDaysQuestion}\n${editedDaysText}`}>
           <Choice
+            bare
             isVertical
             label={messages.editedDaysQuestion}
-            options={[
-              { value: true, label: messages.keepEditedDays },
-              { value: false, label: messages.replaceEditedDays },
-            ]}
+            options={editedDaysOptions}
             value={keepsEditedDays}
             onChange={setKeepsEditedDays}
           />
-        </>
+        </Notice>
       )}
-      {replacedSchedules.map((schedule) => (
-        <Section key={schedule.id} title={t.scheduleEditor.before}>
-          <Text>{messages.olderPlanEnds(f.day(schedule.startDate, 'date'))}</Text>
-          <PlanRows plan={schedule} />
-        </Section>
-      ))}
+      <ReviewExceptions review={review} />
+      {keep && <KeepOutcome review={keep} />}
     </Page>
   );
 }

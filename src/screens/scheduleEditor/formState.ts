@@ -1,81 +1,149 @@
-import { getMedicine, hasSameTablets } from '../../diary/amounts/amount';
-import { amountIn } from '../../diary/amounts/shownAmount';
-import type { Medicine, Period, Schedule } from '../../diary/model';
-import { rotateCycle, WEEK } from '../../diary/plan/schedule';
-import type { ScheduleDraft } from '../../diary/plan/scheduleDraft';
-import {
-  addDays,
-  type Day,
-  daysBetween,
-  later,
-  listDays,
-  weekdayOf,
-  weekOf,
-} from '../../diary/time/day';
+import { getMedicine } from '../../diary/amounts/amount';
+import type { Medicine, Period } from '../../diary/model';
+import { WEEK } from '../../diary/plan/schedule';
+import { MAX_FIRST_AMOUNT_COUNT, type ScheduleDraft } from '../../diary/plan/scheduleDraft';
+import { addDays, type Day, daysBetween, listDays, weekdayOf, weekOf } from '../../diary/time/day';
+import { reachesDay } from '../../diary/time/period';
 
-/**
- * A schedule as it is being entered. A seven-day sheet has a cell for each weekday, Monday first,
- * as the clinic's has. Any other has a cell for each day from its start.
- */
-export type ScheduleFormState = Medicine & Period & { length: number; cells: (number | null)[] };
+/** 'dated' has an amount for each date, and does not repeat. */
+export const PATTERN_KINDS = ['daily', 'weekly', 'dated', 'cycle'] as const;
+export type PatternKind = (typeof PATTERN_KINDS)[number];
 
-/** The cell for each day of the first cycle. */
-function cellDays({ startDate, length }: ScheduleFormState): { day: Day; cell: number }[] {
-  return listDays({ from: startDate, to: addDays(startDate, length - 1) }).map((day, index) => ({
-    day,
-    cell: length === WEEK ? weekdayOf(day) - 1 : index,
-  }));
-}
+export type CellId = 'daily' | `${'weekly' | 'dated' | 'cycle'} ${number}`;
 
-/** The cells in the order that they are shown in. */
-export const sheetRows = (sheet: ScheduleFormState, firstWeekday: number) =>
-  cellDays(
-    sheet.length === WEEK
-      ? { ...sheet, startDate: weekOf(sheet.startDate, firstWeekday).from }
-      : sheet,
-  );
+export type Cell = { id: CellId; day: Day };
 
-export const draftOf = (sheet: ScheduleFormState): ScheduleDraft => ({
-  ...getMedicine(sheet),
-  startDate: sheet.startDate,
-  endDate: sheet.endDate,
-  cycle: cellDays(sheet).map(({ cell }) => sheet.cells[cell] ?? null),
+export type ScheduleFormState = Medicine &
+  Period & {
+    kind: PatternKind;
+    /** Also holds the cells that are not shown now, so a shorter cycle or period clears nothing. */
+    amounts: Partial<Record<CellId, number>>;
+    /** The number of dated cells before the repeating pattern. */
+    firstDayCount: number;
+    cycleLength: number;
+    /** If set, dated cells are indexed from this date, so they do not move with `startDate`. */
+    anchorDate: Day | null;
+    /** True while the cycle is an unedited copy of a plan that has begun. */
+    isCycleAnchored: boolean;
+    editedPlanId?: string;
+  };
+
+export const createEmptyForm = (
+  kind: PatternKind,
+  medicine: Medicine,
+  startDate: Day,
+): ScheduleFormState => ({
+  ...getMedicine(medicine),
+  kind,
+  startDate,
+  endDate: null,
+  amounts: {},
+  firstDayCount: 0,
+  cycleLength: 2,
+  anchorDate: null,
+  isCycleAnchored: false,
 });
 
-function withCycle(sheet: ScheduleFormState, cycle: ScheduleDraft['cycle']): ScheduleFormState {
-  const cells = new Array<number | null>(sheet.length);
-  cellDays(sheet).forEach(({ cell }, index) => (cells[cell] = cycle[index] ?? null));
-  return { ...sheet, cells };
+export const getPatternStart = (form: ScheduleFormState): Day =>
+  addDays(form.startDate, form.firstDayCount);
+
+const listDaysFrom = (from: Day, dayCount: number) =>
+  listDays({ from, to: addDays(from, dayCount - 1) });
+
+export function listDatedCells(form: ScheduleFormState): Cell[] {
+  const { kind, startDate, anchorDate, firstDayCount } = form;
+  const firstIndex = daysBetween(anchorDate ?? startDate, startDate);
+  return listDaysFrom(startDate, kind === 'dated' ? MAX_FIRST_AMOUNT_COUNT : firstDayCount).map(
+    (day, index) => ({ id: `dated ${firstIndex + index}`, day }),
+  );
 }
 
-/** Each amount stays on the date that it was on. */
-export const withLength = (sheet: ScheduleFormState, length: number): ScheduleFormState =>
-  withCycle({ ...sheet, length }, draftOf(sheet).cycle);
-
-/** Rotates the cycle, so that each amount stays on its dates. */
-export function moveStartDate(sheet: ScheduleFormState, startDate: Day): ScheduleFormState {
-  const { cycle } = draftOf(sheet);
-  const offset = daysBetween(sheet.startDate, startDate) % cycle.length;
-  return withCycle({ ...sheet, startDate }, [...cycle.slice(offset), ...cycle.slice(0, offset)]);
+/** One repetition of the pattern. A week begins on `firstWeekday` if given, else on its first date. */
+export function listPatternCells(form: ScheduleFormState, firstWeekday?: number): Cell[] {
+  const patternStart = getPatternStart(form);
+  if (form.kind === 'dated') return [];
+  if (form.kind === 'cycle') {
+    const days = listDaysFrom(patternStart, form.cycleLength);
+    return days.map((day, index) => ({ id: `cycle ${index}`, day }));
+  }
+  const week = weekOf(patternStart, firstWeekday ?? weekdayOf(patternStart));
+  return listDays(week).map((day) => ({ id: `weekly ${weekdayOf(day)}`, day }));
 }
 
-/** Empty, or continuing a plan, as long as that was made for the tablets now in use. */
-export function newSheet(current: Medicine, today: Day, plan?: Schedule): ScheduleFormState {
-  const empty = {
-    ...getMedicine(current),
-    startDate: today,
-    endDate: null,
-    length: WEEK,
-    cells: [],
+/** A weekday with no amount of its own has that of the 'daily' cell. */
+export const getCellAmount = ({ amounts }: ScheduleFormState, cellId: CellId): number | null =>
+  amounts[cellId] ?? (cellId.startsWith('weekly') ? amounts.daily : null) ?? null;
+
+/** True for a weekday of a 'daily' form whose amount differs from that of the other days. */
+export const isWeekdayException = (form: ScheduleFormState, cellId: CellId): boolean =>
+  form.kind === 'daily' &&
+  cellId.startsWith('weekly') &&
+  getCellAmount(form, cellId) !== getCellAmount(form, 'daily');
+
+/** The dated cells that the plan consists of. A 'dated' plan ends on its last filled cell. */
+export function listPlannedDatedCells(form: ScheduleFormState): Cell[] {
+  const cells = listDatedCells(form);
+  if (form.kind !== 'dated') return cells;
+  const lastFilledIndex = cells.findLastIndex(({ id }) => form.amounts[id] !== undefined);
+  return cells.slice(0, Math.max(lastFilledIndex, 0) + 1);
+}
+
+export function createDraft(form: ScheduleFormState): ScheduleDraft {
+  const getAmount = ({ id }: Cell) => getCellAmount(form, id);
+  const patternCells = listPatternCells(form);
+  // A course that is shorter than its cycle needs only the amounts of its own days.
+  const courseCells = patternCells.filter(({ day }, index) => index === 0 || reachesDay(form, day));
+  const isPatternFilled = patternCells.every((cell) => getAmount(cell) !== null);
+  const cycle = (isPatternFilled ? patternCells : courseCells).map(getAmount);
+  return {
+    ...getMedicine(form),
+    startDate: form.startDate,
+    endDate: form.endDate,
+    editedPlanId: form.editedPlanId,
+    firstAmounts: listPlannedDatedCells(form).map(getAmount),
+    cycle: new Set(cycle).size === 1 ? cycle.slice(0, 1) : cycle,
   };
-  if (!plan || !hasSameTablets(plan, current)) return withCycle(empty, []);
-  const startDate = later(today, plan.startDate);
-  const cycle = rotateCycle(plan, startDate);
-  const converted = cycle.map((amount) => amountIn({ ...getMedicine(plan), amount }, current));
-  // An end that is still ahead is kept, so that a short course does not become open-ended.
-  const endDate = plan.endDate && plan.endDate > today ? plan.endDate : null;
-  const sheet = { ...empty, startDate, endDate, length: cycle.length };
-  return converted.includes(null)
-    ? withCycle({ ...sheet, unit: plan.unit }, cycle)
-    : withCycle(sheet, converted);
 }
+
+/** An undefined `amount` empties the cell. */
+export const setCellAmount = (
+  form: ScheduleFormState,
+  cellId: CellId,
+  amount: number | undefined,
+): ScheduleFormState => ({
+  ...form,
+  amounts: { ...form.amounts, [cellId]: amount },
+  isCycleAnchored: form.isCycleAnchored && !cellId.startsWith('cycle'),
+});
+
+/**
+ * Typed amounts keep their order when the pattern's start moves. A seven-day or anchored cycle
+ * is rotated instead, so that each amount keeps its weekday or its dates.
+ */
+function alignCycle(previous: ScheduleFormState, next: ScheduleFormState): ScheduleFormState {
+  const { kind, cycleLength, isCycleAnchored } = previous;
+  if (kind !== 'cycle' || !(isCycleAnchored || cycleLength === WEEK)) return next;
+  const cycle = listPatternCells(previous).map(({ id }) => previous.amounts[id]);
+  const amounts = { ...next.amounts };
+  for (const { id, day } of listPatternCells(next)) {
+    amounts[id] = cycle.at(daysBetween(getPatternStart(previous), day) % cycleLength);
+  }
+  return { ...next, amounts };
+}
+
+export function setStartDate(form: ScheduleFormState, startDate: Day): ScheduleFormState {
+  const hasAnchoredFirstDays = form.anchorDate !== null && form.firstDayCount > 0;
+  const firstDayCount = hasAnchoredFirstDays
+    ? Math.min(Math.max(daysBetween(startDate, getPatternStart(form)), 0), MAX_FIRST_AMOUNT_COUNT)
+    : form.firstDayCount;
+  return alignCycle(form, { ...form, startDate, firstDayCount });
+}
+
+export const setFirstDayCount = (form: ScheduleFormState, firstDayCount: number) =>
+  alignCycle(form, { ...form, firstDayCount });
+
+export const setCycleLength = (form: ScheduleFormState, cycleLength: number) => ({
+  ...form,
+  cycleLength,
+  isCycleAnchored: false,
+});

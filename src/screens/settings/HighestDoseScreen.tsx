@@ -1,5 +1,5 @@
 import { AMOUNT_SCALE, parseAmount } from '../../diary/amounts/amount';
-import { getLimits } from '../../diary/amounts/limits';
+import { createLimitSettings, getLimits } from '../../diary/amounts/limits';
 import type { Unit } from '../../diary/model';
 import { unwrapParsed } from '../../diary/validation';
 import { useLocalization } from '../../ui/environment';
@@ -16,12 +16,17 @@ export function HighestDoseScreen() {
     f.number(getLimits({ ...profile, unit }, profile).highest / AMOUNT_SCALE);
   const savedTexts = { tablet: formatLimit('tablet'), mg: formatLimit('mg') };
   // An unedited limit is not saved, so that it keeps following the drug list.
+  const parseLimit = (unit: Unit, text: string) =>
+    text === savedTexts[unit]
+      ? {}
+      : createLimitSettings({ ...profile, unit, amount: unwrapParsed(parseAmount(text)) }, profile);
   const { draft, edit, checked, save } = useSettingsForm(savedTexts, ({ tablet, mg }) => ({
-    ...(tablet !== savedTexts.tablet && { highestTablets: unwrapParsed(parseAmount(tablet)) }),
-    ...(mg !== savedTexts.mg && { highestMg: unwrapParsed(parseAmount(mg)) }),
+    ...parseLimit('tablet', tablet),
+    ...parseLimit('mg', mg),
   }));
-  // The other unit's limit applies to imported doses and to those in former tablets.
-  const units: Unit[] = profile.unit === 'mg' ? ['mg', 'tablet'] : ['tablet', 'mg'];
+  // Without a strength, imported and earlier doses in the other unit need their own limit.
+  const otherUnit = profile.unit === 'mg' ? 'tablet' : 'mg';
+  const units: Unit[] = profile.strength === null ? [profile.unit, otherUnit] : [profile.unit];
   return (
     <Page title={t.limit.title} onSave={save}>
       <Hint>{t.limit.hint}</Hint>

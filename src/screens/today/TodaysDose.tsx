@@ -29,10 +29,10 @@ function NoDose() {
       </Text>
       <Button
         kind="main"
-        label={t.today.addDose}
-        onPress={() => navigate('DoseEditor', { date })}
+        label={t.calendar.addSchedule}
+        onPress={() => navigate('ScheduleEditor')}
       />
-      <Button label={t.calendar.addSchedule} onPress={() => navigate('ScheduleEditor')} />
+      <Button label={t.today.addDose} onPress={() => navigate('DoseEditor', { date })} />
     </Box>
   );
 }

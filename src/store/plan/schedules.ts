@@ -3,7 +3,7 @@ import type { ScheduleDraft } from '../../diary/plan/scheduleDraft';
 import { reviewSchedule, type ScheduleAnswers } from '../../diary/plan/scheduleReview';
 import { reviewStop, type StopRequest } from '../../diary/plan/stopPlan';
 import { earlier } from '../../diary/time/day';
-import { assertValid } from '../../diary/validation';
+import { assertValid, ValidationError } from '../../diary/validation';
 import type { ActionContext, AppStore } from '../state';
 
 async function buildScheduleReview(
@@ -20,6 +20,13 @@ export const previewSchedule = (
   draft: ScheduleDraft,
   answers: Omit<ScheduleAnswers, 'pastTaken'>,
 ) => store.read((context) => buildScheduleReview(context, draft, { ...answers, pastTaken: false }));
+
+/** Resolves to null while `draft` is invalid, which is expected as it is being entered. */
+export const previewDraft = (store: AppStore, draft: ScheduleDraft) =>
+  previewSchedule(store, draft, { existing: 'replace' }).catch((error: unknown) => {
+    if (error instanceof ValidationError) return null;
+    throw error;
+  });
 
 export const saveSchedule = (store: AppStore, draft: ScheduleDraft, answers: ScheduleAnswers) =>
   store.write(async (context) => {

@@ -13,9 +13,16 @@ async function typeAmount(text) {
   await app.tap('OK');
 }
 
-test('a typed amount over the highest dose is refused', async () => {
+test('a typed amount over the highest dose is refused unless the limit is raised', async () => {
   await typeAmount('6');
-  app.see(/^This is over your highest daily dose/);
+  await app.tap('Cancel');
+  app.seeControl('Amount: Not set');
+});
+
+test('raising the limit keeps the typed amount', async () => {
+  await typeAmount('6');
+  await app.tap('Yes, raise the limit to 6 tablets');
+  app.seeControl('Amount: 6 tablets');
 });
 
 test('a typed amount is saved exactly', async () => {

@@ -1,4 +1,4 @@
-import { setUp, stepUp, tapTodaysDose } from '../../acceptance/steps';
+import { setUp, tapTodaysDose } from '../../acceptance/steps';
 import { app } from '../app';
 
 describe('the drug picker', () => {
@@ -25,18 +25,9 @@ describe('the drug picker', () => {
 test("a first day's entries on Sintrom are all there after a restart", async () => {
   await setUp(app, { drug: 'Sintrom', strength: '4' });
   await app.tap('Add schedule');
-  const tabletsByWeekday = {
-    Monday: 0.5,
-    Tuesday: 0.25,
-    Wednesday: 0.5,
-    Thursday: 0.5,
-    Friday: 0.25,
-    Saturday: 0.5,
-    Sunday: 0.5,
-  };
-  for (const [weekday, tabletCount] of Object.entries(tabletsByWeekday)) {
-    await stepUp(app, weekday, tabletCount);
-  }
+  await app.tapRow('By weekday');
+  const [half, quarter] = ['half a tablet', 'a quarter of a tablet'];
+  for (const key of [half, quarter, half, half, quarter, half, half]) await app.tap(key);
   app.see('12 mg a week');
   await app.tap('Save');
   await tapTodaysDose(app);

@@ -2,9 +2,9 @@ import { setUp, stepUp, tapTodaysDose } from '../../acceptance/steps';
 import { app } from '../app';
 import { normalizeText } from '../queries';
 
-async function enterDailyAmount(dayLabel, tabletCount) {
-  for (let length = 7; length > 1; length--) await app.tap('Decrease: Repeats every');
-  await stepUp(app, dayLabel, tabletCount);
+async function enterDailyAmount(keyLabel) {
+  await app.tapRow('Same every day');
+  await app.tap(keyLabel);
   await app.tap('Save');
 }
 
@@ -29,7 +29,7 @@ test('the calendar, reminders and report follow a pause, new tablets and a doubl
   // Warfarin in 5 mg tablets.
   await setUp(app, { strength: '5' });
   await app.tap('Add schedule');
-  await enterDailyAmount('Thu 4 Mar', 1);
+  await enterDailyAmount('1 tablet');
   await tapTodaysDose(app);
   await app.tap('More');
   await app.tap(/^Reminders/);
@@ -60,8 +60,7 @@ test('the calendar, reminders and report follow a pause, new tablets and a doubl
   // A new plan during the pause leaves the pause in place.
   await app.tap('Current plan');
   await app.tap('Change plan');
-  await stepUp(app, 'Sun 7 Mar', 0.5);
-  await app.tap('Save');
+  await enterDailyAmount('one and a half tablets');
   app.see('The Skip days that you entered stay: 5 Mar 2027 – 9 Mar 2027.');
   await app.tap('Replace unconfirmed');
   app.seeControl('Stop plan');
@@ -78,8 +77,8 @@ test('the calendar, reminders and report follow a pause, new tablets and a doubl
   await app.tap('Save');
   await app.tap('I have new tablets');
   await app.tap('Remove and continue');
-  await enterDailyAmount('Sun 7 Mar', 2);
-  await app.tap('Replace unconfirmed');
+  await enterDailyAmount('2 tablets');
+  await app.tap('Save');
   await expectDiary({
     calendarDays: [/^Thursday 4 March, 5 milligrams, Taken/, 'Tuesday 9 March, Skip'],
     nextReminder: 'Wednesday 10 March: 2 tablets',
@@ -123,7 +122,10 @@ test('the calendar, reminders and report follow a pause, new tablets and a doubl
   await app.tap('> Above');
   await app.tap('Save');
   await app.tap('The plan has changed');
-  await app.tap('None today, then this plan');
+  await app.tapRow('Start from this plan');
+  await app.tap('The first days are different');
+  await app.tap('1');
+  await app.tap('Skip');
   await app.tap('Save');
   await app.tap('Replace unconfirmed');
   await app.tap('1 week');

@@ -22,17 +22,21 @@ test('a visit with an unchanged plan takes at most 6 taps', async () => {
   expect(app.tapCount).toBeLessThanOrEqual(6);
 });
 
-test('a visit that changes three weekdays takes at most 12 taps', async () => {
+test('a visit that changes three weekdays takes at most 14 taps', async () => {
   await saveInr('3.6');
   await app.tap('The plan has changed');
-  for (const weekday of ['Tuesday', 'Thursday', 'Saturday']) await app.tap(`Decrease: ${weekday}`);
+  await app.tapRow('Start from this plan');
+  for (const weekday of ['Tuesday', 'Thursday', 'Saturday']) {
+    await app.tapRow(weekday);
+    await app.tap('one and a quarter tablets');
+  }
   app.see('38.75 mg a week');
   app.see('Before: 42.5 mg');
   await app.tap('Save');
   await app.tap('Replace unconfirmed');
   await saveCheckInFourWeeks();
   app.seeControl(/^Warfarin, one and a quarter tablets/);
-  expect(app.tapCount).toBeLessThanOrEqual(12);
+  expect(app.tapCount).toBeLessThanOrEqual(14);
 });
 
 test('a visit preselects no next check', async () => {
@@ -45,7 +49,10 @@ test('a visit preselects no next check', async () => {
 test('a visit can skip today and then continue the plan', async () => {
   await saveInr('5.1');
   await app.tap('The plan has changed');
-  await app.tap('None today, then this plan');
+  await app.tapRow('Start from this plan');
+  await app.tap('The first days are different');
+  await app.tap('1');
+  await app.tap('Skip');
   await app.tap('Save');
   await app.tap('Replace unconfirmed');
   await saveCheckInFourWeeks();
@@ -61,7 +68,8 @@ test('continuing a plan that has run out asks before it becomes open-ended', asy
   await app.tap('Back');
   await app.tap('Today');
   await saveInr('2.4');
-  await app.tap('Same as before');
+  await app.tap('The plan has changed');
+  await app.tapRow('Start from this plan');
   await app.tap('Save');
   app.see('Save this plan with no end date?');
 });

@@ -1,0 +1,57 @@
+export const scheduleEntry = {
+  scheduleEntry: {
+    question: 'Comment les doses vous ont-elles été prescrites\u00a0?',
+    orNewPlan: 'Ou saisissez un nouveau schéma',
+    copyPlan: 'Partir de ce schéma',
+    kinds: {
+      daily: 'Pareil chaque jour',
+      weekly: 'Par jour de la semaine',
+      dated: 'Jour par jour',
+      cycle: 'En alternance',
+    },
+    kindHints: {
+      daily: 'Même si ce soir ou certains jours de la semaine diffèrent',
+      weekly: 'Sept quantités qui reviennent chaque semaine',
+      dated: 'Un calendrier ou quelques jours, jusqu’à 12 semaines',
+      cycle: 'Un jour sur deux, ou un cycle de 1 à 28 jours',
+    },
+    everyDay: 'Chaque jour',
+    otherDays: 'Les autres jours',
+    exceptionsHint: 'Appuyez sur les jours qui diffèrent.',
+    changeHint: 'Appuyez sur un jour pour le modifier.',
+    firstDays: {
+      add: 'Les premiers jours diffèrent',
+      change: 'Changer le nombre de premiers jours',
+      question: 'Combien de jours diffèrent au début\u00a0?',
+      none: 'Aucun ne diffère',
+      title: 'D’abord',
+    },
+    thenFrom: (day: string) => `Puis, à partir du ${day}`,
+    otherShort: 'Autre',
+    typeAmount: 'Saisir une quantité',
+    erase: 'Effacer la quantité',
+    previewHint: 'Ils s’afficheront ici quand chaque jour aura une quantité.',
+    pausedDay: 'pendant une pause',
+    editedDay: 'modifié par vous',
+  },
+  scheduleChanges: {
+    next: 'Nouveau',
+    weekTotal: 'Par semaine',
+    answeredDaysStay: 'Vous avez déjà répondu pour ces jours, ils ne changent donc pas\u00a0:',
+    laterPlanRemoved: 'Ce schéma à venir est supprimé\u00a0:',
+    filledDays: 'Ces jours n’avaient pas de schéma et suivront le nouveau\u00a0:',
+    emptiedDays: 'Ces jours restent sans schéma\u00a0:',
+    noDoseAfterPause: (days: string) => `Aucune dose ne suit la pause (${days}).`,
+    ifKept: 'Si vous gardez les doses actuelles',
+    keepFills: 'Le nouveau schéma ne s’applique qu’à ces jours\u00a0:',
+    keepLeavesOut: 'Il ne s’appliquera pas à ces jours\u00a0:',
+    keepAppliesNothing:
+      'Le nouveau schéma ne s’appliquera à aucun jour. Vos doses restent les mêmes.',
+  },
+  raiseLimit: {
+    title: (amount: string) => `Vous a-t-on prescrit ${amount} pour un seul jour\u00a0?`,
+    message: (limit: string) =>
+      `Votre limite de saisie est de ${limit}. Elle évite les fautes de frappe.`,
+    confirm: (amount: string) => `Oui, porter la limite à ${amount}`,
+  },
+};

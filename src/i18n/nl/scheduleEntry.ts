@@ -1,0 +1,57 @@
+export const scheduleEntry = {
+  scheduleEntry: {
+    question: 'Hoe is uw dosering opgegeven?',
+    orNewPlan: 'Of vul een nieuw schema in',
+    copyPlan: 'Uitgaan van dit schema',
+    kinds: {
+      daily: 'Elke dag hetzelfde',
+      weekly: 'Per weekdag',
+      dated: 'Dag voor dag',
+      cycle: 'Afwisselend',
+    },
+    kindHints: {
+      daily: 'Ook als vanavond of enkele weekdagen anders zijn',
+      weekly: 'Zeven hoeveelheden die elke week terugkomen',
+      dated: 'Een doseer\u00adkalender of enkele dagen, tot 12 weken',
+      cycle: 'Om de dag, of een reeks van 1 tot 28 dagen',
+    },
+    everyDay: 'Elke dag',
+    otherDays: 'Overige dagen',
+    exceptionsHint: 'Tik op elke weekdag die anders is.',
+    changeHint: 'Tik op een dag om die te wijzigen.',
+    firstDays: {
+      add: 'De eerste dagen zijn anders',
+      change: 'Meer of minder eerste dagen',
+      question: 'Hoeveel dagen zijn in het begin anders?',
+      none: 'Geen dag is anders',
+      title: 'Eerst',
+    },
+    thenFrom: (day: string) => `Daarna, vanaf ${day}`,
+    otherShort: 'Andere',
+    typeAmount: 'Hoeveelheid typen',
+    erase: 'Hoeveelheid wissen',
+    previewHint: 'Die verschijnen hier zodra elke dag is ingevuld.',
+    pausedDay: 'in een pauze',
+    editedDay: 'door u gewijzigd',
+  },
+  scheduleChanges: {
+    next: 'Nieuw',
+    weekTotal: 'Per week',
+    answeredDaysStay: 'Deze dagen hebt u al beantwoord. Ze veranderen niet:',
+    laterPlanRemoved: 'Dit latere schema vervalt:',
+    filledDays: 'Deze dagen hadden geen schema en krijgen het nieuwe:',
+    emptiedDays: 'Deze dagen blijven zonder schema:',
+    noDoseAfterPause: (days: string) => `Direct na de pauze (${days}) volgt geen dosis.`,
+    ifKept: 'Als u de bestaande houdt',
+    keepFills: 'Het nieuwe schema geldt alleen op deze dagen:',
+    keepLeavesOut: 'Op deze dagen geldt het niet:',
+    keepAppliesNothing:
+      'Het nieuwe schema geldt dan op geen enkele dag. Uw doses blijven zoals ze waren.',
+  },
+  raiseLimit: {
+    title: (amount: string) => `Is uw voorschrift ${amount} voor één dag?`,
+    message: (limit: string) =>
+      `Uw hoogste dagdosis staat op ${limit}. Die grens beschermt tegen typefouten.`,
+    confirm: (amount: string) => `Ja, grens verhogen naar ${amount}`,
+  },
+};

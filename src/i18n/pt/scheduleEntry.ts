@@ -1,0 +1,57 @@
+export const scheduleEntry = {
+  scheduleEntry: {
+    question: 'Como lhe indicaram as doses?',
+    orNewPlan: 'Ou anote um novo esquema',
+    copyPlan: 'Partir deste esquema',
+    kinds: {
+      daily: 'Igual todos os dias',
+      weekly: 'Por dia da semana',
+      dated: 'Dia a dia',
+      cycle: 'Dias alternados',
+    },
+    kindHints: {
+      daily: 'Mesmo que hoje ou alguns dias da semana sejam diferentes',
+      weekly: 'Sete quantidades que se repetem todas as semanas',
+      dated: 'Um calendário ou poucos dias, até 12 semanas',
+      cycle: 'Dia sim, dia não, ou um ciclo de 1 a 28 dias',
+    },
+    everyDay: 'Todos os dias',
+    otherDays: 'Outros dias',
+    exceptionsHint: 'Toque nos dias que forem diferentes.',
+    changeHint: 'Toque num dia para o alterar.',
+    firstDays: {
+      add: 'Os primeiros dias são diferentes',
+      change: 'Mais ou menos dias iniciais',
+      question: 'Quantos dias são diferentes no início?',
+      none: 'Nenhum é diferente',
+      title: 'Primeiro',
+    },
+    thenFrom: (day: string) => `Depois, a partir de ${day}`,
+    otherShort: 'Outra',
+    typeAmount: 'Escrever uma quantidade',
+    erase: 'Apagar a quantidade',
+    previewHint: 'Aparecem aqui quando todos os dias tiverem uma quantidade.',
+    pausedDay: 'numa pausa',
+    editedDay: 'alterado por si',
+  },
+  scheduleChanges: {
+    next: 'Novo',
+    weekTotal: 'Por semana',
+    answeredDaysStay: 'Já respondeu sobre estes dias, por isso não mudam:',
+    laterPlanRemoved: 'Este esquema futuro é removido:',
+    filledDays: 'Estes dias não tinham esquema e passam a ter o novo:',
+    emptiedDays: 'Estes dias ficam sem esquema:',
+    noDoseAfterPause: (days: string) => `Não há nenhuma dose logo após a pausa (${days}).`,
+    ifKept: 'Se mantiver as atuais',
+    keepFills: 'O novo esquema só se aplica a estes dias:',
+    keepLeavesOut: 'Não se aplica a estes dias:',
+    keepAppliesNothing:
+      'O novo esquema não se aplica a nenhum dia. As suas doses ficam como estavam.',
+  },
+  raiseLimit: {
+    title: (amount: string) => `A clínica indicou ${amount} para um só dia?`,
+    message: (limit: string) =>
+      `O seu limite da dose diária é de ${limit}. Serve para evitar enganos ao escrever.`,
+    confirm: (amount: string) => `Sim, aumentar o limite para ${amount}`,
+  },
+};

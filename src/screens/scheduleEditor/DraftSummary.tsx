@@ -1,0 +1,32 @@
+import { computePlanWeeklyTotal, type Plan } from '../../diary/plan/plan';
+import { isSameSubstance } from '../../diary/tablets/drugs';
+import { useLocalization } from '../../ui/environment';
+import { Box, Row } from '../../ui/layout';
+import { Hint, Text } from '../../ui/Text';
+import { useProfile } from '../state/store';
+
+type Props = { plan: Plan; previousPlan: Plan | undefined };
+
+/** Reads the draft back in words, to be checked against the clinic's instructions. */
+export function DraftSummary({ plan, previousPlan }: Props) {
+  const { t, f } = useLocalization();
+  const profile = useProfile();
+  const total = computePlanWeeklyTotal(plan);
+  const previousTotal =
+    previousPlan &&
+    isSameSubstance(previousPlan.drug, plan.drug) &&
+    computePlanWeeklyTotal(previousPlan);
+  return (
+    <Box gap="xs">
+      <Text variant="strong">{f.describePlan(plan, profile).join('\n')}</Text>
+      {total && (
+        <Row wraps spread accessible style={{ rowGap: 0 }}>
+          <Text>{f.describeWeeklyTotal(total)}</Text>
+          {previousTotal && (
+            <Hint>{t.common.labelled(t.scheduleEditor.before, f.measure(previousTotal))}</Hint>
+          )}
+        </Row>
+      )}
+    </Box>
+  );
+}

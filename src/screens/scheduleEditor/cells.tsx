@@ -1,0 +1,180 @@
+import { type ReactNode, use } from 'react';
+import { View, type ViewProps } from 'react-native';
+
+import { AMOUNT_SCALE, type Measure } from '../../diary/amounts/amount';
+import { WEEK } from '../../diary/plan/schedule';
+import { dayOfMonth } from '../../diary/time/day';
+import { themed, useEnvironment, useLocalization } from '../../ui/environment';
+import { FocusedInputContext } from '../../ui/FormScrollView';
+import { Column } from '../../ui/layout';
+import { Text, typeStyle } from '../../ui/Text';
+import { RADIUS, SPACE } from '../../ui/theme';
+import { Touchable } from '../../ui/Touchable';
+import { CHARACTER_WIDTH_EM } from './AmountKeys';
+import {
+  type Cell,
+  type CellId,
+  getCellAmount,
+  isWeekdayException,
+  type ScheduleFormState,
+} from './formState';
+
+/** Below this width the grid extends into the page's margins, to keep its touch targets large. */
+const FULL_MARGIN_WIDTH = 375;
+
+export type SelectionProps = {
+  form: ScheduleFormState;
+  selectedId: CellId | null;
+  onSelect: (cellId: CellId) => void;
+};
+
+function getCellMeasure(form: ScheduleFormState, cellId: CellId): Measure | null {
+  const amount = getCellAmount(form, cellId);
+  return amount === null ? null : { value: amount / AMOUNT_SCALE, unit: form.unit };
+}
+
+type CellProps = SelectionProps & { id: CellId; label: string };
+
+function CellControl(props: CellProps & { style: ViewProps['style']; children: ReactNode }) {
+  const { form, id, label, selectedId, onSelect, ...rest } = props;
+  const { t, f } = useLocalization();
+  const revealCell = use(FocusedInputContext);
+  const measure = getCellMeasure(form, id);
+  return (
+    <View ref={id === selectedId ? revealCell : null}>
+      <Touchable
+        testID="amount-value"
+        role="radio"
+        aria-checked={id === selectedId}
+        label={t.common.labelled(label, measure ? f.spokenAmount(measure) : t.common.notSet)}
+        onPress={() => onSelect(id)}
+        {...rest}
+      />
+    </View>
+  );
+}
+
+export function CellRow(props: CellProps) {
+  const { form, id, label, selectedId } = props;
+  const styles = useStyles();
+  const { t, f } = useLocalization();
+  const measure = getCellMeasure(form, id);
+  const isSelected = id === selectedId;
+  const colour = isSelected ? 'onAccent' : 'text';
+  return (
+    <CellControl
+      {...props}
+      style={[
+        styles.box,
+        styles.row,
+        isWeekdayException(form, id) && styles.exception,
+        isSelected && styles.selected,
+      ]}
+    >
+      <Text variant="strong" colour={colour}>
+        {label}
+      </Text>
+      <Text variant={measure ? 'title' : 'body'} colour={colour}>
+        {measure
+          ? f.amount(measure)
+          : `? ${form.unit === 'mg' ? t.amounts.mg : t.amounts.tabletsShort}`}
+      </Text>
+    </CellControl>
+  );
+}
+
+function GridCell({ day, ...props }: CellProps & Cell) {
+  const { form, id, selectedId } = props;
+  const styles = useStyles();
+  const { t, f } = useLocalization();
+  const measure = getCellMeasure(form, id);
+  const isSelected = id === selectedId;
+  const isSkip = measure?.value === 0;
+  const emptyText = isSelected ? '?' : '';
+  const heading = f.shortWeekday(day);
+  return (
+    <CellControl {...props} style={styles.gridControl}>
+      <Text variant="small" colour="soft" centred>
+        {id.startsWith('weekly') ? heading : `${heading}\n${dayOfMonth(day)}`}
+      </Text>
+      <View
+        style={[
+          styles.box,
+          isWeekdayException(form, id) && styles.exception,
+          isSelected && styles.selected,
+        ]}
+      >
+        <Text variant={isSkip ? 'tab' : 'heading'} colour={isSelected ? 'onAccent' : 'text'}>
+          {isSkip ? t.states.skip : measure ? f.figure(measure) : emptyText}
+        </Text>
+      </View>
+    </CellControl>
+  );
+}
+
+type CellGroupProps = SelectionProps & { cells: readonly Cell[]; firstColumn?: number };
+
+/** Seven cells to a row, as on a clinic's card, or a list if their text does not fit. */
+export function CellGroup({ cells, firstColumn = 0, ...selection }: CellGroupProps) {
+  const styles = useStyles();
+  const { localization, largeText, textScale, width } = useEnvironment();
+  const { f } = localization;
+  const { amounts, unit } = selection.form;
+  const figureLengths = Object.values(amounts).map(
+    (amount = 0) => f.figure({ value: amount / AMOUNT_SCALE, unit }).length,
+  );
+  const { fontSize } = typeStyle('heading', textScale);
+  const minCellWidth = Math.max(3.5, ...figureLengths) * CHARACTER_WIDTH_EM * fontSize + 7;
+  const getLabel = ({ id, day }: Cell) => f.day(day, id.startsWith('weekly') ? 'weekday' : 'short');
+
+  if (largeText || minCellWidth * WEEK > width - 2 * SPACE.xs) {
+    return (
+      <Column gap="xs">
+        {cells.map((cell) => (
+          <CellRow key={cell.id} id={cell.id} label={getLabel(cell)} {...selection} />
+        ))}
+      </Column>
+    );
+  }
+  return (
+    <View style={[styles.grid, width < FULL_MARGIN_WIDTH && styles.wideGrid]}>
+      {Array.from({ length: firstColumn }, (_, column) => (
+        <View key={column} style={styles.column} />
+      ))}
+      {cells.map((cell) => (
+        <View key={cell.id} style={styles.column}>
+          <GridCell label={getLabel(cell)} {...cell} {...selection} />
+        </View>
+      ))}
+    </View>
+  );
+}
+
+const useStyles = themed((colours) => ({
+  grid: { flexDirection: 'row', flexWrap: 'wrap', rowGap: SPACE.s, marginHorizontal: -2 },
+  wideGrid: { marginHorizontal: -SPACE.m },
+  // Just under a seventh, so that rounding never wraps the last cell.
+  column: { width: '14.28%' },
+  gridControl: { minWidth: 0, gap: 2, paddingHorizontal: 2 },
+  box: {
+    minHeight: 56,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderWidth: 1.5,
+    borderRadius: SPACE.s,
+    borderColor: colours.outline,
+    backgroundColor: colours.box,
+  },
+  row: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignContent: 'center',
+    justifyContent: 'space-between',
+    columnGap: SPACE.m,
+    paddingHorizontal: SPACE.m,
+    paddingVertical: SPACE.xs,
+    borderRadius: RADIUS,
+  },
+  exception: { borderColor: colours.accent, backgroundColor: colours.accentTint },
+  selected: { borderColor: colours.accent, backgroundColor: colours.accent },
+}));

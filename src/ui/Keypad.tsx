@@ -1,0 +1,44 @@
+import { Children, type ReactNode } from 'react';
+import { View } from 'react-native';
+
+import { themed } from './environment';
+import { RADIUS, SPACE } from './theme';
+import { Touchable, type TouchableProps } from './Touchable';
+
+export const KEY_GAP = 6;
+
+export function Key({ isTinted, style, ...rest }: TouchableProps & { isTinted?: boolean }) {
+  const styles = useStyles();
+  return <Touchable style={[styles.key, isTinted && styles.tinted, style]} {...rest} />;
+}
+
+/** Lays `children` out in equal columns. */
+export function KeyGrid({ columnCount, children }: { columnCount: number; children: ReactNode }) {
+  const styles = useStyles();
+  // Rounded down, so that the last column never wraps.
+  const width = `${Math.floor(1000 / columnCount - 0.5) / 10}%` as const;
+  return (
+    <View style={styles.grid}>
+      {Children.map(children, (child) => (
+        <View style={[styles.gridCell, { width }]}>{child}</View>
+      ))}
+    </View>
+  );
+}
+
+const useStyles = themed((colours) => ({
+  key: {
+    minHeight: 52,
+    alignItems: 'center',
+    justifyContent: 'center',
+    paddingHorizontal: SPACE.xs / 2,
+    borderWidth: 1,
+    borderBottomWidth: 3,
+    borderRadius: RADIUS,
+    borderColor: colours.outline,
+    backgroundColor: colours.ground,
+  },
+  tinted: { borderColor: colours.accent, backgroundColor: colours.accentTint },
+  grid: { flexDirection: 'row', flexWrap: 'wrap', margin: -KEY_GAP / 2 },
+  gridCell: { padding: KEY_GAP / 2 },
+}));
