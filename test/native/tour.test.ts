@@ -2,6 +2,9 @@ import { CATALOGUES_BY_LOCALE } from '../support/catalogues';
 import { runTour, TOURS } from '../tour';
 import { app } from './app';
 import { findLayoutProblems } from './layout/findLayoutProblems';
+import { tourFailureScreens } from './tourFailureScreens';
+
+const ALL_TOURS = { ...TOURS, 'failure screens': tourFailureScreens };
 
 const findUnlabelledControls = () =>
   app
@@ -13,7 +16,7 @@ describe.each([
   { locale: 'en-GB', textScale: 1 },
   { locale: 'de-DE', textScale: 2 },
 ])('$locale at text scale $textScale:', ({ locale, textScale }) => {
-  test.each(Object.keys(TOURS))('%s', async (tourName) => {
+  test.each(Object.keys(ALL_TOURS))('%s', async (tourName) => {
     const widths = [320, 360, 430];
     const problems = [];
 
@@ -30,8 +33,8 @@ describe.each([
     }
 
     const install = (now, options) => app.install(now, { ...options, locale, width: widths[0] });
-    await runTour(TOURS[tourName], {
-      app: { ...app, install },
+    await runTour(ALL_TOURS[tourName], {
+      app: Object.assign(Object.create(app), { install }),
       t: CATALOGUES_BY_LOCALE[locale],
       textScale,
       onScreen: checkScreen,

@@ -36,6 +36,8 @@ const defineNativeProject = (platform) =>
     setupFiles: ['react-native-gesture-handler/jestSetup.js'],
     setupFilesAfterEnv: ['<rootDir>/test/native/setup.ts'],
     fakeTimers: { enableGlobally: true, doNotFake: ['nextTick', 'queueMicrotask', 'setImmediate'] },
+    // Looking up a global is slow in Jest's sandbox, and React does it for every element.
+    sandboxInjectedGlobals: ['Array', 'Math', 'Object', 'Symbol'],
   });
 
 module.exports = {

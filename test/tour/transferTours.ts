@@ -40,5 +40,7 @@ export const TRANSFER_TOURS = {
     await captureScreen('restore', t.restore.copies);
     await app.tapToPick(t.csvImport.chooseFile, { name: 'backup.json', text: backupText });
     await captureScreen('restore-confirmation', t.restore.keepRecentDoses);
+    await app.tap(t.restore.confirmReplace);
+    await captureScreen('today-restored', t.restore.planPrompt);
   },
 };
