@@ -21,6 +21,8 @@ export const TRANSFER_TOURS = {
     await app.tapToPick(t.csvImport.chooseFile, { name: 'history.csv', text: CSV });
     await captureScreen('import-date-order', t.csvImport.questions.dateOrder);
     await app.tapRow(t.csvImport.dateOrders.dmy);
+    await captureScreen('import-dose-meaning', t.csvImport.questions.doseMeaning);
+    await app.tap(t.csvImport.doseMeanings.day.label);
     await app.tap(t.medicine.units.tablet);
     await captureScreen('import-strength', t.csvImport.questions.strength);
     await app.tap(t.csvImport.unknownStrength);
