@@ -46,7 +46,7 @@ export const transferActions = {
       markPastTaken: fc.boolean(),
       includeUpcoming: fc.boolean(),
       overwriteDuplicates: fc.boolean(),
-      answers: createRecord({ strength }),
+      answers: createRecord({ strength, doseMeaning: fc.constant('day') }),
     },
     prepare: ({ app, before, memory }, { rows, ...options }) => ({
       namedDays: rows.map((row) => addDays(before.today, row.dayOffset)),
