@@ -1,10 +1,15 @@
 import { en } from '../src/i18n/en';
 import { FileError } from '../src/transfer/fileText';
+import { detectDiaryFormat, inspectDiaryFile } from './inspect/diaryFile';
 import { parseOptions } from './inspect/options';
 import { inspectSpreadsheet } from './inspect/spreadsheet';
 
 async function inspectFile() {
-  const { output, leftOut } = await inspectSpreadsheet(parseOptions(process.argv.slice(2)));
+  const options = parseOptions(process.argv.slice(2));
+  const diaryFormat = await detectDiaryFormat(options.path);
+  const { output, leftOut } = diaryFormat
+    ? await inspectDiaryFile(diaryFormat, options)
+    : await inspectSpreadsheet(options);
   for (const description of leftOut) console.error(`Left out: ${description}`);
   console.log(JSON.stringify(output, null, 2));
 }

@@ -7,11 +7,17 @@ import { type Dose, type Reading, REPORT_SECTIONS, type TargetRange } from '../.
 import { getDoseState, hasDose } from '../../src/diary/plan/dose';
 import { type Day, earlier, later } from '../../src/diary/time/day';
 import { createReportPeriod } from '../../src/diary/trends/reportData';
+import { en } from '../../src/i18n/en';
 import { readReportData } from '../../src/store/report';
 import type { AppStore } from '../../src/store/state';
 import { STATUS_LABELS } from '../../src/transfer/export/exportFormat';
 
 type Entries = { doses: Dose[]; readings: Reading[] };
+
+export const selectEntriesThrough = ({ doses, readings }: Entries, lastDay: Day): Entries => ({
+  doses: doses.filter(({ date }) => date <= lastDay),
+  readings: readings.filter(({ date }) => date <= lastDay),
+});
 
 function formatDose(dose: Dose, today: Day) {
   const amount = dose.takenAmount ?? dose.amount ?? 0;
@@ -46,6 +52,7 @@ export async function writeReport(
   // Imported on demand, because loading echarts doubles the start-up time.
   const { renderReport } = await import('../../src/report/renderReport');
   const dates = [...doses, ...readings].map(({ date }) => date);
+  if (dates.length === 0) throw new Error(en.validationErrors.emptyPeriod);
   const period = createReportPeriod({ from: dates.reduce(earlier), to: dates.reduce(later) });
   const data = await readReportData(store, {
     ...period,

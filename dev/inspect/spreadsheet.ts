@@ -3,6 +3,7 @@ import { readFile, stat } from 'node:fs/promises';
 import { getMedicine } from '../../src/diary/amounts/amount';
 import type { SetupAnswers } from '../../src/diary/profile';
 import { proposedUnit } from '../../src/diary/tablets/drugs';
+import { MAX_DAY } from '../../src/diary/time/day';
 import { en } from '../../src/i18n/en';
 import { getColumnName, prefixSheet } from '../../src/screens/import/tableTexts';
 import { createAppStore } from '../../src/store/createStore';
@@ -22,7 +23,7 @@ import type {
 } from '../../src/transfer/import/types';
 import { createNodeDevice } from '../node/device';
 import type { InspectOptions } from './options';
-import { formatDiary, writeReport } from './output';
+import { formatDiary, selectEntriesThrough, writeReport } from './output';
 
 const MAX_LISTED_CAUSE_COUNT = 10;
 const COLUMNS_HINT = 'Pass --columns with a field or "-" for each column, such as date,dose,-,inr.';
@@ -65,8 +66,8 @@ function createAnswers(
   return { dateOrder: dates, unit, doseMeaning: doses, strength: null, columns, medicineColumns };
 }
 
-async function openEmptyDiary(answers: SetupAnswers) {
-  const store = createAppStore(createNodeDevice());
+async function openEmptyDiary(answers: SetupAnswers, { clock }: InspectOptions) {
+  const store = createAppStore({ ...createNodeDevice(), clock });
   await store.open();
   await completeSetup(store, answers);
   return store;
@@ -76,7 +77,7 @@ async function openEmptyDiary(answers: SetupAnswers) {
 export async function inspectSpreadsheet(options: InspectOptions) {
   const { path, drug, range } = options;
   const medicine = { drug, unit: options.unit ?? proposedUnit(drug), strength: null };
-  const store = await openEmptyDiary({ ...medicine, ...range });
+  const store = await openEmptyDiary({ ...medicine, ...range }, options);
 
   const [table] = await readTableFile({
     size: (await stat(path)).size,
@@ -97,18 +98,19 @@ export async function inspectSpreadsheet(options: InspectOptions) {
     entries,
     options: { ...DEFAULT_IMPORT_OPTIONS, includeUpcoming: true },
   });
+  const shownEntries = selectEntriesThrough(preview, options.through ?? MAX_DAY);
   if (options.report) {
     // The file's last dose stands for the patient's current medicine.
     const currentMedicine = getMedicine(entries.doses.findLast(({ amount }) => amount) ?? medicine);
-    const reportStore = await openEmptyDiary({ ...currentMedicine, ...range });
+    const reportStore = await openEmptyDiary({ ...currentMedicine, ...range }, options);
     await saveImport(reportStore, preview);
-    await writeReport(reportStore, preview, options.report);
+    await writeReport(reportStore, shownEntries, options.report);
   }
 
   const { columnIndexes, names, cells } = entries.leftOut;
   const columns = columnIndexes.map((index) => getColumnName(table, index, en));
   return {
-    output: { ...formatDiary(preview, store.now().day, range), skipped },
+    output: { ...formatDiary(shownEntries, store.now().day, range), skipped },
     leftOut: [
       ...table.leftOutSheetNames.map((name) => `sheet “${name}”`),
       ...columns.map((name) => `column “${name}”`),
