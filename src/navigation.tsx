@@ -23,6 +23,7 @@ import {
   loadRestoreScreen,
 } from './screens/lazyScreens';
 import { MoreScreen } from './screens/more/MoreScreen';
+import { PauseEditorScreen } from './screens/pause/PauseEditorScreen';
 import { PauseScreen } from './screens/pause/PauseScreen';
 import { PlanScreen } from './screens/plan/PlanScreen';
 import { ReminderResponseListener } from './screens/reminders/ReminderResponseListener';
@@ -106,6 +107,7 @@ export function Navigation() {
             <Stack.Screen name="Language" component={LanguageScreen} />
             <Stack.Screen name="Visit" component={VisitScreen} />
             <Stack.Screen name="Pause" component={PauseScreen} />
+            <Stack.Screen name="PauseEditor" component={PauseEditorScreen} />
             <Stack.Screen name="TakenAmount" component={TakenAmountScreen} />
             <Stack.Screen name="AlertCardEditor" component={AlertCardEditorScreen} />
             <Stack.Screen name="AlertCard" getComponent={loadAlertCardScreen} />

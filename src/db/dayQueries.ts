@@ -70,6 +70,9 @@ export const selectDoses = async (db: Db, span: Span) =>
 export const selectDoseByDate = async (db: Db, day: Day) =>
   resolveDay(await selectDayRecords(db, { from: day, to: day }), day);
 
+export const selectSkipOverrides = (db: Db) =>
+  db.selectFrom('overrides').selectAll().where('amount', '=', 0).orderBy('date').execute();
+
 export const selectAllPauses = (db: Db) =>
   db.selectFrom('pauses').selectAll().orderBy('startDate').execute();
 

@@ -56,6 +56,24 @@ function createWeekTables(
   );
 }
 
+/** Each row's `label` names days, and its `value` may be long. */
+export function createDatedTextTable(
+  [daysHeading, textHeading]: [string, string],
+  rows: readonly { label: string; value: string }[],
+  width: number,
+): Section {
+  return createTableSection({
+    width,
+    columns: [
+      { label: daysHeading, weight: COLUMN_WEIGHTS.days },
+      { label: textHeading, weight: COLUMN_WEIGHTS.text, isBold: true },
+    ],
+    rows: rows.flatMap(({ label, value }) =>
+      splitLongText(value, width * COLUMN_WEIGHTS.text).map((part) => [label, part]),
+    ),
+  });
+}
+
 /** Lists every exception, and every plan but `mainPlan`, by date. */
 function createExceptionTable(
   mainPlan: Plan | undefined,
@@ -77,18 +95,8 @@ function createExceptionTable(
     const printedException = hidesReason ? { ...exception, reason: null } : exception;
     return { date: exception.from, ...f.describePlanException(printedException, profile) };
   });
-  return createTableSection({
-    width,
-    columns: [
-      { label: t.planWording.exceptions, weight: COLUMN_WEIGHTS.days },
-      { label: t.doseEditor.title, weight: COLUMN_WEIGHTS.text, isBold: true },
-    ],
-    rows: [...planRows, ...exceptionRows]
-      .sort(compareByDate)
-      .flatMap(({ label, value }) =>
-        splitLongText(value, width * COLUMN_WEIGHTS.text).map((part) => [label, part]),
-      ),
-  });
+  const rows = [...planRows, ...exceptionRows].sort(compareByDate);
+  return createDatedTextTable([t.planWording.exceptions, t.doseEditor.title], rows, width);
 }
 
 export function createPlanSummaries(

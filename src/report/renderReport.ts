@@ -8,6 +8,7 @@ import { CHART_CSS, createChartSection } from './chartSection';
 import { createPrintable, getContentWidth, selectPaper } from './document';
 import { createDoseTable } from './doseTable';
 import { paginateSections } from './paginate';
+import { createPauseTable } from './pauseTable';
 import { createPlanSummaries } from './planTables';
 import { createNoteTable, createReadingTable } from './readingTables';
 import { measureParagraph, type Section, SECTION_CSS } from './sections';
@@ -30,6 +31,7 @@ function createSections(data: ReportData, localization: Localization, width: num
     ['doses', createPlanSummaries],
     ['chart', createChartSection],
     ['comments', createNoteTable],
+    ['doses', createPauseTable],
     ['readings', createReadingTable],
     ['doses', createDoseTable],
   ];

@@ -5,6 +5,7 @@ import type {
 } from '@react-navigation/native-stack';
 
 import type { Reading, Schedule } from '../diary/model';
+import type { PauseEntry } from '../diary/plan/pause';
 import type { Day } from '../diary/time/day';
 import type { Backup } from '../transfer/backup/parseBackup';
 import type { Tables } from '../transfer/import/types';
@@ -33,6 +34,7 @@ export type Routes = {
   Language: undefined;
   Visit: Visit;
   Pause: undefined;
+  PauseEditor: { entry: PauseEntry } | undefined;
   TakenAmount: { date: Day };
   DoseSheet: undefined;
   AlertCard: undefined;

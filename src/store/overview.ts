@@ -7,14 +7,14 @@ import {
 import * as query from '../db/queries';
 import type { Db } from '../db/schema';
 import { findLastTaken } from '../diary/intake/confirming';
-import type { Appointment, Dose, Reading, Schedule } from '../diary/model';
+import type { Appointment, Dose, Pause, Reading, Schedule } from '../diary/model';
 import { getDoseState } from '../diary/plan/dose';
 import { findPlanEnd } from '../diary/plan/planEnd';
 import { resolveSpan } from '../diary/plan/resolveDay';
 import { WEEK } from '../diary/plan/schedule';
 import { addDays, type Day } from '../diary/time/day';
 import type { Now } from '../diary/time/instant';
-import { reachesDay } from '../diary/time/period';
+import { findCoveringPeriod, reachesDay } from '../diary/time/period';
 
 /** Today mentions no unconfirmed day older than this. */
 const LOOKBACK_DAYS = 60;
@@ -28,6 +28,7 @@ export type Overview = {
   /** Those that reach today, in date order. */
   schedules: Schedule[];
   lastEnded?: Schedule;
+  currentPause?: Pause;
   /** The last day of a plan that is running out or has run out. */
   planEnd: Day | null;
   lastTaken?: Dose;
@@ -56,6 +57,7 @@ export async function readOverview(db: Db, { day, instant, epochMs }: Now): Prom
       .reverse(),
     schedules: records.schedules.filter((schedule) => reachesDay(schedule, day)),
     lastEnded: records.schedules.findLast((schedule) => !reachesDay(schedule, day)),
+    currentPause: findCoveringPeriod(records.pauses, day),
     planEnd: findPlanEnd(records, day),
     lastTaken:
       lastTakenDate &&

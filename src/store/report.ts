@@ -11,6 +11,7 @@ import {
 } from '../diary/trends/reportData';
 import { assertValid } from '../diary/validation';
 import { queryPlanOutlook } from './plan/outlook';
+import { queryEndedPauses } from './plan/pause';
 import type { AppStore } from './state';
 import { queryTrends } from './trends';
 
@@ -57,6 +58,7 @@ export const readReportData = (store: AppStore, options: ReportOptions): Promise
       trends,
       doses,
       outlook: await queryPlanOutlook(context),
+      endedPauses: await queryEndedPauses(context, span),
       check: overview.appointment,
     };
   });

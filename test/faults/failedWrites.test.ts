@@ -1,4 +1,5 @@
 import { deleteReading, setNextCheck } from '../../src/store/inr/readings';
+import { saveTargetRange } from '../../src/store/inr/targetRange';
 import * as intakes from '../../src/store/intake/intakes';
 import { dismissPlanPrompt, eraseAllData } from '../../src/store/maintenance';
 import * as doses from '../../src/store/plan/doses';
@@ -64,6 +65,10 @@ const WRITES = [
   ['deleting a reading', ({ store, state }) => deleteReading(store, state.overview.lastReading.id)],
   ['moving the check', ({ store }) => setNextCheck(store, '2027-04-01')],
   ['changing a setting', ({ store }) => profile.changeSettings(store, { reminderTime: '20:00' })],
+  [
+    'changing the target range',
+    ({ store }) => saveTargetRange(store, { targetLow: 250, targetHigh: 350, from: TODAY }),
+  ],
   ['switching medicine', ({ store }) => profile.saveMedicineSwitch(store, NEW_MEDICINE)],
   ['correcting the medicine', ({ store }) => profile.saveMedicineCorrection(store, NEW_MEDICINE)],
   [

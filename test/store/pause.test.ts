@@ -1,5 +1,5 @@
 import { confirmDose } from '../../src/store/intake/intakes';
-import { previewPause, readUpcomingPauses, savePause } from '../../src/store/plan/pause';
+import { previewPause, readPauses, savePause } from '../../src/store/plan/pause';
 import { createPatientWithPlan } from '../support/patient';
 
 const PAUSE = { id: null, from: '2027-03-04', to: '2027-03-06', reason: 'Surgery' };
@@ -52,7 +52,7 @@ test('removing a pause gives its days the amounts of the current plan', async ()
 
 test('shortening a pause gives the freed days their doses', async () => {
   await savePause(app.store, PAUSE);
-  const [pause] = await readUpcomingPauses(app.store);
+  const [pause] = await readPauses(app.store);
   await savePause(app.store, { ...pause, to: '2027-03-04' });
   expect(await app.amountsFrom('2027-03-04', 2)).toEqual(['Skip', '1 tablet']);
 });

@@ -3,7 +3,7 @@ import { addDays, listDays, MIN_DAY } from '../../src/diary/time/day';
 import { createAppStore } from '../../src/store/createStore';
 import { saveReading } from '../../src/store/inr/readings';
 import { readDay, saveDose } from '../../src/store/plan/doses';
-import { deletePause, readUpcomingPauses, savePause } from '../../src/store/plan/pause';
+import { deletePause, readPauses, savePause } from '../../src/store/plan/pause';
 import { saveSchedule, stopPlan } from '../../src/store/plan/schedules';
 import { completeSetup } from '../../src/store/profile';
 import { readDiary } from '../../src/store/transfer/readDiary';
@@ -61,7 +61,7 @@ export async function openApp(options = {}) {
       }),
     pause: (from, to, reason = null) => savePause(app.store, { id: null, from, to, reason }),
     async removePause(day) {
-      const spans = await readUpcomingPauses(app.store);
+      const spans = await readPauses(app.store);
       return deletePause(
         app.store,
         spans.find(({ from, to }) => from <= day && day <= to),

@@ -72,11 +72,6 @@ export const DIARY_TOURS = {
     await app.tap(t.tabs.More);
     await app.tap(t.plan.title);
     await captureScreen('plan', t.plan.stop);
-    await app.tap(t.common.back);
-    await app.tap(t.pause.title);
-    await app.tapRow(t.common.firstDay);
-    await app.pick('2027-03-06');
-    await captureScreen('pause', t.pause.daysAfter);
   },
 
   async 'the chart and printouts'({ app, t, textScale, captureScreen }) {

@@ -1,10 +1,17 @@
 import { DIARY_TOURS } from './diaryTours';
+import { PLAN_TOURS } from './planTours';
 import { SCHEDULE_TOURS } from './scheduleTours';
 import { SETUP_TOURS } from './setupTours';
 import { TRANSFER_TOURS } from './transferTours';
 
 /** Together these open every screen, empty state and kind of dialog, in any language. */
-export const TOURS = { ...SETUP_TOURS, ...DIARY_TOURS, ...SCHEDULE_TOURS, ...TRANSFER_TOURS };
+export const TOURS = {
+  ...SETUP_TOURS,
+  ...DIARY_TOURS,
+  ...PLAN_TOURS,
+  ...SCHEDULE_TOURS,
+  ...TRANSFER_TOURS,
+};
 
 /** Runs `tour` with the catalogue `t`, and calls `onScreen(name)` once each screen has rendered. */
 export function runTour(tour, { app, t, textScale = 1, onScreen }) {

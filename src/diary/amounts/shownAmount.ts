@@ -46,7 +46,7 @@ export function showQuantity(quantity: Quantity, current: Medicine): ShownAmount
     value,
     unit,
     mg: unit === 'tablet' ? milligrams(amount, quantity) : null,
-    isFormerTablets: inFormerTablets && strength === null,
+    isFormerTablets: inFormerTablets && strength === null && amount > 0,
     formerTablets:
       inFormerTablets && strength !== null
         ? { count: amount / AMOUNT_SCALE, strengthMg: strength / AMOUNT_SCALE }

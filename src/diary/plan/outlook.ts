@@ -11,7 +11,7 @@ import {
   type Plan,
   type QuantityRun,
 } from './plan';
-import { isFollowedByEmptyDay } from './planEnd';
+import { createEmptyDayFinder } from './planEnd';
 import { createDayResolver, findNextDueDose } from './resolveDay';
 import { WEEK } from './schedule';
 
@@ -20,7 +20,7 @@ export type PlanException =
   | ({ kind: 'pause'; reason: string | null } & Span)
   | ({ kind: 'edited' } & QuantityRun)
   | { kind: 'answered'; from: Day; dose: Dose }
-  /** A plan ends on the day before `from`, and no dose follows until `nextDoseDate`, if ever. */
+  /** After a plan and any pause that follows it, there is no dose until `nextDoseDate`, if ever. */
   | { kind: 'gap'; from: Day; nextDoseDate: Day | null };
 
 /** What the patient will take from `today` on. */
@@ -56,16 +56,17 @@ function listExceptions(
         isPaused(dose.date) ||
         differsFromPlan({ date: dose.date, quantity: getActualQuantity(dose) }, records),
     );
-  const lastDaysBeforeGaps = plans
-    .flatMap(({ endDate }) => endDate ?? [])
-    .filter((lastDay) => isFollowedByEmptyDay(records, lastDay));
+  const findEmptyDay = createEmptyDayFinder(records);
+  const gapStarts = plans.flatMap(
+    ({ endDate }) => (endDate && findEmptyDay(addDays(endDate, 1))) ?? [],
+  );
 
   return [
     ...answeredDoses.map((dose): PlanException => ({ kind: 'answered', from: dose.date, dose })),
-    ...lastDaysBeforeGaps.map((lastDay): PlanException => ({
+    ...gapStarts.map((from): PlanException => ({
       kind: 'gap',
-      from: addDays(lastDay, 1),
-      nextDoseDate: findNextDueDose(records, lastDay)?.date ?? null,
+      from,
+      nextDoseDate: findNextDueDose(records, from)?.date ?? null,
     })),
     ...pauses.map((pause): PlanException => ({
       kind: 'pause',

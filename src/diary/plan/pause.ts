@@ -2,7 +2,7 @@ import { getMedicine } from '../amounts/amount';
 import type { Change, DayRecords, Pause, RuleContext } from '../model';
 import { textOrNull } from '../text';
 import { type Day, daysBetween, groupConsecutiveDays, isWithin, type Span } from '../time/day';
-import { hasOverlap, toSpan } from '../time/period';
+import { hasOverlap, toPeriod, toSpan } from '../time/period';
 import { assertSupportedDay, assertValid } from '../validation';
 
 export const MAX_PAUSE_DAYS = 366;
@@ -13,15 +13,25 @@ export type PauseEdit = Span & {
   reason: string | null;
 };
 
+export const isPauseTooLong = ({ from, to }: Span): boolean =>
+  daysBetween(from, to) >= MAX_PAUSE_DAYS;
+
+export const findOverlappingPause = (
+  edit: Omit<PauseEdit, 'reason'>,
+  pauses: readonly Pause[],
+): Pause | undefined =>
+  pauses.find((pause) => pause.id !== edit.id && hasOverlap(pause, toPeriod(edit)));
+
 /** `pauses` must hold the edited pause and every pause within the edit's span. */
 export function editPause(edit: PauseEdit, pauses: readonly Pause[], context: RuleContext): Change {
   const { now, profile } = context;
   assertValid(edit.from <= edit.to, 'endBeforeStart');
-  assertValid(daysBetween(edit.from, edit.to) < MAX_PAUSE_DAYS, 'pauseTooLong');
+  assertValid(!isPauseTooLong(edit), 'pauseTooLong');
   assertSupportedDay(edit.from, now.day);
   assertSupportedDay(edit.to, now.day);
   const original = pauses.find(({ id }) => id === edit.id);
   assertValid(edit.id === null || original, 'noPause');
+  assertValid(!findOverlappingPause(edit, pauses), 'pauseOverlaps');
 
   const pause: Pause = {
     ...(original ?? { ...getMedicine(profile), id: context.newId(), createdAt: now.instant }),
@@ -30,24 +40,32 @@ export function editPause(edit: PauseEdit, pauses: readonly Pause[], context: Ru
     reason: textOrNull(edit.reason),
     updatedAt: now.instant,
   };
-  const overlapsAnother = pauses.some((other) => other !== original && hasOverlap(other, pause));
-  assertValid(!overlapsAnother, 'pauseOverlaps');
   return { pauses: [pause] };
 }
 
 /** A pause, or with a null `id` a run of Skips entered by hand, as format 1 stored its pauses. */
 export type PauseEntry = Span & { id: string | null; reason: string | null };
 
-/** Returns the entries that reach `today`, in date order. */
-export function listUpcomingPauses({ pauses, overrides }: DayRecords, today: Day): PauseEntry[] {
+export const toPauseEntry = (pause: Pause): PauseEntry => ({
+  ...toSpan(pause),
+  id: pause.id,
+  reason: pause.reason,
+});
+
+/** Returns the entries in date order. */
+export function listPauses({
+  pauses,
+  overrides,
+}: Pick<DayRecords, 'pauses' | 'overrides'>): PauseEntry[] {
   const skipDates = overrides.filter(({ amount }) => amount === 0).map(({ date }) => date);
   return [
-    ...pauses.map((pause) => ({ ...toSpan(pause), id: pause.id, reason: pause.reason })),
+    ...pauses.map(toPauseEntry),
     ...groupConsecutiveDays(skipDates).map((span) => ({ ...span, id: null, reason: null })),
-  ]
-    .filter(({ to }) => to >= today)
-    .sort((a, b) => daysBetween(b.from, a.from));
+  ].sort((a, b) => daysBetween(b.from, a.from));
 }
+
+export const listUpcomingPauses = (records: DayRecords, today: Day): PauseEntry[] =>
+  listPauses(records).filter(({ to }) => to >= today);
 
 export function removePause(entry: PauseEntry, { overrides }: DayRecords): Change {
   if (entry.id !== null) return { removedPauses: [entry.id] };

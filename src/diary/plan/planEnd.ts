@@ -19,7 +19,7 @@ function listLastDays({ schedules, overrides }: DayRecords): Day[] {
  * The returned function skips pauses and manual Skips from a day on. It gives the first other day
  * if nothing is planned for it, else null.
  */
-function createEmptyDayFinder(records: DayRecords): (from: Day) => Day | null {
+export function createEmptyDayFinder(records: DayRecords): (from: Day) => Day | null {
   const resolve = createDayResolver(records);
   return (from) => {
     for (let day = from; !findCoveringPeriod(records.schedules, day); day = addDays(day, 1)) {

@@ -1,4 +1,4 @@
-import type { Appointment, Dose, Profile, ReportPreset } from '../model';
+import type { Appointment, Dose, Pause, Profile, ReportPreset } from '../model';
 import type { PlanOutlook } from '../plan/outlook';
 import { addDays, type Day, daysBetween, type Span } from '../time/day';
 import type { Trends } from './trends';
@@ -17,6 +17,8 @@ export type ReportData = Pick<ReportPreset, 'sections' | 'headerName'> & {
   /** Starts a week before `trends.span`, for the total before the first reading. */
   doses: Dose[];
   outlook: PlanOutlook;
+  /** Those within `trends.span` that ended before today. */
+  endedPauses: Pause[];
   check: Appointment | undefined;
 };
 

@@ -21,5 +21,7 @@ export const planWording = {
     comingDays: 'Die nächsten Tage',
     changeLater: (day: string) => `Plan mit Beginn am ${day} ändern`,
     stopLater: (day: string) => `Plan mit Beginn am ${day} beenden`,
+    laterPlanStays: 'Dieser spätere Plan bleibt',
+    earlierPlanEnds: (day: string) => `Der Plan davor endet weiterhin am ${day}.`,
   },
 };

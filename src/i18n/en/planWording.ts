@@ -22,5 +22,7 @@ export const planWording = {
     comingDays: 'The coming days',
     changeLater: (day: string) => `Change the plan that starts on ${day}`,
     stopLater: (day: string) => `Stop the plan that starts on ${day}`,
+    laterPlanStays: 'This later plan stays',
+    earlierPlanEnds: (day: string) => `The plan before it still ends on ${day}.`,
   },
 };

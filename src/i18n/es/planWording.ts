@@ -21,5 +21,7 @@ export const planWording = {
     comingDays: 'Los próximos días',
     changeLater: (day: string) => `Cambiar la pauta que empieza el ${day}`,
     stopLater: (day: string) => `Finalizar la pauta que empieza el ${day}`,
+    laterPlanStays: 'Esta pauta posterior se mantiene',
+    earlierPlanEnds: (day: string) => `La pauta anterior sigue terminando el ${day}.`,
   },
 };

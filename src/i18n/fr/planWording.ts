@@ -21,5 +21,7 @@ export const planWording = {
     comingDays: 'Les prochains jours',
     changeLater: (day: string) => `Modifier le schéma qui commence le ${day}`,
     stopLater: (day: string) => `Arrêter le schéma qui commence le ${day}`,
+    laterPlanStays: 'Ce schéma à venir est conservé',
+    earlierPlanEnds: (day: string) => `Le schéma précédent se termine toujours le ${day}.`,
   },
 };

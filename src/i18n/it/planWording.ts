@@ -21,5 +21,7 @@ export const planWording = {
     comingDays: 'I prossimi giorni',
     changeLater: (day: string) => `Modifica lo schema che inizia ${day}`,
     stopLater: (day: string) => `Termina lo schema che inizia ${day}`,
+    laterPlanStays: 'Questo schema successivo resta',
+    earlierPlanEnds: (day: string) => `Lo schema precedente termina comunque ${day}.`,
   },
 };

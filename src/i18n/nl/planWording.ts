@@ -21,5 +21,7 @@ export const planWording = {
     comingDays: 'De komende dagen',
     changeLater: (day: string) => `Schema dat op ${day} begint wijzigen`,
     stopLater: (day: string) => `Schema dat op ${day} begint stoppen`,
+    laterPlanStays: 'Dit latere schema blijft staan',
+    earlierPlanEnds: (day: string) => `Het schema ervoor eindigt nog steeds op ${day}.`,
   },
 };

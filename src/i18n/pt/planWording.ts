@@ -21,5 +21,7 @@ export const planWording = {
     comingDays: 'Os próximos dias',
     changeLater: (day: string) => `Alterar o esquema que começa em ${day}`,
     stopLater: (day: string) => `Terminar o esquema que começa em ${day}`,
+    laterPlanStays: 'Este esquema futuro mantém-se',
+    earlierPlanEnds: (day: string) => `O esquema anterior continua a terminar em ${day}.`,
   },
 };

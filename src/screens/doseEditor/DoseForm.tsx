@@ -11,10 +11,12 @@ import { useLocalization } from '../../ui/environment';
 import { Field } from '../../ui/Field';
 import { Column } from '../../ui/layout';
 import { DayField } from '../../ui/pickerFields';
+import { Text } from '../../ui/Text';
 import { TextField } from '../../ui/TextField';
 import { Page } from '../forms/Page';
 import { useDraft } from '../forms/useDraft';
 import { useLeaveGuard } from '../forms/useLeaveGuard';
+import { PausedDayNotice } from '../pause/PausedDayNotice';
 import { useRoutes } from '../routes';
 import { useRaiseLimit } from '../settings/useRaiseLimit';
 import { useProfile, useToday } from '../state/store';
@@ -41,7 +43,13 @@ export function DoseForm({ day, dose, isNewEntry }: Props) {
 
   const { medicine, amount: stored } = editedAs(dose, profile, today);
   const raiseLimit = useRaiseLimit(medicine);
-  const outdated = dose && showDose(dose, profile, today)?.outdated;
+  const shown = dose && showDose(dose, profile, today);
+  const outdated = shown?.outdated;
+  const medicineHint = shown?.isFormerTablets
+    ? t.common.labelled(medicine.drug, t.formerTablets.explanation)
+    : f.medicine(medicine);
+  // The pause decides this day, so its amount can be neither changed, moved nor deleted here.
+  const isPaused = dose?.source === 'pause';
   const from = dose?.date ?? null;
   // The status buttons act on the saved dose, so they are hidden while the form differs from it.
   const showsSavedDose = !isNewEntry && !outdated && draft.planned === null && draft.date === day;
@@ -52,27 +60,36 @@ export function DoseForm({ day, dose, isNewEntry }: Props) {
       title={messages.title}
       onSave={() => save({ ...draft, from, note: textOrNull(draft.note) })}
     >
-      <DayField
-        label={messages.date}
-        value={draft.date}
-        within={getSupportedSpan(today)}
-        onChange={(date) => edit({ date })}
-      />
-      <Field
-        label={dose?.takenAmount ? t.report.legend.planned : t.amounts.amount}
-        hint={outdated ? t.amounts.outdatedWhy : f.medicine(medicine)}
-      >
-        <AmountStepper
-          label={t.amounts.amount}
-          medicine={draft.planned ?? medicine}
-          limits={getLimits(medicine, profile)}
-          onRaiseLimit={raiseLimit}
-          amount={draft.planned?.amount ?? stored}
-          onChange={(amount) =>
-            edit({ planned: amount === stored ? null : { ...(draft.planned ?? medicine), amount } })
-          }
+      {isPaused ? (
+        <Text variant="strong">{f.day(day, 'full')}</Text>
+      ) : (
+        <DayField
+          label={messages.date}
+          value={draft.date}
+          within={getSupportedSpan(today)}
+          onChange={(date) => edit({ date })}
         />
-      </Field>
+      )}
+      <PausedDayNotice day={draft.date} />
+      {!isPaused && (
+        <Field
+          label={dose?.takenAmount ? t.report.legend.planned : t.amounts.amount}
+          hint={outdated ? t.amounts.outdatedWhy : medicineHint}
+        >
+          <AmountStepper
+            label={t.amounts.amount}
+            medicine={draft.planned ?? medicine}
+            limits={getLimits(medicine, profile)}
+            onRaiseLimit={raiseLimit}
+            amount={draft.planned?.amount ?? stored}
+            onChange={(amount) =>
+              edit({
+                planned: amount === stored ? null : { ...(draft.planned ?? medicine), amount },
+              })
+            }
+          />
+        </Field>
+      )}
       {showsSavedDose && dose && hasDose(dose) && <DoseStatus dose={dose} />}
       {showsSavedDose && day <= today && (
         <Button
@@ -84,7 +101,9 @@ export function DoseForm({ day, dose, isNewEntry }: Props) {
         <TextField kind="note" label={messages.note} value={draft.note} onChange={setNote} />
         <Suggestions phrases={messages.suggestions} text={draft.note} onChange={setNote} />
       </Column>
-      {dose && <Button kind="danger" label={t.common.delete} onPress={() => remove(dose)} />}
+      {dose && !isPaused && (
+        <Button kind="danger" label={t.common.delete} onPress={() => remove(dose)} />
+      )}
     </Page>
   );
 }

@@ -1,105 +1,65 @@
-import { useMemo } from 'react';
+import CirclePause from 'lucide-react-native/icons/circle-pause';
+import { useState } from 'react';
 
-import { MAX_PAUSE_DAYS } from '../../diary/plan/pause';
-import { daysBetween, type Span } from '../../diary/time/day';
-import { previewPause, savePause } from '../../store/plan/pause';
+import type { PauseEntry } from '../../diary/plan/pause';
+import { readPauses } from '../../store/plan/pause';
 import { Button } from '../../ui/Button';
 import { CappedList } from '../../ui/CappedList';
-import { Suggestions } from '../../ui/chips';
+import { EmptyState } from '../../ui/EmptyState';
 import { useLocalization } from '../../ui/environment';
-import { ErrorText } from '../../ui/Field';
-import { Column, ListBox, Section } from '../../ui/layout';
-import { FactRow } from '../../ui/rows';
-import { Hint } from '../../ui/Text';
-import { TextField } from '../../ui/TextField';
+import { Section } from '../../ui/layout';
+import { LinkRow } from '../../ui/rows';
 import { Page } from '../forms/Page';
-import { SpanFields } from '../forms/SpanFields';
-import { useDraft } from '../forms/useDraft';
-import { useLeaveGuard } from '../forms/useLeaveGuard';
-import { ChangeRow } from '../plan/ChangeRow';
-import { useProfile, useToday } from '../state/store';
-import { useAction } from '../state/useAction';
+import { useRoutes } from '../routes';
+import { useToday } from '../state/store';
 import { useQuery } from '../state/useQuery';
-import { UpcomingPauses } from './UpcomingPauses';
+import { PauseForm } from './PauseForm';
 
-function PausePreview({ span }: { span: Span }) {
+function PauseSection({ title, entries }: { title: string; entries: PauseEntry[] }) {
   const { t, f } = useLocalization();
-  const profile = useProfile();
-  const today = useToday();
-  const { data: preview, failure } = useQuery(
-    previewPause,
-    useMemo(() => ({ ...span, id: null }), [span]),
-  );
-  if (!preview) return failure;
+  const { navigate } = useRoutes();
+  if (entries.length === 0) return null;
   return (
-    <>
-      <Section title={t.pause.days}>
-        <CappedList
-          items={preview.days}
-          row={({ day, old }) =>
-            old?.source === 'intake' ? (
-              <FactRow key={day} label={f.day(day, 'short')} value={f.state(old, today)} />
-            ) : (
-              <ChangeRow
-                key={day}
-                label={f.day(day, 'short')}
-                old={f.doseAmount(old, profile, today)}
-                next={t.states.skip}
-              />
-            )
-          }
-        />
-      </Section>
-      <Section title={t.pause.daysAfter}>
-        <ListBox>
-          {preview.daysAfter.map(({ day, next: dose }) => (
-            <FactRow
-              key={day}
-              label={f.day(day, 'short')}
-              value={f.doseAmount(dose, profile, today)}
-            />
-          ))}
-        </ListBox>
-      </Section>
-    </>
+    <Section title={title}>
+      <CappedList
+        items={entries}
+        row={(entry) => (
+          <LinkRow
+            key={entry.id ?? entry.from}
+            label={f.span(entry)}
+            detail={entry.id === null ? t.pause.skipRun : entry.reason}
+            onPress={() => navigate('PauseEditor', { entry })}
+          />
+        )}
+      />
+    </Section>
+  );
+}
+
+function PauseList({ entries }: { entries: PauseEntry[] }) {
+  const { pause: messages } = useLocalization().t;
+  const { navigate } = useRoutes();
+  const today = useToday();
+  // With nothing to list, the screen opens on the form.
+  const [showsForm] = useState(entries.length === 0);
+  if (showsForm) return <PauseForm />;
+  return (
+    <Page
+      title={messages.title}
+      footer={<Button kind="main" label={messages.add} onPress={() => navigate('PauseEditor')} />}
+    >
+      {entries.length === 0 && <EmptyState glyph={CirclePause} title={messages.empty} />}
+      <PauseSection title={messages.upcoming} entries={entries.filter(({ to }) => to >= today)} />
+      <PauseSection
+        title={messages.past}
+        entries={entries.filter(({ to }) => to < today).reverse()}
+      />
+    </Page>
   );
 }
 
 export function PauseScreen() {
   const { t } = useLocalization();
-  const messages = t.pause;
-  const runAction = useAction();
-  const { draft, edit, unsaved } = useDraft<{ span: Span | null; reason: string }>({
-    span: null,
-    reason: '',
-  });
-  const leaveScreen = useLeaveGuard(unsaved);
-  const { span, reason } = draft;
-  const isTooLong = span && daysBetween(span.from, span.to) >= MAX_PAUSE_DAYS;
-  const setReason = (text: string) => edit({ reason: text });
-
-  const submitPause = () =>
-    runAction(async (store) => {
-      if (!span) return null;
-      await savePause(store, { ...span, id: null, reason });
-      leaveScreen();
-      return messages.saved;
-    });
-
-  return (
-    <Page
-      title={messages.title}
-      footer={<Button kind="main" label={t.common.save} disabled={!span} onPress={submitPause} />}
-    >
-      <Hint>{messages.intro}</Hint>
-      <UpcomingPauses />
-      <SpanFields span={span} onChange={(nextSpan) => edit({ span: nextSpan })} />
-      <Column>
-        <TextField label={messages.reason} value={reason} onChange={setReason} />
-        <Suggestions phrases={messages.suggestions} text={reason} onChange={setReason} />
-      </Column>
-      {isTooLong && <ErrorText>{t.validationErrors.pauseTooLong}</ErrorText>}
-      {span && !isTooLong && <PausePreview span={span} />}
-    </Page>
-  );
+  const { data: entries, failure } = useQuery(readPauses, undefined);
+  return entries ? <PauseList entries={entries} /> : <Page title={t.pause.title}>{failure}</Page>;
 }

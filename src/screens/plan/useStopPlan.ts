@@ -1,12 +1,12 @@
-import type { DayOverride } from '../../diary/model';
+import type { DayOverride, Schedule } from '../../diary/model';
 import { groupPlans, type Plan } from '../../diary/plan/plan';
-import { later } from '../../diary/time/day';
+import { addDays, type Day, later } from '../../diary/time/day';
 import { hasOverlap } from '../../diary/time/period';
 import { previewStop, stopPlan } from '../../store/plan/schedules';
 import { useDialogs } from '../../ui/dialogs';
 import { useLocalization } from '../../ui/environment';
 import { usePicker } from '../../ui/usePicker';
-import { useProfile, useToday } from '../state/store';
+import { useAppState, useProfile, useToday } from '../state/store';
 import { useAction } from '../state/useAction';
 
 export function useStopPlan() {
@@ -14,6 +14,7 @@ export function useStopPlan() {
   const messages = t.plan;
   const profile = useProfile();
   const today = useToday();
+  const schedules = useAppState(({ overview }) => overview.schedules);
   const { pickDay } = usePicker();
   const { ask, confirm } = useDialogs();
   const runAction = useAction();
@@ -26,6 +27,20 @@ export function useStopPlan() {
     ]);
   }
 
+  function describeOtherPlans(plan: Plan, stopDay: Day, stoppedSchedules: Schedule[]): string[] {
+    const otherPlans = groupPlans(schedules).filter((other) => !hasOverlap(other, plan));
+    return otherPlans.flatMap((other) => {
+      if (other.endDate === addDays(stopDay, -1))
+        return t.planWording.earlierPlanEnds(f.day(other.endDate, 'long'));
+      if (other.startDate < stopDay) return [];
+      const isStopped = stoppedSchedules.some((schedule) => hasOverlap(schedule, other));
+      return t.common.labelled(
+        isStopped ? messages.alsoStops : t.planWording.laterPlanStays,
+        f.planPeriod(other),
+      );
+    });
+  }
+
   return (plan: Plan) =>
     runAction(async (store) => {
       const from = later(today, plan.startDate);
@@ -34,10 +49,10 @@ export function useStopPlan() {
 
       const request = { scheduleId: plan.id, from: day };
       const { stoppedSchedules, manualDoses } = await previewStop(store, request);
-      const otherPlanLines = groupPlans(stoppedSchedules)
-        .filter((other) => !hasOverlap(other, plan))
-        .map((other) => t.common.labelled(messages.alsoStops, f.planPeriod(other)));
-      const message = [messages.stopMessage, ...otherPlanLines].join('\n');
+      const message = [
+        messages.stopMessage,
+        ...describeOtherPlans(plan, day, stoppedSchedules),
+      ].join('\n');
       if (
         !(await confirm({ title: messages.stopTitle(f.day(day, 'long')), message }, messages.stop))
       )

@@ -1,3 +1,5 @@
+import { isManualSkip } from '../../diary/plan/dose';
+import { addDays, later } from '../../diary/time/day';
 import { Button } from '../../ui/Button';
 import { useLocalization } from '../../ui/environment';
 import { Notice } from '../../ui/Notice';
@@ -9,11 +11,17 @@ export function PlanEndNotice() {
   const { navigate } = useRoutes();
   const today = useToday();
   const lastDay = useAppState(({ overview }) => overview.planEnd);
+  const nextDay = lastDay && later(today, addDays(lastDay, 1));
+  const isFollowedByPause = useAppState(({ overview }) =>
+    isManualSkip(overview.doses.find(({ date }) => date === nextDay)),
+  );
   if (!lastDay) return null;
-  const day = f.day(lastDay, 'long');
-  if (lastDay < today) return <Notice attention message={t.today.planEnded(day)} />;
+  const hasEnded = lastDay < today;
+  const ending = t.today[hasEnded ? 'planEnded' : 'planEnds'](f.day(lastDay, 'long'));
+  // An empty day has its own button to add a plan, but a day of a pause has none.
+  if (hasEnded && !isFollowedByPause) return <Notice attention message={ending} />;
   return (
-    <Notice attention message={t.today.planEnds(day)}>
+    <Notice attention message={isFollowedByPause ? `${ending} ${t.pause.noDoseFollows}` : ending}>
       <Button label={t.plan.title} onPress={() => navigate('Plan')} />
     </Notice>
   );

@@ -5,6 +5,7 @@ import { ReminderBanner } from '../reminders/ReminderBanner';
 import { useAppState, useToday } from '../state/store';
 import { ReadFailure } from '../state/useQuery';
 import { CheckAndInr } from './CheckAndInr';
+import { CurrentPauseRow } from './CurrentPauseRow';
 import { LastDose } from './LastDose';
 import { PastDays } from './PastDays';
 import { PlanEndNotice } from './PlanEndNotice';
@@ -26,6 +27,7 @@ export function TodayScreen() {
         <RestoredPlanPrompt />
         <LastDose />
         <ReminderBanner />
+        <CurrentPauseRow />
         <PlanEndNotice />
         <CheckAndInr />
         <PastDays />

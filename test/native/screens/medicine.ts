@@ -111,6 +111,12 @@ describe('a dose from before the first strength, which is of new tablets,', () =
     app.seeControl(/^Wednesday 3 March, one and a half tablets \(former tablets\)/);
   });
 
+  test('is marked in the dose editor', async () => {
+    await app.tap('Calendar');
+    await app.tap(/^Wednesday 3 March/);
+    app.see('Warfarin: Former tablets, of unknown strength');
+  });
+
   test('is marked in the report, and so is its total', async () => {
     await diary.restart();
     const text = extractText((await createReport(diary)).html);

@@ -99,7 +99,10 @@ test('the calendar, reminders and report follow a pause, new tablets and a doubl
   await expectDiary({
     calendarDays: [/^Wednesday 10 March, 4 tablets, Taken at 21:0\d, .*Planned: 2 tablets$/],
     nextReminder: 'Thursday 11 March: 2 tablets',
-    reportParts: [/8 Mar 2027 Skip Skip 4 ! \(2\) 21:0\d 8 mg/],
+    reportParts: [
+      /8 Mar 2027 Skip Skip 4 ! \(2\) 21:0\d 8 mg/,
+      /Past pauses Dose 5 Mar 2027 – 9 Mar 2027 Pause \(Surgery\)/,
+    ],
   });
 
   // A nosebleed.

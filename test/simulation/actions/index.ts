@@ -5,6 +5,7 @@ import { pauseActions } from './pauses';
 import { profileActions } from './profile';
 import { readingActions } from './readings';
 import { scheduleActions } from './schedules';
+import { targetRangeActions } from './targetRanges';
 import { transferActions } from './transfer';
 
 /**
@@ -27,5 +28,6 @@ export const ACTIONS = {
   ...profileActions,
   ...readingActions,
   ...scheduleActions,
+  ...targetRangeActions,
   ...transferActions,
 };

@@ -1,5 +1,5 @@
 import { addDays, listDays } from '../../../src/diary/time/day';
-import { deletePause, readUpcomingPauses, savePause } from '../../../src/store/plan/pause';
+import { deletePause, readPauses, savePause } from '../../../src/store/plan/pause';
 import { dayOffset, duration, index, note, selectItem } from '../inputs';
 import { assertEqual, formatPlanned, isAnswered } from '../snapshot';
 
@@ -34,7 +34,7 @@ export const pauseActions = {
     weight: 4,
     input: { index },
     async prepare({ app }, input) {
-      const entry = selectItem(await readUpcomingPauses(app.store), input.index);
+      const entry = selectItem(await readPauses(app.store), input.index);
       return entry && { namedDays: [entry], run: () => deletePause(app.store, entry) };
     },
   },

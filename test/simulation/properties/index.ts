@@ -1,4 +1,5 @@
 import { agreementProperties } from './agreement';
+import { planOutlookProperties } from './planOutlook';
 import { recordProperties } from './records';
 import { reminderProperties } from './reminders';
 
@@ -9,5 +10,6 @@ import { reminderProperties } from './reminders';
 export const PROPERTIES = {
   ...recordProperties,
   ...agreementProperties,
+  ...planOutlookProperties,
   ...reminderProperties,
 };

@@ -1,0 +1,18 @@
+import { toSpan } from '../diary/time/period';
+import type { ReportData } from '../diary/trends/reportData';
+import type { Localization } from '../i18n/localization';
+import { createDatedTextTable } from './planTables';
+import type { Section } from './sections';
+
+/** The pauses that have ended. The others are among the current plan's exceptions. */
+export function createPauseTable(
+  { endedPauses, sections }: ReportData,
+  { t, f }: Localization,
+  width: number,
+): Section {
+  const rows = endedPauses.map((pause) => ({
+    label: f.span(toSpan(pause)),
+    value: f.describePause(sections.includes('comments') ? pause.reason : null),
+  }));
+  return createDatedTextTable([t.pause.past, t.doseEditor.title], rows, width);
+}

@@ -1,0 +1,61 @@
+import { getDoseState } from '../../diary/plan/dose';
+import type { PauseReview } from '../../diary/plan/pauseReview';
+import { CappedList } from '../../ui/CappedList';
+import { useLocalization } from '../../ui/environment';
+import { ListBox, Section } from '../../ui/layout';
+import { Notice } from '../../ui/Notice';
+import { Hint } from '../../ui/Text';
+import { ChangeRow } from '../plan/ChangeRow';
+import { DoseRow } from '../plan/DoseRow';
+import { useProfile, useToday } from '../state/store';
+
+export function PauseReviewSections({ review }: { review: PauseReview }) {
+  const { changedDays, takenDoses, daysAfter, emptyRestartDay } = review;
+  const { t, f } = useLocalization();
+  const messages = t.pause;
+  const profile = useProfile();
+  const today = useToday();
+  const leavesMissedDays = changedDays.some(
+    ({ next }) => next && getDoseState(next, today) === 'missed',
+  );
+  return (
+    <>
+      {emptyRestartDay && (
+        <Notice attention message={messages.noDoseOnRestartDay(f.day(emptyRestartDay, 'long'))} />
+      )}
+      {takenDoses.length > 0 && (
+        <Section title={messages.takenDosesStay}>
+          <CappedList
+            items={takenDoses}
+            row={(dose) => <DoseRow key={dose.date} day={dose.date} dose={dose} />}
+          />
+        </Section>
+      )}
+      {changedDays.length > 0 && (
+        <Section title={messages.changedDays}>
+          <CappedList
+            items={changedDays}
+            row={({ day, old, next }) => (
+              <ChangeRow
+                key={day}
+                label={f.day(day, 'short')}
+                old={f.doseAmount(old, profile, today)}
+                next={f.doseAmount(next, profile, today)}
+              />
+            )}
+          />
+          {leavesMissedDays && <Hint>{messages.pastDaysUnconfirmed}</Hint>}
+        </Section>
+      )}
+      {daysAfter.length > 0 && (
+        <Section title={messages.daysAfter}>
+          <ListBox>
+            {daysAfter.map(({ day, next }) => (
+              <DoseRow key={day} day={day} dose={next} />
+            ))}
+          </ListBox>
+        </Section>
+      )}
+    </>
+  );
+}

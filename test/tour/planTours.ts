@@ -1,0 +1,45 @@
+import { THURSDAY_NOON } from '../acceptance/steps';
+
+export const PLAN_TOURS = {
+  async 'a pause'({ app, t, textScale, captureScreen }) {
+    const [reason] = t.pause.suggestions;
+    await app.install(THURSDAY_NOON, { textScale, sample: 'month' });
+    await app.tap(t.tabs.More);
+    await app.tap(t.pause.title);
+    await app.tapRow(t.common.firstDay);
+    await app.pick();
+    await app.tapRow(t.common.lastDay);
+    await app.pick('2027-03-07');
+    await app.tap(reason);
+    await captureScreen('pause-new', t.pause.daysAfter);
+    await app.tap(t.common.save);
+    await app.tap(t.plan.title);
+    await captureScreen('plan-with-pause', t.planWording.exceptions);
+    await app.tap(t.plan.stop);
+    await app.pick();
+    await captureScreen('dialog-stop-plan', t.plan.stopMessage);
+    await app.tap(t.plan.stop);
+    await app.tap(t.common.back);
+    await app.tap(t.tabs.Today);
+    await captureScreen('today-paused', `${t.pause.title} (${reason})`);
+    await app.tap(t.tabs.Calendar);
+    await app.tap(/^\D+ 5\b/);
+    await captureScreen('dose-editor-paused', t.pause.open);
+    await app.tap(t.common.back);
+    await app.tap(t.tabs.More);
+    await app.tap(t.pause.title);
+    await captureScreen('pause-list', t.pause.upcoming);
+    await app.tap(t.pause.add);
+    await app.tapRow(t.common.firstDay);
+    await app.pick();
+    await captureScreen('pause-overlap', t.validationErrors.pauseOverlaps);
+    await app.tapRow(t.pause.open);
+    await captureScreen('pause-editor', t.pause.remove);
+    await app.tap(t.pause.endEarly);
+    await app.pick();
+    await captureScreen('pause-early-end', t.pause.changedDays);
+    await app.tap(t.common.back);
+    await app.tap(t.pause.remove);
+    await captureScreen('pause-removal', t.pause.removeMessage);
+  },
+};
