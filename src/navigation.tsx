@@ -23,6 +23,8 @@ import {
   loadRestoreScreen,
 } from './screens/lazyScreens';
 import { MoreScreen } from './screens/more/MoreScreen';
+import { NoteEditorScreen } from './screens/notes/NoteEditorScreen';
+import { NotesScreen } from './screens/notes/NotesScreen';
 import { PauseEditorScreen } from './screens/pause/PauseEditorScreen';
 import { PauseScreen } from './screens/pause/PauseScreen';
 import { PlanScreen } from './screens/plan/PlanScreen';
@@ -109,6 +111,8 @@ export function Navigation() {
             <Stack.Screen name="Pause" component={PauseScreen} />
             <Stack.Screen name="PauseEditor" component={PauseEditorScreen} />
             <Stack.Screen name="TakenAmount" component={TakenAmountScreen} />
+            <Stack.Screen name="Notes" component={NotesScreen} />
+            <Stack.Screen name="NoteEditor" component={NoteEditorScreen} />
             <Stack.Screen name="AlertCardEditor" component={AlertCardEditorScreen} />
             <Stack.Screen name="AlertCard" getComponent={loadAlertCardScreen} />
             <Stack.Screen name="DoseSheet" getComponent={loadDoseSheetScreen} />

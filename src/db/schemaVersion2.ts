@@ -94,6 +94,7 @@ export const VERSION_2_STATEMENTS = [
     ${TIMESTAMP_COLUMNS}
   ) strict`,
   `create index notesByStart on notes (startDate)`,
+  `create index spanningNotesByEnd on notes (coalesce(endDate, '9999')) where endDate is not startDate`,
 
   `create table readings (
     id text primary key,

@@ -28,6 +28,8 @@ export type ValidationReason =
   | 'endBeforeStart'
   | 'planNotApplied'
   | 'noPlan'
+  | 'noteMissing'
+  | 'noNote'
   | 'noReading'
   | 'checkInPast'
   | 'checkNotAfterReading'

@@ -67,6 +67,9 @@ export function doseFormats(t: Catalogue, f: DateFormats & AmountFormats) {
   const planPeriod = ({ startDate, endDate }: Period) =>
     endDate ? f.span({ from: startDate, to: endDate }) : t.plan.from(f.day(startDate, 'date'));
 
+  const notePeriod = ({ startDate, endDate }: Period) =>
+    endDate ? f.span({ from: startDate, to: endDate }) : t.notes.ongoing(f.day(startDate, 'date'));
+
   function describeDose(dose: Dose, current: Medicine, today: Day): string {
     const shown = showDose(dose, current, today);
     const parts = shown
@@ -95,6 +98,7 @@ export function doseFormats(t: Catalogue, f: DateFormats & AmountFormats) {
     doseAmount,
     datedDose,
     planPeriod,
+    notePeriod,
     spokenDay,
     measured,
   };

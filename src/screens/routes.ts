@@ -4,7 +4,7 @@ import type {
   NativeStackScreenProps,
 } from '@react-navigation/native-stack';
 
-import type { Reading, Schedule } from '../diary/model';
+import type { Note, Period, Reading, Schedule } from '../diary/model';
 import type { PauseEntry } from '../diary/plan/pause';
 import type { Day } from '../diary/time/day';
 import type { Backup } from '../transfer/backup/parseBackup';
@@ -36,6 +36,9 @@ export type Routes = {
   Pause: undefined;
   PauseEditor: { entry: PauseEntry } | undefined;
   TakenAmount: { date: Day };
+  Notes: undefined;
+  /** Edits `note`, or adds a note whose dates start out as `period`. */
+  NoteEditor: { note: Note } | { period: Period };
   DoseSheet: undefined;
   AlertCard: undefined;
   AlertCardEditor: undefined;

@@ -4,10 +4,11 @@ import {
   selectLastTakenByDate,
   selectLastTakenByTime,
 } from '../db/dayQueries';
+import { selectNotes } from '../db/noteQueries';
 import * as query from '../db/queries';
 import type { Db } from '../db/schema';
 import { findLastTaken } from '../diary/intake/confirming';
-import type { Appointment, Dose, Pause, Reading, Schedule } from '../diary/model';
+import type { Appointment, Dose, Note, Pause, Reading, Schedule } from '../diary/model';
 import { getDoseState } from '../diary/plan/dose';
 import { findPlanEnd } from '../diary/plan/planEnd';
 import { resolveSpan } from '../diary/plan/resolveDay';
@@ -34,9 +35,17 @@ export type Overview = {
   lastTaken?: Dose;
   lastReading?: Reading;
   appointment?: Appointment;
+  /** Those that touch the days of `doses`. */
+  notes: Note[];
 };
 
-export const EMPTY_OVERVIEW: Overview = { doses: [], missed: [], schedules: [], planEnd: null };
+export const EMPTY_OVERVIEW: Overview = {
+  doses: [],
+  notes: [],
+  missed: [],
+  schedules: [],
+  planEnd: null,
+};
 
 export async function readOverview(db: Db, { day, instant, epochMs }: Now): Promise<Overview> {
   const span = { from: addDays(day, -LOOKBACK_DAYS), to: addDays(day, WEEK) };
@@ -51,6 +60,7 @@ export async function readOverview(db: Db, { day, instant, epochMs }: Now): Prom
   )?.date;
   return {
     doses: doses.filter(({ date }) => date >= weekAgo),
+    notes: await selectNotes(db, { from: weekAgo, to: span.to }),
     missed: doses
       .filter((dose) => getDoseState(dose, day) === 'missed')
       .slice(-2)

@@ -2,6 +2,7 @@ import { resolveSpan } from '../../src/diary/plan/resolveDay';
 import { addDays, listDays, MIN_DAY } from '../../src/diary/time/day';
 import { createAppStore } from '../../src/store/createStore';
 import { saveReading } from '../../src/store/inr/readings';
+import { saveNote } from '../../src/store/notes';
 import { readDay, saveDose } from '../../src/store/plan/doses';
 import { deletePause, readPauses, savePause } from '../../src/store/plan/pause';
 import { saveSchedule, stopPlan } from '../../src/store/plan/schedules';
@@ -82,6 +83,8 @@ export async function openApp(options = {}) {
         note: null,
         ...more,
       }),
+    addNote: (text, startDate, endDate = startDate) =>
+      saveNote(app.store, { id: null, text, startDate, endDate }),
     addInr: (date, value, more) =>
       saveReading(app.store, {
         id: null,

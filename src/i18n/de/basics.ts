@@ -137,6 +137,8 @@ export const basics = {
     planNotApplied:
       'Der neue Plan wurde nicht übernommen: Für jeden seiner Tage ist schon eine Dosis eingetragen.',
     noPlan: 'An diesem Tag ist der Plan schon zu Ende.',
+    noteMissing: 'Schreiben Sie zuerst Ihre Notiz.',
+    noNote: 'Diese Notiz steht nicht mehr im Tagebuch.',
     noReading: 'Dieser Wert steht nicht mehr im Tagebuch.',
     checkInPast: 'Die nächste Kontrolle kann nicht in der Vergangenheit liegen.',
     checkNotAfterReading: 'Die nächste Kontrolle muss nach dem Tag dieser Messung liegen.',

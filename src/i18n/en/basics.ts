@@ -115,6 +115,8 @@ export const basics = {
     endBeforeStart: 'The last day cannot be before the first.',
     planNotApplied: 'The new plan was not applied: each of its days already has a dose.',
     noPlan: 'This plan has ended by that day.',
+    noteMissing: 'Write your note first.',
+    noNote: 'This note is no longer in the diary.',
     noReading: 'This result is no longer in the diary.',
     checkInPast: 'The next check cannot be in the past.',
     checkNotAfterReading: 'The next check must be after the day of this result.',

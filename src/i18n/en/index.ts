@@ -1,5 +1,6 @@
 import { basics } from './basics';
 import { clinic } from './clinic';
+import { clinicQuestions } from './clinicQuestions';
 import { doses } from './doses';
 import { fileImport } from './fileImport';
 import { formerTablets } from './formerTablets';
@@ -27,6 +28,7 @@ export const en = {
   ...fileImport,
   ...transfer,
   ...reports,
+  ...clinicQuestions,
   ...clinic,
 };
 

@@ -121,6 +121,8 @@ export const basics = {
     endBeforeStart: 'El último día no puede ser anterior al primero.',
     planNotApplied: 'La nueva pauta no se ha aplicado: todos sus días ya tienen dosis.',
     noPlan: 'En esa fecha, esta pauta ya ha terminado.',
+    noteMissing: 'Escriba primero su nota.',
+    noNote: 'Esta nota ya no está en el diario.',
     noReading: 'Este resultado ya no está en el diario.',
     checkInPast: 'El próximo control no puede tener una fecha pasada.',
     checkNotAfterReading: 'El próximo control debe ser posterior al día de este resultado.',

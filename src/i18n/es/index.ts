@@ -1,6 +1,7 @@
 import type { Catalogue } from '../en';
 import { basics } from './basics';
 import { clinic } from './clinic';
+import { clinicQuestions } from './clinicQuestions';
 import { doses } from './doses';
 import { fileImport } from './fileImport';
 import { formerTablets } from './formerTablets';
@@ -28,5 +29,6 @@ export const es: Catalogue = {
   ...fileImport,
   ...transfer,
   ...reports,
+  ...clinicQuestions,
   ...clinic,
 };

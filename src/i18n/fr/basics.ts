@@ -128,6 +128,8 @@ export const basics = {
     planNotApplied:
       'Le nouveau schéma n’a pas été appliqué\u00a0: chacun de ses jours a déjà une dose.',
     noPlan: 'À cette date, ce schéma est déjà terminé.',
+    noteMissing: 'Écrivez d’abord votre note.',
+    noNote: 'Cette note n’est plus dans le carnet.',
     noReading: 'Ce résultat n’est plus dans le carnet.',
     checkInPast: 'Le prochain contrôle ne peut pas être à une date passée.',
     checkNotAfterReading: 'Le prochain contrôle doit être après le jour de ce résultat.',

@@ -122,6 +122,8 @@ export const basics = {
     endBeforeStart: 'L’ultimo giorno non può precedere il primo.',
     planNotApplied: 'Il nuovo schema non è stato applicato: tutti i giorni hanno già una dose.',
     noPlan: 'In quella data lo schema è già terminato.',
+    noteMissing: 'Scriva prima la nota.',
+    noNote: 'Questa nota non è più nel diario.',
     noReading: 'Questo risultato non è più nel diario.',
     checkInPast: 'Il prossimo controllo non può avere una data passata.',
     checkNotAfterReading: 'Il prossimo controllo deve essere dopo il giorno di questo risultato.',

@@ -131,6 +131,8 @@ export const basics = {
     endBeforeStart: 'De laatste dag kan niet vóór de eerste liggen.',
     planNotApplied: 'Het nieuwe schema is niet overgenomen: bij elke dag ervan staat al een dosis.',
     noPlan: 'Op die dag is dit schema al afgelopen.',
+    noteMissing: 'Schrijf eerst uw notitie.',
+    noNote: 'Deze notitie staat niet meer in het dagboek.',
     noReading: 'Deze uitslag staat niet meer in het dagboek.',
     checkInPast: 'De volgende controle kan niet in het verleden liggen.',
     checkNotAfterReading: 'De volgende controle moet na de dag van deze uitslag zijn.',

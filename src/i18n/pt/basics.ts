@@ -121,6 +121,8 @@ export const basics = {
     endBeforeStart: 'O último dia não pode ser anterior ao primeiro.',
     planNotApplied: 'O novo esquema não foi aplicado: todos os dias dele já têm dose.',
     noPlan: 'Nessa data, este esquema já não está em vigor.',
+    noteMissing: 'Escreva primeiro a sua nota.',
+    noNote: 'Esta nota já não está no diário.',
     noReading: 'Este resultado já não está no diário.',
     checkInPast: 'O próximo exame não pode ter uma data passada.',
     checkNotAfterReading: 'O próximo exame deve ser depois do dia deste resultado.',

@@ -8,6 +8,7 @@ import Globe from 'lucide-react-native/icons/globe';
 import IdCard from 'lucide-react-native/icons/id-card';
 import Pill from 'lucide-react-native/icons/pill';
 import Printer from 'lucide-react-native/icons/printer';
+import StickyNote from 'lucide-react-native/icons/sticky-note';
 import Target from 'lucide-react-native/icons/target';
 
 import { AMOUNT_SCALE } from '../../diary/amounts/amount';
@@ -36,6 +37,7 @@ export function MoreScreen() {
         <ListBox>
           <LinkRow glyph={ClipboardList} label={t.plan.title} onPress={() => navigate('Plan')} />
           <LinkRow glyph={CirclePause} label={t.pause.title} onPress={() => navigate('Pause')} />
+          <LinkRow glyph={StickyNote} label={t.notes.title} onPress={() => navigate('Notes')} />
           <LinkRow
             glyph={CalendarCheck}
             label={t.unconfirmed.title}

@@ -11,6 +11,7 @@ import { PastDays } from './PastDays';
 import { PlanEndNotice } from './PlanEndNotice';
 import { RestoredPlanPrompt } from './RestoredPlanPrompt';
 import { TodaysDose } from './TodaysDose';
+import { TodaysNotes } from './TodaysNotes';
 import { WeekStrip } from './WeekStrip';
 
 export function TodayScreen() {
@@ -31,6 +32,7 @@ export function TodayScreen() {
         <PlanEndNotice />
         <CheckAndInr />
         <PastDays />
+        <TodaysNotes />
         <WeekStrip />
       </Column>
     </Screen>
