@@ -2,7 +2,7 @@ import { THURSDAY_NOON } from '../acceptance/steps';
 
 export const SCHEDULE_TOURS = {
   async 'entering a schedule'({ app, t, textScale, captureScreen }) {
-    const [half, threeQuarters] = [2, 3].map((quarters) => t.amounts.spokenFraction(0, quarters));
+    const [quarter, half] = [1, 2].map((quarters) => t.amounts.spokenFraction(0, quarters));
     const { kinds } = t.scheduleEntry;
     await app.install(THURSDAY_NOON, { textScale, sample: 'month' });
     await app.tap(t.tabs.Calendar);
@@ -19,7 +19,7 @@ export const SCHEDULE_TOURS = {
     await app.tap(t.common.back);
 
     await app.tapRow(kinds.dated);
-    for (const key of [t.states.skip, half, threeQuarters, half, half]) await app.tap(key);
+    for (const key of [t.states.skip, half, quarter, half, half]) await app.tap(key);
     await captureScreen('schedule-day-by-day', t.scheduleEditor.preview);
     await app.tap(t.common.back);
 
