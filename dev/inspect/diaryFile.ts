@@ -3,7 +3,7 @@ import { mkdtemp, readFile, rm, stat, writeFile } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { DatabaseSync } from 'node:sqlite';
-import { text as readStreamText } from 'node:stream/consumers';
+import { buffer as readStreamBytes } from 'node:stream/consumers';
 
 import { editRangeHistory } from '../../src/diary/inr/targetRange';
 import type { Diary, Note } from '../../src/diary/model';
@@ -14,6 +14,7 @@ import { changeSettings } from '../../src/store/profile';
 import type { AppStore } from '../../src/store/state';
 import { readDiary } from '../../src/store/transfer/readDiary';
 import { readBackupFile } from '../../src/store/transfer/restore';
+import { detectFileKind } from '../../src/transfer/fileKind';
 import { createNodeDevice } from '../node/device';
 import { assertDiaryOptions, type InspectOptions } from './options';
 import { formatDiary, selectEntriesThrough, writeReport } from './output';
@@ -25,9 +26,9 @@ const PREFIX_BYTE_COUNT = 1024;
 export async function detectDiaryFormat(path: string) {
   // Reading a prefix from a pipe would consume it.
   if (!(await stat(path)).isFile()) return null;
-  const prefix = await readStreamText(createReadStream(path, { end: PREFIX_BYTE_COUNT - 1 }));
-  if (prefix.startsWith(SQLITE_HEADER)) return 'database';
-  return prefix.trimStart().startsWith('{') ? 'backup' : null;
+  const prefix = await readStreamBytes(createReadStream(path, { end: PREFIX_BYTE_COUNT - 1 }));
+  if (prefix.indexOf(SQLITE_HEADER) === 0) return 'database';
+  return detectFileKind(prefix) === 'json' ? 'backup' : null;
 }
 
 /** Returns `today`, or the date of the last entry made for a later day. */
