@@ -11,7 +11,7 @@ const SUBSTANCES = { Coumadin: 'Warfarin' };
 export const ALL_DAYS = { from: MIN_DAY, to: MAX_DAY };
 
 /** Milligrams as stored, or null for tablets of unknown strength. */
-const convertToMg = (amount, { unit, strength }) =>
+export const convertToMg = (amount, { unit, strength }) =>
   unit === 'mg' ? amount : strength && (amount * strength) / 10_000;
 
 /** Equal for equal quantities, such as one 5 mg tablet and 5 mg. `amount` is as stored. */

@@ -1,4 +1,5 @@
 import { agreementProperties } from './agreement';
+import { amountTextProperties } from './amountTexts';
 import { planOutlookProperties } from './planOutlook';
 import { recordProperties } from './records';
 import { reminderProperties } from './reminders';
@@ -10,6 +11,7 @@ import { reminderProperties } from './reminders';
 export const PROPERTIES = {
   ...recordProperties,
   ...agreementProperties,
+  ...amountTextProperties,
   ...planOutlookProperties,
   ...reminderProperties,
 };
