@@ -22,6 +22,17 @@ export type Clock = { epochMs: () => number; zone: () => string };
 
 export type NotificationAction = 'taken' | 'snooze';
 
+/** Comes back unchanged with a pending or delivered notification. */
+type NotificationData = {
+  date: Day;
+  /** The time that the reminder is for, also if it was issued again for being late. */
+  plannedAtMs: number;
+  /** Identifies a dose's quantity, whatever the language and unit. */
+  amountKey?: string;
+  /** Identifies the unit of the amount in the title. Absent if the title has none. */
+  shownUnitKey?: string;
+};
+
 export type Notification = {
   /** Scheduling an id again replaces the pending one. */
   id: string;
@@ -31,10 +42,14 @@ export type Notification = {
   title: string;
   body: string;
   actions: NotificationAction[];
+  data: NotificationData;
 };
 
+/** `data` is empty if the first release scheduled it. */
+export type PendingNotification = { id: string; data: Partial<NotificationData> };
+
 /** As it was shown, which may be older than the diary. */
-export type DeliveredNotification = { id: string; title: string; shownAtMs: number };
+export type DeliveredNotification = PendingNotification & { shownAtMs: number };
 
 export type NotificationResponse = DeliveredNotification & { action: NotificationAction | 'open' };
 
@@ -51,7 +66,7 @@ export type Reminders = {
   /** Asks again where the system allows that, else opens the page that lifts the block. */
   openSettings: (block: ReminderBlock | 'failed') => Promise<void>;
   schedule: (notification: Notification) => Promise<void>;
-  listPendingIds: () => Promise<string[]>;
+  listPending: () => Promise<PendingNotification[]>;
   cancel: (id: string) => Promise<void>;
   listDelivered: () => Promise<DeliveredNotification[]>;
   dismiss: (id: string) => Promise<void>;

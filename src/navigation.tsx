@@ -1,7 +1,7 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
-import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
+import { DefaultTheme, NavigationContainer, useIsFocused } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
-import { useMemo } from 'react';
+import { type ReactNode, useMemo, useState } from 'react';
 
 import { RecoveryScreen } from './screens/backup/RecoveryScreen';
 import { CalendarScreen } from './screens/calendar/CalendarScreen';
@@ -45,15 +45,21 @@ import { TodayScreen } from './screens/today/TodayScreen';
 import { NextCheckScreen } from './screens/visit/NextCheckScreen';
 import { VisitScreen } from './screens/visit/VisitScreen';
 import type { AppState } from './store/state';
+import { DoubleTapGuard } from './ui/DoubleTapGuard';
 import { useEnvironment } from './ui/environment';
 import { useReducedMotion } from './ui/useReducedMotion';
 
 const Stack = createNativeStackNavigator<Routes>();
 const Tab = createBottomTabNavigator<Tabs>();
 
+/** A closing screen's Save button lies over the tab bar, or in large text over today's dose. */
+const TabsGuard = ({ children }: { children: ReactNode }) => (
+  <DoubleTapGuard contentKey={useIsFocused() ? 0 : 'covered'}>{children}</DoubleTapGuard>
+);
+
 function TabScreens() {
   return (
-    <>
+    <TabsGuard>
       <ReminderResponseListener />
       <Tab.Navigator
         tabBar={(props) => <TabBar {...props} />}
@@ -66,7 +72,7 @@ function TabScreens() {
         <Tab.Screen name="Chart" getComponent={loadChartScreen} />
         <Tab.Screen name="More" component={MoreScreen} />
       </Tab.Navigator>
-    </>
+    </TabsGuard>
   );
 }
 
@@ -76,10 +82,9 @@ function selectFlow({ phase, profile }: AppState) {
   return profile ? 'diary' : 'setup';
 }
 
-export function Navigation() {
+function FlowNavigator({ flow }: { flow: ReturnType<typeof selectFlow> }) {
   const { colours } = useEnvironment();
   const animation = useReducedMotion() ? 'none' : 'default';
-  const flow = useAppState(selectFlow);
   const theme = useMemo(
     () => ({ ...DefaultTheme, colors: { ...DefaultTheme.colors, background: colours.ground } }),
     [colours],
@@ -133,5 +138,15 @@ export function Navigation() {
         <Stack.Screen name="Restore" getComponent={loadRestoreScreen} />
       </Stack.Navigator>
     </NavigationContainer>
+  );
+}
+
+export function Navigation() {
+  const flow = useAppState(selectFlow);
+  const [initialFlow] = useState(flow);
+  return (
+    <DoubleTapGuard contentKey={flow === initialFlow ? 0 : flow}>
+      <FlowNavigator flow={flow} />
+    </DoubleTapGuard>
   );
 }

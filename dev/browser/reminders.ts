@@ -43,11 +43,11 @@ setInterval(deliverDue, 500);
 const listeners = new Set<(answer: NotificationResponse) => void>();
 
 export function answer(
-  { id, title, at }: Notification,
+  { id, data, at }: Notification,
   action: NotificationResponse['action'],
 ): void {
   void put('delivered', id);
-  for (const listener of listeners) listener({ id, title, shownAtMs: at.epochMs, action });
+  for (const listener of listeners) listener({ id, data, shownAtMs: at.epochMs, action });
 }
 
 export const reminders: Reminders = {
@@ -61,7 +61,7 @@ export const reminders: Reminders = {
     return Promise.resolve();
   },
   schedule: (notification) => put('pending', notification.id, notification),
-  listPendingIds: () => Promise.resolve(Object.keys(notifications.getState().pending)),
+  listPending: () => Promise.resolve(Object.values(notifications.getState().pending)),
   cancel: (id) => put('pending', id),
   listDelivered: () =>
     Promise.resolve(

@@ -29,7 +29,7 @@ export function createNodeDevice(connection = new DatabaseSync(':memory:')): Dev
       openSettings: throwUnsupported,
       schedule: (notification) =>
         Promise.resolve(void notifications.set(notification.id, notification)),
-      listPendingIds: () => Promise.resolve([...notifications.keys()]),
+      listPending: () => Promise.resolve([...notifications.values()]),
       cancel: (id) => Promise.resolve(void notifications.delete(id)),
       listDelivered: () => Promise.resolve([]),
       dismiss: resolveVoid,

@@ -1,13 +1,15 @@
 import { sql, type SqlBool } from 'kysely';
 
-import type { DayRecords } from '../diary/model';
+import type { DayRecords, Intake } from '../diary/model';
 import { resolveDay, resolveSpan } from '../diary/plan/resolveDay';
-import { type Day, MAX_DAY, type Span } from '../diary/time/day';
+import { addDays, type Day, MAX_DAY, type Span } from '../diary/time/day';
 import type { Instant } from '../diary/time/instant';
 import type { Db } from './schema';
 
 // SQLite uses an expression index only for a query that repeats the expression.
 const TIME_TAKEN = sql<number>`julianday(takenAt)`;
+
+const NEARBY_INTAKE_COUNT = 5;
 
 export const isDateWithin = ({ from, to }: Span) => sql<SqlBool>`date between ${from} and ${to}`;
 
@@ -86,6 +88,24 @@ export const selectLastTakenByTime = (db: Db, now: Instant) =>
     .orderBy(TIME_TAKEN, 'desc')
     .limit(1)
     .executeTakeFirst();
+
+/** Returns the intakes of `date`, yesterday and today, and the first from 12 hours before `takenAt`. */
+export function selectNearbyIntakes(db: Db, { date, takenAt }: Intake, today: Day) {
+  const datesByTime = db
+    .selectFrom('intakes')
+    .select('date')
+    .where('takenAt', 'is not', null)
+    .where(TIME_TAKEN, '>', sql<number>`julianday(${takenAt}) - 0.5`)
+    .orderBy(TIME_TAKEN)
+    .limit(NEARBY_INTAKE_COUNT);
+  return db
+    .selectFrom('intakes')
+    .selectAll()
+    .where((builder) =>
+      builder('date', 'in', [date, addDays(today, -1), today]).or('date', 'in', datesByTime),
+    )
+    .execute();
+}
 
 export const selectLastTakenByDate = (db: Db, through: Day) =>
   db

@@ -45,6 +45,7 @@ export const DECODERS: Record<string, (stored: unknown) => unknown> = {
   formerRanges: fromJson,
   sections: fromJson,
   snoozes: fromJson,
+  zoneChanges: fromJson,
   undo: fromJson,
   confirmedNotifications: fromJson,
 };

@@ -128,6 +128,9 @@ export const VERSION_2_STATEMENTS = [
   `create table deviceState (
     lastBackupAt text,
     snoozes text not null,
+    zone text,
+    zoneChanges text not null,
+    remindedThrough text,
     askIfPlanCurrent integer not null,
     undo text,
     confirmedNotifications text not null

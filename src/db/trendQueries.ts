@@ -51,15 +51,20 @@ async function selectUnansweredSpans(db: Db, span: Span): Promise<Span[]> {
   return rows;
 }
 
-export async function selectDoseAggregates(db: Db, span: Span, options: AggregateOptions) {
+/** Returns the doses of `span` that have no intake, without reading the days that have one. */
+export async function selectUnansweredDoses(db: Db, span: Span) {
   const resolve = createDayResolver({
     ...(await selectPlanRecords(db, span)),
     intakes: [],
     notes: [],
   });
-  const unansweredDoses = (await selectUnansweredSpans(db, span))
+  return (await selectUnansweredSpans(db, span))
     .flatMap(listDays)
     .flatMap((day) => resolve(day) ?? []);
+}
+
+export async function selectDoseAggregates(db: Db, span: Span, options: AggregateOptions) {
+  const unansweredDoses = await selectUnansweredDoses(db, span);
   return [
     ...(await selectIntakeAggregates(db, span, options)),
     ...aggregateUnansweredDoses(unansweredDoses, options),

@@ -163,6 +163,16 @@ export type Diary = DayRecords & {
   presets: ReportPreset[];
 };
 
+export type ZoneChange = {
+  /** A name that this phone reported, so it is safe to compute with. */
+  fromZone: string;
+  /** When the app first ran in the new zone, with that zone's offset. */
+  at: Instant;
+  /** The reminder time in force then. Null if reminders were off. */
+  reminderTime: Time | null;
+  isAcknowledged: boolean;
+};
+
 /** What this phone remembers about itself. It is no part of a backup. */
 export type DeviceState = {
   lastBackupAt: Instant | null;
@@ -173,6 +183,12 @@ export type DeviceState = {
   undo: { of: 'import' | 'restore'; copy: string } | null;
   /** The latest notifications whose "Taken" action was applied, each as "id@shownAtMs". */
   confirmedNotifications: string[];
+  /** The zone of the last save. */
+  zone: string | null;
+  /** The latest few, oldest first. */
+  zoneChanges: ZoneChange[];
+  /** The last date whose reminder may have fired. It stays when the clock moves back. */
+  remindedThrough: Day | null;
 };
 
 export const INITIAL_DEVICE_STATE: DeviceState = {
@@ -181,6 +197,9 @@ export const INITIAL_DEVICE_STATE: DeviceState = {
   askIfPlanCurrent: false,
   undo: null,
   confirmedNotifications: [],
+  zone: null,
+  zoneChanges: [],
+  remindedThrough: null,
 };
 
 /** A rule's result, saved atomically. Removals are applied first, then records are upserted by key. */

@@ -19,6 +19,7 @@ export type ValidationReason =
   | 'futureDay'
   | 'futureTime'
   | 'timeBeforeDose'
+  | 'questionUnanswered'
   | 'noDose'
   | 'skipNotConfirmable'
   | 'takenCannotBeSkip'

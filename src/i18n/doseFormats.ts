@@ -1,8 +1,8 @@
 import { showDose, showQuantity } from '../diary/amounts/shownAmount';
 import type { DayOverride, Dose, Medicine, Period, Reading } from '../diary/model';
-import { getDoseState, getPlannedQuantity } from '../diary/plan/dose';
+import { getDoseState, getPlannedQuantity, listIntakeTimes } from '../diary/plan/dose';
 import type { Day } from '../diary/time/day';
-import { dayOfInstant, type Instant, timeOfInstant } from '../diary/time/instant';
+import { dayOfInstant, type Instant, MINUTE_MS, timeOfInstant } from '../diary/time/instant';
 import type { AmountFormats } from './amountFormats';
 import type { DateFormats, DayStyle } from './dateFormats';
 import type { Catalogue } from './en';
@@ -11,13 +11,27 @@ export function doseFormats(t: Catalogue, f: DateFormats & AmountFormats) {
   const instant = (at: Instant, style: DayStyle) =>
     `${f.day(dayOfInstant(at), style)}, ${f.time(timeOfInstant(at))}`;
 
+  /** The time of `at`, with its day unless that is `date`. */
+  const intakeTime = (at: Instant, date: Day) =>
+    dayOfInstant(at) === date ? f.time(timeOfInstant(at)) : instant(at, 'short');
+
   /** "Planned", "Taken at 18:04", "Missed" and so on. */
   function state(dose: Dose, today: Day): string {
-    const { takenAt } = dose;
-    if (!takenAt) return t.states[getDoseState(dose, today)];
-    return dayOfInstant(takenAt) === dose.date
-      ? t.states.takenAt(f.time(timeOfInstant(takenAt)))
-      : t.states.takenOn(instant(takenAt, 'short'));
+    const [firstTime, ...laterTimes] = listIntakeTimes(dose);
+    if (!firstTime) return t.states[getDoseState(dose, today)];
+    const formatTaken = dayOfInstant(firstTime) === dose.date ? t.states.takenAt : t.states.takenOn;
+    return laterTimes
+      .map((at) => intakeTime(at, dose.date))
+      .reduce(t.intake.bothTimes, formatTaken(intakeTime(firstTime, dose.date)));
+  }
+
+  /** "16 hours ago". Rounded down, so that a dose never seems longer ago than it was. */
+  function elapsed(durationMs: number): string {
+    const minutes = Math.floor(durationMs / MINUTE_MS);
+    if (minutes < 2) return t.intake.momentAgo;
+    return minutes < 120
+      ? t.intake.minutesAgo(minutes)
+      : t.intake.hoursAgo(Math.floor(minutes / 60));
   }
 
   function describePlannedAmount(dose: DayOverride | undefined, current: Medicine): string {
@@ -92,7 +106,9 @@ export function doseFormats(t: Catalogue, f: DateFormats & AmountFormats) {
     describeOverride,
     describePlannedAmount,
     describeReading,
+    elapsed,
     instant,
+    intakeTime,
     state,
     stateDetail,
     doseAmount,

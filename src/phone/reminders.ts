@@ -1,7 +1,13 @@
 import * as Notifications from 'expo-notifications';
 import { Platform } from 'react-native';
 
-import type { DeliveredNotification, Notification, NotificationAction, Reminders } from '../device';
+import type {
+  DeliveredNotification,
+  Notification,
+  NotificationAction,
+  PendingNotification,
+  Reminders,
+} from '../device';
 import { clock } from './clock';
 import { listBlocks, openSettings, requestPermission } from './reminderBlocks';
 import { buildAndroidTrigger, buildIosTrigger } from './reminderTrigger';
@@ -14,9 +20,14 @@ const CATEGORIES: NotificationAction[][] = [['snooze'], ['taken', 'snooze']];
 
 const formatCategoryId = (actions: NotificationAction[]) => actions.join('_');
 
+const convertRequest = (request: Notifications.NotificationRequest): PendingNotification => ({
+  id: request.identifier,
+  data: request.content.data ?? {},
+});
+
 function convertDelivered({ request, date }: Notifications.Notification): DeliveredNotification {
   // `date` is in epoch milliseconds on both platforms.
-  return { id: request.identifier, title: request.content.title ?? '', shownAtMs: date };
+  return { ...convertRequest(request), shownAtMs: date };
 }
 
 // Applies to a notification that arrives while the app is in the foreground.
@@ -54,12 +65,13 @@ export const reminders: Reminders = {
   listBlocks,
   openSettings,
   async schedule(notification) {
-    const { id, channel, title, body, actions } = notification;
+    const { id, channel, title, body, actions, data } = notification;
     await Notifications.scheduleNotificationAsync({
       identifier: id,
       content: {
         title,
         body,
+        data,
         sound: true,
         interruptionLevel: channel === 'doses' ? 'timeSensitive' : 'active',
         ...(actions.length > 0 && { categoryIdentifier: formatCategoryId(actions) }),
@@ -70,9 +82,9 @@ export const reminders: Reminders = {
           : buildIosTrigger(notification, clock.zone()),
     });
   },
-  async listPendingIds() {
+  async listPending() {
     const requests = await Notifications.getAllScheduledNotificationsAsync();
-    return requests.map(({ identifier }) => identifier);
+    return requests.map(convertRequest);
   },
   cancel: Notifications.cancelScheduledNotificationAsync,
   async listDelivered() {

@@ -7,6 +7,7 @@ import type {
 import type { Note, Period, Reading, Schedule } from '../diary/model';
 import type { PauseEntry } from '../diary/plan/pause';
 import type { Day } from '../diary/time/day';
+import type { NoteDraft } from '../store/intake/intakes';
 import type { Backup } from '../transfer/backup/parseBackup';
 import type { Tables } from '../transfer/import/types';
 
@@ -35,7 +36,7 @@ export type Routes = {
   Visit: Visit;
   Pause: undefined;
   PauseEditor: { entry: PauseEntry } | undefined;
-  TakenAmount: { date: Day };
+  TakenAmount: { date: Day; note?: NoteDraft };
   Notes: undefined;
   /** Edits `note`, or adds a note whose dates start out as `period`. */
   NoteEditor: { note: Note } | { period: Period };

@@ -9,10 +9,12 @@ import type { Db } from '../db/schema';
 import type { Device } from '../device';
 import { type Change, INITIAL_DEVICE_STATE, type Profile } from '../diary/model';
 import { type Now, nowAt } from '../diary/time/instant';
+import { trackZoneChanges } from '../diary/time/zoneChange';
 import { assertValid } from '../diary/validation';
 import { createEnglishLocalization, loadLocalization } from '../i18n/localization';
 import { isStorageFullError } from './errors';
 import { EMPTY_OVERVIEW, readOverview } from './overview';
+import { saveReminderState } from './reminders/saveReminderState';
 import { createReminderSync } from './reminders/sync';
 import type { ActionContext, AppState, AppStore } from './state';
 import { writeUpgradeCopy } from './transfer/safetyCopies';
@@ -44,15 +46,16 @@ export function createAppStore(device: Device): AppStore {
     stale: false,
     hasSafetyCopyFailed: false,
     reminderProblem: null,
-    nextReminder: null,
+    reminderTriggers: [],
     testReminderAt: null,
   }));
 
   function createActionContext(db: Db, now: Now): ActionContext {
-    const { profile } = state.getState();
+    const { profile, deviceState } = state.getState();
     return {
       db,
       now,
+      zoneChanges: trackZoneChanges(deviceState, profile, now),
       newId: device.newId,
       isSetUp: profile !== null,
       get profile() {
@@ -74,8 +77,6 @@ export function createAppStore(device: Device): AppStore {
   const read: AppStore['read'] = (work) =>
     enqueue(() => work(createActionContext(connection, readClock()))).catch(detectCorruption);
 
-  const reminders = createReminderSync({ device, state, read });
-
   const save: AppStore['write'] = (decide, onProgress) => {
     // The time of the tap, however long it waits in the queue.
     const now = readClock();
@@ -90,19 +91,22 @@ export function createAppStore(device: Device): AppStore {
         await saveChange(db, change, onProgress);
         const profile = change.profile ?? (change.removeAll ? null : before.profile);
         const overview = await readOverview(db, now);
-        return { change, profile, overview, localization: await loadProfileLocalization(profile) };
+        const deviceState = await saveReminderState(db, before, { change, profile, overview }, now);
+        const localization = await loadProfileLocalization(profile);
+        return { change, profile, overview, deviceState, localization };
       });
-      const deviceState = { ...before.deviceState, ...change.deviceState };
       const revision = before.revision + 1;
-      state.setState({ ...shown, now, deviceState, revision, phase: 'open', stale: false });
+      state.setState({ ...shown, now, revision, phase: 'open', stale: false });
       return change;
     }).catch(detectCorruption);
   };
 
+  const reminders = createReminderSync({ device, state, read, save });
+
   const write: AppStore['write'] = async (decide, onProgress) => {
     const { localization } = state.getState();
     const change = await save(decide, onProgress);
-    void reminders.sync(change.removeAll ? 'diaryReplaced' : 'save');
+    void reminders.sync('save');
     // The channels and action buttons are named in the app's language.
     if (state.getState().localization !== localization) void reminders.sync('foreground');
     return change;
@@ -123,6 +127,11 @@ export function createAppStore(device: Device): AppStore {
         stale: false,
       });
     }).catch(detectCorruption);
+    // Every save stores the zone. If this one fails, `trackZoneChanges` still reports the change.
+    const { deviceState, now } = state.getState();
+    if (deviceState.zone && deviceState.zone !== now.zone) {
+      await save(() => ({})).catch(device.logError);
+    }
     void reminders.sync('foreground');
   }
 

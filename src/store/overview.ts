@@ -7,11 +7,12 @@ import {
 import { selectNotes } from '../db/noteQueries';
 import * as query from '../db/queries';
 import type { Db } from '../db/schema';
-import { findLastTaken } from '../diary/intake/confirming';
+import { findLastTaken, takenRecently } from '../diary/intake/confirming';
+import { isFutureIntake } from '../diary/intake/intakeTimes';
 import type { Appointment, Dose, Note, Pause, Reading, Schedule } from '../diary/model';
 import { getDoseState } from '../diary/plan/dose';
 import { findPlanEnd } from '../diary/plan/planEnd';
-import { resolveSpan } from '../diary/plan/resolveDay';
+import { resolveDay, resolveSpan } from '../diary/plan/resolveDay';
 import { WEEK } from '../diary/plan/schedule';
 import { addDays, type Day } from '../diary/time/day';
 import type { Now } from '../diary/time/instant';
@@ -33,6 +34,8 @@ export type Overview = {
   /** The last day of a plan that is running out or has run out. */
   planEnd: Day | null;
   lastTaken?: Dose;
+  /** The first answered day that lies ahead of the clock. */
+  futureDose?: Dose;
   lastReading?: Reading;
   appointment?: Appointment;
   /** Those that touch the days of `doses`. */
@@ -47,17 +50,23 @@ export const EMPTY_OVERVIEW: Overview = {
   planEnd: null,
 };
 
-export async function readOverview(db: Db, { day, instant, epochMs }: Now): Promise<Overview> {
+export async function readOverview(db: Db, now: Now): Promise<Overview> {
+  const { day, instant, epochMs } = now;
   const span = { from: addDays(day, -LOOKBACK_DAYS), to: addDays(day, WEEK) };
   const weekAgo = addDays(day, -WEEK);
   const records = await selectDayRecordsFrom(db, span.from);
   const doses = resolveSpan(records, span);
-  const lastTakenDate = findLastTaken(
+  const futureIntakes = records.intakes.filter((intake) => isFutureIntake(intake, now));
+  const lastPastIntake = findLastTaken(
     await selectLastTakenByTime(db, instant),
     // Tomorrow's may be taken already, after a flight across the date line.
     await selectLastTakenByDate(db, addDays(day, 1)),
     epochMs,
-  )?.date;
+  );
+  const recentIntake = [lastPastIntake, ...futureIntakes].find((intake) =>
+    takenRecently(intake, epochMs),
+  );
+  const lastTakenDate = (recentIntake ?? lastPastIntake)?.date;
   return {
     doses: doses.filter(({ date }) => date >= weekAgo),
     notes: await selectNotes(db, { from: weekAgo, to: span.to }),
@@ -73,6 +82,7 @@ export async function readOverview(db: Db, { day, instant, epochMs }: Now): Prom
       lastTakenDate &&
       (doses.find(({ date }) => date === lastTakenDate) ??
         (await selectDoseByDate(db, lastTakenDate))),
+    futureDose: futureIntakes[0] && resolveDay(records, futureIntakes[0].date),
     lastReading: (await query.selectLatestReadings(db, 1))[0],
     appointment: (await query.selectOpenAppointments(db))[0],
   };

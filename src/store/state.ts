@@ -2,9 +2,10 @@ import type { StoreApi } from 'zustand/vanilla';
 
 import type { OnProgress } from '../batches';
 import type { Db } from '../db/schema';
-import type { Device, ReminderBlock } from '../device';
+import type { Device, Notification, ReminderBlock } from '../device';
 import type { Change, DeviceState, Profile, RuleContext } from '../diary/model';
-import type { Instant, Now, WallTime } from '../diary/time/instant';
+import type { Instant, Now } from '../diary/time/instant';
+import type { ClockContext } from '../diary/time/zoneChange';
 import type { Localization } from '../i18n/localization';
 import type { Overview } from './overview';
 
@@ -24,14 +25,15 @@ export type AppState = {
   stale: boolean;
   hasSafetyCopyFailed: boolean;
   reminderProblem: ReminderBlock | 'failed' | null;
-  nextReminder: WallTime | null;
+  /** Of the pending reminders, in order. A test reminder is not among them. */
+  reminderTriggers: Notification['at'][];
   testReminderAt: Instant | null;
 };
 
 /** One action's sole use of the database. Before setup, reading `profile` is refused. */
-export type ActionContext = RuleContext & { db: Db; isSetUp: boolean };
+export type ActionContext = RuleContext & ClockContext & { db: Db; isSetUp: boolean };
 
-export type SyncTrigger = 'save' | 'foreground' | 'diaryReplaced';
+export type SyncTrigger = 'save' | 'foreground';
 
 export type ReminderSync = {
   /** Makes the device's notifications match the diary. A failure sets `reminderProblem`. */

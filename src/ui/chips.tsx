@@ -1,7 +1,7 @@
 import Check from 'lucide-react-native/icons/check';
 import Plus from 'lucide-react-native/icons/plus';
 
-import { appendText } from '../diary/text';
+import { appendText, removeText } from '../diary/text';
 import { themed } from './environment';
 import { Field } from './Field';
 import { type Glyph, Icon } from './Icon';
@@ -70,7 +70,7 @@ export function Choice<Value>({
 
 type SuggestionsProps = { phrases: string[]; text: string; onChange: (text: string) => void };
 
-/** One tap adds a phrase to a note or comment. */
+/** One tap adds a phrase to a note or comment, and another removes it. */
 export const Suggestions = ({ phrases, text, onChange }: SuggestionsProps) => (
   <Row wraps>
     {phrases.map((phrase) => (
@@ -78,9 +78,15 @@ export const Suggestions = ({ phrases, text, onChange }: SuggestionsProps) => (
         key={phrase}
         label={phrase}
         text={phrase}
+        role="checkbox"
+        aria-checked={text.includes(phrase)}
         on={text.includes(phrase)}
         glyph={text.includes(phrase) ? Check : Plus}
-        onPress={() => onChange(appendText(text, phrase) ?? '')}
+        onPress={() =>
+          onChange(
+            text.includes(phrase) ? removeText(text, phrase) : (appendText(text, phrase) ?? ''),
+          )
+        }
       />
     ))}
   </Row>

@@ -16,7 +16,7 @@ export function createStubClient(port: number) {
     listBlocks: () => callServer('listBlocks'),
     openSettings: (block) => callServer('openSettings', block),
     schedule: (notification) => callServer('schedule', notification),
-    listPendingIds: () => callServer('listPendingIds'),
+    listPending: () => callServer('listPending'),
     cancel: (id) => callServer('cancel', id),
     listDelivered: () => callServer('listDelivered'),
     dismiss: (id) => callServer('dismiss', id),

@@ -18,8 +18,9 @@ export function createFormat1Device(diaryName, path) {
   const { now, zone, pending, delivered } = readDeviceFixture(diaryName);
   const device = testDevice({ now, zone, path });
   device.database.open().exec(readFixture(diaryName, 'database.sql'));
-  for (const notification of pending) device.reminders.pending.set(notification.id, notification);
-  for (const notification of delivered) device.reminders.tray.set(notification.id, notification);
+  // The adapter lists a notification that was scheduled without data with empty data.
+  for (const item of pending) device.reminders.pending.set(item.id, { ...item, data: {} });
+  for (const item of delivered) device.reminders.tray.set(item.id, { ...item, data: {} });
   return device;
 }
 

@@ -60,7 +60,7 @@ test('a restore keeps the whole record of a recent dose that looks the same in t
   const app = await createPatientWithPlan();
   await confirmDose(app.store, '2027-03-04');
   const backupText = await createBackupText(app);
-  await app.enter('2027-03-04', 1);
+  await app.enter('2027-03-04', 1, { amountMeaning: 'both' });
   const expected = await app.dose('2027-03-04');
   await restoreText(app, backupText);
   expect(await app.dose('2027-03-04')).toEqual(expected);

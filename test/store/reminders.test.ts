@@ -3,6 +3,7 @@ import { confirmDose, undoDose } from '../../src/store/intake/intakes';
 import { deleteDose } from '../../src/store/plan/doses';
 import { changeSettings } from '../../src/store/profile';
 import { sendTestReminder } from '../../src/store/reminders/actions';
+import { selectNextReminder } from '../../src/store/reminders/sync';
 import { createPatientWithPlan } from '../support/patient';
 
 const formatLocalTimes = (notifications) => notifications.map(({ at }) => `${at.day} ${at.time}`);
@@ -18,7 +19,7 @@ test('thirty days are reminded, except those that are taken, skipped or empty', 
   expect(formatLocalTimes(await app.listPending())[0]).toBe('2027-03-07 18:00');
   await undoDose(app.store, '2027-03-04');
   expect(formatLocalTimes(await app.listPending())[0]).toBe('2027-03-04 18:00');
-  expect(app.state.nextReminder).toMatchObject({ day: '2027-03-04', time: '18:00' });
+  expect(selectNextReminder(app.state)).toMatchObject({ day: '2027-03-04', time: '18:00' });
 });
 
 test('doses and checks always fit, and follow-ups fill up to 60, nearest first', async () => {
@@ -183,6 +184,7 @@ test.each([
   [['permission', 'inexact'], true, 'permission'],
   [['permission'], false, 'permission'],
   [['dosesMuted', 'inexact'], false, null],
+  [['dosesMuted', 'checksMuted'], false, 'checksMuted'],
 ])(
   'with %j and reminders on: %s, a return names %s until it is lifted',
   async (blocked, reminderEnabled, problem) => {

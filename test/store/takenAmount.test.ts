@@ -94,6 +94,6 @@ describe('a doubled dose', () => {
   });
 
   test('is exported with the amount taken and the amount planned', async () => {
-    expect((await createCsvFile(app.store)).text).toMatch(/2027-03-04,2,tablet,.*,Warfarin,5,1\r/);
+    expect((await createCsvFile(app.store)).text).toMatch(/2027-03-04,2,tablet,.*,Warfarin,5,1,/);
   });
 });

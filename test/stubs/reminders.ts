@@ -27,8 +27,8 @@ export function recordingReminders(clock) {
     forceStop() {
       for (const [id, each] of stub.pending) stub.pending.set(id, { ...each, disarmed: true });
     },
-    answer({ id, title, shownAtMs }, action) {
-      for (const listener of listeners) listener({ id, title, shownAtMs, action });
+    answer({ id, data, shownAtMs }, action) {
+      for (const listener of listeners) listener({ id, data, shownAtMs, action });
     },
     onResponse(listener) {
       listeners.add(listener);
@@ -42,7 +42,7 @@ export function recordingReminders(clock) {
     openSettings() {},
     listBlocks: () => stub.blocked,
     schedule: (notification) => void stub.pending.set(notification.id, notification),
-    listPendingIds: () => [...stub.pending.keys()],
+    listPending: () => [...stub.pending.values()],
     cancel: (id) => void stub.pending.delete(id),
     listDelivered: () => [...stub.tray.values()],
     dismiss: (id) => void stub.tray.delete(id),

@@ -34,6 +34,9 @@ test('every database column is in the backup round trip or is an explained exclu
     'deviceState.lastBackupAt': 'Describes this phone, not the diary.',
     'deviceState.snoozes': 'Expires within 30 minutes.',
     'deviceState.askIfPlanCurrent': 'Every restore sets it.',
+    'deviceState.zone': 'Is where this phone is.',
+    'deviceState.zoneChanges': 'Are where this phone has been.',
+    'deviceState.remindedThrough': 'Describes notifications on this phone.',
     'deviceState.confirmedNotifications': 'Names notifications on this phone.',
     'deviceState.undo': 'Names a file on this phone.',
   };

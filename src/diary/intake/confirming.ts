@@ -1,46 +1,32 @@
 import type { Change, DayRecords, Dose, Intake } from '../model';
 import { getDoseState, hasImplicitOverride, toIntake, toOverride, updateDose } from '../plan/dose';
 import type { Day } from '../time/day';
-import {
-  correctedInstant,
-  dayOfInstant,
-  epochOf,
-  HOUR_MS,
-  type Instant,
-  type Now,
-  type WallTime,
-} from '../time/instant';
+import { dayOfInstant, epochOf, HOUR_MS, type Now } from '../time/instant';
+import { type ClockContext, findEarlierDueTime } from '../time/zoneChange';
 import { assertValid } from '../validation';
+import { resolveStatedTime, type StatedTime } from './intakeTimes';
 
-const RECENT_MS = 12 * HOUR_MS;
+export const RECENT_MS = 12 * HOUR_MS;
 const DOUBLE_TAP_MS = 1000;
-const NIGHT_ENDS = '06:00';
 
-function assertConfirmable(dose: Dose | undefined, now: Now): asserts dose is Dose {
+/** True also for a later date whose reminder fired before a flight west. */
+export const isConfirmableDay = (date: Day, context: ClockContext): boolean =>
+  date <= context.now.day || findEarlierDueTime(date, context) !== null;
+
+function assertHasAmount(dose: Dose | undefined): asserts dose is Dose {
   assertValid(dose && dose.amount !== null, 'noDose');
   assertValid(dose.amount > 0, 'skipNotConfirmable');
-  assertValid(dose.date <= now.day, 'futureDay');
-}
-
-function statedTime(dose: Dose, at: WallTime, now: Now): Instant {
-  const instant = correctedInstant(dose.takenAt, at, now.zone);
-  assertValid(epochOf(instant) <= now.epochMs, 'futureTime');
-  assertValid(at.day >= dose.date, 'timeBeforeDose');
-  return instant;
 }
 
 /** Taken now, or at a stated time. Confirming twice changes nothing. */
-export function confirm(dose: Dose | undefined, now: Now, at?: WallTime): Change {
+export function confirm(dose: Dose | undefined, context: ClockContext, at?: StatedTime): Change {
   if (dose?.outcome === 'taken') return {};
-  assertConfirmable(dose, now);
-  const takenAt = at ? statedTime(dose, at, now) : now.instant;
+  assertHasAmount(dose);
+  assertValid(isConfirmableDay(dose.date, context), 'futureDay');
+  const { now } = context;
+  const takenAt = at ? resolveStatedTime(dose.date, at, context) : now.instant;
   const late = dose.date < now.day;
   return { intakes: [toIntake(updateDose(dose, { outcome: 'taken', takenAt, late }, now))] };
-}
-
-export function correctTime(dose: Dose | undefined, at: WallTime, now: Now): Change {
-  assertValid(dose?.outcome === 'taken', 'noDose');
-  return { intakes: [toIntake(updateDose(dose, { takenAt: statedTime(dose, at, now) }, now))] };
 }
 
 /** Removes the intake of `day`, which then has the amount of the records beneath it. */
@@ -59,28 +45,19 @@ export function setDoseOutcomes(
   now: Now,
 ): Change {
   const open = doses.filter((dose) => dose.outcome === 'unconfirmed');
-  for (const dose of open) assertConfirmable(dose, now);
+  for (const dose of open) {
+    assertHasAmount(dose);
+    assertValid(dose.date <= now.day, 'futureDay');
+  }
   return { intakes: open.map((dose) => toIntake(updateDose(dose, { outcome }, now))) };
 }
 
-function takenWithin(
-  dose: Pick<Intake, 'takenAt'> | undefined,
-  epochMs: number,
-  spanMs: number,
-): boolean {
-  return !!dose?.takenAt && Math.abs(epochMs - epochOf(dose.takenAt)) < spanMs;
-}
-
-/** Within twelve hours, when another dose may be a double one. */
+/** Within twelve hours, or at a time still to come, when another dose may be a double one. */
 export const takenRecently = (dose: Dose | Intake | undefined, epochMs: number): boolean =>
-  takenWithin(dose, epochMs, RECENT_MS);
+  !!dose?.takenAt && epochMs - epochOf(dose.takenAt) < RECENT_MS;
 
 export const isDoubleTap = (dose: Dose | undefined, epochMs: number): boolean =>
-  takenWithin(dose, epochMs, DOUBLE_TAP_MS);
-
-/** Soon after midnight, a tap on today's dose may be meant for yesterday's. */
-export const mayMeanYesterday = (yesterdays: Dose | undefined, now: Now): boolean =>
-  now.time < NIGHT_ENDS && !!yesterdays && getDoseState(yesterdays, now.day) === 'missed';
+  !!dose?.takenAt && Math.abs(epochMs - epochOf(dose.takenAt)) < DOUBLE_TAP_MS;
 
 /**
  * Goes by the time taken, unless a later day was confirmed with no time. A time within twelve hours

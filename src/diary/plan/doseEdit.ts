@@ -1,15 +1,23 @@
 import { getMedicine, hasSameTablets } from '../amounts/amount';
 import { assertValidAmount } from '../amounts/limits';
 import { mergeChanges } from '../change';
+import { moveIntake } from '../intake/moveIntake';
+import {
+  assertValidTakenAmount,
+  recordTakenAmount,
+  toTakenAmountFields,
+} from '../intake/takenAmount';
 import type { Change, DayRecords, Dose, Quantity, RecordContext, RuleContext } from '../model';
 import { setDayNote } from '../notes/dayNote';
 import { appendText } from '../text';
 import type { Day } from '../time/day';
 import { dayOfInstant, type Now } from '../time/instant';
 import { findCoveringPeriod } from '../time/period';
+import type { ClockContext } from '../time/zoneChange';
 import { assertValid } from '../validation';
 import {
   createDose,
+  getActualQuantity,
   hasDose,
   isComing,
   isDue,
@@ -30,9 +38,14 @@ export type DoseEdit = {
   note: string | null;
   /** The answer to "was it taken?", for a dose entered on a past day. */
   wasTaken?: boolean;
+  /** What a new `planned` on a taken day corrects: the plan, the amount taken, or both. */
+  amountMeaning?: 'plan' | 'intake' | 'both';
+  /** With `amountMeaning` 'intake': the additional amount was taken just now. */
+  isJustTaken?: boolean;
 };
 
-export type DoseQuestion = 'move' | 'changeTaken' | 'replaceTargetDose' | 'wasTaken';
+export type DoseQuestion =
+  'move' | 'moveIntake' | 'planOrIntake' | 'changeTaken' | 'replaceTargetDose' | 'wasTaken';
 
 /** Returns the dose being edited, and any other that is on the chosen date. */
 export function resolveEditedDays({ from, date }: DoseEdit, records: DayRecords) {
@@ -50,9 +63,26 @@ function entersPastDose(edit: DoseEdit, original: Dose | undefined, today: Day):
   return edit.date < today && !!amount && !wasDueOnDate && !isAnswered;
 }
 
+/** A taken dose takes its planned amount along only as a single entry that goes to an empty day. */
+function isIntakeMove(edit: DoseEdit, records: DayRecords): boolean {
+  const { original, targetDateDose } = resolveEditedDays(edit, records);
+  if (original?.outcome !== 'taken' || original.date === edit.date) return false;
+  const isSingleEntry = !!original.amount && !findCoveringPeriod(records.schedules, original.date);
+  return !isSingleEntry || hasDose(targetDateDose);
+}
+
+/** True if one amount stands for both the plan and the intake, and `edit` changes it. */
+const isAmountAmbiguous = ({ date, planned }: DoseEdit, original: Dose | undefined) =>
+  !!planned?.amount &&
+  original?.date === date &&
+  original.outcome === 'taken' &&
+  original.takenAmount === null;
+
 /** Returns what to ask before saving, in order. */
 export function listDoseQuestions(edit: DoseEdit, records: DayRecords, today: Day): DoseQuestion[] {
+  if (isIntakeMove(edit, records)) return ['moveIntake'];
   const { original, targetDateDose } = resolveEditedDays(edit, records);
+  if (isAmountAmbiguous(edit, original)) return ['planOrIntake'];
   const movesDose = hasDose(original) && edit.from !== edit.date;
   const changesDose = edit.planned !== null || movesDose;
   const questions: DoseQuestion[] = [];
@@ -85,7 +115,11 @@ function removeDose(dose: Dose, { pauses, schedules }: DayRecords, now: Now): Ch
   return { removedIntakes, ...clearDays([dose], schedules, now) };
 }
 
-export function editDose(edit: DoseEdit, records: DayRecords, context: RuleContext): Change {
+export function editDose(
+  edit: DoseEdit,
+  records: DayRecords,
+  context: RuleContext & ClockContext,
+): Change {
   const { original, targetDateDose } = resolveEditedDays(edit, records);
   const { profile, now } = context;
   const { date, planned } = edit;
@@ -100,6 +134,17 @@ export function editDose(edit: DoseEdit, records: DayRecords, context: RuleConte
     return mergeChanges(changes);
   }
 
+  if (original && isIntakeMove(edit, records)) {
+    if (planned?.amount) assertValidTakenAmount(planned, profile);
+    const move = { from: original.date, to: date, taken: planned };
+    return mergeChanges([...changes, moveIntake(move, records, context)]);
+  }
+  const amountMeaning = isAmountAmbiguous(edit, original) ? edit.amountMeaning : 'both';
+  assertValid(amountMeaning, 'questionUnanswered');
+  if (planned && amountMeaning === 'intake') {
+    return mergeChanges([...changes, recordTakenAmount(date, original, planned, edit, context)]);
+  }
+
   if (movesDose) {
     assertValid(original.outcome === 'unconfirmed' || date <= now.day, 'futureDay');
     assertValid(!original.takenAt || dayOfInstant(original.takenAt) >= date, 'timeBeforeDose');
@@ -111,6 +156,8 @@ export function editDose(edit: DoseEdit, records: DayRecords, context: RuleConte
   const base = original && hasDose(original) ? original : createDose(date, profile, null, context);
   let dose = updateDose(base, { date, scheduleId: null }, now);
   if (planned) dose = setPlannedAmount(dose, planned, context);
+  const keptIntake = amountMeaning === 'plan' && getActualQuantity(base);
+  if (keptIntake) dose = { ...dose, ...toTakenAmountFields(dose, keptIntake) };
   // A pause would hide the override, so the saved amount would not apply.
   assertValid(!isDue(dose) || !findCoveringPeriod(records.pauses, date), 'dayPaused');
   if (edit.wasTaken && entersPastDose(edit, original, now.day)) dose.outcome = 'taken';

@@ -1,4 +1,5 @@
 import { memoize } from '../../memoize';
+import { isFutureIntake } from '../intake/intakeTimes';
 import type { Appointment, DayRecords, DeviceState, Settings } from '../model';
 import { isDue } from '../plan/dose';
 import { listPlanEndNoticeDays } from '../plan/planEnd';
@@ -6,6 +7,7 @@ import { findNextDueDose, resolveSpan } from '../plan/resolveDay';
 import { addDays, type Day, isDay } from '../time/day';
 import {
   epochOf,
+  HOUR_MS,
   type Instant,
   MINUTE_MS,
   type Now,
@@ -23,6 +25,7 @@ export const CHECK_DAY_TIME = '09:00' as Time;
 const MAX_PENDING_COUNT = 60;
 const EXPIRY_WARNING_DAYS = 3;
 const EXPIRY_WARNING_TIME = '12:00' as Time;
+const MAX_LATENESS_MS = 12 * HOUR_MS;
 
 const DOSE_KINDS = ['dose', 'followUp', 'snooze'] as const;
 const KINDS = [
@@ -32,6 +35,7 @@ const KINDS = [
   'windowExpiring',
   'windowExpired',
   'planEnded',
+  'futureIntake',
   'test',
 ] as const;
 
@@ -40,7 +44,13 @@ export type ReminderRef = { kind: (typeof KINDS)[number]; date: Day };
 
 type Trigger = WallTime & { epochMs: number };
 
-export type Reminder = ReminderRef & { at: Trigger };
+export type Reminder = ReminderRef & {
+  at: Trigger;
+  /** For a snooze or follow-up, the time of the day's first reminder. */
+  dueAtMs?: number;
+  /** The original trigger time of a reminder that is issued again for being late. */
+  plannedAtMs?: number;
+};
 
 export const formatReminderId = ({ kind, date }: ReminderRef): string => `${kind}_${date}`;
 
@@ -60,6 +70,8 @@ export type ReminderPlanInput = {
   appointment: Appointment | undefined;
   snoozes: DeviceState['snoozes'];
   testAt: Instant | null;
+  /** The `plannedAtMs` of each pending notification, by id. */
+  pendingTimes: Map<string, number | undefined>;
 };
 
 /** The sync after every save converts the same 30 days, so the converters are kept. */
@@ -74,10 +86,10 @@ function createEpochTrigger(epochMs: number, zone: string): Trigger {
   return { day, time, epochMs };
 }
 
-function getWindowEnd(reminderTime: Time, now: Now): Day {
-  const hasFiredToday =
-    createWallTimeTrigger(now.day, reminderTime, now.zone).epochMs <= now.epochMs;
-  return addDays(now.day, hasFiredToday ? REMINDER_WINDOW_DAYS : REMINDER_WINDOW_DAYS - 1);
+/** Returns the last day whose reminder time has passed: today or yesterday. */
+export function getLastDueDay(reminderTime: Time, now: Now): Day {
+  const hasPassed = createWallTimeTrigger(now.day, reminderTime, now.zone).epochMs <= now.epochMs;
+  return hasPassed ? now.day : addDays(now.day, -1);
 }
 
 function planDailyReminders({ profile, records }: ReminderPlanInput, now: Now): Reminder[] {
@@ -86,7 +98,7 @@ function planDailyReminders({ profile, records }: ReminderPlanInput, now: Now): 
     date,
     at: createWallTimeTrigger(date, time, now.zone),
   });
-  const windowEnd = getWindowEnd(profile.reminderTime, now);
+  const windowEnd = addDays(getLastDueDay(profile.reminderTime, now), REMINDER_WINDOW_DAYS);
   const reminders = resolveSpan(records, { from: addDays(now.day, -1), to: windowEnd })
     .filter(isDue)
     .map(({ date }) => createReminder('dose', date));
@@ -101,21 +113,56 @@ function planDailyReminders({ profile, records }: ReminderPlanInput, now: Now): 
   for (const date of listPlanEndNoticeDays(records)) {
     if (date <= addDays(windowEnd, 1)) reminders.push(createReminder('planEnded', date));
   }
+
+  // A day answered under a wrong clock has no dose reminder, although its dose may still be due.
+  for (const intake of records.intakes) {
+    if (intake.date <= windowEnd && isFutureIntake(intake, now)) {
+      reminders.push(createReminder('futureIntake', intake.date));
+    }
+  }
   return reminders;
 }
 
-function planRepeats({ date, at }: Reminder, input: ReminderPlanInput, zone: string): Reminder[] {
+/** A snooze replaces a follow-up that would come before it or soon after it. */
+function planRepeats({ date, at }: Reminder, input: ReminderPlanInput, now: Now): Reminder[] {
+  const isLaterDayAnswered = input.records.intakes.some(
+    (intake) => date < intake.date && intake.date <= now.day,
+  );
+  if (isLaterDayAnswered) return [];
+  const createRepeat = (kind: Reminder['kind'], epochMs: number) => ({
+    kind,
+    date,
+    at: createEpochTrigger(epochMs, now.zone),
+    dueAtMs: at.epochMs,
+  });
   const { followUpMinutes } = input.profile;
   const snooze = input.snoozes.find((candidate) => candidate.date === date);
-  const repeats: Reminder[] = [];
-  if (snooze) {
-    repeats.push({ kind: 'snooze', date, at: createEpochTrigger(epochOf(snooze.until), zone) });
-  }
+  const repeats = snooze ? [createRepeat('snooze', epochOf(snooze.until))] : [];
   if (followUpMinutes) {
     const epochMs = at.epochMs + followUpMinutes * MINUTE_MS;
-    repeats.push({ kind: 'followUp', date, at: createEpochTrigger(epochMs, zone) });
+    const isReplaced = snooze && epochMs < epochOf(snooze.until) + SNOOZE_MS;
+    if (!isReplaced) repeats.push(createRepeat('followUp', epochMs));
   }
   return repeats;
+}
+
+/**
+ * Without exact alarms, Android may still hold a reminder after its time. A past trigger cannot be
+ * scheduled, so such a reminder moves to a minute from now. Of several for one dose, the first does.
+ */
+function reissueLateReminders(reminders: Reminder[], input: ReminderPlanInput, now: Now) {
+  const reissuedDates = new Set<Day>();
+  return reminders.map((reminder) => {
+    const plannedAtMs = reminder.at.epochMs;
+    const latenessMs = now.epochMs - plannedAtMs;
+    if (latenessMs < 0 || latenessMs > MAX_LATENESS_MS) return reminder;
+    if (input.pendingTimes.get(formatReminderId(reminder)) !== plannedAtMs) return reminder;
+    if (isDoseKind(reminder.kind)) {
+      if (reissuedDates.has(reminder.date)) return reminder;
+      reissuedDates.add(reminder.date);
+    }
+    return { ...reminder, plannedAtMs, at: createEpochTrigger(now.epochMs + MINUTE_MS, now.zone) };
+  });
 }
 
 function planCheckReminders({ profile, appointment }: ReminderPlanInput, zone: string): Reminder[] {
@@ -128,10 +175,8 @@ function planCheckReminders({ profile, appointment }: ReminderPlanInput, zone: s
   ];
 }
 
-const selectUpcoming = (reminders: Reminder[], now: Now) =>
-  reminders
-    .filter(({ at }) => at.epochMs > now.epochMs)
-    .sort((a, b) => a.at.epochMs - b.at.epochMs);
+const sortByTrigger = (reminders: Reminder[]) =>
+  reminders.sort((a, b) => a.at.epochMs - b.at.epochMs);
 
 /** Returns the reminders that must be pending at `now`, ordered by trigger time. */
 export function planReminders(input: ReminderPlanInput, now: Now): Reminder[] {
@@ -143,7 +188,10 @@ export function planReminders(input: ReminderPlanInput, now: Now): Reminder[] {
   }
   const optional = daily
     .filter(({ kind }) => kind === 'dose')
-    .flatMap((reminder) => planRepeats(reminder, input, now.zone));
-  const byPriority = [...selectUpcoming(required, now), ...selectUpcoming(optional, now)];
-  return selectUpcoming(byPriority.slice(0, MAX_PENDING_COUNT), now);
+    .flatMap((reminder) => planRepeats(reminder, input, now));
+  const byPriority = [...sortByTrigger(required), ...sortByTrigger(optional)];
+  const upcoming = reissueLateReminders(byPriority, input, now).filter(
+    ({ at }) => at.epochMs > now.epochMs,
+  );
+  return sortByTrigger(upcoming.slice(0, MAX_PENDING_COUNT));
 }

@@ -33,6 +33,11 @@ export const earlier = (a: Day, b: Day): Day => (a < b ? a : b);
 
 export const later = (a: Day, b: Day): Day => (a > b ? a : b);
 
+export const getEnclosingSpan = (days: readonly Day[]): Span => ({
+  from: days.reduce(earlier, MAX_DAY),
+  to: days.reduce(later, MIN_DAY),
+});
+
 export function listDays({ from, to }: Span): Day[] {
   const first = dayNumber(from);
   return Array.from({ length: dayNumber(to) - first + 1 }, (_, i) => dayFromNumber(first + i));

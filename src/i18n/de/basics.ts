@@ -122,6 +122,7 @@ export const basics = {
     dayOutOfReach: 'Wählen Sie ein Datum ab 1940 und höchstens zehn Jahre im Voraus.',
     futureDay: 'Ein Tag in der Zukunft lässt sich nicht bestätigen.',
     futureTime: 'Diese Uhrzeit liegt in der Zukunft.',
+    questionUnanswered: 'Dafür fehlt noch Ihre Antwort. Versuchen Sie es erneut.',
     timeBeforeDose: 'Dieser Zeitpunkt liegt vor dem Tag dieser Dosis.',
     noDose: 'Diese Dosis ist für diesen Tag nicht mehr eingetragen.',
     skipNotConfirmable:

@@ -5,6 +5,7 @@ import { clinicQuestions } from './clinicQuestions';
 import { doses } from './doses';
 import { fileImport } from './fileImport';
 import { formerTablets } from './formerTablets';
+import { intake } from './intake';
 import { plans } from './plans';
 import { planWording } from './planWording';
 import { rangeHistory } from './rangeHistory';
@@ -18,6 +19,7 @@ import { transfer } from './transfer';
 export const de: Catalogue = {
   ...basics,
   ...doses,
+  ...intake,
   ...plans,
   ...formerTablets,
   ...rangeHistory,

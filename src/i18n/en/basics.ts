@@ -105,6 +105,7 @@ export const basics = {
     dayOutOfReach: 'Choose a date from 1940 to ten years ahead.',
     futureDay: 'A day that has not come yet cannot be confirmed.',
     futureTime: 'That time has not come yet.',
+    questionUnanswered: 'This needs your answer first. Try again.',
     timeBeforeDose: 'That time is before the day of this dose.',
     noDose: 'This day has no such dose any more.',
     skipNotConfirmable: 'This day is a Skip, so there is no dose to confirm.',

@@ -4,6 +4,7 @@ import { clinicQuestions } from './clinicQuestions';
 import { doses } from './doses';
 import { fileImport } from './fileImport';
 import { formerTablets } from './formerTablets';
+import { intake } from './intake';
 import { plans } from './plans';
 import { planWording } from './planWording';
 import { rangeHistory } from './rangeHistory';
@@ -17,6 +18,7 @@ import { transfer } from './transfer';
 export const en = {
   ...basics,
   ...doses,
+  ...intake,
   ...plans,
   ...formerTablets,
   ...rangeHistory,

@@ -109,6 +109,7 @@ export const basics = {
     dayOutOfReach: 'Elija una fecha desde 1940 hasta dentro de diez años.',
     futureDay: 'No se puede confirmar un día que aún no ha llegado.',
     futureTime: 'Esa hora aún no ha llegado.',
+    questionUnanswered: 'Antes hace falta su respuesta. Inténtelo de nuevo.',
     timeBeforeDose: 'Esa hora es anterior al día de esta dosis.',
     noDose: 'Esa dosis ya no figura en este día.',
     skipNotConfirmable: 'Es un día de pausa, así que no hay ninguna dosis que confirmar.',

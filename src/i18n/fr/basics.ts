@@ -113,6 +113,7 @@ export const basics = {
     dayOutOfReach: 'Choisissez une date à partir de 1940, et dans dix ans au plus tard.',
     futureDay: 'Un jour à venir ne peut pas être confirmé.',
     futureTime: 'Cette heure n’est pas encore passée.',
+    questionUnanswered: 'Il faut d’abord votre réponse. Réessayez.',
     timeBeforeDose: 'Cette heure précède le jour de cette dose.',
     noDose: 'Cette dose ne figure plus à cette date.',
     skipNotConfirmable:

@@ -110,6 +110,7 @@ export const basics = {
     dayOutOfReach: 'Scelga una data dal 1940 in poi, non oltre dieci anni da oggi.',
     futureDay: 'Non si può confermare un giorno futuro.',
     futureTime: 'Quest’ora non è ancora arrivata.',
+    questionUnanswered: 'Prima serve la sua risposta. Riprovi.',
     timeBeforeDose: 'Quest’ora precede il giorno della dose.',
     noDose: 'In questo giorno la dose non risulta più.',
     skipNotConfirmable: 'Questo è un giorno di «Pausa»: non c’è una dose da confermare.',

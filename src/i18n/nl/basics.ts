@@ -118,6 +118,7 @@ export const basics = {
     dayOutOfReach: 'Kies een datum vanaf 1940 en hoogstens tien jaar vooruit.',
     futureDay: 'Een dag die nog moet komen, kunt u niet bevestigen.',
     futureTime: 'Dat tijdstip ligt in de toekomst.',
+    questionUnanswered: 'Hiervoor is eerst uw antwoord nodig. Probeer het opnieuw.',
     timeBeforeDose: 'Dat tijdstip ligt vóór de dag van deze dosis.',
     noDose: 'Deze dosis staat niet meer bij deze dag.',
     skipNotConfirmable: 'Bij deze dag staat ‘Pauze’. Er is dus geen dosis om te bevestigen.',

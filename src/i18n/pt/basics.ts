@@ -108,6 +108,7 @@ export const basics = {
     dayOutOfReach: 'Escolha uma data desde 1940 até daqui a dez anos.',
     futureDay: 'Não é possível confirmar um dia que ainda não chegou.',
     futureTime: 'Essa hora ainda não chegou.',
+    questionUnanswered: 'Primeiro falta a sua resposta. Tente de novo.',
     timeBeforeDose: 'Essa hora é anterior ao dia desta dose.',
     noDose: 'Essa dose já não está anotada neste dia.',
     skipNotConfirmable: 'É um dia de pausa, por isso não há dose para confirmar.',

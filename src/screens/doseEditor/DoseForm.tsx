@@ -34,12 +34,17 @@ export function DoseForm({ day, dose, isNewEntry }: Props) {
   const messages = t.doseEditor;
   const profile = useProfile();
   const today = useToday();
-  const { draft, edit, unsaved } = useDraft<Draft>({
+  const { draft, edit } = useDraft<Draft>({
     date: day,
     note: dose?.note ?? '',
     planned: null,
   });
-  const { save, remove } = useDoseSaving(useLeaveGuard(unsaved));
+  // Compared with the saved note, because "I took a different amount" saves it too.
+  const note = textOrNull(draft.note);
+  const unsavedNote =
+    note === textOrNull(dose?.note ?? null) ? undefined : { date: day, text: note };
+  const isDoseEdited = draft.planned !== null || draft.date !== day;
+  const { save, remove } = useDoseSaving(useLeaveGuard(isDoseEdited || !!unsavedNote));
 
   const { medicine, amount: stored } = editedAs(dose, profile, today);
   const raiseLimit = useRaiseLimit(medicine);
@@ -52,14 +57,11 @@ export function DoseForm({ day, dose, isNewEntry }: Props) {
   const isPaused = dose?.source === 'pause';
   const from = dose?.date ?? null;
   // The status buttons act on the saved dose, so they are hidden while the form differs from it.
-  const showsSavedDose = !isNewEntry && !outdated && draft.planned === null && draft.date === day;
+  const showsSavedDose = !isNewEntry && !outdated && !isDoseEdited;
   const setNote = (note: string) => edit({ note });
 
   return (
-    <Page
-      title={messages.title}
-      onSave={() => save({ ...draft, from, note: textOrNull(draft.note) })}
-    >
+    <Page title={messages.title} onSave={() => save({ ...draft, from, note })}>
       {isPaused ? (
         <Text variant="strong">{f.day(day, 'full')}</Text>
       ) : (
@@ -94,7 +96,7 @@ export function DoseForm({ day, dose, isNewEntry }: Props) {
       {showsSavedDose && day <= today && (
         <Button
           label={t.takenAmount.title}
-          onPress={() => navigate('TakenAmount', { date: day })}
+          onPress={() => navigate('TakenAmount', { date: day, note: unsavedNote })}
         />
       )}
       <Column>

@@ -7,22 +7,31 @@ import { useLocalization } from '../../ui/environment';
 import { Box, Row } from '../../ui/layout';
 import { StateMark } from '../../ui/StateMark';
 import { Hint, Text } from '../../ui/Text';
+import { useAlreadyDueText } from '../intake/useAlreadyDueText';
 import { useConfirming } from '../intake/useConfirming';
-import { useProfile, useToday } from '../state/store';
+import { useAppState, useProfile, useToday } from '../state/store';
 
 export function DoseStatus({ dose }: { dose: Dose }) {
   const { t, f } = useLocalization();
   const today = useToday();
-  const { tap, undo, editTime, markNotTaken } = useConfirming();
+  const { tap, undo, editTime, markNotTaken, listMoves, moveIntake } = useConfirming();
+  const nearbyDoses = useAppState(({ overview }) => overview.doses);
+  const profile = useProfile();
+  const alreadyDueText = useAlreadyDueText(dose);
   const state = getDoseState(dose, today);
-  const dueToday = state === 'planned' && dose.date === today;
-  const detail = f.stateDetail(dose, useProfile(), today);
+  const isDueToday = state === 'planned' && dose.date === today;
+  const detail = f.stateDetail(dose, profile, today);
   const actions = [
-    { when: dueToday, label: t.confirming.markTaken, act: tap },
-    { when: dueToday, label: t.states.notTaken, act: markNotTaken },
+    { when: isDueToday || !!alreadyDueText, label: t.confirming.markTaken, act: tap },
+    { when: isDueToday, label: t.states.notTaken, act: markNotTaken },
     { when: state === 'missed', label: t.confirming.record, act: tap },
     { when: dose.outcome !== 'unconfirmed', label: t.common.undo, act: undo },
     { when: state === 'taken', label: t.confirming.editTime, act: editTime },
+    ...listMoves(dose, nearbyDoses).map(({ label, target }) => ({
+      when: true,
+      label,
+      act: () => moveIntake(dose, target),
+    })),
   ].filter(({ when }) => when);
   return (
     <Box>
@@ -30,6 +39,12 @@ export function DoseStatus({ dose }: { dose: Dose }) {
         <StateMark state={state} size={24} />
         <View style={{ flex: 1 }}>
           <Text variant="strong">{f.state(dose, today)}</Text>
+          {dose.takenAmount !== null && (
+            <Text variant="strong" colour="attention">
+              {t.common.labelled(t.takenAmount.total, f.doseAmount(dose, profile, today))}
+            </Text>
+          )}
+          {alreadyDueText ? <Text colour="attention">{alreadyDueText}</Text> : null}
           {detail ? <Hint>{detail}</Hint> : null}
         </View>
       </Row>

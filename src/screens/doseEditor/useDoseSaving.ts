@@ -1,9 +1,13 @@
-import type { Dose } from '../../diary/model';
+import { showQuantity } from '../../diary/amounts/shownAmount';
+import type { Dose, Quantity } from '../../diary/model';
 import type { DoseEdit } from '../../diary/plan/doseEdit';
 import { deleteDose, reviewDoseEdit, saveDose } from '../../store/plan/doses';
 import { useDialogs } from '../../ui/dialogs';
 import { useLocalization } from '../../ui/environment';
 import { useAskIfTaken } from '../intake/useAskIfTaken';
+import { useAskIntakeMove } from '../intake/useAskIntakeMove';
+import { useAskIntakeTime } from '../intake/useAskIntakeTime';
+import { useIntakeQuestions } from '../intake/useIntakeQuestions';
 import { useProfile, useToday } from '../state/store';
 import { useAction } from '../state/useAction';
 
@@ -12,7 +16,10 @@ export function useDoseSaving(leave: () => void) {
   const messages = t.doseEditor;
   const profile = useProfile();
   const today = useToday();
-  const { confirm } = useDialogs();
+  const { ask, confirm } = useDialogs();
+  const askIntakeMove = useAskIntakeMove();
+  const { askIfJustTaken } = useAskIntakeTime();
+  const saveWithQuestions = useIntakeQuestions();
   const askIfTaken = useAskIfTaken();
   const run = useAction();
   const describe = (dose: Dose) =>
@@ -20,9 +27,31 @@ export function useDoseSaving(leave: () => void) {
       .filter(Boolean)
       .join('\n');
 
+  /** Returns null if cancelled. */
+  async function askAmountMeaning(dose: Dose, entered: Quantity) {
+    const amount = f.amount(showQuantity(entered, profile));
+    const amountMeaning = await ask({ title: t.intake.planOrIntake, message: describe(dose) }, [
+      { label: t.intake.tookAmount(amount), value: 'intake' },
+      { label: t.intake.planWas(amount), value: 'plan' },
+      { label: t.intake.planAndIntake, value: 'both' },
+    ]);
+    if (amountMeaning !== 'intake') return amountMeaning && { amountMeaning };
+    const isJustTaken = await askIfJustTaken(dose.date, dose, entered);
+    return isJustTaken === null ? null : { amountMeaning, isJustTaken };
+  }
+
   const save = (edit: DoseEdit) =>
     run(async (store) => {
-      const { questions, targetDateDose } = await reviewDoseEdit(store, edit);
+      const { questions, original, targetDateDose } = await reviewDoseEdit(store, edit);
+      let answers: Partial<DoseEdit> | null = {};
+      if (original && questions.includes('moveIntake')) {
+        const taken = await askIntakeMove(original, edit.date, targetDateDose, edit.planned);
+        answers = taken && { planned: taken };
+      }
+      if (original && edit.planned && questions.includes('planOrIntake')) {
+        answers = await askAmountMeaning(original, edit.planned);
+      }
+      if (!answers) return null;
       if (edit.from && questions.includes('move')) {
         const [from, to] = [f.day(edit.from, 'short'), f.day(edit.date, 'short')];
         const message = `${from} → ${to}\n${t.common.labelled(from, t.states.none)}`;
@@ -39,7 +68,10 @@ export function useDoseSaving(leave: () => void) {
       }
       const wasTaken = questions.includes('wasTaken') && (await askIfTaken([edit.date]));
       if (wasTaken === null) return null;
-      await saveDose(store, { ...edit, wasTaken });
+      const isSaved = await saveWithQuestions({ date: edit.date }, (request) =>
+        saveDose(store, { ...edit, ...answers, wasTaken }, request),
+      );
+      if (!isSaved) return null;
       leave();
       return messages.saved;
     });

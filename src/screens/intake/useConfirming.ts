@@ -1,47 +1,45 @@
-import { isDoubleTap, mayMeanYesterday } from '../../diary/intake/confirming';
+import { isDoubleTap } from '../../diary/intake/confirming';
+import type { StatedTime } from '../../diary/intake/intakeTimes';
+import { listMoveTargets } from '../../diary/intake/moveIntake';
 import type { Dose } from '../../diary/model';
 import { getDoseState } from '../../diary/plan/dose';
-import { addDays, type Day, later } from '../../diary/time/day';
-import { dayOfInstant, timeOfInstant, type WallTime } from '../../diary/time/instant';
-import { confirmDose, editTakenTime, saveDoseOutcomes, undoDose } from '../../store/intake/intakes';
+import type { Day } from '../../diary/time/day';
+import {
+  confirmDose,
+  editTakenTime,
+  saveDoseOutcomes,
+  saveIntakeMove,
+  undoDose,
+} from '../../store/intake/intakes';
 import { useDialogs } from '../../ui/dialogs';
 import { useLocalization } from '../../ui/environment';
-import { usePicker } from '../../ui/usePicker';
 import { useRoutes } from '../routes';
-import { useAppStore, useProfile } from '../state/store';
+import { useAppStore } from '../state/store';
 import { useAction } from '../state/useAction';
-import { useDoubleDoseGuard } from './useDoubleDoseGuard';
+import { useAskIntakeMove } from './useAskIntakeMove';
+import { useAskIntakeTime } from './useAskIntakeTime';
+import { useIntakeQuestions } from './useIntakeQuestions';
 
-/** The questions around confirming a dose, the same from Today, an editor or a notification. */
+/** The actions on a dose's intake, the same from Today, an editor or a notification. */
 export function useConfirming() {
   const store = useAppStore();
-  const { reminderTime } = useProfile();
   const { t, f } = useLocalization();
   const messages = t.confirming;
   const { ask, confirm } = useDialogs();
-  const { pickDay, pickTime } = usePicker();
+  const { askTime, askTimeCorrection } = useAskIntakeTime();
+  const askIntakeMove = useAskIntakeMove();
+  const saveWithQuestions = useIntakeQuestions();
   const run = useAction();
   const { navigate } = useRoutes();
-  const confirmIfRecentDose = useDoubleDoseGuard();
-  const titleOf = (dose: Dose) => messages.doseFor(f.day(dose.date, 'long'));
+  const formatTitle = (dose: Dose) => messages.doseFor(f.day(dose.date, 'long'));
 
-  async function record(day: Day, at?: WallTime) {
-    if (!(await confirmIfRecentDose(day, at))) return null;
-    await confirmDose(store, day, at);
+  async function recordIntake(request: { date: Day; at?: StatedTime; isAmountUnseen?: boolean }) {
+    const isSaved = await saveWithQuestions(request, ({ date, at, ...answers }) =>
+      confirmDose(store, date, at, answers),
+    );
+    if (!isSaved) return null;
     store.device.successHaptic();
     return messages.confirmed;
-  }
-
-  async function askWhen({ date, takenAt }: Dose): Promise<WallTime | null> {
-    const days = { from: date, to: later(date, store.now().day) };
-    const recordedDay = takenAt ? dayOfInstant(takenAt) : date;
-    const day = days.from === days.to ? date : await pickDay(messages.dayTaken, recordedDay, days);
-    if (!day) return null;
-    const time = await pickTime(
-      messages.timeTaken,
-      takenAt ? timeOfInstant(takenAt) : reminderTime,
-    );
-    return time && { day, time };
   }
 
   async function markNotTaken(dose: Dose) {
@@ -49,27 +47,16 @@ export function useConfirming() {
     return t.common.saved;
   }
 
-  async function answerMissed(dose: Dose) {
-    const answer = await ask({ title: titleOf(dose), message: messages.lateQuestion }, [
+  async function answerMissed(dose: Dose, isAmountUnseen?: boolean) {
+    const answer = await ask({ title: formatTitle(dose), message: messages.lateQuestion }, [
       { label: messages.justNow, value: 'now' },
       { label: messages.anotherTime, value: 'earlier' },
       { label: t.states.notTaken, value: 'notTaken' },
     ]);
-    if (answer === 'now') return record(dose.date);
+    if (answer === 'now') return recordIntake({ date: dose.date, isAmountUnseen });
     if (answer === 'notTaken') return markNotTaken(dose);
-    const at = answer && (await askWhen(dose));
-    return at && record(dose.date, at);
-  }
-
-  async function answerPlanned({ date }: Dose) {
-    const eve = addDays(date, -1);
-    const yesterdays = store.state.getState().overview.doses.find((dose) => dose.date === eve);
-    if (!mayMeanYesterday(yesterdays, store.now())) return record(date);
-    const day = await ask({ title: messages.whichDayTitle, message: messages.whichDayMessage }, [
-      { label: `${t.today.yesterday}, ${f.day(eve, 'long')}`, value: eve },
-      { label: `${t.tabs.Today}, ${f.day(date, 'long')}`, value: date },
-    ]);
-    return day && record(day);
+    const at = answer && (await askTime(dose.date));
+    return at && recordIntake({ date: dose.date, at, isAmountUnseen });
   }
 
   async function undo(dose: Dose) {
@@ -80,39 +67,62 @@ export function useConfirming() {
   }
 
   async function editTime(dose: Dose) {
-    const at = await askWhen(dose);
-    if (at) await editTakenTime(store, dose.date, at);
-    return at && t.common.saved;
+    const correction = await askTimeCorrection(dose);
+    if (correction) await editTakenTime(store, dose.date, correction.at, correction.oldTime);
+    return correction && t.common.saved;
+  }
+
+  /** Returns those of `doses` that the taken `dose` may belong to, each with a button's label. */
+  function listMoves(dose: Dose, doses: Dose[]) {
+    const now = store.now();
+    return listMoveTargets(dose, doses, now).map((target) => ({
+      target,
+      label:
+        dose.date === now.day
+          ? t.intake.wasYesterdays
+          : t.intake.moveTo(f.day(target.date, 'long')),
+    }));
+  }
+
+  async function moveIntake(dose: Dose, target: Dose) {
+    const taken = await askIntakeMove(dose, target.date, target);
+    if (taken) await saveIntakeMove(store, { from: dose.date, to: target.date, taken });
+    return taken && t.common.saved;
   }
 
   async function showDoseMenu(dose: Dose) {
-    const choice = await ask({ title: titleOf(dose), message: f.state(dose, store.now().day) }, [
-      { label: t.common.undo, value: 'undo' },
-      ...(dose.outcome === 'taken'
-        ? [{ label: messages.editTime, value: 'editTime' } as const]
-        : []),
-      { label: t.takenAmount.title, value: 'editAmount' },
-    ]);
-    if (choice === 'undo') return undo(dose);
-    if (choice === 'editTime') return editTime(dose);
-    if (choice === 'editAmount') navigate('TakenAmount', { date: dose.date });
-    return null;
+    const editAmount = () => navigate('TakenAmount', { date: dose.date });
+    const choice = await ask<() => Promise<string | null> | void>(
+      { title: formatTitle(dose), message: f.state(dose, store.now().day) },
+      [
+        { label: t.common.undo, value: () => undo(dose) },
+        ...(dose.outcome === 'taken'
+          ? [{ label: messages.editTime, value: () => editTime(dose) }]
+          : []),
+        { label: t.takenAmount.title, value: editAmount },
+        ...listMoves(dose, store.state.getState().overview.doses).map(({ label, target }) => ({
+          label,
+          value: () => moveIntake(dose, target),
+        })),
+      ],
+    );
+    return choice?.();
   }
 
-  async function tap(dose: Dose) {
+  async function handleTap(dose: Dose, isAmountUnseen?: boolean) {
     const now = store.now();
     const state = getDoseState(dose, now.day);
-    if (state === 'planned') return answerPlanned(dose);
-    if (state === 'missed') return answerMissed(dose);
+    if (state === 'planned') return recordIntake({ date: dose.date, isAmountUnseen });
+    if (state === 'missed') return answerMissed(dose, isAmountUnseen);
     return isDoubleTap(dose, now.epochMs) ? null : showDoseMenu(dose);
   }
 
-  const action = (work: (dose: Dose) => Promise<string | null | undefined>) => (dose: Dose) =>
-    run(() => work(dose));
   return {
-    tap: action(tap),
-    undo: action(undo),
-    editTime: action(editTime),
-    markNotTaken: action(markNotTaken),
+    tap: (dose: Dose, isAmountUnseen?: boolean) => run(() => handleTap(dose, isAmountUnseen)),
+    undo: (dose: Dose) => run(() => undo(dose)),
+    editTime: (dose: Dose) => run(() => editTime(dose)),
+    markNotTaken: (dose: Dose) => run(() => markNotTaken(dose)),
+    moveIntake: (dose: Dose, target: Dose) => run(() => moveIntake(dose, target)),
+    listMoves,
   };
 }

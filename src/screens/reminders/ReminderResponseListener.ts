@@ -2,6 +2,7 @@ import { useEffect, useEffectEvent } from 'react';
 
 import type { NotificationResponse } from '../../device';
 import { handleReminderResponse } from '../../store/reminders/actions';
+import { useDialogs } from '../../ui/dialogs';
 import { useLocalization } from '../../ui/environment';
 import { useConfirming } from '../intake/useConfirming';
 import { useRoutes } from '../routes';
@@ -14,17 +15,22 @@ export function ReminderResponseListener(): null {
   const navigation = useRoutes();
   const { t } = useLocalization();
   const { tap } = useConfirming();
+  const { showAlert } = useDialogs();
   const reportFailure = useReportFailure();
 
   async function handleResponse(response: NotificationResponse) {
-    const { day, appliedAction, doseToPrompt } = await handleReminderResponse(store, response);
+    const result = await handleReminderResponse(store, response);
+    const { day, appliedAction, doseToPrompt } = result;
     // An open editor may hold unsaved input, so the day is pushed on top of it.
     const opensToday = navigation.isFocused() && (day === null || day === store.now().day);
     if (opensToday) navigation.navigate('Tabs', { screen: 'Today' });
     else if (day && !appliedAction) navigation.navigate('DoseEditor', { date: day });
     if (appliedAction === 'confirmed') store.device.toast(t.confirming.confirmed);
     if (appliedAction === 'snoozed') store.device.toast(t.reminders.snoozed);
-    if (doseToPrompt) await tap(doseToPrompt);
+    if (result.areRemindersOff) {
+      await showAlert({ title: t.reminders.title, message: t.intake.remindersOff });
+    }
+    if (doseToPrompt) await tap(doseToPrompt, result.isAmountUnseen);
   }
 
   const onResponse = useEffectEvent(

@@ -2,6 +2,7 @@ import { FOLLOW_UP_MINUTES, type Settings } from '../../diary/model';
 import { CHECK_DAY_TIME } from '../../diary/reminders/reminderPlan';
 import { changeSettings } from '../../store/profile';
 import { requestReminderPermission, sendTestReminder } from '../../store/reminders/actions';
+import { selectNextReminder } from '../../store/reminders/sync';
 import { Button } from '../../ui/Button';
 import { Choice } from '../../ui/chips';
 import { useDialogs } from '../../ui/dialogs';
@@ -18,9 +19,7 @@ export function RemindersScreen() {
   const { t, f } = useLocalization();
   const messages = t.reminders;
   const profile = useProfile();
-  const next = useAppState((state) =>
-    state.reminderProblem === 'permission' ? null : state.nextReminder,
-  );
+  const next = useAppState(selectNextReminder);
   const { showAlert } = useDialogs();
   const run = useAction();
 

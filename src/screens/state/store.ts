@@ -3,6 +3,7 @@ import { useStore } from 'zustand';
 import { useShallow } from 'zustand/react/shallow';
 
 import type { Profile } from '../../diary/model';
+import { type ClockContext, trackZoneChanges } from '../../diary/time/zoneChange';
 import type { AppState, AppStore } from '../../store/state';
 
 export const StoreContext = createContext<AppStore | null>(null);
@@ -16,6 +17,11 @@ export function useAppStore(): AppStore {
 /** Every save reloads the overview's rows, so the selection is compared shallowly. */
 export const useAppState = <Part>(select: (state: AppState) => Part): Part =>
   useStore(useAppStore().state, useShallow(select));
+
+export const selectClockContext = ({ deviceState, profile, now }: AppState): ClockContext => ({
+  now,
+  zoneChanges: trackZoneChanges(deviceState, profile, now),
+});
 
 export const useToday = () => useAppState((state) => state.now.day);
 

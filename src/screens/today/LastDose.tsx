@@ -2,13 +2,15 @@ import Clock from 'lucide-react-native/icons/clock';
 
 import { takenRecently } from '../../diary/intake/confirming';
 import { daysBetween } from '../../diary/time/day';
-import { dayOfInstant, timeOfInstant } from '../../diary/time/instant';
+import { dayOfInstant, epochOf, HOUR_MS, timeOfInstant } from '../../diary/time/instant';
 import { themed, useLocalization } from '../../ui/environment';
 import { Icon } from '../../ui/Icon';
 import { Row } from '../../ui/layout';
 import { Text } from '../../ui/Text';
 import { RADIUS, SPACE } from '../../ui/theme';
 import { useAppState, useToday } from '../state/store';
+
+const MAX_ELAPSED_MS = 48 * HOUR_MS;
 
 /** Answers "did I take it?", and stands out while another dose would be a double one. */
 export function LastDose() {
@@ -17,8 +19,13 @@ export function LastDose() {
   const today = useToday();
   const dose = useAppState(({ overview }) => overview.lastTaken);
   const recent = useAppState(({ overview, now }) => takenRecently(overview.lastTaken, now.epochMs));
+  // After a flight, the day and time alone do not tell how long ago it was.
+  const elapsedText = useAppState(({ overview: { lastTaken }, now }) => {
+    const elapsedMs = lastTaken?.takenAt ? now.epochMs - epochOf(lastTaken.takenAt) : Infinity;
+    return elapsedMs >= 0 && elapsedMs <= MAX_ELAPSED_MS ? f.elapsed(elapsedMs) : null;
+  });
 
-  function when() {
+  function formatTime() {
     if (!dose) return t.today.noneYet;
     if (!dose.takenAt) return f.day(dose.date, 'full');
     const daysAgo = daysBetween(dayOfInstant(dose.takenAt), today);
@@ -31,7 +38,8 @@ export function LastDose() {
     <Row style={recent ? styles.recent : styles.quiet}>
       {recent && <Icon glyph={Clock} colour={colour} size={20} />}
       <Text variant={recent ? 'strong' : 'body'} colour={colour}>
-        {t.common.labelled(t.today.lastDose, when())}
+        {t.common.labelled(t.today.lastDose, formatTime()) +
+          (elapsedText ? ` (${elapsedText})` : '')}
       </Text>
     </Row>
   );

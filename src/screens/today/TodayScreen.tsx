@@ -4,15 +4,19 @@ import { Screen } from '../../ui/Screen';
 import { ReminderBanner } from '../reminders/ReminderBanner';
 import { useAppState, useToday } from '../state/store';
 import { ReadFailure } from '../state/useQuery';
+import { AlreadyDueNotice } from './AlreadyDueNotice';
 import { CheckAndInr } from './CheckAndInr';
 import { CurrentPauseRow } from './CurrentPauseRow';
+import { FutureDoseNotice } from './FutureDoseNotice';
 import { LastDose } from './LastDose';
 import { PastDays } from './PastDays';
 import { PlanEndNotice } from './PlanEndNotice';
 import { RestoredPlanPrompt } from './RestoredPlanPrompt';
 import { TodaysDose } from './TodaysDose';
 import { TodaysNotes } from './TodaysNotes';
+import { TwoDaysNotice } from './TwoDaysNotice';
 import { WeekStrip } from './WeekStrip';
+import { ZoneChangeNotice } from './ZoneChangeNotice';
 
 export function TodayScreen() {
   const { t, f } = useLocalization();
@@ -22,11 +26,15 @@ export function TodayScreen() {
   return (
     <Screen inTabs title={t.tabs.Today} subtitle={f.day(today, largeText ? 'short' : 'long')}>
       <Column gap="m">
-        {/* Nothing that can disappear goes above the dose, which would move it under a finger. */}
+        {/* Only what must be read before taking tablets goes above the dose, since it moves it. */}
+        <FutureDoseNotice />
+        <TwoDaysNotice />
+        <AlreadyDueNotice />
         <TodaysDose />
         {stale && <ReadFailure />}
         <RestoredPlanPrompt />
         <LastDose />
+        <ZoneChangeNotice />
         <ReminderBanner />
         <CurrentPauseRow />
         <PlanEndNotice />

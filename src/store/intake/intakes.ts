@@ -4,57 +4,103 @@ import {
   selectDoses,
   selectFirstDay,
 } from '../../db/dayQueries';
-import { confirm, correctTime, removeIntake, setDoseOutcomes } from '../../diary/intake/confirming';
-import { recordTakenAmount } from '../../diary/intake/takenAmount';
-import type { Dose, Quantity } from '../../diary/model';
+import { selectUnansweredDoses } from '../../db/trendQueries';
+import { mergeChanges } from '../../diary/change';
+import { confirm, removeIntake, setDoseOutcomes } from '../../diary/intake/confirming';
+import { correctTime, type StatedTime } from '../../diary/intake/intakeTimes';
+import { type IntakeMove, moveIntake } from '../../diary/intake/moveIntake';
+import { recordTakenAmount, type TakenTime } from '../../diary/intake/takenAmount';
+import type { Quantity } from '../../diary/model';
+import { setDayNote } from '../../diary/notes/dayNote';
 import { isDue } from '../../diary/plan/dose';
-import { addDays, type Day, earlier, later } from '../../diary/time/day';
-import type { WallTime } from '../../diary/time/instant';
+import { resolveDay } from '../../diary/plan/resolveDay';
+import { addDays, type Day, getEnclosingSpan } from '../../diary/time/day';
+import type { Instant } from '../../diary/time/instant';
 import type { AppStore } from '../state';
+import { type IntakeAnswers, writeIntakes } from './writeIntakes';
 
-/** How many unconfirmed days are reviewed at once. Older ones follow when these are marked. */
-const MAX_MISSED_COUNT = 120;
-const MISSED_PAGE_DAYS = 366;
-
-/** Newest first. */
-export const readMissed = (store: AppStore) =>
+/** Returns the missed doses, newest first: all of them, or those of the last `dayCount` days. */
+export const readMissed = (store: AppStore, dayCount?: number) =>
   store.read(async ({ db, now }) => {
-    const firstDay = (await selectFirstDay(db)) ?? now.day;
-    const missedDoses: Dose[] = [];
-    let to = addDays(now.day, -1);
-    while (to >= firstDay && missedDoses.length < MAX_MISSED_COUNT) {
-      const page = await selectDoses(db, { from: addDays(to, 1 - MISSED_PAGE_DAYS), to });
-      missedDoses.push(...page.filter(isDue).reverse());
-      to = addDays(to, -MISSED_PAGE_DAYS);
-    }
-    return missedDoses.slice(0, MAX_MISSED_COUNT);
+    const from = dayCount ? addDays(now.day, -dayCount) : await selectFirstDay(db);
+    if (from === null || from >= now.day) return [];
+    const doses = await selectUnansweredDoses(db, { from, to: addDays(now.day, -1) });
+    return doses.filter(isDue).reverse();
   });
 
-export const confirmDose = (store: AppStore, day: Day, at?: WallTime) =>
-  store.write(async ({ db, now }) => confirm(await selectDoseByDate(db, day), now, at));
-
-export const editTakenTime = (store: AppStore, day: Day, at: WallTime) =>
-  store.write(async ({ db, now }) => correctTime(await selectDoseByDate(db, day), at, now));
-
-export const undoDose = (store: AppStore, day: Day) =>
-  store.write(async ({ db, now }) =>
-    removeIntake(await selectDayRecords(db, { from: day, to: day }), day, now.day),
+export const confirmDose = (
+  store: AppStore,
+  day: Day,
+  at?: StatedTime,
+  answers: IntakeAnswers = {},
+) =>
+  writeIntakes(store, answers, async (context) =>
+    confirm(await selectDoseByDate(context.db, day), context, at),
   );
 
-export const saveDoseOutcomes = (store: AppStore, days: Day[], outcome: 'taken' | 'notTaken') =>
+/** Replaces `oldTime`, by default the day's latest time. A null `at` removes it. */
+export const editTakenTime = (
+  store: AppStore,
+  day: Day,
+  at: StatedTime | null,
+  oldTime?: Instant,
+) =>
+  store.write(async (context) =>
+    correctTime(await selectDoseByDate(context.db, day), at, context, oldTime),
+  );
+
+export const undoDoses = (store: AppStore, days: Day[]) =>
   store.write(async ({ db, now }) => {
-    const span = { from: days.reduce(earlier, now.day), to: days.reduce(later, now.day) };
-    const chosenDays = new Set(days);
-    const doses = (await selectDoses(db, span)).filter(({ date }) => chosenDays.has(date));
-    return setDoseOutcomes(doses, outcome, now);
+    const records = await selectDayRecords(db, getEnclosingSpan(days));
+    return mergeChanges(days.map((day) => removeIntake(records, day, now.day)));
   });
+
+export const undoDose = (store: AppStore, day: Day) => undoDoses(store, [day]);
+
+export const saveDoseOutcomes = (
+  store: AppStore,
+  days: Day[],
+  outcome: 'taken' | 'notTaken',
+  answers: IntakeAnswers = {},
+) =>
+  writeIntakes(store, answers, async ({ db, now }) => {
+    const chosenDays = new Set(days);
+    const doses = await selectDoses(db, getEnclosingSpan(days));
+    return setDoseOutcomes(
+      doses.filter(({ date }) => chosenDays.has(date)),
+      outcome,
+      now,
+    );
+  });
+
+export const saveIntakeMove = (store: AppStore, move: IntakeMove) =>
+  store.write(async (context) => {
+    const records = await selectDayRecords(context.db, getEnclosingSpan([move.from, move.to]));
+    return moveIntake(move, records, context);
+  });
+
+/** A note that was typed in the dose editor and is not saved yet. A null `text` removes it. */
+export type NoteDraft = { date: Day; text: string | null };
 
 export const saveTakenAmount = (
   store: AppStore,
   day: Day,
   taken: Quantity,
-  { isJustTaken = false } = {},
+  options: IntakeAnswers & TakenTime & { note?: NoteDraft } = {},
 ) =>
-  store.write(async (context) =>
-    recordTakenAmount(day, await selectDoseByDate(context.db, day), taken, isJustTaken, context),
-  );
+  writeIntakes(store, options, async (context) => {
+    const { note } = options;
+    const records = await selectDayRecords(context.db, getEnclosingSpan([day, note?.date ?? day]));
+    return {
+      ...(note && setDayNote(records.notes, note.date, note.text, context)),
+      ...recordTakenAmount(day, resolveDay(records, day), taken, options, context),
+    };
+  });
+
+export const acknowledgeZoneChanges = (store: AppStore) =>
+  store.write(({ now, zoneChanges }) => ({
+    deviceState: {
+      zone: now.zone,
+      zoneChanges: zoneChanges.map((change) => ({ ...change, isAcknowledged: true })),
+    },
+  }));

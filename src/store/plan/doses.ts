@@ -8,6 +8,7 @@ import {
 } from '../../diary/plan/doseEdit';
 import { type Day, earlier, later, monthOf } from '../../diary/time/day';
 import { assertSupportedDay } from '../../diary/validation';
+import { type IntakeAnswers, writeIntakes } from '../intake/writeIntakes';
 import type { ActionContext, AppStore } from '../state';
 
 export const readDay = (store: AppStore, day: Day) =>
@@ -28,15 +29,17 @@ function selectEditedRecords({ db, now }: ActionContext, { from, date }: DoseEdi
 export const reviewDoseEdit = (store: AppStore, edit: DoseEdit) =>
   store.read(async (context) => {
     const records = await selectEditedRecords(context, edit);
-    editDose(edit, records, context);
+    editDose({ ...edit, amountMeaning: 'both' }, records, context);
     return {
-      targetDateDose: resolveEditedDays(edit, records).targetDateDose,
+      ...resolveEditedDays(edit, records),
       questions: listDoseQuestions(edit, records, context.now.day),
     };
   });
 
-export const saveDose = (store: AppStore, edit: DoseEdit) =>
-  store.write(async (context) => editDose(edit, await selectEditedRecords(context, edit), context));
+export const saveDose = (store: AppStore, edit: DoseEdit, answers: IntakeAnswers = {}) =>
+  writeIntakes(store, answers, async (context) =>
+    editDose(edit, await selectEditedRecords(context, edit), context),
+  );
 
 export const deleteDose = (store: AppStore, day: Day) =>
   store.write(async (context) =>

@@ -1,17 +1,17 @@
 import { selectDoseByDate } from '../../db/dayQueries';
 import type { NotificationResponse } from '../../device';
-import { confirm, takenRecently } from '../../diary/intake/confirming';
+import { confirm } from '../../diary/intake/confirming';
+import { IntakeQuestionError } from '../../diary/intake/intakeQuestions';
 import type { Dose } from '../../diary/model';
-import {
-  formatReminderId,
-  isDoseKind,
-  parseReminderId,
-  SNOOZE_MS,
-} from '../../diary/reminders/reminderPlan';
+import { isDue } from '../../diary/plan/dose';
+import { formatReminderId, isDoseKind, parseReminderId } from '../../diary/reminders/reminderPlan';
+import { addSnooze } from '../../diary/reminders/reminderState';
 import { addDays, type Day } from '../../diary/time/day';
-import { epochOf, nowAt } from '../../diary/time/instant';
+import { nowAt } from '../../diary/time/instant';
+import { writeIntakes } from '../intake/writeIntakes';
 import type { AppStore } from '../state';
-import { formatDoseTitles, isNotificationCurrent } from './notifications';
+import { hasCurrentAmount } from './notifications';
+import { rejectOnTimeout } from './sync';
 
 const TEST_DELAY_MS = 5000;
 const MAX_STORED_KEY_COUNT = 30;
@@ -20,9 +20,54 @@ export type ResponseResult = {
   /** The day to open, or null for a notification that is not about a dose. */
   day: Day | null;
   appliedAction?: 'confirmed' | 'snoozed';
+  /** A snooze was refused, because dose reminders are switched off. */
+  areRemindersOff?: boolean;
   /** Set when confirming needs a dialog first. */
   doseToPrompt?: Dose;
+  isAmountUnseen?: boolean;
 };
+
+async function handleSnooze(store: AppStore, date: Day): Promise<ResponseResult> {
+  const result: ResponseResult = { day: date };
+  await store.write(async ({ db, now, profile }) => {
+    const dose = await selectDoseByDate(db, date);
+    // `planReminders` receives no dose older than yesterday's.
+    if (!dose || !isDue(dose) || date < addDays(now.day, -1)) return {};
+    if (!profile.reminderEnabled) {
+      result.areRemindersOff = true;
+      return {};
+    }
+    result.appliedAction = 'snoozed';
+    const { snoozes } = store.state.getState().deviceState;
+    return { deviceState: { snoozes: addSnooze(snoozes, date, now) } };
+  });
+  return result;
+}
+
+async function handleTaken(store: AppStore, date: Day, response: NotificationResponse) {
+  const result: ResponseResult = { day: date };
+  try {
+    const change = await writeIntakes(store, {}, async (context) => {
+      const dose = await selectDoseByDate(context.db, date);
+      // Android may emit a response again, also after an undo.
+      const { confirmedNotifications: keys } = store.state.getState().deviceState;
+      const notificationKey = `${response.id}@${response.shownAtMs}`;
+      if (!dose || !isDue(dose) || keys.includes(notificationKey)) return {};
+
+      result.doseToPrompt = dose;
+      result.isAmountUnseen =
+        !response.data.shownUnitKey || !hasCurrentAmount(response, dose, context.profile);
+      // The time of the response says nothing about when a missed dose was taken.
+      if (result.isAmountUnseen || date < context.now.day) return {};
+      const confirmedNotifications = [...keys, notificationKey].slice(-MAX_STORED_KEY_COUNT);
+      return { ...confirm(dose, context), deviceState: { confirmedNotifications } };
+    });
+    if (change.intakes) return { day: date, appliedAction: 'confirmed' } satisfies ResponseResult;
+  } catch (error) {
+    if (!(error instanceof IntakeQuestionError)) throw error;
+  }
+  return result;
+}
 
 /** The dose date comes from `response.id`, never from the clock. */
 export async function handleReminderResponse(
@@ -31,43 +76,14 @@ export async function handleReminderResponse(
 ): Promise<ResponseResult> {
   const reminder = parseReminderId(response.id);
   if (!reminder || !isDoseKind(reminder.kind)) return { day: null };
-  const { date } = reminder;
-  const result: ResponseResult = { day: date };
-  if (response.action === 'open') return result;
-
-  await store.write(async ({ db, now, profile }) => {
-    const { localization, overview, deviceState } = store.state.getState();
-    const context = { profile, localization };
-    const dose = await selectDoseByDate(db, date);
-    if (!dose || !isNotificationCurrent(response, dose, context, now)) return {};
-
-    if (response.action === 'snooze') {
-      // `planReminders` receives no dose older than yesterday's.
-      if (date < addDays(now.day, -1)) return {};
-      result.appliedAction = 'snoozed';
-      const otherSnoozes = deviceState.snoozes.filter(
-        (snooze) => snooze.date !== date && epochOf(snooze.until) > now.epochMs,
-      );
-      const until = nowAt(now.epochMs + SNOOZE_MS, now.zone).instant;
-      return { deviceState: { snoozes: [...otherSnoozes, { date, until }] } };
-    }
-
-    if (response.title !== formatDoseTitles(dose, context).withAmount || date > now.day) return {};
-    if (date < now.day || takenRecently(overview.lastTaken, now.epochMs)) {
-      result.doseToPrompt = dose;
-      return {};
-    }
-    // `isNotificationCurrent` compares times, so it misses an undo after the clock was set back.
-    const notificationKey = `${response.id}@${response.shownAtMs}`;
-    if (deviceState.confirmedNotifications.includes(notificationKey)) return {};
-    const confirmedNotifications = [...deviceState.confirmedNotifications, notificationKey].slice(
-      -MAX_STORED_KEY_COUNT,
-    );
-    result.appliedAction = 'confirmed';
-    return { ...confirm(dose, now), deviceState: { confirmedNotifications } };
-  });
-  // Android keeps the notification after an action. A failed dismissal is not a failed save.
-  await store.device.reminders.dismiss(response.id).catch(store.device.logError);
+  if (response.action === 'open') return { day: reminder.date };
+  const result = await (response.action === 'snooze'
+    ? handleSnooze(store, reminder.date)
+    : handleTaken(store, reminder.date, response));
+  // Android keeps the notification after an action. One that still needs an answer stays, and a
+  // failed dismissal is not a failed save.
+  if (!result.doseToPrompt)
+    store.device.reminders.dismiss(response.id).catch(store.device.logError);
   return result;
 }
 
@@ -85,6 +101,6 @@ export async function sendTestReminder(store: AppStore): Promise<boolean> {
   const { instant, day } = nowAt(epochMs + TEST_DELAY_MS, zone);
   store.state.setState({ testReminderAt: instant });
   await store.reminders.sync('save');
-  const pendingIds = await store.device.reminders.listPendingIds();
-  return pendingIds.includes(formatReminderId({ kind: 'test', date: day }));
+  const pending = await rejectOnTimeout(store.device.reminders.listPending());
+  return pending.some(({ id }) => id === formatReminderId({ kind: 'test', date: day }));
 }

@@ -1,64 +1,109 @@
 import type { DeliveredNotification, Notification } from '../../device';
+import { milligrams } from '../../diary/amounts/amount';
 import { showDose } from '../../diary/amounts/shownAmount';
 import { takenRecently } from '../../diary/intake/confirming';
-import type { Dose, Profile } from '../../diary/model';
-import { isDue } from '../../diary/plan/dose';
+import type { Dose, Profile, Unit } from '../../diary/model';
 import { formatReminderId, isDoseKind, type Reminder } from '../../diary/reminders/reminderPlan';
-import { epochOf, type Now, timeOfInstant } from '../../diary/time/instant';
+import type { Day } from '../../diary/time/day';
+import { epochOf, timeOfInstant } from '../../diary/time/instant';
+import { type ClockContext, findEarlierDueTime } from '../../diary/time/zoneChange';
 import type { Localization } from '../../i18n/localization';
 
-type FormatContext = { profile: Profile; localization: Localization };
+type NotificationContext = ClockContext & {
+  profile: Profile;
+  localization: Localization;
+  lastTaken: Dose | undefined;
+  remindedThrough: Day;
+};
 
-/** Both titles include `dose.date`, because a notification can stay in the tray past midnight. */
-export function formatDoseTitles(dose: Dose, { profile, localization: { t, f } }: FormatContext) {
-  const day = f.day(dose.date, 'long');
+/** Null if a notification may not show the amount of `dose`. */
+function getNotifiedAmount(dose: Dose, profile: Profile) {
   const amount = profile.reminderShowsAmount ? showDose(dose, profile, dose.date) : null;
+  return amount?.outdated ? null : amount;
+}
+
+/** Equal for one 5 mg tablet and 5 mg. */
+function getAmountKey(dose: Dose): string {
+  const mg = milligrams(dose.amount ?? 0, dose);
+  return `${dose.drug} ${mg === null ? `${dose.amount} tablet` : `${mg} mg`}`;
+}
+
+/** A count of tablets is true only for as long as the patient has tablets of that strength. */
+const getUnitKey = (unit: Unit, { strength }: Profile) =>
+  unit === 'mg' ? unit : `${unit} ${strength}`;
+
+/** True if `delivered` was made for the present amount of `dose`, and shows no other. */
+export function hasCurrentAmount(
+  { data }: DeliveredNotification,
+  dose: Dose,
+  profile: Profile,
+): boolean {
+  const currentUnitKeys = [undefined, getUnitKey('mg', profile), getUnitKey('tablet', profile)];
+  return (
+    data.date === dose.date &&
+    data.amountKey === getAmountKey(dose) &&
+    currentUnitKeys.includes(data.shownUnitKey)
+  );
+}
+
+/** The line that keeps a notification from reading as a new dose to take. */
+function formatRecentDoseLine({ at }: Reminder, { lastTaken, localization }: NotificationContext) {
+  const { t, f } = localization;
+  if (!lastTaken?.takenAt || !takenRecently(lastTaken, at.epochMs)) return null;
+  return epochOf(lastTaken.takenAt) > at.epochMs
+    ? t.intake.futureRecord(f.instant(lastTaken.takenAt, 'full'))
+    : t.confirming.recordedAt(f.time(timeOfInstant(lastTaken.takenAt)));
+}
+
+function buildDoseContent(reminder: Reminder, dose: Dose, context: NotificationContext) {
+  const { kind, date, at } = reminder;
+  const { t, f } = context.localization;
+  const day = f.day(date, 'long');
+  const earlierDueAt = findEarlierDueTime(date, context);
+  const dueAtMs = earlierDueAt ? epochOf(earlierDueAt) : reminder.dueAtMs;
+  const isOverdue = dueAtMs !== undefined && dueAtMs < at.epochMs;
+  const mayBeRepeat = !isOverdue && date <= context.remindedThrough;
+  const lines = [
+    formatRecentDoseLine(reminder, context),
+    isOverdue && t.intake.alreadyDue(f.elapsed(at.epochMs - dueAtMs)),
+    mayBeRepeat && t.intake.mayBeRepeat,
+    kind === 'dose' && !isOverdue ? t.notifications.dose : t.notifications.unconfirmed,
+  ];
+  // An amount could prompt a late intake after midnight, or a second one after a flight.
+  const amount = at.day === date && !earlierDueAt && getNotifiedAmount(dose, context.profile);
+  const actions: Notification['actions'] = amount ? ['taken', 'snooze'] : ['snooze'];
   return {
-    withoutAmount: t.confirming.doseFor(day),
-    withAmount: amount && !amount.outdated ? t.common.labelled(day, f.amount(amount)) : null,
+    // Both titles name the day, because a notification can stay in the tray past midnight.
+    title: amount ? t.common.labelled(day, f.amount(amount)) : t.confirming.doseFor(day),
+    body: lines.filter(Boolean).join('\n'),
+    actions,
+    amountKeys: {
+      amountKey: getAmountKey(dose),
+      ...(amount && { shownUnitKey: getUnitKey(amount.unit, context.profile) }),
+    },
   };
 }
 
 export function buildNotification(
   reminder: Reminder,
-  { dose, lastTaken }: { dose?: Dose; lastTaken?: Dose },
-  context: FormatContext,
+  dose: Dose | undefined,
+  context: NotificationContext,
 ): Notification {
-  const { kind, date, at } = reminder;
+  const { kind, date, at, plannedAtMs = at.epochMs } = reminder;
   const { t, f } = context.localization;
   const messages = t.notifications;
-  const id = formatReminderId(reminder);
+  const base = { id: formatReminderId(reminder), at, data: { date, plannedAtMs }, actions: [] };
   if (kind === 'check' || kind === 'checkTomorrow') {
     const title = messages.checkTitle(f.day(date, 'long'));
-    return { id, at, channel: 'checks', title, body: messages.checkBody, actions: [] };
+    return { ...base, channel: 'checks', title, body: messages.checkBody };
   }
-  if (!isDoseKind(kind)) return { id, at, channel: 'doses', ...messages[kind], actions: [] };
-  if (!dose) throw new Error(`dose is undefined for reminder ${id}`);
+  if (kind === 'futureIntake') {
+    const { futureNotificationTitle: title, futureNotificationBody: body } = t.intake;
+    return { ...base, channel: 'doses', title, body };
+  }
+  if (!isDoseKind(kind)) return { ...base, channel: 'doses', ...messages[kind] };
+  if (!dose) throw new Error(`dose is undefined for reminder ${base.id}`);
 
-  const { withoutAmount, withAmount } = formatDoseTitles(dose, context);
-  // After midnight the dose is Missed, and showing its amount could prompt a late intake.
-  const showsAmount = withAmount !== null && at.day === date;
-  const recentAt = takenRecently(lastTaken, at.epochMs) && lastTaken?.takenAt;
-  const warning = recentAt ? `${t.confirming.recordedAt(f.time(timeOfInstant(recentAt)))}\n` : '';
-  return {
-    id,
-    at,
-    channel: 'doses',
-    title: showsAmount ? withAmount : withoutAmount,
-    body: warning + (kind === 'dose' ? messages.dose : messages.unconfirmed),
-    actions: showsAmount ? ['taken', 'snooze'] : ['snooze'],
-  };
-}
-
-/** True if `dose` is still due and has not changed since `delivered` was shown. */
-export function isNotificationCurrent(
-  delivered: DeliveredNotification,
-  dose: Dose | undefined,
-  context: FormatContext,
-  now: Now,
-): boolean {
-  if (!dose || !isDue(dose)) return false;
-  const updatedAtMs = epochOf(dose.updatedAt);
-  const wasUpdated = delivered.shownAtMs < updatedAtMs && updatedAtMs <= now.epochMs;
-  return !wasUpdated && Object.values(formatDoseTitles(dose, context)).includes(delivered.title);
+  const { amountKeys, ...content } = buildDoseContent(reminder, dose, context);
+  return { ...base, channel: 'doses', ...content, data: { ...base.data, ...amountKeys } };
 }

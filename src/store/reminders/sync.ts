@@ -1,73 +1,70 @@
 import pLimit from 'p-limit';
 
-import { selectDayRecordsFrom, selectDoseByDate } from '../../db/dayQueries';
-import type { DeliveredNotification, Notification, ReminderBlock } from '../../device';
-import type { Settings } from '../../diary/model';
-import { hasDose, isManualSkip } from '../../diary/plan/dose';
-import { createDayResolver } from '../../diary/plan/resolveDay';
-import { isDoseKind, parseReminderId, planReminders } from '../../diary/reminders/reminderPlan';
-import { addDays } from '../../diary/time/day';
-import type { ActionContext, AppState, AppStore, ReminderSync, SyncTrigger } from '../state';
-import { buildNotification, isNotificationCurrent } from './notifications';
+import type { Notification, ReminderBlock } from '../../device';
+import { parseReminderId } from '../../diary/reminders/reminderPlan';
+import type { AppState, AppStore, ReminderSync, SyncTrigger } from '../state';
+import { readSyncPlan } from './syncPlan';
 
-async function buildExpectedNotifications({ db, now, profile }: ActionContext, state: AppState) {
-  const { overview, deviceState, localization, testReminderAt: testAt } = state;
-  const { appointment, lastTaken } = overview;
-  const records = await selectDayRecordsFrom(db, addDays(now.day, -1));
-  const input = { profile, records, appointment, snoozes: deviceState.snoozes, testAt };
-  const resolve = createDayResolver(records);
-  return planReminders(input, now).map((reminder) =>
-    buildNotification(
-      reminder,
-      { dose: resolve(reminder.date), lastTaken },
-      { profile, localization },
-    ),
-  );
+const DEVICE_CALL_TIMEOUT_MS = 10_000;
+
+/** Rejects if the system does not settle `call`, which would otherwise block every later sync. */
+export function rejectOnTimeout<Result>(call: Promise<Result>): Promise<Result> {
+  return new Promise((resolve, reject) => {
+    const timer = setTimeout(
+      () => reject(new Error(`A notification call timed out after ${DEVICE_CALL_TIMEOUT_MS} ms`)),
+      DEVICE_CALL_TIMEOUT_MS,
+    );
+    call.finally(() => clearTimeout(timer)).then(resolve, reject);
+  });
 }
 
-async function isStale(delivered: DeliveredNotification, context: ActionContext, state: AppState) {
-  const reminder = parseReminderId(delivered.id);
-  if (!reminder || !context.isSetUp) return true;
-  const { kind, date } = reminder;
-  if (kind === 'test') return false;
-  if (kind === 'check' || kind === 'checkTomorrow')
-    return state.overview.appointment?.date !== date;
-  const dose = await selectDoseByDate(context.db, date);
-  if (kind === 'planEnded') return hasDose(dose) && !isManualSkip(dose);
-  const formatContext = { profile: context.profile, localization: state.localization };
-  return !isDoseKind(kind) || !isNotificationCurrent(delivered, dose, formatContext, context.now);
-}
+const isTest = ({ id }: Notification) => parseReminderId(id)?.kind === 'test';
 
-/** Returns the most severe problem that affects a reminder enabled in `settings`. */
-function selectProblem(blocks: ReminderBlock[], hasFailed: boolean, settings: Settings | null) {
+/** Returns the most severe problem that affects a reminder which is switched on. */
+function selectProblem(
+  blocks: ReminderBlock[],
+  { hasFailed, hasTest }: { hasFailed: boolean; hasTest: boolean },
+  { profile }: AppState,
+): AppState['reminderProblem'] {
+  const usesDoseChannel = hasTest || !!profile?.reminderEnabled;
+  const usesCheckChannel = !!profile?.checkReminderEnabled;
+  if (!usesDoseChannel && !usesCheckChannel) return null;
   if (blocks.includes('permission')) return 'permission';
-  if (!settings?.reminderEnabled) return null;
   if (hasFailed) return 'failed';
-  return blocks.find((block) => block !== 'checksMuted' || settings.checkReminderEnabled) ?? null;
+  const isRelevant = (block: ReminderBlock) =>
+    block.startsWith('checks') ? usesCheckChannel : usesDoseChannel;
+  return blocks.find(isRelevant) ?? null;
 }
 
-export function createReminderSync({
-  device,
-  state,
-  read,
-}: Pick<AppStore, 'device' | 'state' | 'read'>): ReminderSync {
+/** `save` is `store.write` without the sync that follows it. */
+type Dependencies = Pick<AppStore, 'device' | 'state' | 'read'> & { save: AppStore['write'] };
+
+export function createReminderSync({ device, state, read, save }: Dependencies): ReminderSync {
   const { reminders } = device;
   const enqueue = pLimit(1);
-  /** The last payload scheduled under each id, so that a save schedules only the difference. */
+  /** The last payload sent under each id, so that a save schedules only the difference. */
   const scheduledPayloads = new Map<string, string>();
+  let expectedPayloads = new Map<string, string>();
+
+  const sync = (trigger: SyncTrigger) => enqueue(() => syncNotifications(trigger));
 
   async function scheduleIfChanged(notification: Notification, isPending: boolean) {
-    const payload = JSON.stringify(notification);
-    if (isPending && scheduledPayloads.get(notification.id) === payload) return;
-    scheduledPayloads.delete(notification.id);
+    const { id } = notification;
+    const payload = expectedPayloads.get(id) as string;
+    if (isPending && scheduledPayloads.get(id) === payload) return;
+    scheduledPayloads.delete(id);
+    const call = reminders.schedule(notification).then(() => {
+      scheduledPayloads.set(id, payload);
+      // A call that timed out can still take effect, after the dose was taken or changed.
+      if (expectedPayloads.get(id) !== payload) void sync('save');
+    });
     try {
-      await reminders.schedule(notification);
+      await rejectOnTimeout(call);
     } catch (error) {
       // The previous notification with this id may show an outdated amount.
-      await reminders.cancel(notification.id);
+      await rejectOnTimeout(reminders.cancel(id));
       throw error;
     }
-    scheduledPayloads.set(notification.id, payload);
   }
 
   async function syncNotifications(trigger: SyncTrigger) {
@@ -75,61 +72,59 @@ export function createReminderSync({
     if (state.getState().phase !== 'open') return;
     let hasFailed = false;
     // Each call fails separately, so that one rejection does not drop the other reminders.
-    const catchFailure = <Result>(call: Promise<Result>) =>
-      call.catch((error) => {
+    const catchFailure = <Result>(work: Promise<Result>) =>
+      work.catch((error) => {
         device.logError(error);
         hasFailed = true;
         return undefined;
       });
+    const callDevice = <Result>(call: Promise<Result>) => catchFailure(rejectOnTimeout(call));
 
     if (trigger === 'foreground') {
       // Android still lists alarms that a force-stop cancelled, so all are scheduled again.
       scheduledPayloads.clear();
-      await catchFailure(
-        reminders.registerChannels(state.getState().localization.t.notifications.names),
-      );
+      const { names } = state.getState().localization.t.notifications;
+      await callDevice(reminders.registerChannels(names));
     }
-    const pendingIds = (await catchFailure(reminders.listPendingIds())) ?? [
-      ...scheduledPayloads.keys(),
-    ];
-    const delivered = (await catchFailure(reminders.listDelivered())) ?? [];
+    const pending =
+      (await callDevice(reminders.listPending())) ??
+      [...scheduledPayloads.keys()].map((id) => ({ id, data: {} }));
+    const delivered = (await callDevice(reminders.listDelivered())) ?? [];
     const plan = await catchFailure(
-      read(async (context) => {
-        const staleIds = [];
-        for (const notification of delivered) {
-          if (
-            trigger === 'diaryReplaced' ||
-            (await isStale(notification, context, state.getState()))
-          ) {
-            staleIds.push(notification.id);
-          }
-        }
-        const expected = context.isSetUp
-          ? await buildExpectedNotifications(context, state.getState())
-          : [];
-        return { staleIds, expected };
-      }),
+      read((context) =>
+        readSyncPlan(context, { trigger, state: state.getState(), pending, delivered }),
+      ),
     );
 
     if (plan) {
-      const expectedIds = new Set(plan.expected.map(({ id }) => id));
-      for (const id of pendingIds) {
-        if (!expectedIds.has(id)) await catchFailure(reminders.cancel(id));
-      }
-      for (const id of plan.staleIds) await catchFailure(reminders.dismiss(id));
-      for (const notification of plan.expected) {
-        await catchFailure(scheduleIfChanged(notification, pendingIds.includes(notification.id)));
-      }
+      const { expected, staleIds, deviceState } = plan;
+      if (deviceState) await save(() => ({ deviceState })).catch(device.logError);
+      expectedPayloads = new Map(expected.map((item) => [item.id, JSON.stringify(item)]));
+      const pendingIds = pending.map(({ id }) => id);
+      const strayIds = pendingIds.filter((id) => !expectedPayloads.has(id));
+      // The calls of each step run together, so that their timeouts do not add up.
+      await Promise.all([
+        ...strayIds.map((id) => callDevice(reminders.cancel(id))),
+        ...staleIds.map((id) => callDevice(reminders.dismiss(id))),
+      ]);
+      await Promise.all(
+        expected.map((item) => catchFailure(scheduleIfChanged(item, pendingIds.includes(item.id)))),
+      );
     }
-    const blocks = (await catchFailure(reminders.listBlocks())) ?? [];
-    state.setState(({ profile }) => ({
-      reminderProblem: selectProblem(blocks, hasFailed, profile),
-      nextReminder: plan?.expected[0]?.at ?? null,
+    const blocks = (await callDevice(reminders.listBlocks())) ?? [];
+    const expected = plan?.expected ?? [];
+    const outcome = { hasFailed, hasTest: expected.some(isTest) };
+    state.setState((current) => ({
+      reminderProblem: selectProblem(blocks, outcome, current),
+      reminderTriggers: expected.filter((item) => !isTest(item)).map(({ at }) => at),
     }));
   }
 
-  return {
-    sync: (trigger) => enqueue(() => syncNotifications(trigger)),
-    waitUntilIdle: () => enqueue(() => undefined),
-  };
+  return { sync, waitUntilIdle: () => enqueue(() => undefined) };
 }
+
+/** Returns the trigger of the next reminder that can arrive. */
+export const selectNextReminder = ({ reminderProblem, reminderTriggers, now }: AppState) =>
+  reminderProblem === 'permission'
+    ? undefined
+    : reminderTriggers.find(({ epochMs }) => epochMs > now.epochMs);

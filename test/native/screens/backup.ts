@@ -36,7 +36,7 @@ test('restoring a backup of former tablets does not bring their doses back', asy
   await app.tap('Save');
   await app.tap('I have new tablets');
   await app.tap('Remove and continue');
-  app.see('First 14 days');
+  app.see('How did your clinic give the doses?');
   await app.tap('Back');
   await app.tap('Restore backup');
   await app.tapToPick('Choose a file', { name: 'backup.json', text });

@@ -97,10 +97,12 @@ test('the calendar, reminders and report follow a pause, new tablets and a doubl
   await app.tap('Save');
   await app.tap('Just now');
   await expectDiary({
-    calendarDays: [/^Wednesday 10 March, 4 tablets, Taken at 21:0\d, .*Planned: 2 tablets$/],
+    calendarDays: [
+      /^Wednesday 10 March, 4 tablets, Taken at 17:0\d and 21:0\d, .*Planned: 2 tablets$/,
+    ],
     nextReminder: 'Thursday 11 March: 2 tablets',
     reportParts: [
-      /8 Mar 2027 Skip Skip 4 ! \(2\) 21:0\d 8 mg/,
+      /8 Mar 2027 Skip Skip 4 ! \(2\) 17:0\d 21:0\d 8 mg/,
       /Past pauses Dose 5 Mar 2027 – 9 Mar 2027 Pause \(Surgery\)/,
     ],
   });

@@ -46,11 +46,11 @@ describe("after midnight, with yesterday's dose unconfirmed", () => {
   beforeEach(async () => {
     await app.setClock('2027-03-05T00:10Z');
     await tapTodaysDose(app);
-    await app.tap('Yesterday, Thursday 4 March');
+    await app.tap('Yesterday, Thursday 4 March: 1 tablet');
   });
 
   test("a tap can confirm yesterday's dose instead of today's", () => {
-    app.see('Last dose taken: today at 00:10');
+    app.see('Last dose taken: today at 00:10 (a moment ago)');
     app.see('Planned');
   });
 
@@ -66,6 +66,8 @@ test('several unconfirmed days are marked together', async () => {
   await app.setClock('2027-03-09T12:00Z');
   await app.tap('Review unconfirmed days');
   await app.tap('Select all');
+  await app.tap('Mark as taken');
+  app.see('5 days');
   await app.tap('Mark as taken');
   app.see('No past day is waiting for an answer');
 });

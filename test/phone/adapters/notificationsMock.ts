@@ -7,6 +7,7 @@ export const createNotificationsMock = () => ({
   ...jest.requireActual('expo-notifications'),
   addNotificationResponseReceivedListener: jest.fn(() => ({ remove() {} })),
   clearLastNotificationResponse: jest.fn(),
+  getAllScheduledNotificationsAsync: jest.fn(),
   getExactAlarmPermissionsAsync: jest.fn(async () => GRANTED),
   getLastNotificationResponse: jest.fn(() => null),
   getNotificationChannelAsync: jest.fn(async () => null),
@@ -30,4 +31,5 @@ export const DOSE_NOTIFICATION = {
   title: 'Dose for Thursday 4 March',
   body: 'Time for your dose',
   actions: ['snooze'],
+  data: { date: '2027-03-04', plannedAtMs: 1804183200000, amountKey: 'Warfarin 5 mg' },
 };

@@ -8,11 +8,11 @@ jest.mock('expo-notifications', () =>
 );
 
 const NAMES = { doses: 'Doses', checks: 'Checks', taken: 'Taken', snooze: 'Snooze' };
-const { id, title, at } = DOSE_NOTIFICATION;
+const { id, data, at } = DOSE_NOTIFICATION;
 
 const buildNativeResponse = (actionIdentifier) => ({
   actionIdentifier,
-  notification: { date: at.epochMs, request: { identifier: id, content: { title } } },
+  notification: { date: at.epochMs, request: { identifier: id, content: { data } } },
 });
 
 test.each([[['snooze']], [['taken', 'snooze']]])(
@@ -32,6 +32,20 @@ test.each([[['snooze']], [['taken', 'snooze']]])(
   },
 );
 
+test("a notification's data is scheduled with it and comes back with the pending list", async () => {
+  await reminders.schedule(DOSE_NOTIFICATION);
+  const requests = Notifications.scheduleNotificationAsync.mock.lastCall;
+  Notifications.getAllScheduledNotificationsAsync.mockResolvedValueOnce(requests);
+  expect(await reminders.listPending()).toEqual([{ id, data }]);
+});
+
+test('a notification that was scheduled without data is listed with empty data', async () => {
+  Notifications.getAllScheduledNotificationsAsync.mockResolvedValueOnce([
+    { identifier: id, content: {} },
+  ]);
+  expect(await reminders.listPending()).toEqual([{ id, data: {} }]);
+});
+
 test('a notification without actions has no category', async () => {
   await reminders.schedule({ ...DOSE_NOTIFICATION, actions: [] });
   const [{ content }] = Notifications.scheduleNotificationAsync.mock.lastCall;
@@ -47,7 +61,7 @@ test.each([
   reminders.onResponse(listener);
   const [emitNativeResponse] = Notifications.addNotificationResponseReceivedListener.mock.lastCall;
   emitNativeResponse(buildNativeResponse(actionIdentifier));
-  expect(listener.mock.calls).toEqual([[{ id, title, shownAtMs: at.epochMs, action }]]);
+  expect(listener.mock.calls).toEqual([[{ id, data, shownAtMs: at.epochMs, action }]]);
 });
 
 test('the response that launched the app is emitted and then cleared', () => {

@@ -5,32 +5,50 @@ import * as fc from 'fast-check';
 import { editedAs } from '../../../src/diary/amounts/shownAmount';
 import { addDays } from '../../../src/diary/time/day';
 import { deleteDose, reviewDoseEdit, saveDose } from '../../../src/store/plan/doses';
+import { answerQuestions } from '../../support/intakeQuestions';
 import { stored } from '../../support/patient';
 import { amount, dayOffset, makeOptional, note } from '../inputs';
-import { assertEqual, formatPlanned, includesDay } from '../snapshot';
+import { assertEqual, formatActual, formatPlanned, includesDay, isAnswered } from '../snapshot';
 
 /** Returns `plainAmount` in the medicine that the editor of `day` takes amounts in. */
 export function createEditorQuantity({ days, profile, today }, day, plainAmount) {
   return { ...editedAs(days.get(day), profile, today).medicine, amount: stored(plainAmount) };
 }
 
+/** Asserts that `to` has the quantity `expectedTaken` beside its own plan, and `from` no outcome. */
+export function assertIntakeMoved({ before, after }, from, to, expectedTaken) {
+  assert.ok(!isAnswered(after.days.get(from)), `${from} is answered`);
+  assertEqual(formatActual(after.days.get(to)), expectedTaken, to);
+  assertEqual(formatPlanned(after.days.get(to)), formatPlanned(before.days.get(to)), to);
+}
+
 /** `from` is the day that the editor was opened on, or null for a new dose. */
 function prepareEdit({ app, before }, from, date, input) {
   const planned = input.amount === null ? null : createEditorQuantity(before, from, input.amount);
-  const edit = { from, date, planned, note: input.note, wasTaken: input.wasTaken };
+  const { wasTaken, amountMeaning } = input;
+  const edit = { from, date, planned, note: input.note, wasTaken, amountMeaning };
   const original = before.days.get(from);
   return {
     namedDays: [from ?? date, date],
     mayChangeAnswered: planned !== null || from !== date,
     async run() {
       const { questions } = await reviewDoseEdit(app.store, edit);
-      await saveDose(app.store, edit);
+      await answerQuestions((answers) => saveDose(app.store, edit, answers));
       return questions;
     },
     check({ after, result: questions }) {
       const dose = after.days.get(date);
       const entered = planned ?? original;
-      if (typeof entered?.amount === 'number') {
+      const isAmbiguous = questions.includes('planOrIntake');
+      if (isAmbiguous) {
+        const taken = amountMeaning === 'plan' ? original : planned;
+        assertEqual(formatActual(dose), formatActual(taken), date);
+      }
+      if (questions.includes('moveIntake')) {
+        assertIntakeMoved({ before, after }, from, date, formatActual(entered));
+      } else if (isAmbiguous && amountMeaning === 'intake') {
+        assertEqual(formatPlanned(dose), formatPlanned(original), date);
+      } else if (typeof entered?.amount === 'number') {
         assertEqual(formatPlanned(dose), formatPlanned(entered), date);
       }
       if (input.note) assert.ok(dose.note.includes(input.note), `${date} lacks the note`);
@@ -42,7 +60,13 @@ function prepareEdit({ app, before }, from, date, input) {
   };
 }
 
-const editFields = { dayOffset, amount: fc.option(amount), note, wasTaken: fc.boolean() };
+const editFields = {
+  dayOffset,
+  amount: fc.option(amount),
+  note,
+  wasTaken: fc.boolean(),
+  amountMeaning: fc.constantFrom('plan', 'intake', 'both'),
+};
 
 export const doseActions = {
   addDose: {

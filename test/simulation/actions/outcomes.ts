@@ -2,19 +2,21 @@ import assert from 'node:assert/strict';
 
 import * as fc from 'fast-check';
 
+import { listIntakeTimes } from '../../../src/diary/plan/dose';
 import { addDays } from '../../../src/diary/time/day';
 import {
-  confirmDose,
   editTakenTime,
   saveDoseOutcomes,
+  saveIntakeMove,
   saveTakenAmount,
   undoDose,
 } from '../../../src/store/intake/intakes';
 import { handleReminderResponse } from '../../../src/store/reminders/actions';
+import { answerQuestions, confirmWithAnswers } from '../../support/intakeQuestions';
 import { amount, index, recentDayOffset, selectItem, time } from '../inputs';
 import { getDoseDate } from '../properties/reminders';
 import { assertEqual, formatActual, formatPlanned, isAnswered, isDue } from '../snapshot';
-import { createEditorQuantity } from './doses';
+import { assertIntakeMoved, createEditorQuantity } from './doses';
 
 /** Returns one of the latest three dates that have an outcome. */
 const selectAnsweredDay = ({ diary }, dayIndex) =>
@@ -33,7 +35,7 @@ export const outcomeActions = {
     prepare: ({ app, before, day }) => ({
       namedDays: [day],
       mayChangeAnswered: before.days.get(day)?.outcome === 'notTaken',
-      run: () => confirmDose(app.store, day),
+      run: () => confirmWithAnswers(app, day),
       check(step) {
         assertAnswered(step, day, 'taken');
         if (before.days.get(day).outcome === 'taken') return;
@@ -48,7 +50,7 @@ export const outcomeActions = {
       isDue(before.days.get(day)) && {
         keepsRecords: true,
         async run() {
-          await confirmDose(app.store, day);
+          await confirmWithAnswers(app, day);
           await undoDose(app.store, day);
         },
       },
@@ -80,8 +82,24 @@ export const outcomeActions = {
         run: () => editTakenTime(app.store, day, at),
         check(step) {
           assertAnswered(step, day, 'taken');
-          assert.equal(step.after.days.get(day).takenAt.slice(0, 16), `${at.day}T${at.time}`);
+          const times = listIntakeTimes(step.after.days.get(day));
+          assert.ok(times.some((takenAt) => takenAt.startsWith(`${at.day}T${at.time}`)));
         },
+      };
+    },
+  },
+  moveIntake: {
+    weight: 3,
+    input: { index },
+    prepare({ app, before }, input) {
+      const from = selectAnsweredDay(before, input.index);
+      if (!from) return null;
+      const to = addDays(from, -1);
+      return {
+        namedDays: [from, to],
+        mayChangeAnswered: true,
+        run: () => saveIntakeMove(app.store, { from, to }),
+        check: (step) => assertIntakeMoved(step, from, to, formatActual(before.days.get(from))),
       };
     },
   },
@@ -98,7 +116,8 @@ export const outcomeActions = {
       if (days.length === 0) return null;
       return {
         namedDays: days,
-        run: () => saveDoseOutcomes(app.store, days, outcome),
+        run: () =>
+          answerQuestions((answers) => saveDoseOutcomes(app.store, days, outcome, answers)),
         check(step) {
           for (const day of days) {
             assertAnswered(step, day, outcome);
@@ -116,10 +135,16 @@ export const outcomeActions = {
       return {
         namedDays: [day],
         mayChangeAnswered: true,
-        run: () => saveTakenAmount(app.store, day, taken, { isJustTaken }),
+        run: () =>
+          answerQuestions((answers) =>
+            saveTakenAmount(app.store, day, taken, { ...answers, isJustTaken }),
+          ),
         check(step) {
           assertAnswered(step, day, 'taken');
           assertEqual(formatActual(step.after.days.get(day)), formatPlanned(taken), day);
+          for (const takenAt of listIntakeTimes(before.days.get(day) ?? {})) {
+            assert.ok(listIntakeTimes(step.after.days.get(day)).includes(takenAt), takenAt);
+          }
         },
       };
     },

@@ -25,7 +25,11 @@ export const reminderProperties = {
         const shownAmount = /\S+\s(tablets?|mg)/.exec(notification.title)?.[0];
         if (!shownAmount) continue;
         const date = getDoseDate(notification);
-        const expected = app.state.localization.f.doseAmount(days.get(date), profile, date);
+        // A delivered notification outlasts a change of unit, which leaves its amount true.
+        const isDelivered = notification.shownAtMs !== undefined;
+        const shownUnit = shownAmount.endsWith('mg') ? 'mg' : 'tablet';
+        const medicine = isDelivered ? { ...profile, unit: shownUnit } : profile;
+        const expected = app.state.localization.f.doseAmount(days.get(date), medicine, date);
         assertEqual(shownAmount, expected, notification.id);
       }
     },

@@ -1,0 +1,79 @@
+import { mergeChanges } from '../change';
+import type { Change, DayRecords, Dose, Quantity, RecordContext } from '../model';
+import {
+  createDose,
+  getActualQuantity,
+  isDue,
+  listIntakeTimes,
+  toIntake,
+  updateDose,
+} from '../plan/dose';
+import { createDayResolver } from '../plan/resolveDay';
+import { addDays, type Day, daysBetween } from '../time/day';
+import {
+  dayOfInstant,
+  epochOf,
+  type Instant,
+  instantAt,
+  type Now,
+  timeOfInstant,
+} from '../time/instant';
+import { assertValid } from '../validation';
+import { removeIntake } from './confirming';
+import { isFutureIntake, toTimeFields } from './intakeTimes';
+import { toTakenAmountFields } from './takenAmount';
+
+export type IntakeMove = {
+  from: Day;
+  to: Day;
+  /** What was taken, if not the amount recorded on `from`. */
+  taken?: Quantity | null;
+};
+
+/**
+ * Returns the times that `dose` has once it is moved to `to`. They stay as they are, unless the
+ * clock was ahead: then they move with the date, and any that is still to come is dropped.
+ */
+export function listMovedTimes(dose: Dose, to: Day, now: Now): Instant[] {
+  const times = listIntakeTimes(dose);
+  if (!isFutureIntake(dose, now)) return times;
+  const dayCount = daysBetween(dose.date, to);
+  return times
+    .map((at) => ({ day: addDays(dayOfInstant(at), dayCount), time: timeOfInstant(at) }))
+    .map((wallTime) => instantAt(wallTime, now.zone))
+    .filter((at) => epochOf(at) <= now.epochMs);
+}
+
+/** Returns those of `doses` that the taken `dose` may have been meant for, latest first. */
+export function listMoveTargets(dose: Dose, doses: readonly Dose[], now: Now): Dose[] {
+  if (dose.outcome !== 'taken' || (dose.date !== now.day && !isFutureIntake(dose, now))) return [];
+  const yesterday = addDays(now.day, -1);
+  return doses
+    .filter(({ date }) => yesterday <= date && date <= now.day && date < dose.date)
+    .filter((target) => isDue(target) || target.outcome === 'notTaken')
+    .reverse();
+}
+
+/** Moves only what was taken and when. Both days keep their planned amounts. */
+export function moveIntake(
+  { from, to, taken }: IntakeMove,
+  records: DayRecords,
+  context: RecordContext,
+): Change {
+  const { now } = context;
+  const resolve = createDayResolver(records);
+  const source = resolve(from);
+  const quantity = taken ?? (source && getActualQuantity(source));
+  assertValid(source?.outcome === 'taken' && quantity, 'noDose');
+  assertValid(quantity.amount > 0, 'takenCannotBeSkip');
+  assertValid(to <= now.day, 'futureDay');
+  const target = resolve(to) ?? createDose(to, quantity, null, context);
+  assertValid(target.outcome !== 'taken', 'dayAlreadyTaken');
+
+  const times = listMovedTimes(source, to, now);
+  const firstDay = times[0] ? dayOfInstant(times[0]) : to;
+  assertValid(firstDay >= to, 'timeBeforeDose');
+  const fields = { ...toTakenAmountFields(target, quantity), ...toTimeFields(times) };
+  const intake = toIntake(updateDose(target, { ...fields, late: firstDay > to }, now));
+  return mergeChanges([removeIntake(records, from, now.day), { intakes: [intake] }]);
+}

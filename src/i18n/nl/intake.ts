@@ -1,0 +1,53 @@
+export const intake = {
+  intake: {
+    momentAgo: 'zojuist',
+    minutesAgo: (count: number) => `${count} minuten geleden`,
+    hoursAgo: (count: number) => `${count} uur geleden`,
+    bothTimes: (first: string, second: string) => `${first} en ${second}`,
+    alreadyDue: (ago: string) => `Deze dosis stond ${ago} al gepland.`,
+    whenDue: (ago: string) => `Op de geplande tijd, ${ago}`,
+    mayBeRepeat: 'Mogelijk hebt u deze herinnering al gehad.',
+    remindersOff: 'Herinneringen aan de dosis staan uit, dus er is er geen ingesteld.',
+    didYouTake: (day: string) => `Hebt u de dosis van ${day} ingenomen?`,
+    amountUnseen: 'In de herinnering stond mogelijk een andere hoeveelheid.',
+    dayNotBegun: 'Die dag is in uw vorige tijdzone begonnen, maar hier nog niet.',
+    recordToo: (day: string) => `Wilt u ook de dosis van ${day} noteren als ingenomen?`,
+    nearbyDose: 'Dat scheelt minder dan 12 uur met de tijd die u opgaf.',
+    nightDose: 'Dat was in de nacht en staat genoteerd als de dosis van vandaag.',
+    futureDose: 'De datum of tijd van de telefoon klopte toen niet, of klopt nu niet.',
+    futureRecord: (when: string) =>
+      `Er is een dosis genoteerd op een moment dat nog moet komen: ${when}.`,
+    futureNotificationTitle: 'Kijk uw dagboek na',
+    futureNotificationBody: 'Deze dag is ingevuld toen de klok van de telefoon anders stond.',
+    whichMoment: 'Op welke dag was dat?',
+    previousZone: 'vorige tijdzone',
+    wasYesterdays: 'Dit was de dosis van gisteren',
+    moveTo: (day: string) => `Verplaatsen naar ${day}`,
+    moveTitle: (day: string) => `Noteren als de dosis van ${day}?`,
+    tookAmount: (amount: string) => `Ik heb ${amount} ingenomen`,
+    planOrIntake: 'Is dit wat gepland was of wat u hebt ingenomen?',
+    planWas: (amount: string) => `Gepland was ${amount}`,
+    planAndIntake: 'Allebei',
+    clockForward: (duration: string) => `Nieuwe tijdzone: de klok is ${duration} vooruit gezet.`,
+    clockBack: (duration: string) => `Nieuwe tijdzone: de klok is ${duration} teruggezet.`,
+    formerReminder: (former: string, local: string) =>
+      `Uw herinnering om ${former} daar is hier ${local}.`,
+    passedOver: (day: string) =>
+      `Door het tijdverschil is ${day} al voorbij, en die dosis is niet bevestigd.`,
+    comesTwice: (day: string) => `Het is opnieuw ${day}: daar was die dag al voorbij.`,
+    mark: 'Noteren',
+    olderDays: (days: string) => `Nog niet in de lijst: ${days} hiervoor.`,
+    futureReading: (day: string) =>
+      `Een INR heeft de datum ${day}, die nog moet komen. Hij telt niet als uw laatste INR.`,
+    futureDate: 'Datum in de toekomst',
+    correctDate: 'Datum wijzigen',
+    unusualTitle: 'Kan dit een typefout zijn?',
+    unusualStrength: (strength: string) =>
+      `${strength} in één tablet is ongewoon. Vergelijk het met het doosje.`,
+    unusualRange: (range: string) =>
+      `${range} is een ongewoon streefgebied. Vergelijk het met wat uw arts heeft opgegeven.`,
+    unusualIsRight: 'Het klopt',
+    hours: (figure: string) => `${figure} uur`,
+    days: (count: number) => `${count} ${count === 1 ? 'dag' : 'dagen'}`,
+  },
+};

@@ -1,0 +1,43 @@
+import Clock from 'lucide-react-native/icons/clock';
+
+import type { Dose } from '../../diary/model';
+import { Button } from '../../ui/Button';
+import { useLocalization } from '../../ui/environment';
+import { Notice } from '../../ui/Notice';
+import { useConfirming } from '../intake/useConfirming';
+import { useAppState, useToday } from '../state/store';
+
+function FutureDoseActions({ dose }: { dose: Dose }) {
+  const { t } = useLocalization();
+  const today = useToday();
+  const doses = useAppState(({ overview }) => overview.doses);
+  const { listMoves, moveIntake, editTime, undo } = useConfirming();
+  return (
+    <>
+      {listMoves(dose, doses).map(({ label, target }) => (
+        <Button key={label} label={label} onPress={() => moveIntake(dose, target)} />
+      ))}
+      {dose.date <= today && (
+        <Button label={t.confirming.editTime} onPress={() => editTime(dose)} />
+      )}
+      <Button label={t.common.undo} onPress={() => undo(dose)} />
+    </>
+  );
+}
+
+/** Points out a day that was answered while the clock was ahead. */
+export function FutureDoseNotice() {
+  const { t, f } = useLocalization();
+  const dose = useAppState(({ overview }) => overview.futureDose);
+  if (!dose) return null;
+  const when = dose.takenAt ? f.instant(dose.takenAt, 'full') : f.day(dose.date, 'full');
+  return (
+    <Notice
+      attention
+      glyph={Clock}
+      message={`${t.intake.futureRecord(when)} ${t.intake.futureDose}`}
+    >
+      <FutureDoseActions dose={dose} />
+    </Notice>
+  );
+}
