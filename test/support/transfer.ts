@@ -1,3 +1,6 @@
+import { readFileSync } from 'node:fs';
+
+import { hasDose } from '../../src/diary/plan/dose';
 import { createBackupFile } from '../../src/store/transfer/exportFiles';
 import {
   previewImport,
@@ -7,6 +10,7 @@ import {
 } from '../../src/store/transfer/importFile';
 import { readBackupFile, restoreBackup } from '../../src/store/transfer/restore';
 import { DEFAULT_IMPORT_OPTIONS } from '../../src/transfer/import/change/reviewImport';
+import { loadFflate, loadSheetJs } from '../../src/transfer/import/table/lazyLibraries';
 import { fileOf } from '../stubs/files';
 
 export const CSV_HEADER = 'date,dose,unit,inr,comment';
@@ -31,3 +35,30 @@ export const createBackupText = async (app) => (await createBackupFile(app.store
 
 export const restoreText = async (app, content, keepRecentDoses = true) =>
   restoreBackup(app.store, await readBackupFile(app.store, fileOf(content)), { keepRecentDoses });
+
+export const readImportFixture = (name) => readFileSync(`test/fixtures/import/${name}`);
+
+/** `sheets` maps each sheet's name to its rows. A cell is a value or a SheetJS cell object. */
+export function createWorkbook(sheets, { bookType = 'xlsx', date1904 = false } = {}) {
+  const { utils, write } = loadSheetJs();
+  const workbook = { ...utils.book_new(), Workbook: { WBProps: { date1904 } } };
+  for (const [name, rows] of Object.entries(sheets))
+    utils.book_append_sheet(workbook, utils.aoa_to_sheet(rows, { UTC: true, date1904 }), name);
+  return new Uint8Array(write(workbook, { type: 'array', bookType, compression: true }));
+}
+
+export function createZip(contentsByPath) {
+  const entries = Object.entries(contentsByPath).map(([path, content]) => [
+    path,
+    new Uint8Array(Buffer.from(content)),
+  ]);
+  return loadFflate().zipSync(Object.fromEntries(entries));
+}
+
+/** Describes each day that has an amount, as "02-01 1.5 tablet taken". */
+export const describeDoses = ({ doses }) =>
+  doses
+    .filter(hasDose)
+    .map(({ date, amount, takenAmount, unit, outcome }) =>
+      [date.slice(5), (takenAmount ?? amount) / 10_000, unit, outcome].join(' ').trim(),
+    );

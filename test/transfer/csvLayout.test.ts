@@ -129,6 +129,11 @@ test.each([
     `${CSV_HEADER}\n2026-03-04,5,mg,,"a\n2026-03-05,5,mg,,`,
     'unclosedQuote',
   ],
+  [
+    'has two stray quotes',
+    `${CSV_HEADER}\n2026-03-04,5,mg,,"a\n2026-03-05,5,mg,,2"`,
+    'unclosedQuote',
+  ],
   ['has 100,001 rows', `date,inr${'\n2026-03-04,2'.repeat(100_001)}`, 'tooManyRows'],
 ])('a file that %s is rejected', async (_name, content, reason) => {
   await expect(readCsv(app, content)).rejects.toMatchObject({ reason });
@@ -138,6 +143,22 @@ test('a file of 100,000 rows is accepted', async () => {
   expect((await readValidCsv(`date,inr${'\n2026-03-04,2'.repeat(100_000)}\n`)).validRowCount).toBe(
     100_000,
   );
+});
+
+test('empty rows do not count towards the limit', async () => {
+  const content = `date,inr\n2026-03-04,2${'\n,'.repeat(200_000)}\n2026-03-05,25`;
+  expect(await readValidCsv(content)).toMatchObject({
+    validRowCount: 1,
+    skippedRows: [{ line: 200_003 }],
+  });
+});
+
+test('comments with line breaks stay whole throughout a long file', async () => {
+  const comment = 'a\n'.repeat(40) + 'b';
+  const { readings } = await readValidCsv(
+    `date,inr,comment${`\n2026-03-04,2,"${comment}"`.repeat(2000)}`,
+  );
+  expect(readings.map((reading) => reading.comment)).toEqual(Array(2000).fill(comment));
 });
 
 test('a file over 20 MB is rejected without being read', async () => {

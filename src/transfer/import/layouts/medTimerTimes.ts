@@ -1,6 +1,6 @@
 import { MINUTE_MS, nowAt } from '../../../diary/time/instant';
 import { formatUtcOffset } from '../../../diary/time/zoneConverter';
-import { parseDateTime } from '../cells/parseDateTime';
+import { isDateCell, parseDateTime } from '../cells/parseDateTime';
 import { createLookup, normalizeTerm, splitTerms, splitWords } from '../cells/vocabulary';
 
 // MedTimer writes local times in the phone's short format, in any of its locales.
@@ -72,7 +72,7 @@ function rewriteLocalTimestamp(cell: string): string {
   if (!local) return cell;
   const { dateParts, minutes } = local;
   const date = `${SHORT_YEAR_FIRST.test(cell) ? '20' : ''}${dateParts.join('/')}`;
-  if (minutes === null) return date;
+  if (minutes === null) return isDateCell(cell) ? cell : date;
   return `${date} ${padNumber(Math.floor(minutes / 60))}:${padNumber(minutes % 60)}`;
 }
 
