@@ -33,6 +33,7 @@ test.each([
   ['1½', 1.5],
   ['5 mg', 5],
   ['2.50MG', 2.5],
+  ['2.5E+00', 2.5],
   ['0', 0],
 ])('the dose %s is read as %s', async (dose, expected) => {
   expect((await readRow({ dose })).dose.amount).toBe(stored(expected));

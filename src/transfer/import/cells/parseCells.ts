@@ -53,14 +53,19 @@ export function parseUnitCell(cell: string): Unit {
   return unit;
 }
 
+/** A spreadsheet's scientific format writes 2.5 as "2.5E+00". */
+const expandExponent = (cell: string) =>
+  /^\d([.,]\d{1,6})?e[+-]0?[01]$/i.test(cell) ? String(Number(cell.replace(',', '.'))) : cell;
+
 const LETTER = /[a-z\u00c0-\u1fff\u3040-\ud7af]/i;
 
 /** Parses an amount with an optional unit after it, such as "1½" or "2,5 mg". */
 export function parseDoseCell(cell: string): { amount: number; unit: Unit | undefined } {
-  const unitStart = cell.search(LETTER);
-  const amount = parseAmount(unitStart < 0 ? cell : cell.slice(0, unitStart));
+  const text = expandExponent(cell);
+  const unitStart = text.search(LETTER);
+  const amount = parseAmount(unitStart < 0 ? text : text.slice(0, unitStart));
   if (typeof amount === 'string') throw new CellError(amount, cell);
-  const unit = unitStart < 0 ? undefined : UNITS.get(normalizeTerm(cell.slice(unitStart)));
+  const unit = unitStart < 0 ? undefined : UNITS.get(normalizeTerm(text.slice(unitStart)));
   if (unitStart >= 0 && !unit) throw new CellError('unitInvalid', cell);
   return { amount, unit };
 }
@@ -78,7 +83,7 @@ export function parseStrengthCell(cell: string): number {
 
 export function parseInrCell(cell: string): Inr {
   const sign = cell[0] === '>' || cell[0] === '<' ? cell[0] : null;
-  const value = parseInr(sign ? cell.slice(1) : cell);
+  const value = parseInr(sign ? cell.slice(1) : expandExponent(cell));
   if (typeof value === 'string') throw new CellError(value, cell);
   return { value, sign };
 }

@@ -9,7 +9,10 @@ const SEPARATORS = /[\s.,;:_*?!'’"°º/()[\]{}-]+/;
 const MAX_TERM_LENGTH = 100;
 
 export const splitWords = (text: string): string[] =>
-  normalizeSearchText(text.trim().slice(0, MAX_TERM_LENGTH)).split(SEPARATORS).filter(Boolean);
+  normalizeSearchText(text.trim().slice(0, MAX_TERM_LENGTH))
+    .slice(0, MAX_TERM_LENGTH)
+    .split(SEPARATORS)
+    .filter(Boolean);
 
 export const normalizeTerm = (text: string): string => splitWords(text).join('');
 

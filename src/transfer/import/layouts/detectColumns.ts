@@ -93,7 +93,9 @@ export function mapColumns(table: Table): Columns {
     weekdayIndexes.length > 0
       ? field === 'dose' || field === 'weeklyTotal'
       : field === 'weeklyTotal' && columns.includes('dose');
-  return columns.map((field) => (isTotal(field) ? null : field));
+  const isExtraComment = (index: number) =>
+    columns[index] === 'comment' && index > columns.indexOf('comment');
+  return columns.map((field, index) => (isTotal(field) || isExtraComment(index) ? null : field));
 }
 
 /** Maps a "Name" column that names an anticoagulant, and a column of "meter" and "lab". */

@@ -1,3 +1,4 @@
+import { FileError } from '../../fileText';
 import { CellError, getText } from '../cells/parseCells';
 import { parseHeader } from '../cells/parseHeader';
 import type { Field, Row, Table } from '../types';
@@ -22,6 +23,7 @@ const EXPECTED_FIELDS: Field[][] = [
 
 const SAMPLE_ROW_COUNT = 20;
 const ISO_TIMESTAMP_START = /^\s*\d{4}-\d\d-\d\d[T ]\d\d:/;
+const EMBEDDED_UTC_CELL = /;\d{4}-\d\d-\d\dT\d\d:/;
 const CYCLE_SUFFIX = / ?\(\d{1,3}\/\d{1,3}\)$/;
 /** The first exports have this in place of the time taken. */
 const TAKEN_MARK = 'x';
@@ -91,7 +93,7 @@ export function readMedTimer(table: Table, zone: string): Layout {
   const hasNotes = utcIndex > NOTE_INDEX;
   const rows = hasNotes ? joinSplitRows(table.rows, utcIndex) : table.rows;
 
-  function readRow({ cells, isCutOff }: Row): RowFields {
+  function readRow({ cells, line, isCutOff }: Row): RowFields {
     if (isCutOff || cells.length <= Math.max(utcIndex, DOSAGE_INDEX))
       throw new CellError('cutOff', cells.join(';'));
     const takenCell = getText(cells, TAKEN_INDEX);
@@ -106,6 +108,9 @@ export function readMedTimer(table: Table, zone: string): Layout {
     const shift = Math.max(findUtcCell(cells, utcIndex) - utcIndex, 0);
     const getUtcCell = (offset: number) =>
       utcIndex < 0 ? '' : getText(cells, utcIndex + shift + offset);
+    const note = hasNotes ? cells.slice(NOTE_INDEX, NOTE_INDEX + shift + 1).join(';') : '';
+    // A spreadsheet that opened the export made one cell of the rows between two quotation marks.
+    if (EMBEDDED_UTC_CELL.test(note)) throw new FileError('unclosedQuote', line);
     const hasTakenTime = takenCell !== '' && takenCell !== TAKEN_MARK;
     return {
       ...BLANK_FIELDS,
@@ -115,12 +120,7 @@ export function readMedTimer(table: Table, zone: string): Layout {
       dose: convertDigits(getText(cells, DOSAGE_INDEX)),
       // An empty time means skipped or unanswered, so "not taken" would be a guess.
       status: takenCell ? 'taken' : 'not confirmed',
-      comment: hasNotes
-        ? cells
-            .slice(NOTE_INDEX, NOTE_INDEX + shift + 1)
-            .join(';')
-            .trim()
-        : '',
+      comment: note.trim(),
     };
   }
 

@@ -27,10 +27,12 @@ export const isKnownLayout = (table: Table): boolean =>
   (hasRequiredColumns(mapColumns(table)) && !isDoseColumnDoubtful(table, mapColumns(table)));
 
 function mayNameMedicine({ header, rows }: Table, columnIndex: number, profileDrug: string) {
+  const label = header[columnIndex] ?? '';
+  if (parseHeader(label).field === 'comment') return false;
   const texts = listColumnValues(rows, columnIndex, NAME_SAMPLE_COUNT).filter((cell) =>
     /[^\d\s.,]/.test(cell),
   );
-  return isNameHeader(header[columnIndex] ?? '')
+  return isNameHeader(label)
     ? texts.length > 0
     : texts.some((cell) => isMedicineName(cell, profileDrug));
 }

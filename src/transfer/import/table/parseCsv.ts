@@ -117,17 +117,24 @@ async function parseRows(text: string, dialect: Dialect, onProgress?: OnProgress
 
 /**
  * A hand-typed file may have short rows and may lack the final line break, so it takes both signs
- * to call its last row cut off. For the app's own export, either is enough.
+ * to call its last row cut off. In the app's own export, either is enough.
  */
-function isLastRowCutOff(text: string, rows: Row[], header: string[]): boolean {
-  const lastCells = rows.at(-1)?.cells ?? [];
+function findCutOffRow(text: string, rows: Row[], header: string[]): Row | undefined {
+  const lastRow = rows.at(-1);
+  if (!lastRow) return undefined;
   const lacksLineBreak = !/[\r\n]/.test(text.slice(text.trimEnd().length));
-  const isOwnExport = isExportHeader(header);
-  if (lastCells.length >= header.length) return isOwnExport && lacksLineBreak && !!lastCells.at(-1);
-  const previousRows = rows.slice(-1 - HEADER_SEARCH_ROW_COUNT, -1);
-  const isOnlyShortRow = previousRows.every(({ cells }) => cells.length >= header.length);
-  if (isOwnExport) return lacksLineBreak || isOnlyShortRow;
-  return lacksLineBreak && isOnlyShortRow && previousRows.length > 1;
+  const isShort = ({ cells }: Row) => cells.length < header.length;
+  const dataRows = rows.slice(rows.findIndex((row) => !isShort(row)) + 1);
+  const shortRows = dataRows
+    .filter(isShort)
+    .filter((row) => row.cells.length > 1 || row === lastRow);
+  if (!isExportHeader(header)) {
+    const isOnlyShortRow = shortRows[0] === lastRow && dataRows.length > 1;
+    return lacksLineBreak && isOnlyShortRow ? lastRow : undefined;
+  }
+  if (lacksLineBreak && (isShort(lastRow) || lastRow.cells.at(-1))) return lastRow;
+  // Some spreadsheets drop the trailing commas of many rows.
+  return shortRows.filter(({ cells }) => cells.length > 1).length > 1 ? undefined : shortRows[0];
 }
 
 export async function parseCsv(
@@ -145,7 +152,7 @@ export async function parseCsv(
     declaredDelimiter ? [declaredDelimiter] : DELIMITERS,
   );
   const rows = await parseRows(text, dialect, onProgress);
-  const lastRow = rows.at(-1);
-  if (lastRow && isLastRowCutOff(text, rows, header)) lastRow.isCutOff = true;
+  const cutOffRow = findCutOffRow(text, rows, header);
+  if (cutOffRow) cutOffRow.isCutOff = true;
   return { name, rows, delimiter: dialect.delimiter };
 }
