@@ -22,15 +22,13 @@ export async function visitInBatches<Item, Result = void>(
   visit: (item: Item) => Result | undefined,
   onProgress?: OnProgress,
 ): Promise<Result | undefined> {
-  for (let start = 0; start < items.length; start += BATCH_SIZE) {
-    if (start > 0) {
-      onProgress?.(start / items.length);
+  for (let index = 0; index < items.length; index++) {
+    if (index > 0 && index % BATCH_SIZE === 0) {
+      onProgress?.(index / items.length);
       await yieldIfDue();
     }
-    for (const item of items.slice(start, start + BATCH_SIZE)) {
-      const result = visit(item);
-      if (result !== undefined) return result;
-    }
+    const result = visit(items[index] as Item);
+    if (result !== undefined) return result;
   }
   return undefined;
 }

@@ -62,20 +62,32 @@ export function createRowParser(
     }));
   }
 
+  function parseDay(datedRow: DatedRow): ImportedDose[] | ImportQuestion {
+    const dose = datedRow.medicine && parseDose(datedRow, datedRow.medicine);
+    if (!dose) return [];
+    return 'kind' in dose ? dose : [dose];
+  }
+
+  function parseWeek(datedRow: DatedRow, weekdayDoses: string[]): ImportedDose[] | ImportQuestion {
+    const doses = [];
+    for (const dayRow of splitWeek(datedRow, weekdayDoses)) {
+      const dayDoses = parseDay(dayRow);
+      if (!Array.isArray(dayDoses)) return dayDoses;
+      doses.push(...dayDoses);
+    }
+    return doses;
+  }
+
   return function parseRow(datedRow) {
     const { fields, date, medicine } = datedRow;
     const comment = fields.weeklyTotal
       ? appendText(fields.comment, describeWeeklyTotal(fields))
       : fields.comment || null;
     const readings = fields.inrs.length > 0 ? parseReadings(datedRow, comment) : [];
-    const doses = [];
-    for (const dayRow of fields.weekdayDoses
-      ? splitWeek(datedRow, fields.weekdayDoses)
-      : [datedRow]) {
-      const dose = medicine && parseDose(dayRow, medicine);
-      if (dose && 'kind' in dose) return dose;
-      if (dose) doses.push(dose);
-    }
+    const doses = fields.weekdayDoses
+      ? parseWeek(datedRow, fields.weekdayDoses)
+      : parseDay(datedRow);
+    if (!Array.isArray(doses)) return doses;
 
     let leftOutCell = fields.source && !readings[0]?.source ? fields.source : '';
     if (doses.length === 0 && medicine) {

@@ -15,6 +15,7 @@ import type { ImportContext } from '../types';
 const INSTANT_SUFFIX =
   /^T(?:[01]\d|2[0-3]):[0-5]\d:[0-5]\d\.\d{3}(?:Z|[+-](?:0\d|1[0-4]):[0-5]\d)$/;
 
+const YEAR_FIRST = /^\d{4}/;
 const EVENING_START = '17:00';
 const NIGHT_END = '06:00';
 
@@ -28,8 +29,8 @@ export function createTimeParser({ answers, now }: ImportContext) {
   const firstRecentDay = addDays(now.day, -2);
   const convertWallTime = createZoneConverter(now.zone);
 
-  const needsDateOrder = (cell: string | null): cell is string =>
-    !!cell && !/^\d{4}/.test(cell) && parseDateTime(cell, dateOptions) === 'dateOrderRequired';
+  const needsDateOrder = (cell: string) =>
+    !YEAR_FIRST.test(cell) && parseDateTime(cell, dateOptions) === 'dateOrderRequired';
 
   function parseDate(cell: string, invalidReason: 'dateInvalid' | 'timeInvalid'): ParsedDateTime {
     const parsed = parseDateTime(cell, dateOptions);
@@ -93,9 +94,9 @@ export function createTimeParser({ answers, now }: ImportContext) {
   function findAmbiguousDate({ date, takenAt, measuredAt, time }: RowFields): string | null {
     if (answers.dateOrder) return null;
     if (needsDateOrder(date)) return date;
-    return (
-      (takenAt || measuredAt || time) && ([takenAt, measuredAt, time].find(needsDateOrder) ?? null)
-    );
+    if (takenAt && needsDateOrder(takenAt)) return takenAt;
+    if (measuredAt && needsDateOrder(measuredAt)) return measuredAt;
+    return time && needsDateOrder(time) ? time : null;
   }
 
   return { findAmbiguousDate, parseDate, parseInstant, parseTakenAt, parseEarlierTimes };
