@@ -18,23 +18,24 @@ const mayOverlap = (table: 'schedules' | 'pauses', { from, to }: Span) =>
   sql<SqlBool>`startDate <= ${to} and startDate >=
     coalesce((select max(startDate) from ${sql.table(table)} where startDate <= ${from}), ${from})`;
 
+export const selectIntakes = (db: Db, span: Span) =>
+  db.selectFrom('intakes').selectAll().where(isDateWithin(span)).orderBy('date').execute();
+
+export const selectNotesStartingIn = (db: Db, span: Span) =>
+  db
+    .selectFrom('notes')
+    .selectAll()
+    .where(sql<SqlBool>`startDate between ${span.from} and ${span.to}`)
+    .orderBy('startDate')
+    .orderBy(sql`rowid`)
+    .execute();
+
 /** Also returns the last schedule and pause that ended before `span`, if none covers its start. */
 export async function selectDayRecords(db: Db, span: Span): Promise<DayRecords> {
   return {
-    intakes: await db
-      .selectFrom('intakes')
-      .selectAll()
-      .where(isDateWithin(span))
-      .orderBy('date')
-      .execute(),
+    intakes: await selectIntakes(db, span),
     ...(await selectPlanRecords(db, span)),
-    notes: await db
-      .selectFrom('notes')
-      .selectAll()
-      .where(sql<SqlBool>`startDate between ${span.from} and ${span.to}`)
-      .orderBy('startDate')
-      .orderBy(sql`rowid`)
-      .execute(),
+    notes: await selectNotesStartingIn(db, span),
   };
 }
 

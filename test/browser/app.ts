@@ -94,12 +94,12 @@ export function createBrowserDriver(page) {
         app.tap(label),
       ]);
     },
-    async tapToPick(label, { name, text }) {
+    async tapToPick(label, { name, text, bytes }) {
       const [chooser] = await Promise.all([page.waitForEvent('filechooser'), app.tap(label)]);
       await chooser.setFiles({
         name,
         mimeType: 'application/octet-stream',
-        buffer: Buffer.from(text),
+        buffer: Buffer.from(bytes ?? text),
       });
     },
     async tapToDownload(label) {

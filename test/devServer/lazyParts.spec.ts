@@ -1,3 +1,5 @@
+import { readFileSync } from 'node:fs';
+
 import { expect } from '@playwright/test';
 
 import { de as t } from '../../src/i18n/de';
@@ -49,6 +51,13 @@ const LAZY_PARTS = {
     await app.see(t.undoTransfer.message);
     await app.tap(t.undoTransfer.import);
     await app.see(t.confirming.undone);
+  },
+
+  async 'the workbook and zip libraries'(app) {
+    await app.tap(t.csvImport.title);
+    const bytes = readFileSync('test/fixtures/import/workbook.xlsx');
+    await app.tapToPick(t.csvImport.chooseFile, { name: 'workbook.xlsx', bytes });
+    await app.see(t.csvImport.rowCounts(3, 0));
   },
 
   async 'backup, CSV export and restore'(app) {

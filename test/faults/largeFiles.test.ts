@@ -45,6 +45,21 @@ describe('with a 256 MB heap', () => {
       'accepted',
       () => CSV_HEADER + `\n${ROW.padEnd(200, 'a')}`.repeat(100_000),
     ],
+    [
+      'of 90,000 lines of malformed quotes',
+      'unclosedQuote',
+      () => CSV_START + `\n${'"a'.repeat(100)}`.repeat(90_000),
+    ],
+    [
+      'with long runs of spaces in date cells',
+      'dateInvalid',
+      () => CSV_START + fillFile(`\n"mon${' '.repeat(40_000)}\n1",5,mg,,`),
+    ],
+    [
+      'with date cells that Unicode expands',
+      'dateInvalid',
+      () => CSV_START + `\n${'\ufdfa'.repeat(50_000)},5,mg,,`.repeat(130),
+    ],
     ['of one huge line', 'noRows', () => fillFile('a')],
     ['with millions of delimiters', 'tooManyCells', () => CSV_START + fillFile('ab,')],
     ['with millions of quotation marks', 'tooManyCells', () => CSV_START + fillFile('"a')],

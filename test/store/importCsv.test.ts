@@ -124,6 +124,23 @@ test('a long import reports increasing progress', async () => {
   expect(fractions).toEqual([0.25, 0.5, 0.75, 1]);
 });
 
+test('10,000 readings of one day overwrite 10,000 others', async () => {
+  const app = await patient();
+  const createReadings = (value) => `date,inr${`\n2027-03-01,${value}`.repeat(10_000)}`;
+  await importCsv(app, createReadings(2));
+  await importCsv(app, createReadings(3), { overwriteDuplicates: true });
+  expect((await app.diary()).readings.map(({ value }) => value)).toEqual(Array(10_000).fill(300));
+});
+
+test('the preview of 50 years lets timers run', async () => {
+  const rows = listDays({ from: '1977-01-01', to: '2026-12-31' }).map((day) => `${day},5,mg,,,`);
+  const app = await patient();
+  const onTimer = jest.fn();
+  setTimeout(onTimer, 0);
+  await previewCsv(app, createCsv(...rows));
+  expect(onTimer).toHaveBeenCalled();
+});
+
 test('undo restores the diary from before the import, also after a restart', async () => {
   const app = await createPatientWithPlan();
   const expected = await app.diary();

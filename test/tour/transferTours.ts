@@ -2,7 +2,37 @@ import { tapTodaysDose, THURSDAY_NOON } from '../acceptance/steps';
 
 const CSV = 'date;dose;inr\n01.01.2027;1;2,4\n30.02.2027;1;\n02.03.2027;0,75;\n05.03.2027;2;';
 
+const VISITS_CSV = 'Date,Name,Amount\n2026-01-05,Ann,5\n2026-01-12,Ann,4\n2026-01-19,Ann,5';
+
+const APP_LOG_CSV = [
+  'Date,Name,Dose,Status,Mood',
+  '2027-03-02,Warfarin,5 mg,skipped,',
+  '2027-03-04,Bisoprolol,10 mg,taken,good',
+  '2027-03-04,Warfarin 3 mg,1 tablet,taken,',
+  '2027-03-04,Warfarin 1 mg,2 tablets,taken,',
+  '2027-03-04,Warfarin 1 mg,14 left,missed,',
+].join('\n');
+
 export const TRANSFER_TOURS = {
+  async 'import questions and differences'({ app, t, textScale, captureScreen }) {
+    const messages = t.csvImport;
+    await app.install(THURSDAY_NOON, { textScale, sample: 'month' });
+    await app.tap(t.tabs.More);
+    await app.tap(t.restore.title);
+    await app.tapToPick(messages.chooseFile, { name: 'log.csv', text: APP_LOG_CSV });
+    await captureScreen('dialog-is-spreadsheet', messages.isSpreadsheet);
+    await app.tap(messages.confirm);
+    await captureScreen('import-differences', messages.contradictionsHint);
+    await app.tap(t.common.back);
+
+    await app.tapToPick(messages.chooseFile, { name: 'visits.csv', text: VISITS_CSV });
+    await captureScreen('import-amount-column', messages.questions.amountColumn);
+    await app.tap(messages.yes);
+    await captureScreen('import-medicine-column', messages.questions.medicineColumn);
+    await app.tap(messages.no);
+    await captureScreen('import-dose-meaning', messages.questions.doseMeaning);
+  },
+
   async 'import, backup and restore'({ app, t, textScale, captureScreen }) {
     await app.install(THURSDAY_NOON, { textScale, sample: 'month' });
     await app.tap(t.tabs.More);

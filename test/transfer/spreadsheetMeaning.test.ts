@@ -1,6 +1,6 @@
 import { createCsvFile } from '../../src/store/transfer/exportFiles';
 import { patient } from '../support/patient';
-import { describeDoses, importCsv, readCsv } from '../support/transfer';
+import { describeDoses, importCsv, readCsv, readImportFixture } from '../support/transfer';
 
 let app;
 beforeAll(async () => {
@@ -212,6 +212,17 @@ test('filled cells that no entry holds are named', async () => {
   expect(entries.leftOut).toMatchObject({
     columnIndexes: [3],
     cells: [{ value: 'My log' }, { value: 'New tablets' }, { line: 5, value: 'x' }],
+  });
+});
+
+test('a cut-off row is skipped also with another row below it', async () => {
+  const { entries } = await readLines([
+    readImportFixture('cut-off-export.csv'),
+    'Total,1.5,,,,,,,,,',
+  ]);
+  expect(entries).toMatchObject({
+    readings: [],
+    skippedRows: [{ line: 3, reason: 'cutOff' }, { line: 4 }],
   });
 });
 

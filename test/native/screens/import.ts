@@ -5,6 +5,7 @@ import { createPatientWithPlan, patient } from '../../support/patient';
 import { createBackupText, createWorkbook, readImportFixture } from '../../support/transfer';
 import { app } from '../app';
 import { computeLayout } from '../layout/computeLayout';
+import { expectWarning } from '../warnings';
 
 test('a file with no headers is imported after its four questions', async () => {
   await setUp(app, { strength: '3' });
@@ -72,6 +73,14 @@ test.each([
     expect([doses.length, diary.readings.length]).toEqual([doseCount, readingCount]);
   },
 );
+
+test("an .ods workbook's sheets for two years come in together", async () => {
+  await pickFile(readImportFixture('sheet-per-year.ods'));
+  // SheetJS logs this for LibreOffice's default styles.
+  expectWarning(/^ODS number format/);
+  await app.tap('Unknown');
+  app.see('30 Dec 2025 – 1 Jan 2026');
+});
 
 test('a bank statement is not previewed as doses', async () => {
   await pickFile('Date,Description,Amount\n2027-03-01,Coffee,3.50');

@@ -46,7 +46,9 @@ export function createDoseRepeater(
     const nextRow = rowsByDay.get(nextDay);
     const nextLine = nextRow && nextRow.sheet === sheet ? nextRow.line : Infinity;
     const isBetween = (row: SkippedRow) =>
-      row.sheet === sheet && row.line > line !== row.line > nextLine;
+      row.sheet === sheet &&
+      row.line > Math.min(line, nextLine) &&
+      row.line < Math.max(line, nextLine);
     if (undatedRows.some(isBetween)) return;
     const repeats = listDays({ from: addDays(dose.date, 1), to: addDays(nextDay, -1) }).map(
       (date) => ({

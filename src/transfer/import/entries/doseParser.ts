@@ -38,6 +38,15 @@ export const createImportedDose = (
   isCycleSkip: false,
 });
 
+/** For a row whose only amount is its planned dose. Its dose cell is blank, 0 or a word such as "forgot". */
+function getPlannedOnlyOutcome(
+  { dose, status }: RowFields,
+  statusOutcome: ImportedDose['outcome'],
+) {
+  if (status && statusOutcome === 'unconfirmed') return statusOutcome;
+  return dose ? 'notTaken' : (statusOutcome ?? 'unconfirmed');
+}
+
 /**
  * The returned function gives a row's dose, null if it has none, or the question that it needs
  * answered first. It throws `CellError`.
@@ -155,11 +164,7 @@ export function createDoseParser({ layout, answers, profile, now, timeParser }: 
 
     const status = parseStatusCell(fields);
     dose.outcome = status === 'takenLate' ? 'taken' : status;
-    if (amountCell !== fields.dose)
-      dose.outcome =
-        fields.dose && !(fields.status && status === 'unconfirmed')
-          ? 'notTaken'
-          : (dose.outcome ?? 'unconfirmed');
+    if (amountCell !== fields.dose) dose.outcome = getPlannedOnlyOutcome(fields, dose.outcome);
     else if (fields.plannedDose) applyPlannedDose(dose, fields);
     validateDose(dose, amountCell);
 
