@@ -7,7 +7,7 @@ export const PLAN_TOURS = {
     await app.tap(t.tabs.More);
     await app.tap(t.pause.title);
     await app.tapRow(t.common.firstDay);
-    await app.pick();
+    await app.pick('2027-03-04');
     await app.tapRow(t.common.lastDay);
     await app.pick('2027-03-07');
     await app.tap(reason);
@@ -16,7 +16,7 @@ export const PLAN_TOURS = {
     await app.tap(t.plan.title);
     await captureScreen('plan-with-pause', t.planWording.exceptions);
     await app.tap(t.plan.stop);
-    await app.pick();
+    await app.pick('2027-03-04');
     await captureScreen('dialog-stop-plan', t.plan.stopMessage);
     await app.tap(t.plan.stop);
     await app.tap(t.common.back);
@@ -31,12 +31,12 @@ export const PLAN_TOURS = {
     await captureScreen('pause-list', t.pause.upcoming);
     await app.tap(t.pause.add);
     await app.tapRow(t.common.firstDay);
-    await app.pick();
+    await app.pick('2027-03-04');
     await captureScreen('pause-overlap', t.validationErrors.pauseOverlaps);
     await app.tapRow(t.pause.open);
     await captureScreen('pause-editor', t.pause.remove);
     await app.tap(t.pause.endEarly);
-    await app.pick();
+    await app.pick('2027-03-06');
     await captureScreen('pause-early-end', t.pause.changedDays);
     await app.tap(t.common.back);
     await app.tap(t.pause.remove);

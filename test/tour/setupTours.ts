@@ -54,7 +54,7 @@ export const SETUP_TOURS = {
     await app.tap(t.common.save);
     await captureScreen('dialog-range-change', t.rangeHistory.question);
     await app.tap(t.rangeHistory.isNew);
-    await app.pick();
+    await app.pick('2027-03-04');
     await app.tapRow(t.range.title);
     await captureScreen('target-range-history', t.rangeHistory.removeHint);
     await app.tap(t.common.back);
