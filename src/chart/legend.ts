@@ -52,7 +52,7 @@ export function listLegendItems(trends: Trends, palette: ChartPalette, localizat
 /** Says what the axes and bars stand for, and which span has no bars. */
 export function formatChartCaption(trends: Trends, { t, f }: Localization): string {
   const { readings, bars, grouping, doseUnit, span, incomparableThrough } = trends;
-  const unit = doseUnit === 'mg' ? t.amounts.mg : t.amounts.tablets(2);
+  const unit = f.unitWord({ value: 2, unit: doseUnit, isFormerTablets: trends.isFormerTablets });
   const sentences = [
     readings.length > 0 && t.chart.line,
     bars.length > 0 && t.chart.bars[grouping](unit),

@@ -14,5 +14,8 @@ export function createPauseTable(
     label: f.span(toSpan(pause)),
     value: f.describePause(sections.includes('comments') ? pause.reason : null),
   }));
-  return createDatedTextTable([t.pause.past, t.doseEditor.title], rows, width);
+  return createDatedTextTable([t.common.period, t.doseEditor.title], rows, {
+    title: t.pause.past,
+    width,
+  });
 }

@@ -60,16 +60,16 @@ function createWeekTables(
 export function createDatedTextTable(
   [daysHeading, textHeading]: [string, string],
   rows: readonly { label: string; value: string }[],
-  width: number,
+  frame: { title?: string; width: number },
 ): Section {
   return createTableSection({
-    width,
+    ...frame,
     columns: [
       { label: daysHeading, weight: COLUMN_WEIGHTS.days },
       { label: textHeading, weight: COLUMN_WEIGHTS.text, isBold: true },
     ],
     rows: rows.flatMap(({ label, value }) =>
-      splitLongText(value, width * COLUMN_WEIGHTS.text).map((part) => [label, part]),
+      splitLongText(value, frame.width * COLUMN_WEIGHTS.text).map((part) => [label, part]),
     ),
   });
 }
@@ -96,7 +96,7 @@ function createExceptionTable(
     return { date: exception.from, ...f.describePlanException(printedException, profile) };
   });
   const rows = [...planRows, ...exceptionRows].sort(compareByDate);
-  return createDatedTextTable([t.planWording.exceptions, t.doseEditor.title], rows, width);
+  return createDatedTextTable([t.planWording.exceptions, t.doseEditor.title], rows, { width });
 }
 
 export function createPlanSummaries(

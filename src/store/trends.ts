@@ -43,6 +43,7 @@ export async function queryTrends(
   return buildTrends({
     span,
     range: clipRangeHistory(profile, span),
+    currentMedicine: profile,
     grouping,
     incomparableThrough,
     aggregates,

@@ -1,6 +1,20 @@
 import { THURSDAY_NOON } from '../acceptance/steps';
 
 export const PLAN_TOURS = {
+  async 'a later plan'({ app, t, textScale, captureScreen }) {
+    await app.install(THURSDAY_NOON, { textScale, sample: 'month' });
+    await app.tap(t.tabs.More);
+    await app.tap(t.plan.title);
+    await app.tap(t.plan.change);
+    await app.tapRow(t.scheduleEntry.kinds.daily);
+    await app.tapRow(t.scheduleEditor.start);
+    await app.pick('2027-03-21');
+    await app.tap(t.amounts.spokenFraction(1, 2));
+    await app.tap(t.common.save);
+    await app.tap(t.scheduleReview.replace);
+    await captureScreen('plan-with-later-plan', t.plan.later);
+  },
+
   async 'a pause'({ app, t, textScale, captureScreen }) {
     const [reason] = t.pause.suggestions;
     await app.install(THURSDAY_NOON, { textScale, sample: 'month' });

@@ -58,6 +58,9 @@ export const SETUP_TOURS = {
     await app.tapRow(t.range.title);
     await captureScreen('target-range-history', t.rangeHistory.removeHint);
     await app.tap(t.common.back);
+    await app.tap(t.tabs.Inr);
+    await captureScreen('inr-list-former-range', t.inr.badge.in);
+    await app.tap(t.tabs.More);
     await app.tapRow(t.medicine.title);
     await app.type(t.medicine.strength, '2');
     await captureScreen('medicine', t.medicine.strengthHint);

@@ -1,4 +1,4 @@
-import { AMOUNT_SCALE, isComparable, milligrams } from '../amounts/amount';
+import { AMOUNT_SCALE, hasSameTablets, isComparable, milligrams } from '../amounts/amount';
 import { getReadingPosition, type TargetRangeHistory } from '../inr/targetRange';
 import { computeTimeInRange, type TimeInRange } from '../inr/timeInRange';
 import type { Dose, Medicine, Reading, Unit } from '../model';
@@ -39,6 +39,8 @@ export type Trends = {
   grouping: Grouping;
   bars: DoseBar[];
   doseUnit: Unit;
+  /** The bars count tablets that the patient no longer has. */
+  isFormerTablets: boolean;
   /** Doses through this date are not comparable with the later ones, so they have no bars. */
   incomparableThrough: Day | null;
   readings: Reading[];
@@ -123,6 +125,7 @@ function buildBars(aggregates: readonly DoseAggregate[]): DoseBar[] {
 }
 
 type TrendsInput = Pick<Trends, 'span' | 'range' | 'grouping' | 'incomparableThrough'> & {
+  currentMedicine: Medicine;
   aggregates: DoseAggregate[];
   /** The aggregates of the days after `incomparableThrough`. */
   comparableAggregates: DoseAggregate[];
@@ -131,6 +134,7 @@ type TrendsInput = Pick<Trends, 'span' | 'range' | 'grouping' | 'incomparableThr
 };
 
 export function buildTrends({
+  currentMedicine,
   aggregates,
   comparableAggregates,
   nearbyReadings,
@@ -139,10 +143,12 @@ export function buildTrends({
   const { span, range } = input;
   const readings = nearbyReadings.filter(({ date }) => isWithin(date, span));
   const latest = findLatest(comparableAggregates);
+  const isInTablets = latest !== undefined && milligrams(0, latest) === null;
   return {
     ...input,
     bars: buildBars(comparableAggregates),
-    doseUnit: latest && milligrams(0, latest) === null ? 'tablet' : 'mg',
+    doseUnit: isInTablets ? 'tablet' : 'mg',
+    isFormerTablets: isInTablets && !hasSameTablets(latest, currentMedicine),
     readings,
     inRangeCount: readings.filter((reading) => getReadingPosition(reading, range) === 'in').length,
     timeInRange: computeTimeInRange(nearbyReadings, range, span),

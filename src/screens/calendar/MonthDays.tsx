@@ -17,7 +17,7 @@ type Props = { month: Span; doses: Dose[] };
 export const MonthDays = memo(function MonthDays({ month, doses }: Props) {
   const styles = useStyles();
   const dayStyles = useDayStyles();
-  const { f } = useLocalization();
+  const { t, f } = useLocalization();
   const { navigate } = useRoutes();
   const { days, fitsCells } = useDayViews(month, doses, 0);
   const firstWeek = weekOf(month.from, f.firstWeekday);
@@ -41,19 +41,26 @@ export const MonthDays = memo(function MonthDays({ month, doses }: Props) {
   if (!fitsCells) return <ListBox>{items}</ListBox>;
 
   return (
-    <View testID="month-grid" style={styles.grid}>
-      {listDays(firstWeek).map((day, column) => (
-        <View key={column} aria-hidden style={dayStyles.cell}>
-          <Text variant="small" colour="soft">
-            {f.shortWeekday(day)}
-          </Text>
-        </View>
-      ))}
-      {Array.from({ length: blankCellCount }, (_, column) => (
-        <View key={column} style={dayStyles.cell} />
-      ))}
-      {items}
-    </View>
+    <>
+      <View testID="month-grid" style={styles.grid}>
+        {listDays(firstWeek).map((day, column) => (
+          <View key={column} aria-hidden style={dayStyles.cell}>
+            <Text variant="small" colour="soft">
+              {f.shortWeekday(day)}
+            </Text>
+          </View>
+        ))}
+        {Array.from({ length: blankCellCount }, (_, column) => (
+          <View key={column} style={dayStyles.cell} />
+        ))}
+        {items}
+      </View>
+      {days.some(({ otherUnit }) => otherUnit === t.formerTablets.short) && (
+        <Text variant="small" colour="soft">
+          {t.common.labelled(t.formerTablets.short, t.formerTablets.explanation)}
+        </Text>
+      )}
+    </>
   );
 });
 

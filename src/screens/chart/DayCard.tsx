@@ -10,6 +10,7 @@ import { useEnvironment, useLocalization } from '../../ui/environment';
 import { Box, Column, Row, Spoken } from '../../ui/layout';
 import { RangeBadge } from '../../ui/RangeBadge';
 import { Hint, Text } from '../../ui/Text';
+import { FormerTargetLine } from '../inr/FormerTargetLine';
 import { useProfile, useToday } from '../state/store';
 
 function DoseDetails({ day, dose }: { day: Day; dose: Dose | undefined }) {
@@ -78,6 +79,7 @@ export function DayCard({ day, dose, readings, previousDay, nextDay, onSelectDay
             <Text variant="strong">{`${t.inr.name} ${f.inr(reading)}`}</Text>
             <RangeBadge position={getReadingPosition(reading, profile)} />
           </Row>
+          <FormerTargetLine day={day} />
           {reading.comment ? <Text>{reading.comment}</Text> : null}
         </Column>
       ))}

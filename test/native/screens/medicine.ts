@@ -108,6 +108,7 @@ describe('a dose from before the first strength, which is of new tablets,', () =
   test('is marked in the calendar', async () => {
     await app.tap('Calendar');
     app.see('old');
+    app.see('old: Former tablets, of unknown strength');
     app.seeControl(/^Wednesday 3 March, one and a half tablets \(former tablets\)/);
   });
 
@@ -117,9 +118,11 @@ describe('a dose from before the first strength, which is of new tablets,', () =
     app.see('Warfarin: Former tablets, of unknown strength');
   });
 
-  test('is marked in the report, and so is its total', async () => {
+  test('is marked in the chart, cells and totals of the report', async () => {
     await diary.restart();
     const text = extractText((await createReport(diary)).html);
-    expect(text).toMatch(/1½ old .* 1½ former tablets .* old = Former tablets/);
+    expect(text).toMatch(
+      /daily dose in former tablets.* 1½ old .* 1½ former tablets .* old = Former tablets/,
+    );
   });
 });

@@ -103,7 +103,7 @@ test('the calendar, reminders and report follow a pause, new tablets and a doubl
     nextReminder: 'Thursday 11 March: 2 tablets',
     reportParts: [
       /8 Mar 2027 Skip Skip 4 ! \(2\) 17:0\d 21:0\d 8 mg/,
-      /Past pauses Dose 5 Mar 2027 – 9 Mar 2027 Pause \(Surgery\)/,
+      /Past pauses Period Dose 5 Mar 2027 – 9 Mar 2027 Pause \(Surgery\)/,
     ],
   });
 

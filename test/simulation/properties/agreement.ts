@@ -8,14 +8,7 @@ import { readDoseSheetData, readReportData } from '../../../src/store/report';
 import { createCsvFile } from '../../../src/store/transfer/exportFiles';
 import { stored } from '../../support/patient';
 import { createBackupText } from '../../support/transfer';
-import {
-  assertEqual,
-  formatActual,
-  formatDose,
-  formatPlanned,
-  formatQuantity,
-  isDue,
-} from '../snapshot';
+import { assertEqual, formatActual, formatDose, isDue } from '../snapshot';
 
 const createSpanAround = (day, dayCount) => ({
   from: addDays(day, -dayCount),
