@@ -1,4 +1,5 @@
 import { clear } from 'idb-keyval';
+import { DateTime } from 'luxon';
 import { useStore } from 'zustand';
 
 import type { ReminderBlock } from '../src/device';
@@ -17,6 +18,8 @@ const SHIFTS = {
   '+7 days': 7 * DAY_MS,
 };
 
+const ZONES = ['America/Los_Angeles', 'Europe/London', 'Australia/Sydney'];
+
 const BLOCKS: [ReminderBlock, string][] = [
   ['permission', 'Deny permission'],
   ['dosesMuted', 'Mute the dose channel'],
@@ -30,7 +33,7 @@ async function eraseEverything() {
 }
 
 export function Panel() {
-  const { textScale, blocks } = useStore(controls);
+  const { zone, textScale, blocks } = useStore(controls);
   const pending = useStore(notifications, (state) => state.pending);
   const toggle = (block: ReminderBlock) =>
     controls.setState({
@@ -44,8 +47,21 @@ export function Panel() {
           type="datetime-local"
           aria-label="Set the clock"
           value={nowAt(clock.epochMs(), clock.zone()).instant.slice(0, 16)}
-          onChange={({ target }) => target.value && setClock(Date.parse(target.value))}
+          onChange={({ target }) =>
+            target.value &&
+            setClock(DateTime.fromISO(target.value, { zone: clock.zone() }).toMillis())
+          }
         />
+        <select
+          aria-label="Time zone"
+          value={zone ?? ''}
+          onChange={({ target }) => controls.setState({ zone: target.value })}
+        >
+          <option value="">Own zone</option>
+          {ZONES.map((name) => (
+            <option key={name}>{name}</option>
+          ))}
+        </select>
         <button onClick={() => setClock(Date.now())}>Real time</button>
         {Object.entries(SHIFTS).map(([label, ms]) => (
           <button key={label} onClick={() => setClock(clock.epochMs() + ms)}>

@@ -6,6 +6,8 @@ import { clock as systemClock } from '../../src/phone/clock';
 
 type Controls = {
   clockShiftMs: number;
+  /** Unset or empty for the browser's own zone. */
+  zone?: string;
   textScale: number;
   doubleTapTimeoutMs: number;
   blocks: ReminderBlock[];
@@ -21,7 +23,7 @@ export const controls = createStore<Controls>()(
 
 export const clock: Clock = {
   epochMs: () => Date.now() + controls.getState().clockShiftMs,
-  zone: systemClock.zone,
+  zone: () => controls.getState().zone || systemClock.zone(),
 };
 
 export function setClock(epochMs: number): void {

@@ -1,6 +1,7 @@
 import { sql } from 'kysely';
 
-import { type Day, MIN_DAY, type Span } from '../diary/time/day';
+import { getLatestCredibleDate } from '../diary/inr/appointment';
+import { type Day, MAX_DAY, MIN_DAY, type Span } from '../diary/time/day';
 import { isDateWithin } from './dayQueries';
 import type { Db } from './schema';
 
@@ -26,19 +27,25 @@ export const hasReadingBefore = async (db: Db, day: Day) =>
 export const selectReadings = (db: Db, span: Span) =>
   readingsInOrder(db).where(isDateWithin(span)).execute();
 
-export const selectLatestReadings = (db: Db, limit: number) =>
+export const selectLatestReadings = (db: Db, limit: number, through = MAX_DAY) =>
   readings(db)
+    // The plus keeps SQLite on the index that gives the order.
+    .where(sql<Day>`+date`, '<=', through)
     .orderBy(TIME_MEASURED, 'desc')
     .orderBy(sql`rowid`, 'desc')
     .limit(limit)
     .execute();
 
 /** The appointments that are not done, latest first. Deleting a reading can reopen an earlier one. */
-export const selectOpenAppointments = (db: Db) =>
+export const selectOpenAppointments = (db: Db, today: Day) =>
   db
     .selectFrom('appointments')
     .selectAll()
-    .where('date', '>', sql<Day>`coalesce((select max(date) from readings), ${MIN_DAY})`)
+    .where(
+      'date',
+      '>',
+      sql<Day>`coalesce((select max(date) from readings where date <= ${getLatestCredibleDate(today)}), ${MIN_DAY})`,
+    )
     .where(sql<boolean>`not isClosed`)
     .orderBy('date', 'desc')
     .execute();

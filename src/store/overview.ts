@@ -7,6 +7,7 @@ import {
 import { selectNotes } from '../db/noteQueries';
 import * as query from '../db/queries';
 import type { Db } from '../db/schema';
+import { getLatestCredibleDate, isFutureReading } from '../diary/inr/appointment';
 import { findLastTaken, takenRecently } from '../diary/intake/confirming';
 import { isFutureIntake } from '../diary/intake/intakeTimes';
 import type { Appointment, Dose, Note, Pause, Reading, Schedule } from '../diary/model';
@@ -37,6 +38,8 @@ export type Overview = {
   /** The first answered day that lies ahead of the clock. */
   futureDose?: Dose;
   lastReading?: Reading;
+  /** The latest reading, if its date is still to come. It is then not `lastReading`. */
+  futureReading?: Reading;
   appointment?: Appointment;
   /** Those that touch the days of `doses`. */
   notes: Note[];
@@ -49,6 +52,13 @@ export const EMPTY_OVERVIEW: Overview = {
   schedules: [],
   planEnd: null,
 };
+
+async function readLatestReadings(db: Db, today: Day) {
+  const [latest] = await query.selectLatestReadings(db, 1);
+  if (!latest || !isFutureReading(latest, today)) return { lastReading: latest };
+  const [lastReading] = await query.selectLatestReadings(db, 1, getLatestCredibleDate(today));
+  return { lastReading, futureReading: latest };
+}
 
 export async function readOverview(db: Db, now: Now): Promise<Overview> {
   const { day, instant, epochMs } = now;
@@ -83,7 +93,7 @@ export async function readOverview(db: Db, now: Now): Promise<Overview> {
       (doses.find(({ date }) => date === lastTakenDate) ??
         (await selectDoseByDate(db, lastTakenDate))),
     futureDose: futureIntakes[0] && resolveDay(records, futureIntakes[0].date),
-    lastReading: (await query.selectLatestReadings(db, 1))[0],
-    appointment: (await query.selectOpenAppointments(db))[0],
+    ...(await readLatestReadings(db, day)),
+    appointment: (await query.selectOpenAppointments(db, day))[0],
   };
 }

@@ -64,7 +64,8 @@ export function createBrowserDriver(page) {
       });
       await page.goto('/');
     },
-    setClock: (now) => setControls({ clockShiftMs: Date.parse(now) - Date.now() }),
+    setClock: (now, zone) =>
+      setControls({ clockShiftMs: Date.parse(now) - Date.now(), ...(zone && { zone }) }),
     tap: (label) => control(label).click(),
     /** Taps the row whose accessible name is `label`, a colon and any value. */
     tapRow: (label) => app.tap(new RegExp(`^${RegExp.escape(label)}\\s?: `)),

@@ -34,6 +34,12 @@ async function createFullDiary() {
   return app;
 }
 
+async function createTraveller() {
+  const app = await createPatientWithPlan();
+  await app.returnAt(`${TODAY}T20:00Z`, 'America/New_York');
+  return app;
+}
+
 const answerReminder = ({ store, device }, action) =>
   handleReminderResponse(store, { ...device.reminders.arrived.at(-1), action });
 
@@ -48,6 +54,22 @@ const WRITES = [
   [
     'settling doses',
     ({ store }) => intakes.saveDoseOutcomes(store, ['2027-03-01', '2027-03-03'], 'taken'),
+  ],
+  [
+    'moving an intake',
+    ({ store }) => intakes.saveIntakeMove(store, { from: TAKEN_DATE, to: '2027-03-01' }),
+  ],
+  [
+    'recording a different amount with a note',
+    (app) =>
+      intakes.saveTakenAmount(app.store, TODAY, app.quantity(2), {
+        note: { date: TODAY, text: 'Twice' },
+      }),
+  ],
+  [
+    'dismissing the zone notice',
+    ({ store }) => intakes.acknowledgeZoneChanges(store),
+    createTraveller,
   ],
   ['entering a distant dose', (app) => app.enter('2027-08-01', 2), createPatientWithPlan],
   ['moving a dose', (app) => app.enter('2027-02-20', 2, { from: TAKEN_DATE })],

@@ -25,7 +25,7 @@ export function createLocale(languageTag) {
 }
 
 /** Adds the parts of `Device` that only screens use to `device`, which comes from `testDevice`. */
-export function addScreenStubs(device, { textScale = 1, doubleTapTimeoutMs = 0 }) {
+export function addScreenStubs(device, { textScale = 1, doubleTapTimeoutMs = 400 }) {
   const foregroundListeners = new Set();
 
   const openSystemPicker = (request) =>

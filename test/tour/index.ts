@@ -1,4 +1,5 @@
 import { DIARY_TOURS } from './diaryTours';
+import { INTAKE_TOURS } from './intakeTours';
 import { PLAN_TOURS } from './planTours';
 import { SCHEDULE_TOURS } from './scheduleTours';
 import { SETUP_TOURS } from './setupTours';
@@ -8,6 +9,7 @@ import { TRANSFER_TOURS } from './transferTours';
 export const TOURS = {
   ...SETUP_TOURS,
   ...DIARY_TOURS,
+  ...INTAKE_TOURS,
   ...PLAN_TOURS,
   ...SCHEDULE_TOURS,
   ...TRANSFER_TOURS,

@@ -1,5 +1,5 @@
 import type { Appointment, Change, RecordContext } from '../model';
-import { type Day, later, MIN_DAY } from '../time/day';
+import { addDays, type Day, later, MAX_DAY, MIN_DAY } from '../time/day';
 import { assertSupportedDay, assertValid } from '../validation';
 
 /** `appointment` must be open. */
@@ -10,8 +10,16 @@ export const isOverdue = (appointment: Appointment, today: Day): boolean =>
 export const isAppointmentDone = (appointment: Appointment, lastReadingDate: Day): boolean =>
   appointment.isClosed || appointment.date <= lastReadingDate;
 
-export const getLastReadingDate = (readings: readonly { date: Day }[]): Day =>
-  readings.reduce((lastDate, { date }) => later(lastDate, date), MIN_DAY);
+/** Tomorrow's date can be true after a flight west. A later one was entered under a wrong clock. */
+export const getLatestCredibleDate = (today: Day): Day => addDays(today, 1);
+
+export const isFutureReading = ({ date }: { date: Day }, today: Day): boolean =>
+  date > getLatestCredibleDate(today);
+
+export const getLastReadingDate = (readings: readonly { date: Day }[], through = MAX_DAY): Day =>
+  readings
+    .filter(({ date }) => date <= through)
+    .reduce((lastDate, { date }) => later(lastDate, date), MIN_DAY);
 
 /** Only one appointment is open at a time. A null date clears it. */
 export function replaceAppointment(

@@ -15,6 +15,7 @@ import { useDialogs } from '../../ui/dialogs';
 import { useLocalization } from '../../ui/environment';
 import { usePicker } from '../../ui/usePicker';
 import { Page } from '../forms/Page';
+import { useConfirmUnusualValues } from '../forms/useConfirmUnusualValues';
 import { useDraft } from '../forms/useDraft';
 import { useLeaveGuard } from '../forms/useLeaveGuard';
 import { useProfile, useToday } from '../state/store';
@@ -55,6 +56,7 @@ export function TargetRangeScreen() {
   const profile = useProfile();
   const runAction = useAction();
   const askRangeStart = useAskRangeStart();
+  const { confirmRange } = useConfirmUnusualValues();
   const [isSubmitted, setIsSubmitted] = useState(false);
   const { draft, edit, unsaved } = useDraft({
     low: f.inrValue(profile.targetLow),
@@ -66,6 +68,7 @@ export function TargetRangeScreen() {
     setIsSubmitted(true);
     const range = unwrapParsed(parseTargetRange(draft));
     if (!isSameRange(range, profile)) {
+      if (!(await confirmRange(range))) return null;
       const rangeEdit = (await needsRangeStartDate(store))
         ? await askRangeStart(range)
         : { ...range, from: null };

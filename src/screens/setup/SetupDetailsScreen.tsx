@@ -11,6 +11,7 @@ import { ListBox, Section } from '../../ui/layout';
 import { TimeField } from '../../ui/pickerFields';
 import { SwitchRow } from '../../ui/rows';
 import { Page } from '../forms/Page';
+import { useConfirmUnusualValues } from '../forms/useConfirmUnusualValues';
 import { useDraft } from '../forms/useDraft';
 import { useLeaveGuard } from '../forms/useLeaveGuard';
 import { RangeFields } from '../inr/RangeFields';
@@ -22,6 +23,7 @@ export function SetupDetailsScreen({ route }: RouteProps<'SetupDetails'>) {
   const { drug } = route.params;
   const { t, f } = useLocalization();
   const run = useAction();
+  const { confirmStrength, confirmRange } = useConfirmUnusualValues();
   const [checked, setChecked] = useState(false);
   const { draft, edit, unsaved } = useDraft({
     unit: proposedUnit(drug),
@@ -39,6 +41,7 @@ export function SetupDetailsScreen({ route }: RouteProps<'SetupDetails'>) {
       setChecked(true);
       const strength = unwrapParsed(readStrength(draft.strength));
       const range = unwrapParsed(parseTargetRange(draft));
+      if (!(await confirmStrength(drug, strength)) || !(await confirmRange(range))) return;
       await completeSetup(store, { drug, unit, strength, ...range, reminderEnabled, reminderTime });
       await requestReminderPermission(store);
     });

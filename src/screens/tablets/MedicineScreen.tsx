@@ -16,6 +16,7 @@ import { useLocalization } from '../../ui/environment';
 import { ListBox } from '../../ui/layout';
 import { LinkRow } from '../../ui/rows';
 import { Page } from '../forms/Page';
+import { useConfirmUnusualValues } from '../forms/useConfirmUnusualValues';
 import { useDraft } from '../forms/useDraft';
 import { useLeaveGuard } from '../forms/useLeaveGuard';
 import type { RouteProps } from '../routes';
@@ -33,6 +34,7 @@ export function MedicineScreen({ navigation }: RouteProps<'Medicine'>) {
   const { drug, unit, strength } = useProfile();
   const run = useAction();
   const askKindOfChange = useAskKindOfChange();
+  const { confirmStrength } = useConfirmUnusualValues();
   const [checked, setChecked] = useState(false);
   const [step, setStep] = useState<Step>(null);
   const saved = {
@@ -46,6 +48,8 @@ export function MedicineScreen({ navigation }: RouteProps<'Medicine'>) {
   async function save(store: AppStore) {
     setChecked(true);
     const next = { ...draft, strength: unwrapParsed(readStrength(draft.strength)) };
+    if (next.strength !== strength && !(await confirmStrength(next.drug, next.strength)))
+      return null;
     const preview = await previewMedicineSwitch(store, next);
     const kind = preview.hasDoses ? await askKindOfChange(next) : 'switch';
     if (kind === null) return null;

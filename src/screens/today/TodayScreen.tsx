@@ -8,6 +8,7 @@ import { AlreadyDueNotice } from './AlreadyDueNotice';
 import { CheckAndInr } from './CheckAndInr';
 import { CurrentPauseRow } from './CurrentPauseRow';
 import { FutureDoseNotice } from './FutureDoseNotice';
+import { FutureReadingNotice } from './FutureReadingNotice';
 import { LastDose } from './LastDose';
 import { PastDays } from './PastDays';
 import { PlanEndNotice } from './PlanEndNotice';
@@ -38,6 +39,7 @@ export function TodayScreen() {
         <ReminderBanner />
         <CurrentPauseRow />
         <PlanEndNotice />
+        <FutureReadingNotice />
         <CheckAndInr />
         <PastDays />
         <TodaysNotes />

@@ -11,7 +11,12 @@ export const saveReading = (store: AppStore, entry: ReadingEntry) =>
   store.write(async (context) => {
     const original =
       entry.id === null ? undefined : await query.selectReadingById(context.db, entry.id);
-    return enterReading(entry, original, await query.selectOpenAppointments(context.db), context);
+    return enterReading(
+      entry,
+      original,
+      await query.selectOpenAppointments(context.db, context.now.day),
+      context,
+    );
   });
 
 export const deleteReading = (store: AppStore, id: string) =>
@@ -19,5 +24,10 @@ export const deleteReading = (store: AppStore, id: string) =>
 
 export const setNextCheck = (store: AppStore, day: Day | null, readingId: string | null = null) =>
   store.write(async (context) =>
-    replaceAppointment(await query.selectOpenAppointments(context.db), day, readingId, context),
+    replaceAppointment(
+      await query.selectOpenAppointments(context.db, context.now.day),
+      day,
+      readingId,
+      context,
+    ),
   );

@@ -1,5 +1,9 @@
 import { applyChange } from '../../diary/change';
-import { getLastReadingDate, isAppointmentDone } from '../../diary/inr/appointment';
+import {
+  getLastReadingDate,
+  getLatestCredibleDate,
+  isAppointmentDone,
+} from '../../diary/inr/appointment';
 import { getReadingKey } from '../../diary/inr/reading';
 import type { Change, Diary, Dose, Intake, Note } from '../../diary/model';
 import { isDayNote } from '../../diary/notes/dayNote';
@@ -48,7 +52,7 @@ function findMissingRecords(restored: Diary, current: Diary, now: Now) {
   const restoredIds = new Set(
     [...restored.schedules, ...restored.pauses, ...restored.appointments].map(({ id }) => id),
   );
-  const lastReadingDate = getLastReadingDate(current.readings);
+  const lastReadingDate = getLastReadingDate(current.readings, getLatestCredibleDate(now.day));
   const openAppointments = current.appointments.filter(
     (appointment) => !isAppointmentDone(appointment, lastReadingDate),
   );

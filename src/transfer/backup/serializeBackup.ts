@@ -1,6 +1,10 @@
 import { AMOUNT_SCALE } from '../../diary/amounts/amount';
 import type { Format1Diary, Format1Schedule } from '../../diary/format1';
-import { getLastReadingDate, isAppointmentDone } from '../../diary/inr/appointment';
+import {
+  getLastReadingDate,
+  getLatestCredibleDate,
+  isAppointmentDone,
+} from '../../diary/inr/appointment';
 import { INR_SCALE } from '../../diary/inr/reading';
 import type {
   DayOverride,
@@ -112,7 +116,7 @@ function listBackupDoses(diary: Diary, today: Day): DoseFields[] {
 }
 
 export function serializeBackup(diary: Diary, now: Now): string {
-  const lastReadingDate = getLastReadingDate(diary.readings);
+  const lastReadingDate = getLastReadingDate(diary.readings, getLatestCredibleDate(now.day));
   return JSON.stringify({
     ...encodeCommonFields(diary, listBackupDoses(diary, now.day), now),
     appointments: diary.appointments.map((appointment) => ({

@@ -17,6 +17,24 @@ test('the snooze action schedules a reminder 30 minutes later', async () => {
   expect(app.listPendingReminders()[0].at).toMatchObject({ day: '2027-03-04', time: '18:31' });
 });
 
+test('with reminders off, the snooze action says that no reminder was set', async () => {
+  await app.setClock('2027-03-04T18:01Z');
+  await app.tap('More');
+  await app.tapRow('Reminders');
+  await app.tap('Daily reminder');
+  await app.respondToNotification('snooze');
+  app.see('Dose reminders are switched off, so no reminder was set.');
+  app.dontSee('Reminder set');
+});
+
+test('"Next reminder" moves on when its time passes', async () => {
+  await app.setClock('2027-03-04T17:59Z');
+  await app.tap('More');
+  await app.tapRow('Reminders');
+  await app.advanceTime(120_000);
+  app.seeLabel('Next reminder: Fri 5 Mar, 18:00');
+});
+
 describe('with the amount shown, the Taken action', () => {
   beforeEach(async () => {
     await app.tap('More');

@@ -7,6 +7,7 @@ import { readingActions } from './readings';
 import { scheduleActions } from './schedules';
 import { targetRangeActions } from './targetRanges';
 import { transferActions } from './transfer';
+import { travelActions } from './travel';
 
 /**
  * Each kind of action has:
@@ -30,4 +31,5 @@ export const ACTIONS = {
   ...scheduleActions,
   ...targetRangeActions,
   ...transferActions,
+  ...travelActions,
 };

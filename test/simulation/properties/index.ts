@@ -1,5 +1,6 @@
 import { agreementProperties } from './agreement';
 import { amountTextProperties } from './amountTexts';
+import { doubleDoseProperties } from './doubleDoses';
 import { planOutlookProperties } from './planOutlook';
 import { recordProperties } from './records';
 import { reminderProperties } from './reminders';
@@ -14,4 +15,5 @@ export const PROPERTIES = {
   ...amountTextProperties,
   ...planOutlookProperties,
   ...reminderProperties,
+  ...doubleDoseProperties,
 };
