@@ -28,7 +28,7 @@ export const intersectPeriods = (a: Period, b: Period): Period =>
   toPeriod({ from: later(a.startDate, b.startDate), to: earlier(toSpan(a).to, toSpan(b).to) });
 
 /** A binary search. `sortedPeriods` must be sorted by `startDate`. */
-export function countPeriodsStartedBy(sortedPeriods: readonly Period[], day: Day): number {
+function countPeriodsStartedBy(sortedPeriods: readonly Period[], day: Day): number {
   let low = 0;
   let high = sortedPeriods.length;
   while (low < high) {

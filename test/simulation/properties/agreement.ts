@@ -1,5 +1,3 @@
-import assert from 'node:assert/strict';
-
 import Papa from 'papaparse';
 
 import { addDays, indexByDate, listDays } from '../../../src/diary/time/day';
