@@ -1,4 +1,5 @@
 import { confirmDose, saveDoseOutcomes, undoDose } from '../../src/store/intake/intakes';
+import { saveMedicineSwitch } from '../../src/store/profile';
 import { handleReminderResponse } from '../../src/store/reminders/actions';
 import { createPatientWithPlan, patient, stored } from '../support/patient';
 import { createBackupText, CSV_HEADER, importCsv, restoreText } from '../support/transfer';
@@ -76,4 +77,13 @@ test('a repeated Taken response does not reverse an undo after the clock is set 
   await app.restart();
   await handleReminderResponse(app.store, response);
   expect(await app.stateOn('2027-03-04')).toBe('Planned');
+});
+
+test("a new drug dismisses yesterday's notification that shows the former drug's mg", async () => {
+  const app = await createPatientWithPlan({ unit: 'mg', settings: { reminderShowsAmount: true } });
+  await app.returnAt('2027-03-05T09:00Z');
+  await saveMedicineSwitch(app.store, { drug: 'Sintrom', unit: 'mg', strength: null });
+  await app.store.reminders.waitUntilIdle();
+  expect(app.device.reminders.arrived).toMatchObject([{ id: 'dose_2027-03-04' }]);
+  expect(app.device.reminders.tray.has('dose_2027-03-04')).toBe(false);
 });
