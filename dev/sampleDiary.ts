@@ -37,7 +37,7 @@ export function sampleDiary(days: number, now: Now, seed: number): Diary {
   const newId = () => `${hex()}-0000-4000-8000-0000${hex()}`;
   const first = addDays(now.day, -days);
   const diary: Diary = {
-    profile: newProfile(MEDICINE, now.zone),
+    profile: { ...newProfile(MEDICINE, now.zone), diaryId: `sample-${seed}` },
     intakes: [],
     pauses: [],
     overrides: [],

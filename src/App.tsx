@@ -7,7 +7,7 @@ import { useStore } from 'zustand';
 
 import type { Device } from './device';
 import { Navigation } from './navigation';
-import { useWeeklySafetyCopy } from './screens/backup/useWeeklySafetyCopy';
+import { useWeeklyCopies } from './screens/backup/useWeeklyCopies';
 import { CrashScreen } from './screens/CrashScreen';
 import { createQueryClient } from './screens/state/queryClient';
 import { StoreContext } from './screens/state/store';
@@ -23,7 +23,7 @@ export function App({ device }: { device: Device }) {
   const localization = useStore(store.state, (state) => state.localization);
   const textScale = useStore(store.state, (state) => state.textScale);
 
-  useWeeklySafetyCopy(store);
+  useWeeklyCopies(store);
   useEffect(() => {
     // The cache is cleared at start-up, because another app may still read a file just after
     // it was shared. A failure is retried at the next start.

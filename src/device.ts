@@ -78,6 +78,18 @@ export type PickedFile = { name: string; size: number; bytes: () => Promise<Uint
 
 export type TextFile = { name: string; mimeType: string; text: string };
 
+/** Directories outside the app that stay accessible after a restart. */
+export type BackupDirectories = {
+  /** Null when cancelled. */
+  pick: () => Promise<{ uri: string; name: string } | null>;
+  /** Returns the URI of a new, empty file. An existing file of that name is never replaced. */
+  createFile: (directoryUri: string, file: Omit<TextFile, 'text'>) => Promise<string>;
+  /** Returns the bytes that the file holds afterwards. */
+  writeFile: (uri: string, text: string) => Promise<Uint8Array>;
+  /** Does nothing if the file is gone. */
+  removeFile: (uri: string) => Promise<void>;
+};
+
 export type Files = {
   /** Null when cancelled. */
   pick: () => Promise<PickedFile | null>;
@@ -87,6 +99,8 @@ export type Files = {
   share: (file: TextFile) => Promise<void>;
   /** Removes picked, shared and printed files. */
   clearCache: () => Promise<void>;
+  /** Null on iOS, where access to a picked directory ends with the process. */
+  backupDirectories: BackupDirectories | null;
   /** Stored in an app-private directory. */
   safetyCopies: {
     list: () => Promise<string[]>;

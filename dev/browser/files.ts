@@ -1,6 +1,7 @@
 import { del, get, keys, set } from 'idb-keyval';
 
 import type { Files, TextFile } from '../../src/device';
+import { backupDirectories } from './backupDirectories';
 
 const COPIES = 'copies/';
 
@@ -26,6 +27,7 @@ export const files: Files = {
     }),
   saveToDirectory: (file) => download(file).bytes(),
   share: (file) => Promise.resolve(void download(file)),
+  backupDirectories,
   // A browser keeps no copy of what was picked or downloaded.
   clearCache: () => Promise.resolve(),
   safetyCopies: {

@@ -40,6 +40,7 @@ export function createNodeDevice(connection = new DatabaseSync(':memory:')): Dev
       saveToDirectory: ({ text }) => Promise.resolve(new TextEncoder().encode(text)),
       share: throwUnsupported,
       clearCache: resolveVoid,
+      backupDirectories: null,
       safetyCopies: {
         list: () => Promise.resolve([...safetyCopies.keys()]),
         read: (name) => Promise.resolve(new TextEncoder().encode(safetyCopies.get(name))),

@@ -26,6 +26,7 @@ const FORMAT_1_TABLES = [
 
 export type MigrationContext = {
   today: Day;
+  newId: () => string;
   /** Called before the first write. A rejection cancels the migration. */
   writeSafetyCopy: (diary: Format1Diary) => Promise<unknown>;
 };
@@ -63,5 +64,7 @@ export async function migrateFormat1(db: Db, context: MigrationContext): Promise
   for (const table of FORMAT_1_TABLES) await sql`drop table ${sql.table(table)}`.execute(db);
   for (const statement of VERSION_2_STATEMENTS) await sql.raw(statement).execute(db);
   await upsertRecords(db, 'deviceState', 'rowid', [{ ...INITIAL_DEVICE_STATE, ...deviceState }]);
-  if (diary) await saveChange(db, convertFormat1(diary, context.today));
+  if (!diary) return;
+  const profile = { ...diary.profile, diaryId: context.newId() };
+  await saveChange(db, convertFormat1({ ...diary, profile }, context.today));
 }

@@ -41,6 +41,8 @@ export const DECODERS: Record<string, (stored: unknown) => unknown> = {
   checkReminderEnabled: Boolean,
   askIfPlanCurrent: Boolean,
   earlierTimes: fromJson,
+  hasStartedNewDiary: Boolean,
+  backupDirectory: fromJson,
   cycle: fromJson,
   formerRanges: fromJson,
   sections: fromJson,

@@ -37,6 +37,7 @@ export const VERSION_2_STATEMENTS = [
     emergencyName text,
     emergencyPhone text,
     clinicPhone text,
+    diaryId text,
     timezone text not null
   ) strict`,
 
@@ -127,6 +128,10 @@ export const VERSION_2_STATEMENTS = [
 
   `create table deviceState (
     lastBackupAt text,
+    backupPostponedOn text,
+    missingEntriesSince text,
+    backupDirectory text,
+    hasStartedNewDiary integer not null,
     snoozes text not null,
     zone text,
     zoneChanges text not null,

@@ -147,6 +147,8 @@ export type Settings = TargetRange & {
 
 export type Profile = Medicine &
   Settings & {
+    /** Tells two patients' backups apart. Null only in a file that has none. */
+    diaryId: string | null;
     /** The zone at setup. Never compute with it: another phone may not know the name. */
     timezone: string;
     /** The start of the current medicine period. Null if no change of tablets is recorded. */
@@ -173,14 +175,32 @@ export type ZoneChange = {
   isAcknowledged: boolean;
 };
 
-/** What this phone remembers about itself. It is no part of a backup. */
-export type DeviceState = {
+/** The part of the device state that a restore sets and its undo brings back. */
+export type RestoreStatus = {
   lastBackupAt: Instant | null;
-  snoozes: { date: Day; until: Instant }[];
+  /** No backup is asked for within a month of this day. */
+  backupPostponedOn: Day | null;
   /** After a restore, until the patient answers. */
   askIfPlanCurrent: boolean;
-  /** The safety copy that undoes the last import or restore, until the next change. */
-  undo: { of: 'import' | 'restore'; copy: string } | null;
+  /** The time of a restored backup that may lack later entries, until the patient has seen it. */
+  missingEntriesSince: Instant | null;
+};
+
+/** Where weekly backups go, and the files that this phone has written there. */
+export type BackupDirectory = {
+  uri: string;
+  name: string;
+  files: { uri: string; day: Day; diaryId: string | null }[];
+};
+
+/** What this phone remembers about itself. It is no part of a backup. */
+export type DeviceState = RestoreStatus & {
+  backupDirectory: BackupDirectory | null;
+  /** The patient gave up an unreadable database, so one with no profile is not a sign of damage. */
+  hasStartedNewDiary: boolean;
+  snoozes: { date: Day; until: Instant }[];
+  /** The safety copy that undoes the last import or run of restores, until the next entry. */
+  undo: { of: 'import' | 'restore'; copy: string; status?: RestoreStatus } | null;
   /** The latest notifications whose "Taken" action was applied, each as "id@shownAtMs". */
   confirmedNotifications: string[];
   /** The zone of the last save. */
@@ -193,6 +213,10 @@ export type DeviceState = {
 
 export const INITIAL_DEVICE_STATE: DeviceState = {
   lastBackupAt: null,
+  backupPostponedOn: null,
+  missingEntriesSince: null,
+  backupDirectory: null,
+  hasStartedNewDiary: false,
   snoozes: [],
   askIfPlanCurrent: false,
   undo: null,

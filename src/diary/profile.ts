@@ -25,7 +25,12 @@ export const DEFAULT_SETTINGS: Omit<Settings, 'unit'> = {
 };
 
 /** The values of a new profile, and of any field that an older database or backup lacks. */
-export const PROFILE_DEFAULTS = { ...DEFAULT_SETTINGS, medicineChangedAt: null, formerRanges: [] };
+export const PROFILE_DEFAULTS = {
+  ...DEFAULT_SETTINGS,
+  diaryId: null,
+  medicineChangedAt: null,
+  formerRanges: [],
+};
 
 const isAmountUpTo = (amount: number | null, maxAmount: number) =>
   amount === null || (Number.isInteger(amount) && amount > 0 && amount <= maxAmount);

@@ -1,4 +1,7 @@
+import { Platform } from 'react-native';
+
 import type { Files } from '../device';
+import { backupDirectories } from './backupDirectories';
 import { deleteTemporaryDirectories } from './directories';
 import { safetyCopies } from './safetyCopies';
 import { saveToDirectory } from './saveToDirectory';
@@ -8,6 +11,7 @@ export const files: Files = {
   pick: async () => (await import('./pickFile')).pickFile(),
   share: async (file) => (await import('./shareFile')).shareFile(file),
   saveToDirectory,
+  backupDirectories: Platform.OS === 'android' ? backupDirectories : null,
   clearCache: async () => deleteTemporaryDirectories(),
   safetyCopies,
 };

@@ -6,7 +6,7 @@ import type { TextFile } from '../device';
 const CANCELLED_ERROR_CODE =
   Platform.OS === 'ios' ? 'ERR_FILE_PICKING_CANCELLED' : 'ERR_PICKER_CANCELLED';
 
-async function pickDirectory(): Promise<Directory | null> {
+export async function pickDirectory(): Promise<Directory | null> {
   try {
     return await Directory.pickDirectoryAsync();
   } catch (error) {

@@ -19,9 +19,11 @@ import { createReminderSync } from './reminders/sync';
 import type { ActionContext, AppState, AppStore } from './state';
 import { writeUpgradeCopy } from './transfer/safetyCopies';
 
-/** Printing a report to check an import saves a preset, which must not end its undo. */
+const SETTING_FIELDS = ['profile', 'presets', 'deviceState'];
+
+/** Only a diary entry ends the undo of an import or restore. */
 const invalidatesUndo = (change: Change) =>
-  Object.keys(change).some((key) => key !== 'deviceState' && key !== 'presets');
+  Object.keys(change).some((field) => !SETTING_FIELDS.includes(field));
 
 /** Only the file's own contents lead to recovery, which offers to replace the diary. */
 function selectFailurePhase(error: unknown): AppState['phase'] {
@@ -45,6 +47,7 @@ export function createAppStore(device: Device): AppStore {
     revision: 0,
     stale: false,
     hasSafetyCopyFailed: false,
+    directoryBackupFailedOn: null,
     reminderProblem: null,
     reminderTriggers: [],
     testReminderAt: null,
@@ -139,6 +142,7 @@ export function createAppStore(device: Device): AppStore {
     const now = readClock();
     return prepareDatabase(connection, {
       today: now.day,
+      newId: device.newId,
       writeSafetyCopy: (diary) => writeUpgradeCopy(device, diary, now),
     });
   }
@@ -147,10 +151,12 @@ export function createAppStore(device: Device): AppStore {
     try {
       await prepareConnection();
       const profile = (await query.selectProfile(connection)) ?? null;
-      if (!profile && (await device.files.safetyCopies.list()).length > 0) {
+      const deviceState = await query.selectDeviceState(connection);
+      const mayBeEmptied = !profile && !deviceState.hasStartedNewDiary;
+      if (mayBeEmptied && (await device.files.safetyCopies.list()).length > 0) {
         throw new DamagedDatabaseError('The database has no profile although safety copies exist');
       }
-      state.setState({ profile, deviceState: await query.selectDeviceState(connection) });
+      state.setState({ profile, deviceState });
       await reloadDiary();
     } catch (error) {
       device.logError(error);

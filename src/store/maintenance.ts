@@ -1,18 +1,18 @@
 import { selectFirstDay } from '../db/dayQueries';
+import { isBackupOverdue } from '../diary/backups/overdue';
 import { INITIAL_DEVICE_STATE } from '../diary/model';
-import { daysBetween } from '../diary/time/day';
-import { dayOfInstant } from '../diary/time/instant';
 import type { AppStore } from './state';
 
-const BACKUP_INTERVAL_DAYS = 30;
+export const readIsBackupOverdue = (store: AppStore) =>
+  store.read(async ({ db, now }) =>
+    isBackupOverdue(store.state.getState().deviceState, await selectFirstDay(db), now.day),
+  );
 
-/** With no backup yet, the interval runs from the diary's first entry. */
-export const isBackupOverdue = (store: AppStore) =>
-  store.read(async ({ db, now }) => {
-    const { lastBackupAt } = store.state.getState().deviceState;
-    const since = lastBackupAt ? dayOfInstant(lastBackupAt) : await selectFirstDay(db);
-    return since !== null && daysBetween(since, now.day) > BACKUP_INTERVAL_DAYS;
-  });
+export const postponeBackup = (store: AppStore) =>
+  store.write(({ now }) => ({ deviceState: { backupPostponedOn: now.day } }));
+
+export const dismissMissingEntries = (store: AppStore) =>
+  store.write(() => ({ deviceState: { missingEntriesSince: null } }));
 
 export const dismissPlanPrompt = (store: AppStore) =>
   store.write(() => ({ deviceState: { askIfPlanCurrent: false } }));
@@ -30,5 +30,5 @@ export const eraseAllData = (store: AppStore) =>
 /** Archives an unreadable database file and opens an empty one. */
 export async function startNewDiary(store: AppStore): Promise<void> {
   await store.replaceDatabase();
-  await store.write(() => ({ removeAll: true }));
+  await store.write(() => ({ removeAll: true, deviceState: { hasStartedNewDiary: true } }));
 }

@@ -10,7 +10,9 @@ import { MIN_DAY } from '../diary/time/day';
 import type { ActionContext, AppStore } from './state';
 
 export const completeSetup = (store: AppStore, answers: SetupAnswers) =>
-  store.write(({ now }) => ({ profile: newProfile(answers, now.zone) }));
+  store.write(({ now, newId }) => ({
+    profile: { ...newProfile(answers, now.zone), diaryId: newId() },
+  }));
 
 export const changeSettings = (store: AppStore, settings: Partial<Settings>) =>
   store.write(({ profile }) => ({ profile: validateProfile({ ...profile, ...settings }) }));

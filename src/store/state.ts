@@ -4,6 +4,7 @@ import type { OnProgress } from '../batches';
 import type { Db } from '../db/schema';
 import type { Device, Notification, ReminderBlock } from '../device';
 import type { Change, DeviceState, Profile, RuleContext } from '../diary/model';
+import type { Day } from '../diary/time/day';
 import type { Instant, Now } from '../diary/time/instant';
 import type { ClockContext } from '../diary/time/zoneChange';
 import type { Localization } from '../i18n/localization';
@@ -24,6 +25,7 @@ export type AppState = {
   /** The diary could not be read again on a return to the app, or at midnight. */
   stale: boolean;
   hasSafetyCopyFailed: boolean;
+  directoryBackupFailedOn: Day | null;
   reminderProblem: ReminderBlock | 'failed' | null;
   /** Of the pending reminders, in order. A test reminder is not among them. */
   reminderTriggers: Notification['at'][];

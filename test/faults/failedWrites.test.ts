@@ -1,7 +1,12 @@
 import { deleteReading, setNextCheck } from '../../src/store/inr/readings';
 import { saveTargetRange } from '../../src/store/inr/targetRange';
 import * as intakes from '../../src/store/intake/intakes';
-import { dismissPlanPrompt, eraseAllData } from '../../src/store/maintenance';
+import {
+  dismissMissingEntries,
+  dismissPlanPrompt,
+  eraseAllData,
+  postponeBackup,
+} from '../../src/store/maintenance';
 import * as doses from '../../src/store/plan/doses';
 import * as profile from '../../src/store/profile';
 import { handleReminderResponse } from '../../src/store/reminders/actions';
@@ -37,6 +42,12 @@ async function createFullDiary() {
 async function createTraveller() {
   const app = await createPatientWithPlan();
   await app.returnAt(`${TODAY}T20:00Z`, 'America/New_York');
+  return app;
+}
+
+async function createRestoredDiary() {
+  const app = await openApp();
+  await restoreText(app, await createBackupText(await createPatientWithPlan()));
   return app;
 }
 
@@ -109,6 +120,12 @@ const WRITES = [
   ['restoring', (app) => restoreText(app, app.olderBackupText)],
   ['undoing a restore', ({ store }) => undoTransfer(store)],
   ['dismissing the plan prompt', ({ store }) => dismissPlanPrompt(store)],
+  [
+    'dismissing the notice of missing entries',
+    ({ store }) => dismissMissingEntries(store),
+    createRestoredDiary,
+  ],
+  ['postponing the backup', ({ store }) => postponeBackup(store), createPatientWithPlan],
   ['erasing all data', ({ store }) => eraseAllData(store)],
 ];
 

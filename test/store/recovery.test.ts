@@ -52,6 +52,13 @@ describe.each([
     expect(await app.diary()).toEqual(diary);
   });
 
+  test('leads to setup if the app is closed after "Start a new diary"', async () => {
+    const { app } = await restartWithModifiedFile(modifyFile);
+    await startNewDiary(app.store);
+    await app.restart();
+    expect(app.state).toMatchObject({ phase: 'open', profile: null });
+  });
+
   test('is archived unchanged when a new diary is started', async () => {
     const { app, path, modifiedBytes } = await restartWithModifiedFile(modifyFile);
     await startNewDiary(app.store);

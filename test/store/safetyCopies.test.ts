@@ -35,6 +35,18 @@ test('daily use leaves the last four weekly copies', async () => {
   ]);
 });
 
+test('two jumps to 1970 evict no weekly copy', async () => {
+  const app = await createPatientWithPlan();
+  const realDays = ['2027-03-04', '2027-03-11', '2027-03-18', '2027-03-25'];
+  for (const day of [...realDays, '1970-01-01', '2027-03-26', '1970-01-01', '2027-03-27']) {
+    await app.returnAt(`${day}T12:00Z`);
+    await writeWeeklyCopyIfDue(app.store);
+  }
+  expect((await listCopyLabels(app)).sort()).toEqual(
+    ['1970-01-01', ...realDays].map((day) => `${day} weekly`),
+  );
+});
+
 test('a series of imports does not evict the weekly copy', async () => {
   const app = await createPatientWithPlan();
   await writeWeeklyCopyIfDue(app.store);

@@ -1,3 +1,5 @@
+import { createBackupDirectories } from './backupDirectories';
+
 export function fileOf(content, name = 'diary.csv') {
   const bytes = typeof content === 'string' ? new TextEncoder().encode(content) : content;
   return { name, size: bytes.length, bytes: async () => bytes };
@@ -11,6 +13,7 @@ export function memoryFiles() {
     saved: [],
     cached: [],
     pick: async () => null,
+    backupDirectories: createBackupDirectories(),
     async saveToDirectory(file) {
       const text = files.onWrite(file.text);
       files.saved.push({ ...file, text });

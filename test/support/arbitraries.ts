@@ -82,6 +82,7 @@ const profile = createRecord({
   emergencyPhone: optionalText,
   clinicPhone: optionalText,
   medicineChangedAt: fc.option(instant),
+  diaryId: fc.uuid(),
   timezone: fc.constantFrom('Europe/London', 'Mars/Olympus_Mons'),
 });
 

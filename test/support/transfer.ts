@@ -8,7 +8,12 @@ import {
   readTableFile,
   saveImport,
 } from '../../src/store/transfer/importFile';
-import { readBackupFile, restoreBackup } from '../../src/store/transfer/restore';
+import {
+  previewRestore,
+  readBackupFile,
+  readRestoreTarget,
+  restoreBackup,
+} from '../../src/store/transfer/restore';
 import { DEFAULT_IMPORT_OPTIONS } from '../../src/transfer/import/change/reviewImport';
 import { loadFflate, loadSheetJs } from '../../src/transfer/import/table/lazyLibraries';
 import { fileOf } from '../stubs/files';
@@ -62,3 +67,8 @@ export const describeDoses = ({ doses }) =>
     .map(({ date, amount, takenAmount, unit, outcome }) =>
       [date.slice(5), (takenAmount ?? amount) / 10_000, unit, outcome].join(' ').trim(),
     );
+
+export async function previewRestoreText({ store }, content) {
+  const backup = await readBackupFile(store, fileOf(content));
+  return previewRestore(store, backup, await readRestoreTarget(store), { keepRecentDoses: true });
+}

@@ -32,6 +32,10 @@ test('backup then restore gives an identical diary', () =>
 test('every database column is in the backup round trip or is an explained exclusion', async () => {
   const exclusions = {
     'deviceState.lastBackupAt': 'Describes this phone, not the diary.',
+    'deviceState.backupPostponedOn': 'Restoring a file sets it.',
+    'deviceState.missingEntriesSince': 'Every restore sets it.',
+    'deviceState.backupDirectory': 'Names a directory that only this phone may use.',
+    'deviceState.hasStartedNewDiary': 'Describes the database file.',
     'deviceState.snoozes': 'Expires within 30 minutes.',
     'deviceState.askIfPlanCurrent': 'Every restore sets it.',
     'deviceState.zone': 'Is where this phone is.',
@@ -159,5 +163,5 @@ test('whatever the backup reader accepts can be restored', async () =>
     const backup = await readBackupFile(app.store, fileOf(bytes)).catch(ignoreFileError);
     fc.pre(backup !== undefined);
     await restoreBackup(app.store, backup, { keepRecentDoses: true });
-    expect(app.state.profile).toEqual(backup.diary.profile);
+    expect(app.state.profile).toEqual({ ...backup.diary.profile, diaryId: expect.any(String) });
   }));

@@ -2,6 +2,7 @@ import type { Catalogue } from '../en';
 import { basics } from './basics';
 import { clinic } from './clinic';
 import { clinicQuestions } from './clinicQuestions';
+import { dataSafety } from './dataSafety';
 import { doses } from './doses';
 import { fileImport } from './fileImport';
 import { formerTablets } from './formerTablets';
@@ -30,6 +31,7 @@ export const de: Catalogue = {
   ...settings,
   ...fileImport,
   ...transfer,
+  ...dataSafety,
   ...reports,
   ...clinicQuestions,
   ...clinic,

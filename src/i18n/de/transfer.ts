@@ -5,8 +5,7 @@ export const transfer = {
       'Eine Datei mit allen Ihren Einträgen und Einstellungen. Bewahren Sie sie außerhalb dieses Handys auf.',
     last: 'Letzte Sicherung',
     never: 'Noch keine',
-    overdue:
-      'Mehr als 30 Tage Ihres Tagebuchs sind nicht gesichert. Möchten Sie eine Sicherung erstellen?',
+    overdue: '30 Tage oder mehr sind nicht gesichert.',
     save: 'In Ordner speichern',
     share: 'Teilen',
     saved: 'Sicherung gespeichert',
@@ -26,6 +25,7 @@ export const transfer = {
     unreadable: 'Die Sicherung ist nicht lesbar',
     copies: 'Automatische Kopien auf diesem Handy',
     copyReasons: {
+      retry: 'Zwischen zwei geladenen Sicherungen',
       upgrade: 'Vor einem Update der App',
       weekly: 'Wöchentliche Kopie',
       import: 'Vor einem Import',
@@ -58,7 +58,7 @@ export const transfer = {
   undoTransfer: {
     import: 'Import rückgängig machen',
     restore: 'Laden der Sicherung rückgängig machen',
-    hint: 'Möglich bis zu Ihrer nächsten Änderung',
+    hint: 'Möglich bis zu Ihrem nächsten Eintrag',
     message: 'Ihr Tagebuch ist danach wieder wie vorher.',
   },
   erase: {

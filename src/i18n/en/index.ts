@@ -1,6 +1,7 @@
 import { basics } from './basics';
 import { clinic } from './clinic';
 import { clinicQuestions } from './clinicQuestions';
+import { dataSafety } from './dataSafety';
 import { doses } from './doses';
 import { fileImport } from './fileImport';
 import { formerTablets } from './formerTablets';
@@ -29,6 +30,7 @@ export const en = {
   ...settings,
   ...fileImport,
   ...transfer,
+  ...dataSafety,
   ...reports,
   ...clinicQuestions,
   ...clinic,

@@ -4,7 +4,7 @@ export const transfer = {
     intro: 'One file with all your entries and settings. Keep it somewhere other than this phone.',
     last: 'Last backup',
     never: 'None yet',
-    overdue: 'More than 30 days of your diary are in no backup. Would you like to make one?',
+    overdue: '30 days or more are in no backup.',
     save: 'Save to a folder',
     share: 'Share',
     saved: 'Backup saved',
@@ -24,6 +24,7 @@ export const transfer = {
     unreadable: 'Backup could not be read',
     copies: 'Safety copies on this phone',
     copyReasons: {
+      retry: 'Between two restores',
       upgrade: 'Before an app update',
       weekly: 'Weekly copy',
       import: 'Before an import',
@@ -53,7 +54,7 @@ export const transfer = {
   undoTransfer: {
     import: 'Undo import',
     restore: 'Undo restore',
-    hint: 'Possible until your next change',
+    hint: 'Possible until your next entry',
     message: 'Your diary goes back to how it was before.',
   },
   erase: {

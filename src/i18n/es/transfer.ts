@@ -4,7 +4,7 @@ export const transfer = {
     intro: 'Un archivo con todos sus datos y ajustes. Guárdelo fuera de este teléfono.',
     last: 'Última copia',
     never: 'Ninguna aún',
-    overdue: 'Hay más de 30 días de su diario sin copia de seguridad. ¿Quiere hacer una?',
+    overdue: 'Hay 30 días o más sin copia de seguridad.',
     save: 'Guardar en una carpeta',
     share: 'Compartir',
     saved: 'Copia guardada',
@@ -24,6 +24,7 @@ export const transfer = {
     unreadable: 'No se ha podido leer la copia',
     copies: 'Copias automáticas en este teléfono',
     copyReasons: {
+      retry: 'Entre dos copias restauradas',
       upgrade: 'Antes de actualizar la aplicación',
       weekly: 'Copia semanal',
       import: 'Antes de importar',
@@ -56,7 +57,7 @@ export const transfer = {
   undoTransfer: {
     import: 'Deshacer importación',
     restore: 'Deshacer restauración',
-    hint: 'Es posible hasta que haga otro cambio',
+    hint: 'Es posible hasta su próxima anotación',
     message: 'Su diario volverá a estar como antes.',
   },
   erase: {

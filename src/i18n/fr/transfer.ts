@@ -5,8 +5,7 @@ export const transfer = {
       'Un seul fichier avec toutes vos données et vos réglages. Gardez-le ailleurs que sur ce téléphone.',
     last: 'Dernière sauvegarde',
     never: 'Aucune',
-    overdue:
-      'Plus de 30 jours de votre carnet ne figurent dans aucune sauvegarde. Voulez-vous en faire une\u00a0?',
+    overdue: '30 jours ou plus ne sont dans aucune sauvegarde.',
     save: 'Enregistrer dans un dossier',
     share: 'Partager',
     saved: 'Sauvegarde enregistrée',
@@ -26,6 +25,7 @@ export const transfer = {
     unreadable: 'Sauvegarde illisible',
     copies: 'Copies de secours sur ce téléphone',
     copyReasons: {
+      retry: 'Entre deux restaurations',
       upgrade: 'Avant une mise à jour',
       weekly: 'Copie hebdomadaire',
       import: 'Avant une importation',
@@ -57,7 +57,7 @@ export const transfer = {
   undoTransfer: {
     import: 'Annuler l’importation',
     restore: 'Annuler la restauration',
-    hint: 'Possible jusqu’à votre prochaine modification',
+    hint: 'Possible jusqu’à votre prochaine saisie',
     message: 'Votre carnet redeviendra comme avant.',
   },
   erase: {

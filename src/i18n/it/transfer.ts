@@ -5,7 +5,7 @@ export const transfer = {
       'Un solo file con una copia di tutti i dati e delle impostazioni. Lo conservi fuori da questo telefono.',
     last: 'Ultimo backup',
     never: 'Nessuno',
-    overdue: 'Più di 30 giorni del diario non sono in nessun backup. Vuole farne uno?',
+    overdue: 'Almeno 30 giorni non sono in nessun backup.',
     save: 'Salva in una cartella',
     share: 'Condividi',
     saved: 'Backup salvato',
@@ -25,6 +25,7 @@ export const transfer = {
     unreadable: 'Impossibile leggere il backup',
     copies: 'Copie di sicurezza su questo telefono',
     copyReasons: {
+      retry: 'Tra due ripristini',
       upgrade: 'Prima di aggiornare l’app',
       weekly: 'Copia settimanale',
       import: 'Prima di importare',
@@ -57,7 +58,7 @@ export const transfer = {
   undoTransfer: {
     import: 'Annulla importazione',
     restore: 'Annulla ripristino',
-    hint: 'Possibile fino alla prossima modifica',
+    hint: 'Possibile fino alla prossima voce',
     message: 'Il diario tornerà com’era prima.',
   },
   erase: {

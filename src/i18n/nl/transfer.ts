@@ -5,7 +5,7 @@ export const transfer = {
       'Eén bestand met al uw gegevens en instellingen. Bewaar het ergens anders dan op deze telefoon.',
     last: 'Laatste back-up',
     never: 'Nog geen',
-    overdue: 'Van meer dan 30 dagen in uw dagboek is geen back-up. Wilt u er een maken?',
+    overdue: 'Van 30 dagen of meer is geen back-up.',
     save: 'Opslaan in map',
     share: 'Delen',
     saved: 'Back-up opgeslagen',
@@ -25,6 +25,7 @@ export const transfer = {
     unreadable: 'De back-up is niet leesbaar',
     copies: 'Automatische kopieën op deze telefoon',
     copyReasons: {
+      retry: 'Tussen twee keer terugzetten',
       upgrade: 'Vóór een update van de app',
       weekly: 'Wekelijkse kopie',
       import: 'Vóór het importeren',
@@ -56,7 +57,7 @@ export const transfer = {
   undoTransfer: {
     import: 'Importeren ongedaan maken',
     restore: 'Terugzetten ongedaan maken',
-    hint: 'Kan tot uw volgende wijziging',
+    hint: 'Kan tot uw volgende invoer',
     message: 'Uw dagboek wordt weer zoals het daarvoor was.',
   },
   erase: {

@@ -4,7 +4,7 @@ export const transfer = {
     intro: 'Um arquivo com todos os seus dados e configurações. Guarde-o fora deste telefone.',
     last: 'Última cópia',
     never: 'Ainda nenhuma',
-    overdue: 'O seu diário tem mais de 30 dias sem cópia de segurança. Quer fazer uma?',
+    overdue: 'Há 30 dias ou mais sem cópia de segurança.',
     save: 'Guardar numa pasta',
     share: 'Enviar',
     saved: 'Cópia guardada',
@@ -24,6 +24,7 @@ export const transfer = {
     unreadable: 'Não foi possível ler a cópia',
     copies: 'Cópias automáticas neste telefone',
     copyReasons: {
+      retry: 'Entre duas restaurações',
       upgrade: 'Antes de uma atualização',
       weekly: 'Cópia semanal',
       import: 'Antes de importar',
@@ -56,7 +57,7 @@ export const transfer = {
   undoTransfer: {
     import: 'Desfazer importação',
     restore: 'Desfazer restauração',
-    hint: 'É possível até fazer outra alteração',
+    hint: 'É possível até à próxima anotação',
     message: 'O seu diário volta a ficar como estava.',
   },
   erase: {

@@ -4,15 +4,8 @@ import Table from 'lucide-react-native/icons/table';
 import type { ReactNode } from 'react';
 
 import type { AppStore } from '../../store/state';
-import {
-  createBackupFile,
-  createCsvFile,
-  recordBackupTime,
-  saveBackup,
-  saveVerifiedFile,
-} from '../../store/transfer/exportFiles';
+import { createCsvFile, saveVerifiedFile } from '../../store/transfer/exportFiles';
 import { Button } from '../../ui/Button';
-import { useDialogs } from '../../ui/dialogs';
 import { EmptyState } from '../../ui/EmptyState';
 import { useLocalization } from '../../ui/environment';
 import { ListBox } from '../../ui/layout';
@@ -20,7 +13,9 @@ import { Notice } from '../../ui/Notice';
 import { FactRow } from '../../ui/rows';
 import { Page } from '../forms/Page';
 import { type Action, useAction } from '../state/useAction';
+import { useBackupActions } from './useBackupActions';
 import { useLastBackupText } from './useLastBackupText';
+import { WeeklyBackupSection } from './WeeklyBackupSection';
 
 type Props = { title: string; saveFile: Action; shareFile: Action; children: ReactNode };
 
@@ -43,25 +38,14 @@ function ExportPage({ title, saveFile, shareFile, children }: Props) {
 export function BackupScreen() {
   const { t } = useLocalization();
   const messages = t.backup;
-  const { confirm } = useDialogs();
-
-  async function shareBackup(store: AppStore) {
-    await store.device.files.share(await createBackupFile(store));
-    // The share sheet resolves the same way when it is cancelled.
-    const question = { title: messages.sharedQuestion, cancelLabel: messages.sharedNo };
-    if (await confirm(question, messages.sharedYes, 'outlined')) await recordBackupTime(store);
-  }
-
+  const { saveFile, shareFile } = useBackupActions();
   return (
-    <ExportPage
-      title={messages.title}
-      saveFile={async (store) => ((await saveBackup(store)) ? messages.saved : null)}
-      shareFile={shareBackup}
-    >
+    <ExportPage title={messages.title} saveFile={saveFile} shareFile={shareFile}>
       <EmptyState glyph={Save} hint={messages.intro} />
       <ListBox>
         <FactRow label={messages.last} value={useLastBackupText()} />
       </ListBox>
+      <WeeklyBackupSection />
       <Notice glyph={Lock} message={t.common.onlyOnThisPhone} />
     </ExportPage>
   );

@@ -1,64 +1,65 @@
-import { memo, useState } from 'react';
+import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
+import { useMemo, useState } from 'react';
 
-import { hasSameTablets } from '../../diary/amounts/amount';
-import { later } from '../../diary/time/day';
-import { restoreBackup } from '../../store/transfer/restore';
+import { previewRestore, restoreBackup } from '../../store/transfer/restore';
+import type { RestoreOptions, RestoreTarget } from '../../transfer/backup/computeRestore';
 import type { Backup } from '../../transfer/backup/parseBackup';
-import type { RestorePlan } from '../../transfer/backup/planRestore';
 import { Button } from '../../ui/Button';
 import { Choice } from '../../ui/chips';
+import { useDialogs } from '../../ui/dialogs';
 import { useLocalization } from '../../ui/environment';
 import { ListBox } from '../../ui/layout';
 import { Notice } from '../../ui/Notice';
 import { ProgressBar } from '../../ui/ProgressBar';
-import { FactRow, SwitchRow } from '../../ui/rows';
+import { SwitchRow } from '../../ui/rows';
 import { Text } from '../../ui/Text';
 import { Page } from '../forms/Page';
 import { useRoutes } from '../routes';
-import { useAppState } from '../state/store';
+import { useAppStore } from '../state/store';
 import { useAction } from '../state/useAction';
 import { useProgress } from '../state/useProgress';
+import { BackupSummary } from './BackupSummary';
+import { ComingWeek } from './ComingWeek';
+import { UnusualEntriesQuestion } from './UnusualEntriesQuestion';
 
-export type RestoreCandidate = { backup: Backup; plan: RestorePlan };
-
-const BackupSummary = memo(function BackupSummary({ backup }: { backup: Backup }) {
-  const { t, f } = useLocalization();
-  const { diary, exportedAt } = backup;
-  const takenDoses = diary.intakes.filter(({ outcome }) => outcome === 'taken');
-  const entryDates = [...takenDoses, ...diary.readings].map(({ date }) => date);
-  return (
-    <ListBox>
-      <FactRow label={t.medicine.drug} value={f.medicine(diary.profile)} />
-      {exportedAt && <FactRow label={t.restore.madeOn} value={f.instant(exportedAt, 'date')} />}
-      {entryDates.length > 0 && (
-        <FactRow label={t.restore.lastEntry} value={f.day(entryDates.reduce(later), 'date')} />
-      )}
-      <FactRow label={t.restore.takenDoses} value={String(takenDoses.length)} />
-      <FactRow label={t.backup.readings} value={String(diary.readings.length)} />
-    </ListBox>
-  );
-});
+export type RestoreCandidate = { backup: Backup; target: RestoreTarget };
 
 type Props = RestoreCandidate & { leaveScreen: (navigate: () => void) => void };
 
-export function RestoreConfirmation({ backup, plan, leaveScreen }: Props) {
+export function RestoreConfirmation({ backup, target, leaveScreen }: Props) {
   const { t, f } = useLocalization();
   const messages = t.restore;
+  const store = useAppStore();
   const navigation = useRoutes();
   const runAction = useAction();
-  const profile = useAppState((state) => state.profile);
-  const hasDiary = profile !== null;
-  const hasOtherTablets = hasDiary && !hasSameTablets(profile, backup.diary.profile);
-  const [keepCurrentMedicine, setKeepCurrentMedicine] = useState<boolean>();
+  const { confirm } = useDialogs();
   const { progress, trackProgress } = useProgress();
-  const [keepRecentDoses, setKeepRecentDoses] = useState(true);
-  const lostEntryCount = plan.lostEntryCount + (keepRecentDoses ? 0 : plan.recentDoses.length);
+  const [options, setOptions] = useState<RestoreOptions>({ keepRecentDoses: true });
+  const preview = useMemo(
+    () => previewRestore(store, backup, target, options),
+    [store, backup, target, options],
+  );
+  const { isOtherDiary, otherMedicine, unusual, lostPauses, lostEntryCount, recentDoseDates } =
+    preview;
+  const hasDiary = target.current !== null;
+  const hasUnusual = unusual.amounts.length + unusual.futureIntakes.length > 0;
+  const hasOpenQuestion =
+    (hasUnusual && options.removeUnusual === undefined) ||
+    (otherMedicine !== null && options.keepCurrentMedicine === undefined);
+
+  const { patientName } = backup.diary.profile;
+  const otherDiaryQuestion = {
+    title: t.restoreCheck.otherDiaryQuestion,
+    message: patientName
+      ? t.restoreCheck.otherDiaryOwner(patientName)
+      : t.restoreCheck.otherDiaryUnnamed,
+  };
 
   const confirmRestore = () =>
-    runAction(async (store) => {
-      await trackProgress((onProgress) =>
-        restoreBackup(store, backup, { keepRecentDoses, keepCurrentMedicine }, onProgress),
-      );
+    runAction(async () => {
+      if (isOtherDiary && !(await confirm(otherDiaryQuestion, messages.confirmReplace)))
+        return null;
+      await trackProgress((onProgress) => restoreBackup(store, backup, options, onProgress));
       // Without a previous diary, the navigator is remounted on Today.
       if (hasDiary) leaveScreen(() => navigation.popTo('Tabs', { screen: 'Today' }));
       return messages.complete;
@@ -69,7 +70,7 @@ export function RestoreConfirmation({ backup, plan, leaveScreen }: Props) {
       <Button
         kind={hasDiary ? 'danger' : 'main'}
         label={hasDiary ? messages.confirmReplace : messages.confirm}
-        disabled={hasOtherTablets && keepCurrentMedicine === undefined}
+        disabled={hasOpenQuestion}
         onPress={confirmRestore}
       />
     ) : (
@@ -77,34 +78,48 @@ export function RestoreConfirmation({ backup, plan, leaveScreen }: Props) {
     );
   return (
     <Page title={messages.title} footer={footer}>
-      <BackupSummary backup={backup} />
-      {hasOtherTablets && (
+      {isOtherDiary && (
+        <Notice attention glyph={TriangleAlert} message={t.restoreCheck.otherDiary} />
+      )}
+      {hasUnusual && (
+        <UnusualEntriesQuestion
+          unusual={unusual}
+          removeUnusual={options.removeUnusual}
+          onChange={(removeUnusual) => setOptions({ ...options, removeUnusual })}
+        />
+      )}
+      {otherMedicine && (
         <Choice
           isVertical
           label={messages.whichTablets}
           options={[
-            { value: true, label: f.medicine(profile) },
+            { value: true, label: f.medicine(otherMedicine) },
             { value: false, label: f.medicine(backup.diary.profile) },
           ]}
-          value={keepCurrentMedicine}
-          onChange={setKeepCurrentMedicine}
+          value={options.keepCurrentMedicine}
+          onChange={(keepCurrentMedicine) => setOptions({ ...options, keepCurrentMedicine })}
         />
       )}
-      {plan.lostPauses.length > 0 && (
-        <Notice attention message={messages.lostPause(plan.lostPauses.map(f.span).join('; '))} />
+      {!isOtherDiary && preview.comingWeek.some(({ isChanged }) => isChanged) && (
+        <Notice attention message={t.restoreCheck.changesDoses} />
       )}
-      {hasDiary && <Text>{messages.replaces}</Text>}
-      {lostEntryCount > 0 && <Notice attention message={messages.lostEntries(lostEntryCount)} />}
-      {plan.recentDoses.length > 0 && (
+      {lostPauses.length > 0 && (
+        <Notice attention message={messages.lostPause(lostPauses.map(f.span).join('; '))} />
+      )}
+      <BackupSummary backup={backup} />
+      <ComingWeek days={preview.comingWeek} restoredProfile={preview.diary.profile} />
+      {!!lostEntryCount && <Notice attention message={messages.lostEntries(lostEntryCount)} />}
+      {recentDoseDates.length > 0 && (
         <ListBox>
           <SwitchRow
             label={messages.keepRecentDoses}
-            detail={plan.recentDoses.map(({ date }) => f.day(date, 'short')).join(', ')}
-            value={keepRecentDoses}
-            onChange={setKeepRecentDoses}
+            detail={recentDoseDates.map((date) => f.day(date, 'short')).join(', ')}
+            value={options.keepRecentDoses}
+            onChange={(keepRecentDoses) => setOptions({ ...options, keepRecentDoses })}
           />
         </ListBox>
       )}
+      {hasDiary && <Text>{messages.replaces}</Text>}
     </Page>
   );
 }

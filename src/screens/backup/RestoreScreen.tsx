@@ -1,7 +1,7 @@
 import { useEffect, useEffectEvent, useState } from 'react';
 
 import type { AppStore } from '../../store/state';
-import { previewRestore, readSafetyCopy } from '../../store/transfer/restore';
+import { readRestoreTarget, readSafetyCopy } from '../../store/transfer/restore';
 import { listSafetyCopies } from '../../store/transfer/safetyCopies';
 import type { Backup } from '../../transfer/backup/parseBackup';
 import { Button } from '../../ui/Button';
@@ -31,7 +31,7 @@ export function RestoreScreen({ route }: RouteProps<'Restore'>) {
   const selectBackup = (loadBackup: (store: AppStore) => Promise<Backup | null>) =>
     runAction(async (store) => {
       const backup = await loadBackup(store);
-      if (backup) setCandidate({ backup, plan: await previewRestore(store, backup) });
+      if (backup) setCandidate({ backup, target: await readRestoreTarget(store) });
     });
 
   const passedBackup = route.params?.backup;

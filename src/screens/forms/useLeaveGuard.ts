@@ -25,6 +25,7 @@ export function useLeaveGuard(unsaved: boolean, stepBack?: (() => void) | null) 
 
   return (go: () => void = () => navigation.goBack()) => {
     saved.current = true;
-    go();
+    // The patient may have left during a long save, and the screen now on top is not this one.
+    if (navigation.isFocused()) go();
   };
 }

@@ -5,7 +5,7 @@ import Table from 'lucide-react-native/icons/table';
 import Trash from 'lucide-react-native/icons/trash';
 import Undo from 'lucide-react-native/icons/undo-2';
 
-import { eraseAllData, isBackupOverdue } from '../../store/maintenance';
+import { eraseAllData, readIsBackupOverdue } from '../../store/maintenance';
 import { useDialogs } from '../../ui/dialogs';
 import { useLocalization } from '../../ui/environment';
 import { ListBox, Section } from '../../ui/layout';
@@ -13,6 +13,7 @@ import { Notice } from '../../ui/Notice';
 import { LinkRow } from '../../ui/rows';
 import { Hint } from '../../ui/Text';
 import { useLastBackupText } from '../backup/useLastBackupText';
+import { useUndoTransfer } from '../backup/useUndoTransfer';
 import { useRoutes } from '../routes';
 import { useAppState } from '../state/store';
 import { useAction } from '../state/useAction';
@@ -24,18 +25,9 @@ export function DataSection() {
   const { confirm } = useDialogs();
   const runAction = useAction();
   const lastBackup = useLastBackupText();
-  const { data: isOverdue } = useQuery(isBackupOverdue, undefined);
-  const undo = useAppState(({ deviceState }) => deviceState.undo);
+  const { data: isOverdue } = useQuery(readIsBackupOverdue, undefined);
+  const undo = useUndoTransfer();
   const hasSafetyCopyFailed = useAppState((state) => state.hasSafetyCopyFailed);
-
-  const confirmUndo = (title: string) =>
-    runAction(async (store) => {
-      if (!(await confirm({ title, message: t.undoTransfer.message }, title))) return null;
-      // Imported on demand, so that opening More does not load zod.
-      const { undoTransfer } = await import('../../store/transfer/restore');
-      await undoTransfer(store);
-      return t.confirming.undone;
-    });
 
   const confirmErase = () =>
     runAction(async (store) => {
@@ -58,14 +50,7 @@ export function DataSection() {
         />
         <LinkRow glyph={RotateCcw} label={t.restore.title} onPress={() => navigate('Restore')} />
         <LinkRow glyph={FileInput} label={t.csvImport.title} onPress={() => navigate('Import')} />
-        {undo && (
-          <LinkRow
-            glyph={Undo}
-            label={t.undoTransfer[undo.of]}
-            detail={t.undoTransfer.hint}
-            onPress={() => confirmUndo(t.undoTransfer[undo.of])}
-          />
-        )}
+        {undo && <LinkRow glyph={Undo} detail={t.undoTransfer.hint} {...undo} />}
         <LinkRow glyph={Table} label={t.backup.csvTitle} onPress={() => navigate('CsvExport')} />
         <LinkRow glyph={Trash} label={t.erase.title} onPress={confirmErase} />
       </ListBox>

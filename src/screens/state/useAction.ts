@@ -1,7 +1,8 @@
 import { useRef } from 'react';
 
+import { isDay } from '../../diary/time/day';
 import { ValidationError } from '../../diary/validation';
-import type { Catalogue } from '../../i18n/en';
+import type { Localization } from '../../i18n/localization';
 import { isStorageFullError } from '../../store/errors';
 import type { AppStore } from '../../store/state';
 import { FileError } from '../../transfer/fileText';
@@ -9,19 +10,27 @@ import { useDialogs } from '../../ui/dialogs';
 import { useLocalization } from '../../ui/environment';
 import { useAppStore } from './store';
 
+function formatFileError({ reason, detail }: FileError, { t, f }: Localization): string {
+  if (!isDay(detail)) return t.fileErrors[reason](detail);
+  const formatMessage =
+    reason === 'invalidField' ? t.restoreCheck.damagedEntry : t.fileErrors[reason];
+  return formatMessage(f.day(detail, 'date'));
+}
+
 /** Returns null for an error that the patient's input does not explain. */
-function formatInputError(error: unknown, t: Catalogue): string | null {
-  if (error instanceof ValidationError) return t.validationErrors[error.reason];
-  if (error instanceof FileError) return t.fileErrors[error.reason](error.detail);
+function formatInputError(error: unknown, localization: Localization): string | null {
+  if (error instanceof ValidationError) return localization.t.validationErrors[error.reason];
+  if (error instanceof FileError) return formatFileError(error, localization);
   return null;
 }
 
 export function useReportFailure(failureTitle?: string) {
-  const { t } = useLocalization();
+  const localization = useLocalization();
+  const { t } = localization;
   const { showAlert } = useDialogs();
   const { device } = useAppStore();
   return (error: unknown) => {
-    const message = formatInputError(error, t);
+    const message = formatInputError(error, localization);
     if (message === null) device.logError(error);
     return showAlert({
       title: failureTitle ?? t.failures.title,

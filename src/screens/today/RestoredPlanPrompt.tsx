@@ -2,6 +2,7 @@ import { dismissPlanPrompt } from '../../store/maintenance';
 import { Button, ButtonRow } from '../../ui/Button';
 import { useLocalization } from '../../ui/environment';
 import { Notice } from '../../ui/Notice';
+import { useUndoTransfer } from '../backup/useUndoTransfer';
 import { useRoutes } from '../routes';
 import { useAppState } from '../state/store';
 import { useAction } from '../state/useAction';
@@ -11,6 +12,7 @@ export function RestoredPlanPrompt() {
   const { t } = useLocalization();
   const { navigate } = useRoutes();
   const runAction = useAction();
+  const undo = useUndoTransfer();
   const isVisible = useAppState(({ deviceState }) => deviceState.askIfPlanCurrent);
   if (!isVisible) return null;
   return (
@@ -23,6 +25,7 @@ export function RestoredPlanPrompt() {
         />
         <Button grows label={t.restore.reviewPlan} onPress={() => navigate('Plan')} />
       </ButtonRow>
+      {undo && <Button {...undo} />}
     </Notice>
   );
 }

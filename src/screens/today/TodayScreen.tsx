@@ -5,17 +5,20 @@ import { ReminderBanner } from '../reminders/ReminderBanner';
 import { useAppState, useToday } from '../state/store';
 import { ReadFailure } from '../state/useQuery';
 import { AlreadyDueNotice } from './AlreadyDueNotice';
+import { BackupPrompt } from './BackupPrompt';
 import { CheckAndInr } from './CheckAndInr';
 import { CurrentPauseRow } from './CurrentPauseRow';
 import { FutureDoseNotice } from './FutureDoseNotice';
 import { FutureReadingNotice } from './FutureReadingNotice';
 import { LastDose } from './LastDose';
+import { MissingEntriesNotice } from './MissingEntriesNotice';
 import { PastDays } from './PastDays';
 import { PlanEndNotice } from './PlanEndNotice';
 import { RestoredPlanPrompt } from './RestoredPlanPrompt';
 import { TodaysDose } from './TodaysDose';
 import { TodaysNotes } from './TodaysNotes';
 import { TwoDaysNotice } from './TwoDaysNotice';
+import { WeeklyBackupFailure } from './WeeklyBackupFailure';
 import { WeekStrip } from './WeekStrip';
 import { ZoneChangeNotice } from './ZoneChangeNotice';
 
@@ -33,6 +36,7 @@ export function TodayScreen() {
         <AlreadyDueNotice />
         <TodaysDose />
         {stale && <ReadFailure />}
+        <MissingEntriesNotice />
         <RestoredPlanPrompt />
         <LastDose />
         <ZoneChangeNotice />
@@ -43,6 +47,8 @@ export function TodayScreen() {
         <CheckAndInr />
         <PastDays />
         <TodaysNotes />
+        <WeeklyBackupFailure />
+        <BackupPrompt />
         <WeekStrip />
       </Column>
     </Screen>

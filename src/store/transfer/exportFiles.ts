@@ -1,14 +1,14 @@
 import type { TextFile } from '../../device';
 import { serializeBackup } from '../../transfer/backup/serializeBackup';
 import { serializeCsv } from '../../transfer/export/exportCsv';
-import { decodeUtf8, FileError } from '../../transfer/fileText';
 import type { AppStore } from '../state';
+import { assertFileReadsBack, BACKUP_MIME_TYPE } from './fileVerification';
 import { readDiary } from './readDiary';
 
 export const createBackupFile = (store: AppStore): Promise<TextFile> =>
   store.read(async (context) => ({
     name: `anticoagulant-diary-backup-${context.now.day}.json`,
-    mimeType: 'application/json',
+    mimeType: BACKUP_MIME_TYPE,
     text: serializeBackup(await readDiary(context), context.now),
   }));
 
@@ -22,12 +22,8 @@ export const createCsvFile = (store: AppStore): Promise<TextFile> =>
 /** Returns false if cancelled. Throws unless the saved file reads back as `file.text`. */
 export async function saveVerifiedFile(store: AppStore, file: TextFile): Promise<boolean> {
   const savedBytes = await store.device.files.saveToDirectory(file);
-  if (!savedBytes) return false;
-  // TextDecoder strips a byte-order mark.
-  const expectedText = file.text.replace(/^\ufeff/, '');
-  if (decodeUtf8(savedBytes, 'readBackMismatch') !== expectedText)
-    throw new FileError('readBackMismatch');
-  return true;
+  if (savedBytes) assertFileReadsBack(file, savedBytes);
+  return savedBytes !== null;
 }
 
 /** Never rejects: on a full disk the backup itself has still succeeded. */

@@ -3,14 +3,14 @@ import * as query from '../../db/queries';
 import type { Db } from '../../db/schema';
 import type { Diary, Intake, Profile } from '../../diary/model';
 import { MAX_DAY, MIN_DAY } from '../../diary/time/day';
-import type { ActionContext } from '../state';
+import type { ActionContext, AppStore } from '../state';
 
 const INTAKE_PAGE_SIZE = 1000;
 
 type RunQuery = <Result>(select: (db: Db) => Promise<Result>) => Promise<Result>;
 
 /** Every query goes through `runQuery`, which may yield to other work between them. */
-export async function readDiaryInPages(profile: Profile, runQuery: RunQuery): Promise<Diary> {
+async function readDiaryInPages(profile: Profile, runQuery: RunQuery): Promise<Diary> {
   const intakes: Intake[] = [];
   let page;
   do {
@@ -31,3 +31,19 @@ export async function readDiaryInPages(profile: Profile, runQuery: RunQuery): Pr
 
 export const readDiary = ({ db, profile }: ActionContext): Promise<Diary> =>
   readDiaryInPages(profile, (select) => select(db));
+
+const yieldToEventLoop = () => new Promise((resolve) => setTimeout(resolve, 0));
+
+/** Lets taps run between its queries. `diary` is consistent only while `isCurrent()` is true. */
+export async function readDiaryWhileIdle(store: AppStore, profile: Profile) {
+  const { revision } = store.state.getState();
+  const diary = await readDiaryInPages(profile, async (select) => {
+    await yieldToEventLoop();
+    return store.read(({ db }) => select(db));
+  });
+  const isCurrent = () => {
+    const state = store.state.getState();
+    return state.revision === revision && state.profile === profile;
+  };
+  return { diary, isCurrent };
+}

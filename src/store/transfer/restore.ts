@@ -1,9 +1,15 @@
 import type { OnProgress } from '../../batches';
-import { applyMedicineSwitch } from '../../diary/tablets/medicineChange';
+import type { Change, DeviceState, RestoreStatus } from '../../diary/model';
 import { assertValid } from '../../diary/validation';
+import {
+  computeRestore,
+  computeRestoreStatus,
+  type RestoreOptions,
+  type RestoreTarget,
+} from '../../transfer/backup/computeRestore';
 import { type Backup, parseBackup } from '../../transfer/backup/parseBackup';
-import { planRestore, type RestorePlan } from '../../transfer/backup/planRestore';
-import { decodeUtf8, type InputFile, readFileText } from '../../transfer/fileText';
+import { decodeUtf8, FileError, type InputFile, readFileText } from '../../transfer/fileText';
+import { requestReminderPermission } from '../reminders/actions';
 import type { ActionContext, AppStore } from '../state';
 import { readDiary } from './readDiary';
 import { writeSafetyCopy } from './safetyCopies';
@@ -14,51 +20,95 @@ export const readBackupFile = async (store: AppStore, file: InputFile): Promise<
 /** The size limits do not apply: a copy of the diary must be restorable whatever its size. */
 export async function readSafetyCopy(store: AppStore, name: string): Promise<Backup> {
   const bytes = await store.device.files.safetyCopies.read(name);
-  return parseBackup(decodeUtf8(bytes, 'notBackup'), store.now().day, Infinity);
+  const backup = parseBackup(decodeUtf8(bytes, 'notBackup'), store.now().day, Infinity);
+  return { ...backup, isSafetyCopy: true };
 }
 
 const isDatabaseOpen = (store: AppStore) => store.state.getState().phase === 'open';
 
-const readCurrentDiary = async (context: ActionContext) =>
-  context.isSetUp ? readDiary(context) : null;
-
-/** Assumes that recent doses are kept. */
-export async function previewRestore(store: AppStore, { diary }: Backup): Promise<RestorePlan> {
-  const current = isDatabaseOpen(store) ? await store.read(readCurrentDiary) : null;
-  return planRestore(diary, current, true, store.now());
+/** Restores with no entry between them form a run, and share the undo of its first restore. */
+function getRunUndo(store: AppStore) {
+  const { undo } = store.state.getState().deviceState;
+  return undo?.of === 'restore' ? undo : null;
 }
 
-type RestoreOptions = {
-  keepRecentDoses: boolean;
-  /** The patient has other tablets than the backup, so its upcoming tablet doses must not return. */
-  keepCurrentMedicine?: boolean;
-};
+async function readOriginalDiary(store: AppStore) {
+  const undo = getRunUndo(store);
+  try {
+    return undo && (await readSafetyCopy(store, undo.copy)).diary;
+  } catch (error) {
+    // A damaged copy must not block every later restore.
+    if (!(error instanceof FileError)) throw error;
+    store.device.logError(error);
+    return null;
+  }
+}
+
+const readTarget = async (store: AppStore, context: ActionContext): Promise<RestoreTarget> => ({
+  current: context.isSetUp ? await readDiary(context) : null,
+  original: await readOriginalDiary(store),
+});
+
+export const readRestoreTarget = async (store: AppStore): Promise<RestoreTarget> =>
+  isDatabaseOpen(store)
+    ? store.read((context) => readTarget(store, context))
+    : { current: null, original: null };
+
+export const previewRestore = (
+  store: AppStore,
+  backup: Backup,
+  target: RestoreTarget,
+  options: RestoreOptions,
+) => computeRestore(backup, target, options, { now: store.now(), newId: store.device.newId });
+
+function selectRestoreStatus(deviceState: DeviceState): RestoreStatus {
+  const { lastBackupAt, backupPostponedOn, askIfPlanCurrent, missingEntriesSince } = deviceState;
+  return { lastBackupAt, backupPostponedOn, askIfPlanCurrent, missingEntriesSince };
+}
+
+/** Copies the current diary, and returns the undo that leads back to before the run of restores. */
+async function prepareUndo(
+  store: AppStore,
+  { current, original }: RestoreTarget,
+  { now }: ActionContext,
+): Promise<DeviceState['undo']> {
+  if (!current) return null;
+  const copy = await writeSafetyCopy(store, current, original ? 'retry' : 'restore', now);
+  const status = selectRestoreStatus(store.state.getState().deviceState);
+  return original ? getRunUndo(store) : { of: 'restore', copy, status };
+}
 
 export async function restoreBackup(
   store: AppStore,
-  { diary }: Backup,
-  { keepRecentDoses, keepCurrentMedicine }: RestoreOptions,
+  backup: Backup,
+  options: RestoreOptions,
   onProgress?: OnProgress,
 ): Promise<void> {
+  const replacesSetup = store.state.getState().profile === null;
   if (!isDatabaseOpen(store)) await store.replaceDatabase();
   await store.write(async (context) => {
-    const { now } = context;
-    const current = await readCurrentDiary(context);
-    const restored =
-      current && keepCurrentMedicine ? applyMedicineSwitch(diary, current.profile, context) : diary;
-    const { change } = planRestore(restored, current, keepRecentDoses, now);
-    const copy = current && (await writeSafetyCopy(store, current, 'restore', now));
-    const undo = copy ? ({ of: 'restore', copy } as const) : null;
-    return { ...change, deviceState: { ...change.deviceState, undo } };
+    const target = await readTarget(store, context);
+    const result = computeRestore(backup, target, options, context);
+    const undo = await prepareUndo(store, target, context);
+    const previousStatus = undo?.status ?? store.state.getState().deviceState;
+    const status = computeRestoreStatus(backup, result, previousStatus, context.now);
+    return { ...result.diary, removeAll: true, deviceState: { ...status, snoozes: [], undo } };
   }, onProgress);
+  if (replacesSetup) await requestReminderPermission(store);
 }
 
-/** Restores the safety copy made before the last import or restore. */
+/** Returns to the safety copy made before the last import or run of restores. */
 export const undoTransfer = (store: AppStore) =>
-  store.write(async () => {
+  store.write(async ({ profile, newId }): Promise<Change> => {
     const { undo } = store.state.getState().deviceState;
     assertValid(undo, 'undoExpired');
     const { diary } = await readSafetyCopy(store, undo.copy);
-    const deviceState = undo.of === 'restore' ? { askIfPlanCurrent: false } : undefined;
-    return { ...diary, removeAll: true, deviceState };
+    // An import changes no setting, so the settings changed since then stay.
+    if (undo.of === 'import') return { ...diary, profile, removeAll: true };
+    return {
+      ...diary,
+      profile: { ...diary.profile, diaryId: diary.profile.diaryId ?? newId() },
+      removeAll: true,
+      deviceState: { askIfPlanCurrent: false, missingEntriesSince: null, ...undo.status },
+    };
   });

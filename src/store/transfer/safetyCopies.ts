@@ -1,24 +1,28 @@
 import { selectFirstDay } from '../../db/dayQueries';
 import type { Device, Files } from '../../device';
+import { isWeeklyCopyDue, listExpiredWeeklyCopies } from '../../diary/backups/rotation';
 import type { Format1Diary } from '../../diary/format1';
 import type { Diary } from '../../diary/model';
-import { type Day, daysBetween } from '../../diary/time/day';
+import type { Day } from '../../diary/time/day';
 import type { Now, Time, WallTime } from '../../diary/time/instant';
 import { serializeBackup, serializeFormat1Backup } from '../../transfer/backup/serializeBackup';
 import type { AppStore } from '../state';
-import { readDiaryInPages } from './readDiary';
+import { readDiaryWhileIdle } from './readDiary';
 
-/** Counted per reason, so that a series of imports cannot evict the weekly copies. */
-const MAX_COPY_COUNTS = { weekly: 4, import: 2, restore: 2, upgrade: 1 };
-const WEEKLY_INTERVAL_DAYS = 7;
+/**
+ * Counted per reason, so that one kind of copy never evicts another. 'restore' is the copy from
+ * before a run of restores, and 'retry' one from within it.
+ */
+const MAX_COPY_COUNTS = { import: 2, restore: 3, retry: 2, upgrade: 1 };
 
 /** The sequence number orders the copies, because the clock can be set back. */
-const FILE_NAME = /^(\d+)_(\d{4}-\d\d-\d\d)_(\d\d)(\d\d)_(weekly|import|restore|upgrade)\.json$/;
+const FILE_NAME =
+  /^(\d+)_(\d{4}-\d\d-\d\d)_(\d\d)(\d\d)_(weekly|import|restore|retry|upgrade)\.json$/;
 
 export type SafetyCopy = WallTime & {
   name: string;
   sequenceNumber: number;
-  reason: keyof typeof MAX_COPY_COUNTS;
+  reason: 'weekly' | keyof typeof MAX_COPY_COUNTS;
 };
 
 function parseFileName(name: string): SafetyCopy[] {
@@ -42,6 +46,15 @@ export async function listSafetyCopies({ safetyCopies }: Files): Promise<SafetyC
   return copies.sort((a, b) => b.sequenceNumber - a.sequenceNumber);
 }
 
+/** `olderCopies` are newest first. */
+function listExpiredCopies(olderCopies: SafetyCopy[], newCopy: SafetyCopy): SafetyCopy[] {
+  const { reason, day } = newCopy;
+  const copies = [newCopy, ...olderCopies.filter((copy) => copy.reason === reason)];
+  return reason === 'weekly'
+    ? listExpiredWeeklyCopies(copies, day)
+    : copies.slice(MAX_COPY_COUNTS[reason]);
+}
+
 type CopyRequest = { text: string; reason: SafetyCopy['reason']; now: Now; undoCopyName?: string };
 
 /** Writes the file, evicts the oldest of its reason except `undoCopyName`, and returns its name. */
@@ -60,10 +73,8 @@ async function writeCopyFile(
     throw error;
   }
 
-  const evictedCopies = copies
-    .filter((copy) => copy.reason === reason)
-    .slice(MAX_COPY_COUNTS[reason] - 1);
-  for (const copy of evictedCopies) {
+  const newCopy = { name, sequenceNumber, reason, day: now.day, time: now.time };
+  for (const copy of listExpiredCopies(copies, newCopy)) {
     if (copy.name !== undoCopyName) await files.safetyCopies.remove(copy.name);
   }
   return name;
@@ -84,26 +95,18 @@ export function writeSafetyCopy(
 export const writeUpgradeCopy = (device: Device, diary: Format1Diary, now: Now) =>
   writeCopyFile(device, { text: serializeFormat1Backup(diary, now), reason: 'upgrade', now });
 
-const yieldToEventLoop = () => new Promise((resolve) => setTimeout(resolve, 0));
-
 async function writeWeeklyCopy(store: AppStore): Promise<void> {
-  const { profile, revision } = store.state.getState();
+  const { profile } = store.state.getState();
   if (!profile) return;
-  const lastCopy = (await listSafetyCopies(store.device.files)).find(
-    ({ reason }) => reason === 'weekly',
-  );
-  if (lastCopy && Math.abs(daysBetween(lastCopy.day, store.now().day)) < WEEKLY_INTERVAL_DAYS)
-    return;
+  const copies = await listSafetyCopies(store.device.files);
+  const weeklyCopies = copies.filter(({ reason }) => reason === 'weekly');
+  if (!isWeeklyCopyDue(weeklyCopies, store.now().day)) return;
   if ((await store.read(({ db }) => selectFirstDay(db))) === null) return;
 
-  const diary = await readDiaryInPages(profile, async (select) => {
-    await yieldToEventLoop();
-    return store.read(({ db }) => select(db));
-  });
+  const { diary, isCurrent } = await readDiaryWhileIdle(store, profile);
   await store.read(async ({ now }) => {
-    // A write between two pages makes `diary` inconsistent. The caller retries after each write.
-    if (store.state.getState().revision === revision)
-      await writeSafetyCopy(store, diary, 'weekly', now);
+    // The caller retries after each write.
+    if (isCurrent()) await writeSafetyCopy(store, diary, 'weekly', now);
   });
 }
 

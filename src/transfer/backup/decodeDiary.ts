@@ -52,7 +52,7 @@ function assertDosesMatchRecords(doses: readonly DoseFields[], diary: Diary): vo
       (hasDose(dose) || hasDose(resolved)
         ? hasSameContent(dose, resolved)
         : dose.note === resolved.note);
-    if (!isMatch) throw new FileError('invalidField', `doses.${dose.date}`);
+    if (!isMatch) throw new FileError('invalidField', dose.date);
   }
 }
 

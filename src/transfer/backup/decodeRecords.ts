@@ -82,7 +82,7 @@ export function decodeDose(record: BackupDose, profile: Profile): DoseFields {
     createdAt: record.createdAt,
     updatedAt: record.updatedAt,
   };
-  if (!isConsistent(dose)) throw new FileError('invalidField', `doses.${dose.date}.status`);
+  if (!isConsistent(dose)) throw new FileError('invalidField', dose.date);
   return dose;
 }
 

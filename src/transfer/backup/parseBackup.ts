@@ -9,7 +9,7 @@ import { backupSchema } from './schema';
 import { validateValue } from './validateRecords';
 import { BACKUP_VERSION } from './version';
 
-export type Backup = { diary: Diary; exportedAt: Instant | null };
+export type Backup = { diary: Diary; exportedAt: Instant | null; isSafetyCopy?: boolean };
 
 const versionSchema = z.object({ version: z.number() });
 

@@ -53,6 +53,7 @@ export const profileSchema = z.object({
   reminderTime: time,
   checkReminderEnabled: z.boolean(),
   timezone: z.string(),
+  diaryId: z.nullish(nonBlankText),
   highestTablets: z.nullish(positiveAmount),
   highestMg: z.nullish(positiveAmount),
   followUpMinutes: z.nullish(z.literal(FOLLOW_UP_MINUTES)),

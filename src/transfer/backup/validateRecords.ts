@@ -1,9 +1,21 @@
 import type * as z from 'zod/mini';
 
 import type { Period } from '../../diary/model';
-import { compareByDate, type Day } from '../../diary/time/day';
+import { compareByDate, type Day, isDay } from '../../diary/time/day';
 import { compareByStartDate, reachesDay } from '../../diary/time/period';
 import { FileError } from '../fileText';
+
+function findRecordDate(record: unknown): Day | undefined {
+  const { date, startDate, measuredAt } = (record ?? {}) as Record<string, unknown>;
+  return [date, startDate, measuredAt]
+    .filter((value) => typeof value === 'string')
+    .map((value) => value.slice(0, 'YYYY-MM-DD'.length))
+    .find(isDay);
+}
+
+/** The detail is the date of `record`, which a patient can recognize. Without one it is `path`. */
+const createRecordError = (record: unknown, ...path: PropertyKey[]) =>
+  new FileError('invalidField', findRecordDate(record) ?? path.join('.'));
 
 export function validateValue<Output>(
   schema: z.ZodMiniType<Output>,
@@ -12,7 +24,7 @@ export function validateValue<Output>(
 ) {
   const result = schema.safeParse(value);
   if (result.success) return result.data;
-  throw new FileError('invalidField', [...path, ...(result.error.issues[0]?.path ?? [])].join('.'));
+  throw createRecordError(value, ...path, ...(result.error.issues[0]?.path ?? []));
 }
 
 /** Rejects a repeated id, because saving would replace the first record with the second. */
@@ -24,7 +36,7 @@ export function validateList<Output extends { id: string }>(
   const ids = new Set<string>();
   return list.map((value, index) => {
     const record = validateValue(schema, value, name, index);
-    if (ids.has(record.id)) throw new FileError('invalidField', `${name}.${index}.id`);
+    if (ids.has(record.id)) throw createRecordError(record, name, index, 'id');
     ids.add(record.id);
     return record;
   });
@@ -36,8 +48,8 @@ export function validatePeriods<Output extends Partial<Period> & { id: string; s
   name: string,
 ) {
   const periods = validateList(schema, list, name);
-  const index = periods.findIndex(({ startDate, endDate }) => endDate && endDate < startDate);
-  if (index >= 0) throw new FileError('invalidField', `${name}.${index}.endDate`);
+  const inverted = periods.find(({ startDate, endDate }) => endDate && endDate < startDate);
+  if (inverted) throw createRecordError(inverted);
   return periods;
 }
 

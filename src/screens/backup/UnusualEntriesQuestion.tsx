@@ -1,0 +1,62 @@
+import { showQuantity } from '../../diary/amounts/shownAmount';
+import type { UnusualEntries } from '../../transfer/backup/unusualEntries';
+import { CappedList } from '../../ui/CappedList';
+import { Choice } from '../../ui/chips';
+import { useLocalization } from '../../ui/environment';
+import { Column } from '../../ui/layout';
+import { Notice } from '../../ui/Notice';
+import { FactRow } from '../../ui/rows';
+import { Hint } from '../../ui/Text';
+
+type Props = {
+  unusual: UnusualEntries;
+  removeUnusual: boolean | undefined;
+  onChange: (removeUnusual: boolean) => void;
+};
+
+export function UnusualEntriesQuestion({ unusual, removeUnusual, onChange }: Props) {
+  const { t, f } = useLocalization();
+  const messages = t.restoreCheck;
+  const { amounts, futureIntakes } = unusual;
+  return (
+    <Column>
+      {amounts.length > 0 && (
+        <>
+          <Notice attention message={messages.highAmounts} />
+          <CappedList
+            items={amounts}
+            row={(quantity, index) => (
+              <FactRow
+                key={index}
+                label={f.day(quantity.date, 'full')}
+                value={f.amount(showQuantity(quantity, quantity))}
+              />
+            )}
+          />
+        </>
+      )}
+      {futureIntakes.length > 0 && (
+        <>
+          <Notice attention message={messages.futureIntakes} />
+          <CappedList
+            items={futureIntakes}
+            row={({ date, outcome }) => (
+              <FactRow key={date} label={f.day(date, 'full')} value={t.states[outcome]} />
+            )}
+          />
+        </>
+      )}
+      <Choice
+        isVertical
+        label={messages.unusualQuestion}
+        options={[
+          { value: true, label: messages.removeUnusual },
+          { value: false, label: messages.keepUnusual },
+        ]}
+        value={removeUnusual}
+        onChange={onChange}
+      />
+      {removeUnusual && amounts.length > 0 && <Hint>{messages.removedAmountsHint}</Hint>}
+    </Column>
+  );
+}

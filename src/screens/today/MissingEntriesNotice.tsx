@@ -1,0 +1,28 @@
+import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
+
+import { dismissMissingEntries } from '../../store/maintenance';
+import { Button } from '../../ui/Button';
+import { useLocalization } from '../../ui/environment';
+import { Notice } from '../../ui/Notice';
+import { useAppState } from '../state/store';
+import { useAction } from '../state/useAction';
+
+/** After a restore that may have turned a taken dose back into a planned one. */
+export function MissingEntriesNotice() {
+  const { t, f } = useLocalization();
+  const runAction = useAction();
+  const since = useAppState(({ deviceState }) => deviceState.missingEntriesSince);
+  if (!since) return null;
+  return (
+    <Notice
+      attention
+      glyph={TriangleAlert}
+      message={t.restoreCheck.missingEntries(f.instant(since, 'date'))}
+    >
+      <Button
+        label={t.restoreCheck.understood}
+        onPress={() => runAction(async (store) => void (await dismissMissingEntries(store)))}
+      />
+    </Notice>
+  );
+}

@@ -1,0 +1,40 @@
+import { applyChange } from '../../diary/change';
+import type { Diary, Intake, Note } from '../../diary/model';
+import { isDayNote } from '../../diary/notes/dayNote';
+import { hasSameContent } from '../../diary/plan/dose';
+import { createDayResolver } from '../../diary/plan/resolveDay';
+import { daysBetween } from '../../diary/time/day';
+import { epochOf, HOUR_MS, type Now } from '../../diary/time/instant';
+
+const RECENT_DOSE_DAYS = 2;
+
+function wasTakenRecently({ outcome, takenAt, date }: Intake, now: Now): boolean {
+  const ageInDays = takenAt
+    ? (now.epochMs - epochOf(takenAt)) / (24 * HOUR_MS)
+    : daysBetween(date, now.day);
+  return outcome === 'taken' && Math.abs(ageInDays) <= RECENT_DOSE_DAYS;
+}
+
+/** Returns the doses taken in the last 48 hours that `restored` lacks or holds differently. */
+export function listRecentIntakes(source: Diary, restored: Diary, now: Now): Intake[] {
+  const [resolveSource, resolveRestored] = [createDayResolver(source), createDayResolver(restored)];
+  return source.intakes
+    .filter((intake) => wasTakenRecently(intake, now))
+    .filter(({ date }) => {
+      const [dose, restoredDose] = [resolveSource(date), resolveRestored(date)];
+      return !dose || !restoredDose || !hasSameContent(dose, restoredDose);
+    });
+}
+
+/** Returns `restored` with `intakes`, and with the notes that `source` has on their days. */
+export function copyIntakes(intakes: Intake[], source: Diary, restored: Diary): Diary {
+  if (intakes.length === 0) return restored;
+  const dates = new Set(intakes.map(({ date }) => date));
+  const isOnCopiedDay = (note: Note) => isDayNote(note) && dates.has(note.startDate);
+  const change = {
+    intakes,
+    removedNotes: restored.notes.filter(isOnCopiedDay).map(({ id }) => id),
+    notes: source.notes.filter(isOnCopiedDay),
+  };
+  return { ...restored, ...applyChange(restored, change) };
+}

@@ -1,0 +1,26 @@
+import { randomUUID } from 'node:crypto';
+
+import { confirmDose } from '../../src/store/intake/intakes';
+import { testDevice } from '../stubs/device';
+import { patient } from './patient';
+
+async function createDiary(tabletCount, settings) {
+  const app = await patient({ device: { ...testDevice(), newId: randomUUID }, settings });
+  await app.plan([tabletCount], { from: '2027-03-01', pastTaken: true });
+  return app;
+}
+
+/** Takes ½ tablet a day, and has not taken today's. */
+export const createOwner = (settings) => createDiary(0.5, { patientName: 'Owner', ...settings });
+
+/** Takes 1½ of the same tablets a day, and has taken today's. */
+export async function createSpouse(settings) {
+  const app = await createDiary(1.5, {
+    patientName: 'Spouse',
+    targetLow: 250,
+    targetHigh: 350,
+    ...settings,
+  });
+  await confirmDose(app.store, '2027-03-04');
+  return app;
+}
