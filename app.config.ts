@@ -28,6 +28,9 @@ const UNUSED_PERMISSIONS = [
   'android.permission.READ_EXTERNAL_STORAGE',
   'android.permission.SYSTEM_ALERT_WINDOW',
   'android.permission.WRITE_EXTERNAL_STORAGE',
+  // From expo-screen-capture. Its DETECT_SCREEN_CAPTURE must stay: from Android 14 the module
+  // registers a callback that needs it as soon as it loads.
+  'android.permission.READ_MEDIA_IMAGES',
   // From Play Install Referrer, a dependency of expo-application.
   'com.google.android.finsky.permission.BIND_GET_INSTALL_REFERRER_SERVICE',
   // From Firebase Messaging and ShortcutBadger, dependencies of expo-notifications.
@@ -53,6 +56,17 @@ const UNUSED_PERMISSIONS = [
 /** Expo derives `error.code` from the exception's class name, which R8 would obfuscate. */
 const PROGUARD_RULES = '-keep class * extends expo.modules.kotlin.exception.CodedException';
 
+/** iOS shows this the first time that the app lock uses Face ID. */
+const FACE_ID_REASONS = {
+  en: 'Face ID unlocks your diary.',
+  es: 'Face ID desbloquea su diario.',
+  it: 'Face ID sblocca il diario.',
+  de: 'Face ID entsperrt Ihr Tagebuch.',
+  fr: 'Face ID déverrouille votre carnet.',
+  pt: 'O Face ID desbloqueia o seu diário.',
+  nl: 'Face ID ontgrendelt uw dagboek.',
+};
+
 const config: ExpoConfig = {
   name: variant.name,
   slug: 'anticoagulant-dose-tracker',
@@ -61,6 +75,12 @@ const config: ExpoConfig = {
   orientation: 'portrait',
   userInterfaceStyle: 'automatic',
   icon: './assets/icon.png',
+  locales: Object.fromEntries(
+    Object.entries(FACE_ID_REASONS).map(([language, reason]) => [
+      language,
+      { ios: { NSFaceIDUsageDescription: reason } },
+    ]),
+  ),
   ios: {
     bundleIdentifier: variant.appId,
     config: { usesNonExemptEncryption: false },
@@ -83,6 +103,7 @@ const config: ExpoConfig = {
   plugins: [
     ['expo-build-properties', { android: { extraProguardRules: PROGUARD_RULES } }],
     ['expo-dev-client', { addGeneratedScheme: variant.id === 'development' }],
+    ['expo-local-authentication', { faceIDPermission: FACE_ID_REASONS.en }],
     [
       'expo-localization',
       { supportedLocales: ['en', 'es', 'it', 'de', 'fr', 'pt', 'nl'], supportsRTL: false },

@@ -6,6 +6,8 @@ import type { ReminderBlock } from '../src/device';
 import { HOUR_MS, MINUTE_MS, nowAt } from '../src/diary/time/instant';
 import { clock, controls, setClock } from './browser/controls';
 import { notifications } from './browser/reminders';
+import { PanelLock } from './PanelLock';
+import { PanelMemoryCard } from './PanelMemoryCard';
 import { SAMPLE_DAYS } from './sampleDiary';
 
 const DAY_MS = 24 * HOUR_MS;
@@ -90,6 +92,8 @@ export function Panel() {
           </button>
         ))}
       </fieldset>
+      <PanelLock />
+      <PanelMemoryCard />
       <fieldset>
         <legend>Notifications</legend>
         {BLOCKS.map(([block, label]) => (

@@ -9,6 +9,7 @@ import type { Device } from './device';
 import { Navigation } from './navigation';
 import { useWeeklyCopies } from './screens/backup/useWeeklyCopies';
 import { CrashScreen } from './screens/CrashScreen';
+import { LockGate } from './screens/lock/LockGate';
 import { createQueryClient } from './screens/state/queryClient';
 import { StoreContext } from './screens/state/store';
 import { createAppStore } from './store/createStore';
@@ -38,7 +39,9 @@ export function App({ device }: { device: Device }) {
           <StatusBar style="auto" />
           <ErrorBoundary FallbackComponent={CrashScreen} onError={device.logError}>
             <QueryClientProvider client={queryClient}>
-              <DialogHost>{phase !== 'opening' && <Navigation />}</DialogHost>
+              <LockGate>
+                <DialogHost>{phase !== 'opening' && <Navigation />}</DialogHost>
+              </LockGate>
             </QueryClientProvider>
           </ErrorBoundary>
         </EnvironmentProvider>

@@ -150,6 +150,15 @@ export type Locale = {
   firstWeekday: number;
 };
 
+/** 'unavailable' means that the phone has no face, fingerprint or code set up. */
+export type AuthenticationResult = 'granted' | 'denied' | 'unavailable';
+
+export type ScreenLock = {
+  authenticate: (labels: { prompt: string; cancel: string }) => Promise<AuthenticationResult>;
+  /** Whether the system's app switcher hides the app's content. */
+  setPreviewHidden: (isHidden: boolean) => Promise<void>;
+};
+
 /** Everything that the app needs of the device it runs on. */
 export type Device = {
   database: Database;
@@ -157,6 +166,7 @@ export type Device = {
   reminders: Reminders;
   files: Files;
   picker: Picker;
+  screenLock: ScreenLock;
   makePdf: (printable: Printable) => Promise<Pdf>;
   ChartSurface: ComponentType<ChartSurfaceProps>;
   newId: () => string;
@@ -166,6 +176,9 @@ export type Device = {
   textScale: () => number;
   /** The patient has come back to the app. */
   onForeground: (listener: () => void) => Unsubscribe;
+  /** The app has left the screen. On Android, so it has for a system picker or share sheet. */
+  onBackground: (listener: () => void) => Unsubscribe;
+  isInBackground: () => boolean;
   /** Shows a short message, and has a screen reader say it. */
   toast: (message: string) => void;
   /** Has a screen reader say something. */

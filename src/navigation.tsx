@@ -22,6 +22,7 @@ import {
   loadReportScreen,
   loadRestoreScreen,
 } from './screens/lazyScreens';
+import { LockSettingsScreen } from './screens/lock/LockSettingsScreen';
 import { MoreScreen } from './screens/more/MoreScreen';
 import { NoteEditorScreen } from './screens/notes/NoteEditorScreen';
 import { NotesScreen } from './screens/notes/NotesScreen';
@@ -111,6 +112,7 @@ function FlowNavigator({ flow }: { flow: ReturnType<typeof selectFlow> }) {
             <Stack.Screen name="TargetRange" component={TargetRangeScreen} />
             <Stack.Screen name="HighestDose" component={HighestDoseScreen} />
             <Stack.Screen name="Reminders" component={RemindersScreen} />
+            <Stack.Screen name="LockSettings" component={LockSettingsScreen} />
             <Stack.Screen name="Language" component={LanguageScreen} />
             <Stack.Screen name="Visit" component={VisitScreen} />
             <Stack.Screen name="Pause" component={PauseScreen} />

@@ -32,3 +32,6 @@ export const backupDirectories: BackupDirectories = {
     memoryCard.setState(({ uris }) => ({ uris: uris.filter((other) => other !== uri) }));
   },
 };
+
+// For browser tests: a window as narrow as a phone has no panel.
+Object.assign(window, { memoryCard });

@@ -6,6 +6,7 @@ import { database } from './database';
 import { files } from './files';
 import { makePdf } from './pdf';
 import { reminders } from './reminders';
+import { isInBackground, onAppStateChange, screenLock } from './screenLock';
 
 const Wheel = ({ mode, label, value, min, max, onChange }: PickerWheelProps) => (
   <input
@@ -44,14 +45,17 @@ export const browserDevice: Device = {
   doubleTapTimeoutMs: controls.getState().doubleTapTimeoutMs,
   textScale: () => controls.getState().textScale,
   onForeground(listener) {
-    const onVisible = () => document.hidden || listener();
-    document.addEventListener('visibilitychange', onVisible);
-    const stopWatchingPanel = controls.subscribe(listener);
+    const notifyIfVisible = () => isInBackground() || listener();
+    const unsubscribeFromAppState = onAppStateChange(notifyIfVisible);
+    const unsubscribeFromPanel = controls.subscribe(notifyIfVisible);
     return () => {
-      document.removeEventListener('visibilitychange', onVisible);
-      stopWatchingPanel();
+      unsubscribeFromAppState();
+      unsubscribeFromPanel();
     };
   },
+  onBackground: (listener) => onAppStateChange(() => isInBackground() && listener()),
+  isInBackground,
+  screenLock,
   toast: showIn('toast'),
   announce: showIn('announcement'),
   moveAccessibilityFocus(view) {

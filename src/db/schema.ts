@@ -43,6 +43,8 @@ export const DECODERS: Record<string, (stored: unknown) => unknown> = {
   earlierTimes: fromJson,
   hasStartedNewDiary: Boolean,
   backupDirectory: fromJson,
+  lock: fromJson,
+  deferredResponses: fromJson,
   cycle: fromJson,
   formerRanges: fromJson,
   sections: fromJson,

@@ -131,6 +131,8 @@ export const VERSION_2_STATEMENTS = [
     backupPostponedOn text,
     missingEntriesSince text,
     backupDirectory text,
+    lock text,
+    deferredResponses text not null,
     hasStartedNewDiary integer not null,
     snoozes text not null,
     zone text,

@@ -196,6 +196,10 @@ export type BackupDirectory = {
 /** What this phone remembers about itself. It is no part of a backup. */
 export type DeviceState = RestoreStatus & {
   backupDirectory: BackupDirectory | null;
+  /** Null while the app lock is off. */
+  lock: { showsAlertCard: boolean } | null;
+  /** Responses to notifications that wait for an unlock. Only `store/lock` reads them. */
+  deferredResponses: object[];
   /** The patient gave up an unreadable database, so one with no profile is not a sign of damage. */
   hasStartedNewDiary: boolean;
   snoozes: { date: Day; until: Instant }[];
@@ -216,6 +220,8 @@ export const INITIAL_DEVICE_STATE: DeviceState = {
   backupPostponedOn: null,
   missingEntriesSince: null,
   backupDirectory: null,
+  lock: null,
+  deferredResponses: [],
   hasStartedNewDiary: false,
   snoozes: [],
   askIfPlanCurrent: false,

@@ -11,10 +11,18 @@ import { files } from './files';
 import { getLocale } from './locale';
 import { picker } from './picker';
 import { reminders } from './reminders';
+import { screenLock } from './screenLock';
 import { showToast } from './toast';
 
 /** A dialog's native view is mounted or removed after the React effect that requests the focus. */
 const FOCUS_DELAY_MS = 300;
+
+function subscribeToAppState(expectedState: 'active' | 'background', listener: () => void) {
+  const subscription = AppState.addEventListener('change', (state) => {
+    if (state === expectedState) listener();
+  });
+  return () => subscription.remove();
+}
 
 export const phoneDevice: Device = {
   database,
@@ -22,6 +30,7 @@ export const phoneDevice: Device = {
   reminders,
   files,
   picker,
+  screenLock,
   // The dynamic imports keep printing, Skia and echarts out of start-up.
   makePdf: async (printable) => (await import('./pdf')).makePdf(printable),
   ChartSurface: lazy(() => import('./ChartSurface')),
@@ -30,12 +39,9 @@ export const phoneDevice: Device = {
   // Android's default is 300 ms. Older patients tap more slowly.
   doubleTapTimeoutMs: 400,
   textScale: () => PixelRatio.getFontScale(),
-  onForeground(listener) {
-    const subscription = AppState.addEventListener('change', (state) => {
-      if (state === 'active') listener();
-    });
-    return () => subscription.remove();
-  },
+  onForeground: (listener) => subscribeToAppState('active', listener),
+  onBackground: (listener) => subscribeToAppState('background', listener),
+  isInBackground: () => AppState.currentState === 'background',
   toast: showToast,
   announce: (message) => AccessibilityInfo.announceForAccessibility(message),
   moveAccessibilityFocus(view) {

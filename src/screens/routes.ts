@@ -33,6 +33,7 @@ export type Routes = {
   HighestDose: undefined;
   Reminders: undefined;
   Language: undefined;
+  LockSettings: undefined;
   Visit: Visit;
   Pause: undefined;
   PauseEditor: { entry: PauseEntry } | undefined;

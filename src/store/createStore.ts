@@ -48,6 +48,7 @@ export function createAppStore(device: Device): AppStore {
     stale: false,
     hasSafetyCopyFailed: false,
     directoryBackupFailedOn: null,
+    isLocked: false,
     reminderProblem: null,
     reminderTriggers: [],
     testReminderAt: null,
@@ -156,7 +157,7 @@ export function createAppStore(device: Device): AppStore {
       if (mayBeEmptied && (await device.files.safetyCopies.list()).length > 0) {
         throw new DamagedDatabaseError('The database has no profile although safety copies exist');
       }
-      state.setState({ profile, deviceState });
+      state.setState({ profile, deviceState, isLocked: deviceState.lock !== null });
       await reloadDiary();
     } catch (error) {
       device.logError(error);

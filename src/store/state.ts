@@ -24,6 +24,7 @@ export type AppState = {
   revision: number;
   /** The diary could not be read again on a return to the app, or at midnight. */
   stale: boolean;
+  isLocked: boolean;
   hasSafetyCopyFailed: boolean;
   directoryBackupFailedOn: Day | null;
   reminderProblem: ReminderBlock | 'failed' | null;

@@ -66,6 +66,11 @@ export function createBrowserDriver(page) {
     },
     setClock: (now, zone) =>
       setControls({ clockShiftMs: Date.parse(now) - Date.now(), ...(zone && { zone }) }),
+    leaveApp: () => page.evaluate(() => window.appSwitcher.setState({ isOpen: true })),
+    async failWeeklyBackup(now) {
+      await page.evaluate(() => window.memoryCard.setState({ isMounted: false }));
+      await app.setClock(now);
+    },
     tap: (label) => control(label).click(),
     /** Taps the row whose accessible name is `label`, a colon and any value. */
     tapRow: (label) => app.tap(new RegExp(`^${RegExp.escape(label)}\\s?: `)),

@@ -66,6 +66,17 @@ export const app = {
 
   runAction,
   setWindowWidth: resizeWindow,
+  leaveApp: () => runAction(app.device.emitBackground),
+  /** Sets what the phone answers when it is asked for a face, fingerprint or code. */
+  setAuthenticationResult: (result) =>
+    void app.device.screenLock.authenticate.mockResolvedValue(result),
+  /** Returns to the app at `now`, when a backup must be due, with its directory gone. */
+  async failWeeklyBackup(now) {
+    app.device.files.backupDirectories.isMounted = false;
+    await app.setClock(now);
+    await app.advanceTime(2000);
+    expectWarning(/could not be created/);
+  },
   returnToApp: () => runAction(app.device.emitForeground),
   async setClock(now, zone = app.device.time.zone) {
     Object.assign(app.device.time, { epochMs: Date.parse(now), zone });

@@ -27,6 +27,8 @@ export function createLocale(languageTag) {
 /** Adds the parts of `Device` that only screens use to `device`, which comes from `testDevice`. */
 export function addScreenStubs(device, { textScale = 1, doubleTapTimeoutMs = 400 }) {
   const foregroundListeners = new Set();
+  const backgroundListeners = new Set();
+  let isInBackground = false;
 
   const openSystemPicker = (request) =>
     new Promise((resolve) => {
@@ -45,7 +47,14 @@ export function addScreenStubs(device, { textScale = 1, doubleTapTimeoutMs = 400
     sharedPdfs: [],
     /** Android's date or time dialog, while it is open. */
     systemPicker: null,
-    emitForeground: () => [...foregroundListeners].forEach((listener) => listener()),
+    emitForeground() {
+      isInBackground = false;
+      for (const listener of [...foregroundListeners]) listener();
+    },
+    emitBackground() {
+      isInBackground = true;
+      for (const listener of [...backgroundListeners]) listener();
+    },
 
     picker: Platform.OS === 'android' ? { open: openSystemPicker } : { Wheel },
     makePdf: async (printable) => ({
@@ -58,6 +67,15 @@ export function addScreenStubs(device, { textScale = 1, doubleTapTimeoutMs = 400
     onForeground(listener) {
       foregroundListeners.add(listener);
       return () => foregroundListeners.delete(listener);
+    },
+    onBackground(listener) {
+      backgroundListeners.add(listener);
+      return () => backgroundListeners.delete(listener);
+    },
+    isInBackground: () => isInBackground,
+    screenLock: {
+      authenticate: jest.fn(async () => 'granted'),
+      setPreviewHidden: jest.fn(async () => {}),
     },
     toast: (message) => void device.toasts.push(message),
     announce: (message) => void device.announcements.push(message),

@@ -1,3 +1,4 @@
+import { DATA_SAFETY_TOURS } from './dataSafetyTours';
 import { DIARY_TOURS } from './diaryTours';
 import { INTAKE_TOURS } from './intakeTours';
 import { PLAN_TOURS } from './planTours';
@@ -13,6 +14,7 @@ export const TOURS = {
   ...PLAN_TOURS,
   ...SCHEDULE_TOURS,
   ...TRANSFER_TOURS,
+  ...DATA_SAFETY_TOURS,
 };
 
 /** Runs `tour` with the catalogue `t`, and calls `onScreen(name)` once each screen has rendered. */

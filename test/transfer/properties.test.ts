@@ -35,6 +35,8 @@ test('every database column is in the backup round trip or is an explained exclu
     'deviceState.backupPostponedOn': 'Restoring a file sets it.',
     'deviceState.missingEntriesSince': 'Every restore sets it.',
     'deviceState.backupDirectory': 'Names a directory that only this phone may use.',
+    'deviceState.lock': 'Relies on the screen lock of this phone.',
+    'deviceState.deferredResponses': 'Emptied by the unlock that comes before any export.',
     'deviceState.hasStartedNewDiary': 'Describes the database file.',
     'deviceState.snoozes': 'Expires within 30 minutes.',
     'deviceState.askIfPlanCurrent': 'Every restore sets it.',

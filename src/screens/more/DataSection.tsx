@@ -1,4 +1,5 @@
 import FileInput from 'lucide-react-native/icons/file-input';
+import Lock from 'lucide-react-native/icons/lock';
 import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
 import Save from 'lucide-react-native/icons/save';
 import Table from 'lucide-react-native/icons/table';
@@ -27,6 +28,7 @@ export function DataSection() {
   const lastBackup = useLastBackupText();
   const { data: isOverdue } = useQuery(readIsBackupOverdue, undefined);
   const undo = useUndoTransfer();
+  const hasLock = useAppState(({ deviceState }) => deviceState.lock !== null);
   const hasSafetyCopyFailed = useAppState((state) => state.hasSafetyCopyFailed);
 
   const confirmErase = () =>
@@ -52,6 +54,12 @@ export function DataSection() {
         <LinkRow glyph={FileInput} label={t.csvImport.title} onPress={() => navigate('Import')} />
         {undo && <LinkRow glyph={Undo} detail={t.undoTransfer.hint} {...undo} />}
         <LinkRow glyph={Table} label={t.backup.csvTitle} onPress={() => navigate('CsvExport')} />
+        <LinkRow
+          glyph={Lock}
+          label={t.lock.title}
+          detail={hasLock ? t.lock.on : t.lock.off}
+          onPress={() => navigate('LockSettings')}
+        />
         <LinkRow glyph={Trash} label={t.erase.title} onPress={confirmErase} />
       </ListBox>
       <Hint>{t.common.onlyOnThisPhone}</Hint>

@@ -1,6 +1,7 @@
 import { useEffect, useEffectEvent } from 'react';
 
 import type { NotificationResponse } from '../../device';
+import { subscribeToResponses } from '../../store/lock';
 import { handleReminderResponse } from '../../store/reminders/actions';
 import { useDialogs } from '../../ui/dialogs';
 import { useLocalization } from '../../ui/environment';
@@ -36,6 +37,15 @@ export function ReminderResponseListener(): null {
   const onResponse = useEffectEvent(
     (response: NotificationResponse) => void handleResponse(response).catch(reportFailure),
   );
-  useEffect(() => store.device.reminders.onResponse((response) => onResponse(response)), [store]);
+  const onError = useEffectEvent((error: unknown) => void reportFailure(error));
+  useEffect(
+    () =>
+      subscribeToResponses(
+        store,
+        (response) => onResponse(response),
+        (error) => onError(error),
+      ),
+    [store],
+  );
   return null;
 }

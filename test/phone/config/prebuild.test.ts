@@ -27,11 +27,14 @@ describe('the default build', () => {
     project = await runPrebuild();
   });
 
-  test('requests only the Android permissions for reminders and haptics', async () => {
+  test('requests only the Android permissions for reminders, haptics and the lock', async () => {
     expect(await listMergedPermissions(project.manifest)).toEqual([
+      'android.permission.DETECT_SCREEN_CAPTURE',
       'android.permission.POST_NOTIFICATIONS',
       'android.permission.RECEIVE_BOOT_COMPLETED',
       'android.permission.SCHEDULE_EXACT_ALARM',
+      'android.permission.USE_BIOMETRIC',
+      'android.permission.USE_FINGERPRINT',
       'android.permission.VIBRATE',
     ]);
   });
@@ -68,6 +71,14 @@ describe('the default build', () => {
     expect(project.entitlements).toEqual({
       'com.apple.developer.usernotifications.time-sensitive': true,
     });
+  });
+
+  test('gives iOS a reason for Face ID, without which the lock takes only the code', () => {
+    expect(project.infoPlist.NSFaceIDUsageDescription).toBe('Face ID unlocks your diary.');
+  });
+
+  test('translates the reason for Face ID', () => {
+    expect(project.germanInfoPlistStrings).toContain('Face ID entsperrt Ihr Tagebuch.');
   });
 
   test('declares no iOS background mode', () => {

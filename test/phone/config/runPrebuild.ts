@@ -38,6 +38,7 @@ export async function runPrebuild(appVariant?: string) {
       xcodeProject: readOutput('ios/*.xcodeproj/project.pbxproj'),
       proguardRules: readOutput('android/app/proguard-rules.pro'),
       entitlements: plist.parse(readOutput('ios/*/*.entitlements')),
+      germanInfoPlistStrings: readOutput('ios/*/Supporting/de.lproj/InfoPlist.strings'),
       infoPlist: plist.parse(readOutput('ios/*/Info.plist')),
     };
   } finally {
