@@ -1,7 +1,6 @@
 import { useEffect, useEffectEvent } from 'react';
 
-import type { NotificationResponse } from '../../device';
-import { subscribeToResponses } from '../../store/lock';
+import { subscribeToResponses, type UnlockedResponse } from '../../store/lock';
 import { handleReminderResponse } from '../../store/reminders/actions';
 import { useDialogs } from '../../ui/dialogs';
 import { useLocalization } from '../../ui/environment';
@@ -19,7 +18,7 @@ export function ReminderResponseListener(): null {
   const { showAlert } = useDialogs();
   const reportFailure = useReportFailure();
 
-  async function handleResponse(response: NotificationResponse) {
+  async function handleResponse(response: UnlockedResponse) {
     const result = await handleReminderResponse(store, response);
     const { day, appliedAction, doseToPrompt } = result;
     // An open editor may hold unsaved input, so the day is pushed on top of it.
@@ -35,7 +34,7 @@ export function ReminderResponseListener(): null {
   }
 
   const onResponse = useEffectEvent(
-    (response: NotificationResponse) => void handleResponse(response).catch(reportFailure),
+    (response: UnlockedResponse) => void handleResponse(response).catch(reportFailure),
   );
   const onError = useEffectEvent((error: unknown) => void reportFailure(error));
   useEffect(

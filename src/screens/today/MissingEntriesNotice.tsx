@@ -13,16 +13,20 @@ export function MissingEntriesNotice() {
   const runAction = useAction();
   const since = useAppState(({ deviceState }) => deviceState.missingEntriesSince);
   if (!since) return null;
+
+  const dismissNotice = () =>
+    runAction(async (store) => {
+      // The dose then moves up to where this button is, and a second tap would confirm it.
+      await new Promise((resolve) => setTimeout(resolve, store.device.doubleTapTimeoutMs));
+      await dismissMissingEntries(store);
+    });
   return (
     <Notice
       attention
       glyph={TriangleAlert}
       message={t.restoreCheck.missingEntries(f.instant(since, 'date'))}
     >
-      <Button
-        label={t.restoreCheck.understood}
-        onPress={() => runAction(async (store) => void (await dismissMissingEntries(store)))}
-      />
+      <Button label={t.restoreCheck.understood} onPress={dismissNotice} />
     </Notice>
   );
 }

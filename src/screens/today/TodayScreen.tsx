@@ -31,12 +31,12 @@ export function TodayScreen() {
     <Screen inTabs title={t.tabs.Today} subtitle={f.day(today, largeText ? 'short' : 'long')}>
       <Column gap="m">
         {/* Only what must be read before taking tablets goes above the dose, since it moves it. */}
+        <MissingEntriesNotice />
         <FutureDoseNotice />
         <TwoDaysNotice />
         <AlreadyDueNotice />
         <TodaysDose />
         {stale && <ReadFailure />}
-        <MissingEntriesNotice />
         <RestoredPlanPrompt />
         <LastDose />
         <ZoneChangeNotice />

@@ -1,5 +1,4 @@
 import { selectDoseByDate } from '../../db/dayQueries';
-import type { NotificationResponse } from '../../device';
 import { confirm } from '../../diary/intake/confirming';
 import { IntakeQuestionError } from '../../diary/intake/intakeQuestions';
 import type { Dose } from '../../diary/model';
@@ -9,6 +8,7 @@ import { addSnooze } from '../../diary/reminders/reminderState';
 import { addDays, type Day } from '../../diary/time/day';
 import { nowAt } from '../../diary/time/instant';
 import { writeIntakes } from '../intake/writeIntakes';
+import type { UnlockedResponse } from '../lock';
 import type { AppStore } from '../state';
 import { hasCurrentAmount } from './notifications';
 import { rejectOnTimeout } from './sync';
@@ -44,7 +44,7 @@ async function handleSnooze(store: AppStore, date: Day): Promise<ResponseResult>
   return result;
 }
 
-async function handleTaken(store: AppStore, date: Day, response: NotificationResponse) {
+async function handleTaken(store: AppStore, date: Day, response: UnlockedResponse) {
   const result: ResponseResult = { day: date };
   try {
     const change = await writeIntakes(store, {}, async (context) => {
@@ -57,10 +57,11 @@ async function handleTaken(store: AppStore, date: Day, response: NotificationRes
       result.doseToPrompt = dose;
       result.isAmountUnseen =
         !response.data.shownUnitKey || !hasCurrentAmount(response, dose, context.profile);
+      const now = response.respondedAt ?? context.now;
       // The time of the response says nothing about when a missed dose was taken.
-      if (result.isAmountUnseen || date < context.now.day) return {};
+      if (result.isAmountUnseen || date < now.day) return {};
       const confirmedNotifications = [...keys, notificationKey].slice(-MAX_STORED_KEY_COUNT);
-      return { ...confirm(dose, context), deviceState: { confirmedNotifications } };
+      return { ...confirm(dose, { ...context, now }), deviceState: { confirmedNotifications } };
     });
     if (change.intakes) return { day: date, appliedAction: 'confirmed' } satisfies ResponseResult;
   } catch (error) {
@@ -72,7 +73,7 @@ async function handleTaken(store: AppStore, date: Day, response: NotificationRes
 /** The dose date comes from `response.id`, never from the clock. */
 export async function handleReminderResponse(
   store: AppStore,
-  response: NotificationResponse,
+  response: UnlockedResponse,
 ): Promise<ResponseResult> {
   const reminder = parseReminderId(response.id);
   if (!reminder || !isDoseKind(reminder.kind)) return { day: null };

@@ -134,6 +134,14 @@ describe('with the lock on', () => {
       app.see('Taken at 18:04');
     });
 
+    test('keeps the time of the tap if the unlock comes the next day', async () => {
+      await app.setClock('2027-03-05T09:00Z');
+      await unlockDiary();
+      expect((await app.readDiary()).intakes).toMatchObject([
+        { date: '2027-03-04', takenAt: '2027-03-04T18:04:00.000+00:00', late: false },
+      ]);
+    });
+
     test('survives a restart before the unlock', async () => {
       await app.restart();
       await unlockDiary();

@@ -107,6 +107,14 @@ describe('after recovery from a three-day-old weekly copy', () => {
 
   test('the notice goes once it is acknowledged', async () => {
     await app.tap('I understand');
+    await app.advanceTime(1000);
     app.dontSee(NOTICE);
+  });
+
+  test('the dose does not move under the second tap of a double tap', async () => {
+    app.device.doubleTapTimeoutMs = 400;
+    await app.tap('I understand');
+    await app.advanceTime(300);
+    app.seeControl('I understand');
   });
 });
