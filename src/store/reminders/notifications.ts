@@ -4,6 +4,7 @@ import { showDose } from '../../diary/amounts/shownAmount';
 import { takenRecently } from '../../diary/intake/confirming';
 import type { Dose, Profile, Unit } from '../../diary/model';
 import { formatReminderId, isDoseKind, type Reminder } from '../../diary/reminders/reminderPlan';
+import { isSameSubstance } from '../../diary/tablets/drugs';
 import type { Day } from '../../diary/time/day';
 import { epochOf, timeOfInstant } from '../../diary/time/instant';
 import { type ClockContext, findEarlierDueTime } from '../../diary/time/zoneChange';
@@ -38,6 +39,7 @@ export function hasCurrentAmount(
   dose: Dose,
   profile: Profile,
 ): boolean {
+  if (data.shownUnitKey && !isSameSubstance(dose.drug, profile.drug)) return false;
   const currentUnitKeys = [undefined, getUnitKey('mg', profile), getUnitKey('tablet', profile)];
   return (
     data.date === dose.date &&
