@@ -37,7 +37,7 @@ export const targetRangeActions = {
     },
   },
   removeTargetRange: {
-    weight: 1,
+    weight: 6,
     input: { index },
     prepare({ app, before }, input) {
       if (before.profile.formerRanges.length === 0) return null;
