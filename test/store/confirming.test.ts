@@ -107,6 +107,7 @@ test.each([
   ['America/Santiago', '2027-09-04T23:59:30-04:00', '2027-09-04', '2027-09-05'],
 ])('in %s an open app rolls over when the day ends', async (zone, now, day, nextDay) => {
   const app = await createPatientWithPlan({ zone, now });
+  await app.store.reminders.waitUntilIdle();
   jest.useFakeTimers();
   const stop = watchClock(app.store);
   app.device.time.epochMs += 30_000;

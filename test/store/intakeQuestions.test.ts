@@ -94,6 +94,10 @@ describe("with today's dose recorded at 00:20", () => {
     await expectQuestion(saveDoseOutcomes(app.store, [THURSDAY], 'taken'), 'nightDose');
   });
 
+  test('entering a plan whose past days were taken asks', async () => {
+    await expectQuestion(app.plan([2], { from: THURSDAY, pastTaken: true }), 'nightDose');
+  });
+
   test('entering yesterday as taken in the editor asks', async () => {
     await deleteDose(app.store, THURSDAY);
     await expectQuestion(app.enter(THURSDAY, 1, { wasTaken: true }), 'nightDose');

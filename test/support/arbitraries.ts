@@ -89,15 +89,24 @@ const profile = createRecord({
 const metadataFields = { id: fc.uuid(), createdAt: instant, updatedAt: instant };
 
 /** Clears the fields that the generated outcome and amounts rule out. */
-function normalizeIntake({ takenTime, ...intake }) {
+function normalizeIntake({ takenTime, earlierTime, ...intake }) {
   if (intake.outcome === 'notTaken') {
-    return { ...intake, amount: intake.amount || 1, takenAt: null, takenAmount: null, late: false };
+    return {
+      ...intake,
+      amount: intake.amount || 1,
+      takenAt: null,
+      earlierTimes: null,
+      takenAmount: null,
+      late: false,
+    };
   }
+  const [takenAt, earlierAt] = [takenTime, earlierTime].map((time) => time && intake.date + time);
   const takenAmount = intake.takenAmount === intake.amount ? null : intake.takenAmount;
   return {
     ...intake,
     takenAmount: intake.amount ? takenAmount : (takenAmount ?? 1),
-    takenAt: takenTime && intake.date + takenTime,
+    takenAt,
+    earlierTimes: Date.parse(earlierAt) < Date.parse(takenAt) ? [earlierAt] : null,
   };
 }
 
@@ -110,7 +119,7 @@ const intake = createRecord({
   outcome: fc.constantFrom('taken', 'notTaken'),
   takenTime: fc.option(isoTime),
   takenAmount: fc.option(positiveAmount, { freq: 2 }),
-  earlierTimes: fc.constant(null),
+  earlierTime: fc.option(isoTime),
   late: fc.boolean(),
 }).map(normalizeIntake);
 

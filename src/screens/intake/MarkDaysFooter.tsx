@@ -64,7 +64,7 @@ export function MarkDaysFooter({ selectedDays, marked, onChange }: Props) {
   }
   // Two buttons in large text would leave no room for the list, so the dialog offers the choice.
   if (largeText) {
-    const label = t.common.labelled(t.intake.mark, countText);
+    const label = isDisabled ? t.intake.mark : t.common.labelled(t.intake.mark, countText);
     return <Button disabled={isDisabled} label={label} onPress={() => markDays(OUTCOMES)} />;
   }
   return (

@@ -11,6 +11,7 @@ import { useDialogs } from '../../ui/dialogs';
 import { useLocalization } from '../../ui/environment';
 import { useLeaveGuard } from '../forms/useLeaveGuard';
 import { useAskIfTaken } from '../intake/useAskIfTaken';
+import { useIntakeQuestions } from '../intake/useIntakeQuestions';
 import type { RouteProps } from '../routes';
 import { useAppState, useProfile, useToday } from '../state/store';
 import { useAction } from '../state/useAction';
@@ -28,6 +29,7 @@ export function ScheduleEditorScreen({ route }: RouteProps<'ScheduleEditor'>) {
   const { confirm } = useDialogs();
   const runAction = useAction();
   const askIfTaken = useAskIfTaken();
+  const saveWithQuestions = useIntakeQuestions();
   const finishVisit = useFinishVisit();
   const today = useToday();
   const profile = useProfile();
@@ -60,7 +62,10 @@ export function ScheduleEditorScreen({ route }: RouteProps<'ScheduleEditor'>) {
     assertValid(addedSchedules.length > 0, 'planNotApplied');
     const pastTaken = await askIfTaken(pastDays);
     if (pastTaken === null) return null;
-    await saveSchedule(store, draft, { ...answers, pastTaken });
+    const isSaved = await saveWithQuestions({ date: draft.startDate }, ({ answerKeys }) =>
+      saveSchedule(store, draft, { ...answers, pastTaken, answerKeys }),
+    );
+    if (!isSaved) return null;
     leaveScreen(visit && (() => finishVisit(visit)));
     return t.scheduleEditor.saved;
   }

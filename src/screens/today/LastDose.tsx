@@ -33,19 +33,27 @@ export function LastDose() {
     return nearDay?.(f.time(timeOfInstant(dose.takenAt))) ?? f.instant(dose.takenAt, 'full');
   }
 
+  const variant = recent ? 'strong' : 'body';
   const colour = recent ? 'attention' : 'soft';
   return (
     <Row style={recent ? styles.recent : styles.quiet}>
       {recent && <Icon glyph={Clock} colour={colour} size={20} />}
-      <Text variant={recent ? 'strong' : 'body'} colour={colour}>
-        {t.common.labelled(t.today.lastDose, formatTime()) +
-          (elapsedText ? ` (${elapsedText})` : '')}
-      </Text>
+      <Row wraps style={styles.texts}>
+        <Text variant={variant} colour={colour}>
+          {t.common.labelled(t.today.lastDose, formatTime())}
+        </Text>
+        {elapsedText ? (
+          <Text variant={variant} colour={colour}>
+            {elapsedText}
+          </Text>
+        ) : null}
+      </Row>
     </Row>
   );
 }
 
 const useStyles = themed((colours) => ({
+  texts: { flex: 1, rowGap: 0 },
   quiet: { paddingHorizontal: SPACE.xs },
   recent: {
     paddingHorizontal: SPACE.m,

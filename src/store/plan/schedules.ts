@@ -4,6 +4,7 @@ import { reviewSchedule, type ScheduleAnswers } from '../../diary/plan/scheduleR
 import { reviewStop, type StopRequest } from '../../diary/plan/stopPlan';
 import { earlier } from '../../diary/time/day';
 import { assertValid, ValidationError } from '../../diary/validation';
+import { type IntakeAnswers, writeIntakes } from '../intake/writeIntakes';
 import type { ActionContext, AppStore } from '../state';
 
 async function buildScheduleReview(
@@ -28,8 +29,12 @@ export const previewDraft = (store: AppStore, draft: ScheduleDraft) =>
     throw error;
   });
 
-export const saveSchedule = (store: AppStore, draft: ScheduleDraft, answers: ScheduleAnswers) =>
-  store.write(async (context) => {
+export const saveSchedule = (
+  store: AppStore,
+  draft: ScheduleDraft,
+  answers: ScheduleAnswers & IntakeAnswers,
+) =>
+  writeIntakes(store, answers, async (context) => {
     const { addedSchedules, editedDays, change } = await buildScheduleReview(
       context,
       draft,

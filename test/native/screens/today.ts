@@ -50,7 +50,8 @@ describe("after midnight, with yesterday's dose unconfirmed", () => {
   });
 
   test("a tap can confirm yesterday's dose instead of today's", () => {
-    app.see('Last dose taken: today at 00:10 (a moment ago)');
+    app.see('Last dose taken: today at 00:10');
+    app.see('a moment ago');
     app.see('Planned');
   });
 
