@@ -21,6 +21,21 @@ for (const [tourName, tour] of Object.entries(TOURS)) {
   });
 }
 
+test('the schedule editor keeps the selected day in view above its keys at 200%', async ({
+  app,
+  page,
+}) => {
+  await app.install(THURSDAY_NOON, { sample: 'month', textScale: 2 });
+  await app.tap(de.tabs.Calendar);
+  await app.tap(de.calendar.addSchedule);
+  await app.tapRow(de.scheduleEntry.kinds.dated);
+  for (let dayIndex = 0; dayIndex < 6; dayIndex++) {
+    await expect(page.getByRole('radio', { checked: true })).toBeInViewport({ ratio: 1 });
+    await expect(app.control(de.states.skip)).toBeInViewport({ ratio: 1 });
+    await app.tap(de.states.skip);
+  }
+});
+
 for (const [problem, css] of [
   ['clipped', '[data-testid=today-dose] { height: 80px }'],
   ['overlap', '[data-testid=today-dose] [dir] { margin-bottom: -40px }'],

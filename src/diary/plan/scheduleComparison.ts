@@ -1,4 +1,5 @@
-import { type Measure, sumQuantities } from '../amounts/amount';
+import { sumQuantities } from '../amounts/amount';
+import { type ShownMeasure, showTotal } from '../amounts/shownAmount';
 import type { Quantity, Schedule } from '../model';
 import { addDays, type Day, earlier, listDays, type Span } from '../time/day';
 import { findCoveringPeriod, hasOverlap, toPeriod, toSpan } from '../time/period';
@@ -12,8 +13,8 @@ export type Comparison = {
   kind: 'daily' | 'weekly' | 'dated';
   span: Span;
   days: ComparedDay[];
-  previousTotal: Measure | null;
-  nextTotal: Measure | null;
+  previousTotal: ShownMeasure | null;
+  nextTotal: ShownMeasure | null;
 };
 
 function findQuantity(schedules: readonly Schedule[], day: Day): Quantity | null {
@@ -31,11 +32,13 @@ function compareSpan(
     previous: findQuantity(previousSchedules, day),
     next: findQuantity(nextSchedules, day),
   }));
+  const [medicine] = nextSchedules;
+  const previousQuantities = days.flatMap(({ previous }) => previous ?? []);
   return {
     kind: 'dated',
     span,
     days,
-    previousTotal: sumQuantities(days.flatMap(({ previous }) => previous ?? [])),
+    previousTotal: medicine ? showTotal(previousQuantities, medicine) : null,
     nextTotal: sumQuantities(days.flatMap(({ next }) => next ?? [])),
   };
 }

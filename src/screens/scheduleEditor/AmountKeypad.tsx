@@ -1,5 +1,4 @@
 import Delete from 'lucide-react-native/icons/delete';
-import { useWindowDimensions } from 'react-native';
 
 import { listKeyAmounts } from '../../diary/amounts/amountKeys';
 import { getLimits } from '../../diary/amounts/limits';
@@ -12,8 +11,8 @@ import { Hint, Text } from '../../ui/Text';
 import { useProfile } from '../state/store';
 import { AmountKeys } from './AmountKeys';
 
-/** With large text, a lower window gets one row of amounts, so that the days stay in view. */
-const MIN_HEIGHT_FOR_TWO_ROWS = 700;
+const ROW_COUNT = 2;
+const COLUMN_COUNTS = { tablet: 4, mg: 5, largeText: 3 };
 
 type Props = {
   /** Names the cell that a key fills. */
@@ -29,10 +28,9 @@ export function AmountKeypad(props: Props) {
   const { cellLabel, medicine, usedAmounts, onAmount, onOtherAmount, onErase } = props;
   const { localization, largeText } = useEnvironment();
   const { t } = localization;
-  const { height } = useWindowDimensions();
   const limits = getLimits(medicine, useProfile());
-  const columnCount = largeText || medicine.unit === 'tablet' ? 4 : 5;
-  const rowCount = largeText && height < MIN_HEIGHT_FOR_TWO_ROWS ? 1 : 2;
+  const columnCount = COLUMN_COUNTS[largeText ? 'largeText' : medicine.unit];
+  const wordVariant = largeText ? 'small' : 'strong';
   return (
     <Column style={{ gap: KEY_GAP }}>
       {/* With large text, the selected row names the day and the unit. */}
@@ -45,7 +43,7 @@ export function AmountKeypad(props: Props) {
         </Row>
       )}
       <AmountKeys
-        amounts={listKeyAmounts(usedAmounts, limits, columnCount * rowCount)}
+        amounts={listKeyAmounts(usedAmounts, limits, columnCount * ROW_COUNT)}
         usedAmounts={usedAmounts}
         unit={medicine.unit}
         maxColumnCount={columnCount}
@@ -53,10 +51,12 @@ export function AmountKeypad(props: Props) {
       />
       <Row style={{ gap: KEY_GAP }}>
         <Key label={t.states.skip} style={{ flexGrow: 1 }} onPress={() => onAmount(0)}>
-          <Text variant="strong">{t.states.skip}</Text>
+          <Text variant={wordVariant}>{t.states.skip}</Text>
         </Key>
         <Key label={t.amounts.other} style={{ flexGrow: 1 }} onPress={onOtherAmount}>
-          <Text variant="strong">{largeText ? t.scheduleEntry.otherShort : t.amounts.other}</Text>
+          <Text variant={wordVariant}>
+            {largeText ? t.scheduleEntry.otherShort : t.amounts.other}
+          </Text>
         </Key>
         <Key label={t.scheduleEntry.erase} style={{ flexGrow: 0.3 }} onPress={onErase}>
           <Icon glyph={Delete} colour="text" />

@@ -5,8 +5,20 @@ import { Key, KeyGrid } from '../../ui/Keypad';
 import { Text, typeStyle } from '../../ui/Text';
 import { SPACE } from '../../ui/theme';
 
-/** The average width of a bold digit or decimal separator, as a fraction of the font size. */
-export const CHARACTER_WIDTH_EM = 0.52;
+const DIGIT_WIDTH_EM = 0.52;
+/** `Text` sets fractions a third larger. */
+const FRACTION_WIDTH_EM = 1.15;
+
+/** Estimates the width of the widest of `figures` in bold, as a multiple of the font size. */
+export const estimateMaxWidthEm = (figures: string[]): number =>
+  Math.max(
+    DIGIT_WIDTH_EM,
+    ...figures.map((figure) =>
+      /\d$/.test(figure)
+        ? figure.length * DIGIT_WIDTH_EM
+        : (figure.length - 1) * DIGIT_WIDTH_EM + FRACTION_WIDTH_EM,
+    ),
+  );
 
 type Props = {
   amounts: readonly number[];
@@ -21,9 +33,9 @@ export function AmountKeys({ amounts, usedAmounts, unit, maxColumnCount, onPress
   const { localization, textScale, width } = useEnvironment();
   const { f } = localization;
   const toMeasure = (amount: number) => ({ value: amount / AMOUNT_SCALE, unit });
-  const maxLength = Math.max(1, ...amounts.map((amount) => f.figure(toMeasure(amount)).length));
-  const textWidth = maxLength * CHARACTER_WIDTH_EM * typeStyle('title', textScale).fontSize;
-  const fittingCount = Math.floor((width - 2 * SPACE.l) / (textWidth + SPACE.m));
+  const figures = amounts.map((amount) => f.figure(toMeasure(amount)));
+  const textWidth = estimateMaxWidthEm(figures) * typeStyle('title', textScale).fontSize;
+  const fittingCount = Math.floor((width - 2 * SPACE.l) / (textWidth + SPACE.l));
   return (
     <KeyGrid columnCount={Math.min(fittingCount, maxColumnCount)}>
       {amounts.map((amount) => (

@@ -1,7 +1,7 @@
 import { View } from 'react-native';
 
-import { isSameQuantity, type Measure } from '../../diary/amounts/amount';
-import { showQuantity } from '../../diary/amounts/shownAmount';
+import { isSameQuantity } from '../../diary/amounts/amount';
+import { type ShownMeasure, showQuantity } from '../../diary/amounts/shownAmount';
 import type { Medicine, Quantity } from '../../diary/model';
 import { WEEK } from '../../diary/plan/schedule';
 import type { ComparedDay, Comparison } from '../../diary/plan/scheduleComparison';
@@ -14,10 +14,12 @@ import { Hint, Text } from '../../ui/Text';
 import { SPACE } from '../../ui/theme';
 import { useProfile } from '../state/store';
 
+type TableAmount = (ShownMeasure & { formerDrug?: string | null }) | null;
+
 type TableRow = {
   label: string;
-  previous: Measure | null;
-  next: Measure | null;
+  previous: TableAmount;
+  next: TableAmount;
   isChanged?: boolean;
   isTotal?: boolean;
 };
@@ -69,12 +71,15 @@ function ComparisonRow({ label, previous, next, isChanged, isTotal }: TableRow) 
   const styles = useStyles();
   const { localization, largeText } = useEnvironment();
   const { t, f } = localization;
-  const formatAmount = (measure: Measure | null) =>
-    measure ? (isTotal ? f.measure : f.amount)(measure) : isTotal ? '–' : t.states.none;
-  const formatShortAmount = (measure: Measure | null) =>
-    measure?.unit === 'tablet' && measure.value > 0
-      ? `${f.figure(measure)} ${t.amounts.tabletsShort}`
-      : formatAmount(measure);
+  function formatAmount(amount: TableAmount) {
+    if (!amount) return isTotal ? '–' : t.states.none;
+    if (isTotal) return f.measure(amount);
+    return amount.formerDrug ? `${f.amount(amount)} (${amount.formerDrug})` : f.amount(amount);
+  }
+  const formatShortAmount = (amount: TableAmount) =>
+    amount?.unit === 'tablet' && amount.value > 0 && !amount.isFormerTablets
+      ? `${f.figure(amount)} ${t.amounts.tabletsShort}`
+      : formatAmount(amount);
   const [previousText, nextText] = [formatAmount(previous), formatAmount(next)];
   const isDifferent = isChanged ?? previousText !== nextText;
   const nextVariant = isDifferent ? 'strong' : 'body';

@@ -70,7 +70,7 @@ export function PatternFields({ onChange, ...selection }: Props) {
           </>
         )}
         <CellGroup cells={listPatternCells(form, f.firstWeekday)} {...selection} />
-        {form.kind !== 'daily' && <Hint>{messages.changeHint}</Hint>}
+        {form.kind !== 'daily' && !selection.selectedId && <Hint>{messages.changeHint}</Hint>}
       </Column>
     </>
   );

@@ -10,7 +10,7 @@ import { Button } from '../../ui/Button';
 import { Choice } from '../../ui/chips';
 import { useDialogs } from '../../ui/dialogs';
 import { useLocalization } from '../../ui/environment';
-import { Section } from '../../ui/layout';
+import { Column, Section } from '../../ui/layout';
 import { Notice } from '../../ui/Notice';
 import { Heading, Text } from '../../ui/Text';
 import { Page } from '../forms/Page';
@@ -69,18 +69,8 @@ export function ScheduleReviewPage({ reviews: { replace: review, keep }, onAnswe
     return answer !== null && onAnswer({ existing: 'replace', keepsEditedDays: answer });
   }
 
-  const footer = (
-    <>
-      <Button
-        kind={keep ? 'outlined' : 'main'}
-        label={replacesDoses(review) ? messages.replace : t.common.save}
-        onPress={replaceDoses}
-      />
-      {keep && <Button label={messages.keep} onPress={() => onAnswer({ existing: 'keep' })} />}
-    </>
-  );
   return (
-    <Page title={messages.title} footer={footer}>
+    <Page title={messages.title}>
       {keep && <Text>{messages.question}</Text>}
       {keep && <Heading>{messages.ifReplaced}</Heading>}
       {addedSchedules[0] && review.endsOlderPlan && (
@@ -101,6 +91,15 @@ export function ScheduleReviewPage({ reviews: { replace: review, keep }, onAnswe
       )}
       <ReviewExceptions review={review} />
       {keep && <KeepOutcome review={keep} />}
+      {/* Not a pinned footer, which could be pressed with a warning still out of view. */}
+      <Column style={{ marginTop: 'auto' }}>
+        <Button
+          kind={keep ? 'outlined' : 'main'}
+          label={replacesDoses(review) ? messages.replace : t.common.save}
+          onPress={replaceDoses}
+        />
+        {keep && <Button label={messages.keep} onPress={() => onAnswer({ existing: 'keep' })} />}
+      </Column>
     </Page>
   );
 }

@@ -10,7 +10,7 @@ import { Column } from '../../ui/layout';
 import { Text, typeStyle } from '../../ui/Text';
 import { RADIUS, SPACE } from '../../ui/theme';
 import { Touchable } from '../../ui/Touchable';
-import { CHARACTER_WIDTH_EM } from './AmountKeys';
+import { estimateMaxWidthEm } from './AmountKeys';
 import {
   type Cell,
   type CellId,
@@ -120,11 +120,12 @@ export function CellGroup({ cells, firstColumn = 0, ...selection }: CellGroupPro
   const { localization, largeText, textScale, width } = useEnvironment();
   const { f } = localization;
   const { amounts, unit } = selection.form;
-  const figureLengths = Object.values(amounts).map(
-    (amount = 0) => f.figure({ value: amount / AMOUNT_SCALE, unit }).length,
+  const figures = Object.values(amounts).map((amount = 0) =>
+    f.figure({ value: amount / AMOUNT_SCALE, unit }),
   );
   const { fontSize } = typeStyle('heading', textScale);
-  const minCellWidth = Math.max(3.5, ...figureLengths) * CHARACTER_WIDTH_EM * fontSize + 7;
+  // A common figure is always counted, so that the layout does not change as it is entered.
+  const minCellWidth = estimateMaxWidthEm(['1½', ...figures]) * fontSize + SPACE.s;
   const getLabel = ({ id, day }: Cell) => f.day(day, id.startsWith('weekly') ? 'weekday' : 'short');
 
   if (largeText || minCellWidth * WEEK > width - 2 * SPACE.xs) {
