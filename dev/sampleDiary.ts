@@ -2,6 +2,7 @@ import { uniformInt } from 'pure-rand/distribution/uniformInt';
 import { xoroshiro128plus } from 'pure-rand/generator/xoroshiro128plus';
 
 import { AMOUNT_SCALE, QUARTER } from '../src/diary/amounts/amount';
+import { APPOINTMENT_DEFAULTS } from '../src/diary/inr/appointment';
 import type { Diary, Dose, Schedule } from '../src/diary/model';
 import { toIntake } from '../src/diary/plan/dose';
 import { resolveSpan } from '../src/diary/plan/resolveDay';
@@ -44,9 +45,7 @@ export function sampleDiary(days: number, now: Now, seed: number): Diary {
     notes: [],
     schedules: [],
     readings: [],
-    appointments: [
-      { id: newId(), date: addDays(now.day, 14), sourceReadingId: null, isClosed: false },
-    ],
+    appointments: [{ id: newId(), date: addDays(now.day, 14), ...APPOINTMENT_DEFAULTS }],
     presets: [],
   };
 
@@ -85,7 +84,7 @@ export function sampleDiary(days: number, now: Now, seed: number): Diary {
       comment,
       createdAt: measuredAt,
     });
-    diary.appointments.push({ id: newId(), date, sourceReadingId: null, isClosed: false });
+    diary.appointments.push({ id: newId(), date, ...APPOINTMENT_DEFAULTS });
   }
 
   for (let last = now.day; last >= first;) {

@@ -47,8 +47,29 @@ export const selectOpenAppointments = (db: Db, today: Day) =>
       sql<Day>`coalesce((select max(date) from readings where date <= ${getLatestCredibleDate(today)}), ${MIN_DAY})`,
     )
     .where(sql<boolean>`not isClosed`)
+    .where(
+      sql<boolean>`not exists (select 1 from readings where date >= earlyResultDate and date < appointments.date)`,
+    )
     .orderBy('date', 'desc')
     .execute();
+
+export const selectLastLocation = (db: Db) =>
+  db
+    .selectFrom('appointments')
+    .select('location')
+    .where('location', 'is not', null)
+    .orderBy('date', 'desc')
+    .limit(1)
+    .executeTakeFirst();
+
+export const selectAwaitedReading = (db: Db) =>
+  readings(db)
+    .where(
+      sql<boolean>`id in (select awaited.value from deviceState, json_each(awaitedReadingIds) as awaited)`,
+    )
+    .orderBy(AS_ENTERED, 'desc')
+    .limit(1)
+    .executeTakeFirst();
 
 export const selectReportPresets = (db: Db) =>
   db.selectFrom('presets').selectAll().orderBy(AS_ENTERED).execute();

@@ -49,6 +49,7 @@ export const DECODERS: Record<string, (stored: unknown) => unknown> = {
   formerRanges: fromJson,
   sections: fromJson,
   snoozes: fromJson,
+  awaitedReadingIds: fromJson,
   zoneChanges: fromJson,
   undo: fromJson,
   confirmedNotifications: fromJson,

@@ -113,7 +113,10 @@ export const VERSION_2_STATEMENTS = [
   `create table appointments (
     id text primary key,
     date text not null,
+    time text,
+    location text,
     sourceReadingId text,
+    earlyResultDate text,
     isClosed integer not null
   ) strict`,
   `create index appointmentsByDate on appointments (date)`,
@@ -139,6 +142,7 @@ export const VERSION_2_STATEMENTS = [
     zoneChanges text not null,
     remindedThrough text,
     askIfPlanCurrent integer not null,
+    awaitedReadingIds text not null,
     undo text,
     confirmedNotifications text not null
   ) strict`,

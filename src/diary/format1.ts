@@ -1,7 +1,7 @@
 // Format 1 stored a dose row for every day. Its databases, backups and safety copies all convert here.
 import { getMedicine, isSameQuantity } from './amounts/amount';
 import { deriveId } from './ids';
-import { getLastReadingDate } from './inr/appointment';
+import { APPOINTMENT_DEFAULTS, getLastReadingDate } from './inr/appointment';
 import type {
   Appointment,
   DayOverride,
@@ -29,7 +29,9 @@ export type Format1Schedule = Omit<Schedule, 'planId'> & {
   generatedThrough: Day;
 };
 
-export type Format1Appointment = Omit<Appointment, 'isClosed'> & { done: boolean };
+export type Format1Appointment = Pick<Appointment, 'id' | 'date' | 'sourceReadingId'> & {
+  done: boolean;
+};
 
 export type Format1Diary = {
   profile: Profile;
@@ -141,6 +143,7 @@ export function convertAppointments(
 ): Appointment[] {
   const lastReadingDate = getLastReadingDate(readings);
   return appointments.map(({ done, ...appointment }) => ({
+    ...APPOINTMENT_DEFAULTS,
     isClosed: done && appointment.date > lastReadingDate,
     ...appointment,
   }));

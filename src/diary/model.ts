@@ -96,7 +96,11 @@ export type Reading = Inr & {
 export type Appointment = {
   id: string;
   date: Day;
+  time: Time | null;
+  location: string | null;
   sourceReadingId: string | null;
+  /** The date of an earlier reading that the patient said was this check. */
+  earlyResultDate: Day | null;
   /** A restored file marked it done, although it holds no reading for it. */
   isClosed: boolean;
 };
@@ -205,6 +209,8 @@ export type DeviceState = RestoreStatus & {
   snoozes: { date: Day; until: Instant }[];
   /** The safety copy that undoes the last import or run of restores, until the next entry. */
   undo: { of: 'import' | 'restore'; copy: string; status?: RestoreStatus } | null;
+  /** The new readings for which the clinic's answer has not been entered. */
+  awaitedReadingIds: string[];
   /** The latest notifications whose "Taken" action was applied, each as "id@shownAtMs". */
   confirmedNotifications: string[];
   /** The zone of the last save. */
@@ -225,6 +231,7 @@ export const INITIAL_DEVICE_STATE: DeviceState = {
   hasStartedNewDiary: false,
   snoozes: [],
   askIfPlanCurrent: false,
+  awaitedReadingIds: [],
   undo: null,
   confirmedNotifications: [],
   zone: null,

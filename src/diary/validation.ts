@@ -33,6 +33,7 @@ export type ValidationReason =
   | 'noNote'
   | 'noReading'
   | 'checkInPast'
+  | 'appointmentUnanswered'
   | 'checkNotAfterReading'
   | 'takenAmountMissing'
   | 'pauseTooLong'

@@ -1,5 +1,5 @@
 import { showDose, showQuantity } from '../diary/amounts/shownAmount';
-import type { DayOverride, Dose, Medicine, Period, Reading } from '../diary/model';
+import type { Appointment, DayOverride, Dose, Medicine, Period, Reading } from '../diary/model';
 import { getDoseState, getPlannedQuantity, listIntakeTimes } from '../diary/plan/dose';
 import type { Day } from '../diary/time/day';
 import { dayOfInstant, type Instant, MINUTE_MS, timeOfInstant } from '../diary/time/instant';
@@ -69,6 +69,9 @@ export function doseFormats(t: Catalogue, f: DateFormats & AmountFormats) {
       .join(', ');
   }
 
+  const describeAppointment = ({ date, time, location }: Appointment, style: DayStyle) =>
+    [f.day(date, style), time && f.time(time), location].filter(Boolean).join(', ');
+
   const measured = ({ date, measuredAt }: Reading) =>
     measuredAt ? instant(measuredAt, 'date') : f.day(date, 'date');
 
@@ -102,6 +105,7 @@ export function doseFormats(t: Catalogue, f: DateFormats & AmountFormats) {
       .join(', ');
 
   return {
+    describeAppointment,
     describeDose,
     describeOverride,
     describePlannedAmount,

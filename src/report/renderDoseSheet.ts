@@ -85,7 +85,7 @@ export function renderDoseSheet(
   const body = html`<header>
       <h1>${t.common.labelled(t.doseSheet.heading, f.medicine(profile))}</h1>
       <p>
-        ${t.common.labelled(t.check.title, check ? f.day(check.date, 'full') : t.common.notSet)}
+        ${t.common.labelled(t.check.title, check ? f.describeAppointment(check, 'full') : t.common.notSet)}
       </p>
     </header>
     <div class="days">${listDays(span).map(renderDay)}</div>

@@ -39,7 +39,7 @@ export function createTreatmentSummary(
     { label: t.range.title, value: f.range(profile), weight: 2 },
     {
       label: t.check.title,
-      value: check ? f.day(check.date, 'date') + overdueLine : t.common.notSet,
+      value: check ? f.describeAppointment(check, 'date') + overdueLine : t.common.notSet,
     },
   ];
   const rangeHistory = clipRangeHistory(profile, { from: trends.span.from, to: MAX_DAY });

@@ -27,7 +27,8 @@ export type Routes = {
   ScheduleEditor: { basedOn?: Schedule; visit?: Visit } | undefined;
   Plan: undefined;
   InrEditor: { reading: Reading } | undefined;
-  NextCheck: { after: Reading } | undefined;
+  /** With `keepsPlan`, it offers to continue a plan that ends before the check. */
+  NextCheck: { after: Reading; keepsPlan?: boolean } | undefined;
   Medicine: undefined;
   TargetRange: undefined;
   HighestDose: undefined;

@@ -40,6 +40,8 @@ export type Overview = {
   lastReading?: Reading;
   /** The latest reading, if its date is still to come. It is then not `lastReading`. */
   futureReading?: Reading;
+  /** The latest reading for which the clinic's answer has not been entered. */
+  awaitedReading?: Reading;
   appointment?: Appointment;
   /** Those that touch the days of `doses`. */
   notes: Note[];
@@ -95,5 +97,6 @@ export async function readOverview(db: Db, now: Now): Promise<Overview> {
     futureDose: futureIntakes[0] && resolveDay(records, futureIntakes[0].date),
     ...(await readLatestReadings(db, day)),
     appointment: (await query.selectOpenAppointments(db, day))[0],
+    awaitedReading: await query.selectAwaitedReading(db),
   };
 }

@@ -1,15 +1,24 @@
 import Info from 'lucide-react-native/icons/info';
+import X from 'lucide-react-native/icons/x';
 import type { ReactNode } from 'react';
+import { View } from 'react-native';
 
+import { IconButton } from './Button';
 import { useEnvironment } from './environment';
 import { type Glyph, Icon } from './Icon';
 import { Column, Row } from './layout';
 import { Text } from './Text';
 import { RADIUS, SPACE } from './theme';
 
-type Props = { message: string; glyph?: Glyph; attention?: boolean; children?: ReactNode };
+type Props = {
+  message: string;
+  glyph?: Glyph;
+  attention?: boolean;
+  dismiss?: { label: string; onPress: () => unknown };
+  children?: ReactNode;
+};
 
-export function Notice({ message, glyph = Info, attention, children }: Props) {
+export function Notice({ message, glyph = Info, attention, dismiss, children }: Props) {
   const { colours, largeText } = useEnvironment();
   const backgroundColor = attention ? colours.attentionTint : colours.accentTint;
   return (
@@ -19,6 +28,11 @@ export function Notice({ message, glyph = Info, attention, children }: Props) {
         <Text fills colour={attention ? 'attention' : 'text'}>
           {message}
         </Text>
+        {dismiss && (
+          <View style={{ margin: -SPACE.m }}>
+            <IconButton glyph={X} {...dismiss} />
+          </View>
+        )}
       </Row>
       {children}
     </Column>

@@ -36,7 +36,7 @@ export async function addReading(app: Driver, value) {
   await app.tap('Add');
   await app.type('INR value', value);
   await app.tap('Save');
-  await app.tap('Not now');
+  await app.tap('I haven’t heard yet');
 }
 
 export async function setRange(app: Driver, low, high) {

@@ -29,7 +29,7 @@ test('a Spanish patient gets from setup to a report of their dose and INR', asyn
   await app.tap(t.today.addInr);
   await app.type(t.inrEditor.value, '2,4');
   await app.tap(t.common.save);
-  await app.tap(t.visit.notNow);
+  await app.tap(t.clinicAnswer.notHeardYet);
 
   await app.tap(t.tabs.More);
   await app.tap(t.reportBuilder.title);

@@ -1,5 +1,6 @@
 import { deleteReading, setNextCheck } from '../../src/store/inr/readings';
 import { saveTargetRange } from '../../src/store/inr/targetRange';
+import { clearAwaitedAnswer, savePlanContinuation } from '../../src/store/inr/visit';
 import * as intakes from '../../src/store/intake/intakes';
 import {
   dismissMissingEntries,
@@ -51,6 +52,13 @@ async function createRestoredDiary() {
   return app;
 }
 
+async function createDiaryWithEndedPlan() {
+  const app = await patient();
+  await app.plan([1], { from: '2027-03-01', to: '2027-03-02' });
+  await app.store.reminders.waitUntilIdle();
+  return app;
+}
+
 const answerReminder = ({ store, device }, action) =>
   handleReminderResponse(store, { ...device.reminders.arrived.at(-1), action });
 
@@ -97,6 +105,8 @@ const WRITES = [
   ['adding a reading', (app) => app.addInr(TODAY, 3.1, { nextCheck: '2027-04-01' })],
   ['deleting a reading', ({ store, state }) => deleteReading(store, state.overview.lastReading.id)],
   ['moving the check', ({ store }) => setNextCheck(store, '2027-04-01')],
+  ["entering the clinic's answer", ({ store }) => clearAwaitedAnswer(store)],
+  ['continuing a plan', ({ store }) => savePlanContinuation(store), createDiaryWithEndedPlan],
   ['changing a setting', ({ store }) => profile.changeSettings(store, { reminderTime: '20:00' })],
   [
     'changing the target range',

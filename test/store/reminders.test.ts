@@ -1,4 +1,5 @@
 import { setNextCheck } from '../../src/store/inr/readings';
+import { clearAwaitedAnswer } from '../../src/store/inr/visit';
 import { confirmDose, undoDose } from '../../src/store/intake/intakes';
 import { deleteDose } from '../../src/store/plan/doses';
 import { changeSettings } from '../../src/store/profile';
@@ -108,6 +109,7 @@ test('by default no notification names a drug, amount or INR, or offers Taken', 
   for (const { title, body, actions } of await app.listPending()) {
     expect(`${title} ${body} ${actions}`).not.toMatch(/warfarin|tablet|mg|INR|taken/i);
   }
+  await clearAwaitedAnswer(app.store);
   await changeSettings(app.store, { reminderShowsAmount: true });
   expect((await app.listPending())[0]).toMatchObject({
     title: 'Thursday 4 March: 1 tablet',

@@ -185,7 +185,10 @@ const reading = createRecord({
 const check = createRecord({
   id: fc.uuid(),
   date: createDay(-50, 50),
+  time: fc.option(time),
+  location: optionalText,
   sourceReadingId: fc.option(fc.uuid()),
+  earlyResultDate: fc.option(createDay(-50, 0)),
   isClosed: fc.boolean(),
 });
 

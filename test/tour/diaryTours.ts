@@ -65,8 +65,12 @@ export const DIARY_TOURS = {
     await app.tap(t.common.save);
     await captureScreen('schedule-review', t.scheduleChanges.weekTotal);
     await app.tap(t.scheduleReview.replace);
+    await app.tap(t.check.weeks(1));
+    await app.tapRow(t.appointment.time);
+    await app.pick('08:15');
+    await app.type(t.appointment.location, 'Elm Road Surgery');
     await captureScreen('next-check', t.check.hint);
-    await app.tap(t.common.done);
+    await app.tap(t.common.save);
     await app.tap(t.tabs.Today);
     await captureScreen('today-skip', t.today.skipDay);
     await app.tap(t.tabs.More);

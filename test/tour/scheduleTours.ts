@@ -28,4 +28,26 @@ export const SCHEDULE_TOURS = {
     await app.tap(t.common.save);
     await captureScreen('schedule-replace-or-keep', t.scheduleChanges.ifKept);
   },
+
+  async "waiting for the clinic's answer"({ app, t, textScale, captureScreen }) {
+    await app.install(THURSDAY_NOON, { textScale, sample: 'month' });
+    await app.setClock('2027-03-16T10:00Z');
+    await app.tap(t.tabs.Calendar);
+    await app.tap(t.plan.title);
+    await app.tap(t.plan.stop);
+    await app.pick('2027-03-25');
+    await app.tap(t.plan.stop);
+    await app.tap(t.common.back);
+    await app.tap(t.tabs.Today);
+    await app.tap(t.today.addInr);
+    await app.type(t.inrEditor.value, '4,6');
+    await app.tap(t.check.weeks(2));
+    await app.tap(t.common.save);
+    await captureScreen('dialog-early-result', t.appointment.yesThatCheck);
+    await app.tap(t.appointment.yesThatCheck);
+    await app.tap(t.clinicAnswer.notHeardYet);
+    await captureScreen('today-awaited-answer', t.clinicAnswer.notEntered);
+    await app.tap(t.clinicAnswer.same);
+    await captureScreen('dialog-continue-plan', t.continuePlan.decline);
+  },
 };

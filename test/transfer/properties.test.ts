@@ -39,6 +39,7 @@ test('every database column is in the backup round trip or is an explained exclu
     'deviceState.deferredResponses': 'Emptied by the unlock that comes before any export.',
     'deviceState.hasStartedNewDiary': 'Describes the database file.',
     'deviceState.snoozes': 'Expires within 30 minutes.',
+    'deviceState.awaitedReadingIds': 'A restore asks its own question about the plan.',
     'deviceState.askIfPlanCurrent': 'Every restore sets it.',
     'deviceState.zone': 'Is where this phone is.',
     'deviceState.zoneChanges': 'Are where this phone has been.',

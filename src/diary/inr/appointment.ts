@@ -1,6 +1,21 @@
 import type { Appointment, Change, RecordContext } from '../model';
-import { addDays, type Day, later, MAX_DAY, MIN_DAY } from '../time/day';
+import { textOrNull } from '../text';
+import { addDays, type Day, daysBetween, earlier, later, MAX_DAY, MIN_DAY } from '../time/day';
 import { assertSupportedDay, assertValid } from '../validation';
+
+const MAX_EARLY_DAYS = 7;
+
+export const APPOINTMENT_DEFAULTS = {
+  time: null,
+  location: null,
+  sourceReadingId: null,
+  earlyResultDate: null,
+  isClosed: false,
+} satisfies Partial<Appointment>;
+
+export type AppointmentDetails = Partial<
+  Pick<Appointment, 'time' | 'location' | 'sourceReadingId'>
+>;
 
 /** `appointment` must be open. */
 export const isOverdue = (appointment: Appointment, today: Day): boolean =>
@@ -8,7 +23,8 @@ export const isOverdue = (appointment: Appointment, today: Day): boolean =>
 
 /** Derived, so that deleting or back-dating the reading reopens the appointment. */
 export const isAppointmentDone = (appointment: Appointment, lastReadingDate: Day): boolean =>
-  appointment.isClosed || appointment.date <= lastReadingDate;
+  appointment.isClosed ||
+  earlier(appointment.date, appointment.earlyResultDate ?? MAX_DAY) <= lastReadingDate;
 
 /** Tomorrow's date can be true after a flight west. A later one was entered under a wrong clock. */
 export const getLatestCredibleDate = (today: Day): Day => addDays(today, 1);
@@ -21,11 +37,29 @@ export const getLastReadingDate = (readings: readonly { date: Day }[], through =
     .filter(({ date }) => date <= through)
     .reduce((lastDate, { date }) => later(lastDate, date), MIN_DAY);
 
+/** True for a new latest reading up to a week before `appointment`, which may have been that check. */
+export const mayBeEarlyResult = (
+  readingDate: Day,
+  lastReadingDate: Day,
+  { date }: Appointment,
+): boolean =>
+  lastReadingDate < readingDate &&
+  readingDate < date &&
+  daysBetween(readingDate, date) <= MAX_EARLY_DAYS;
+
+/** True if `nextCheck` comes with a back-dated reading, so that `appointment` may be the newer of the two. */
+export const replacesLaterAppointment = (
+  readingDate: Day,
+  nextCheck: Day,
+  { date }: Appointment,
+  today: Day,
+): boolean => readingDate < today && readingDate < date && nextCheck !== date;
+
 /** Only one appointment is open at a time. A null date clears it. */
 export function replaceAppointment(
   openAppointments: readonly Appointment[],
   date: Day | null,
-  sourceReadingId: string | null,
+  { time = null, location = null, sourceReadingId = null }: AppointmentDetails,
   { now, newId }: RecordContext,
 ): Required<Pick<Change, 'appointments' | 'removedAppointments'>> {
   const removedAppointments = openAppointments.map(({ id }) => id);
@@ -34,6 +68,15 @@ export function replaceAppointment(
   assertSupportedDay(date, now.day);
   return {
     removedAppointments,
-    appointments: [{ id: newId(), date, sourceReadingId, isClosed: false }],
+    appointments: [
+      {
+        ...APPOINTMENT_DEFAULTS,
+        id: newId(),
+        date,
+        time,
+        location: textOrNull(location),
+        sourceReadingId,
+      },
+    ],
   };
 }

@@ -1,9 +1,10 @@
+import { mergeChanges } from '../change';
 import type { Appointment, Change, Inr, Reading, RecordContext, TargetRange } from '../model';
 import { textOrNull } from '../text';
 import type { Day } from '../time/day';
 import { correctedInstant, epochOf, type Time } from '../time/instant';
 import { assertNoProblem, assertSupportedDay, assertValid } from '../validation';
-import { replaceAppointment } from './appointment';
+import { mayBeEarlyResult, replaceAppointment, replacesLaterAppointment } from './appointment';
 
 /** An INR of 1.0, in the hundredths that readings are stored in. */
 export const INR_SCALE = 100;
@@ -55,16 +56,57 @@ export type ReadingEntry = Inr & {
   comment: string | null;
   /** Null leaves the appointment as it is. */
   nextCheck: Day | null;
+  /** The answer to the question of `mayBeEarlyResult`. */
+  isEarlyResult?: boolean;
+  /** The answer to the question of `replacesLaterAppointment`. */
+  replacesAppointment?: boolean;
 };
+
+/** As they are before the reading is saved. `openAppointments` has the latest first. */
+type CheckRecords = { openAppointments: readonly Appointment[]; lastReadingDate: Day };
+
+function updateAppointments(
+  entry: ReadingEntry,
+  readingId: string,
+  { openAppointments, lastReadingDate }: CheckRecords,
+  context: RecordContext,
+): Change {
+  const { date, nextCheck, isEarlyResult } = entry;
+  const answered = openAppointments
+    .slice(0, 1)
+    .filter(
+      (appointment) => entry.id === null && mayBeEarlyResult(date, lastReadingDate, appointment),
+    )
+    .map((appointment) => ({ ...appointment, earlyResultDate: isEarlyResult ? date : null }));
+  if (nextCheck === null) return { appointments: answered };
+
+  assertValid(nextCheck > date && nextCheck > lastReadingDate, 'checkNotAfterReading');
+  const stillOpen = openAppointments
+    .slice(isEarlyResult ? answered.length : 0)
+    .filter((appointment) => appointment.date > date);
+  const needsAnswer =
+    stillOpen[0] && replacesLaterAppointment(date, nextCheck, stillOpen[0], context.now.day);
+  assertValid(!needsAnswer || entry.replacesAppointment, 'appointmentUnanswered');
+  const { time, location } = stillOpen.find((appointment) => appointment.date === nextCheck) ?? {};
+  return mergeChanges([
+    { appointments: isEarlyResult ? answered : [] },
+    replaceAppointment(
+      stillOpen,
+      nextCheck,
+      { time, location, sourceReadingId: readingId },
+      context,
+    ),
+  ]);
+}
 
 export function enterReading(
   entry: ReadingEntry,
   original: Reading | undefined,
-  openAppointments: readonly Appointment[],
+  checkRecords: CheckRecords,
   context: RecordContext,
 ): Change {
   const { now } = context;
-  const { date, time, value, sign, nextCheck } = entry;
+  const { date, time, value, sign } = entry;
   assertValid(entry.id === null || original, 'noReading');
   assertNoProblem(inrProblem(value));
   const recorded = original?.measuredAt ?? null;
@@ -84,9 +126,5 @@ export function enterReading(
     comment: textOrNull(entry.comment),
     createdAt: original?.createdAt ?? now.instant,
   };
-
-  if (nextCheck === null) return { readings: [reading] };
-  assertValid(nextCheck > date, 'checkNotAfterReading');
-  const stillOpen = openAppointments.filter((appointment) => appointment.date > date);
-  return { readings: [reading], ...replaceAppointment(stillOpen, nextCheck, reading.id, context) };
+  return { readings: [reading], ...updateAppointments(entry, reading.id, checkRecords, context) };
 }

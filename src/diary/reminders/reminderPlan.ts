@@ -23,6 +23,7 @@ export const CHECK_DAY_TIME = '09:00' as Time;
 
 /** iOS keeps 64 pending notifications and silently drops the rest. */
 const MAX_PENDING_COUNT = 60;
+const CHECK_LEAD_TIME_MS = 120 * MINUTE_MS;
 const EXPIRY_WARNING_DAYS = 3;
 const EXPIRY_WARNING_TIME = '12:00' as Time;
 const MAX_LATENESS_MS = 12 * HOUR_MS;
@@ -165,13 +166,20 @@ function reissueLateReminders(reminders: Reminder[], input: ReminderPlanInput, n
   });
 }
 
+function createCheckDayTrigger({ date, time }: Appointment, zone: string): Trigger {
+  const defaultTrigger = createWallTimeTrigger(date, CHECK_DAY_TIME, zone);
+  if (!time) return defaultTrigger;
+  const epochMs = createWallTimeTrigger(date, time, zone).epochMs - CHECK_LEAD_TIME_MS;
+  return epochMs < defaultTrigger.epochMs ? createEpochTrigger(epochMs, zone) : defaultTrigger;
+}
+
 function planCheckReminders({ profile, appointment }: ReminderPlanInput, zone: string): Reminder[] {
   if (!appointment || !profile.checkReminderEnabled) return [];
   const { date } = appointment;
   const dayBefore = createWallTimeTrigger(addDays(date, -1), profile.checkReminderTime, zone);
   return [
     { kind: 'checkTomorrow', date, at: dayBefore },
-    { kind: 'check', date, at: createWallTimeTrigger(date, CHECK_DAY_TIME, zone) },
+    { kind: 'check', date, at: createCheckDayTrigger(appointment, zone) },
   ];
 }
 

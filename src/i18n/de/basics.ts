@@ -95,6 +95,7 @@ export const basics = {
     crashWayBack: 'Zurück zum Tagebuch',
   },
   validationErrors: {
+    appointmentUnanswered: 'Wählen Sie, welcher Termin gilt.',
     editedDaysUnanswered: 'Wählen Sie, ob die einzeln geänderten Tage bleiben sollen.',
     dayPaused: 'Dieser Tag liegt in einer Pause. Ändern oder löschen Sie zuerst die Pause.',
     noPause: 'Diese Pause steht nicht mehr im Tagebuch.',

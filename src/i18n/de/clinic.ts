@@ -4,7 +4,6 @@ export const clinic = {
     question: 'Was hat Ihre Praxis zur Dosierung gesagt?',
     samePlan: 'Wie bisher',
     changedPlan: 'Der Plan wurde geändert',
-    notNow: 'Jetzt nicht',
     callClinic: 'Praxis anrufen',
   },
   pause: {

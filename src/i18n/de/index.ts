@@ -16,6 +16,7 @@ import { reports } from './reports';
 import { scheduleEntry } from './scheduleEntry';
 import { settings } from './settings';
 import { transfer } from './transfer';
+import { visit } from './visit';
 
 export const de: Catalogue = {
   ...basics,
@@ -26,6 +27,7 @@ export const de: Catalogue = {
   ...rangeHistory,
   ...planWording,
   ...readings,
+  ...visit,
   ...scheduleEntry,
   ...reminders,
   ...settings,

@@ -82,6 +82,7 @@ export const basics = {
     crashWayBack: 'Back to the diary',
   },
   validationErrors: {
+    appointmentUnanswered: 'Choose which date is your next check.',
     editedDaysUnanswered: 'Choose whether the days that you changed one by one stay.',
     dayPaused: 'This day is in a pause. Change or remove the pause first.',
     noPause: 'This pause is no longer in the diary.',

@@ -4,7 +4,6 @@ export const clinic = {
     question: 'What did your clinic say about your doses?',
     samePlan: 'Same as before',
     changedPlan: 'The plan has changed',
-    notNow: 'Not now',
     callClinic: 'Call the clinic',
   },
   pause: {

@@ -15,6 +15,7 @@ import { reports } from './reports';
 import { scheduleEntry } from './scheduleEntry';
 import { settings } from './settings';
 import { transfer } from './transfer';
+import { visit } from './visit';
 
 export const en = {
   ...basics,
@@ -25,6 +26,7 @@ export const en = {
   ...rangeHistory,
   ...planWording,
   ...readings,
+  ...visit,
   ...scheduleEntry,
   ...reminders,
   ...settings,

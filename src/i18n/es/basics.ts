@@ -85,6 +85,7 @@ export const basics = {
     crashWayBack: 'Volver al diario',
   },
   validationErrors: {
+    appointmentUnanswered: 'Elija la fecha de su próximo control.',
     editedDaysUnanswered: 'Elija si se mantienen los días que cambió uno a uno.',
     dayPaused: 'Este día está en una pausa. Cambie o quite antes la pausa.',
     noPause: 'Esta pausa ya no está en el diario.',

@@ -4,7 +4,6 @@ export const clinic = {
     question: '¿Qué le han dicho en su centro médico sobre sus dosis?',
     samePlan: 'Siguen igual',
     changedPlan: 'La pauta ha cambiado',
-    notNow: 'Ahora no',
     callClinic: 'Llamar al centro médico',
   },
   pause: {

@@ -86,6 +86,7 @@ export const basics = {
     crashWayBack: 'Retour au carnet',
   },
   validationErrors: {
+    appointmentUnanswered: 'Choisissez la date de votre prochain contrôle.',
     editedDaysUnanswered: 'Choisissez si les jours modifiés un par un sont conservés.',
     dayPaused: 'Ce jour est dans une pause. Modifiez ou supprimez d’abord la pause.',
     noPause: 'Cette pause n’est plus dans le carnet.',

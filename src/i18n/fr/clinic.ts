@@ -4,7 +4,6 @@ export const clinic = {
     question: 'Qu’a dit votre médecin au sujet de vos doses\u00a0?',
     samePlan: 'Rien ne change',
     changedPlan: 'Le schéma a changé',
-    notNow: 'Plus tard',
     callClinic: 'Appeler le médecin',
   },
   pause: {

@@ -85,6 +85,7 @@ export const basics = {
     crashWayBack: 'Torna al diario',
   },
   validationErrors: {
+    appointmentUnanswered: 'Scelga la data del prossimo controllo.',
     editedDaysUnanswered: 'Scelga se mantenere i giorni modificati uno per uno.',
     dayPaused: 'Questo giorno è in una pausa. Prima modifichi o elimini la pausa.',
     noPause: 'Questa pausa non è più nel diario.',

@@ -4,7 +4,6 @@ export const clinic = {
     question: 'Che cosa ha detto il medico o il centro TAO sulle Sue dosi?',
     samePlan: 'Come prima',
     changedPlan: 'Lo schema è cambiato',
-    notNow: 'Non ora',
     callClinic: 'Chiama il centro TAO',
   },
   pause: {

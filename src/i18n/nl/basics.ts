@@ -92,6 +92,7 @@ export const basics = {
     crashWayBack: 'Terug naar het dagboek',
   },
   validationErrors: {
+    appointmentUnanswered: 'Kies welke datum uw volgende controle is.',
     editedDaysUnanswered: 'Kies of de dagen die u apart hebt gewijzigd zo blijven.',
     dayPaused: 'Deze dag valt in een pauze. Wijzig of verwijder eerst de pauze.',
     noPause: 'Deze pauze staat niet meer in het dagboek.',

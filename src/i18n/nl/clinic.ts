@@ -4,7 +4,6 @@ export const clinic = {
     question: 'Wat heeft de trombose\u00addienst over uw dosering gezegd?',
     samePlan: 'Blijft hetzelfde',
     changedPlan: 'Het schema is gewijzigd',
-    notNow: 'Niet nu',
     callClinic: 'Trombose\u00addienst bellen',
   },
   pause: {

@@ -16,6 +16,7 @@ import { reports } from './reports';
 import { scheduleEntry } from './scheduleEntry';
 import { settings } from './settings';
 import { transfer } from './transfer';
+import { visit } from './visit';
 
 export const nl: Catalogue = {
   ...basics,
@@ -26,6 +27,7 @@ export const nl: Catalogue = {
   ...rangeHistory,
   ...planWording,
   ...readings,
+  ...visit,
   ...scheduleEntry,
   ...reminders,
   ...settings,

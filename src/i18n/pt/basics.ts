@@ -85,6 +85,7 @@ export const basics = {
     crashWayBack: 'Voltar ao diário',
   },
   validationErrors: {
+    appointmentUnanswered: 'Escolha a data do seu próximo exame.',
     editedDaysUnanswered: 'Escolha se quer manter os dias que alterou um a um.',
     dayPaused: 'Este dia está numa pausa. Altere ou remova primeiro a pausa.',
     noPause: 'Esta pausa já não está no diário.',

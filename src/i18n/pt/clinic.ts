@@ -4,7 +4,6 @@ export const clinic = {
     question: 'O que disseram na clínica sobre as suas doses?',
     samePlan: 'Ficam iguais',
     changedPlan: 'O esquema mudou',
-    notNow: 'Agora não',
     callClinic: 'Ligar para a clínica',
   },
   pause: {

@@ -2,7 +2,7 @@ import { useState } from 'react';
 
 import { parseInr, type ReadingEntry } from '../../diary/inr/reading';
 import { getReadingPosition, getTargetRange } from '../../diary/inr/targetRange';
-import { daysBetween, getSupportedSpan, later } from '../../diary/time/day';
+import { getSupportedSpan, later } from '../../diary/time/day';
 import { timeOfInstant } from '../../diary/time/instant';
 import { unwrapParsed } from '../../diary/validation';
 import { saveReading } from '../../store/inr/readings';
@@ -22,6 +22,7 @@ import { useAppState, useProfile } from '../state/store';
 import { useAction } from '../state/useAction';
 import { CallClinicButton } from '../visit/CallButtons';
 import { NextCheckFields } from '../visit/NextCheckFields';
+import { useAppointmentQuestions } from '../visit/useAppointmentQuestions';
 import { CommentField } from './CommentField';
 import { useDeleteReading } from './useDeleteReading';
 
@@ -30,9 +31,6 @@ type Draft = Omit<ReadingEntry, 'id' | 'value' | 'comment'> & {
   comment: string;
   timeStated: boolean;
 };
-
-/** An older result is history being filled in, so it does not lead on to the plan. */
-const MAX_VISIT_AGE_DAYS = 7;
 
 const SIGNS = [null, '>', '<'] as const;
 
@@ -44,6 +42,7 @@ export function InrEditorScreen({ route, navigation }: RouteProps<'InrEditor'>) 
   const now = useAppState((state) => state.now);
   const check = useAppState(({ overview }) => overview.appointment);
   const run = useAction();
+  const { askIfEarlyResult, askToReplace } = useAppointmentQuestions();
   const [checked, setChecked] = useState(false);
   const { draft, edit, unsaved } = useDraft<Draft>({
     typed: reading ? f.inrValue(reading.value) : '',
@@ -64,19 +63,23 @@ export function InrEditorScreen({ route, navigation }: RouteProps<'InrEditor'>) 
   const save = () =>
     run(async (store) => {
       setChecked(true);
+      const entry = { ...draft, id: reading?.id ?? null, value: unwrapParsed(value) };
+      const isEarlyResult = !reading && (await askIfEarlyResult(entry.date));
+      if (isEarlyResult === null) return null;
+      const replacesAppointment =
+        isEarlyResult || (await askToReplace(entry.date, entry.nextCheck));
+      if (replacesAppointment === null) return null;
+      const nextCheck = replacesAppointment ? entry.nextCheck : null;
       const change = await saveReading(store, {
-        ...draft,
-        id: reading?.id ?? null,
-        value: unwrapParsed(value),
+        ...entry,
+        nextCheck,
+        isEarlyResult,
+        replacesAppointment,
       });
-      const newReading = reading ? undefined : change.readings?.[0];
-      if (newReading && daysBetween(newReading.date, now.day) <= MAX_VISIT_AGE_DAYS) {
-        leave(() =>
-          navigation.replace('Visit', {
-            reading: newReading,
-            hasNextCheck: draft.nextCheck !== null,
-          }),
-        );
+      const { awaitedReading } = store.state.getState().overview;
+      if (!reading && awaitedReading && awaitedReading.id === change.readings?.[0]?.id) {
+        const visit = { reading: awaitedReading, hasNextCheck: entry.nextCheck !== null };
+        leave(() => navigation.replace('Visit', visit));
       } else {
         leave();
       }

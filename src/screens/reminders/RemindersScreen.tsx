@@ -74,7 +74,7 @@ export function RemindersScreen() {
       <ListBox>
         <SwitchRow
           label={messages.check}
-          detail={messages.checkHint(f.time(CHECK_DAY_TIME))}
+          detail={`${messages.checkHint(f.time(CHECK_DAY_TIME))} ${t.appointment.earlyReminder}`}
           {...bindSetting('checkReminderEnabled')}
         />
       </ListBox>

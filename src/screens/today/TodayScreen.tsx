@@ -5,6 +5,7 @@ import { ReminderBanner } from '../reminders/ReminderBanner';
 import { useAppState, useToday } from '../state/store';
 import { ReadFailure } from '../state/useQuery';
 import { AlreadyDueNotice } from './AlreadyDueNotice';
+import { AwaitedAnswerNotice } from './AwaitedAnswerNotice';
 import { BackupPrompt } from './BackupPrompt';
 import { CheckAndInr } from './CheckAndInr';
 import { CurrentPauseRow } from './CurrentPauseRow';
@@ -36,6 +37,7 @@ export function TodayScreen() {
         <TwoDaysNotice />
         <AlreadyDueNotice />
         <TodaysDose />
+        <AwaitedAnswerNotice />
         {stale && <ReadFailure />}
         <RestoredPlanPrompt />
         <LastDose />

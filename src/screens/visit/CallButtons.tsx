@@ -7,18 +7,22 @@ import { useDialogs } from '../../ui/dialogs';
 import { useEnvironment, useLocalization } from '../../ui/environment';
 import { useProfile } from '../state/store';
 
-/** Renders nothing without `phoneNumber`. */
-export function CallButton({ label, phoneNumber }: { label: string; phoneNumber: string | null }) {
+/** A device without a dialler shows the number under `title` instead. */
+export function useCallNumber() {
   const { device } = useEnvironment();
   const { showAlert } = useDialogs();
-  if (!phoneNumber) return null;
-  // A device without a dialler shows the number instead.
-  const callNumber = () =>
+  return (title: string, phoneNumber: string) =>
     device.dial(phoneNumber).catch((error) => {
       device.logError(error);
-      return showAlert({ title: label, message: phoneNumber });
+      return showAlert({ title, message: phoneNumber });
     });
-  return <Button glyph={Phone} label={label} onPress={callNumber} />;
+}
+
+/** Renders nothing without `phoneNumber`. */
+export function CallButton({ label, phoneNumber }: { label: string; phoneNumber: string | null }) {
+  const callNumber = useCallNumber();
+  if (!phoneNumber) return null;
+  return <Button glyph={Phone} label={label} onPress={() => callNumber(label, phoneNumber)} />;
 }
 
 /** Renders nothing if `inr` is in range. */

@@ -19,7 +19,7 @@ export function NextCheckRow() {
     <LinkRow
       glyph={CalendarClock}
       label={t.check.title}
-      detail={check ? `${f.day(check.date, 'short')} · ${wait}` : t.common.notSet}
+      detail={check ? `${f.describeAppointment(check, 'short')} · ${wait}` : t.common.notSet}
       onPress={() => navigate('NextCheck')}
     />
   );

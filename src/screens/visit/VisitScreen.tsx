@@ -1,52 +1,54 @@
-import { hasSameTablets } from '../../diary/amounts/amount';
-import { findCurrentSchedule } from '../../diary/plan/schedule';
+import { clearAwaitedAnswer } from '../../store/inr/visit';
+import type { AppStore } from '../../store/state';
 import { Button } from '../../ui/Button';
 import { useLocalization } from '../../ui/environment';
 import { Section } from '../../ui/layout';
-import { Hint } from '../../ui/Text';
 import { Page } from '../forms/Page';
 import { ReadingCard } from '../inr/ReadingCard';
-import { PlanExceptions } from '../plan/PlanExceptions';
-import { PlanRows } from '../plan/PlanRows';
+import { CurrentPlanSummary } from '../plan/CurrentPlanSummary';
 import type { RouteProps } from '../routes';
-import { useAppState, useProfile, useToday } from '../state/store';
+import { useAction } from '../state/useAction';
 import { CallClinicButton } from './CallButtons';
-import { useFinishVisit } from './useFinishVisit';
+import { useOfferContinuation } from './useOfferContinuation';
+import { useVisitSchedule } from './useVisitSchedule';
 
 /** The step between saving an INR and setting the next check. */
 export function VisitScreen({ route, navigation }: RouteProps<'Visit'>) {
   const visit = route.params;
   const { t } = useLocalization();
-  const finishVisit = useFinishVisit();
-  const { schedules, lastEnded } = useAppState((state) => state.overview);
-  const today = useToday();
-  const profile = useProfile();
-  const plan =
-    findCurrentSchedule(schedules, today) ??
-    (lastEnded && hasSameTablets(lastEnded, profile) ? lastEnded : undefined);
+  const runAction = useAction();
+  const offerContinuation = useOfferContinuation();
+  const schedule = useVisitSchedule();
 
-  const openScheduleEditor = () => navigation.replace('ScheduleEditor', { basedOn: plan, visit });
-  // A plan never extends itself, so continuing one that has run out means saving it again.
-  const keepPlan = () =>
-    plan?.endDate && plan.endDate <= today ? openScheduleEditor() : finishVisit(visit);
+  const openScheduleEditor = () =>
+    navigation.replace('ScheduleEditor', { basedOn: schedule, visit });
+
+  async function keepPlan(store: AppStore) {
+    await clearAwaitedAnswer(store);
+    if (visit.hasNextCheck) {
+      await offerContinuation(store);
+      navigation.goBack();
+    } else {
+      navigation.replace('NextCheck', { after: visit.reading, keepsPlan: true });
+    }
+  }
 
   const footer = (
     <>
-      {plan && <Button label={t.visit.samePlan} onPress={keepPlan} />}
+      {schedule && <Button label={t.visit.samePlan} onPress={() => runAction(keepPlan)} />}
       <Button
-        label={plan ? t.visit.changedPlan : t.calendar.addSchedule}
+        label={schedule ? t.visit.changedPlan : t.calendar.addSchedule}
         onPress={openScheduleEditor}
       />
-      <Button kind="plain" label={t.visit.notNow} onPress={() => navigation.goBack()} />
+      <Button kind="plain" label={t.clinicAnswer.notHeardYet} onPress={() => navigation.goBack()} />
     </>
   );
   return (
     <Page title={t.visit.title} footer={footer}>
       <ReadingCard reading={visit.reading} />
       <CallClinicButton inr={visit.reading} />
-      <PlanExceptions />
       <Section title={t.visit.question}>
-        {plan ? <PlanRows plan={plan} /> : <Hint>{t.plan.empty}</Hint>}
+        <CurrentPlanSummary />
       </Section>
     </Page>
   );

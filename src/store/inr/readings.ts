@@ -1,33 +1,50 @@
 import * as query from '../../db/queries';
-import { replaceAppointment } from '../../diary/inr/appointment';
+import { type AppointmentDetails, replaceAppointment } from '../../diary/inr/appointment';
+import { startsVisit } from '../../diary/inr/clinicAnswer';
 import { enterReading, type ReadingEntry } from '../../diary/inr/reading';
-import type { Day } from '../../diary/time/day';
+import { type Day, MIN_DAY } from '../../diary/time/day';
+import { assertValid } from '../../diary/validation';
 import type { AppStore } from '../state';
 
 export const readLatestReadings = (store: AppStore, limit: number) =>
   store.read(({ db }) => query.selectLatestReadings(db, limit));
 
+export const readLastLocation = (store: AppStore) =>
+  store.read(async ({ db }) => (await query.selectLastLocation(db))?.location);
+
+const getLastReadingDate = ({ state }: AppStore) =>
+  state.getState().overview.lastReading?.date ?? MIN_DAY;
+
 export const saveReading = (store: AppStore, entry: ReadingEntry) =>
   store.write(async (context) => {
     const original =
       entry.id === null ? undefined : await query.selectReadingById(context.db, entry.id);
-    return enterReading(
-      entry,
-      original,
-      await query.selectOpenAppointments(context.db, context.now.day),
-      context,
-    );
+    const openAppointments = await query.selectOpenAppointments(context.db, context.now.day);
+    const lastReadingDate = getLastReadingDate(store);
+    const change = enterReading(entry, original, { openAppointments, lastReadingDate }, context);
+    if (original || !startsVisit(entry.date, lastReadingDate, context.now.day)) return change;
+    // Saved with the reading, so that closing the app at the question leaves the answer awaited.
+    const awaitedReadingIds = [
+      ...store.state.getState().deviceState.awaitedReadingIds,
+      ...(change.readings ?? []).map(({ id }) => id),
+    ];
+    return { ...change, deviceState: { awaitedReadingIds } };
   });
 
 export const deleteReading = (store: AppStore, id: string) =>
   store.write(() => ({ removedReadings: [id] }));
 
-export const setNextCheck = (store: AppStore, day: Day | null, readingId: string | null = null) =>
-  store.write(async (context) =>
-    replaceAppointment(
+export const setNextCheck = (store: AppStore, day: Day | null, details: AppointmentDetails = {}) =>
+  store.write(async (context) => {
+    // An appointment on or before a reading's date would be done at once.
+    assertValid(
+      day === null || day < context.now.day || day > getLastReadingDate(store),
+      'checkNotAfterReading',
+    );
+    return replaceAppointment(
       await query.selectOpenAppointments(context.db, context.now.day),
       day,
-      readingId,
+      details,
       context,
-    ),
-  );
+    );
+  });

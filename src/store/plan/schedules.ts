@@ -1,8 +1,10 @@
 import { selectDayRecordsFrom } from '../../db/dayQueries';
+import { NO_AWAITED_ANSWER } from '../../diary/inr/clinicAnswer';
 import type { ScheduleDraft } from '../../diary/plan/scheduleDraft';
 import { reviewSchedule, type ScheduleAnswers } from '../../diary/plan/scheduleReview';
 import { reviewStop, type StopRequest } from '../../diary/plan/stopPlan';
 import { earlier } from '../../diary/time/day';
+import { reachesDay } from '../../diary/time/period';
 import { assertValid, ValidationError } from '../../diary/validation';
 import { type IntakeAnswers, writeIntakes } from '../intake/writeIntakes';
 import type { ActionContext, AppStore } from '../state';
@@ -43,7 +45,13 @@ export const saveSchedule = (
     assertValid(addedSchedules.length > 0, 'planNotApplied');
     const needsAnswer = answers.existing === 'replace' && editedDays.length > 0;
     assertValid(!needsAnswer || answers.keepsEditedDays !== undefined, 'editedDaysUnanswered');
-    return { ...change, deviceState: { askIfPlanCurrent: false } };
+    const isClinicAnswer =
+      answers.existing === 'replace' &&
+      addedSchedules.some((schedule) => reachesDay(schedule, context.now.day));
+    return {
+      ...change,
+      deviceState: { askIfPlanCurrent: false, ...(isClinicAnswer && NO_AWAITED_ANSWER) },
+    };
   });
 
 const buildStopReview = async ({ db, now }: ActionContext, request: StopRequest) =>
@@ -55,5 +63,5 @@ export const previewStop = (store: AppStore, request: Omit<StopRequest, 'removes
 export const stopPlan = (store: AppStore, request: StopRequest) =>
   store.write(async (context) => {
     const { change } = await buildStopReview(context, request);
-    return { ...change, deviceState: { askIfPlanCurrent: false } };
+    return { ...change, deviceState: { askIfPlanCurrent: false, ...NO_AWAITED_ANSWER } };
   });

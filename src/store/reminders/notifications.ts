@@ -1,8 +1,9 @@
 import type { DeliveredNotification, Notification } from '../../device';
 import { milligrams } from '../../diary/amounts/amount';
 import { showDose } from '../../diary/amounts/shownAmount';
+import { isAnswerAwaitedOn } from '../../diary/inr/clinicAnswer';
 import { takenRecently } from '../../diary/intake/confirming';
-import type { Dose, Profile, Unit } from '../../diary/model';
+import type { Appointment, Dose, Profile, Reading, Unit } from '../../diary/model';
 import { formatReminderId, isDoseKind, type Reminder } from '../../diary/reminders/reminderPlan';
 import { isSameSubstance } from '../../diary/tablets/drugs';
 import type { Day } from '../../diary/time/day';
@@ -13,6 +14,8 @@ import type { Localization } from '../../i18n/localization';
 type NotificationContext = ClockContext & {
   profile: Profile;
   localization: Localization;
+  appointment: Appointment | undefined;
+  awaitedReading: Reading | undefined;
   lastTaken: Dose | undefined;
   remindedThrough: Day;
 };
@@ -65,14 +68,18 @@ function buildDoseContent(reminder: Reminder, dose: Dose, context: NotificationC
   const dueAtMs = earlierDueAt ? epochOf(earlierDueAt) : reminder.dueAtMs;
   const isOverdue = dueAtMs !== undefined && dueAtMs < at.epochMs;
   const mayBeRepeat = !isOverdue && date <= context.remindedThrough;
+  const awaitsAnswer = isAnswerAwaitedOn(date, context.awaitedReading);
+  const doseLine =
+    kind === 'dose' && !isOverdue ? t.notifications.dose : t.notifications.unconfirmed;
   const lines = [
     formatRecentDoseLine(reminder, context),
     isOverdue && t.intake.alreadyDue(f.elapsed(at.epochMs - dueAtMs)),
     mayBeRepeat && t.intake.mayBeRepeat,
-    kind === 'dose' && !isOverdue ? t.notifications.dose : t.notifications.unconfirmed,
+    awaitsAnswer ? t.clinicAnswer.reminder : doseLine,
   ];
   // An amount could prompt a late intake after midnight, or a second one after a flight.
-  const amount = at.day === date && !earlierDueAt && getNotifiedAmount(dose, context.profile);
+  const amount =
+    at.day === date && !earlierDueAt && !awaitsAnswer && getNotifiedAmount(dose, context.profile);
   const actions: Notification['actions'] = amount ? ['taken', 'snooze'] : ['snooze'];
   return {
     // Both titles name the day, because a notification can stay in the tray past midnight.
@@ -96,7 +103,9 @@ export function buildNotification(
   const messages = t.notifications;
   const base = { id: formatReminderId(reminder), at, data: { date, plannedAtMs }, actions: [] };
   if (kind === 'check' || kind === 'checkTomorrow') {
-    const title = messages.checkTitle(f.day(date, 'long'));
+    // The location is left out, because the lock screen shows this.
+    const time = context.appointment?.time;
+    const title = messages.checkTitle(f.day(date, 'long') + (time ? `, ${f.time(time)}` : ''));
     return { ...base, channel: 'checks', title, body: messages.checkBody };
   }
   if (kind === 'futureIntake') {

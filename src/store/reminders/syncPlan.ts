@@ -73,7 +73,7 @@ export async function readSyncPlan(context: ActionContext, input: SyncInput) {
 
   const { db, now, profile, zoneChanges } = context;
   const { overview, deviceState, localization, testReminderAt: testAt } = input.state;
-  const { appointment, lastTaken } = overview;
+  const { appointment, awaitedReading, lastTaken } = overview;
   const records = await selectDayRecordsFrom(db, addDays(now.day, -1));
   const pendingTimes = new Map(input.pending.map(({ id, data }) => [id, data.plannedAtMs]));
   const reminders = planReminders(
@@ -88,7 +88,16 @@ export async function readSyncPlan(context: ActionContext, input: SyncInput) {
     remindedThrough > getLastDueDay(profile.reminderTime, now);
 
   const resolve = createDayResolver(records);
-  const facts = { now, zoneChanges, profile, localization, lastTaken, remindedThrough };
+  const facts = {
+    now,
+    zoneChanges,
+    profile,
+    localization,
+    appointment,
+    awaitedReading,
+    lastTaken,
+    remindedThrough,
+  };
   return {
     expected: reminders.map((reminder) =>
       buildNotification(reminder, resolve(reminder.date), facts),

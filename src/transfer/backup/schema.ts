@@ -146,7 +146,10 @@ export const readingSchema = z.object({
 export const appointmentSchema = z.object({
   id: nonBlankText,
   date: day,
+  time: z.nullish(time),
+  location: optionalText,
   sourceReadingId: optionalText,
+  earlyResultDate: z.nullish(day),
   done: z.boolean(),
   isClosed: z.optional(z.boolean()),
 });

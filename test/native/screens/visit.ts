@@ -39,7 +39,8 @@ test('a visit that changes three weekdays takes at most 14 taps', async () => {
   expect(app.tapCount).toBeLessThanOrEqual(14);
 });
 
-test('a visit preselects no next check', async () => {
+test('a visit on the day of the check preselects no next check', async () => {
+  await app.setClock('2027-03-18T12:00Z');
   await saveInr('2.4');
   await app.tap('Same as before');
   const radios = app.listControls().filter(({ role }) => role === 'radio');

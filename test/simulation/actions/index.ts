@@ -8,6 +8,7 @@ import { scheduleActions } from './schedules';
 import { targetRangeActions } from './targetRanges';
 import { transferActions } from './transfer';
 import { travelActions } from './travel';
+import { visitActions } from './visits';
 
 /**
  * Each kind of action has:
@@ -32,4 +33,5 @@ export const ACTIONS = {
   ...targetRangeActions,
   ...transferActions,
   ...travelActions,
+  ...visitActions,
 };

@@ -34,6 +34,15 @@ export const reminderProperties = {
       }
     },
   },
+  "no reminder offers Taken on the day of a result that awaits the clinic's answer": {
+    check({ app, after: { overview } }) {
+      const entryDay = overview.awaitedReading?.createdAt.slice(0, 10);
+      for (const notification of app.device.reminders.pending.values()) {
+        if (!entryDay || getDoseDate(notification) !== entryDay) continue;
+        assert.ok(!notification.actions.includes('taken'), notification.id);
+      }
+    },
+  },
   'each due dose of the next 30 days is reminded at the local reminder time': {
     check({ app, after: { days, profile, now, today } }) {
       if (!profile.reminderEnabled) return;

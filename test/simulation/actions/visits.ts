@@ -1,0 +1,31 @@
+import assert from 'node:assert/strict';
+
+import { addDays, later, MAX_DAY } from '../../../src/diary/time/day';
+import {
+  clearAwaitedAnswer,
+  readPlanShortfall,
+  savePlanContinuation,
+} from '../../../src/store/inr/visit';
+
+export const visitActions = {
+  answerSameAsBefore: {
+    weight: 2,
+    prepare: ({ app }) => ({
+      keepsRecords: true,
+      run: () => clearAwaitedAnswer(app.store),
+      check: ({ after }) => assert.equal(after.overview.awaitedReading, undefined),
+    }),
+  },
+  continuePlan: {
+    weight: 2,
+    async prepare({ app }) {
+      const shortfall = await readPlanShortfall(app.store);
+      if (!shortfall?.canContinue) return null;
+      const from = later(addDays(shortfall.lastDay, 1), app.store.now().day);
+      return {
+        namedDays: [{ from, to: shortfall.continuedEndDate ?? MAX_DAY }],
+        run: () => savePlanContinuation(app.store),
+      };
+    },
+  },
+};
