@@ -209,6 +209,12 @@ describe('a MedTimer export', () => {
 
   test.each([
     ['an unreadable part', ['Warfarin 3 mg', '1'], ['Warfarin 1 mg', 'two'], 'doseIncomplete'],
+    [
+      'a semicolon in a dosage',
+      ['Warfarin 3 mg', '1'],
+      ['Warfarin 1 mg', '2; 8 pm'],
+      'doseIncomplete',
+    ],
     ['a sum over the limit', ['Warfarin 10 mg', '2'], ['Warfarin 5 mg', '1'], 'amountOverLimit'],
     [
       'two tablets of unknown strength',

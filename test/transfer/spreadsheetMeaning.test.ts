@@ -195,8 +195,13 @@ test.each([
   ]);
 });
 
+test('"Clinic INR" is a reading with no source', async () => {
+  const { entries } = await readLines(['Date,Clinic INR,Self-test INR', '2026-02-02,2.6,2.4']);
+  expect(entries.readings.map(({ source }) => source)).toEqual([null, 'meter']);
+});
+
 test('a second INR column with an unknown word in its header is asked about', async () => {
-  expect((await readLines(['Datum,INR,INR Hausarzt', '2026-02-02,2.6,2.4'])).question.kind).toBe(
+  expect((await readLines(['Datum,INR,INR Urlaub', '2026-02-02,2.6,2.4'])).question.kind).toBe(
     'columns',
   );
 });

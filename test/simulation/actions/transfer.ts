@@ -3,11 +3,12 @@ import assert from 'node:assert/strict';
 import * as fc from 'fast-check';
 import Papa from 'papaparse';
 
-import { addDays } from '../../../src/diary/time/day';
+import { addDays, indexByDate } from '../../../src/diary/time/day';
+import { saveImport } from '../../../src/store/transfer/importFile';
 import { undoTransfer } from '../../../src/store/transfer/restore';
 import { writeWeeklyCopyIfDue } from '../../../src/store/transfer/safetyCopies';
 import { createSpouse } from '../../support/couple';
-import { createBackupText, importCsv, restoreText } from '../../support/transfer';
+import { createBackupText, previewCsv, restoreText } from '../../support/transfer';
 import {
   amount,
   createRecord,
@@ -23,7 +24,7 @@ import { ALL_DAYS, assertEqual, formatDose, listChangedDays } from '../snapshot'
 
 const csvRow = createRecord({
   dayOffset,
-  dose: amount,
+  dose: fc.oneof({ arbitrary: amount, weight: 4 }, fc.constantFrom('Pause', 'forgot')),
   unit,
   inr: makeOptional(fc.constantFrom(2.5, 3.04)),
   comment: note,
@@ -58,11 +59,18 @@ export const transferActions = {
       namedDays: rows.map((row) => addDays(before.today, row.dayOffset)),
       mayChangeAnswered: options.overwriteDuplicates,
       async run() {
-        await importCsv(app, formatCsv(rows, before.today), options);
+        memory.importPreview = await previewCsv(app, formatCsv(rows, before.today), options);
+        await saveImport(app.store, memory.importPreview);
         memory.beforeTransfer = before;
       },
       check({ after, changedDays }) {
+        const previewedDoses = indexByDate(memory.importPreview.doses);
+        for (const [date, dose] of previewedDoses) {
+          if (dose.amount !== null && date <= after.lastDay)
+            assertEqual(formatDose(after.days.get(date)), formatDose(dose), date);
+        }
         for (const date of changedDays) {
+          assert.ok(previewedDoses.has(date), `${date} changed but was not previewed`);
           if (before.days.get(date)?.outcome !== 'taken') continue;
           assertEqual(after.days.get(date)?.outcome, 'taken', date);
         }

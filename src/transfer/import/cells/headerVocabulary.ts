@@ -21,7 +21,7 @@ export const HEADER_FIELDS = createLookup({
     actualtime actualdate intaketime horatoma horatomada horaconfirmada horaconfirmacion
     oraassunzione orarioassunzione oraconferma einnahmezeit uhrzeiteinnahme eingenommenum genommenum
     eingenommenam bestatigtum zeitbestatigt heureprise heureconfirmee heureconfirmation horaquetomou
-    horaconfirmacao horarioconfirmado innametijd tijdinname ingenomenom tijdbevestigd`,
+    bestatigungszeit horaconfirmacao horarioconfirmado innametijd tijdinname ingenomenom tijdbevestigd`,
   earlierTimes: 'earliertimes',
   measuredAt: 'measuredat inrtime',
   dose: `${AMOUNT_TERMS} dose doses dosage dosetaken takendose actualdose dosis dosistomada dosaggio
@@ -58,6 +58,13 @@ export const HEADER_STOP_WORDS = createSet(`of in per and de del della di da do 
   quotidienne journaliere jour dagelijkse dag value result reading test level valor resultado valore
   risultato wert ergebnis valeur resultat waarde uitslag number count numero nombre anzahl aantal
   dd mm yy yyyy tt jj jjjj aa aaaa gg hh`);
+
+/** Beside "INR", these tell two columns of results apart without saying whether meter or lab. */
+export const INR_QUALIFIERS =
+  createSet(`at # 1 2 3 #1 #2 #3 2nd second repeat retest my own measured
+  tested blood clinic hospital doctor gp surgery pharmacy centro salud clinica consulta ambulatorio
+  ospedale farmacia arzt hausarzt praxis klinik gemessen messung kontrolle hopital medecin cabinet
+  huisarts ziekenhuis trombosedienst`);
 
 export const WEEK_WORDS = createSet(`week weekly wk semana semanal settimana settimanale woche
   wochentlich wochentliche semaine hebdomadaire hebdo wekelijks wekelijkse`);

@@ -6,6 +6,7 @@ import {
   FALLBACK_HEADER_FIELDS,
   HEADER_FIELDS,
   HEADER_STOP_WORDS,
+  INR_QUALIFIERS,
   WEEK_WORDS,
 } from './headerVocabulary';
 import { SOURCES, splitWords, UNITS } from './vocabulary';
@@ -42,7 +43,7 @@ export function parseHeader(cell: string): ParsedHeader {
   const joinExcept = (isExcluded: (word: string) => boolean) =>
     keywords.filter((word) => !isExcluded(word)).join('');
 
-  const inrTerm = joinExcept((word) => SOURCES.has(word) || /^(at|#?\d)$/.test(word));
+  const inrTerm = joinExcept((word) => SOURCES.has(word) || INR_QUALIFIERS.has(word));
   if (HEADER_FIELDS.get(inrTerm) === 'inr') return { field: 'inr', source: parseSource(cell) };
 
   const term = keywords.join('');

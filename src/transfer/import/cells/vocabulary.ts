@@ -72,7 +72,7 @@ export const SOURCES = createLookup({
   meter: `meter home self selftest coaguchek fingerstick capillary poc medidor coagulometro autocontrol
     casa domicilio capilar autotest capillare misuratore gerat messgerat selbst selbstmessung
     selbsttest zuhause heim kapillar automesure domicile maison lecteur appareil capillaire aparelho
-    thuis zelf zelfmeting thuismeting vingerprik`,
+    thuis zelf zelfmeting thuismeting vingerprik finger prick fingerprick eigenmessung`,
   lab: `lab laboratory venous laboratorio venoso labor laborwert venos labo laboratoire veineux
     laboratorium veneus`,
 });

@@ -27,7 +27,10 @@ function overwriteDose(old: Dose, incoming: Dose, hasStatus: boolean): Dose {
   const oldQuantity = getActualQuantity(old);
   // The strength stored with a Skip was never entered for an amount.
   const inheritsStrength =
-    incoming.strength === null && !!oldQuantity?.amount && isSameSubstance(incoming.drug, old.drug);
+    incoming.unit === 'tablet' &&
+    incoming.strength === null &&
+    !!oldQuantity?.amount &&
+    isSameSubstance(incoming.drug, old.drug);
   const next = inheritsStrength ? { ...incoming, strength: old.strength } : incoming;
   const nextQuantity = getActualQuantity(next);
   const keepsAmounts =

@@ -29,7 +29,7 @@ export type DatedRows = {
   leftOutCells: CellExcerpt[];
 };
 
-export const hasAmount = (fields: RowFields): boolean =>
+const hasAmount = (fields: RowFields): boolean =>
   !!(fields.dose || fields.plannedDose || fields.weeklyTotal || fields.weekdayDoses?.some(Boolean));
 
 const hasContent = (fields: RowFields) =>

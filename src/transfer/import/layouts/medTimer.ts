@@ -24,6 +24,7 @@ const EXPECTED_FIELDS: Field[][] = [
 const SAMPLE_ROW_COUNT = 20;
 const ISO_TIMESTAMP_START = /^\s*\d{4}-\d\d-\d\d[T ]\d\d:/;
 const EMBEDDED_UTC_CELL = /;\d{4}-\d\d-\d\dT\d\d:/;
+const THREE_NUMBERS = /^\D*\d+\D+\d+\D+\d/;
 const CYCLE_SUFFIX = / ?\(\d{1,3}\/\d{1,3}\)$/;
 /** The first exports have this in place of the time taken. */
 const TAKEN_MARK = 'x';
@@ -97,13 +98,10 @@ export function readMedTimer(table: Table, zone: string): Layout {
     if (isCutOff || cells.length <= Math.max(utcIndex, DOSAGE_INDEX))
       throw new CellError('cutOff', cells.join(';'));
     const takenCell = getText(cells, TAKEN_INDEX);
-    // A semicolon in the name or dosage puts their text in this column.
-    if (
-      takenCell &&
-      takenCell !== TAKEN_MARK &&
-      !/\d\D+\d+\D+\d/.test(convertDigits(takenCell.slice(0, 60)))
-    )
-      throw new CellError('timeInvalid', takenCell);
+    const hasTakenTime = takenCell !== '' && takenCell !== TAKEN_MARK;
+    // A semicolon in the dosage moves its end into the next cell. The whole is then no valid amount.
+    const isDosageSplit = hasTakenTime && !THREE_NUMBERS.test(convertDigits(takenCell));
+    const dosage = getText(cells, DOSAGE_INDEX) + (isDosageSplit ? `;${takenCell}` : '');
     // Each semicolon in the note shifts the UTC columns by one.
     const shift = Math.max(findUtcCell(cells, utcIndex) - utcIndex, 0);
     const getUtcCell = (offset: number) =>
@@ -111,13 +109,12 @@ export function readMedTimer(table: Table, zone: string): Layout {
     const note = hasNotes ? cells.slice(NOTE_INDEX, NOTE_INDEX + shift + 1).join(';') : '';
     // A spreadsheet that opened the export made one cell of the rows between two quotation marks.
     if (EMBEDDED_UTC_CELL.test(note)) throw new FileError('unclosedQuote', line);
-    const hasTakenTime = takenCell !== '' && takenCell !== TAKEN_MARK;
     return {
       ...BLANK_FIELDS,
       date: resolveTimestamp(getText(cells, REMINDED_INDEX), getUtcCell(0), zone),
       takenAt: hasTakenTime ? resolveTimestamp(takenCell, getUtcCell(1), zone) : '',
       drug: removeCycleSuffix(getText(cells, NAME_INDEX)),
-      dose: convertDigits(getText(cells, DOSAGE_INDEX)),
+      dose: convertDigits(dosage),
       // An empty time means skipped or unanswered, so "not taken" would be a guess.
       status: takenCell ? 'taken' : 'not confirmed',
       comment: note.trim(),
