@@ -119,9 +119,9 @@ async function parseRows(text: string, dialect: Dialect, onProgress?: OnProgress
  * A hand-typed file may have short rows and may lack the final line break, so it takes both signs
  * to call its last row cut off. In the app's own export, either is enough.
  */
-function findCutOffRow(text: string, rows: Row[], header: string[]): Row | undefined {
+function listCutOffRows(text: string, rows: Row[], header: string[]): Row[] {
   const lastRow = rows.at(-1);
-  if (!lastRow) return undefined;
+  if (!lastRow) return [];
   const lacksLineBreak = !/[\r\n]/.test(text.slice(text.trimEnd().length));
   const isShort = ({ cells }: Row) => cells.length < header.length;
   const dataRows = rows.slice(rows.findIndex((row) => !isShort(row)) + 1);
@@ -130,11 +130,12 @@ function findCutOffRow(text: string, rows: Row[], header: string[]): Row | undef
     .filter((row) => row.cells.length > 1 || row === lastRow);
   if (!isExportHeader(header)) {
     const isOnlyShortRow = shortRows[0] === lastRow && dataRows.length > 1;
-    return lacksLineBreak && isOnlyShortRow ? lastRow : undefined;
+    return lacksLineBreak && isOnlyShortRow ? [lastRow] : [];
   }
-  if (lacksLineBreak && (isShort(lastRow) || lastRow.cells.at(-1))) return lastRow;
+  const isLastRowCutOff = lacksLineBreak && (isShort(lastRow) || !!lastRow.cells.at(-1));
   // Some spreadsheets drop the trailing commas of many rows.
-  return shortRows.filter(({ cells }) => cells.length > 1).length > 1 ? undefined : shortRows[0];
+  const isRagged = shortRows.filter(({ cells }) => cells.length > 1).length > 1;
+  return [...(isRagged ? [] : shortRows), ...(isLastRowCutOff ? [lastRow] : [])];
 }
 
 export async function parseCsv(
@@ -152,7 +153,6 @@ export async function parseCsv(
     declaredDelimiter ? [declaredDelimiter] : DELIMITERS,
   );
   const rows = await parseRows(text, dialect, onProgress);
-  const cutOffRow = findCutOffRow(text, rows, header);
-  if (cutOffRow) cutOffRow.isCutOff = true;
+  for (const row of listCutOffRows(text, rows, header)) row.isCutOff = true;
   return { name, rows, delimiter: dialect.delimiter };
 }
