@@ -74,7 +74,12 @@ export type Reminders = {
   onResponse: (listener: (response: NotificationResponse) => void) => Unsubscribe;
 };
 
-export type PickedFile = { name: string; size: number; bytes: () => Promise<Uint8Array> };
+export type PickedFile = {
+  name: string;
+  size: number;
+  /** With `byteCount`, it need read only that much of the start. */
+  bytes: (byteCount?: number) => Promise<Uint8Array>;
+};
 
 export type TextFile = { name: string; mimeType: string; text: string };
 

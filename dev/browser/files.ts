@@ -1,6 +1,6 @@
 import { del, get, keys, set } from 'idb-keyval';
 
-import type { Files, TextFile } from '../../src/device';
+import type { Files, PickedFile, TextFile } from '../../src/device';
 import { backupDirectories } from './backupDirectories';
 
 const COPIES = 'copies/';
@@ -14,13 +14,20 @@ export function download({ name, mimeType, text }: TextFile): Blob {
   return blob;
 }
 
+const toPickedFile = (file: File): PickedFile => ({
+  name: file.name,
+  size: file.size,
+  bytes: (byteCount) => file.slice(0, byteCount).bytes(),
+});
+
 export const files: Files = {
   pick: () =>
     new Promise((resolve) => {
       const input = Object.assign(document.createElement('input'), { type: 'file', hidden: true });
       input.oncancel = input.onchange = () => {
         input.remove();
-        resolve(input.files?.[0] ?? null);
+        const file = input.files?.[0];
+        resolve(file ? toPickedFile(file) : null);
       };
       document.body.append(input);
       input.click();

@@ -3,7 +3,6 @@ import { mkdtemp, readFile, rm, stat, writeFile } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { DatabaseSync } from 'node:sqlite';
-import { buffer as readStreamBytes } from 'node:stream/consumers';
 
 import { editRangeHistory } from '../../src/diary/inr/targetRange';
 import type { Diary, Note } from '../../src/diary/model';
@@ -16,6 +15,7 @@ import { readDiary } from '../../src/store/transfer/readDiary';
 import { readBackupFile } from '../../src/store/transfer/restore';
 import { detectFileKind } from '../../src/transfer/fileKind';
 import { createNodeDevice } from '../node/device';
+import { openInputFile, readFileStart } from './inputFile';
 import { assertDiaryOptions, type InspectOptions } from './options';
 import { formatDiary, selectEntriesThrough, writeReport } from './output';
 
@@ -26,7 +26,7 @@ const PREFIX_BYTE_COUNT = 1024;
 export async function detectDiaryFormat(path: string) {
   // Reading a prefix from a pipe would consume it.
   if (!(await stat(path)).isFile()) return null;
-  const prefix = await readStreamBytes(createReadStream(path, { end: PREFIX_BYTE_COUNT - 1 }));
+  const prefix = await readFileStart(path, PREFIX_BYTE_COUNT);
   if (prefix.indexOf(SQLITE_HEADER) === 0) return 'database';
   return detectFileKind(prefix) === 'json' ? 'backup' : null;
 }
@@ -62,7 +62,7 @@ async function inspectBackup(options: InspectOptions) {
   const { path, clock } = options;
   const store = createAppStore({ ...createNodeDevice(), clock });
   await store.open();
-  const file = { size: (await stat(path)).size, bytes: () => readFile(path) };
+  const file = await openInputFile(path);
   const { diary } = await readBackupFile(store, file);
   await store.write(() => diary);
   return inspectStore(store, options);

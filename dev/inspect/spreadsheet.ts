@@ -1,5 +1,3 @@
-import { readFile, stat } from 'node:fs/promises';
-
 import { getMedicine } from '../../src/diary/amounts/amount';
 import type { SetupAnswers } from '../../src/diary/profile';
 import { proposedUnit } from '../../src/diary/tablets/drugs';
@@ -22,6 +20,7 @@ import type {
   Table,
 } from '../../src/transfer/import/types';
 import { createNodeDevice } from '../node/device';
+import { openInputFile } from './inputFile';
 import type { InspectOptions } from './options';
 import { formatDiary, selectEntriesThrough, writeReport } from './output';
 
@@ -79,10 +78,7 @@ export async function inspectSpreadsheet(options: InspectOptions) {
   const medicine = { drug, unit: options.unit ?? proposedUnit(drug), strength: null };
   const store = await openEmptyDiary({ ...medicine, ...range }, options);
 
-  const [table] = await readTableFile({
-    size: (await stat(path)).size,
-    bytes: () => readFile(path),
-  });
+  const [table] = await readTableFile(await openInputFile(path));
   const result = await readImportEntries(store, table, createAnswers(options, table));
   if ('question' in result) throw new Error(formatQuestion(result.question, table));
   const { entries } = result;

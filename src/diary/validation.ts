@@ -42,6 +42,7 @@ export type ValidationReason =
   | 'dayPaused'
   | 'editedDaysUnanswered'
   | 'emptyPeriod'
+  | 'textTooLong'
   | 'undoExpired'
   | 'notSetUp';
 

@@ -1,9 +1,19 @@
 import { getDocumentAsync } from 'expo-document-picker';
-import { File } from 'expo-file-system';
+import { File, FileMode } from 'expo-file-system';
 import { Platform } from 'react-native';
 
 import type { PickedFile } from '../device';
 import { createCacheDirectory } from './directories';
+
+/** `File.slice` would read the whole file first. */
+async function readFirstBytes(file: File, byteCount: number): Promise<Uint8Array> {
+  const handle = file.open(FileMode.ReadOnly);
+  try {
+    return await handle.readBytes(byteCount);
+  } finally {
+    handle.close();
+  }
+}
 
 export async function pickFile(): Promise<PickedFile | null> {
   const { assets } = await getDocumentAsync({
@@ -16,5 +26,9 @@ export async function pickFile(): Promise<PickedFile | null> {
   if (!asset) return null;
   const file = new File(asset.uri);
   await file.move(createCacheDirectory());
-  return { name: asset.name, size: file.size, bytes: () => file.bytes() };
+  return {
+    name: asset.name,
+    size: file.size,
+    bytes: (byteCount) => (byteCount ? readFirstBytes(file, byteCount) : file.bytes()),
+  };
 }

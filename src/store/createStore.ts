@@ -12,6 +12,7 @@ import { type Now, nowAt } from '../diary/time/instant';
 import { trackZoneChanges } from '../diary/time/zoneChange';
 import { assertValid } from '../diary/validation';
 import { createEnglishLocalization, loadLocalization } from '../i18n/localization';
+import { assertTextWithinLimit } from './assertTextWithinLimit';
 import { isStorageFullError } from './errors';
 import { EMPTY_OVERVIEW, readOverview } from './overview';
 import { saveReminderState } from './reminders/saveReminderState';
@@ -88,7 +89,9 @@ export function createAppStore(device: Device): AppStore {
       const before = state.getState();
       // What the screen needs is read before the commit, so an error always means "not saved".
       const { change, ...shown } = await connection.transaction().execute(async (db) => {
-        const change = await decide(createActionContext(db, now));
+        const context = createActionContext(db, now);
+        const change = await decide(context);
+        await assertTextWithinLimit(change, context);
         if (before.deviceState.undo && invalidatesUndo(change)) {
           change.deviceState = { undo: null, ...change.deviceState };
         }

@@ -1,3 +1,5 @@
+import { DECLARATION_BYTE_COUNT, hasDeclaredSize } from './declaredSize';
+
 export const MAX_FILE_BYTES = 20 * 1024 * 1024;
 export const MAX_ROW_COUNT = 100_000;
 
@@ -30,7 +32,8 @@ export class FileError extends Error {
   }
 }
 
-export type InputFile = { size: number; bytes: () => Promise<Uint8Array> };
+/** With `byteCount`, `bytes` need read only that much of the start. */
+export type InputFile = { size: number; bytes: (byteCount?: number) => Promise<Uint8Array> };
 
 /** Throws `FileError(invalidReason)` if `bytes` is not valid UTF-8. */
 export function decodeUtf8(bytes: Uint8Array, invalidReason: FileErrorReason): string {
@@ -42,9 +45,12 @@ export function decodeUtf8(bytes: Uint8Array, invalidReason: FileErrorReason): s
 }
 
 export async function readFileBytes(file: InputFile): Promise<Uint8Array> {
-  if (file.size > MAX_FILE_BYTES) throw new FileError('tooLarge');
+  if (file.size > MAX_FILE_BYTES) {
+    const firstBytes = await file.bytes(DECLARATION_BYTE_COUNT);
+    if (!hasDeclaredSize(firstBytes, file.size)) throw new FileError('tooLarge');
+  }
   return file.bytes();
 }
 
-export const readFileText = async (file: InputFile, invalidReason: FileErrorReason) =>
-  decodeUtf8(await readFileBytes(file), invalidReason);
+export const getMaxRowCount = (bytes: Uint8Array): number =>
+  hasDeclaredSize(bytes, bytes.length) ? Infinity : MAX_ROW_COUNT;

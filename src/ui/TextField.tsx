@@ -1,6 +1,7 @@
-import { type ComponentRef, use, useRef } from 'react';
+import { type ComponentRef, use, useRef, useState } from 'react';
 import { TextInput } from 'react-native';
 
+import { MAX_NAME_LENGTH, MAX_NOTE_LENGTH, removeNulCharacters } from '../diary/text';
 import { useEnvironment } from './environment';
 import { Field, type FieldProps, useFieldStyles } from './Field';
 import { FocusedInputContext } from './FormScrollView';
@@ -22,7 +23,11 @@ type Props = FieldProps & {
 
 export function TextField({ value, onChange, kind = 'name', autoFocus, ...field }: Props) {
   const styles = useFieldStyles();
-  const { colours, textScale, scheme } = useEnvironment();
+  const { colours, textScale, scheme, localization } = useEnvironment();
+  // Android applies `maxLength` to the text that it is given too, which would cut an older, longer one.
+  const limit = kind === 'note' ? MAX_NOTE_LENGTH : MAX_NAME_LENGTH;
+  const [initialLength] = useState(value.length);
+  const maxLength = Math.max(limit, initialLength, value.length);
   const { fontSize, fontWeight } = typeStyle(kind === 'number' ? 'title' : 'body', textScale);
   const inputRef = useRef<ComponentRef<typeof TextInput>>(null);
   const isFocusedRef = useRef(false);
@@ -38,11 +43,15 @@ export function TextField({ value, onChange, kind = 'name', autoFocus, ...field 
   }
 
   return (
-    <Field {...field}>
+    <Field
+      {...field}
+      hint={value.length >= maxLength ? localization.t.common.fieldFull : field.hint}
+    >
       <TextInput
         aria-label={field.label}
         value={value}
-        onChangeText={onChange}
+        onChangeText={(text) => onChange(removeNulCharacters(text))}
+        maxLength={maxLength}
         ref={inputRef}
         autoFocus={autoFocus}
         onFocus={() => handleFocusChange(true)}

@@ -38,6 +38,7 @@ export const basics = {
     decrease: (label: string) => `Verringern: ${label}`,
     discardTitle: 'Ohne Speichern verlassen?',
     discard: 'Nicht speichern',
+    fieldFull: 'Dieses Feld ist voll: Mehr Text passt nicht hinein.',
     keepEditing: 'Weiter bearbeiten',
     disclaimer:
       'Dieses Tagebuch empfiehlt keine Dosis. Halten Sie sich nur an die ärztlich verordnete Dosierung.',
@@ -148,6 +149,7 @@ export const basics = {
     pauseTooLong:
       'Eine Pause lässt sich für höchstens ein Jahr eintragen. Dauert sie länger, wählen Sie „Plan beenden“.',
     emptyPeriod: 'Für diesen Zeitraum gibt es keine Einträge',
+    textTooLong: 'Dieser Text ist zu lang. Kürzen Sie ihn, und speichern Sie erneut.',
     undoExpired:
       'Das lässt sich nicht mehr rückgängig machen, weil das Tagebuch inzwischen geändert wurde.',
     notSetUp: 'Schließen Sie zuerst die Einrichtung ab.',

@@ -26,6 +26,7 @@ export const basics = {
     decrease: (label: string) => `Decrease: ${label}`,
     discardTitle: 'Leave without saving?',
     discard: 'Discard changes',
+    fieldFull: 'This field is full: no more text fits.',
     keepEditing: 'Keep editing',
     disclaimer:
       'This diary gives no dosing advice. Take only the doses that your doctor or clinic prescribed.',
@@ -125,6 +126,7 @@ export const basics = {
     takenAmountMissing: 'Set the amount that you took.',
     pauseTooLong: 'A pause can last a year at most. For longer, stop the plan.',
     emptyPeriod: 'Nothing to report for this period',
+    textTooLong: 'This text is too long. Shorten it, then save again.',
     undoExpired: 'This can no longer be undone, because the diary has changed since.',
     notSetUp: 'Finish setting up first.',
   } satisfies Record<ValidationReason, string>,

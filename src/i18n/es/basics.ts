@@ -26,6 +26,7 @@ export const basics = {
     decrease: (label: string) => `Disminuir: ${label}`,
     discardTitle: '¿Salir sin guardar?',
     discard: 'Descartar cambios',
+    fieldFull: 'Este campo está lleno: no cabe más texto.',
     keepEditing: 'Seguir editando',
     disclaimer:
       'Este diario no da consejos sobre dosis. Tome solo las dosis que le haya indicado su médico o su centro.',
@@ -132,6 +133,7 @@ export const basics = {
     pauseTooLong:
       'Se puede anotar una pausa de un año como máximo. Si dura más, use «Finalizar pauta».',
     emptyPeriod: 'No hay datos de este periodo para el informe',
+    textTooLong: 'Este texto es demasiado largo. Acórtelo y vuelva a guardar.',
     undoExpired: 'Ya no se puede deshacer, porque el diario ha cambiado desde entonces.',
     notSetUp: 'Primero termine la configuración.',
   } satisfies Record<ValidationReason, string>,

@@ -28,6 +28,7 @@ export const basics = {
     decrease: (label: string) => `Diminuer\u00a0: ${label}`,
     discardTitle: 'Quitter sans enregistrer\u00a0?',
     discard: 'Ne pas enregistrer',
+    fieldFull: 'Ce champ est plein\u00a0: il n’accepte plus de texte.',
     keepEditing: 'Continuer la saisie',
     disclaimer:
       'Ce carnet ne donne aucun conseil sur les doses. Ne prenez que celles que votre médecin a prescrites.',
@@ -139,6 +140,7 @@ export const basics = {
     pauseTooLong:
       'Le carnet accepte une pause d’un an au plus. Au-delà, utilisez «\u00a0Arrêter le schéma\u00a0».',
     emptyPeriod: 'Aucune donnée pour cette période',
+    textTooLong: 'Ce texte est trop long. Raccourcissez-le, puis enregistrez de nouveau.',
     undoExpired: 'Il n’est plus possible d’annuler, car le carnet a changé depuis.',
     notSetUp: 'Terminez d’abord la configuration.',
   } satisfies Record<ValidationReason, string>,

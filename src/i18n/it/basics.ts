@@ -29,6 +29,7 @@ export const basics = {
     decrease: (label: string) => `Diminuisci: ${label}`,
     discardTitle: 'Uscire senza salvare?',
     discard: 'Esci senza salvare',
+    fieldFull: 'Questo campo è pieno: non entra altro testo.',
     keepEditing: 'Continua a modificare',
     disclaimer:
       'Questo diario non dà consigli sulle dosi. Prenda solo quelle prescritte dal medico o dal centro TAO.',
@@ -133,6 +134,7 @@ export const basics = {
     pauseTooLong:
       'Il diario accetta pause di un anno al massimo. Per periodi più lunghi, usi «Termina schema».',
     emptyPeriod: 'Nessun dato in questo periodo',
+    textTooLong: 'Questo testo è troppo lungo. Lo accorci e salvi di nuovo.',
     undoExpired: 'Non è più possibile annullare, perché nel frattempo il diario è cambiato.',
     notSetUp: 'Prima completi la configurazione.',
   } satisfies Record<ValidationReason, string>,

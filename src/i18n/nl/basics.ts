@@ -34,6 +34,7 @@ export const basics = {
     decrease: (label: string) => `Verlagen: ${label}`,
     discardTitle: 'Sluiten zonder opslaan?',
     discard: 'Niet opslaan',
+    fieldFull: 'Dit veld is vol: er past geen tekst meer bij.',
     keepEditing: 'Verder invullen',
     disclaimer:
       'Dit dagboek geeft geen doseeradvies. Volg alleen het voorschrift van uw arts of trombose\u00addienst.',
@@ -142,6 +143,7 @@ export const basics = {
     pauseTooLong:
       'U kunt een pauze van hoogstens een jaar invullen. Duurt de pauze langer? Kies dan ‘Schema stoppen’.',
     emptyPeriod: 'Er zijn geen gegevens over deze periode',
+    textTooLong: 'Deze tekst is te lang. Maak hem korter en sla opnieuw op.',
     undoExpired: 'U kunt dit niet meer ongedaan maken, omdat het dagboek intussen is gewijzigd.',
     notSetUp: 'Rond eerst het instellen af.',
   } satisfies Record<ValidationReason, string>,

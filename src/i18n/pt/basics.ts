@@ -26,6 +26,7 @@ export const basics = {
     decrease: (label: string) => `Diminuir: ${label}`,
     discardTitle: 'Sair sem guardar?',
     discard: 'Descartar alterações',
+    fieldFull: 'Este campo está cheio: não cabe mais texto.',
     keepEditing: 'Continuar a editar',
     disclaimer:
       'Este diário não dá conselhos sobre doses. Tome apenas as doses que o seu médico ou a sua clínica indicou.',
@@ -132,6 +133,7 @@ export const basics = {
     pauseTooLong:
       'É possível anotar uma pausa de um ano no máximo. Se durar mais, use “Terminar esquema”.',
     emptyPeriod: 'Não há dados deste período para o relatório',
+    textTooLong: 'Este texto é longo demais. Encurte-o e guarde de novo.',
     undoExpired: 'Já não é possível desfazer, porque o diário foi alterado depois disso.',
     notSetUp: 'Primeiro conclua a configuração.',
   } satisfies Record<ValidationReason, string>,

@@ -8,14 +8,22 @@ import {
   type RestoreTarget,
 } from '../../transfer/backup/computeRestore';
 import { type Backup, parseBackup } from '../../transfer/backup/parseBackup';
-import { decodeUtf8, FileError, type InputFile, readFileText } from '../../transfer/fileText';
+import {
+  decodeUtf8,
+  FileError,
+  getMaxRowCount,
+  type InputFile,
+  readFileBytes,
+} from '../../transfer/fileText';
 import { requestReminderPermission } from '../reminders/actions';
 import type { ActionContext, AppStore } from '../state';
 import { readDiary } from './readDiary';
 import { writeSafetyCopy } from './safetyCopies';
 
-export const readBackupFile = async (store: AppStore, file: InputFile): Promise<Backup> =>
-  parseBackup(await readFileText(file, 'notBackup'), store.now().day);
+export async function readBackupFile(store: AppStore, file: InputFile): Promise<Backup> {
+  const bytes = await readFileBytes(file);
+  return parseBackup(decodeUtf8(bytes, 'notBackup'), store.now().day, getMaxRowCount(bytes));
+}
 
 /** The size limits do not apply: a copy of the diary must be restorable whatever its size. */
 export async function readSafetyCopy(store: AppStore, name: string): Promise<Backup> {

@@ -21,16 +21,23 @@ function parseJson(text: string): unknown {
   }
 }
 
+/** True if `text` opens `maxCount` arrays and objects or more. Brackets in a note do not count. */
+function reachesBracketLimit(text: string, maxCount: number): boolean {
+  // The native split is much faster than the loop, and settles every ordinary file.
+  if (text.length < maxCount || text.split(/[[{]/, maxCount).length < maxCount) return false;
+  let count = 0;
+  let isInString = false;
+  for (const [token] of text.matchAll(/\\.|["[{]/g)) {
+    if (token === '"') isInString = !isInString;
+    else if (!isInString && ++count >= maxCount) return true;
+  }
+  return false;
+}
+
 /** Throws `FileError` unless all of `text` is a valid backup. */
 export function parseBackup(text: string, today: Day, maxRowCount = MAX_ROW_COUNT): Backup {
   // JSON.parse would allocate for every bracket. A record has two at most, so this bounds it.
-  const maxBracketCount = 3 * maxRowCount;
-  if (
-    Number.isFinite(maxRowCount) &&
-    text.split(/[[{]/, maxBracketCount).length === maxBracketCount
-  ) {
-    throw new FileError('tooManyRows');
-  }
+  if (reachesBracketLimit(text, 3 * maxRowCount)) throw new FileError('tooManyRows');
   const json = parseJson(text);
   const version = versionSchema.safeParse(json).data?.version;
   if (version === undefined) throw new FileError('notBackup');

@@ -19,6 +19,8 @@ import { type DoseFields, isDue } from '../../diary/plan/dose';
 import { createDayResolver, resolveSpan } from '../../diary/plan/resolveDay';
 import { type Day, MIN_DAY } from '../../diary/time/day';
 import type { Now } from '../../diary/time/instant';
+import { declareFileSize } from '../declaredSize';
+import { MAX_FILE_BYTES } from '../fileText';
 import type {
   BackupDose,
   BackupOverride,
@@ -115,9 +117,18 @@ function listBackupDoses(diary: Diary, today: Day): DoseFields[] {
   ];
 }
 
+/** A shorter text is within both limits: a character has up to 3 bytes, and a record over 70 characters. */
+const MAX_UNDECLARED_LENGTH = MAX_FILE_BYTES / 3;
+
+function stringifyBackup(fields: object): string {
+  const text = JSON.stringify(fields);
+  if (text.length <= MAX_UNDECLARED_LENGTH) return text;
+  return declareFileSize((digits) => `{"fileSize":"${digits}",`, text.slice('{'.length));
+}
+
 export function serializeBackup(diary: Diary, now: Now): string {
   const lastReadingDate = getLastReadingDate(diary.readings, getLatestCredibleDate(now.day));
-  return JSON.stringify({
+  return stringifyBackup({
     ...encodeCommonFields(diary, listBackupDoses(diary, now.day), now),
     appointments: diary.appointments.map((appointment) => ({
       ...appointment,
@@ -132,5 +143,5 @@ export function serializeBackup(diary: Diary, now: Now): string {
 /** Writes a diary as the first release did, so that its safety copy does not depend on the conversion. */
 export function serializeFormat1Backup(diary: Format1Diary, now: Now): string {
   const { doses, appointments } = diary;
-  return JSON.stringify({ ...encodeCommonFields(diary, doses, now), appointments });
+  return stringifyBackup({ ...encodeCommonFields(diary, doses, now), appointments });
 }

@@ -5,8 +5,11 @@ import { formatInrValue } from '../../diary/inr/reading';
 import type { Diary, Dose, Reading } from '../../diary/model';
 import { getDoseState, isManualSkip } from '../../diary/plan/dose';
 import { resolveSpan } from '../../diary/plan/resolveDay';
+import { MAX_SAVED_TEXT_LENGTH } from '../../diary/text';
 import { addDays, compareByDate, type Day, MIN_DAY } from '../../diary/time/day';
 import { findCoveringPeriod } from '../../diary/time/period';
+import { declareFileSize } from '../declaredSize';
+import { MAX_FILE_BYTES, MAX_ROW_COUNT } from '../fileText';
 import {
   EXPORT_HEADER,
   FORMULA_PATTERN,
@@ -58,6 +61,15 @@ function createReadingRow({ date, sign, value, comment, measuredAt, source }: Re
   };
 }
 
+function mayExceedImportLimits(rows: ExportRow[], csv: string): boolean {
+  const maxByteCount = 3 * (BYTE_ORDER_MARK.length + csv.length);
+  // The reader bounds the separators in a row, and a long text can hold any number of them.
+  const hasLongText = rows.some(({ comment, pause_reason, drug }) =>
+    [comment, pause_reason, drug].some((text) => text && text.length > MAX_SAVED_TEXT_LENGTH),
+  );
+  return rows.length > MAX_ROW_COUNT || maxByteCount > MAX_FILE_BYTES || hasLongText;
+}
+
 /** Writes one row per record, so that a dose's note and a reading's comment never share a cell. */
 export function serializeCsv(diary: Diary, today: Day): string {
   const doses = resolveSpan(diary, { from: MIN_DAY, to: addDays(today, EXPORTED_DAYS_AHEAD) });
@@ -69,5 +81,7 @@ export function serializeCsv(diary: Diary, today: Day): string {
     { fields: [...EXPORT_HEADER], data },
     { escapeFormulae: FORMULA_PATTERN },
   );
-  return `${BYTE_ORDER_MARK}${csv}\r\n`;
+  const body = `${csv}\r\n`;
+  if (!mayExceedImportLimits(data, body)) return BYTE_ORDER_MARK + body;
+  return declareFileSize((digits) => `${BYTE_ORDER_MARK}fileSize: ${digits}\r\n`, body);
 }

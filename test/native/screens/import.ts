@@ -156,3 +156,18 @@ test('at 200% text the Import button is in view without scrolling', async () => 
   );
   expect(button.y + button.height).toBeLessThanOrEqual(boxes[0].height);
 });
+
+test('an import that is left while it saves ends with only a toast', async () => {
+  await app.launch(await createPatientWithPlan());
+  await pickCsv(app, 'date,inr\n2027-02-25,2.4');
+  const safetyCopyWrite = Promise.withResolvers();
+  app.device.files.safetyCopies.write = () => safetyCopyWrite.promise;
+  await app.tap('Import');
+  await app.tap('Back');
+  await app.tap('Back');
+  await app.tapRow('Target INR range');
+
+  await app.runAction(safetyCopyWrite.resolve);
+  app.see('Import complete');
+  expect(app.getFieldValue('Lower limit')).toBe('2.0');
+});

@@ -85,6 +85,12 @@ test('clearCache keeps safety copies', async () => {
   expect(decodeText(await files.safetyCopies.read('copy.json'))).toBe('{}');
 });
 
+test('the start of a picked file can be read alone', async () => {
+  const { uri } = await createFile('0123456789', 'file:///mock/tmp/Inbox/backup.json');
+  getDocumentAsync.mockResolvedValueOnce({ assets: [{ uri, name: 'backup.json' }] });
+  expect(decodeText(await (await pickFile()).bytes(4))).toBe('0123');
+});
+
 test('a cancelled file picker resolves to null', async () => {
   getDocumentAsync.mockResolvedValueOnce({ canceled: true, assets: null });
   expect(await pickFile()).toBeNull();

@@ -1,6 +1,7 @@
 import { agreementProperties } from './agreement';
 import { amountTextProperties } from './amountTexts';
 import { doubleDoseProperties } from './doubleDoses';
+import { fileProperties } from './files';
 import { planOutlookProperties } from './planOutlook';
 import { recordProperties } from './records';
 import { reminderProperties } from './reminders';
@@ -12,6 +13,7 @@ import { reminderProperties } from './reminders';
 export const PROPERTIES = {
   ...recordProperties,
   ...agreementProperties,
+  ...fileProperties,
   ...amountTextProperties,
   ...planOutlookProperties,
   ...reminderProperties,

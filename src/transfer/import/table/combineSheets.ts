@@ -1,4 +1,4 @@
-import { FileError, MAX_ROW_COUNT } from '../../fileText';
+import { FileError } from '../../fileText';
 import { parseHeader } from '../cells/parseHeader';
 import { normalizeTerm } from '../cells/vocabulary';
 import { isKnownLayout } from '../layouts/selectLayout';
@@ -41,7 +41,7 @@ function appendTable(target: Table, table: Table): Table {
   };
 }
 
-export function combineSheets(sheets: Sheet[]): Tables {
+export function combineSheets(sheets: Sheet[], maxRowCount: number): Tables {
   const tablesByColumns = new Map<string, Table>();
   let rowCount = 0;
   for (const sheet of sheets) {
@@ -49,7 +49,7 @@ export function combineSheets(sheets: Sheet[]): Tables {
     const table = findTable(sheet);
     if (!table) continue;
     rowCount += table.rows.length;
-    if (rowCount > MAX_ROW_COUNT) throw new FileError('tooManyRows');
+    if (rowCount > maxRowCount) throw new FileError('tooManyRows');
     // Without headers, nothing shows that two sheets have the same columns.
     const columnsKey = listColumnKeys(table.header).filter(Boolean).sort().join() || sheet.name;
     const key = `${table.delimiter} ${columnsKey}`;

@@ -1,6 +1,7 @@
 import Papa from 'papaparse';
 
 import { type OnProgress, yieldIfDue } from '../../../batches';
+import { hasDeclaredSize } from '../../declaredSize';
 import { isExportHeader } from '../../export/exportFormat';
 import { decodeUtf8, FileError, MAX_ROW_COUNT } from '../../fileText';
 import { isFilled } from '../cells/parseCells';
@@ -83,7 +84,13 @@ const hasTooManySeparators = (block: string, { delimiter }: Dialect) =>
   block.length > MAX_SEPARATOR_COUNT &&
   block.split(new RegExp(`["${delimiter}]`), MAX_SEPARATOR_COUNT).length === MAX_SEPARATOR_COUNT;
 
-async function parseRows(text: string, dialect: Dialect, onProgress?: OnProgress): Promise<Row[]> {
+/** With `isOwnFile`, no limit applies. */
+async function parseRows(
+  text: string,
+  dialect: Dialect,
+  isOwnFile: boolean,
+  onProgress?: OnProgress,
+): Promise<Row[]> {
   const rows: Row[] = [];
   let start = 0;
   let line = 1;
@@ -92,7 +99,7 @@ async function parseRows(text: string, dialect: Dialect, onProgress?: OnProgress
   while (start < text.length) {
     const end = findLineEnd(text, start + blockLength);
     const blockText = text.slice(start, end);
-    if (hasTooManySeparators(blockText, dialect))
+    if (!isOwnFile && hasTooManySeparators(blockText, dialect))
       throw new FileError(openQuoteLine ? 'unclosedQuote' : 'tooManyCells', openQuoteLine ?? '');
     const { rows: blockRows, quoteError, lastLine } = parseBlock(blockText, line, dialect);
     openQuoteLine = quoteError?.isOpen ? quoteError.line : null;
@@ -105,7 +112,8 @@ async function parseRows(text: string, dialect: Dialect, onProgress?: OnProgress
     if (quoteError && !isCutInsideQuotes) throw new FileError('unclosedQuote', quoteError.line);
     for (const row of blockRows)
       rows.push(isCutInsideQuotes && row.line === lastLine ? { ...row, isCutOff: true } : row);
-    if (rows.length > MAX_ROW_COUNT + HEADER_SEARCH_ROW_COUNT) throw new FileError('tooManyRows');
+    if (!isOwnFile && rows.length > MAX_ROW_COUNT + HEADER_SEARCH_ROW_COUNT)
+      throw new FileError('tooManyRows');
 
     [start, line, blockLength] = [end, lastLine, BLOCK_LENGTH];
     if (end === text.length) break;
@@ -152,7 +160,10 @@ export async function parseCsv(
     text,
     declaredDelimiter ? [declaredDelimiter] : DELIMITERS,
   );
-  const rows = await parseRows(text, dialect, onProgress);
+  const isOwnFile = hasDeclaredSize(bytes, bytes.length);
+  const rows = await parseRows(text, dialect, isOwnFile, onProgress);
+  // The first row is the declaration.
+  if (isOwnFile) rows.shift();
   for (const row of listCutOffRows(text, rows, header)) row.isCutOff = true;
   return { name, rows, delimiter: dialect.delimiter };
 }

@@ -1,6 +1,6 @@
 import { type OnProgress, yieldIfDue } from '../../../batches';
 import { detectFileKind } from '../../fileKind';
-import { FileError, MAX_ROW_COUNT } from '../../fileText';
+import { FileError, getMaxRowCount, MAX_ROW_COUNT } from '../../fileText';
 import type { Tables } from '../types';
 import { combineSheets } from './combineSheets';
 import { parseCsv } from './parseCsv';
@@ -53,4 +53,4 @@ async function readSheets(
 
 /** Bytes to table: reads a CSV file, a workbook or a zip of those. */
 export const readTables = async (bytes: Uint8Array, onProgress?: OnProgress): Promise<Tables> =>
-  combineSheets(await readSheets('', bytes, { byteCount: 0 }, onProgress));
+  combineSheets(await readSheets('', bytes, { byteCount: 0 }, onProgress), getMaxRowCount(bytes));
