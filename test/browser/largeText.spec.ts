@@ -31,7 +31,9 @@ test('the schedule editor keeps the selected day in view above its keys at 200%'
   await app.tapRow(de.scheduleEntry.kinds.dated);
   for (let dayIndex = 0; dayIndex < 6; dayIndex++) {
     await expect(page.getByRole('radio', { checked: true })).toBeInViewport({ ratio: 1 });
-    await expect(app.control(de.states.skip)).toBeInViewport({ ratio: 1 });
+    await expect(page.getByRole('button', { name: de.states.skip, exact: true })).toBeInViewport({
+      ratio: 1,
+    });
     await app.tap(de.states.skip);
   }
 });

@@ -31,8 +31,8 @@ export const SCHEDULE_TOURS = {
 
   async "waiting for the clinic's answer"({ app, t, textScale, captureScreen }) {
     await app.install(THURSDAY_NOON, { textScale, sample: 'month' });
-    await app.setClock('2027-03-16T10:00Z');
     await app.tap(t.tabs.Calendar);
+    await app.setClock('2027-03-16T10:00Z');
     await app.tap(t.plan.title);
     await app.tap(t.plan.stop);
     await app.pick('2027-03-25');

@@ -4,7 +4,8 @@ import { groupPlans, type Plan } from '../../diary/plan/plan';
 import { isDraftComplete } from '../../diary/plan/scheduleDraft';
 import { getSupportedSpan } from '../../diary/time/day';
 import { previewDraft } from '../../store/plan/schedules';
-import { useLocalization } from '../../ui/environment';
+import { Button } from '../../ui/Button';
+import { useEnvironment } from '../../ui/environment';
 import { DayField } from '../../ui/pickerFields';
 import { Hint } from '../../ui/Text';
 import { Page } from '../forms/Page';
@@ -23,6 +24,7 @@ import {
   setStartDate,
 } from './formState';
 import { PatternFields } from './PatternFields';
+import { PlanEndWarning } from './PlanEndWarning';
 import { Preview } from './Preview';
 import { getCellLabel, useCellEntry } from './useCellEntry';
 
@@ -34,7 +36,7 @@ type Props = {
 };
 
 export function AmountsPage({ form, previousPlan, onChange, onSave }: Props) {
-  const localization = useLocalization();
+  const { localization, largeText } = useEnvironment();
   const { t, f } = localization;
   const supportedSpan = getSupportedSpan(useToday());
   const entry = useCellEntry(form, onChange);
@@ -60,12 +62,15 @@ export function AmountsPage({ form, previousPlan, onChange, onSave }: Props) {
       onErase={entry.eraseAmount}
     />
   );
+  const saveButton = <Button kind="main" label={t.common.save} onPress={saveForm} />;
+  // With large text, the keypad and a pinned button together would leave no room for the days.
+  const pinsSaveButton = !(largeText && keypad);
   return (
     <Page
       title={t.scheduleEntry.kinds[form.kind]}
       keypad={keypad}
-      pinsFooter={!keypad}
-      onSave={saveForm}
+      pinsFooter
+      footer={pinsSaveButton && saveButton}
     >
       <Hint>{f.medicine(form)}</Hint>
       <DayField
@@ -97,6 +102,8 @@ export function AmountsPage({ form, previousPlan, onChange, onSave }: Props) {
           />
         </>
       )}
+      {review && <PlanEndWarning end={review.end} />}
+      {!pinsSaveButton && saveButton}
       {failure ?? <Preview startDate={form.startDate} review={review} />}
     </Page>
   );

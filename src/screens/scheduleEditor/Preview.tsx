@@ -5,7 +5,6 @@ import { useLocalization } from '../../ui/environment';
 import { ListBox, Section } from '../../ui/layout';
 import { Hint } from '../../ui/Text';
 import { DoseRow } from '../plan/DoseRow';
-import { PlanEndWarning } from './PlanEndWarning';
 
 /** `review` is absent until the draft is valid. */
 type Props = { startDate: Day; review: ScheduleReview | null | undefined };
@@ -24,20 +23,17 @@ export function Preview({ startDate, review }: Props) {
     override: t.scheduleEntry.editedDay,
   };
   return (
-    <>
-      <PlanEndWarning end={review.end} />
-      <Section title={t.scheduleEditor.preview}>
-        <ListBox>
-          {listPreviewDays(review.nextRecords, startDate).map(({ day, dose, exception }) => (
-            <DoseRow
-              key={day}
-              day={day}
-              dose={dose}
-              remark={exception && exceptionNames[exception]}
-            />
-          ))}
-        </ListBox>
-      </Section>
-    </>
+    <Section title={t.scheduleEditor.preview}>
+      <ListBox>
+        {listPreviewDays(review.nextRecords, startDate).map(({ day, dose, exception }) => (
+          <DoseRow
+            key={day}
+            day={day}
+            dose={dose}
+            remark={exception && exceptionNames[exception]}
+          />
+        ))}
+      </ListBox>
+    </Section>
   );
 }
