@@ -1,4 +1,6 @@
 import { confirmDose, saveDoseOutcomes, saveIntakeMove } from '../../src/store/intake/intakes';
+import { changeSettings } from '../../src/store/profile';
+import { handleReminderResponse } from '../../src/store/reminders/actions';
 import { confirmWithAnswers } from '../support/intakeQuestions';
 import { createPatientWithPlan } from '../support/patient';
 import { createBackupText } from '../support/transfer';
@@ -23,6 +25,18 @@ describe.each([
 
   test('counts as a recent dose', async () => {
     expect(await confirmWithAnswers(app, THURSDAY)).toEqual(['futureDose']);
+  });
+
+  test('keeps a Taken action that waited for the app lock from confirming unasked', async () => {
+    await changeSettings(app.store, { reminderShowsAmount: true });
+    await app.passTo(`${THURSDAY}T18:01Z`);
+    const notification = app.device.reminders.arrived.at(-1);
+    const response = { ...notification, action: 'taken', respondedAt: app.store.now() };
+    await app.returnAt(`${THURSDAY}T18:02Z`);
+    expect(await handleReminderResponse(app.store, response)).toMatchObject({
+      doseToPrompt: { date: THURSDAY },
+      isAmountUnseen: false,
+    });
   });
 
   test("is named by today's reminder", async () => {

@@ -1,5 +1,5 @@
 import type { Change, DayRecords, Dose, Intake } from '../model';
-import { getDoseState, hasImplicitOverride, toIntake, toOverride, updateDose } from '../plan/dose';
+import { hasImplicitOverride, toIntake, toOverride, updateDose } from '../plan/dose';
 import type { Day } from '../time/day';
 import { dayOfInstant, epochOf, HOUR_MS, type Now } from '../time/instant';
 import { type ClockContext, findEarlierDueTime } from '../time/zoneChange';

@@ -2,12 +2,15 @@ import { selectDoseByDate, selectNearbyIntakes } from '../../db/dayQueries';
 import { assertQuestionsAnswered, isDayAmbiguous } from '../../diary/intake/intakeQuestions';
 import type { Change } from '../../diary/model';
 import { addDays } from '../../diary/time/day';
+import type { Now } from '../../diary/time/instant';
 import type { ActionContext, AppStore } from '../state';
 
 export type IntakeAnswers = {
   /** The `answerKey` of each `IntakeQuestionError` that the patient has answered. */
   answerKeys?: readonly string[];
   isAmountUnseen?: boolean;
+  /** The time of a tap that waited for the app lock. The rules then take it as the present. */
+  tappedAt?: Now;
 };
 
 /**
@@ -16,10 +19,11 @@ export type IntakeAnswers = {
  */
 export const writeIntakes = (
   store: AppStore,
-  { answerKeys = [], isAmountUnseen }: IntakeAnswers,
+  { answerKeys = [], isAmountUnseen, tappedAt }: IntakeAnswers,
   decide: (context: ActionContext) => Promise<Change>,
 ) =>
-  store.write(async (context) => {
+  store.write(async (writeContext) => {
+    const context = tappedAt ? { ...writeContext, now: tappedAt } : writeContext;
     const { db, now, zoneChanges } = context;
     const change = await decide(context);
     const yesterday = addDays(now.day, -1);

@@ -47,22 +47,25 @@ async function handleSnooze(store: AppStore, date: Day): Promise<ResponseResult>
 async function handleTaken(store: AppStore, date: Day, response: UnlockedResponse) {
   const result: ResponseResult = { day: date };
   try {
-    const change = await writeIntakes(store, {}, async (context) => {
-      const dose = await selectDoseByDate(context.db, date);
-      // Android may emit a response again, also after an undo.
-      const { confirmedNotifications: keys } = store.state.getState().deviceState;
-      const notificationKey = `${response.id}@${response.shownAtMs}`;
-      if (!dose || !isDue(dose) || keys.includes(notificationKey)) return {};
+    const change = await writeIntakes(
+      store,
+      { tappedAt: response.respondedAt },
+      async (context) => {
+        const dose = await selectDoseByDate(context.db, date);
+        // Android may emit a response again, also after an undo.
+        const { confirmedNotifications: keys } = store.state.getState().deviceState;
+        const notificationKey = `${response.id}@${response.shownAtMs}`;
+        if (!dose || !isDue(dose) || keys.includes(notificationKey)) return {};
 
-      result.doseToPrompt = dose;
-      result.isAmountUnseen =
-        !response.data.shownUnitKey || !hasCurrentAmount(response, dose, context.profile);
-      const now = response.respondedAt ?? context.now;
-      // The time of the response says nothing about when a missed dose was taken.
-      if (result.isAmountUnseen || date < now.day) return {};
-      const confirmedNotifications = [...keys, notificationKey].slice(-MAX_STORED_KEY_COUNT);
-      return { ...confirm(dose, { ...context, now }), deviceState: { confirmedNotifications } };
-    });
+        result.doseToPrompt = dose;
+        result.isAmountUnseen =
+          !response.data.shownUnitKey || !hasCurrentAmount(response, dose, context.profile);
+        // The time of the response says nothing about when a missed dose was taken.
+        if (result.isAmountUnseen || date < context.now.day) return {};
+        const confirmedNotifications = [...keys, notificationKey].slice(-MAX_STORED_KEY_COUNT);
+        return { ...confirm(dose, context), deviceState: { confirmedNotifications } };
+      },
+    );
     if (change.intakes) return { day: date, appliedAction: 'confirmed' } satisfies ResponseResult;
   } catch (error) {
     if (!(error instanceof IntakeQuestionError)) throw error;
