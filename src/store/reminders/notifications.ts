@@ -32,9 +32,9 @@ function getAmountKey(dose: Dose): string {
   return `${dose.drug} ${mg === null ? `${dose.amount} tablet` : `${mg} mg`}`;
 }
 
-/** An amount is true only while the patient has that drug, and a count of tablets that strength. */
-const getUnitKey = (unit: Unit, { drug, strength }: Profile) =>
-  unit === 'mg' ? `${drug} mg` : `${drug} tablet ${strength}`;
+/** A count of tablets is true only for as long as the patient has tablets of that strength. */
+const getUnitKey = (unit: Unit, { strength }: Profile) =>
+  unit === 'mg' ? unit : `${unit} ${strength}`;
 
 /** True if `delivered` was made for the present amount of `dose`, and shows no other. */
 export function hasCurrentAmount(
