@@ -191,6 +191,8 @@ export type Device = {
   moveAccessibilityFocus: (view: HostInstance) => void;
   successHaptic: () => void;
   dial: (phoneNumber: string) => Promise<void>;
+  /** Opens the share sheet. Resolves alike whether or not anything was sent. */
+  shareText: (text: string) => Promise<void>;
   /** Records an unexpected error in the local log. Nothing leaves the device. */
   logError: (error: unknown) => void;
 };

@@ -8,6 +8,7 @@ import { CalendarScreen } from './screens/calendar/CalendarScreen';
 import { AlertCardEditorScreen } from './screens/documents/AlertCardEditorScreen';
 import { DoseEditorScreen } from './screens/doseEditor/DoseEditorScreen';
 import { InrEditorScreen } from './screens/inr/InrEditorScreen';
+import { SinceInrScreen } from './screens/inr/SinceInrScreen';
 import { TargetRangeScreen } from './screens/inr/TargetRangeScreen';
 import { TakenAmountScreen } from './screens/intake/TakenAmountScreen';
 import { UnconfirmedScreen } from './screens/intake/UnconfirmedScreen';
@@ -118,6 +119,7 @@ function FlowNavigator({ flow }: { flow: ReturnType<typeof selectFlow> }) {
             <Stack.Screen name="Pause" component={PauseScreen} />
             <Stack.Screen name="PauseEditor" component={PauseEditorScreen} />
             <Stack.Screen name="TakenAmount" component={TakenAmountScreen} />
+            <Stack.Screen name="SinceInr" component={SinceInrScreen} />
             <Stack.Screen name="Notes" component={NotesScreen} />
             <Stack.Screen name="NoteEditor" component={NoteEditorScreen} />
             <Stack.Screen name="AlertCardEditor" component={AlertCardEditorScreen} />

@@ -67,5 +67,6 @@ export const browserDevice: Device = {
   },
   successHaptic: () => void ('vibrate' in navigator && navigator.vibrate(20)),
   logError: (error) => console.error(error),
+  shareText: (text) => files.share({ name: 'shared-text.txt', mimeType: 'text/plain', text }),
   dial: (phoneNumber) => Promise.resolve(showIn('toast')(`Calling ${phoneNumber}`)),
 };

@@ -5,7 +5,7 @@ import { join } from 'node:path';
 import { DatabaseSync } from 'node:sqlite';
 
 import { editRangeHistory } from '../../src/diary/inr/targetRange';
-import type { Diary, Note } from '../../src/diary/model';
+import type { Diary } from '../../src/diary/model';
 import { resolveSpan } from '../../src/diary/plan/resolveDay';
 import { type Day, later, MIN_DAY } from '../../src/diary/time/day';
 import { createAppStore } from '../../src/store/createStore';
@@ -40,9 +40,6 @@ function findLastEntryDay({ intakes, overrides, readings, pauses, notes }: Diary
   ].reduce(later, today);
 }
 
-const formatNote = ({ startDate: date, endDate, text }: Note) =>
-  endDate === date ? { date, text } : { date, text, endDate };
-
 async function inspectStore(store: AppStore, options: InspectOptions) {
   const today = store.now().day;
   if (options.givenNames.includes('range')) {
@@ -52,10 +49,9 @@ async function inspectStore(store: AppStore, options: InspectOptions) {
   const diary = await store.read(readDiary);
   const through = options.through ?? findLastEntryDay(diary, today);
   const doses = resolveSpan(diary, { from: MIN_DAY, to: through });
-  const entries = selectEntriesThrough({ doses, readings: diary.readings }, through);
+  const entries = selectEntriesThrough({ ...diary, doses }, through);
   if (options.report) await writeReport(store, entries, options.report);
-  const notes = diary.notes.filter(({ startDate }) => startDate <= through).map(formatNote);
-  return { ...formatDiary(entries, today, diary.profile), notes, skipped: [] };
+  return { ...formatDiary(entries, today, diary.profile), skipped: [] };
 }
 
 async function inspectBackup(options: InspectOptions) {

@@ -3,20 +3,32 @@ import { writeFile } from 'node:fs/promises';
 import { AMOUNT_SCALE, milligrams } from '../../src/diary/amounts/amount';
 import { INR_SCALE } from '../../src/diary/inr/reading';
 import { computeTimeInRange } from '../../src/diary/inr/timeInRange';
-import { type Dose, type Reading, REPORT_SECTIONS, type TargetRange } from '../../src/diary/model';
+import {
+  type Dose,
+  NO_PATIENT_DETAILS,
+  type Note,
+  type Reading,
+  REPORT_SECTIONS,
+  type TargetRange,
+} from '../../src/diary/model';
 import { getDoseState, hasDose } from '../../src/diary/plan/dose';
 import { type Day, earlier, later } from '../../src/diary/time/day';
+import { compareByStartDate } from '../../src/diary/time/period';
 import { createReportPeriod } from '../../src/diary/trends/reportData';
 import { en } from '../../src/i18n/en';
 import { readReportData } from '../../src/store/report';
 import type { AppStore } from '../../src/store/state';
 import { STATUS_LABELS } from '../../src/transfer/export/exportFormat';
 
-type Entries = { doses: Dose[]; readings: Reading[] };
+type Entries = { doses: Dose[]; readings: Reading[]; notes: Note[] };
 
-export const selectEntriesThrough = ({ doses, readings }: Entries, lastDay: Day): Entries => ({
+export const selectEntriesThrough = (
+  { doses, readings, notes }: Entries,
+  lastDay: Day,
+): Entries => ({
   doses: doses.filter(({ date }) => date <= lastDay),
   readings: readings.filter(({ date }) => date <= lastDay),
+  notes: notes.filter(({ startDate }) => startDate <= lastDay).sort(compareByStartDate),
 });
 
 function formatDose(dose: Dose, today: Day) {
@@ -30,7 +42,14 @@ function formatDose(dose: Dose, today: Day) {
   };
 }
 
-export const formatDiary = ({ doses, readings }: Entries, today: Day, range: TargetRange) => ({
+const formatNote = ({ startDate: date, endDate, text }: Note) =>
+  endDate === date ? { date, text } : { date, text, endDate };
+
+export const formatDiary = (
+  { doses, readings, notes }: Entries,
+  today: Day,
+  range: TargetRange,
+) => ({
   doses: doses.filter(hasDose).map((dose) => formatDose(dose, today)),
   readings: readings.map(({ date, value, sign, source, comment }) => ({
     date,
@@ -39,7 +58,7 @@ export const formatDiary = ({ doses, readings }: Entries, today: Day, range: Tar
     source,
     comment,
   })),
-  notes: doses.flatMap(({ date, note }) => (note === null ? [] : { date, text: note })),
+  notes: notes.map(formatNote),
   timeInRange: computeTimeInRange(readings, range)?.percentages.in ?? null,
 });
 
@@ -57,7 +76,7 @@ export async function writeReport(
   const data = await readReportData(store, {
     ...period,
     sections: [...REPORT_SECTIONS],
-    headerName: null,
+    ...NO_PATIENT_DETAILS,
   });
   await writeFile(outputPath, renderReport(data, store.state.getState().localization).html);
 }

@@ -94,7 +94,10 @@ export async function inspectSpreadsheet(options: InspectOptions) {
     entries,
     options: { ...DEFAULT_IMPORT_OPTIONS, includeUpcoming: true },
   });
-  const shownEntries = selectEntriesThrough(preview, options.through ?? MAX_DAY);
+  const shownEntries = selectEntriesThrough(
+    { ...preview, notes: preview.change.notes ?? [] },
+    options.through ?? MAX_DAY,
+  );
   if (options.report) {
     // The file's last dose stands for the patient's current medicine.
     const currentMedicine = getMedicine(entries.doses.findLast(({ amount }) => amount) ?? medicine);

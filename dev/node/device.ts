@@ -64,6 +64,7 @@ export function createNodeDevice(connection = new DatabaseSync(':memory:')): Dev
     moveAccessibilityFocus: throwUnsupported,
     successHaptic: throwUnsupported,
     dial: throwUnsupported,
+    shareText: throwUnsupported,
     logError: (error) => console.error(error),
   };
 }

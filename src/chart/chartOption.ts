@@ -13,15 +13,18 @@ import { dayNumber } from '../diary/time/day';
 import type { Trends } from '../diary/trends/trends';
 import type { Localization } from '../i18n/localization';
 import { type ChartSize, getDayExtent, getPlotInsets, listDateTicks } from './axes';
+import { createInrSeries, getPlottedValue } from './inrSeries';
 import type { ChartPalette } from './legend';
-import { createDoseSeries, createInrSeries, type Series } from './series';
+import { createDoseSeries, createNoteSeries, type Series } from './series';
 
 /** Fractions of the plot height. The bars stay below the INR line, so that neither hides the other. */
 const INR_HEIGHT_RATIO = 0.66;
 const DOSE_HEIGHT_RATIO = 0.26;
 
+const NOTE_SCALE = { min: 0, max: 1, ticks: [] };
+
 function computeInrScale({ readings, range, bars }: Trends) {
-  const values = readings.map(({ value }) => value);
+  const values = readings.map(getPlottedValue);
   const periods = listRangePeriods(range);
   const lowerLimit = Math.min(INR_SCALE, ...periods.map(({ targetLow }) => targetLow));
   const upperLimit = Math.max(...periods.map(({ targetHigh }) => targetHigh));
@@ -53,8 +56,9 @@ export function buildChartOption(
   );
   const dateTicks = [...dateLabels.keys()];
   const series = [
-    ...(trends.readings.length > 0 ? createInrSeries(trends, size, palette) : []),
+    ...(trends.readings.length > 0 ? createInrSeries(trends, size, palette, localization) : []),
     ...createDoseSeries(trends, size, palette),
+    createNoteSeries(trends, size, palette),
   ];
   return {
     animation: false,
@@ -73,16 +77,18 @@ export function buildChartOption(
       },
       splitLine: { show: false },
     },
-    yAxis: [computeInrScale(trends), computeDoseScale(trends)].map(({ min, max, ticks }) => ({
-      type: 'value',
-      show: ticks.length > 0,
-      min,
-      max,
-      axisLine: { show: false, onZero: false },
-      axisTick: { show: false, customValues: ticks },
-      axisLabel: { ...labelStyle, customValues: ticks },
-      splitLine: { lineStyle: { color: palette.grid, width: size.fontSize / 20 } },
-    })),
+    yAxis: [computeInrScale(trends), computeDoseScale(trends), NOTE_SCALE].map(
+      ({ min, max, ticks }) => ({
+        type: 'value',
+        show: ticks.length > 0,
+        min,
+        max,
+        axisLine: { show: false, onZero: false },
+        axisTick: { show: false, customValues: ticks },
+        axisLabel: { ...labelStyle, customValues: ticks },
+        splitLine: { lineStyle: { color: palette.grid, width: size.fontSize / 20 } },
+      }),
+    ),
     series: series.filter(({ data }) => (data as unknown[]).length > 0),
   };
 }

@@ -14,6 +14,7 @@ export const MARKERS = {
   target: { colour: 'band', path: 'M0 0h12v12H0z' },
   taken: { colour: 'dose', path: 'M4 0h4v12H4z' },
   unconfirmed: { colour: 'dose', path: 'M4 0h4v12H4z' },
+  note: { colour: 'text', path: 'M0 4h12v4H0z' },
 } as const;
 
 /** With more readings than this, in-range markers would overlap, so only the line shows them. */
@@ -40,6 +41,7 @@ export function listLegendItems(trends: Trends, palette: ChartPalette, localizat
     ['taken', bars.length > 0 && t.states.taken],
     ['unconfirmed', bars.some((bar) => bar.unconfirmed > 0) && t.states.notConfirmed],
     ['differentAmount', bars.some((bar) => bar.hasDifferentAmount) && t.states.differentAmount],
+    ['note', trends.noteSpans.length > 0 && t.states.hasNote],
   ];
   return labels.flatMap(([marker, label]) => {
     const { colour, path } = MARKERS[marker];
@@ -51,11 +53,11 @@ export function listLegendItems(trends: Trends, palette: ChartPalette, localizat
 
 /** Says what the axes and bars stand for, and which span has no bars. */
 export function formatChartCaption(trends: Trends, { t, f }: Localization): string {
-  const { readings, bars, grouping, doseUnit, span, incomparableThrough } = trends;
+  const { readings, bars, grouping, doseUnit, doseDrug, span, incomparableThrough } = trends;
   const unit = f.unitWord({ value: 2, unit: doseUnit, isFormerTablets: trends.isFormerTablets });
   const sentences = [
     readings.length > 0 && t.chart.line,
-    bars.length > 0 && t.chart.bars[grouping](unit),
+    bars.length > 0 && t.chart.bars[grouping](doseDrug ? `${unit} (${doseDrug})` : unit),
     incomparableThrough &&
       t.chart.incomparable(f.span({ from: span.from, to: incomparableThrough })),
   ];

@@ -1,26 +1,21 @@
 import type { BarSeriesOption, LineSeriesOption, ScatterSeriesOption } from 'echarts/charts';
 
-import { INR_SCALE, type RangePosition } from '../diary/inr/reading';
-import {
-  getReadingPosition,
-  listRangePeriods,
-  type TargetRangePeriod,
-} from '../diary/inr/targetRange';
-import type { Reading } from '../diary/model';
+import type { RangePosition } from '../diary/inr/reading';
 import { dayNumber } from '../diary/time/day';
 import type { DoseBar, Trends } from '../diary/trends/trends';
-import { BUCKET_DAYS, type ChartSize, createDayScale, getDayExtent } from './axes';
-import { type ChartPalette, hasDenseReadings, MARKERS } from './legend';
+import { BUCKET_DAYS, type ChartSize, createDayScale, getPlotInsets } from './axes';
+import { type ChartPalette, MARKERS } from './legend';
 
 export type Series = BarSeriesOption | LineSeriesOption | ScatterSeriesOption;
 
 const DOSE_AXIS_INDEX = 1;
+const NOTE_AXIS_INDEX = 2;
 const BAR_WIDTH_RATIO = 0.7;
 
 /** `large` draws a series as one path instead of one per point. It supports built-in symbols only. */
 const SINGLE_PATH = { large: true, largeThreshold: 0, progressive: 0 };
 
-function createMarkerSeries(
+export function createMarkerSeries(
   marker: RangePosition | 'differentAmount',
   data: number[][],
   symbolSize: number,
@@ -82,50 +77,23 @@ export function createDoseSeries(trends: Trends, size: ChartSize, palette: Chart
   return series.map((options) => ({ ...options, yAxisIndex: DOSE_AXIS_INDEX, clip: false }));
 }
 
-function createBandSeries(
-  period: TargetRangePeriod,
-  trends: Trends,
-  palette: ChartPalette,
-): LineSeriesOption {
-  const { min, max } = getDayExtent(trends);
-  const edges = [
-    Math.max(dayNumber(period.from) - 0.5, min),
-    Math.min(dayNumber(period.to) + 0.5, max),
-  ];
+/** Draws the days that have a note as bars just above the plot. */
+export function createNoteSeries(trends: Trends, size: ChartSize, palette: ChartPalette): Series {
+  const { top, bottom } = getPlotInsets(size);
+  const y = 1 + (0.7 * top) / (size.height - top - bottom);
+  const thickness = 0.35 * size.fontSize;
+  const paddingDays = Math.max(0.5, thickness / 2 / createDayScale(trends, size).dayWidth);
   return {
-    name: 'target',
+    id: 'notes',
     type: 'line',
-    data: edges.map((x) => [x, period.targetHigh / INR_SCALE]),
+    yAxisIndex: NOTE_AXIS_INDEX,
+    data: trends.noteSpans.flatMap(({ from, to }) => [
+      [dayNumber(from) - paddingDays, y],
+      [dayNumber(to) + paddingDays, y],
+      [dayNumber(to) + paddingDays, NaN],
+    ]),
     symbol: 'none',
-    lineStyle: { width: 0 },
-    areaStyle: { color: palette.band, opacity: 1, origin: period.targetLow / INR_SCALE },
+    lineStyle: { color: palette[MARKERS.note.colour], width: thickness },
     clip: false,
-    z: -1,
   };
-}
-
-export function createInrSeries(trends: Trends, size: ChartSize, palette: ChartPalette): Series[] {
-  const { readings, range } = trends;
-  const isDense = hasDenseReadings(trends);
-  const getPoint = ({ date, value }: Reading) => [dayNumber(date), value / INR_SCALE];
-  const positions = isDense ? (['high', 'low'] as const) : (['in', 'high', 'low'] as const);
-  const markerSeries = positions.map((position) => {
-    const points = readings
-      .filter((reading) => getReadingPosition(reading, range) === position)
-      .map(getPoint);
-    const symbolSize = size.fontSize * (isDense ? 0.45 : position === 'in' ? 0.6 : 0.85);
-    return createMarkerSeries(position, points, symbolSize, palette);
-  });
-  return [
-    ...listRangePeriods(range).map((period) => createBandSeries(period, trends, palette)),
-    {
-      id: 'inr',
-      type: 'line',
-      data: readings.map(getPoint),
-      symbol: 'none',
-      lineStyle: { color: palette.inr, width: size.fontSize * (isDense ? 0.07 : 0.15) },
-      clip: false,
-    },
-    ...markerSeries,
-  ];
 }

@@ -1,8 +1,8 @@
 import { sql, type SqlBool } from 'kysely';
 
 import type { DayRecords, Intake } from '../diary/model';
-import { resolveDay, resolveSpan } from '../diary/plan/resolveDay';
-import { addDays, type Day, MAX_DAY, type Span } from '../diary/time/day';
+import { createDayResolver, resolveDay, resolveSpan } from '../diary/plan/resolveDay';
+import { addDays, type Day, earlier, later, MAX_DAY, type Span } from '../diary/time/day';
 import type { Instant } from '../diary/time/instant';
 import type { Db } from './schema';
 
@@ -69,6 +69,21 @@ export const selectDayRecordsFrom = (db: Db, from: Day) =>
 /** `span.to` must be a real day, because a schedule with no end has a dose on every day. */
 export const selectDoses = async (db: Db, span: Span) =>
   resolveSpan(await selectDayRecords(db, span), span);
+
+/** Reads no intake between `days`, which may lie years apart. The doses have no notes. */
+export async function selectDosesOnDays(db: Db, days: readonly Day[]) {
+  if (days.length === 0) return [];
+  const resolve = createDayResolver({
+    ...(await selectPlanRecords(db, { from: days.reduce(earlier), to: days.reduce(later) })),
+    intakes: await db
+      .selectFrom('intakes')
+      .selectAll()
+      .where(sql<SqlBool>`date in (select value from json_each(${JSON.stringify(days)}))`)
+      .execute(),
+    notes: [],
+  });
+  return days.flatMap((day) => resolve(day) ?? []);
+}
 
 export const selectDoseByDate = async (db: Db, day: Day) =>
   resolveDay(await selectDayRecords(db, { from: day, to: day }), day);

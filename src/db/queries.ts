@@ -1,17 +1,20 @@
 import { sql } from 'kysely';
 
 import { getLatestCredibleDate } from '../diary/inr/appointment';
-import { type Day, MAX_DAY, MIN_DAY, type Span } from '../diary/time/day';
+import { findLastReadings } from '../diary/inr/reading';
+import { addDays, type Day, MIN_DAY, type Span } from '../diary/time/day';
 import { isDateWithin } from './dayQueries';
 import type { Db } from './schema';
 
 // SQLite uses an expression index only for a query that repeats the expression.
-const TIME_MEASURED = sql`julianday(coalesce(measuredAt, date || 'T12:00'))`;
+const TIME_MEASURED = sql`julianday(measuredAt)`;
 // The plus keeps SQLite from scanning the whole table to spare itself a sort.
 const AS_ENTERED = sql`+rowid`;
 
 const readings = (db: Db) => db.selectFrom('readings').selectAll();
-const readingsInOrder = (db: Db) => readings(db).orderBy(TIME_MEASURED).orderBy(AS_ENTERED);
+// A reading with no time sorts first within its day. That is a listing order, not a time.
+const readingsInOrder = (db: Db) =>
+  readings(db).orderBy('date').orderBy(TIME_MEASURED).orderBy(AS_ENTERED);
 
 export const selectProfile = (db: Db) => db.selectFrom('profile').selectAll().executeTakeFirst();
 
@@ -21,16 +24,31 @@ export const selectDeviceState = (db: Db) =>
 export const selectReadingById = (db: Db, id: string) =>
   readings(db).where('id', '=', id).executeTakeFirst();
 
+export async function selectReadingDateBefore(db: Db, day: Day): Promise<Day | null> {
+  const reading = await readings(db)
+    .where('date', '<', day)
+    .orderBy('date', 'desc')
+    .limit(1)
+    .executeTakeFirst();
+  return reading?.date ?? null;
+}
+
 export const hasReadingBefore = async (db: Db, day: Day) =>
-  (await readings(db).where('date', '<', day).limit(1).execute()).length > 0;
+  (await selectReadingDateBefore(db, day)) !== null;
 
 export const selectReadings = (db: Db, span: Span) =>
   readingsInOrder(db).where(isDateWithin(span)).execute();
 
-export const selectLatestReadings = (db: Db, limit: number, through = MAX_DAY) =>
+/** Returns all readings of the day measured last, apart from dates still to come. */
+export async function selectLastReadings(db: Db, today: Day) {
+  const lastDate = await selectReadingDateBefore(db, addDays(getLatestCredibleDate(today), 1));
+  if (!lastDate) return [];
+  return findLastReadings(await selectReadings(db, { from: addDays(lastDate, -1), to: lastDate }));
+}
+
+export const selectLatestReadings = (db: Db, limit: number) =>
   readings(db)
-    // The plus keeps SQLite on the index that gives the order.
-    .where(sql<Day>`+date`, '<=', through)
+    .orderBy('date', 'desc')
     .orderBy(TIME_MEASURED, 'desc')
     .orderBy(sql`rowid`, 'desc')
     .limit(limit)

@@ -107,8 +107,7 @@ export const VERSION_2_STATEMENTS = [
     comment text,
     createdAt text not null
   ) strict`,
-  `create index readingsByDate on readings (date)`,
-  `create index readingsByTime on readings (julianday(coalesce(measuredAt, date || 'T12:00')))`,
+  `create index readingsByDate on readings (date, julianday(measuredAt))`,
 
   `create table appointments (
     id text primary key,
@@ -126,7 +125,10 @@ export const VERSION_2_STATEMENTS = [
     periodDays integer not null check (periodDays > 0),
     periodEnd text,
     sections text not null,
-    headerName text
+    headerName text,
+    birthDate text,
+    patientNumber text,
+    treatmentReason text
   ) strict`,
 
   `create table deviceState (

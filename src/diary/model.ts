@@ -108,13 +108,28 @@ export type Appointment = {
 export const REPORT_SECTIONS = ['doses', 'readings', 'chart', 'comments', 'times'] as const;
 export type ReportSection = (typeof REPORT_SECTIONS)[number];
 
-export type ReportPreset = {
+/** What the report says about the patient. Each is printed only if set. */
+export type PatientDetails = {
+  headerName: string | null;
+  birthDate: Day | null;
+  patientNumber: string | null;
+  treatmentReason: string | null;
+};
+
+export const NO_PATIENT_DETAILS: PatientDetails = {
+  headerName: null,
+  birthDate: null,
+  patientNumber: null,
+  treatmentReason: null,
+};
+
+export type ReportPreset = PatientDetails & {
   id: string;
+  /** See `getReportSpan`: without `periodEnd`, 30, 90, 180 and 365 stand for whole months. */
   periodDays: number;
   /** Set when the period was chosen by dates. Otherwise it ends today. */
   periodEnd: Day | null;
   sections: ReportSection[];
-  headerName: string | null;
 };
 
 export const LANGUAGES = ['en', 'es', 'it', 'de', 'fr', 'pt', 'nl'] as const;

@@ -3,30 +3,32 @@ import type { Dose, Profile, Reading } from '../diary/model';
 import { getActualQuantity } from '../diary/plan/dose';
 import type { Localization } from './localization';
 
-export type AlertCardData = { profile: Profile; lastReading?: Reading; lastTaken?: Dose };
+export type AlertCardData = { profile: Profile; lastReadings: Reading[]; lastTaken?: Dose };
 
-export type AlertCardItem = { label: string; value: string };
+/** Each of `values` starts a line. */
+export type AlertCardItem = { label: string; values: string[] };
 
 const createItems = (entries: [string, (string | null | undefined)[]][]): AlertCardItem[] =>
   entries
-    .map(([label, parts]) => ({ label, value: parts.filter(Boolean).join(' · ') }))
-    .filter(({ value }) => value !== '');
+    .map(([label, values]) => ({ label, values: values.flatMap((value) => value || []) }))
+    .filter(({ values }) => values.length > 0);
 
 /** In mg where the strength is known, because the reader does not know the patient's tablets. */
-function formatLastDose(dose: Dose, profile: Profile, { f }: Localization): (string | null)[] {
+function formatLastDose(dose: Dose, profile: Profile, { f }: Localization): string | null {
   const quantity = getActualQuantity(dose);
   const shown = quantity && showQuantity(quantity, { ...profile, unit: 'mg' });
   const time = dose.takenAt ? f.instant(dose.takenAt, 'date') : f.day(dose.date, 'date');
-  return shown ? [shown.formerDrug, f.amount(shown), time] : [];
+  return shown && [shown.formerDrug, f.amount(shown), time].filter(Boolean).join(' · ');
 }
 
 /** The card's items for the screen and the printout. Empty ones are left out. */
 export function formatAlertCard(
-  { profile, lastReading, lastTaken }: AlertCardData,
+  { profile, lastReadings, lastTaken }: AlertCardData,
   localization: Localization,
 ) {
   const { t, f } = localization;
   const { fields } = t.alertCard;
+  const readingDate = lastReadings[0]?.date;
   return {
     front: createItems([
       [fields.patientName, [profile.patientName]],
@@ -35,8 +37,11 @@ export function formatAlertCard(
       [fields.treatmentReason, [profile.treatmentReason]],
     ]),
     back: createItems([
-      [t.today.lastInr, lastReading ? [f.inr(lastReading), f.day(lastReading.date, 'date')] : []],
-      [t.today.lastDose, lastTaken ? formatLastDose(lastTaken, profile, localization) : []],
+      [
+        t.today.lastInr,
+        [readingDate && `${f.sameDayInrs(lastReadings)} · ${f.day(readingDate, 'date')}`],
+      ],
+      [t.today.lastDose, [lastTaken && formatLastDose(lastTaken, profile, localization)]],
       [fields.emergencyName, [profile.emergencyName, profile.emergencyPhone]],
       [fields.clinicPhone, [profile.clinicPhone]],
     ]),

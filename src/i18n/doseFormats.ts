@@ -1,6 +1,7 @@
 import { showDose, showQuantity } from '../diary/amounts/shownAmount';
 import type { Appointment, DayOverride, Dose, Medicine, Period, Reading } from '../diary/model';
 import { getDoseState, getPlannedQuantity, listIntakeTimes } from '../diary/plan/dose';
+import { isGenericName } from '../diary/tablets/drugs';
 import type { Day } from '../diary/time/day';
 import { dayOfInstant, type Instant, MINUTE_MS, timeOfInstant } from '../diary/time/instant';
 import type { AmountFormats } from './amountFormats';
@@ -63,7 +64,6 @@ export function doseFormats(t: Catalogue, f: DateFormats & AmountFormats) {
       shown?.value && f.spokenAmount(shown),
       dose ? state(dose, today) : t.states.none,
       dose && stateDetail(dose, current, today),
-      dose?.note && t.states.hasNote,
     ]
       .filter(Boolean)
       .join(', ');
@@ -95,9 +95,19 @@ export function doseFormats(t: Catalogue, f: DateFormats & AmountFormats) {
     return [...parts, dose.note].filter(Boolean).join(', ');
   }
 
+  const inrWithSource = (reading: Reading) =>
+    reading.source
+      ? `${f.inr(reading)} (${t.readingDetails.sources[reading.source]})`
+      : f.inr(reading);
+
+  const sameDayInrs = (readings: readonly Reading[]) => readings.map(inrWithSource).join(' · ');
+
+  const describeSkipDay = (drug: string) =>
+    t.today.skipDay(isGenericName(drug) ? t.today.genericName(drug) : drug);
+
   const describeReading = (reading: Reading) =>
     [
-      `${t.inr.name} ${f.inr(reading)}`,
+      `${t.inr.name} ${inrWithSource(reading)}`,
       reading.measuredAt && f.time(timeOfInstant(reading.measuredAt)),
       reading.comment,
     ]
@@ -110,6 +120,9 @@ export function doseFormats(t: Catalogue, f: DateFormats & AmountFormats) {
     describeOverride,
     describePlannedAmount,
     describeReading,
+    describeSkipDay,
+    inrWithSource,
+    sameDayInrs,
     elapsed,
     instant,
     intakeTime,

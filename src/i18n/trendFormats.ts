@@ -1,6 +1,19 @@
+import { findLastReadings } from '../diary/inr/reading';
+import { roundPercentages } from '../diary/inr/timeInRange';
 import type { Trends } from '../diary/trends/trends';
 import type { Localization } from './localization';
 import { formatRangeHistory } from './rangeFormats';
+
+/** A smaller difference between two percentages is floating-point error. */
+const PERCENT_TOLERANCE = 1e-9;
+
+/** Only an exact share reads as 0% or 100%. */
+function formatShare(exact: number, rounded: number, percentFormat: Intl.NumberFormat): string {
+  const isExact = Math.abs(exact - rounded) < PERCENT_TOLERANCE;
+  if (rounded === 0 && !isExact) return `<${percentFormat.format(0.01)}`;
+  if (rounded === 100 && !isExact) return `>${percentFormat.format(0.99)}`;
+  return percentFormat.format(rounded / 100);
+}
 
 /** The time-in-range figures as labelled values, for the Chart tab and the report. */
 export function formatTimeInRange(
@@ -16,9 +29,10 @@ export function formatTimeInRange(
     return [{ label: messages.timeInRange, value: messages.notEnoughData }, readingsItem];
 
   const percentFormat = new Intl.NumberFormat(tag, { style: 'percent' });
+  const rounded = roundPercentages(timeInRange);
   const percentItems = (['low', 'in', 'high'] as const).map((position) => ({
     label: messages.positions[position],
-    value: percentFormat.format(timeInRange.percentages[position] / 100),
+    value: formatShare(timeInRange.percentages[position], rounded[position], percentFormat),
   }));
   return [
     ...percentItems,
@@ -34,9 +48,8 @@ export function formatChartSummary(
 ): string {
   const { t, f } = localization;
   const heading = `${t.tabs.Chart}, ${f.span(span)}. ${t.inr.target(formatRangeHistory(range, localization))}.`;
-  const latest = readings.at(-1);
-  if (!latest) return heading;
+  if (readings.length === 0) return heading;
   const lowest = readings.reduce((a, b) => (b.value < a.value ? b : a));
   const highest = readings.reduce((a, b) => (b.value > a.value ? b : a));
-  return `${heading} ${t.chart.spokenSummary(readings.length, f.inr(lowest), f.inr(highest), f.inr(latest))}`;
+  return `${heading} ${t.chart.spokenSummary(readings.length, f.inr(lowest), f.inr(highest), f.sameDayInrs(findLastReadings(readings)))}`;
 }

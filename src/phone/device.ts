@@ -1,7 +1,7 @@
 import { randomUUID } from 'expo-crypto';
 import { notificationAsync, NotificationFeedbackType } from 'expo-haptics';
 import { lazy } from 'react';
-import { AccessibilityInfo, AppState, PixelRatio } from 'react-native';
+import { AccessibilityInfo, AppState, PixelRatio, Share } from 'react-native';
 
 import type { Device } from '../device';
 import { clock } from './clock';
@@ -52,4 +52,5 @@ export const phoneDevice: Device = {
   successHaptic: () => void notificationAsync(NotificationFeedbackType.Success),
   logError: (error) => console.error(error),
   dial,
+  shareText: async (message) => void (await Share.share({ message })),
 };

@@ -6,7 +6,7 @@ import { type ChartPalette, formatChartCaption, listLegendItems } from '../chart
 import type { ReportData } from '../diary/trends/reportData';
 import type { Trends } from '../diary/trends/trends';
 import type { Localization } from '../i18n/localization';
-import { frameSection, measureParagraph, type Section } from './sections';
+import { frameSection, measureFrame, measureParagraph, type Section } from './sections';
 
 export const GREYSCALE: ChartPalette = {
   text: '#000',
@@ -16,7 +16,8 @@ export const GREYSCALE: ChartPalette = {
   outOfRange: '#000',
   dose: '#666',
 };
-const CHART_HEIGHT_PT = 180;
+const MAX_CHART_HEIGHT_PT = 180;
+const MIN_CHART_HEIGHT_PT = 105;
 const FONT_SIZE_PT = 9;
 const PX_PER_PT = 4 / 3;
 
@@ -34,21 +35,27 @@ function selectChartedTrends({ trends, sections }: ReportData): Trends {
     : { ...trends, bars: [], incomparableThrough: null };
 }
 
+function renderPlot(trends: Trends, localization: Localization, width: number, height: number) {
+  const size = {
+    width: Math.floor(width * PX_PER_PT),
+    height: Math.floor(height * PX_PER_PT),
+    fontSize: FONT_SIZE_PT * PX_PER_PT,
+  };
+  // The option contains only numbers and dates, so the SVG contains no patient text.
+  return raw(
+    chartSvg(buildChartOption(trends, size, GREYSCALE, localization), size.width, size.height),
+  );
+}
+
+/** `freeHeight` is what remains of page 1. The chart shrinks to stay there, if it is still legible. */
 export function createChartSection(
   data: ReportData,
   localization: Localization,
   width: number,
+  freeHeight: number,
 ): Section {
-  const trends = selectChartedTrends(data);
-  const size = {
-    width: Math.floor(width * PX_PER_PT),
-    height: CHART_HEIGHT_PT * PX_PER_PT,
-    fontSize: FONT_SIZE_PT * PX_PER_PT,
-  };
-  // The option contains only numbers and dates, so the SVG contains no patient text.
-  const svg = raw(
-    chartSvg(buildChartOption(trends, size, GREYSCALE, localization), size.width, size.height),
-  );
+  const noteSpans = data.sections.includes('comments') ? data.trends.noteSpans : [];
+  const trends = { ...selectChartedTrends(data), noteSpans };
   const legendItems = listLegendItems(trends, GREYSCALE, localization);
   const legend = legendItems.map(
     ({ label, path, fill, stroke }) =>
@@ -62,14 +69,21 @@ export function createChartSection(
     legendItems.map(({ label }) => `MM${label}`).join(' '),
     width,
   );
-  return frameSection(
-    { title: localization.t.tabs.Chart, footnote: formatChartCaption(trends, localization), width },
-    {
-      frameHeight: 0,
-      rowHeights: legendItems.length > 0 ? [CHART_HEIGHT_PT + legendHeight] : [],
-      render: () =>
-        html`<div class="chart">${svg}</div>
-          <p class="legend">${legend}</p>`,
-    },
-  );
+  const frame = {
+    title: localization.t.tabs.Chart,
+    footnote: formatChartCaption(trends, localization),
+    width,
+  };
+  const fittingHeight = Math.floor(freeHeight - measureFrame(frame) - legendHeight);
+  const height =
+    fittingHeight >= MIN_CHART_HEIGHT_PT
+      ? Math.min(fittingHeight, MAX_CHART_HEIGHT_PT)
+      : MAX_CHART_HEIGHT_PT;
+  return frameSection(frame, {
+    frameHeight: 0,
+    rowHeights: legendItems.length > 0 ? [height + legendHeight] : [],
+    render: () =>
+      html`<div class="chart">${renderPlot(trends, localization, width, height)}</div>
+        <p class="legend">${legend}</p>`,
+  });
 }

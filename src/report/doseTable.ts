@@ -1,24 +1,20 @@
 import { hasSameTablets } from '../diary/amounts/amount';
-import { showQuantity, showTotal } from '../diary/amounts/shownAmount';
+import { showQuantity } from '../diary/amounts/shownAmount';
 import type { Dose, Medicine, Profile } from '../diary/model';
-import {
-  getActualQuantity,
-  getDoseState,
-  hasDose,
-  isDue,
-  listIntakeTimes,
-} from '../diary/plan/dose';
+import { getActualQuantity, getDoseState, listIntakeTimes } from '../diary/plan/dose';
 import { WEEK } from '../diary/plan/schedule';
 import { isSameSubstance } from '../diary/tablets/drugs';
 import { type Day, indexByDate, isWithin, listDays, weekOf } from '../diary/time/day';
 import { dayOfInstant, timeOfInstant } from '../diary/time/instant';
 import type { ReportData } from '../diary/trends/reportData';
+import { computeWeekTotal, type WeekTotal } from '../diary/trends/weekTotal';
 import type { Localization } from '../i18n/localization';
+import { formatWeekSum } from '../i18n/totalFormats';
 import { memoize } from '../memoize';
 import { createTableSection, type Section } from './sections';
 
 /** Plain characters, which every font has and which survive a fax or a photocopy. */
-const MARKS = { late: '*', missed: '?', notTaken: 'X', differentAmount: '!', noEntry: '–' };
+export const MARKS = { late: '*', missed: '?', notTaken: 'X', differentAmount: '!', noEntry: '–' };
 
 /** A bare figure counts in the profile's unit and tablets. Any other amount names its unit. */
 export function formatCellAmount(
@@ -37,17 +33,10 @@ export function formatCellAmount(
     : `${f.figure(shown)} ${t.amounts.tabletsShort}`;
 }
 
-export function formatConfirmedTotal(
-  doses: readonly Dose[],
-  current: Medicine,
-  { f }: Localization,
-): string {
-  const takenDoses = doses.filter(({ outcome }) => outcome === 'taken');
-  const total = showTotal(
-    takenDoses.map(getActualQuantity).filter((quantity) => quantity !== null),
-    current,
-  );
-  return total ? f.measure(total) : MARKS.noEntry;
+/** The line beneath a sum of fewer than seven days, which must not read as a weekly dose. */
+export function formatSettledDayCount(total: WeekTotal, { t }: Localization): string {
+  const dayCount = WEEK - total.unconfirmedDayCount - total.emptyDayCount;
+  return dayCount > 0 && dayCount < WEEK ? `\n${t.report.daysOfWeek(dayCount)}` : '';
 }
 
 export const formatAmountsTitle = (
@@ -118,22 +107,23 @@ export function createDoseTable(
       if (takenDay !== day) text += `\n${f.day(takenDay, 'dayMonth')}`;
       text += `\n${formatTime(timeOfInstant(takenAt))}`;
     }
-    return showsDrug ? `${text}\n${dose.drug}` : text;
+    return showsDrug && getActualQuantity(dose)?.amount ? `${text}\n${dose.drug}` : text;
   }
 
   function formatWeek(firstDay: Day, days: Day[]): string[] {
     const weekDoses = days.map((day) => dosesByDate.get(day)).filter((dose) => dose !== undefined);
-    const drug = weekDoses[0]?.drug ?? profile.drug;
-    const hasMixedDrugs = weekDoses.some((dose) => !isSameSubstance(dose.drug, drug));
-    const drugLine = hasMixedDrugs || isSameSubstance(drug, profile.drug) ? '' : `\n${drug}`;
-    // A total of fewer than seven days must not read as a weekly dose.
-    const dayCount = weekDoses.filter((dose) => hasDose(dose) && !isDue(dose)).length;
-    const dayCountLine =
-      dayCount > 0 && dayCount < WEEK ? `\n${t.report.daysOfWeek(dayCount)}` : '';
+    const drugs = weekDoses
+      .filter((dose) => getActualQuantity(dose)?.amount)
+      .map(({ drug }) => drug);
+    const [firstDrug = profile.drug] = drugs;
+    const hasMixedDrugs = drugs.some((drug) => !isSameSubstance(drug, firstDrug));
+    const drugLine =
+      hasMixedDrugs || isSameSubstance(firstDrug, profile.drug) ? '' : `\n${firstDrug}`;
+    const total = computeWeekTotal(weekDoses);
     return [
       f.day(firstDay, 'date') + drugLine,
       ...days.map((day) => formatCell(day, hasMixedDrugs)),
-      formatConfirmedTotal(weekDoses, profile, localization) + dayCountLine,
+      formatWeekSum(total, profile, localization) + formatSettledDayCount(total, localization),
     ];
   }
 
@@ -145,6 +135,7 @@ export function createDoseTable(
   const weekStarts = days.filter((_, index) => index % WEEK === 0);
   return createTableSection({
     width,
+    fontName: 'compact',
     title: formatAmountsTitle(t.backup.doses, profile, localization),
     footnote: formatLegend(data, localization),
     columns: [
@@ -154,7 +145,7 @@ export function createDoseTable(
         weight: 1,
         isBold: true,
       })),
-      { label: t.report.weekTotal, weight: 1.2, isBold: true },
+      { label: t.report.weekTotal, weight: 1.6, isBold: true },
     ],
     rows: weekStarts.map((day, index) =>
       formatWeek(day, days.slice(index * WEEK, (index + 1) * WEEK)),

@@ -2,7 +2,14 @@ import type { Markup } from './document';
 import type { Section } from './sections';
 
 /** A section moves to the next page rather than leave fewer rows than this at the end of one. */
-const MIN_ROW_COUNT = 6;
+const MIN_ROW_COUNT = 3;
+
+export const measureSections = (sections: readonly Section[]): number =>
+  sections
+    .flatMap(({ frameHeight, rowHeights }) =>
+      rowHeights.length > 0 ? [frameHeight, ...rowHeights] : [],
+    )
+    .reduce((sum, height) => sum + height, 0);
 
 /** Returns the contents of each page. iOS neither repeats table headers nor keeps rows whole. */
 export function paginateSections(sections: readonly Section[], pageHeight: number): Markup[][] {

@@ -4,16 +4,18 @@ import type { Localization } from '../i18n/localization';
 import { createDatedTextTable } from './planTables';
 import type { Section } from './sections';
 
-/** The pauses that have ended. The others are among the current plan's exceptions. */
+/** The pauses that neither head page 1 nor are among the current plan's exceptions. */
 export function createPauseTable(
-  { endedPauses, sections }: ReportData,
+  { endedPauses, sinceInr, sections }: ReportData,
   { t, f }: Localization,
   width: number,
 ): Section {
-  const rows = endedPauses.map((pause) => ({
-    label: f.span(toSpan(pause)),
-    value: f.describePause(sections.includes('comments') ? pause.reason : null),
-  }));
+  const rows = endedPauses
+    .filter((pause) => !sinceInr?.pauses.some(({ id }) => id === pause.id))
+    .map((pause) => ({
+      label: f.span(toSpan(pause)),
+      value: f.describePause(sections.includes('comments') ? pause.reason : null),
+    }));
   return createDatedTextTable([t.common.period, t.doseEditor.title], rows, {
     title: t.pause.past,
     width,

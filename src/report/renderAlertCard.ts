@@ -4,21 +4,51 @@ import type { Printable } from '../device';
 import type { Day } from '../diary/time/day';
 import { type AlertCardData, type AlertCardItem, formatAlertCard } from '../i18n/alertCardFormats';
 import type { Localization } from '../i18n/localization';
+import {
+  ITEM_GAP,
+  LABEL_FONT_SIZE,
+  layOutCardSide,
+  LINE_HEIGHT_RATIO,
+  type TextBlock,
+} from './cardLayout';
 import { createPrintable } from './document';
+import { measureText } from './textLayout';
 
-// Each side has the size of a bank card.
+// All lengths are in points. Each side has the size of a bank card.
+const POINTS_PER_MM = 72 / 25.4;
+const SIDE_WIDTH = 85.6 * POINTS_PER_MM;
+const SIDE_HEIGHT = 54 * POINTS_PER_MM;
+const BORDER_WIDTH = 0.75;
+const PADDING_X = 8;
+const PADDING_Y = 5;
+const HEADING_HEIGHT = 25;
+const MAX_HEADING_FONT_SIZE = 14;
+const TEXT_WIDTH = SIDE_WIDTH - 2 * (PADDING_X + BORDER_WIDTH);
+const TEXT_HEIGHT = SIDE_HEIGHT - 2 * (PADDING_Y + BORDER_WIDTH) + ITEM_GAP;
+
+// The card's left margin keeps its cutting line inside the printable area.
 const CSS = `
-  body { font-size: 10pt; line-height: 1.15 }
-  .card { display: flex; margin: 12pt 0 }
-  .side { flex: none; width: 85.6mm; min-height: 54mm; padding: 2.5mm 3mm; border: 1pt solid }
+  body { font-size: 10pt; line-height: ${LINE_HEIGHT_RATIO} }
+  .card { display: flex; margin: 12pt 0 12pt 3pt }
+  .side { flex: none; width: ${SIDE_WIDTH}pt; height: ${SIDE_HEIGHT}pt; border: ${BORDER_WIDTH}pt solid; overflow: hidden; white-space: nowrap }
   .side:first-child { border-right: 0 }
   .side:last-child { border-left-style: dashed }
-  h1 { margin: -2.5mm -3mm 1.5mm; padding: 2mm 3mm; font-size: 13pt; color: #fff; background: #000 }
-  .side p { margin-bottom: 3pt; font-size: 9pt }
-  b { font-size: 11pt }`;
+  h1 { padding: 0 ${PADDING_X}pt; line-height: ${HEADING_HEIGHT}pt; color: #fff; background: #000 }
+  dl { padding: ${PADDING_Y - ITEM_GAP}pt ${PADDING_X}pt 0 }
+  dt { padding-top: ${ITEM_GAP}pt; font-size: ${LABEL_FONT_SIZE}pt }
+  dd { font-weight: bold }`;
 
-const renderItems = (items: AlertCardItem[]) =>
-  items.map(({ label, value }) => html`<p>${label}<br /><b>${value}</b></p>`);
+const renderBlock = ({ lines, fontSize }: TextBlock) =>
+  html`<dd style="font-size: ${fontSize}pt">${lines.map((line) => html`<p>${line}</p>`)}</dd>`;
+
+const renderItems = (items: AlertCardItem[], height: number) =>
+  html`<dl>
+    ${layOutCardSide(items, TEXT_WIDTH, height).map(
+      ({ label, blocks }) =>
+        html`<dt>${label}</dt>
+          ${blocks.map(renderBlock)}`,
+    )}
+  </dl>`;
 
 export function renderAlertCard(
   data: AlertCardData,
@@ -26,14 +56,16 @@ export function renderAlertCard(
   localization: Localization,
 ): Printable {
   const { t, f } = localization;
+  const { heading } = t.alertCard;
   const { front, back } = formatAlertCard(data, localization);
+  const headingFontSize = Math.min(MAX_HEADING_FONT_SIZE, TEXT_WIDTH / measureText(heading));
   const body = html`<p>${t.alertCard.printHint} ${t.report.printedOn(f.day(today, 'date'))}</p>
     <div class="card">
       <div class="side">
-        <h1>${t.alertCard.heading}</h1>
-        ${renderItems(front)}
+        <h1 style="font-size: ${headingFontSize}pt">${heading}</h1>
+        ${renderItems(front, TEXT_HEIGHT - HEADING_HEIGHT)}
       </div>
-      <div class="side">${renderItems(back)}</div>
+      <div class="side">${renderItems(back, TEXT_HEIGHT)}</div>
     </div>`;
   return createPrintable(
     { name: `${t.alertCard.fileName}_${today}`, title: t.alertCard.title, css: CSS, body },

@@ -7,40 +7,63 @@ import type { Localization } from '../i18n/localization';
 import { CHART_CSS, createChartSection } from './chartSection';
 import { createPrintable, getContentWidth, selectPaper } from './document';
 import { createDoseTable } from './doseTable';
-import { paginateSections } from './paginate';
+import { createNoteTable } from './noteTable';
+import { measureSections, paginateSections } from './paginate';
 import { createPauseTable } from './pauseTable';
 import { createPlanSummaries } from './planTables';
-import { createNoteTable, createReadingTable } from './readingTables';
+import { createReadingTable } from './readingTables';
 import { measureParagraph, type Section, SECTION_CSS } from './sections';
+import { createSinceInrTables } from './sinceInrTables';
 import { createReadingSummaries, createTreatmentSummary } from './summaryTables';
 
 // All lengths are in points.
 const NAME_FONT = { size: 14, lineHeight: 18 };
+const PAGE_LABEL_WIDTH = 85;
 const HEADER_GAP = 9;
 const FOOTER_GAP = 6;
 
 /** Absorbs the rounding differences between print engines. */
 const SPARE_HEIGHT = 15;
 
-function createSections(data: ReportData, localization: Localization, width: number): Section[] {
-  const optionalSections: [
-    ReportSection,
-    (data: ReportData, localization: Localization, width: number) => Section | Section[],
-  ][] = [
-    ['readings', createReadingSummaries],
-    ['doses', createPlanSummaries],
-    ['chart', createChartSection],
-    ['comments', createNoteTable],
-    ['doses', createPauseTable],
-    ['readings', createReadingTable],
-    ['doses', createDoseTable],
-  ];
-  return [
+type SectionFactory = (
+  data: ReportData,
+  localization: Localization,
+  width: number,
+) => Section | Section[];
+
+function createSections(
+  data: ReportData,
+  localization: Localization,
+  { width, height }: { width: number; height: number },
+): Section[] {
+  const createIfIncluded = (name: ReportSection, createSection: SectionFactory) =>
+    data.sections.includes(name) ? createSection(data, localization, width) : [];
+  const summaries = [
     createTreatmentSummary(data, localization, width),
-    ...optionalSections.flatMap(([name, createSection]) =>
-      data.sections.includes(name) ? createSection(data, localization, width) : [],
-    ),
-  ];
+    createSinceInrTables(data, localization, width),
+    createIfIncluded('readings', createReadingSummaries),
+    createIfIncluded('doses', createPlanSummaries),
+  ].flat();
+  const freeHeight = height - measureSections(summaries);
+  return [
+    summaries,
+    createIfIncluded('chart', () => createChartSection(data, localization, width, freeHeight)),
+    createIfIncluded('comments', createNoteTable),
+    createIfIncluded('doses', createPauseTable),
+    createIfIncluded('readings', createReadingTable),
+    createIfIncluded('doses', createDoseTable),
+  ].flat();
+}
+
+function formatSubheading({ patient, trends }: ReportData, { t, f }: Localization): string {
+  const messages = t.reportDetails;
+  return [
+    patient.birthDate && t.common.labelled(messages.birthDate, f.day(patient.birthDate, 'date')),
+    patient.patientNumber && t.common.labelled(messages.patientNumber, patient.patientNumber),
+    t.common.labelled(t.common.period, f.span(trends.span)),
+  ]
+    .filter(Boolean)
+    .join(' · ');
 }
 
 export function renderReport(data: ReportData, localization: Localization): Printable {
@@ -50,17 +73,23 @@ export function renderReport(data: ReportData, localization: Localization): Prin
   const width = getContentWidth(paper);
   const pageHeight = paper.height - 2 * paper.margin - SPARE_HEIGHT;
 
-  const heading = data.headerName
-    ? t.common.labelled(t.report.title, data.headerName)
+  const heading = data.patient.headerName
+    ? t.common.labelled(t.report.title, data.patient.headerName)
     : t.report.title;
-  const period = t.common.labelled(t.common.period, f.span(span));
+  const subheading = formatSubheading(data, localization);
+  const warning =
+    data.newerReadingDate && t.reportDetails.newerReadings(f.day(data.newerReadingDate, 'date'));
   const footer = `${t.report.source} ${t.common.disclaimer} ${t.report.printedOn(f.day(data.today, 'date'))}`;
   const headerHeight =
-    measureParagraph(heading, width, NAME_FONT) + measureParagraph(period, width) + HEADER_GAP;
+    measureParagraph(heading, width, NAME_FONT) +
+    measureParagraph(subheading, width - PAGE_LABEL_WIDTH) +
+    (warning ? measureParagraph(warning, width) : 0) +
+    HEADER_GAP;
   const footerHeight = measureParagraph(footer, width) + FOOTER_GAP;
+  const contentHeight = pageHeight - headerHeight - footerHeight;
   const pages = paginateSections(
-    createSections(data, localization, width),
-    pageHeight - headerHeight - footerHeight,
+    createSections(data, localization, { width, height: contentHeight }),
+    contentHeight,
   );
 
   const css = `${SECTION_CSS}${CHART_CSS}
@@ -68,14 +97,19 @@ export function renderReport(data: ReportData, localization: Localization): Prin
     h1 { font-size: ${NAME_FONT.size}pt; line-height: ${NAME_FONT.lineHeight}pt }
     header { min-height: ${headerHeight}pt }
     header p { display: flex; justify-content: space-between }
-    .content { min-height: ${pageHeight - headerHeight - footerHeight}pt }
+    .page-label { flex: 0 0 ${PAGE_LABEL_WIDTH}pt; text-align: right }
+    .content { min-height: ${contentHeight}pt }
     footer { padding-top: ${FOOTER_GAP}pt }`;
   const body = pages.map(
     (content, index) =>
       html`<section>
         <header>
           <h1>${heading}</h1>
-          <p><span>${period}</span> <span>${t.report.page(index + 1, pages.length)}</span></p>
+          <p>
+            <span>${subheading}</span>
+            <span class="page-label">${t.report.page(index + 1, pages.length)}</span>
+          </p>
+          ${warning && html`<p><b>${warning}</b></p>`}
         </header>
         <div class="content">${content}</div>
         <footer>${footer}</footer>

@@ -6,7 +6,9 @@ import { wrapText } from './textLayout';
 
 // All lengths are in points. The heights computed here must agree with `SECTION_CSS`.
 const FONTS = {
+  compact: { size: 9, lineHeight: 9.75, padding: 0.75 },
   small: { size: 9, lineHeight: 10.5, padding: 0.75 },
+  medium: { size: 10.5, lineHeight: 12, padding: 1.5 },
   large: { size: 12, lineHeight: 15, padding: 3 },
 };
 const TITLE_FONT = { size: 11, lineHeight: 13.5, paddingTop: 10.5, paddingBottom: 3 };
@@ -16,6 +18,15 @@ const FOOTNOTE_PADDING = 3;
 
 /** A longer cell continues in further rows, so that a page can break inside it. */
 const MAX_LINES_PER_ROW = 8;
+
+type Font = (typeof FONTS)['small'];
+
+/** A larger font applies only to the bold first line of a cell. */
+const getDetailFont = (font: Font): Font => (font.size > FONTS.small.size ? FONTS.small : font);
+
+const createTableCss = ([name, font]: [string, Font]) => `
+  .${name} tbody tr > * { padding: ${font.padding}pt ${CELL_PADDING_X}pt; line-height: ${getDetailFont(font).lineHeight}pt }
+  .${name} td b { display: block; font-size: ${font.size}pt; line-height: ${font.lineHeight}pt }`;
 
 export const SECTION_CSS = `
   body { font-size: ${FONTS.small.size}pt; line-height: ${FONTS.small.lineHeight}pt }
@@ -27,11 +38,11 @@ export const SECTION_CSS = `
     padding: ${FONTS.small.padding}pt ${CELL_PADDING_X}pt; border-bottom: ${BORDER_WIDTH}pt solid #aaa;
     text-align: left; vertical-align: top; white-space: pre-line
   }
-  th { background: #e8e8e8; vertical-align: bottom }
-  .large td {
-    font-size: ${FONTS.large.size}pt; line-height: ${FONTS.large.lineHeight}pt;
-    padding: ${FONTS.large.padding}pt ${CELL_PADDING_X}pt
-  }
+  th { background: #e8e8e8 }
+  thead th { vertical-align: bottom }
+  ${Object.entries(FONTS).map(createTableCss).join('')}
+  .medium tbody tr > * { vertical-align: baseline }
+  .caption { padding-bottom: ${FOOTNOTE_PADDING}pt }
   .footnote { padding-top: ${FOOTNOTE_PADDING}pt; white-space: pre-line }`;
 
 /** Rows that a page can break between. `render` repeats the title, header and footnote. */
@@ -42,9 +53,10 @@ export type Section = {
 };
 
 /** `isBold` applies to the first line of each cell. */
-export type Column = { label: string; weight: number; isBold?: boolean };
+export type Column = { label: string; weight: number; isBold?: boolean; isHeading?: boolean };
 
-type Frame = { title?: string; footnote?: string; width: number };
+/** `caption` stands between the title and the content. */
+export type Frame = { title?: string; caption?: string; footnote?: string; width: number };
 
 export function measureParagraph(
   text: string,
@@ -69,17 +81,24 @@ export function splitLongText(text: string, width: number): string[] {
   return parts;
 }
 
-/** Wraps `content` in the title and footnote of `frame`. */
-export function frameSection({ title, footnote, width }: Frame, content: Section): Section {
+export function measureFrame({ title, caption, footnote, width }: Frame): number {
   const titleHeight = title
     ? measureParagraph(title, width, TITLE_FONT) + TITLE_FONT.paddingTop + TITLE_FONT.paddingBottom
     : 0;
-  const footnoteHeight = footnote ? measureParagraph(footnote, width) + FOOTNOTE_PADDING : 0;
+  const measureNote = (text?: string) =>
+    text ? measureParagraph(text, width) + FOOTNOTE_PADDING : 0;
+  return titleHeight + measureNote(caption) + measureNote(footnote);
+}
+
+/** Wraps `content` in the texts of `frame`. */
+export function frameSection(frame: Frame, content: Section): Section {
+  const { title, caption, footnote } = frame;
   return {
-    frameHeight: titleHeight + content.frameHeight + footnoteHeight,
+    frameHeight: measureFrame(frame) + content.frameHeight,
     rowHeights: content.rowHeights,
     render: (startIndex, endIndex) =>
-      html`${title && html`<h2>${title}</h2>`} ${content.render(startIndex, endIndex)}
+      html`${title && html`<h2>${title}</h2>`} ${caption && html`<p class="caption">${caption}</p>`}
+      ${content.render(startIndex, endIndex)}
       ${footnote && html`<p class="footnote">${footnote}</p>`}`,
   };
 }
@@ -88,12 +107,16 @@ export function frameSection({ title, footnote, width }: Frame, content: Section
 const renderElement = (tag: string, children: unknown) =>
   html`${[raw(`<${tag}>`), children, raw(`</${tag}>`)]}`;
 
-function renderCell(text: string, isBold = false): Markup {
+/** Returns the first line of `text`, and the lines after it. */
+function splitFirstLine(text: string): [string, string] {
   const [firstLine = ''] = text.split('\n', 1);
-  return renderElement(
-    'td',
-    isBold ? [renderElement('b', firstLine), text.slice(firstLine.length)] : text,
-  );
+  return [firstLine, text.slice(firstLine.length + 1)];
+}
+
+function renderCell(text: string, { isBold, isHeading }: Column): Markup {
+  if (!isBold) return renderElement(isHeading ? 'th' : 'td', text);
+  const [firstLine, detail] = splitFirstLine(text);
+  return renderElement('td', [renderElement('b', firstLine), detail]);
 }
 
 type Table = Frame & { columns: Column[]; rows: string[][]; fontName?: keyof typeof FONTS };
@@ -106,15 +129,18 @@ export function createTableSection({
 }: Table): Section {
   const totalWeight = columns.reduce((sum, { weight }) => sum + weight, 0);
 
-  function measureCell(text: string, { weight }: Column, font = FONTS[fontName]) {
+  function measureCell(text: string, { weight, isBold }: Column, font = FONTS[fontName]) {
     const textWidth = (frame.width * weight) / totalWeight - 2 * CELL_PADDING_X;
-    return measureParagraph(text, textWidth, font) + 2 * font.padding + BORDER_WIDTH;
+    const [boldLine, detail] = isBold ? splitFirstLine(text) : ['', text];
+    const boldHeight = boldLine ? measureParagraph(boldLine, textWidth, font) : 0;
+    const detailHeight = detail ? measureParagraph(detail, textWidth, getDetailFont(font)) : 0;
+    return boldHeight + detailHeight + 2 * font.padding + BORDER_WIDTH;
   }
 
   const cellFactories = columns.map((column) =>
     memoize((text: string) => ({
       height: measureCell(text, column),
-      markup: renderCell(text, column.isBold),
+      markup: renderCell(text, column),
     })),
   );
   const cellRows = rows.map((texts) =>
@@ -123,15 +149,16 @@ export function createTableSection({
   const widths = columns.map(
     ({ weight }) => html`<col style="width:${(100 * weight) / totalWeight}%" />`,
   );
+  const hasHeader = columns.some(({ label }) => label !== '');
   const header = renderElement(
     'tr',
     columns.map(({ label }) => renderElement('th', label)),
   );
 
   return frameSection(frame, {
-    frameHeight: Math.max(
-      ...columns.map((column) => measureCell(column.label, column, FONTS.small)),
-    ),
+    frameHeight: hasHeader
+      ? Math.max(...columns.map((column) => measureCell(column.label, column, FONTS.small)))
+      : 0,
     rowHeights: cellRows.map((cells) => Math.max(...cells.map(({ height }) => height))),
     render(startIndex, endIndex) {
       const body = cellRows.slice(startIndex, endIndex).map((cells) =>
@@ -141,7 +168,7 @@ export function createTableSection({
         ),
       );
       return html`<table class="${fontName}">
-        ${[widths, renderElement('thead', header), body]}
+        ${[widths, hasHeader && renderElement('thead', header), body]}
       </table>`;
     },
   });

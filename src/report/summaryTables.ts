@@ -1,21 +1,21 @@
 import { isOverdue } from '../diary/inr/appointment';
 import { clipRangeHistory, getReadingPosition } from '../diary/inr/targetRange';
-import { MAX_DAY } from '../diary/time/day';
+import type { Reading } from '../diary/model';
+import { isSameSubstance } from '../diary/tablets/drugs';
+import { MAX_DAY, MIN_DAY } from '../diary/time/day';
 import type { ReportData } from '../diary/trends/reportData';
 import type { Localization } from '../i18n/localization';
 import { formatRangeHistory } from '../i18n/rangeFormats';
 import { formatTimeInRange } from '../i18n/trendFormats';
-import { createTableSection, type Section } from './sections';
+import { createTableSection, type Frame, type Section } from './sections';
 
 const LATEST_READING_COUNT = 5;
+const MAX_LATEST_READING_COUNT = 8;
 
 type Item = { label: string; value: string; weight?: number };
 
 /** A one-row table in large type, with each value under its label. */
-export function createSummaryTable(
-  items: Item[],
-  frame: { title?: string; footnote?: string; width: number },
-): Section {
+export function createSummaryTable(items: Item[], frame: Frame): Section {
   return createTableSection({
     ...frame,
     fontName: 'large',
@@ -28,44 +28,79 @@ const padItems = (items: Item[], count: number): Item[] =>
   Array.from({ length: count }, (_, index) => items[index] ?? { label: '', value: '' });
 
 export function createTreatmentSummary(
-  { profile, check, today, trends }: ReportData,
+  { profile, patient, check, today, trends }: ReportData,
   localization: Localization,
   width: number,
 ): Section {
   const { t, f } = localization;
-  const overdueLine = check && isOverdue(check, today) ? `\n${t.check.overdue}` : '';
+  const checkLines = check
+    ? [
+        f.describeAppointment({ ...check, location: null }, 'date'),
+        check.location,
+        isOverdue(check, today) && t.check.overdue,
+      ]
+    : [t.common.notSet];
+  const formerDrugLines = trends.drugs
+    .filter(({ drug }) => !isSameSubstance(drug, profile.drug))
+    .map(({ drug, lastDoseDate }) => t.reportDetails.formerDrug(drug, f.day(lastDoseDate, 'date')));
   const items = [
-    { label: t.medicine.drug, value: f.medicine(profile), weight: 2 },
-    { label: t.range.title, value: f.range(profile), weight: 2 },
+    {
+      label: t.medicine.drug,
+      value: [f.medicine(profile), ...formerDrugLines].join('\n'),
+      weight: 2,
+    },
+    { label: t.range.title, value: f.range(profile), weight: 1.3 },
     {
       label: t.check.title,
-      value: check ? f.describeAppointment(check, 'date') + overdueLine : t.common.notSet,
+      value: checkLines.filter(Boolean).join('\n'),
+      weight: 1.7,
     },
   ];
   const rangeHistory = clipRangeHistory(profile, { from: trends.span.from, to: MAX_DAY });
   const footnote = rangeHistory.formerRanges?.length
     ? t.common.labelled(t.range.title, formatRangeHistory(rangeHistory, localization))
     : undefined;
-  return createSummaryTable(items, { width, footnote });
+  const { treatmentReason } = patient;
+  const caption = treatmentReason
+    ? t.common.labelled(t.alertCard.fields.treatmentReason, treatmentReason)
+    : undefined;
+  return createSummaryTable(items, { width, caption, footnote });
+}
+
+/** Newest first. The oldest day is completed, because the order within a day may be unknown. */
+function listLatestReadings(sortedReadings: readonly Reading[]): Reading[] {
+  const firstDate = sortedReadings.at(-LATEST_READING_COUNT)?.date ?? MIN_DAY;
+  return sortedReadings
+    .slice(-MAX_LATEST_READING_COUNT)
+    .filter(({ date }) => date >= firstDate)
+    .reverse();
 }
 
 export function createReadingSummaries(
-  { trends }: ReportData,
+  { trends, newerReadingDate }: ReportData,
   localization: Localization,
   width: number,
 ): Section[] {
   const { t, f } = localization;
-  const latestItems = trends.readings
-    .slice(-LATEST_READING_COUNT)
-    .reverse()
-    .map((reading) => ({
-      label: f.day(reading.date, 'date'),
-      value: `${f.inr(reading)}\n${t.inr.positions[getReadingPosition(reading, trends.range)]}`,
-    }));
-  const paddedItems = padItems(latestItems, latestItems.length > 0 ? LATEST_READING_COUNT : 0);
+  const latestItems = listLatestReadings(trends.readings).map((reading, _, readings) => {
+    const { date, source } = reading;
+    const sharesDay = readings.some((other) => other !== reading && other.date === date);
+    const details = [
+      t.inr.positions[getReadingPosition(reading, trends.range)],
+      source && t.readingDetails.sources[source],
+    ];
+    return {
+      label: sharesDay ? f.measured(reading) : f.day(date, 'date'),
+      value: `${f.inr(reading)}\n${details.filter(Boolean).join(' · ')}`,
+    };
+  });
+  const paddedItems = padItems(
+    latestItems,
+    latestItems.length > 0 ? Math.max(latestItems.length, LATEST_READING_COUNT) : 0,
+  );
   return [
     createSummaryTable(paddedItems, {
-      title: `${t.report.latestReadings} · ${f.span(trends.span)}`,
+      title: `${newerReadingDate ? t.backup.readings : t.report.latestReadings} · ${f.span(trends.span)}`,
       width,
     }),
     createSummaryTable(formatTimeInRange(trends, localization), {

@@ -39,6 +39,8 @@ export type Routes = {
   Pause: undefined;
   PauseEditor: { entry: PauseEntry } | undefined;
   TakenAmount: { date: Day; note?: NoteDraft };
+  /** With `visitDate`, it starts at the reading before that date. */
+  SinceInr: { visitDate?: Day };
   Notes: undefined;
   /** Edits `note`, or adds a note whose dates start out as `period`. */
   NoteEditor: { note: Note } | { period: Period };

@@ -7,7 +7,7 @@ import {
 import { selectNotes } from '../db/noteQueries';
 import * as query from '../db/queries';
 import type { Db } from '../db/schema';
-import { getLatestCredibleDate, isFutureReading } from '../diary/inr/appointment';
+import { isFutureReading } from '../diary/inr/appointment';
 import { findLastTaken, takenRecently } from '../diary/intake/confirming';
 import { isFutureIntake } from '../diary/intake/intakeTimes';
 import type { Appointment, Dose, Note, Pause, Reading, Schedule } from '../diary/model';
@@ -37,30 +37,27 @@ export type Overview = {
   lastTaken?: Dose;
   /** The first answered day that lies ahead of the clock. */
   futureDose?: Dose;
-  lastReading?: Reading;
-  /** The latest reading, if its date is still to come. It is then not `lastReading`. */
+  /** All of one day. */
+  lastReadings: Reading[];
+  /** The latest reading, if its date is still to come. It is then not in `lastReadings`. */
   futureReading?: Reading;
   /** The latest reading for which the clinic's answer has not been entered. */
   awaitedReading?: Reading;
   appointment?: Appointment;
-  /** Those that touch the days of `doses`. */
+  /** `notes` and `readings` cover the same days as `doses`. */
   notes: Note[];
+  readings: Reading[];
 };
 
 export const EMPTY_OVERVIEW: Overview = {
   doses: [],
   notes: [],
+  readings: [],
+  lastReadings: [],
   missed: [],
   schedules: [],
   planEnd: null,
 };
-
-async function readLatestReadings(db: Db, today: Day) {
-  const [latest] = await query.selectLatestReadings(db, 1);
-  if (!latest || !isFutureReading(latest, today)) return { lastReading: latest };
-  const [lastReading] = await query.selectLatestReadings(db, 1, getLatestCredibleDate(today));
-  return { lastReading, futureReading: latest };
-}
 
 export async function readOverview(db: Db, now: Now): Promise<Overview> {
   const { day, instant, epochMs } = now;
@@ -82,6 +79,7 @@ export async function readOverview(db: Db, now: Now): Promise<Overview> {
   return {
     doses: doses.filter(({ date }) => date >= weekAgo),
     notes: await selectNotes(db, { from: weekAgo, to: span.to }),
+    readings: await query.selectReadings(db, { from: weekAgo, to: span.to }),
     missed: doses
       .filter((dose) => getDoseState(dose, day) === 'missed')
       .slice(-2)
@@ -95,7 +93,10 @@ export async function readOverview(db: Db, now: Now): Promise<Overview> {
       (doses.find(({ date }) => date === lastTakenDate) ??
         (await selectDoseByDate(db, lastTakenDate))),
     futureDose: futureIntakes[0] && resolveDay(records, futureIntakes[0].date),
-    ...(await readLatestReadings(db, day)),
+    lastReadings: await query.selectLastReadings(db, day),
+    futureReading: (await query.selectLatestReadings(db, 1)).find((reading) =>
+      isFutureReading(reading, day),
+    ),
     appointment: (await query.selectOpenAppointments(db, day))[0],
     awaitedReading: await query.selectAwaitedReading(db),
   };

@@ -1,15 +1,20 @@
 import { selectDoses, selectFirstDay } from '../db/dayQueries';
+import { selectNotes } from '../db/noteQueries';
 import * as query from '../db/queries';
-import { REPORT_SECTIONS } from '../diary/model';
+import { NO_PATIENT_DETAILS, REPORT_SECTIONS } from '../diary/model';
+import { mergeRepeatedNotes } from '../diary/notes/note';
 import { WEEK } from '../diary/plan/schedule';
-import { addDays } from '../diary/time/day';
+import { addDays, earlier } from '../diary/time/day';
 import {
   ALL_TIME_DAYS,
+  findNewerReadingDate,
   getReportSpan,
+  refreshReportPeriod,
   type ReportData,
   type ReportOptions,
 } from '../diary/trends/reportData';
 import { assertValid } from '../diary/validation';
+import { querySinceInr } from './inr/sinceInr';
 import { queryPlanOutlook } from './plan/outlook';
 import { queryEndedPauses } from './plan/pause';
 import type { AppStore } from './state';
@@ -20,14 +25,17 @@ const DOSE_SHEET_DAYS = 4 * WEEK;
 
 /** Returns the last options used, or the defaults. */
 export const readReportOptions = (store: AppStore): Promise<ReportOptions> =>
-  store.read(async ({ db, profile }) => {
+  store.read(async ({ db, now, profile }) => {
     const preset = (await query.selectReportPresets(db)).at(-1);
-    const defaults = {
+    if (preset) return { ...preset, ...refreshReportPeriod(preset, now.day) };
+    return {
+      ...NO_PATIENT_DETAILS,
+      headerName: profile.patientName,
+      treatmentReason: profile.treatmentReason,
       periodDays: DEFAULT_PERIOD_DAYS,
       periodEnd: null,
       sections: [...REPORT_SECTIONS],
     };
-    return preset ?? { ...defaults, headerName: profile.patientName };
   });
 
 export const saveReportOptions = (store: AppStore, options: ReportOptions) =>
@@ -47,12 +55,18 @@ export const readReportData = (store: AppStore, options: ReportOptions): Promise
     const trends = await queryTrends(context, span, localization.f.firstWeekday);
     const doses = await selectDoses(db, { from: addDays(span.from, -WEEK), to: span.to });
     assertValid(
-      trends.readings.length > 0 || doses.some(({ date }) => date >= span.from),
+      trends.readings.length > 0 ||
+        trends.noteSpans.length > 0 ||
+        doses.some(({ date }) => date >= span.from),
       'emptyPeriod',
     );
+    const newerReadingDate = findNewerReadingDate(overview.lastReadings, span);
     return {
       sections: options.sections,
-      headerName: options.headerName,
+      patient: options,
+      notes: mergeRepeatedNotes(await selectNotes(db, span)),
+      sinceInr: newerReadingDate ? null : await querySinceInr(context, earlier(span.to, now.day)),
+      newerReadingDate,
       profile,
       today: now.day,
       trends,

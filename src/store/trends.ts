@@ -1,20 +1,14 @@
 import { selectDoseByDate, selectFirstDay } from '../db/dayQueries';
+import { selectNotes } from '../db/noteQueries';
 import * as query from '../db/queries';
 import { selectAdjacentEntryDays, selectDoseAggregates } from '../db/trendQueries';
 import { clipRangeHistory } from '../diary/inr/targetRange';
 import { MAX_INTERPOLATED_DAYS } from '../diary/inr/timeInRange';
-import {
-  addDays,
-  addMonths,
-  type Day,
-  daysBetween,
-  earlier,
-  isWithin,
-  type Span,
-} from '../diary/time/day';
+import { addDays, type Day, daysBetween, earlier, isWithin, type Span } from '../diary/time/day';
 import {
   buildTrends,
   findLastIncomparableDate,
+  getRecentMonthsSpan,
   selectGrouping,
   type Trends,
 } from '../diary/trends/trends';
@@ -49,6 +43,7 @@ export async function queryTrends(
     aggregates,
     comparableAggregates,
     nearbyReadings,
+    notes: await selectNotes(db, span),
   });
 }
 
@@ -58,7 +53,7 @@ export const readTrends = (store: AppStore, monthCount: number | null) =>
     const today = context.now.day;
     const firstDay = await selectFirstDay(context.db);
     if (!firstDay || firstDay > today) return null;
-    const rangeStart = addDays(addMonths(today, -(monthCount ?? 1)), 1);
+    const rangeStart = getRecentMonthsSpan(monthCount ?? 1, today).from;
     const from = monthCount === null ? earlier(firstDay, rangeStart) : rangeStart;
     return queryTrends(
       context,
@@ -73,6 +68,7 @@ async function queryDayDetails({ db }: ActionContext, day: Day, span: Span) {
     day,
     dose: await selectDoseByDate(db, day),
     readings: await query.selectReadings(db, { from: day, to: day }),
+    notes: await selectNotes(db, { from: day, to: day }),
     previousDay: previousDay && isWithin(previousDay, span) ? previousDay : null,
     nextDay: nextDay && isWithin(nextDay, span) ? nextDay : null,
   };
@@ -82,7 +78,7 @@ async function queryDayDetails({ db }: ActionContext, day: Day, span: Span) {
 export const readNearestDay = (store: AppStore, { day, span }: { day: Day; span: Span }) =>
   store.read(async (context) => {
     const details = await queryDayDetails(context, day, span);
-    if (details.dose || details.readings.length > 0) return details;
+    if (details.dose || details.readings.length > 0 || details.notes.length > 0) return details;
     const { previousDay, nextDay } = details;
     const isNextNearer =
       nextDay && (!previousDay || daysBetween(day, nextDay) < daysBetween(previousDay, day));

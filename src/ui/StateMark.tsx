@@ -1,7 +1,6 @@
 import { memo } from 'react';
 import Svg, { Path } from 'react-native-svg';
 
-import type { DoseState } from '../diary/plan/dose';
 import { useEnvironment } from './environment';
 
 const RING = 'M12 4a8 8 0 1 0 .01 0z';
@@ -16,9 +15,11 @@ const SHAPES = {
   none: '',
   differentAmount: 'M4 9h16M4 15h16M16 4L8 20',
   note: 'M5 4h14v11l-5 5H5zM9 9h6M9 13h3',
+  reading: 'M12 3l5.2 7.5a6.4 6.4 0 1 1-10.4 0z',
+  appointment: 'M6 21V4h13l-3 4.5 3 4.5H6',
 };
 
-type Props = { state: DoseState | 'note' | 'differentAmount'; size?: number };
+type Props = { state: keyof typeof SHAPES; size?: number };
 
 /** A shape for each state, so that none rests on colour. */
 export const StateMark = memo(function StateMark({ state, size = 18 }: Props) {

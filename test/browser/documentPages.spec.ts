@@ -22,7 +22,7 @@ async function createDoseSheet(languageTag, region) {
 async function createAlertCard() {
   const app = await patient({ settings: CARD_DETAILS });
   const { profile, now, localization } = app.state;
-  return renderAlertCard({ profile }, now.day, localization);
+  return renderAlertCard({ profile, lastReadings: [] }, now.day, localization);
 }
 
 const SHEET_CASES = [

@@ -30,7 +30,7 @@ async function extractPages(pdf) {
   return text.map((page) => page.replace(/\s+/g, ' '));
 }
 
-/** Each run of text in `pdf`, with its font size and left edge in points. */
+/** Each run of text in `pdf`, with its font size, left edge and baseline in points. */
 export async function listTextRuns(pdf) {
   const document = await getDocumentProxy(new Uint8Array(pdf));
   const items = [];
@@ -40,7 +40,12 @@ export async function listTextRuns(pdf) {
   }
   return items
     .filter(({ str }) => str.trim())
-    .map(({ str, height, transform }) => ({ text: str, fontSize: height, left: transform[4] }));
+    .map(({ str, height, transform }) => ({
+      text: str,
+      fontSize: height,
+      left: transform[4],
+      baseline: transform[5],
+    }));
 }
 
 /** The text of each page that Chromium prints, with single spaces. */

@@ -8,6 +8,12 @@ import { importCsv } from '../support/transfer';
 import { listTextRuns, test } from './print';
 
 const NAME = 'Иван Łukasz 王';
+const PATIENT_DETAILS = {
+  headerName: NAME,
+  birthDate: '1948-05-17',
+  patientNumber: '943 476 5919',
+  treatmentReason: 'Atrial fibrillation',
+};
 const COMMENT = 'Started a course of antibiotics for a chest infection, and ate less than usual..';
 
 const LOCALES = {
@@ -48,7 +54,7 @@ for (const [paperName, locale] of Object.entries(LOCALES)) {
       printPages,
     }) => {
       const { app, doseCount, readingCount } = await createDenseDiary(periodDays, locale);
-      const pages = await printPages(await createReport(app, { periodDays, headerName: NAME }));
+      const pages = await printPages(await createReport(app, { periodDays, ...PATIENT_DETAILS }));
       expectNumberedPages(pages);
       expect(pages.length).toBeLessThanOrEqual(maxPageCount);
       expect(countMatches(pages.join(), /1½ (22:04|10:04 PM)/g)).toBe(doseCount);
@@ -84,7 +90,7 @@ test.describe('a report of one year', () => {
   }) => {
     for (const text of await printPages(report)) {
       expect(text).toMatch(
-        /Иван Łukasz 王.*(Date INR|Date Comment|Week of Sun).*entered by the patient.*no dosing advice/,
+        /Иван Łukasz 王.*(Next check|Date INR|Date Comment|Week of Sun).*entered by the patient.*no dosing advice/,
       );
     }
   });

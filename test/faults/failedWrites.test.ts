@@ -8,6 +8,7 @@ import {
   eraseAllData,
   postponeBackup,
 } from '../../src/store/maintenance';
+import { deleteNote, saveNote } from '../../src/store/notes';
 import * as doses from '../../src/store/plan/doses';
 import * as profile from '../../src/store/profile';
 import { handleReminderResponse } from '../../src/store/reminders/actions';
@@ -33,6 +34,7 @@ async function createFullDiary() {
   app.olderBackupText = await createBackupText(app);
   await intakes.confirmDose(app.store, TAKEN_DATE, { day: TAKEN_DATE, time: '18:00' });
   await app.pause(PAUSE.from, PAUSE.to, PAUSE.reason);
+  await app.addNote('Antibiotic', TAKEN_DATE, null);
   await app.addInr('2027-03-03', 2.5, { nextCheck: TODAY });
   await restoreText(app, await createBackupText(app));
   await app.returnAt(`${TODAY}T18:04Z`);
@@ -100,10 +102,19 @@ const WRITES = [
   ['replacing a plan', (app) => app.plan([2], { to: '2027-03-06' })],
   ['adding to a plan', (app) => app.plan([2], { from: '2027-02-20', to: TODAY, existing: 'keep' })],
   ['stopping a plan', (app) => app.stopPlan(TODAY)],
+  ['adding a note', (app) => app.addNote('Nosebleed', TODAY)],
+  [
+    'ending a note',
+    ({ store, state }) => saveNote(store, { ...state.overview.notes[0], endDate: TODAY }),
+  ],
+  ['deleting a note', ({ store, state }) => deleteNote(store, state.overview.notes[0].id)],
   ['pausing', (app) => app.pause(TODAY, '2027-03-06')],
   ['removing a pause', (app) => app.removePause(PAUSE.from)],
   ['adding a reading', (app) => app.addInr(TODAY, 3.1, { nextCheck: '2027-04-01' })],
-  ['deleting a reading', ({ store, state }) => deleteReading(store, state.overview.lastReading.id)],
+  [
+    'deleting a reading',
+    ({ store, state }) => deleteReading(store, state.overview.lastReadings.at(-1).id),
+  ],
   ['moving the check', ({ store }) => setNextCheck(store, '2027-04-01')],
   ["entering the clinic's answer", ({ store }) => clearAwaitedAnswer(store)],
   ['continuing a plan', ({ store }) => savePlanContinuation(store), createDiaryWithEndedPlan],

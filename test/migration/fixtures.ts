@@ -24,6 +24,8 @@ export function createFormat1Device(diaryName, path) {
   return device;
 }
 
+const sortById = (records) => [...records].sort((a, b) => a.id.localeCompare(b.id));
+
 /** Compares every day up to two years ahead, the readings, the appointment and the settings. */
 export async function expectReleasedDiary(app, diaryName, fileName = 'expected.json') {
   const expected = JSON.parse(readFixture(diaryName, fileName));
@@ -32,6 +34,8 @@ export async function expectReleasedDiary(app, diaryName, fileName = 'expected.j
     dates.map((date) => ({ date, ...dose })),
   );
   expect(await app.listDoses(through)).toMatchObject(doses.sort(compareByDate));
-  expect(await app.diary()).toMatchObject({ readings, profile });
+  const diary = await app.diary();
+  expect(diary.profile).toMatchObject(profile);
+  expect(sortById(diary.readings)).toMatchObject(sortById(readings));
   expect(app.state.overview.appointment?.date ?? null).toBe(appointmentDate);
 }

@@ -45,6 +45,7 @@ export function addScreenStubs(device, { textScale = 1, doubleTapTimeoutMs = 400
     dialledNumbers: [],
     previewedPdfs: [],
     sharedPdfs: [],
+    sharedTexts: [],
     /** Android's date or time dialog, while it is open. */
     systemPicker: null,
     emitForeground() {
@@ -82,6 +83,7 @@ export function addScreenStubs(device, { textScale = 1, doubleTapTimeoutMs = 400
     moveAccessibilityFocus: jest.fn(),
     logError: recordWarning,
     successHaptic: jest.fn(),
+    shareText: async (text) => void device.sharedTexts.push(text),
     dial: async (phoneNumber) => void device.dialledNumbers.push(phoneNumber),
   });
 }

@@ -36,7 +36,7 @@ test('the total before a reading names the days that it leaves out', async () =>
 
 test('notes and INR comments form one dated list', async () => {
   expect(await createReportText()).toContain(
-    '25 Feb 2027 | Nosebleed | 1 Mar 2027 | INR 3.7: Antibiotics',
+    'INR 3.7: Antibiotics | 1 Mar 2027 | | Nosebleed | 25 Feb 2027',
   );
 });
 
@@ -54,7 +54,7 @@ test.each([
   ['doses', ['Week of', '32.5 mg a week', '20 mg', 'Bars:']],
   ['readings', ['3.7', 'High', 'Rosendaal', 'Line:']],
   ['chart', ['Chart', 'Bars:']],
-  ['comments', ['Nosebleed', 'Antibiotics', 'Comments']],
+  ['comments', ['Nosebleed', 'Antibiotics', 'Notes', 'Has a note']],
   ['times', ['18:04', '00:20']],
 ])('switching off %s removes %j from every page', async (section, traces) => {
   const fullText = await createReportText();
@@ -77,11 +77,11 @@ test('an empty period is refused, even with entries in the week before it', asyn
   );
 });
 
-test('a week with two drugs names each and has no total', async () => {
+test('a week with two drugs has a total for each', async () => {
   const mixedApp = await patient({ unit: 'mg' });
   await importCsv(mixedApp, 'date,dose (mg),drug\n2027-03-01,2,Sintrom\n2027-03-02,5,Warfarin');
   expect(extractText((await createReport(mixedApp)).html)).toContain(
-    '| 2 Sintrom | 5 Warfarin | – | – | | | | – 2 of 7 days |',
+    '| 2 Sintrom | 5 Warfarin | – | – | | | | 2 mg Sintrom; 5 mg Warfarin 2 of 7 days |',
   );
 });
 

@@ -82,7 +82,7 @@ describe('a backup with only the required fields', () => {
     expect(app.state).toMatchObject({
       profile: { drug: 'Marcumar', strength: 30_000, targetLow: 250, checkReminderTime: '09:00' },
       overview: {
-        lastReading: { date: '2027-03-01', value: 304 },
+        lastReadings: [{ date: '2027-03-01', value: 304 }],
         appointment: { date: '2027-03-22' },
       },
     });

@@ -104,7 +104,7 @@ test.each([
   const app = await patient();
   await setNextCheck(app.store, TODAY);
   await app.addInr(TODAY, 2.5);
-  await changeReading(app, app.state.overview.lastReading);
+  await changeReading(app, app.state.overview.lastReadings.at(-1));
   expect(app.state.overview.appointment?.date).toBe(TODAY);
 });
 

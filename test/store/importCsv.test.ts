@@ -174,19 +174,19 @@ describe('the CSV export', () => {
   test('starts with a byte-order mark and the five import columns', async () => {
     const [header] = await exportLines(await createPatientWithPlan());
     expect(header).toBe(
-      `\ufeff${CSV_HEADER},status,taken_at,measured_at,drug,strength_mg,planned_dose,earlier_times,pause_reason,source`,
+      `\ufeff${CSV_HEADER},status,taken_at,measured_at,drug,strength_mg,planned_dose,earlier_times,pause_reason,source,note_until`,
     );
   });
 
   test('ends 30 days ahead', async () => {
     expect((await exportLines(await createPatientWithPlan())).at(-1)).toBe(
-      '2027-04-03,1,tablet,,,planned,,,Warfarin,5,,,,',
+      '2027-04-03,1,tablet,,,planned,,,Warfarin,5,,,,,',
     );
   });
 
   test('escapes a comment that a spreadsheet would evaluate', async () => {
     const app = await patient();
     await app.addInr('2027-03-04', 2.5, { comment: '=1+1' });
-    expect((await exportLines(app))[1]).toBe(`2027-03-04,,,2.5,"'=1+1",,,,,,,,,`);
+    expect((await exportLines(app))[1]).toBe(`2027-03-04,,,2.5,"'=1+1",,,,,,,,,,`);
   });
 });

@@ -42,7 +42,7 @@ test('the last INR goes by the time measured, and two on one day are both kept',
   await app.addInr('2027-03-03', 8, { time: '15:00', sign: '>' });
   await app.addInr('2027-03-03', 2.4, { time: '09:00' });
   await app.addInr('2027-03-01', 2.2);
-  expect(app.state.localization.f.inr(app.state.overview.lastReading)).toBe('>8.0');
+  expect(app.state.localization.f.inr(app.state.overview.lastReadings.at(-1))).toBe('>8.0');
   expect((await app.diary()).readings.map(({ value }) => value)).toEqual([220, 240, 800]);
 });
 
@@ -51,7 +51,7 @@ test("a reading's date and time read the same from another zone, also after an e
   const [reading] = (await app.addInr('2027-03-04', 2.5, { time: '07:30' })).readings;
   await app.returnAt('2027-03-03T20:00-08:00', 'America/Los_Angeles');
   await app.addInr('2027-03-04', 2.6, { id: reading.id, time: '07:30' });
-  expect(app.state.overview.lastReading).toEqual({ ...reading, value: 260 });
+  expect(app.state.overview.lastReadings.at(-1)).toEqual({ ...reading, value: 260 });
   expect(app.state.localization.f.measured(reading)).toBe('4 Mar 2027, 07:30');
 });
 

@@ -46,7 +46,7 @@ describe("the clinic's answer to a result saved at 10:00", () => {
     ['a dismissal', () => clearAwaitedAnswer(app.store)],
     ['a new plan', () => app.plan([0.5])],
     ['stopping the plan', () => app.stopPlan(TODAY)],
-    ['deleting the result', () => deleteReading(app.store, app.state.overview.lastReading.id)],
+    ['deleting the result', () => deleteReading(app.store, app.state.overview.lastReadings[0].id)],
   ])('is not awaited after %s', async (_name, runAction) => {
     await runAction();
     expect(app.state.overview.awaitedReading).toBeUndefined();

@@ -90,7 +90,7 @@ describe('an INR entered under a wrong future year', () => {
   });
 
   test('is not the last INR', () => {
-    expect(app.state.overview.lastReading.date).toBe(THURSDAY);
+    expect(app.state.overview.lastReadings.at(-1).date).toBe(THURSDAY);
   });
 
   test('closes no check', () => {
@@ -106,5 +106,5 @@ test('an INR from before a flight west over the date line stays the last INR', a
   await app.returnAt(`${FRIDAY}T09:00+11:00`, 'Australia/Sydney');
   await app.addInr(FRIDAY, 2.5);
   await app.returnAt(`${THURSDAY}T23:00-10:00`, 'Pacific/Honolulu');
-  expect(app.state.overview.lastReading.date).toBe(FRIDAY);
+  expect(app.state.overview.lastReadings.at(-1).date).toBe(FRIDAY);
 });

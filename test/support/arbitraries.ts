@@ -198,6 +198,9 @@ const preset = createRecord({
   periodEnd: fc.option(createDay(-50, 0)),
   sections: fc.subarray([...REPORT_SECTIONS]),
   headerName: optionalText,
+  birthDate: fc.option(createDay(-36_000, -7000)),
+  patientNumber: optionalText,
+  treatmentReason: optionalText,
 });
 
 const createList = (record, key, maxLength) =>

@@ -92,6 +92,7 @@ export async function openApp(options = {}) {
         time: null,
         value: Math.round(value * 100),
         sign: null,
+        source: null,
         comment: null,
         nextCheck: null,
         ...more,

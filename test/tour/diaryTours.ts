@@ -72,7 +72,7 @@ export const DIARY_TOURS = {
     await captureScreen('next-check', t.check.hint);
     await app.tap(t.common.save);
     await app.tap(t.tabs.Today);
-    await captureScreen('today-skip', t.today.skipDay);
+    await captureScreen('today-skip', t.today.skipDay(t.today.genericName('Warfarin')));
     await app.tap(t.tabs.More);
     await app.tap(t.plan.title);
     await captureScreen('plan', t.plan.stop);
@@ -84,7 +84,10 @@ export const DIARY_TOURS = {
     await app.seeChart();
     await captureScreen('chart', t.statistics.method);
     await app.tap(t.chart.allTime);
-    await captureScreen('chart-all-time', `${t.chart.line} ${t.chart.bars.month(t.amounts.mg)}`);
+    await captureScreen(
+      'chart-all-time',
+      `${t.chart.line} ${t.chart.bars.month(`${t.amounts.mg} (Warfarin)`)}`,
+    );
     await app.tap(t.reportBuilder.title);
     await app.tap(t.reportBuilder.customPeriod);
     await captureScreen('report-builder', t.common.lastDay);

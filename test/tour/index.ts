@@ -1,6 +1,7 @@
 import { DATA_SAFETY_TOURS } from './dataSafetyTours';
 import { DIARY_TOURS } from './diaryTours';
 import { INTAKE_TOURS } from './intakeTours';
+import { NOTE_TOURS } from './noteTours';
 import { PLAN_TOURS } from './planTours';
 import { SCHEDULE_TOURS } from './scheduleTours';
 import { SETUP_TOURS } from './setupTours';
@@ -11,6 +12,7 @@ export const TOURS = {
   ...SETUP_TOURS,
   ...DIARY_TOURS,
   ...INTAKE_TOURS,
+  ...NOTE_TOURS,
   ...PLAN_TOURS,
   ...SCHEDULE_TOURS,
   ...TRANSFER_TOURS,

@@ -36,8 +36,26 @@ export const formatInrValue = (value: number): string =>
   (value / INR_SCALE).toFixed(value % 10 ? 2 : 1);
 
 /** Equal for two readings whose patient-entered fields are equal. */
-export const getReadingKey = (reading: Omit<Reading, 'id' | 'createdAt' | 'source'>): string =>
-  JSON.stringify([reading.date, reading.measuredAt, reading.sign, reading.value, reading.comment]);
+export const getReadingKey = ({
+  date,
+  measuredAt,
+  sign,
+  value,
+  source,
+  comment,
+}: Omit<Reading, 'id' | 'createdAt'>): string =>
+  JSON.stringify([date, measuredAt, sign, value, source, comment]);
+
+/** Returns all readings of the day measured last. Without times, only the dates give an order. */
+export function findLastReadings(readings: readonly Reading[]): Reading[] {
+  const isAfter = (a: Reading, b: Reading) =>
+    a.measuredAt && b.measuredAt ? epochOf(a.measuredAt) > epochOf(b.measuredAt) : a.date > b.date;
+  const lastReading = readings.reduce<Reading | null>(
+    (last, reading) => (last && !isAfter(reading, last) ? last : reading),
+    null,
+  );
+  return readings.filter(({ date }) => date === lastReading?.date);
+}
 
 export type RangePosition = 'low' | 'in' | 'high';
 
@@ -53,6 +71,7 @@ export type ReadingEntry = Inr & {
   id: string | null;
   date: Day;
   time: Time | null;
+  source: Reading['source'];
   comment: string | null;
   /** Null leaves the appointment as it is. */
   nextCheck: Day | null;
@@ -122,7 +141,7 @@ export function enterReading(
     measuredAt,
     value,
     sign,
-    source: original?.source ?? null,
+    source: entry.source,
     comment: textOrNull(entry.comment),
     createdAt: original?.createdAt ?? now.instant,
   };

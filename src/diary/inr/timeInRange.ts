@@ -13,7 +13,10 @@ export type TimeInRange = {
 
 type Point = { dayIndex: number; value: number };
 
-function averageByDay(readings: readonly Pick<Reading, 'date' | 'value'>[]): Point[] {
+export const isInterpolated = (start: Point, end: Point): boolean =>
+  end.dayIndex - start.dayIndex <= MAX_INTERPOLATED_DAYS;
+
+export function averageByDay(readings: readonly Pick<Reading, 'date' | 'value'>[]): Point[] {
   const points = [...groupByDate(readings)].map(([date, dayReadings]) => ({
     dayIndex: dayNumber(date),
     value: dayReadings.reduce((sum, { value }) => sum + value, 0) / dayReadings.length,
@@ -55,7 +58,7 @@ export function computeTimeInRange(
   let [dayCount, daysBelow, daysAbove] = [0, 0, 0];
   points.forEach((end, index) => {
     const start = points[index - 1];
-    if (!start || end.dayIndex - start.dayIndex > MAX_INTERPOLATED_DAYS) return;
+    if (!start || !isInterpolated(start, end)) return;
     for (const { targetLow, targetHigh, startIndex, endIndex } of ranges) {
       const from = Math.max(start.dayIndex, startIndex);
       const to = Math.min(end.dayIndex, endIndex);
@@ -77,4 +80,19 @@ export function computeTimeInRange(
     percentages: { low, in: (100 * (dayCount - daysBelow - daysAbove)) / dayCount, high },
     dayCount,
   };
+}
+
+/** Rounds to whole numbers that still sum to 100, by the largest remainder method. */
+export function roundPercentages({ percentages }: TimeInRange): TimeInRange['percentages'] {
+  const rounded = {
+    low: Math.floor(percentages.low),
+    in: Math.floor(percentages.in),
+    high: Math.floor(percentages.high),
+  };
+  const getRemainder = (position: RangePosition) => percentages[position] - rounded[position];
+  const positions: RangePosition[] = ['low', 'high', 'in'];
+  positions.sort((a, b) => getRemainder(b) - getRemainder(a));
+  const shortfall = 100 - rounded.low - rounded.in - rounded.high;
+  for (const position of positions.slice(0, shortfall)) rounded[position]++;
+  return rounded;
 }

@@ -34,6 +34,12 @@ export const findDrug = (name: string): DrugName | undefined =>
 
 export const proposedUnit = (name: string): Unit => findDrug(name)?.unit ?? 'mg';
 
+/** True for the name of a substance in any spelling, and false for a brand or an unlisted name. */
+export function isGenericName(name: string): boolean {
+  const substance = findDrug(name)?.substance;
+  return !!substance && [substance.name, ...substance.spellings].includes(name);
+}
+
 const substanceKey = (name: string) => findDrug(name)?.substance.name ?? normalizeSearchText(name);
 
 /** Brands of one substance are comparable. Names off the list match only themselves. */

@@ -1,8 +1,19 @@
 import { AMOUNT_SCALE, hasSameTablets, isComparable, milligrams } from '../amounts/amount';
 import { getReadingPosition, type TargetRangeHistory } from '../inr/targetRange';
 import { computeTimeInRange, type TimeInRange } from '../inr/timeInRange';
-import type { Dose, Medicine, Reading, Unit } from '../model';
-import { type Day, daysBetween, isWithin, later, type Span, weekOf } from '../time/day';
+import type { Dose, Medicine, Period, Reading, Unit } from '../model';
+import { isSameSubstance } from '../tablets/drugs';
+import {
+  addDays,
+  addMonths,
+  type Day,
+  daysBetween,
+  isWithin,
+  later,
+  type Span,
+  weekOf,
+} from '../time/day';
+import { addToUnion, intersectPeriods, toPeriod, toSpan } from '../time/period';
 
 const MAX_DAILY_SPAN_DAYS = 100;
 const MAX_WEEKLY_SPAN_DAYS = 550;
@@ -41,6 +52,12 @@ export type Trends = {
   doseUnit: Unit;
   /** The bars count tablets that the patient no longer has. */
   isFormerTablets: boolean;
+  /** The drug of `bars`. */
+  doseDrug: string | null;
+  /** Each substance with a dose within `span`, latest first. */
+  drugs: { drug: string; lastDoseDate: Day }[];
+  /** The days that have a note. */
+  noteSpans: Span[];
   /** Doses through this date are not comparable with the later ones, so they have no bars. */
   incomparableThrough: Day | null;
   readings: Reading[];
@@ -124,6 +141,28 @@ function buildBars(aggregates: readonly DoseAggregate[]): DoseBar[] {
   return [...bars.values()].sort((a, b) => (a.start < b.start ? -1 : 1));
 }
 
+function listDrugs(aggregates: readonly DoseAggregate[]): Trends['drugs'] {
+  const latest = findLatest(aggregates);
+  if (!latest?.lastDoseDate) return [];
+  const { drug, lastDoseDate } = latest;
+  return [
+    { drug, lastDoseDate },
+    ...listDrugs(aggregates.filter((other) => !isSameSubstance(other.drug, drug))),
+  ];
+}
+
+function listNoteSpans(notes: readonly Period[], span: Span): Span[] {
+  const union: Period[] = [];
+  for (const note of notes) addToUnion(union, intersectPeriods(note, toPeriod(span)));
+  return union.map(toSpan);
+}
+
+/** The one meaning of "3 months", for the chart and the report. */
+export const getRecentMonthsSpan = (monthCount: number, today: Day): Span => ({
+  from: addDays(addMonths(today, -monthCount), 1),
+  to: today,
+});
+
 type TrendsInput = Pick<Trends, 'span' | 'range' | 'grouping' | 'incomparableThrough'> & {
   currentMedicine: Medicine;
   aggregates: DoseAggregate[];
@@ -131,6 +170,7 @@ type TrendsInput = Pick<Trends, 'span' | 'range' | 'grouping' | 'incomparableThr
   comparableAggregates: DoseAggregate[];
   /** Includes the readings around `span` that time in range needs. */
   nearbyReadings: Reading[];
+  notes: Period[];
 };
 
 export function buildTrends({
@@ -138,6 +178,7 @@ export function buildTrends({
   aggregates,
   comparableAggregates,
   nearbyReadings,
+  notes,
   ...input
 }: TrendsInput): Trends {
   const { span, range } = input;
@@ -149,6 +190,9 @@ export function buildTrends({
     bars: buildBars(comparableAggregates),
     doseUnit: isInTablets ? 'tablet' : 'mg',
     isFormerTablets: isInTablets && !hasSameTablets(latest, currentMedicine),
+    doseDrug: latest?.drug ?? null,
+    drugs: listDrugs(aggregates),
+    noteSpans: listNoteSpans(notes, span),
     readings,
     inRangeCount: readings.filter((reading) => getReadingPosition(reading, range) === 'in').length,
     timeInRange: computeTimeInRange(nearbyReadings, range, span),

@@ -3,7 +3,6 @@ export const clinicQuestions = {
     title: 'Notizen',
     editorTitle: 'Notiz',
     add: 'Notiz eintragen',
-    addSpanning: 'Notiz für mehrere Tage eintragen',
     text: 'Ihre Notiz',
     suggestions: ['Antibiotikum', 'Heparin-Spritzen'],
     duration: 'Wie lange?',
@@ -22,7 +21,6 @@ export const clinicQuestions = {
   },
   sinceInr: {
     title: 'Seit Ihrem letzten INR-Wert',
-    previousInr: 'Voriger INR-Wert',
     lastWeek: 'Die letzten 7 Tage',
     deviations: 'Verpasst oder abweichend',
     planChanges: 'Änderungen am Plan',
@@ -39,7 +37,7 @@ export const clinicQuestions = {
     weekBefore: '7 Tage davor',
   },
   reportDetails: {
-    title: 'Ihre Angaben (freiwillig)',
+    optional: (label: string) => `${label} (freiwillig)`,
     birthDate: 'Geburts\u00addatum',
     patientNumber: 'Patienten\u00adnummer',
     formerDrug: (drug: string, lastDay: string) => `${drug} bis ${lastDay}`,

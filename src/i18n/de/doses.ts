@@ -2,7 +2,8 @@ export const doses = {
   today: {
     noDose: 'Für heute ist keine Dosis eingetragen',
     addDose: 'Dosis eintragen',
-    skipDay: 'Heute keine Einnahme',
+    genericName: (name: string) => name,
+    skipDay: (drug: string) => `Heute kein ${drug}`,
     tapToConfirm: 'Zum Bestätigen tippen',
     thisWeek: 'Diese Woche',
     lastDose: 'Letzte Einnahme',

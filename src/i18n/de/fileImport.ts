@@ -61,6 +61,7 @@ export const fileImport = {
       weekdayDose: 'Dosis an diesem Wochentag',
       weeklyTotal: 'Wochendosis',
       source: 'Messgerät oder Labor',
+      noteUntil: 'Letzter Tag der Notiz',
       pauseReason: 'Grund der Pause',
       plannedDose: 'Geplante Dosis',
     },

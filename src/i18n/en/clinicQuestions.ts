@@ -3,7 +3,6 @@ export const clinicQuestions = {
     title: 'Notes',
     editorTitle: 'Note',
     add: 'Add note',
-    addSpanning: 'Add a note for several days',
     text: 'Your note',
     suggestions: ['Antibiotic', 'Heparin injections'],
     duration: 'How long?',
@@ -21,7 +20,6 @@ export const clinicQuestions = {
   },
   sinceInr: {
     title: 'Since your last INR',
-    previousInr: 'Previous INR',
     lastWeek: 'The last 7 days',
     deviations: 'Missed or different',
     planChanges: 'Changes of plan',
@@ -38,7 +36,7 @@ export const clinicQuestions = {
     weekBefore: '7 days before',
   },
   reportDetails: {
-    title: 'About you (optional)',
+    optional: (label: string) => `${label} (optional)`,
     birthDate: 'Date of birth',
     patientNumber: 'Patient number',
     formerDrug: (drug: string, lastDay: string) => `${drug} until ${lastDay}`,

@@ -2,7 +2,9 @@ export const doses = {
   today: {
     noDose: 'No dose planned for today',
     addDose: 'Add dose',
-    skipDay: 'No dose today',
+    /** The name of a substance, unlike a brand, as it stands within a sentence. */
+    genericName: (name: string) => name.toLowerCase(),
+    skipDay: (drug: string) => `No ${drug} today`,
     tapToConfirm: 'Tap to confirm',
     thisWeek: 'This week',
     lastDose: 'Last dose taken',

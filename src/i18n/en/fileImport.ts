@@ -60,6 +60,7 @@ export const fileImport = {
       weekdayDose: 'Dose on that weekday',
       weeklyTotal: 'Weekly total',
       source: 'Meter or lab',
+      noteUntil: 'Last day of the note',
       pauseReason: 'Reason for the pause',
       plannedDose: 'Planned dose',
     },

@@ -3,7 +3,6 @@ export const clinicQuestions = {
     title: 'Notas',
     editorTitle: 'Nota',
     add: 'Añadir nota',
-    addSpanning: 'Añadir una nota de varios días',
     text: 'Su nota',
     suggestions: ['Antibiótico', 'Inyecciones de heparina'],
     duration: '¿Cuánto dura?',
@@ -22,7 +21,6 @@ export const clinicQuestions = {
   },
   sinceInr: {
     title: 'Desde su último INR',
-    previousInr: 'INR anterior',
     lastWeek: 'Los últimos 7 días',
     deviations: 'Dosis omitidas o distintas',
     planChanges: 'Cambios de pauta',
@@ -39,7 +37,7 @@ export const clinicQuestions = {
     weekBefore: '7 días previos',
   },
   reportDetails: {
-    title: 'Sus datos (opcional)',
+    optional: (label: string) => `${label} (opcional)`,
     birthDate: 'Fecha de nacimiento',
     patientNumber: 'Número de paciente',
     formerDrug: (drug: string, lastDay: string) => `${drug} hasta el ${lastDay}`,

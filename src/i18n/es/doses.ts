@@ -4,7 +4,8 @@ export const doses = {
   today: {
     noDose: 'El diario no tiene dosis prevista para hoy',
     addDose: 'Anotar dosis',
-    skipDay: 'Hoy no toca dosis',
+    genericName: (name: string) => name.toLowerCase(),
+    skipDay: (drug: string) => `Hoy no toca ${drug}`,
     tapToConfirm: 'Pulse para confirmar',
     thisWeek: 'Esta semana',
     lastDose: 'Última toma',

@@ -60,6 +60,7 @@ export const fileImport = {
       weekdayDose: 'Dosis de ese día de la semana',
       weeklyTotal: 'Total semanal',
       source: 'Medidor o laboratorio',
+      noteUntil: 'Último día de la nota',
       pauseReason: 'Motivo de la pausa',
       plannedDose: 'Dosis prevista',
     },

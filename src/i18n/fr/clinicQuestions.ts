@@ -3,7 +3,6 @@ export const clinicQuestions = {
     title: 'Notes',
     editorTitle: 'Note',
     add: 'Ajouter une note',
-    addSpanning: 'Ajouter une note sur plusieurs jours',
     text: 'Votre note',
     suggestions: ['Antibiotique', 'Injections d’héparine'],
     duration: 'Combien de temps\u00a0?',
@@ -22,7 +21,6 @@ export const clinicQuestions = {
   },
   sinceInr: {
     title: 'Depuis votre dernier INR',
-    previousInr: 'INR précédent',
     lastWeek: 'Les 7 derniers jours',
     deviations: 'Doses manquées ou différentes',
     planChanges: 'Changements de schéma',
@@ -39,7 +37,7 @@ export const clinicQuestions = {
     weekBefore: '7 jours précédents',
   },
   reportDetails: {
-    title: 'Vos informations (facultatif)',
+    optional: (label: string) => `${label} (facultatif)`,
     birthDate: 'Date de naissance',
     patientNumber: 'Numéro de patient',
     formerDrug: (drug: string, lastDay: string) => `${drug} jusqu’au ${lastDay}`,

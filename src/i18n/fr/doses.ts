@@ -2,7 +2,8 @@ export const doses = {
   today: {
     noDose: 'Aucune dose saisie pour aujourd’hui',
     addDose: 'Saisir la dose',
-    skipDay: 'Pas de dose aujourd’hui',
+    genericName: (name: string) => name.toLowerCase(),
+    skipDay: (drug: string) => `Pas ${/^[aeéiou]/i.test(drug) ? 'd’' : 'de '}${drug} aujourd’hui`,
     tapToConfirm: 'Appuyez pour confirmer',
     thisWeek: 'Cette semaine',
     lastDose: 'Dernière dose prise',

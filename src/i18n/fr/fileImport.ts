@@ -62,6 +62,7 @@ export const fileImport = {
       weekdayDose: 'Dose de ce jour de la semaine',
       weeklyTotal: 'Total de la semaine',
       source: 'Lecteur ou laboratoire',
+      noteUntil: 'Dernier jour de la note',
       pauseReason: 'Motif de la pause',
       plannedDose: 'Dose prévue',
     },

@@ -5,7 +5,6 @@ export const clinicQuestions = {
     title: 'Note',
     editorTitle: 'Nota',
     add: 'Aggiungi nota',
-    addSpanning: 'Aggiungi una nota per più giorni',
     text: 'La Sua nota',
     suggestions: ['Antibiotico', 'Iniezioni di eparina'],
     duration: 'Quanto dura?',
@@ -24,7 +23,6 @@ export const clinicQuestions = {
   },
   sinceInr: {
     title: 'Dal Suo ultimo INR',
-    previousInr: 'INR precedente',
     lastWeek: 'Gli ultimi 7 giorni',
     deviations: 'Dosi mancate o diverse',
     planChanges: 'Modifiche dello schema',
@@ -41,7 +39,7 @@ export const clinicQuestions = {
     weekBefore: '7 giorni precedenti',
   },
   reportDetails: {
-    title: 'I Suoi dati (facoltativi)',
+    optional: (label: string) => `${label} (dato facoltativo)`,
     birthDate: 'Data di nascita',
     patientNumber: 'Codice paziente',
     formerDrug: (drug: string, lastDay: string) => `${drug} fino ${prependArticle('al', lastDay)}`,

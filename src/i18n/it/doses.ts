@@ -2,7 +2,8 @@ export const doses = {
   today: {
     noDose: 'Nessuna dose inserita per oggi',
     addDose: 'Inserisci dose',
-    skipDay: 'Oggi nessuna dose',
+    genericName: (name: string) => name.toLowerCase(),
+    skipDay: (drug: string) => `Oggi niente ${drug}`,
     tapToConfirm: 'Tocchi per confermare',
     thisWeek: 'Questa settimana',
     lastDose: 'Ultima dose presa',

@@ -60,6 +60,7 @@ export const fileImport = {
       weekdayDose: 'Dose di quel giorno della settimana',
       weeklyTotal: 'Totale settimanale',
       source: 'Misuratore o laboratorio',
+      noteUntil: 'Ultimo giorno della nota',
       pauseReason: 'Motivo della pausa',
       plannedDose: 'Dose prevista',
     },

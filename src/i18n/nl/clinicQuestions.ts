@@ -3,7 +3,6 @@ export const clinicQuestions = {
     title: 'Notities',
     editorTitle: 'Notitie',
     add: 'Notitie toevoegen',
-    addSpanning: 'Notitie voor meer dagen toevoegen',
     text: 'Uw notitie',
     suggestions: ['Antibioticum', 'Prikken met heparine'],
     duration: 'Hoe lang?',
@@ -22,7 +21,6 @@ export const clinicQuestions = {
   },
   sinceInr: {
     title: 'Sinds uw laatste INR',
-    previousInr: 'Vorige INR',
     lastWeek: 'De laatste 7 dagen',
     deviations: 'Gemist of afwijkend',
     planChanges: 'Wijzigingen in het schema',
@@ -39,7 +37,7 @@ export const clinicQuestions = {
     weekBefore: '7 dagen ervoor',
   },
   reportDetails: {
-    title: 'Uw gegevens (niet verplicht)',
+    optional: (label: string) => `${label} (niet verplicht)`,
     birthDate: 'Geboorte\u00addatum',
     patientNumber: 'Patiënt\u00adnummer',
     formerDrug: (drug: string, lastDay: string) => `${drug} t/m ${lastDay}`,

@@ -2,7 +2,8 @@ export const doses = {
   today: {
     noDose: 'Voor vandaag is geen dosis ingevuld',
     addDose: 'Dosis invullen',
-    skipDay: 'Vandaag geen inname',
+    genericName: (name: string) => name.toLowerCase(),
+    skipDay: (drug: string) => `Vandaag geen ${drug}`,
     tapToConfirm: 'Tik om te bevestigen',
     thisWeek: 'Deze week',
     lastDose: 'Laatste inname',

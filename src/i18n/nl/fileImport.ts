@@ -61,6 +61,7 @@ export const fileImport = {
       weekdayDose: 'Dosis op die weekdag',
       weeklyTotal: 'Weektotaal',
       source: 'Meter of laboratorium',
+      noteUntil: 'Laatste dag van de notitie',
       pauseReason: 'Reden van de pauze',
       plannedDose: 'Geplande dosis',
     },

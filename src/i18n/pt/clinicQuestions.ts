@@ -3,7 +3,6 @@ export const clinicQuestions = {
     title: 'Notas',
     editorTitle: 'Nota',
     add: 'Adicionar nota',
-    addSpanning: 'Adicionar uma nota de vários dias',
     text: 'A sua nota',
     suggestions: ['Antibiótico', 'Injeções de heparina'],
     duration: 'Quanto tempo?',
@@ -21,7 +20,6 @@ export const clinicQuestions = {
   },
   sinceInr: {
     title: 'Desde o seu último INR',
-    previousInr: 'INR anterior',
     lastWeek: 'Os últimos 7 dias',
     deviations: 'Doses em falta ou diferentes',
     planChanges: 'Mudanças de esquema',
@@ -38,7 +36,7 @@ export const clinicQuestions = {
     weekBefore: '7 dias anteriores',
   },
   reportDetails: {
-    title: 'Os seus dados (opcional)',
+    optional: (label: string) => `${label} (opcional)`,
     birthDate: 'Data de nascimento',
     patientNumber: 'Número de paciente',
     formerDrug: (drug: string, lastDay: string) => `${drug} até ${lastDay}`,

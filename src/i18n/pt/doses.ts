@@ -4,7 +4,8 @@ export const doses = {
   today: {
     noDose: 'O diário não tem dose prevista para hoje',
     addDose: 'Anotar dose',
-    skipDay: 'Hoje não há dose',
+    genericName: (name: string) => name.toLowerCase(),
+    skipDay: (drug: string) => `Hoje não toma ${drug}`,
     tapToConfirm: 'Toque para confirmar',
     thisWeek: 'Esta semana',
     lastDose: 'Última dose tomada',

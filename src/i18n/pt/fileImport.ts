@@ -60,6 +60,7 @@ export const fileImport = {
       weekdayDose: 'Dose desse dia da semana',
       weeklyTotal: 'Total semanal',
       source: 'Aparelho ou laboratório',
+      noteUntil: 'Último dia da nota',
       pauseReason: 'Motivo da pausa',
       plannedDose: 'Dose prevista',
     },

@@ -2,6 +2,7 @@ import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import CirclePause from 'lucide-react-native/icons/circle-pause';
 import ClipboardList from 'lucide-react-native/icons/clipboard-list';
+import StickyNote from 'lucide-react-native/icons/sticky-note';
 import { useState } from 'react';
 
 import { addMonths, type Day, getSupportedSpan, isWithin } from '../../diary/time/day';
@@ -12,6 +13,7 @@ import { Column, ListBox, Row } from '../../ui/layout';
 import { LinkRow } from '../../ui/rows';
 import { Screen } from '../../ui/Screen';
 import { Text } from '../../ui/Text';
+import { AddNoteRow } from '../notes/AddNoteRow';
 import { useRoutes } from '../routes';
 import { useToday } from '../state/store';
 import { useQuery } from '../state/useQuery';
@@ -74,6 +76,8 @@ export function CalendarScreen() {
       </ButtonRow>
       <ListBox>
         <NextCheckRow />
+        <AddNoteRow day={useToday()} />
+        <LinkRow glyph={StickyNote} label={t.notes.title} onPress={() => navigate('Notes')} />
         <LinkRow glyph={ClipboardList} label={t.plan.title} onPress={() => navigate('Plan')} />
         <LinkRow glyph={CirclePause} label={t.pause.title} onPress={() => navigate('Pause')} />
       </ListBox>

@@ -5,7 +5,16 @@ import { Text } from '../../ui/Text';
 import { SPACE } from '../../ui/theme';
 import { useProfile } from '../state/store';
 
-const MARKS = ['taken', 'planned', 'missed', 'notTaken', 'differentAmount', 'note'] as const;
+const MARKS = [
+  'taken',
+  'planned',
+  'missed',
+  'notTaken',
+  'differentAmount',
+  'note',
+  'reading',
+  'appointment',
+] as const;
 
 export function Legend() {
   const { t } = useLocalization();
@@ -14,6 +23,8 @@ export function Legend() {
     ...t.states,
     missed: t.common.labelled(t.states.missed, t.states.notConfirmed),
     note: t.states.hasNote,
+    reading: t.inrEditor.title,
+    appointment: t.check.title,
   };
   return (
     <Row wraps aria-hidden gap="m" style={{ rowGap: SPACE.xs }}>

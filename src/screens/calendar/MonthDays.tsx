@@ -1,7 +1,6 @@
 import { memo } from 'react';
 import { View } from 'react-native';
 
-import type { Dose } from '../../diary/model';
 import { dayOfMonth, daysBetween, listDays, type Span, weekOf } from '../../diary/time/day';
 import { themed, useLocalization } from '../../ui/environment';
 import { ListBox } from '../../ui/layout';
@@ -9,17 +8,17 @@ import { Text } from '../../ui/Text';
 import { SPACE } from '../../ui/theme';
 import { Touchable } from '../../ui/Touchable';
 import { useRoutes } from '../routes';
-import { DayCell, DayLine, useDayStyles, useDayViews } from './days';
+import { DayCell, type DayEntries, DayLine, useDayStyles, useDayViews } from './days';
 
-type Props = { month: Span; doses: Dose[] };
+type Props = DayEntries & { month: Span };
 
 /** A grid from edge to edge, or a list once the cells no longer fit. */
-export const MonthDays = memo(function MonthDays({ month, doses }: Props) {
+export const MonthDays = memo(function MonthDays({ month, ...entries }: Props) {
   const styles = useStyles();
   const dayStyles = useDayStyles();
   const { t, f } = useLocalization();
   const { navigate } = useRoutes();
-  const { days, fitsCells } = useDayViews(month, doses, 0);
+  const { days, fitsCells } = useDayViews(month, entries, 0);
   const firstWeek = weekOf(month.from, f.firstWeekday);
   const blankCellCount = daysBetween(firstWeek.from, month.from);
   const items = days.map((view, index) => (

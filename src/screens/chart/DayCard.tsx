@@ -72,11 +72,10 @@ export function DayCard({ day, dose, readings, previousDay, nextDay, onSelectDay
         />
       </Row>
       <DoseDetails day={day} dose={dose} />
-      {dose?.note ? <Text>{dose.note}</Text> : null}
       {readings.map((reading) => (
         <Column key={reading.id} gap="xs">
           <Row wraps spread>
-            <Text variant="strong">{`${t.inr.name} ${f.inr(reading)}`}</Text>
+            <Text variant="strong">{`${t.inr.name} ${f.inrWithSource(reading)}`}</Text>
             <RangeBadge position={getReadingPosition(reading, profile)} />
           </Row>
           <FormerTargetLine day={day} />

@@ -13,6 +13,7 @@ import { themed, useEnvironment } from '../../ui/environment';
 import { Box, Column, Row } from '../../ui/layout';
 import { Text } from '../../ui/Text';
 import { type Colours, SPACE } from '../../ui/theme';
+import { DayNotes } from '../notes/DayNotes';
 import { useQuery } from '../state/useQuery';
 import { DayCard } from './DayCard';
 
@@ -129,6 +130,7 @@ export function InteractiveChart({ trends }: { trends: Trends }) {
         <ChartLegend trends={trends} />
       </Box>
       {details ? <DayCard {...details} onSelectDay={setSelectedDay} /> : failure}
+      {details && <DayNotes day={details.day} notes={details.notes} />}
     </>
   );
 }

@@ -11,8 +11,8 @@ import { CallButton } from '../visit/CallButtons';
 
 export function useAlertCardData(): AlertCardData {
   const profile = useProfile();
-  const { lastReading, lastTaken } = useAppState((state) => state.overview);
-  return { profile, lastReading, lastTaken };
+  const { lastReadings, lastTaken } = useAppState((state) => state.overview);
+  return { profile, lastReadings, lastTaken };
 }
 
 /** Also shown while the app is locked, outside the navigator. `children` follow the call buttons. */
@@ -30,10 +30,10 @@ export function AlertCard({ children }: { children?: ReactNode }) {
             {messages.heading}
           </Text>
         </View>
-        {[...front, ...back].map(({ label, value }) => (
+        {[...front, ...back].map(({ label, values }) => (
           <View key={label} accessible style={styles.item}>
             <Hint>{label}</Hint>
-            <Text variant="title">{value}</Text>
+            <Text variant="title">{values.join('\n')}</Text>
           </View>
         ))}
       </Box>

@@ -16,6 +16,7 @@ import { TextField } from '../../ui/TextField';
 import { Page } from '../forms/Page';
 import { useDraft } from '../forms/useDraft';
 import { useLeaveGuard } from '../forms/useLeaveGuard';
+import { SpanningNotes } from '../notes/SpanningNotes';
 import { PausedDayNotice } from '../pause/PausedDayNotice';
 import { useRoutes } from '../routes';
 import { useRaiseLimit } from '../settings/useRaiseLimit';
@@ -103,6 +104,7 @@ export function DoseForm({ day, dose, isNewEntry }: Props) {
         <TextField kind="note" label={messages.note} value={draft.note} onChange={setNote} />
         <Suggestions phrases={messages.suggestions} text={draft.note} onChange={setNote} />
       </Column>
+      <SpanningNotes day={draft.date} />
       {dose && !isPaused && (
         <Button kind="danger" label={t.common.delete} onPress={() => remove(dose)} />
       )}

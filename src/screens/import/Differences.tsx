@@ -1,5 +1,8 @@
-import type { Dose, Reading } from '../../diary/model';
-import type { Difference, ImportReview } from '../../transfer/import/change/reviewImport';
+import type {
+  Difference,
+  ImportRecord,
+  ImportReview,
+} from '../../transfer/import/change/reviewImport';
 import { CappedList } from '../../ui/CappedList';
 import { Choice } from '../../ui/chips';
 import { useLocalization } from '../../ui/environment';
@@ -19,7 +22,7 @@ export function Differences({ review, overwriteOption }: Props) {
   const { t, f } = useLocalization();
   const messages = t.csvImport;
   const describeRecord = useDescribeRecord();
-  const describeAll = (records: (Dose | Reading)[]) => joinFirstItems(records, describeRecord);
+  const describeAll = (records: ImportRecord[]) => joinFirstItems(records, describeRecord);
 
   const renderChange = ({ date, old, next }: Difference, index: number) => (
     <ChangeRow

@@ -39,7 +39,9 @@ export function ImportPreview({ table, entries, onImported, children }: Props) {
   const { records, summedDoses } = useMemo(() => {
     const summedDates = new Set(entries.summedDates);
     return {
-      records: preview ? [...preview.readings, ...preview.doses].sort(compareByDate) : [],
+      records: preview
+        ? [...preview.readings, ...preview.doses, ...preview.spanningNotes].sort(compareByDate)
+        : [],
       summedDoses: preview?.doses.filter(({ date }) => summedDates.has(date)) ?? [],
     };
   }, [preview, entries]);

@@ -1,4 +1,4 @@
-import type { Dose, Reading } from '../../diary/model';
+import type { ImportRecord } from '../../transfer/import/change/reviewImport';
 import { CappedList } from '../../ui/CappedList';
 import { useLocalization } from '../../ui/environment';
 import { FactRow } from '../../ui/rows';
@@ -8,11 +8,13 @@ export function useDescribeRecord() {
   const { f } = useLocalization();
   const profile = useProfile();
   const today = useToday();
-  return (record: Dose | Reading) =>
-    'value' in record ? f.describeReading(record) : f.describeDose(record, profile, today);
+  return (record: ImportRecord) => {
+    if ('text' in record) return `${record.text} (${f.notePeriod(record)})`;
+    return 'value' in record ? f.describeReading(record) : f.describeDose(record, profile, today);
+  };
 }
 
-export function RecordList({ records }: { records: readonly (Dose | Reading)[] }) {
+export function RecordList({ records }: { records: readonly ImportRecord[] }) {
   const { f } = useLocalization();
   const describeRecord = useDescribeRecord();
   return (

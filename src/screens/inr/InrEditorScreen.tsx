@@ -2,6 +2,7 @@ import { useState } from 'react';
 
 import { parseInr, type ReadingEntry } from '../../diary/inr/reading';
 import { getReadingPosition, getTargetRange } from '../../diary/inr/targetRange';
+import { READING_SOURCES } from '../../diary/model';
 import { getSupportedSpan, later } from '../../diary/time/day';
 import { timeOfInstant } from '../../diary/time/instant';
 import { unwrapParsed } from '../../diary/validation';
@@ -47,6 +48,7 @@ export function InrEditorScreen({ route, navigation }: RouteProps<'InrEditor'>) 
   const { draft, edit, unsaved } = useDraft<Draft>({
     typed: reading ? f.inrValue(reading.value) : '',
     sign: reading?.sign ?? null,
+    source: reading?.source ?? null,
     date: reading?.date ?? now.day,
     time: reading ? reading.measuredAt && timeOfInstant(reading.measuredAt) : now.time,
     comment: reading?.comment ?? '',
@@ -112,6 +114,15 @@ export function InrEditorScreen({ route, navigation }: RouteProps<'InrEditor'>) 
         highlighted={position === 'high' || position === 'low'}
         value={draft.comment}
         onChange={(comment) => edit({ comment })}
+      />
+      <Choice
+        label={t.readingDetails.source}
+        options={[
+          ...READING_SOURCES.map((value) => ({ value, label: t.readingDetails.sources[value] })),
+          { value: null, label: t.common.notSet },
+        ]}
+        value={draft.source}
+        onChange={(source) => edit({ source })}
       />
       {reading && <CallClinicButton inr={reading} />}
       <DayField

@@ -4,28 +4,47 @@ import { useState } from 'react';
 import { FlatList, StyleSheet, View } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 
-import { getLatestRangePeriod } from '../../diary/inr/targetRange';
+import { getLatestRangePeriod, getReadingPosition } from '../../diary/inr/targetRange';
+import type { Reading } from '../../diary/model';
+import { WEEK } from '../../diary/plan/schedule';
+import type { WeekTotal } from '../../diary/trends/weekTotal';
 import { formatRangePeriod } from '../../i18n/rangeFormats';
+import { formatWeekTotal } from '../../i18n/totalFormats';
 import { readLatestReadings } from '../../store/inr/readings';
 import { Button } from '../../ui/Button';
 import { EmptyState } from '../../ui/EmptyState';
 import { useEnvironment } from '../../ui/environment';
 import { Column } from '../../ui/layout';
 import { Screen } from '../../ui/Screen';
+import { Heading } from '../../ui/Text';
 import { SPACE } from '../../ui/theme';
 import { useRoutes } from '../routes';
-import { useProfile } from '../state/store';
+import { useAppState, useProfile } from '../state/store';
 import { useQuery } from '../state/useQuery';
 import { CallClinicButton } from '../visit/CallButtons';
 import { ReadingRow } from './ReadingRow';
+import { SinceInrLink } from './SinceInrLink';
 
 const PAGE = 40;
+
+const getYear = (reading?: Reading) => reading?.date.slice(0, 4) ?? '';
 
 export function InrScreen() {
   const { localization, largeText } = useEnvironment();
   const { t } = localization;
   const { navigate } = useRoutes();
-  const target = t.inr.target(formatRangePeriod(getLatestRangePeriod(useProfile()), localization));
+  const profile = useProfile();
+  const target = t.inr.target(formatRangePeriod(getLatestRangePeriod(profile), localization));
+  const outOfRangeReading = useAppState(({ overview }) => overview.lastReadings).findLast(
+    (reading) => getReadingPosition(reading, profile) !== 'in',
+  );
+  const formatDoseText = (total: WeekTotal) =>
+    total.emptyDayCount < WEEK
+      ? t.common.labelled(
+          t.readingDetails.weekBefore,
+          formatWeekTotal(total, profile, localization),
+        )
+      : undefined;
   const [limit, setLimit] = useState(PAGE);
   const { data: readings, failure } = useQuery(readLatestReadings, limit);
   const add = (
@@ -46,10 +65,15 @@ export function InrScreen() {
       <GestureHandlerRootView>
         <FlatList
           data={readings}
-          renderItem={({ item, index }) => (
+          keyExtractor={({ reading }) => reading.id}
+          ListHeaderComponent={<SinceInrLink />}
+          renderItem={({ item: { reading, weekTotal }, index }) => (
             <Column>
-              <ReadingRow reading={item} />
-              {index === 0 && <CallClinicButton inr={item} />}
+              {getYear(reading) !== getYear(readings?.[index - 1]?.reading) && (
+                <Heading>{getYear(reading)}</Heading>
+              )}
+              <ReadingRow reading={reading} doseText={formatDoseText(weekTotal)} />
+              {reading.id === outOfRangeReading?.id && <CallClinicButton inr={reading} />}
             </Column>
           )}
           onEndReached={() => readings?.length === limit && setLimit(limit * 2)}

@@ -8,8 +8,11 @@ import { Hint, Text } from '../../ui/Text';
 import { useProfile, useToday } from '../state/store';
 import { FormerTargetLine } from './FormerTargetLine';
 
-export function ReadingCard({ reading }: { reading: Reading }) {
+export type ReadingCardProps = { reading: Reading; doseText?: string };
+
+export function ReadingCard({ reading, doseText }: ReadingCardProps) {
   const { t, f } = useLocalization();
+  const source = reading.source && t.readingDetails.sources[reading.source];
   const isFuture = isFutureReading(reading, useToday());
   return (
     <Box gap="xs">
@@ -17,12 +20,13 @@ export function ReadingCard({ reading }: { reading: Reading }) {
         <Text variant="title">{f.inr(reading)}</Text>
         <RangeBadge position={getReadingPosition(reading, useProfile())} />
       </Row>
-      <Hint>{f.measured(reading)}</Hint>
+      <Hint>{source ? `${source} · ${f.measured(reading)}` : f.measured(reading)}</Hint>
       {isFuture && (
         <Text variant="strong" colour="attention">
           {t.intake.futureDate}
         </Text>
       )}
+      {doseText ? <Text>{doseText}</Text> : null}
       <FormerTargetLine day={reading.date} />
       {reading.comment ? <Text>{reading.comment}</Text> : null}
     </Box>

@@ -3,7 +3,6 @@ import { View } from 'react-native';
 import Swipeable from 'react-native-gesture-handler/ReanimatedSwipeable';
 
 import { getReadingPosition } from '../../diary/inr/targetRange';
-import type { Reading } from '../../diary/model';
 import { Button } from '../../ui/Button';
 import { useLocalization } from '../../ui/environment';
 import { SPACE } from '../../ui/theme';
@@ -11,11 +10,11 @@ import { Touchable } from '../../ui/Touchable';
 import { useRoutes } from '../routes';
 import { useProfile } from '../state/store';
 import { useFormerTargetText } from './FormerTargetLine';
-import { ReadingCard } from './ReadingCard';
+import { ReadingCard, type ReadingCardProps } from './ReadingCard';
 import { useDeleteReading } from './useDeleteReading';
 
 /** A swipe of any length only reveals Delete. The editor has the same button. */
-export const ReadingRow = memo(function ReadingRow({ reading }: { reading: Reading }) {
+export const ReadingRow = memo(function ReadingRow({ reading, doseText }: ReadingCardProps) {
   const { t, f } = useLocalization();
   const { navigate } = useRoutes();
   const remove = useDeleteReading();
@@ -23,9 +22,10 @@ export const ReadingRow = memo(function ReadingRow({ reading }: { reading: Readi
   const badge = t.inr.badge[getReadingPosition(reading, useProfile())];
   const formerTarget = useFormerTargetText(reading.date);
   const parts = [
-    `${t.inr.name} ${f.inr(reading)}`,
+    `${t.inr.name} ${f.inrWithSource(reading)}`,
     badge,
     f.measured(reading),
+    doseText,
     formerTarget,
     reading.comment,
   ];
@@ -49,7 +49,7 @@ export const ReadingRow = memo(function ReadingRow({ reading }: { reading: Readi
         label={parts.filter(Boolean).join(', ')}
         onPress={() => !swiped && navigate('InrEditor', { reading })}
       >
-        <ReadingCard reading={reading} />
+        <ReadingCard reading={reading} doseText={doseText} />
       </Touchable>
     </Swipeable>
   );

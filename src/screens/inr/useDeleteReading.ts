@@ -10,7 +10,7 @@ export function useDeleteReading(onDeleted?: () => void) {
   const run = useAction();
   return (reading: Reading) =>
     run(async (store) => {
-      const message = `${t.inr.name} ${f.inr(reading)}\n${f.measured(reading)}`;
+      const message = `${t.inr.name} ${f.inrWithSource(reading)}\n${f.measured(reading)}`;
       if (!(await confirm({ title: t.inr.deleteTitle, message }, t.common.delete))) return null;
       await deleteReading(store, reading.id);
       onDeleted?.();

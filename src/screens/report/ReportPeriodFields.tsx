@@ -2,27 +2,32 @@ import { getSupportedSpan, later } from '../../diary/time/day';
 import {
   ALL_TIME_DAYS,
   createReportPeriod,
+  findNewerReadingDate,
   getReportSpan,
+  MONTH_COUNTS,
   type ReportPeriod,
 } from '../../diary/trends/reportData';
 import { Choice } from '../../ui/chips';
 import { useLocalization } from '../../ui/environment';
+import { Notice } from '../../ui/Notice';
 import { SpanFields } from '../forms/SpanFields';
-import { useToday } from '../state/store';
+import { useAppState, useToday } from '../state/store';
 
 type Props = { period: ReportPeriod; onChange: (period: ReportPeriod) => void };
 
 export function ReportPeriodFields({ period, onChange }: Props) {
-  const { t } = useLocalization();
+  const { t, f } = useLocalization();
   const today = useToday();
   const { from, to } = getReportSpan(period, today);
   const span = { from: later(from, getSupportedSpan(today).from), to };
+  const newerReadingDate = useAppState(({ overview }) =>
+    findNewerReadingDate(overview.lastReadings, span),
+  );
   const options = [
-    ...[1, 3, 6].map((monthCount) => ({
-      value: 30 * monthCount,
-      label: t.chart.months(monthCount),
+    ...[...MONTH_COUNTS].map(([value, monthCount]) => ({
+      value,
+      label: monthCount === 12 ? t.chart.year : t.chart.months(monthCount),
     })),
-    { value: 365, label: t.chart.year },
     { value: ALL_TIME_DAYS, label: t.chart.allTime },
     { value: null, label: t.reportBuilder.customPeriod },
   ];
@@ -38,6 +43,12 @@ export function ReportPeriodFields({ period, onChange }: Props) {
       />
       {period.periodEnd && (
         <SpanFields span={span} onChange={(nextSpan) => onChange(createReportPeriod(nextSpan))} />
+      )}
+      {newerReadingDate && (
+        <Notice
+          attention
+          message={t.reportDetails.newerReadings(f.day(newerReadingDate, 'date'))}
+        />
       )}
     </>
   );

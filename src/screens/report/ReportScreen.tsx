@@ -10,10 +10,10 @@ import { useLocalization } from '../../ui/environment';
 import { Field } from '../../ui/Field';
 import { ListBox } from '../../ui/layout';
 import { CheckRow } from '../../ui/rows';
-import { TextField } from '../../ui/TextField';
 import { usePdfGenerator } from '../documents/usePdfGenerator';
 import { Page } from '../forms/Page';
 import { useQuery } from '../state/useQuery';
+import { PatientDetailFields } from './PatientDetailFields';
 import { ReportPeriodFields } from './ReportPeriodFields';
 
 function ReportForm({ initialOptions }: { initialOptions: ReportOptions }) {
@@ -37,7 +37,12 @@ function ReportForm({ initialOptions }: { initialOptions: ReportOptions }) {
 
   const generateReport = () =>
     generatePdf(async (store) => {
-      const trimmedOptions = { ...options, headerName: textOrNull(options.headerName) };
+      const trimmedOptions = {
+        ...options,
+        headerName: textOrNull(options.headerName),
+        patientNumber: textOrNull(options.patientNumber),
+        treatmentReason: textOrNull(options.treatmentReason),
+      };
       const data = await readReportData(store, trimmedOptions);
       // The report is still made if its options cannot be saved, as on a full disk.
       await saveReportOptions(store, trimmedOptions).catch(store.device.logError);
@@ -70,10 +75,9 @@ function ReportForm({ initialOptions }: { initialOptions: ReportOptions }) {
           ))}
         </ListBox>
       </Field>
-      <TextField
-        label={messages.name}
-        value={options.headerName ?? ''}
-        onChange={(headerName) => setOptions({ ...options, headerName })}
+      <PatientDetailFields
+        details={options}
+        onChange={(details) => setOptions({ ...options, ...details })}
       />
     </Page>
   );

@@ -70,8 +70,8 @@ function DoseCard({ dose, shown }: DoseProps) {
   const isConfirmable = state !== 'skip' && !shown.outdated;
   const isPending = isConfirmable && state === 'planned';
   const amountDetail = f.amountDetail(shown);
-  const stateText = state === 'skip' ? t.today.skipDay : f.state(dose, date);
   const profile = useProfile();
+  const stateText = state === 'skip' ? f.describeSkipDay(profile.drug) : f.state(dose, date);
   const stateDetail = f.stateDetail(dose, profile, date);
   const isDifferent = dose.takenAmount !== null;
   const skipReason = state === 'skip' && dose.note;

@@ -8,9 +8,13 @@ import { useAppState, useToday } from '../state/store';
 export function WeekStrip() {
   const styles = useDayStyles();
   const { t, f } = useLocalization();
-  const doses = useAppState(({ overview }) => overview.doses);
+  const entries = useAppState(({ overview: { doses, notes, readings } }) => ({
+    doses,
+    notes,
+    readings,
+  }));
   const week = weekOf(useToday(), f.firstWeekday);
-  const { days, fitsCells } = useDayViews(week, doses, 2 * (SPACE.l + SPACE.xs));
+  const { days, fitsCells } = useDayViews(week, entries, 2 * (SPACE.l + SPACE.xs));
   if (days.every(({ dose }) => !dose)) return null;
   const items = days.map((view) => (
     <Spoken

@@ -5,6 +5,7 @@ import { useLocalization } from '../../ui/environment';
 import { Section } from '../../ui/layout';
 import { Page } from '../forms/Page';
 import { ReadingCard } from '../inr/ReadingCard';
+import { SinceInrLink } from '../inr/SinceInrLink';
 import { CurrentPlanSummary } from '../plan/CurrentPlanSummary';
 import type { RouteProps } from '../routes';
 import { useAction } from '../state/useAction';
@@ -47,6 +48,7 @@ export function VisitScreen({ route, navigation }: RouteProps<'Visit'>) {
     <Page title={t.visit.title} footer={footer}>
       <ReadingCard reading={visit.reading} />
       <CallClinicButton inr={visit.reading} />
+      <SinceInrLink visitDate={visit.reading.date} />
       <Section title={t.visit.question}>
         <CurrentPlanSummary />
       </Section>

@@ -10,10 +10,10 @@ export function useAppointmentQuestions() {
   const messages = t.appointment;
   const { ask } = useDialogs();
   const today = useToday();
-  const { appointment, lastReading } = useAppState((state) => state.overview);
+  const { appointment, lastReadings } = useAppState((state) => state.overview);
 
   async function askIfEarlyResult(readingDate: Day) {
-    const lastReadingDate = lastReading?.date ?? MIN_DAY;
+    const lastReadingDate = lastReadings[0]?.date ?? MIN_DAY;
     if (!appointment || !mayBeEarlyResult(readingDate, lastReadingDate, appointment)) return false;
     return ask({ title: messages.wasThatCheck(f.day(appointment.date, 'long')) }, [
       { label: messages.yesThatCheck, value: true },

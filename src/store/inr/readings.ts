@@ -1,19 +1,37 @@
+import { selectDosesOnDays } from '../../db/dayQueries';
 import * as query from '../../db/queries';
 import { type AppointmentDetails, replaceAppointment } from '../../diary/inr/appointment';
 import { startsVisit } from '../../diary/inr/clinicAnswer';
 import { enterReading, type ReadingEntry } from '../../diary/inr/reading';
-import { type Day, MIN_DAY } from '../../diary/time/day';
+import { type Day, indexByDate, MIN_DAY } from '../../diary/time/day';
+import { computeWeekTotal, listWeekBefore } from '../../diary/trends/weekTotal';
 import { assertValid } from '../../diary/validation';
 import type { AppStore } from '../state';
 
+/** Returns readings newest first, each with the total of the seven days before it. */
 export const readLatestReadings = (store: AppStore, limit: number) =>
-  store.read(({ db }) => query.selectLatestReadings(db, limit));
+  store.read(async ({ db }) => {
+    const entries = (await query.selectLatestReadings(db, limit)).map((reading) => ({
+      reading,
+      days: listWeekBefore(reading.date),
+    }));
+    const dosesByDate = indexByDate(
+      await selectDosesOnDays(
+        db,
+        entries.flatMap(({ days }) => days),
+      ),
+    );
+    return entries.map(({ reading, days }) => ({
+      reading,
+      weekTotal: computeWeekTotal(days.map((day) => dosesByDate.get(day))),
+    }));
+  });
 
 export const readLastLocation = (store: AppStore) =>
   store.read(async ({ db }) => (await query.selectLastLocation(db))?.location);
 
 const getLastReadingDate = ({ state }: AppStore) =>
-  state.getState().overview.lastReading?.date ?? MIN_DAY;
+  state.getState().overview.lastReadings[0]?.date ?? MIN_DAY;
 
 export const saveReading = (store: AppStore, entry: ReadingEntry) =>
   store.write(async (context) => {

@@ -1,4 +1,6 @@
 import { selectDayRecords, selectDoseByDate, selectDoses } from '../../db/dayQueries';
+import { selectNotes } from '../../db/noteQueries';
+import { selectReadings } from '../../db/queries';
 import {
   deleteDay,
   type DoseEdit,
@@ -17,7 +19,12 @@ export const readDay = (store: AppStore, day: Day) =>
 export const readMonth = (store: AppStore, day: Day) =>
   store.read(async ({ db }) => {
     const month = monthOf(day);
-    return { month, doses: await selectDoses(db, month) };
+    return {
+      month,
+      doses: await selectDoses(db, month),
+      notes: await selectNotes(db, month),
+      readings: await selectReadings(db, month),
+    };
   });
 
 function selectEditedRecords({ db, now }: ActionContext, { from, date }: DoseEdit) {

@@ -3,7 +3,7 @@ import { selectIntakes, selectNotesStartingIn, selectPlanRecords } from '../../d
 import * as query from '../../db/queries';
 import type { Db } from '../../db/schema';
 import type { Measure } from '../../diary/amounts/amount';
-import type { Day, Span } from '../../diary/time/day';
+import { compareByDate, type Day, type Span } from '../../diary/time/day';
 import { assertValid } from '../../diary/validation';
 import { detectFileKind } from '../../transfer/fileKind';
 import { FileError, type InputFile, readFileBytes } from '../../transfer/fileText';
@@ -81,7 +81,9 @@ async function selectIntakesInPages(db: Db, sortedDoses: readonly { date: Day }[
 }
 
 async function selectExistingRecords({ db, now }: ActionContext, entries: ImportEntries) {
-  const doseSpan = getDateSpan(entries.doses) ?? { from: now.day, to: now.day };
+  const noteStarts = entries.spanningNotes.map(({ startDate }) => ({ date: startDate }));
+  const boundaries = [...entries.doses.slice(0, 1), ...entries.doses.slice(-1), ...noteStarts];
+  const doseSpan = getDateSpan(boundaries.sort(compareByDate)) ?? { from: now.day, to: now.day };
   const readingSpan = getDateSpan(entries.readings);
   return {
     intakes: await selectIntakesInPages(db, entries.doses),

@@ -1,7 +1,7 @@
 import * as z from 'zod/mini';
 
 import { convertAppointments, convertFormat1 } from '../../diary/format1';
-import type { Diary } from '../../diary/model';
+import { type Diary, NO_PATIENT_DETAILS } from '../../diary/model';
 import { type DoseFields, hasDose, hasSameContent, toIntake } from '../../diary/plan/dose';
 import { createDayResolver, getFirstRecordDate } from '../../diary/plan/resolveDay';
 import { type Day, dayFromNumber, dayNumber } from '../../diary/time/day';
@@ -83,7 +83,7 @@ export function decodeDiary(file: BackupFile, today: Day): Diary {
     (appointment) => ({ sourceReadingId: null, ...appointment }),
   );
   const presets = validateList(presetSchema, file.reportPresets ?? [], 'reportPresets').map(
-    (preset) => ({ periodEnd: null, headerName: null, ...preset }),
+    (preset) => ({ periodEnd: null, ...NO_PATIENT_DETAILS, ...preset }),
   );
   if (!file.dayOverrides) {
     const schedules = decodeFormat1Schedules(scheduleRecords, doses, profile);

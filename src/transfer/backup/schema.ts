@@ -162,6 +162,9 @@ export const presetSchema = z.object({
     z.array(z.enum(REPORT_SECTIONS)),
   ),
   headerName: optionalText,
+  birthDate: z.nullish(day),
+  patientNumber: optionalText,
+  treatmentReason: optionalText,
   periodEnd: z.nullish(day),
 });
 

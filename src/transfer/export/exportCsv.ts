@@ -2,7 +2,8 @@ import Papa from 'papaparse';
 
 import { AMOUNT_SCALE } from '../../diary/amounts/amount';
 import { formatInrValue } from '../../diary/inr/reading';
-import type { Diary, Dose, Reading } from '../../diary/model';
+import type { Diary, Dose, Note, Reading } from '../../diary/model';
+import { isDayNote } from '../../diary/notes/dayNote';
 import { getDoseState, isManualSkip } from '../../diary/plan/dose';
 import { resolveSpan } from '../../diary/plan/resolveDay';
 import { MAX_SAVED_TEXT_LENGTH } from '../../diary/text';
@@ -13,6 +14,7 @@ import { MAX_FILE_BYTES, MAX_ROW_COUNT } from '../fileText';
 import {
   EXPORT_HEADER,
   FORMULA_PATTERN,
+  ONGOING,
   PAUSE_STATUS,
   STATUS_LABELS,
   UNPLANNED,
@@ -70,12 +72,19 @@ function mayExceedImportLimits(rows: ExportRow[], csv: string): boolean {
   return rows.length > MAX_ROW_COUNT || maxByteCount > MAX_FILE_BYTES || hasLongText;
 }
 
+const createSpanningNoteRow = ({ startDate, endDate, text }: Note): ExportRow => ({
+  date: startDate,
+  comment: text,
+  note_until: endDate ?? ONGOING,
+});
+
 /** Writes one row per record, so that a dose's note and a reading's comment never share a cell. */
 export function serializeCsv(diary: Diary, today: Day): string {
   const doses = resolveSpan(diary, { from: MIN_DAY, to: addDays(today, EXPORTED_DAYS_AHEAD) });
   const data = [
     ...diary.readings.map(createReadingRow),
     ...doses.map((dose) => createDoseRow(dose, diary, today)),
+    ...diary.notes.filter((note) => !isDayNote(note)).map(createSpanningNoteRow),
   ].sort(compareByDate);
   const csv = Papa.unparse(
     { fields: [...EXPORT_HEADER], data },

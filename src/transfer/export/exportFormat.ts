@@ -20,6 +20,7 @@ export const EXPORT_HEADER = [
   'earlier_times',
   'pause_reason',
   'source',
+  'note_until',
 ] as const;
 
 /** The status of a pause's days and of a Skip entered by hand. A plan's own Skip has "skip". */
@@ -36,6 +37,9 @@ export const STATUS_LABELS: Record<DoseState, string> = {
 
 /** The `planned_dose` of a dose that was taken on a day with no plan. */
 export const UNPLANNED = 'none';
+
+/** The `note_until` of a note with no end. */
+export const ONGOING = 'ongoing';
 
 /** Leading apostrophes match too, so that text such as "'=1" survives the escape and unescape. */
 export const FORMULA_PATTERN = /^'*[=+\-@\t\r]/;

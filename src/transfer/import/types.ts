@@ -1,5 +1,6 @@
 import type { Measure } from '../../diary/amounts/amount';
 import type { Dose, Profile, Reading, Unit } from '../../diary/model';
+import type { NoteContent } from '../../diary/notes/note';
 import type { Day } from '../../diary/time/day';
 import type { Now } from '../../diary/time/instant';
 import type { ValidationReason } from '../../diary/validation';
@@ -42,6 +43,7 @@ export type Field =
   | 'inr'
   | 'source'
   | 'comment'
+  | 'noteUntil'
   | 'pauseReason';
 
 /** The field of each column, by column index. Null is a column that is left out. */
@@ -122,6 +124,7 @@ export type ImportEntries = {
   /** Sorted by date, with at most one per date. */
   doses: ImportedDose[];
   readings: ImportedReading[];
+  spanningNotes: NoteContent[];
   /** The dates whose dose is the sum of several rows. */
   summedDates: Day[];
   validRowCount: number;

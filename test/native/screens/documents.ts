@@ -20,5 +20,5 @@ test("the report's file name contains its period", async () => {
   await app.tap('1 month');
   await app.tap('Generate PDF');
   const { name } = await app.tapToReceiveFile('Share or print');
-  expect(name).toBe('anticoagulation-report_2027-02-03_2027-03-04');
+  expect(name).toBe('anticoagulation-report_2027-02-05_2027-03-04');
 });

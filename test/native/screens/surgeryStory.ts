@@ -103,7 +103,7 @@ test('the calendar, reminders and report follow a pause, new tablets and a doubl
     nextReminder: 'Thursday 11 March: 2 tablets',
     reportParts: [
       /8 Mar 2027 Skip Skip 4 ! \(2\) 17:0\d 21:0\d 8 mg/,
-      /Past pauses Period Dose 5 Mar 2027 – 9 Mar 2027 Pause \(Surgery\)/,
+      /Pause \(Surgery\) 5 Mar 2027 – 9 Mar 2027/,
     ],
   });
 
@@ -117,7 +117,7 @@ test('the calendar, reminders and report follow a pause, new tablets and a doubl
   await expectDiary({
     calendarDays: ['Thursday 11 March, 2 tablets, Planned, Has a note'],
     nextReminder: 'Thursday 11 March: 2 tablets',
-    reportParts: [/11 Mar 2027 Nosebleed; Bleeding or bruising/],
+    reportParts: [/Nosebleed; Bleeding or bruising 11 Mar 2027/],
   });
 
   // INR >8.0.
@@ -136,7 +136,7 @@ test('the calendar, reminders and report follow a pause, new tablets and a doubl
   await app.tap('1 week');
   await app.tap('Save');
   await expectDiary({
-    calendarDays: ['Thursday 11 March, Skip, Has a note'],
+    calendarDays: ['Thursday 11 March, Skip, Has a note, INR >8.0'],
     nextReminder: 'Friday 12 March: 2 tablets',
     reportParts: [/Latest INR results .* 11 Mar 2027 >8\.0 High/, /2\.0–3\.0 18 Mar 2027/],
   });

@@ -57,7 +57,7 @@ test('a visit can skip today and then continue the plan', async () => {
   await app.tap('Save');
   await app.tap('Replace unconfirmed');
   await saveCheckInFourWeeks();
-  app.see('No dose today');
+  app.see('No warfarin today');
 });
 
 test('continuing a plan that has run out asks before it becomes open-ended', async () => {

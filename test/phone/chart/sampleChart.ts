@@ -18,6 +18,7 @@ const TRENDS = {
   span: { from: '2027-03-01', to: '2027-03-10' },
   range: { targetLow: 200, targetHigh: 300 },
   grouping: 'day',
+  noteSpans: [],
   readings: [
     { date: '2027-03-02', value: 250 },
     { date: '2027-03-06', value: 350 },

@@ -1,5 +1,6 @@
 import { deviceActions } from './device';
 import { doseActions } from './doses';
+import { noteActions } from './notes';
 import { outcomeActions } from './outcomes';
 import { pauseActions } from './pauses';
 import { profileActions } from './profile';
@@ -25,6 +26,7 @@ import { visitActions } from './visits';
 export const ACTIONS = {
   ...deviceActions,
   ...doseActions,
+  ...noteActions,
   ...outcomeActions,
   ...pauseActions,
   ...profileActions,

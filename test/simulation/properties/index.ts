@@ -2,6 +2,7 @@ import { agreementProperties } from './agreement';
 import { amountTextProperties } from './amountTexts';
 import { doubleDoseProperties } from './doubleDoses';
 import { fileProperties } from './files';
+import { noteProperties } from './notes';
 import { planOutlookProperties } from './planOutlook';
 import { recordProperties } from './records';
 import { reminderProperties } from './reminders';
@@ -14,6 +15,7 @@ export const PROPERTIES = {
   ...recordProperties,
   ...agreementProperties,
   ...fileProperties,
+  ...noteProperties,
   ...amountTextProperties,
   ...planOutlookProperties,
   ...reminderProperties,

@@ -42,6 +42,7 @@ export const HEADER_FIELDS = createLookup({
     observaciones commento commenti osservazioni kommentar kommentare bemerkung bemerkungen notiz
     notizen anmerkung anmerkungen commentaire commentaires remarque remarques observations
     observacao observacoes obs opmerking opmerkingen notitie notities commentaar`,
+  noteUntil: 'noteuntil',
   pauseReason: 'pausereason',
 });
 

@@ -37,10 +37,6 @@ export function overwriteReadings(
 }
 
 export function hasSameReadings(a: ImportedReading[], b: ImportedReading[]): boolean {
-  const joinKeys = (readings: ImportedReading[]) =>
-    readings
-      .map((reading) => `${getReadingKey(reading)}${reading.source}`)
-      .sort()
-      .join();
+  const joinKeys = (readings: ImportedReading[]) => readings.map(getReadingKey).sort().join();
   return a.length === b.length && joinKeys(a) === joinKeys(b);
 }

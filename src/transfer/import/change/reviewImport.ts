@@ -8,6 +8,7 @@ import type { ImportedDose, ImportedReading, ImportEntries } from '../types';
 import { compareDay, type DayComparison } from './compareDay';
 import { hasSameReadings, overwriteReadings } from './compareReadings';
 import { createDayChange, type SavedDay } from './dayChange';
+import { type DatedNote, reviewSpanningNotes, toDatedNote } from './reviewNotes';
 
 export type ImportOptions = {
   /** Applies to past doses that have no status. */
@@ -25,14 +26,17 @@ export const DEFAULT_IMPORT_OPTIONS: ImportOptions = {
 /** The diary's records within the file's date range. */
 export type ExistingRecords = DayRecords & { readings: Reading[] };
 
+export type ImportRecord = Dose | Reading | DatedNote;
+
 /** One date, as the diary has it and as the file would have it. */
-export type Difference = { date: Day; old: Dose[] | Reading[]; next: Dose[] | Reading[] };
+export type Difference = { date: Day; old: ImportRecord[]; next: ImportRecord[] };
 
 export type ImportReview = {
   change: Change;
   /** The days and readings that `change` saves. A day may hold only a note. */
   doses: Dose[];
   readings: Reading[];
+  spanningNotes: DatedNote[];
   /** Saved only with `overwriteDuplicates`. */
   duplicates: Difference[];
   /** Unanswered days that a status in the file answers, under either choice. */
@@ -162,7 +166,7 @@ async function reviewReadings(
 
 /** Entries to a change, for both the preview and the save. */
 export async function reviewImport(
-  entries: Pick<ImportEntries, 'doses' | 'readings'>,
+  entries: Pick<ImportEntries, 'doses' | 'readings' | 'spanningNotes'>,
   existing: ExistingRecords,
   options: ImportOptions,
   context: RecordContext,
@@ -181,16 +185,31 @@ export async function reviewImport(
     options,
     context,
   );
+  const noteReview = reviewSpanningNotes(
+    entries.spanningNotes,
+    existing.notes,
+    options.overwriteDuplicates,
+    context,
+  );
   const dayChange = await createDayChange(savedDays, existing, context);
   return {
-    change: { ...dayChange, readings, removedReadings: removedIds },
+    change: {
+      ...dayChange,
+      notes: [...(dayChange.notes ?? []), ...noteReview.notes],
+      readings,
+      removedReadings: removedIds,
+    },
     doses: savedDays.map(({ next }) => next),
     readings,
-    duplicates: differences.differs.concat(readingReview.duplicates).sort(compareByDate),
+    spanningNotes: noteReview.notes.map(toDatedNote),
+    duplicates: differences.differs
+      .concat(readingReview.duplicates, noteReview.duplicates)
+      .sort(compareByDate),
     answeredDays: differences.answered,
     contradictions: differences.contradicts,
     upcomingDoses: doseReview.upcomingDoses,
-    unchangedCount: doseReview.unchangedCount + readingReview.unchangedCount,
+    unchangedCount:
+      doseReview.unchangedCount + readingReview.unchangedCount + noteReview.unchangedCount,
     hasPastWithoutStatus: entries.doses.some(
       ({ outcome, date }) => outcome === null && date < context.now.day,
     ),

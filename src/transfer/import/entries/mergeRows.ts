@@ -64,5 +64,14 @@ export async function mergeRows(parsedRows: readonly ParsedRow[], context: RowCo
           parsedRows.filter((row) => !merged.conflicts.has(row)),
           context,
         );
-  return { doses, readings, summedDates, conflictingRows: [...merged.conflicts.values()] };
+  const spanningNotes = parsedRows.flatMap((row) =>
+    row.spanningNote && !merged.conflicts.has(row) ? row.spanningNote : [],
+  );
+  return {
+    doses,
+    readings,
+    spanningNotes,
+    summedDates,
+    conflictingRows: [...merged.conflicts.values()],
+  };
 }

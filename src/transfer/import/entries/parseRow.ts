@@ -1,7 +1,9 @@
 import { AMOUNT_SCALE, parseAmount } from '../../../diary/amounts/amount';
+import type { NoteContent } from '../../../diary/notes/note';
 import { appendText } from '../../../diary/text';
 import { addDays, weekdayOf } from '../../../diary/time/day';
 import { dayOfInstant } from '../../../diary/time/instant';
+import { ONGOING } from '../../export/exportFormat';
 import { CellError, parseInrCell, parseUnitCell } from '../cells/parseCells';
 import { parseSource } from '../cells/parseHeader';
 import { BLANK_FIELDS, type RowFields } from '../layouts/layout';
@@ -13,6 +15,7 @@ export type ParsedRow = {
   datedRow: DatedRow;
   doses: ImportedDose[];
   readings: readonly ImportedReading[];
+  spanningNote: NoteContent | null;
   /** A filled cell that belongs to none of the row's entries, or ''. */
   leftOutCell: string;
 };
@@ -78,11 +81,26 @@ export function createRowParser(
     return doses;
   }
 
+  function parseSpanningNote({
+    fields: { noteUntil, comment },
+    date,
+  }: DatedRow): NoteContent | null {
+    if (!comment) throw new CellError('noteMissing', noteUntil);
+    const endDate =
+      noteUntil.toLowerCase() === ONGOING
+        ? null
+        : timeParser.parseDate(noteUntil, 'dateInvalid').day;
+    if (endDate !== null && endDate < date.day) throw new CellError('endBeforeStart', noteUntil);
+    return endDate === date.day ? null : { startDate: date.day, endDate, text: comment };
+  }
+
   return function parseRow(datedRow) {
     const { fields, date, medicine } = datedRow;
+    const spanningNote = fields.noteUntil ? parseSpanningNote(datedRow) : null;
+    const dayComment = spanningNote ? null : fields.comment || null;
     const comment = fields.weeklyTotal
-      ? appendText(fields.comment, describeWeeklyTotal(fields))
-      : fields.comment || null;
+      ? appendText(dayComment, describeWeeklyTotal(fields))
+      : dayComment;
     const readings = fields.inrs.length > 0 ? parseReadings(datedRow, comment) : [];
     const doses = fields.weekdayDoses
       ? parseWeek(datedRow, fields.weekdayDoses)
@@ -100,6 +118,6 @@ export function createRowParser(
       if (doses[0]?.date === date.day) doses[0].note = appendText(doses[0].note, comment);
       else doses.unshift({ ...createImportedDose(date.day, profile, null), note: comment });
     }
-    return { datedRow, doses, readings, leftOutCell };
+    return { datedRow, doses, readings, spanningNote, leftOutCell };
   };
 }

@@ -52,7 +52,8 @@ export async function parseRows(
     try {
       const parsed = parseRow(supersededRows?.has(datedRow) ? keepOnlyNote(datedRow) : datedRow);
       if ('kind' in parsed) return parsed;
-      if (parsed.doses.length > 0 || parsed.readings.length > 0) parsedRows.push(parsed);
+      if (parsed.doses.length > 0 || parsed.readings.length > 0 || parsed.spanningNote)
+        parsedRows.push(parsed);
       if (parsed.leftOutCell) leftOutCells.push(createExcerpt(datedRow.row, parsed.leftOutCell));
     } catch (error) {
       skippedRows.push(createSkippedRow(datedRow.row, error));

@@ -25,6 +25,8 @@ export type RowFields = {
   inrs: readonly InrCell[];
   source: string;
   comment: string;
+  /** If set, `comment` is a note that lasts until this date. */
+  noteUntil: string;
   pauseReason: string;
 };
 
@@ -46,6 +48,7 @@ export const BLANK_FIELDS: RowFields = {
   inrs: [],
   source: '',
   comment: '',
+  noteUntil: '',
   pauseReason: '',
 };
 

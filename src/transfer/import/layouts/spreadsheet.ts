@@ -41,6 +41,7 @@ export function readSpreadsheet(table: Table, columns: Columns): Layout {
   const drugIndex = columns.indexOf('drug');
   const strengthIndex = columns.indexOf('strength');
   const sourceIndex = columns.indexOf('source');
+  const noteUntilIndex = columns.indexOf('noteUntil');
   const pauseReasonIndex = columns.indexOf('pauseReason');
   const commentIndexes = listIndexes('comment');
   const inrColumns = listIndexes('inr').map((index) => ({
@@ -117,6 +118,7 @@ export function readSpreadsheet(table: Table, columns: Columns): Layout {
       inrs: readInrs(cells),
       source: getValue(cells, sourceIndex),
       comment: readComment(row),
+      noteUntil: getValue(cells, noteUntilIndex),
       pauseReason: pauseReasonIndex < 0 ? '' : unescapeFormula(getText(cells, pauseReasonIndex)),
     };
   }
