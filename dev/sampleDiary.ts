@@ -47,6 +47,9 @@ export function sampleDiary(days: number, now: Now, seed: number): Diary {
     readings: [],
     appointments: [{ id: newId(), date: addDays(now.day, 14), ...APPOINTMENT_DEFAULTS }],
     presets: [],
+    combinations: [],
+    stockEntries: [],
+    pillBoxDays: [],
   };
 
   let offset = '';

@@ -31,6 +31,8 @@ type NotificationData = {
   amountKey?: string;
   /** Identifies the unit of the amount in the title. Absent if the title has none. */
   shownUnitKey?: string;
+  /** Identifies the combination of tablets in the body. Absent if the body has none. */
+  shownTabletsKey?: string;
 };
 
 export type Notification = {

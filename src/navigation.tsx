@@ -41,8 +41,13 @@ import { SetupDrugScreen } from './screens/setup/SetupDrugScreen';
 import { WelcomeScreen } from './screens/setup/WelcomeScreen';
 import { StartFailureScreen } from './screens/StartFailureScreen';
 import { useAppState } from './screens/state/store';
+import { CombinationScreen } from './screens/supply/CombinationScreen';
+import { PillBoxScreen } from './screens/supply/PillBoxScreen';
+import { StockScreen } from './screens/supply/StockScreen';
+import { SupplyScreen } from './screens/supply/SupplyScreen';
 import { TabBar } from './screens/TabBar';
 import { MedicineScreen } from './screens/tablets/MedicineScreen';
+import { StrengthScreen } from './screens/tablets/StrengthScreen';
 import { TodayScreen } from './screens/today/TodayScreen';
 import { NextCheckScreen } from './screens/visit/NextCheckScreen';
 import { VisitScreen } from './screens/visit/VisitScreen';
@@ -110,6 +115,11 @@ function FlowNavigator({ flow }: { flow: ReturnType<typeof selectFlow> }) {
             <Stack.Screen name="InrEditor" component={InrEditorScreen} />
             <Stack.Screen name="NextCheck" component={NextCheckScreen} />
             <Stack.Screen name="Medicine" component={MedicineScreen} />
+            <Stack.Screen name="Strength" component={StrengthScreen} />
+            <Stack.Screen name="Supply" component={SupplyScreen} />
+            <Stack.Screen name="Combination" component={CombinationScreen} />
+            <Stack.Screen name="Stock" component={StockScreen} />
+            <Stack.Screen name="PillBox" component={PillBoxScreen} />
             <Stack.Screen name="TargetRange" component={TargetRangeScreen} />
             <Stack.Screen name="HighestDose" component={HighestDoseScreen} />
             <Stack.Screen name="Reminders" component={RemindersScreen} />

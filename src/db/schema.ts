@@ -2,15 +2,18 @@ import type { Kysely } from 'kysely';
 
 import type {
   Appointment,
+  Combination,
   DayOverride,
   DeviceState,
   Intake,
   Note,
   Pause,
+  PillBoxDay,
   Profile,
   Reading,
   ReportPreset,
   Schedule,
+  StockEntry,
 } from '../diary/model';
 
 /** Columns are named as the records' fields are. */
@@ -23,6 +26,9 @@ export type Tables = {
   schedules: Schedule;
   readings: Reading;
   appointments: Appointment;
+  combinations: Combination;
+  stockEntries: StockEntry;
+  pillBoxDays: PillBoxDay;
   presets: ReportPreset;
   deviceState: DeviceState;
 };
@@ -47,6 +53,8 @@ export const DECODERS: Record<string, (stored: unknown) => unknown> = {
   deferredResponses: fromJson,
   cycle: fromJson,
   formerRanges: fromJson,
+  strengths: fromJson,
+  parts: fromJson,
   sections: fromJson,
   snoozes: fromJson,
   awaitedReadingIds: fromJson,

@@ -1,3 +1,5 @@
+import { SUPPLY_STATEMENTS } from './supplySchema';
+
 const MEDICINE_COLUMNS = `drug text not null,
   unit text not null check (unit in ('tablet', 'mg')),
   strength integer check (strength > 0)`;
@@ -19,6 +21,8 @@ const createOverlapTriggers = (table: string) =>
 export const VERSION_2_STATEMENTS = [
   `create table profile (
     ${MEDICINE_COLUMNS},
+    strengths text not null,
+    supplyWarningDays integer not null check (supplyWarningDays > 0),
     medicineChangedAt text,
     targetLow integer not null,
     targetHigh integer not null check (targetHigh > targetLow),
@@ -119,6 +123,8 @@ export const VERSION_2_STATEMENTS = [
     isClosed integer not null
   ) strict`,
   `create index appointmentsByDate on appointments (date)`,
+
+  ...SUPPLY_STATEMENTS,
 
   `create table presets (
     id text primary key,

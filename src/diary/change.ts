@@ -11,6 +11,9 @@ export const RECORD_LISTS = [
   { name: 'notes', key: 'id', removal: 'removedNotes' },
   { name: 'readings', key: 'id', removal: 'removedReadings' },
   { name: 'appointments', key: 'id', removal: 'removedAppointments' },
+  { name: 'combinations', key: 'id', removal: 'removedCombinations' },
+  { name: 'stockEntries', key: 'id', removal: 'removedStockEntries' },
+  { name: 'pillBoxDays', key: 'date', removal: 'removedPillBoxDays' },
   { name: 'presets', key: 'id', removal: null },
 ] as const;
 

@@ -13,6 +13,7 @@ import type {
   ReportPreset,
   Schedule,
 } from './model';
+import { EMPTY_SUPPLY } from './model';
 import { type DoseFields, hasDose, hasImplicitOverride, toIntake, toOverride } from './plan/dose';
 import { getCycleAmount, subtractFromSchedule } from './plan/schedule';
 import { compareByDate, type Day, daysBetween, earlier, listDays, MIN_DAY } from './time/day';
@@ -163,5 +164,6 @@ export function convertFormat1(diary: Format1Diary, today: Day): Diary {
     readings,
     appointments: convertAppointments(diary.appointments, readings),
     presets,
+    ...EMPTY_SUPPLY,
   };
 }

@@ -132,6 +132,61 @@ export type ReportPreset = PatientDetails & {
   sections: ReportSection[];
 };
 
+export const TABLET_COLOURS = [
+  'white',
+  'beige',
+  'yellow',
+  'orange',
+  'pink',
+  'red',
+  'purple',
+  'blue',
+  'teal',
+  'green',
+  'brown',
+] as const;
+export type TabletColour = (typeof TABLET_COLOURS)[number];
+
+export type ListedStrength = { strength: number; colour: TabletColour | null };
+
+/** `count` tablets, in ten-thousandths, of a strength that is null if it is unknown. */
+export type TabletPart = { strength: number | null; count: number };
+
+export type CombinationPart = TabletPart & { strength: number };
+
+/** The tablets that the patient takes for `amount` mg. The periods of one amount never overlap. */
+export type Combination = Period & {
+  id: string;
+  amount: number;
+  parts: CombinationPart[];
+  createdAt: Instant;
+};
+
+export const DOSE_TIMINGS = ['beforeDose', 'afterDose', 'afterConfirmation'] as const;
+
+/** A strength has at most one count, and the refills made since. */
+export type StockEntry = {
+  id: string;
+  kind: 'count' | 'refill';
+  strength: number | null;
+  tabletCount: number;
+  /** When a count was made relative to its day's dose. Null for a refill. */
+  doseTiming: (typeof DOSE_TIMINGS)[number] | null;
+  createdAt: Instant;
+};
+
+/** What the patient put into the pill box for `date`. `parts` is null for mg alone. */
+export type PillBoxDay = Quantity & { date: Day; parts: TabletPart[] | null };
+
+/** Combinations and stock are always of the profile's drug. */
+export type SupplyRecords = {
+  combinations: Combination[];
+  stockEntries: StockEntry[];
+  pillBoxDays: PillBoxDay[];
+};
+
+export const EMPTY_SUPPLY: SupplyRecords = { combinations: [], stockEntries: [], pillBoxDays: [] };
+
 export const LANGUAGES = ['en', 'es', 'it', 'de', 'fr', 'pt', 'nl'] as const;
 export type Language = (typeof LANGUAGES)[number];
 
@@ -155,6 +210,8 @@ export type Settings = TargetRange & {
   checkReminderEnabled: boolean;
   /** For the reminder on the day before a check. */
   checkReminderTime: Time;
+  /** How many days before the tablets run out the patient is told. */
+  supplyWarningDays: number;
   /** Null follows the phone. */
   language: Language | null;
   patientName: string | null;
@@ -174,15 +231,18 @@ export type Profile = Medicine &
     medicineChangedAt: Instant | null;
     /** The ranges before the current one, in date order: see `getTargetRange`. */
     formerRanges: FormerTargetRange[];
+    /** Empty until the patient lists their strengths. It then includes `strength`. */
+    strengths: ListedStrength[];
   };
 
 /** All that a backup holds. */
-export type Diary = DayRecords & {
-  profile: Profile;
-  readings: Reading[];
-  appointments: Appointment[];
-  presets: ReportPreset[];
-};
+export type Diary = DayRecords &
+  SupplyRecords & {
+    profile: Profile;
+    readings: Reading[];
+    appointments: Appointment[];
+    presets: ReportPreset[];
+  };
 
 export type ZoneChange = {
   /** A name that this phone reported, so it is safe to compute with. */
@@ -265,6 +325,9 @@ export type Change = Partial<Diary> & {
   removedSchedules?: string[];
   removedReadings?: string[];
   removedAppointments?: string[];
+  removedCombinations?: string[];
+  removedStockEntries?: string[];
+  removedPillBoxDays?: Day[];
   deviceState?: Partial<DeviceState>;
 };
 

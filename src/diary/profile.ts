@@ -2,8 +2,11 @@ import { AMOUNT_SCALE } from './amounts/amount';
 import { MAX_AMOUNTS } from './amounts/limits';
 import { inrProblem, parseInr } from './inr/reading';
 import type { Medicine, Profile, Settings, TargetRange } from './model';
+import { MAX_STRENGTH_COUNT } from './supply/strengths';
 import type { Time } from './time/instant';
 import { assertNoProblem, type ValidationReason } from './validation';
+
+export const MAX_SUPPLY_WARNING_DAYS = 60;
 
 export const DEFAULT_SETTINGS: Omit<Settings, 'unit'> = {
   targetLow: 200,
@@ -16,6 +19,7 @@ export const DEFAULT_SETTINGS: Omit<Settings, 'unit'> = {
   reminderShowsAmount: false,
   checkReminderEnabled: true,
   checkReminderTime: '09:00' as Time,
+  supplyWarningDays: 14,
   language: null,
   patientName: null,
   treatmentReason: null,
@@ -30,6 +34,7 @@ export const PROFILE_DEFAULTS = {
   diaryId: null,
   medicineChangedAt: null,
   formerRanges: [],
+  strengths: [],
 };
 
 const isAmountUpTo = (amount: number | null, maxAmount: number) =>
@@ -52,6 +57,18 @@ export function parseTargetRange({ low, high }: TypedRange): TargetRange | Valid
   return findRangeProblem({ targetLow, targetHigh }) ?? { targetLow, targetHigh };
 }
 
+function findStrengthsProblem({ strengths, strength, unit }: Profile): ValidationReason | null {
+  if (strengths.length === 0) return null;
+  const values = strengths.map((listed) => listed.strength);
+  if (values.some(strengthProblem)) return 'strengthInvalid';
+  const isAscending = values.every((value, index) => value > (values[index - 1] ?? 0));
+  const includesStrength = values.some((value) => value === strength);
+  if (!isAscending || !includesStrength || values.length > MAX_STRENGTH_COUNT) {
+    return 'strengthListInvalid';
+  }
+  return values.length > 1 && unit === 'tablet' ? 'severalStrengthsNeedMg' : null;
+}
+
 export function findProfileProblem(profile: Profile): ValidationReason | null {
   if (profile.drug.trim() === '') return 'drugMissing';
   const hasValidLimits =
@@ -59,6 +76,7 @@ export function findProfileProblem(profile: Profile): ValidationReason | null {
     isAmountUpTo(profile.highestMg, MAX_AMOUNTS.mg);
   return (
     strengthProblem(profile.strength) ??
+    findStrengthsProblem(profile) ??
     [profile, ...profile.formerRanges].map(findRangeProblem).find(Boolean) ??
     (hasValidLimits ? null : 'limitInvalid')
   );

@@ -1,9 +1,11 @@
 import { AMOUNT_SCALE, FRACTION_GLYPHS, type Measure } from '../diary/amounts/amount';
 import type { ShownAmount, ShownMeasure } from '../diary/amounts/shownAmount';
 import { formatInrValue } from '../diary/inr/reading';
-import type { Inr, Medicine, TargetRange } from '../diary/model';
+import type { Inr, Medicine, Profile, TargetRange } from '../diary/model';
 import type { WeeklyTotal } from '../diary/plan/schedule';
 import type { Catalogue } from './en';
+
+type NamedMedicine = Pick<Medicine, 'drug' | 'strength'> & Partial<Pick<Profile, 'strengths'>>;
 
 export const getDecimalSeparator = (tag: string) =>
   new Intl.NumberFormat(tag).format(0.5).includes(',') ? ',' : '.';
@@ -58,6 +60,13 @@ export function amountFormats(separator: string, t: Catalogue) {
     return parts.filter(Boolean).join(', ') || null;
   }
 
+  function medicine({ drug, strength, strengths = [] }: NamedMedicine): string {
+    if (strength === null) return drug;
+    const values = strengths.length > 1 ? strengths.map((listed) => listed.strength) : [strength];
+    const texts = values.map((value) => mg(value / AMOUNT_SCALE));
+    return t.amounts.drugWithStrength(drug, texts.join(' / '));
+  }
+
   const inrValue = (value: number) => localised(formatInrValue(value));
 
   return {
@@ -71,8 +80,10 @@ export function amountFormats(separator: string, t: Catalogue) {
     amountDetail,
     describeWeeklyTotal: (total: WeeklyTotal) =>
       t.scheduleEditor[total.isAverage ? 'averageWeeklyTotal' : 'weeklyTotal'](measure(total)),
-    medicine: ({ drug, strength }: Pick<Medicine, 'drug' | 'strength'>) =>
-      strength === null ? drug : t.amounts.drugWithStrength(drug, mg(strength / AMOUNT_SCALE)),
+    medicine,
+    /** A dose in mg is not tied to one strength once the patient has listed their strengths. */
+    describeDoseMedicine: (planned: Medicine, { strengths = [] }: NamedMedicine) =>
+      planned.unit === 'mg' && strengths.length > 0 ? planned.drug : medicine(planned),
     inrValue,
     inr: ({ value, sign }: Inr) => `${sign ?? ''}${inrValue(value)}`,
     range: (range: TargetRange) => `${inrValue(range.targetLow)}–${inrValue(range.targetHigh)}`,

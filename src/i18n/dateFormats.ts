@@ -12,6 +12,7 @@ const DAY_STYLES = {
   /** 7 Jan 2027 */
   date: { day: 'numeric', month: 'short', year: 'numeric' },
   dayMonth: { day: 'numeric', month: 'short' },
+  dayLongMonth: { day: 'numeric', month: 'long' },
   month: { month: 'long', year: 'numeric' },
   shortMonth: { month: 'short', year: 'numeric' },
   weekday: { weekday: 'long' },

@@ -5,6 +5,7 @@ import { dateFormats } from './dateFormats';
 import { doseFormats } from './doseFormats';
 import { type Catalogue, en } from './en';
 import { createPlanFormats } from './planFormats';
+import { createSupplyFormats } from './supplyFormats';
 
 /** Only the language in use is evaluated. */
 const CATALOGUE_LOADERS: Record<Language, () => Promise<Catalogue>> = {
@@ -46,7 +47,11 @@ function createLocalization(language: Language, catalogue: Catalogue, locale: Lo
   const t = localizeExamples(catalogue, separator);
   const formats = { ...dateFormats(tag, locale), ...amountFormats(separator, t) };
   const recordFormats = { ...formats, ...doseFormats(t, formats) };
-  const f = { ...recordFormats, ...createPlanFormats(t, recordFormats) };
+  const f = {
+    ...recordFormats,
+    ...createPlanFormats(t, recordFormats),
+    ...createSupplyFormats(t, formats),
+  };
   return { language, locale, tag, t, f };
 }
 

@@ -4,7 +4,7 @@ import type {
   NativeStackScreenProps,
 } from '@react-navigation/native-stack';
 
-import type { Note, Period, Reading, Schedule } from '../diary/model';
+import type { ListedStrength, Note, Period, Reading, Schedule } from '../diary/model';
 import type { PauseEntry } from '../diary/plan/pause';
 import type { Day } from '../diary/time/day';
 import type { NoteDraft } from '../store/intake/intakes';
@@ -30,6 +30,11 @@ export type Routes = {
   /** With `keepsPlan`, it offers to continue a plan that ends before the check. */
   NextCheck: { after: Reading; keepsPlan?: boolean } | undefined;
   Medicine: undefined;
+  Strength: ListedStrength | undefined;
+  Supply: undefined;
+  Combination: { amount: number };
+  Stock: { strength: number | null };
+  PillBox: undefined;
   TargetRange: undefined;
   HighestDose: undefined;
   Reminders: undefined;

@@ -18,6 +18,7 @@ import { EMPTY_OVERVIEW, readOverview } from './overview';
 import { saveReminderState } from './reminders/saveReminderState';
 import { createReminderSync } from './reminders/sync';
 import type { ActionContext, AppState, AppStore } from './state';
+import { updateStockCheckpoints } from './supply/stock';
 import { writeUpgradeCopy } from './transfer/safetyCopies';
 
 const SETTING_FIELDS = ['profile', 'presets', 'deviceState'];
@@ -97,6 +98,7 @@ export function createAppStore(device: Device): AppStore {
         }
         await saveChange(db, change, onProgress);
         const profile = change.profile ?? (change.removeAll ? null : before.profile);
+        if (profile) await updateStockCheckpoints({ db, now, profile });
         const overview = await readOverview(db, now);
         const deviceState = await saveReminderState(db, before, { change, profile, overview }, now);
         const localization = await loadProfileLocalization(profile);

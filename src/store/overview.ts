@@ -7,10 +7,19 @@ import {
 import { selectNotes } from '../db/noteQueries';
 import * as query from '../db/queries';
 import type { Db } from '../db/schema';
+import { selectCombinationsFrom } from '../db/supplyQueries';
 import { isFutureReading } from '../diary/inr/appointment';
 import { findLastTaken, takenRecently } from '../diary/intake/confirming';
 import { isFutureIntake } from '../diary/intake/intakeTimes';
-import type { Appointment, Dose, Note, Pause, Reading, Schedule } from '../diary/model';
+import type {
+  Appointment,
+  Combination,
+  Dose,
+  Note,
+  Pause,
+  Reading,
+  Schedule,
+} from '../diary/model';
 import { getDoseState } from '../diary/plan/dose';
 import { findPlanEnd } from '../diary/plan/planEnd';
 import { resolveDay, resolveSpan } from '../diary/plan/resolveDay';
@@ -30,6 +39,8 @@ export type Overview = {
   missed: Dose[];
   /** Those that reach today, in date order. */
   schedules: Schedule[];
+  /** Those that reach today. */
+  combinations: Combination[];
   lastEnded?: Schedule;
   currentPause?: Pause;
   /** The last day of a plan that is running out or has run out. */
@@ -56,6 +67,7 @@ export const EMPTY_OVERVIEW: Overview = {
   lastReadings: [],
   missed: [],
   schedules: [],
+  combinations: [],
   planEnd: null,
 };
 
@@ -85,6 +97,7 @@ export async function readOverview(db: Db, now: Now): Promise<Overview> {
       .slice(-2)
       .reverse(),
     schedules: records.schedules.filter((schedule) => reachesDay(schedule, day)),
+    combinations: await selectCombinationsFrom(db, day),
     lastEnded: records.schedules.findLast((schedule) => !reachesDay(schedule, day)),
     currentPause: findCoveringPeriod(records.pauses, day),
     planEnd: findPlanEnd(records, day),

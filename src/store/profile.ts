@@ -1,4 +1,5 @@
 import { hasDoses, selectDayRecordsFrom } from '../db/dayQueries';
+import { selectSupplyRecords } from '../db/supplyQueries';
 import type { Medicine, Settings } from '../diary/model';
 import { newProfile, type SetupAnswers, validateProfile } from '../diary/profile';
 import {
@@ -6,7 +7,7 @@ import {
   getCorrectionStart,
   switchMedicine,
 } from '../diary/tablets/medicineChange';
-import { MIN_DAY } from '../diary/time/day';
+import { type Day, MIN_DAY } from '../diary/time/day';
 import type { ActionContext, AppStore } from './state';
 
 export const completeSetup = (store: AppStore, answers: SetupAnswers) =>
@@ -17,8 +18,13 @@ export const completeSetup = (store: AppStore, answers: SetupAnswers) =>
 export const changeSettings = (store: AppStore, settings: Partial<Settings>) =>
   store.write(({ profile }) => ({ profile: validateProfile({ ...profile, ...settings }) }));
 
+const selectMedicineRecords = async ({ db }: ActionContext, from: Day) => ({
+  ...(await selectDayRecordsFrom(db, from)),
+  ...(await selectSupplyRecords(db)),
+});
+
 const buildMedicineSwitch = async (context: ActionContext, next: Medicine) =>
-  switchMedicine(next, await selectDayRecordsFrom(context.db, context.now.day), context);
+  switchMedicine(next, await selectMedicineRecords(context, context.now.day), context);
 
 export const previewMedicineSwitch = (store: AppStore, next: Medicine) =>
   store.read(async (context) => ({
@@ -30,7 +36,7 @@ export const saveMedicineSwitch = (store: AppStore, next: Medicine) =>
   store.write(async (context) => (await buildMedicineSwitch(context, next)).change);
 
 const buildMedicineCorrection = async (context: ActionContext, next: Medicine) =>
-  correctMedicine(next, await selectDayRecordsFrom(context.db, MIN_DAY), context);
+  correctMedicine(next, await selectMedicineRecords(context, MIN_DAY), context);
 
 export const readCorrectionStart = (store: AppStore, next: Medicine) =>
   store.read(async (context) =>

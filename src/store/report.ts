@@ -21,7 +21,6 @@ import type { AppStore } from './state';
 import { queryTrends } from './trends';
 
 const DEFAULT_PERIOD_DAYS = 90;
-const DOSE_SHEET_DAYS = 4 * WEEK;
 
 /** Returns the last options used, or the defaults. */
 export const readReportOptions = (store: AppStore): Promise<ReportOptions> =>
@@ -75,11 +74,4 @@ export const readReportData = (store: AppStore, options: ReportOptions): Promise
       endedPauses: await queryEndedPauses(context, span),
       check: overview.appointment,
     };
-  });
-
-export const readDoseSheetData = (store: AppStore) =>
-  store.read(async (context) => {
-    const span = { from: context.now.day, to: addDays(context.now.day, DOSE_SHEET_DAYS - 1) };
-    const check = store.state.getState().overview.appointment;
-    return { span, doses: await selectDoses(context.db, span), profile: context.profile, check };
   });

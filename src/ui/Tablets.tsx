@@ -1,19 +1,23 @@
 import { memo } from 'react';
 import Svg, { Path } from 'react-native-svg';
 
-import { PIECE_SIZE, tabletPieces } from '../graphics/tabletShapes';
+import type { TabletColour } from '../diary/model';
+import { TABLET_PAINTS } from '../graphics/labelledTablets';
+import { listPlainPieces, PIECE_SIZE } from '../graphics/tabletShapes';
 import { useEnvironment } from './environment';
 import { Row } from './layout';
 
 export const Tablets = memo(function Tablets({
   count,
   zoom = 1,
+  colour,
 }: {
   count: number;
   zoom?: number;
+  colour?: TabletColour | null;
 }) {
   const { colours } = useEnvironment();
-  const pieces = tabletPieces(count);
+  const pieces = listPlainPieces(count);
   const scale = zoom * (pieces.length > 2 ? 0.9 : 1.3);
   return (
     <Row wraps gap="xs" aria-hidden>
@@ -26,7 +30,7 @@ export const Tablets = memo(function Tablets({
         >
           <Path
             d={outline}
-            fill={colours.tablet}
+            fill={colour ? TABLET_PAINTS[colour].fill : colours.tablet}
             stroke={colours.soft}
             strokeWidth={1.8}
             strokeLinejoin="round"

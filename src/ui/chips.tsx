@@ -1,5 +1,6 @@
 import Check from 'lucide-react-native/icons/check';
 import Plus from 'lucide-react-native/icons/plus';
+import type { ReactNode } from 'react';
 
 import { appendText, removeText } from '../diary/text';
 import { themed } from './environment';
@@ -10,12 +11,18 @@ import { Text } from './Text';
 import { RADIUS, SPACE } from './theme';
 import { Touchable, type TouchableProps } from './Touchable';
 
-type ChipProps = Omit<TouchableProps, 'children'> & { text: string; on: boolean; glyph?: Glyph };
+type ChipProps = Omit<TouchableProps, 'children'> & {
+  text: string;
+  on: boolean;
+  glyph?: Glyph;
+  picture?: ReactNode;
+};
 
-function Chip({ text, on, glyph, ...rest }: ChipProps) {
+function Chip({ text, on, glyph, picture, ...rest }: ChipProps) {
   const styles = useStyles();
   return (
     <Touchable style={[styles.chip, on && styles.on]} {...rest}>
+      {picture}
       {glyph && <Icon glyph={glyph} colour={on ? 'onAccent' : 'accent'} size={18} />}
       <Text variant={on ? 'strong' : 'body'} colour={on ? 'onAccent' : 'text'} centred>
         {text}
@@ -27,7 +34,7 @@ function Chip({ text, on, glyph, ...rest }: ChipProps) {
 type ChoiceProps<Value> = {
   label: string;
   /** `short` is shown in place of a label that a screen reader still says in full. */
-  options: readonly { value: Value; label: string; short?: string }[];
+  options: readonly { value: Value; label: string; short?: string; picture?: ReactNode }[];
   value: Value | undefined;
   onChange: (value: Value) => unknown;
   /** The options explain themselves, so only a screen reader gets the label. */
@@ -58,6 +65,7 @@ export function Choice<Value>({
           role="radio"
           label={option.label}
           text={option.short ?? option.label}
+          picture={option.picture}
           on={option.value === value}
           aria-checked={option.value === value}
           onPress={() => onChange(option.value)}

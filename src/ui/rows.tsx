@@ -36,11 +36,14 @@ function ControlRow({ label, detail, before, after, ...rest }: ControlRowProps) 
   );
 }
 
-export function LinkRow({ glyph, ...rest }: Words & { glyph?: Glyph; onPress: () => unknown }) {
+/** `picture` is a decoration in place of `glyph`. */
+type LinkProps = Words & { glyph?: Glyph; picture?: ReactNode; onPress: () => unknown };
+
+export function LinkRow({ glyph, picture, ...rest }: LinkProps) {
   const { largeText } = useEnvironment();
   return (
     <ControlRow
-      before={glyph && !largeText && <Icon glyph={glyph} />}
+      before={!largeText && (glyph ? <Icon glyph={glyph} /> : picture)}
       after={!largeText && <Icon glyph={ChevronRight} colour="outline" size={20} />}
       {...rest}
     />

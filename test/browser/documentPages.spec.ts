@@ -2,7 +2,7 @@ import { expect } from '@playwright/test';
 
 import { renderAlertCard } from '../../src/report/renderAlertCard';
 import { renderDoseSheet } from '../../src/report/renderDoseSheet';
-import { readDoseSheetData } from '../../src/store/report';
+import { readDoseSheetData } from '../../src/store/doseSheet';
 import { CATALOGUES_BY_LOCALE } from '../support/catalogues';
 import { patient } from '../support/patient';
 import { listTextRuns, test } from './print';

@@ -1,7 +1,7 @@
 import { parseAmount, sumQuantities } from '../../src/diary/amounts/amount';
 import { getLimits, stepped } from '../../src/diary/amounts/limits';
 import { DEFAULT_SETTINGS } from '../../src/diary/profile';
-import { tabletPieces } from '../../src/graphics/tabletShapes';
+import { listPlainPieces } from '../../src/graphics/tabletShapes';
 import { stored } from '../support/patient';
 
 test.each([
@@ -98,5 +98,5 @@ test.each([
   [0.125, 0],
   [12, 0],
 ])('%s tablets are drawn as %s pieces', (count, pieces) => {
-  expect(tabletPieces(count)).toHaveLength(pieces);
+  expect(listPlainPieces(count)).toHaveLength(pieces);
 });

@@ -13,10 +13,14 @@ import * as doses from '../../src/store/plan/doses';
 import * as profile from '../../src/store/profile';
 import { handleReminderResponse } from '../../src/store/reminders/actions';
 import { saveReportOptions } from '../../src/store/report';
+import { deleteCombination } from '../../src/store/supply/combinations';
+import { clearPillBox } from '../../src/store/supply/pillBox';
+import { deleteStrength } from '../../src/store/supply/strengths';
 import { saveBackup } from '../../src/store/transfer/exportFiles';
 import { readSafetyCopy, undoTransfer } from '../../src/store/transfer/restore';
 import { writeWeeklyCopyIfDue } from '../../src/store/transfer/safetyCopies';
 import { createPatientWithPlan, openApp, patient } from '../support/patient';
+import * as supply from '../support/supply';
 import { createBackupText, CSV_HEADER, importCsv, restoreText } from '../support/transfer';
 import { dumpTables } from './dumpTables';
 import { INJECTED_MESSAGE, runWithFailure } from './injectFailure';
@@ -60,6 +64,31 @@ async function createDiaryWithEndedPlan() {
   await app.store.reminders.waitUntilIdle();
   return app;
 }
+
+/** The count is old enough for the next write to store a checkpoint too. */
+async function createSupplyDiary() {
+  const app = await createPatientWithPlan({
+    unit: 'mg',
+    strength: 1,
+    settings: { reminderEnabled: false },
+  });
+  await supply.addStrength(app, 0.5);
+  await supply.enterCombination(app, 1, { 1: 1 });
+  await supply.countStock(app, 1, 60);
+  await supply.fillPillBox(app);
+  await app.returnAt('2027-04-20T12:00Z');
+  return app;
+}
+
+const SUPPLY_WRITES = [
+  ['adding a strength', (app) => supply.addStrength(app, 3)],
+  ['removing a strength', ({ store }) => deleteStrength(store, 10_000)],
+  ['editing a combination', (app) => supply.enterCombination(app, 1, { 0.5: 2 })],
+  ['removing a combination', ({ store }) => deleteCombination(store, 10_000)],
+  ['counting tablets', (app) => supply.countStock(app, 1, 28)],
+  ['filling a pill box', (app) => supply.fillPillBox(app)],
+  ['emptying a pill box', ({ store }) => clearPillBox(store)],
+].map((entry) => [...entry, createSupplyDiary]);
 
 const answerReminder = ({ store, device }, action) =>
   handleReminderResponse(store, { ...device.reminders.arrived.at(-1), action });
@@ -147,6 +176,7 @@ const WRITES = [
     createRestoredDiary,
   ],
   ['postponing the backup', ({ store }) => postponeBackup(store), createPatientWithPlan],
+  ...SUPPLY_WRITES,
   ['erasing all data', ({ store }) => eraseAllData(store)],
 ];
 

@@ -1,6 +1,6 @@
 import * as fc from 'fast-check';
 
-import { LANGUAGES, REPORT_SECTIONS } from '../../src/diary/model';
+import { DOSE_TIMINGS, LANGUAGES, REPORT_SECTIONS } from '../../src/diary/model';
 import { addDays, compareByDate } from '../../src/diary/time/day';
 
 /** The default date of the test clock. */
@@ -81,6 +81,7 @@ const profile = createRecord({
   emergencyName: optionalText,
   emergencyPhone: optionalText,
   clinicPhone: optionalText,
+  supplyWarningDays: fc.integer({ min: 1, max: 60 }),
   medicineChangedAt: fc.option(instant),
   diaryId: fc.uuid(),
   timezone: fc.constantFrom('Europe/London', 'Mars/Olympus_Mons'),
@@ -206,6 +207,41 @@ const preset = createRecord({
 const createList = (record, key, maxLength) =>
   fc.uniqueArray(record, { selector: (item) => item[key], maxLength, size: 'max' });
 
+const combination = createRecord({
+  id: fc.uuid(),
+  amount: fc.constant(32_500),
+  parts: fc.constant([
+    { strength: 30_000, count: 10_000 },
+    { strength: 5000, count: 5000 },
+  ]),
+  startDate: createDay(-50, -20),
+  endDate: createDay(-20, -1),
+  createdAt: instant,
+});
+
+const stockCount = createRecord({
+  id: fc.uuid(),
+  kind: fc.constant('count'),
+  tabletCount: fc.nat(8000).map((quarterCount) => quarterCount * 2500),
+  doseTiming: fc.constantFrom(...DOSE_TIMINGS),
+  createdAt: instant,
+});
+
+const pillBoxDay = createRecord({
+  ...medicineFields,
+  date: createDay(0, 13),
+  amount: fc.constantFrom(0, 7500),
+  parts: fc.constantFrom(null, [], [{ strength: null, count: 7500 }]),
+});
+
+/** Lists the profile's own strength, and makes the count one of that strength. */
+function normalizeSupply(diary) {
+  const { strength } = diary.profile;
+  const strengths = strength === null ? [] : [{ strength, colour: 'brown' }];
+  const stockEntries = diary.stockEntries.map((entry) => ({ ...entry, strength }));
+  return { ...diary, profile: { ...diary.profile, strengths }, stockEntries };
+}
+
 export const arbitraryDiary = createRecord({
   profile,
   intakes: createList(intake, 'date', 20).map((intakes) => intakes.sort(compareByDate)),
@@ -216,4 +252,7 @@ export const arbitraryDiary = createRecord({
   readings: createList(reading, 'id', 10),
   appointments: createList(check, 'id', 3),
   presets: createList(preset, 'id', 2),
-});
+  combinations: createList(combination, 'id', 1),
+  stockEntries: createList(stockCount, 'id', 1),
+  pillBoxDays: createList(pillBoxDay, 'date', 3),
+}).map(normalizeSupply);

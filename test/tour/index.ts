@@ -5,6 +5,7 @@ import { NOTE_TOURS } from './noteTours';
 import { PLAN_TOURS } from './planTours';
 import { SCHEDULE_TOURS } from './scheduleTours';
 import { SETUP_TOURS } from './setupTours';
+import { SUPPLY_TOURS } from './supplyTours';
 import { TRANSFER_TOURS } from './transferTours';
 
 /** Together these open every screen, empty state and kind of dialog, in any language. */
@@ -15,6 +16,7 @@ export const TOURS = {
   ...NOTE_TOURS,
   ...PLAN_TOURS,
   ...SCHEDULE_TOURS,
+  ...SUPPLY_TOURS,
   ...TRANSFER_TOURS,
   ...DATA_SAFETY_TOURS,
 };

@@ -31,6 +31,11 @@ test('backup then restore gives an identical diary', () =>
 
 test('every database column is in the backup round trip or is an explained exclusion', async () => {
   const exclusions = {
+    'stockCheckpoints.untilDate': 'A cache that every save rebuilds.',
+    'stockCheckpoints.countId': 'A cache that every save rebuilds.',
+    'stockCheckpoints.medicineKey': 'A cache that every save rebuilds.',
+    'stockCheckpoints.usedCount': 'A cache that every save rebuilds.',
+    'stockCheckpoints.unknownDate': 'A cache that every save rebuilds.',
     'deviceState.lastBackupAt': 'Describes this phone, not the diary.',
     'deviceState.backupPostponedOn': 'Restoring a file sets it.',
     'deviceState.missingEntriesSince': 'Every restore sets it.',

@@ -1,3 +1,4 @@
+import { TABLET_PAINTS } from '../../src/graphics/labelledTablets';
 import { PALETTES } from '../../src/ui/theme';
 
 /** WCAG 2 relative luminance of a #rrggbb colour. */
@@ -6,6 +7,11 @@ function computeLuminance(colour) {
     .map((byte) => byte / 255)
     .map((channel) => (channel <= 0.04045 ? channel / 12.92 : ((channel + 0.055) / 1.055) ** 2.4));
   return 0.2126 * red + 0.7152 * green + 0.0722 * blue;
+}
+
+function computeContrast(...colours) {
+  const [darker, lighter] = colours.map(computeLuminance).sort((a, b) => a - b);
+  return (lighter + 0.05) / (darker + 0.05);
 }
 
 const COLOUR_PAIRS = [
@@ -19,10 +25,14 @@ describe.each(Object.entries(PALETTES))('the %s palette', (_name, palette) => {
   test.each(COLOUR_PAIRS)(
     'has a contrast of at least 7:1 for %s on %s',
     (foreground, background) => {
-      const [darker, lighter] = [palette[foreground], palette[background]]
-        .map(computeLuminance)
-        .sort((a, b) => a - b);
-      expect((lighter + 0.05) / (darker + 0.05)).toBeGreaterThanOrEqual(7);
+      expect(computeContrast(palette[foreground], palette[background])).toBeGreaterThanOrEqual(7);
     },
   );
 });
+
+test.each(Object.entries(TABLET_PAINTS))(
+  'the strength on a tablet of colour %s has a contrast of at least 7:1',
+  (_colour, { fill, ink }) => {
+    expect(computeContrast(fill, ink)).toBeGreaterThanOrEqual(7);
+  },
+);

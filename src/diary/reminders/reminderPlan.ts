@@ -26,6 +26,7 @@ const MAX_PENDING_COUNT = 60;
 const CHECK_LEAD_TIME_MS = 120 * MINUTE_MS;
 const EXPIRY_WARNING_DAYS = 3;
 const EXPIRY_WARNING_TIME = '12:00' as Time;
+const SUPPLY_WARNING_TIME = '10:00' as Time;
 const MAX_LATENESS_MS = 12 * HOUR_MS;
 
 const DOSE_KINDS = ['dose', 'followUp', 'snooze'] as const;
@@ -36,6 +37,7 @@ const KINDS = [
   'windowExpiring',
   'windowExpired',
   'planEnded',
+  'supply',
   'futureIntake',
   'test',
 ] as const;
@@ -69,6 +71,8 @@ export type ReminderPlanInput = {
   /** The records from yesterday on. */
   records: DayRecords;
   appointment: Appointment | undefined;
+  /** The last day that each counted strength covers, in date order. */
+  lastSupplyDays: Day[];
   snoozes: DeviceState['snoozes'];
   testAt: Instant | null;
   /** The `plannedAtMs` of each pending notification, by id. */
@@ -183,13 +187,28 @@ function planCheckReminders({ profile, appointment }: ReminderPlanInput, zone: s
   ];
 }
 
+/** Only the next warning is pending, however many strengths are counted. */
+function planSupplyWarnings({ profile, lastSupplyDays }: ReminderPlanInput, now: Now): Reminder[] {
+  const warnings = [...new Set(lastSupplyDays)].map((date): Reminder => {
+    const day = addDays(date, -profile.supplyWarningDays);
+    return { kind: 'supply', date, at: createWallTimeTrigger(day, SUPPLY_WARNING_TIME, now.zone) };
+  });
+  // The past ones stay in the list for `reissueLateReminders`.
+  const pastCount = warnings.filter(({ at }) => at.epochMs <= now.epochMs).length;
+  return warnings.slice(0, pastCount + 1);
+}
+
 const sortByTrigger = (reminders: Reminder[]) =>
   reminders.sort((a, b) => a.at.epochMs - b.at.epochMs);
 
 /** Returns the reminders that must be pending at `now`, ordered by trigger time. */
 export function planReminders(input: ReminderPlanInput, now: Now): Reminder[] {
   const daily = input.profile.reminderEnabled ? planDailyReminders(input, now) : [];
-  const required = [...daily, ...planCheckReminders(input, now.zone)];
+  const required = [
+    ...daily,
+    ...planCheckReminders(input, now.zone),
+    ...planSupplyWarnings(input, now),
+  ];
   if (input.testAt) {
     const at = createEpochTrigger(epochOf(input.testAt), now.zone);
     required.push({ kind: 'test', date: at.day, at });

@@ -6,26 +6,44 @@ import type {
   DayOverride,
   DayRecords,
   Diary,
+  ListedStrength,
   Medicine,
   Profile,
   RecordContext,
   RuleContext,
   Schedule,
+  SupplyRecords,
 } from '../model';
+import { EMPTY_SUPPLY } from '../model';
 import { clearDays } from '../plan/overrides';
 import { removePeriod } from '../plan/schedule';
 import { validateProfile } from '../profile';
+import { correctSupply, switchSupply } from '../supply/strengthChange';
 import { type Day, earlier, later, MAX_DAY, MIN_DAY } from '../time/day';
 import { dayOfInstant, epochOf, type Instant } from '../time/instant';
 import { isSameSubstance, proposedUnit } from './drugs';
 
-function setProfileMedicine(profile: Profile, { drug, unit, strength }: Medicine): Profile {
+function setProfileMedicine(
+  profile: Profile,
+  next: Medicine,
+  strengths: ListedStrength[],
+): Profile {
+  const { drug, strength } = next;
+  const unit = strengths.length > 1 ? 'mg' : next.unit;
   const isSameDrug = isSameSubstance(drug, profile.drug);
   const isSameStrength = profile.strength === null || strength === profile.strength;
   // A limit raised for six 1 mg tablets must not let six 5 mg tablets through.
   const highestTablets = isSameDrug && isSameStrength ? profile.highestTablets : null;
   const highestMg = isSameDrug ? profile.highestMg : null;
-  return validateProfile({ ...profile, drug, unit, strength, highestTablets, highestMg });
+  return validateProfile({
+    ...profile,
+    drug,
+    unit,
+    strength,
+    strengths,
+    highestTablets,
+    highestMg,
+  });
 }
 
 export type MedicineSwitch = {
@@ -41,7 +59,7 @@ export type MedicineSwitch = {
  */
 export function switchMedicine(
   next: Medicine,
-  records: DayRecords,
+  records: DayRecords & SupplyRecords,
   { profile, now }: RuleContext,
 ): MedicineSwitch {
   const { drug, strength } = next;
@@ -69,26 +87,36 @@ export function switchMedicine(
 
   const comingOverrides = records.overrides.filter(({ date, amount }) => date >= now.day && amount);
   const obsoleteOverrides = comingOverrides.filter(isObsoleteMedicine);
+  const supply = switchSupply(next, records, profile);
   const change = mergeChanges([
     scheduleChange,
+    supply.change,
     clearDays(obsoleteOverrides, applyChange(records, scheduleChange).schedules, now),
     {
-      profile: { ...setProfileMedicine(profile, next), medicineChangedAt: now.instant },
+      profile: {
+        ...setProfileMedicine(profile, next, supply.strengths),
+        medicineChangedAt: now.instant,
+      },
       overrides: comingOverrides.filter(needsNewStrength).map((dose) => ({ ...dose, strength })),
     },
   ]);
   return { change, obsoleteSchedules: obsolete.removedParts, obsoleteOverrides };
 }
 
-/** `switchMedicine` for a diary that is not in the database yet. */
+/** `switchMedicine` to the other tablets of `next`, for a diary that is not in the database yet. */
 export function applyMedicineSwitch(
   diary: Diary,
-  next: Medicine,
+  next: Profile,
   { now, newId }: RecordContext,
 ): Diary {
   const { profile } = diary;
   const { change } = switchMedicine(getMedicine(next), diary, { profile, now, newId });
-  return { ...diary, ...applyChange(diary, change), profile: change.profile ?? profile };
+  return {
+    ...diary,
+    ...applyChange(diary, change),
+    ...EMPTY_SUPPLY,
+    profile: { ...(change.profile ?? profile), strengths: next.strengths },
+  };
 }
 
 /** Imported and converted history has no recorded changes of tablets, only their traces. */
@@ -109,14 +137,17 @@ function findLastDayOfOtherTablets(records: DayRecords, current: Medicine, today
  */
 export function correctMedicine(
   next: Medicine,
-  records: DayRecords,
+  records: DayRecords & SupplyRecords,
   { profile, now }: RuleContext,
 ): Change {
   const { medicineChangedAt } = profile;
   const lastOtherDay = findLastDayOfOtherTablets(records, profile, now.day);
+  // Listing a strength rewrites no dose, so the doses may carry another strength or none.
+  const ignoresStrength = profile.strengths.length > 0 && next.strength === profile.strength;
 
   function isInCurrentPeriod(record: Medicine & { createdAt: Instant }, lastDay: Day) {
-    if (record.drug !== profile.drug || record.strength !== profile.strength) return false;
+    if (record.drug !== profile.drug) return false;
+    if (record.strength !== profile.strength && !ignoresStrength) return false;
     if (lastDay <= lastOtherDay) return false;
     if (!medicineChangedAt || lastDay >= dayOfInstant(medicineChangedAt)) return true;
     // A dose that was back-dated after the change was entered in the current tablets too.
@@ -125,11 +156,13 @@ export function correctMedicine(
   const correctRecord = <Item extends Medicine>(record: Item): Item => ({
     ...record,
     drug: next.drug,
-    strength: next.strength,
+    strength: ignoresStrength ? record.strength : next.strength,
   });
 
+  const supply = correctSupply(next, records, profile);
   return {
-    profile: setProfileMedicine(profile, next),
+    ...supply.change,
+    profile: setProfileMedicine(profile, next, supply.strengths),
     intakes: records.intakes
       .filter((intake) => isInCurrentPeriod(intake, intake.date))
       .map(correctRecord),

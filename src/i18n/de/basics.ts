@@ -110,6 +110,15 @@ export const basics = {
       'Diese Menge liegt über Ihrer höchsten Tagesdosis. Wenn die Menge stimmt, ändern Sie unter „Mehr“ die Einstellung „Höchste Tagesdosis“.',
     amountMissing: 'Tragen Sie eine Menge oder eine Notiz ein.',
     strengthInvalid: 'Tragen Sie ein, wie viel mg eine Tablette laut Packung enthält.',
+    strengthListInvalid: 'Tragen Sie jede Stärke nur einmal ein, und höchstens 12.',
+    currentStrengthMissing:
+      'Speichern Sie zuerst unter „Medikament und Tabletten“ die Stärke Ihrer bisherigen Tabletten.',
+    severalStrengthsNeedMg: 'Bei mehreren Stärken wird die Dosis in mg angegeben.',
+    combinationMismatch:
+      'Diese Tabletten ergeben nicht die Dosis. Sehen Sie im Plan Ihrer Praxis nach.',
+    tabletCountInvalid: 'Geben Sie eine Anzahl bis 2000 ein, zum Beispiel 28 oder 13,5.',
+    doseTimingUnanswered: 'Wählen Sie, ob Sie vor oder nach der heutigen Dosis gezählt haben.',
+    stockNotCounted: 'Zählen Sie diese Tabletten zuerst.',
     limitInvalid:
       'Tragen Sie eine Menge über 0 ein. Das Feld erlaubt bis zu 40 Tabletten oder 2000 mg.',
     drugMissing: 'Tragen Sie den Namen Ihres Medikaments ein.',

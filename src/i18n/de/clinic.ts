@@ -39,9 +39,9 @@ export const clinic = {
     total: 'An diesem Tag insgesamt genommen',
   },
   doseSheet: {
+    noPlan: 'Für diese vier Wochen haben Sie keinen Plan. Es gibt daher nichts zu drucken.',
     title: 'Plan in großer Schrift',
-    intro:
-      'Die nächsten vier Wochen auf einer Seite, mit einem Kästchen zum Abhaken für jeden Tag.',
+    intro: 'Ihr Plan für vier Wochen, mit einem Kästchen zum Abhaken für jeden Tag.',
     heading: 'Mein Dosierungs\u00adplan',
     fileName: 'Dosierungsplan',
     replaceHint:

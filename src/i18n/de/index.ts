@@ -15,6 +15,7 @@ import { reminders } from './reminders';
 import { reports } from './reports';
 import { scheduleEntry } from './scheduleEntry';
 import { settings } from './settings';
+import { supply } from './supply';
 import { transfer } from './transfer';
 import { visit } from './visit';
 
@@ -31,6 +32,7 @@ export const de: Catalogue = {
   ...scheduleEntry,
   ...reminders,
   ...settings,
+  ...supply,
   ...fileImport,
   ...transfer,
   ...dataSafety,

@@ -38,8 +38,9 @@ export const clinic = {
     total: 'Total taken that day',
   },
   doseSheet: {
+    noPlan: 'You have no plan for these four weeks, so there is nothing to print.',
     title: 'Large-print dose sheet',
-    intro: 'The next four weeks on one page, with a box to tick each day.',
+    intro: 'Four weeks of doses, with a box to tick each day.',
     heading: 'My doses',
     /** Letters, digits and hyphens only. */
     fileName: 'dose-sheet',

@@ -14,6 +14,7 @@ import { reminders } from './reminders';
 import { reports } from './reports';
 import { scheduleEntry } from './scheduleEntry';
 import { settings } from './settings';
+import { supply } from './supply';
 import { transfer } from './transfer';
 import { visit } from './visit';
 
@@ -30,6 +31,7 @@ export const en = {
   ...scheduleEntry,
   ...reminders,
   ...settings,
+  ...supply,
   ...fileImport,
   ...transfer,
   ...dataSafety,

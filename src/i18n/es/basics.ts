@@ -98,6 +98,15 @@ export const basics = {
       'Esta cantidad supera su límite. Si es correcta, cambie el «Límite de dosis diaria» en «Más».',
     amountMissing: 'Indique una cantidad o escriba una nota.',
     strengthInvalid: 'Escriba los mg de un comprimido, tal como figuran en la caja.',
+    strengthListInvalid: 'Anote cada tipo de comprimido una sola vez, y 12 como máximo.',
+    currentStrengthMissing:
+      'Guarde primero los mg de los comprimidos que ya toma, en «Medicamento y comprimidos».',
+    severalStrengthsNeedMg: 'Con varios tipos de comprimido, las dosis se indican en mg.',
+    combinationMismatch:
+      'Estos comprimidos no suman la dosis. Compruebe la hoja de su centro médico.',
+    tabletCountInvalid: 'Escriba un número de comprimidos de hasta 2000, como 28 o 13,5.',
+    doseTimingUnanswered: 'Indique si contó antes o después de la dosis de hoy.',
+    stockNotCounted: 'Cuente primero estos comprimidos.',
     limitInvalid: 'Escriba una cantidad mayor que 0, de hasta 40 comprimidos o 2000 mg.',
     drugMissing: 'Escriba el nombre de su medicamento.',
     medicineChanged:

@@ -40,8 +40,9 @@ export const clinic = {
     total: 'Total tomado ese día',
   },
   doseSheet: {
+    noPlan: 'No tiene pauta para estas cuatro semanas, así que no hay nada que imprimir.',
     title: 'Hoja de dosis en letra grande',
-    intro: 'Las próximas cuatro semanas en una página, con una casilla para marcar cada día.',
+    intro: 'Las dosis de cuatro semanas, con una casilla para marcar cada día.',
     heading: 'Mis dosis',
     fileName: 'hoja-de-dosis',
     replaceHint: 'Si cambian su pauta o sus comprimidos, tire esta hoja e imprima otra.',

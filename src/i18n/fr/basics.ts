@@ -101,6 +101,15 @@ export const basics = {
       'Cette quantité dépasse votre limite par jour. Si elle est exacte, modifiez «\u00a0Limite de saisie\u00a0» dans l’onglet «\u00a0Plus\u00a0».',
     amountMissing: 'Indiquez une quantité ou écrivez une note.',
     strengthInvalid: 'Saisissez le nombre de mg par comprimé, indiqué sur la boîte.',
+    strengthListInvalid: 'Indiquez chaque dosage une seule fois, et 12 au plus.',
+    currentStrengthMissing:
+      'Enregistrez d’abord le dosage de vos comprimés actuels, dans «\u00a0Médicament et comprimés\u00a0».',
+    severalStrengthsNeedMg: 'Avec plusieurs dosages, les doses sont indiquées en mg.',
+    combinationMismatch:
+      'Le total de ces comprimés ne correspond pas à la dose. Vérifiez votre ordonnance.',
+    tabletCountInvalid: 'Saisissez un nombre de comprimés jusqu’à 2000, par exemple 28 ou 13,5.',
+    doseTimingUnanswered: 'Indiquez si vous avez compté avant ou après la dose du jour.',
+    stockNotCounted: 'Comptez d’abord ces comprimés.',
     limitInvalid:
       'Saisissez une quantité supérieure à 0, sans dépasser 40 comprimés ou 2000\u00a0mg.',
     drugMissing: 'Saisissez le nom de votre médicament.',

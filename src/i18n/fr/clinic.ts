@@ -39,9 +39,9 @@ export const clinic = {
     total: 'Total pris ce jour-là',
   },
   doseSheet: {
+    noPlan: 'Vous n’avez pas de schéma pour ces quatre semaines. Il n’y a donc rien à imprimer.',
     title: 'Fiche des doses',
-    intro:
-      'Les quatre prochaines semaines sur une page, en gros caractères, avec une case à cocher par jour.',
+    intro: 'Quatre semaines de doses, en gros caractères, avec une case à cocher par jour.',
     heading: 'Mes doses',
     fileName: 'fiche-des-doses',
     replaceHint:

@@ -100,6 +100,15 @@ export const basics = {
       'Questa quantità supera il limite giornaliero impostato. Se è corretta, modifichi «Limite di inserimento» in «Altro».',
     amountMissing: 'Indichi una quantità o scriva una nota.',
     strengthInvalid: 'Inserisca i mg di una compressa, come indicato sulla confezione.',
+    strengthListInvalid: 'Indichi ogni dosaggio una sola volta, e al massimo 12.',
+    currentStrengthMissing:
+      'Salvi prima i mg delle compresse che già prende, in «Farmaco e compresse».',
+    severalStrengthsNeedMg: 'Con più dosaggi, le dosi si indicano in mg.',
+    combinationMismatch:
+      'La somma di queste compresse non corrisponde alla dose. Controlli lo schema del medico.',
+    tabletCountInvalid: 'Scriva un numero di compresse fino a 2000, ad esempio 28 o 13,5.',
+    doseTimingUnanswered: 'Indichi se ha contato prima o dopo la dose di oggi.',
+    stockNotCounted: 'Conti prima queste compresse.',
     limitInvalid: 'Inserisca una quantità maggiore di 0, fino a 40 compresse o 2000 mg.',
     drugMissing: 'Inserisca il nome del farmaco.',
     medicineChanged: 'Il farmaco o le compresse sono cambiati. Inserisca di nuovo la quantità.',

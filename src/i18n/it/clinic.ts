@@ -40,9 +40,10 @@ export const clinic = {
     total: 'Totale preso quel giorno',
   },
   doseSheet: {
+    noPlan: 'Non c’è uno schema per queste quattro settimane, quindi non c’è nulla da stampare.',
     title: 'Foglio delle dosi',
     intro:
-      'Le prossime quattro settimane su una pagina, a caratteri grandi, con una casella da spuntare ogni giorno.',
+      'Le dosi di quattro settimane, a caratteri grandi, con una casella da spuntare ogni giorno.',
     heading: 'Le mie dosi',
     fileName: 'foglio-dosi',
     replaceHint:

@@ -107,6 +107,14 @@ export const basics = {
       'Dit is meer dan uw hoogste dagdosis. Klopt de hoeveelheid? Wijzig dan onder ‘Meer’ de instelling ‘Hoogste dagdosis’.',
     amountMissing: 'Vul een hoeveelheid of een notitie in.',
     strengthInvalid: 'Vul in hoeveel mg er in één tablet zit. Dat staat op het doosje.',
+    strengthListInvalid: 'Vul elke sterkte één keer in, en hoogstens 12.',
+    currentStrengthMissing:
+      'Sla eerst bij ‘Medicijn en tabletten’ de sterkte op van de tabletten die u al neemt.',
+    severalStrengthsNeedMg: 'Bij meerdere sterktes staat de dosis in mg.',
+    combinationMismatch: 'Deze tabletten zijn samen niet de dosis. Kijk het na op uw doseerschema.',
+    tabletCountInvalid: 'Vul een aantal tabletten tot 2000 in, zoals 28 of 13,5.',
+    doseTimingUnanswered: 'Kies of u voor of na de dosis van vandaag hebt geteld.',
+    stockNotCounted: 'Tel deze tabletten eerst.',
     limitInvalid: 'Vul een hoeveelheid boven 0 in. Dit veld gaat tot 40 tabletten of 2000 mg.',
     drugMissing: 'Vul de naam van uw medicijn in.',
     medicineChanged:

@@ -39,8 +39,9 @@ export const clinic = {
     total: 'In totaal die dag ingenomen',
   },
   doseSheet: {
+    noPlan: 'U hebt geen schema voor deze vier weken, dus er is niets om af te drukken.',
     title: 'Schema in grote letters',
-    intro: 'De komende vier weken op één pagina, met voor elke dag een vakje om af te vinken.',
+    intro: 'Uw schema voor vier weken, met voor elke dag een vakje om af te vinken.',
     heading: 'Mijn doseerschema',
     fileName: 'doseerschema',
     replaceHint:

@@ -40,8 +40,9 @@ export const clinic = {
     total: 'Total tomado nesse dia',
   },
   doseSheet: {
+    noPlan: 'Não há esquema para estas quatro semanas, por isso não há nada para imprimir.',
     title: 'Folha de doses em letra grande',
-    intro: 'As próximas quatro semanas numa só página, com um quadrado para marcar cada dia.',
+    intro: 'As doses de quatro semanas, com um quadrado para marcar cada dia.',
     heading: 'Doses',
     fileName: 'folha-de-doses',
     replaceHint: 'Se o esquema ou os comprimidos mudarem, descarte esta folha e imprima outra.',

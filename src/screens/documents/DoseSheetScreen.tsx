@@ -1,33 +1,74 @@
-import Printer from 'lucide-react-native/icons/printer';
+import { useState } from 'react';
 
+import { textOrNull } from '../../diary/text';
+import { later } from '../../diary/time/day';
 import { renderDoseSheet } from '../../report/renderDoseSheet';
-import { readDoseSheetData } from '../../store/report';
+import { readDoseSheetData } from '../../store/doseSheet';
+import { changeSettings } from '../../store/profile';
 import { Button } from '../../ui/Button';
-import { EmptyState } from '../../ui/EmptyState';
 import { useLocalization } from '../../ui/environment';
 import { Notice } from '../../ui/Notice';
+import { DayField } from '../../ui/pickerFields';
+import { Hint } from '../../ui/Text';
+import { TextField } from '../../ui/TextField';
 import { Page } from '../forms/Page';
+import { useLeaveGuard } from '../forms/useLeaveGuard';
+import type { RouteProps } from '../routes';
+import { useProfile, useToday } from '../state/store';
+import { useQuery } from '../state/useQuery';
 import { usePdfGenerator } from './usePdfGenerator';
 
-export function DoseSheetScreen() {
+export function DoseSheetScreen({ navigation }: RouteProps<'DoseSheet'>) {
   const localization = useLocalization();
   const { t } = localization;
+  const today = useToday();
+  const savedName = useProfile().patientName;
+  const [nameText, setNameText] = useState(savedName ?? '');
+  const [firstDay, setFirstDay] = useState(today);
+  const { data, failure } = useQuery(readDoseSheetData, firstDay);
   const { isGenerating, generatePdf } = usePdfGenerator();
+  const patientName = textOrNull(nameText);
+  const isNameEdited = patientName !== textOrNull(savedName);
+  useLeaveGuard(isNameEdited);
+
   const generateSheet = () =>
-    generatePdf(async (store) => renderDoseSheet(await readDoseSheetData(store), localization));
+    generatePdf(async (store) => {
+      if (isNameEdited) await changeSettings(store, { patientName });
+      return renderDoseSheet(await readDoseSheetData(store, firstDay), localization);
+    });
+
   return (
     <Page
       title={t.doseSheet.title}
       footer={
-        <Button
-          kind="main"
-          label={t.reportBuilder.generate}
-          disabled={isGenerating}
-          onPress={generateSheet}
-        />
+        data?.hasPlan !== false && (
+          <Button
+            kind="main"
+            label={t.reportBuilder.generate}
+            disabled={isGenerating || !data}
+            onPress={generateSheet}
+          />
+        )
       }
     >
-      <EmptyState glyph={Printer} hint={t.doseSheet.intro} />
+      {failure}
+      {data?.hasPlan === false ? (
+        <Notice attention message={t.doseSheet.noPlan}>
+          <Button
+            label={t.calendar.addSchedule}
+            onPress={() => navigation.navigate('ScheduleEditor')}
+          />
+        </Notice>
+      ) : (
+        <Hint>{t.doseSheet.intro}</Hint>
+      )}
+      <TextField label={t.alertCard.fields.patientName} value={nameText} onChange={setNameText} />
+      <DayField
+        label={t.common.firstDay}
+        value={later(firstDay, today)}
+        within={{ from: today }}
+        onChange={setFirstDay}
+      />
       <Notice message={t.doseSheet.replaceHint} />
     </Page>
   );

@@ -53,7 +53,7 @@ export function DoseForm({ day, dose, isNewEntry }: Props) {
   const outdated = shown?.outdated;
   const medicineHint = shown?.isFormerTablets
     ? t.common.labelled(medicine.drug, t.formerTablets.explanation)
-    : f.medicine(medicine);
+    : f.describeDoseMedicine(medicine, profile);
   // The pause decides this day, so its amount can be neither changed, moved nor deleted here.
   const isPaused = dose?.source === 'pause';
   const from = dose?.date ?? null;

@@ -51,7 +51,7 @@ function TakenAmountForm({ date, note, dose }: Routes['TakenAmount'] & { dose: D
         <FactRow label={t.doseEditor.date} value={f.day(date, 'full')} />
         <FactRow label={t.states.planned} value={f.describePlannedAmount(dose, profile)} />
       </ListBox>
-      <Field label={t.takenAmount.total} hint={f.medicine(medicine)}>
+      <Field label={t.takenAmount.total} hint={f.describeDoseMedicine(medicine, profile)}>
         <AmountStepper
           label={t.takenAmount.total}
           medicine={medicine}

@@ -6,6 +6,7 @@ import FileText from 'lucide-react-native/icons/file-text';
 import Gauge from 'lucide-react-native/icons/gauge';
 import Globe from 'lucide-react-native/icons/globe';
 import IdCard from 'lucide-react-native/icons/id-card';
+import Package from 'lucide-react-native/icons/package';
 import Pill from 'lucide-react-native/icons/pill';
 import Printer from 'lucide-react-native/icons/printer';
 import StickyNote from 'lucide-react-native/icons/sticky-note';
@@ -37,6 +38,7 @@ export function MoreScreen() {
         <ListBox>
           <LinkRow glyph={ClipboardList} label={t.plan.title} onPress={() => navigate('Plan')} />
           <LinkRow glyph={CirclePause} label={t.pause.title} onPress={() => navigate('Pause')} />
+          <LinkRow glyph={Package} label={t.supply.title} onPress={() => navigate('Supply')} />
           <LinkRow glyph={StickyNote} label={t.notes.title} onPress={() => navigate('Notes')} />
           <LinkRow
             glyph={CalendarCheck}

@@ -26,7 +26,7 @@ export function PlanSummary({ plan, label, medicine }: Props) {
         </Text>
       ))}
       <Text>{f.planPeriod(plan)}</Text>
-      <Hint>{f.medicine(plan)}</Hint>
+      <Hint>{f.describeDoseMedicine(plan, medicine ?? profile ?? plan)}</Hint>
       {total && <Hint>{f.describeWeeklyTotal(total)}</Hint>}
     </Box>
   );

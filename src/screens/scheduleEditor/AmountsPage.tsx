@@ -9,7 +9,7 @@ import { useEnvironment } from '../../ui/environment';
 import { DayField } from '../../ui/pickerFields';
 import { Hint } from '../../ui/Text';
 import { Page } from '../forms/Page';
-import { useToday } from '../state/store';
+import { useProfile, useToday } from '../state/store';
 import { useQuery } from '../state/useQuery';
 import { AmountKeypad } from './AmountKeypad';
 import { findEmptyCell } from './cellSelection';
@@ -37,6 +37,7 @@ type Props = {
 
 export function AmountsPage({ form, previousPlan, onChange, onSave }: Props) {
   const { localization, largeText } = useEnvironment();
+  const profile = useProfile();
   const { t, f } = localization;
   const supportedSpan = getSupportedSpan(useToday());
   const entry = useCellEntry(form, onChange);
@@ -72,7 +73,7 @@ export function AmountsPage({ form, previousPlan, onChange, onSave }: Props) {
       pinsFooter
       footer={pinsSaveButton && saveButton}
     >
-      <Hint>{f.medicine(form)}</Hint>
+      <Hint>{f.describeDoseMedicine(form, profile)}</Hint>
       <DayField
         label={t.scheduleEditor.start}
         value={form.startDate}

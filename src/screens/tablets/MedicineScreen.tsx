@@ -2,6 +2,7 @@ import { useState } from 'react';
 
 import { AMOUNT_SCALE } from '../../diary/amounts/amount';
 import type { Medicine } from '../../diary/model';
+import { hasSeveralStrengths } from '../../diary/supply/strengths';
 import { isSameSubstance, proposedUnit } from '../../diary/tablets/drugs';
 import { getCorrectedMedicine, type MedicineSwitch } from '../../diary/tablets/medicineChange';
 import { unwrapParsed } from '../../diary/validation';
@@ -17,24 +18,27 @@ import { ListBox } from '../../ui/layout';
 import { LinkRow } from '../../ui/rows';
 import { Page } from '../forms/Page';
 import { useConfirmUnusualValues } from '../forms/useConfirmUnusualValues';
-import { useDraft } from '../forms/useDraft';
 import { useLeaveGuard } from '../forms/useLeaveGuard';
-import type { RouteProps } from '../routes';
+import type { RouteProps, Routes } from '../routes';
 import { useProfile } from '../state/store';
 import { useAction } from '../state/useAction';
 import { DrugPicker } from './DrugPicker';
 import { readStrength, StrengthField, UnitChoice } from './medicineFields';
 import { ObsoleteDoses } from './ObsoleteDoses';
+import { StrengthList } from './StrengthList';
+import { useConfirmSupplyLosses } from './supplyLosses';
 import { useAskKindOfChange } from './useAskKindOfChange';
 
 type Step = 'drug' | { next: Medicine; preview: MedicineSwitch } | null;
 
 export function MedicineScreen({ navigation }: RouteProps<'Medicine'>) {
   const { t, f } = useLocalization();
-  const { drug, unit, strength } = useProfile();
+  const profile = useProfile();
+  const { drug, unit, strength } = profile;
   const run = useAction();
   const askKindOfChange = useAskKindOfChange();
   const { confirmStrength } = useConfirmUnusualValues();
+  const confirmSupplyLosses = useConfirmSupplyLosses();
   const [checked, setChecked] = useState(false);
   const [step, setStep] = useState<Step>(null);
   const saved = {
@@ -42,7 +46,11 @@ export function MedicineScreen({ navigation }: RouteProps<'Medicine'>) {
     unit,
     strength: strength === null ? '' : f.number(strength / AMOUNT_SCALE),
   };
-  const { draft, edit, unsaved } = useDraft(saved);
+  // Only the edits are kept, because listing a strength changes the profile while this form is open.
+  const [edits, setEdits] = useState<Partial<typeof saved>>({});
+  const edit = (fields: typeof edits) => setEdits((current) => ({ ...current, ...fields }));
+  const draft = { ...saved, ...edits };
+  const unsaved = JSON.stringify(draft) !== JSON.stringify(saved);
   const leave = useLeaveGuard(unsaved, step && (() => setStep(null)));
 
   async function save(store: AppStore) {
@@ -53,11 +61,13 @@ export function MedicineScreen({ navigation }: RouteProps<'Medicine'>) {
     const preview = await previewMedicineSwitch(store, next);
     const kind = preview.hasDoses ? await askKindOfChange(next) : 'switch';
     if (kind === null) return null;
+    const medicine = kind === 'correction' ? getCorrectedMedicine(next, profile) : next;
+    if (kind !== 'unit' && !(await confirmSupplyLosses(medicine, kind))) return null;
     const obsoleteCount = preview.obsoleteSchedules.length + preview.obsoleteOverrides.length;
     if (kind === 'switch' && obsoleteCount > 0) return setStep({ next, preview });
     if (kind === 'unit') await changeSettings(store, { unit: next.unit });
     else if (kind === 'switch') await saveMedicineSwitch(store, next);
-    else await saveMedicineCorrection(store, getCorrectedMedicine(next, { drug, unit, strength }));
+    else await saveMedicineCorrection(store, medicine);
     leave();
     return t.common.saved;
   }
@@ -69,6 +79,11 @@ export function MedicineScreen({ navigation }: RouteProps<'Medicine'>) {
       : { unit: proposedUnit(picked), strength: '' };
     edit({ ...fields, drug: picked });
     setStep(null);
+  }
+
+  function openStrength(params: Routes['Strength']) {
+    setEdits({});
+    navigation.navigate('Strength', params);
   }
 
   if (step === 'drug') return <DrugPicker onPick={selectDrug} />;
@@ -85,12 +100,17 @@ export function MedicineScreen({ navigation }: RouteProps<'Medicine'>) {
       <ListBox>
         <LinkRow label={t.medicine.drug} detail={draft.drug} onPress={() => setStep('drug')} />
       </ListBox>
-      <UnitChoice value={draft.unit} onChange={(unit) => edit({ unit })} />
-      <StrengthField
-        value={draft.strength}
-        onChange={(strength) => edit({ strength })}
-        checked={checked}
-      />
+      {(!hasSeveralStrengths(profile) || draft.drug !== drug) && (
+        <>
+          <UnitChoice value={draft.unit} onChange={(unit) => edit({ unit })} />
+          <StrengthField
+            value={draft.strength}
+            onChange={(strength) => edit({ strength })}
+            checked={checked}
+          />
+        </>
+      )}
+      <StrengthList hasUnsavedEdits={unsaved} onOpen={openStrength} />
     </Page>
   );
 }

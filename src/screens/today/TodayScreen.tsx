@@ -12,10 +12,12 @@ import { CurrentPauseRow } from './CurrentPauseRow';
 import { FutureDoseNotice } from './FutureDoseNotice';
 import { FutureReadingNotice } from './FutureReadingNotice';
 import { LastDose } from './LastDose';
+import { MissingCombination } from './MissingCombination';
 import { MissingEntriesNotice } from './MissingEntriesNotice';
 import { PastDays } from './PastDays';
 import { PlanEndNotice } from './PlanEndNotice';
 import { RestoredPlanPrompt } from './RestoredPlanPrompt';
+import { SupplyAlerts } from './SupplyAlerts';
 import { TodaysDose } from './TodaysDose';
 import { TodaysNotes } from './TodaysNotes';
 import { TwoDaysNotice } from './TwoDaysNotice';
@@ -41,6 +43,8 @@ export function TodayScreen() {
         {stale && <ReadFailure />}
         <RestoredPlanPrompt />
         <LastDose />
+        <MissingCombination />
+        <SupplyAlerts />
         <ZoneChangeNotice />
         <ReminderBanner />
         <CurrentPauseRow />

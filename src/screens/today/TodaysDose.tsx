@@ -4,6 +4,8 @@ import { View } from 'react-native';
 import { showDose, type ShownAmount } from '../../diary/amounts/shownAmount';
 import type { Dose } from '../../diary/model';
 import { getDoseState } from '../../diary/plan/dose';
+import { findShownCombination } from '../../diary/supply/dayTablets';
+import { getTabletColour } from '../../diary/supply/strengths';
 import { getDrawnTabletCount } from '../../graphics/tabletShapes';
 import { Button } from '../../ui/Button';
 import { themed, useEnvironment, useLocalization } from '../../ui/environment';
@@ -17,6 +19,8 @@ import { Touchable } from '../../ui/Touchable';
 import { useConfirming } from '../intake/useConfirming';
 import { useRoutes } from '../routes';
 import { useAppState, useProfile, useToday } from '../state/store';
+import { CombinationView } from '../supply/LabelledTablets';
+import { useTabletContext } from '../supply/useTabletContext';
 
 function NoDose() {
   const { t } = useLocalization();
@@ -42,6 +46,7 @@ type DoseProps = { dose: Dose; shown: ShownAmount };
 function LargeAmount({ dose, shown }: DoseProps) {
   const { f } = useLocalization();
   const { width, largeText } = useEnvironment();
+  const colour = getTabletColour(useProfile(), dose.strength);
   if (shown.outdated || shown.value === 0) {
     return <Text variant={shown.outdated ? 'title' : 'display'}>{f.amount(shown)}</Text>;
   }
@@ -53,6 +58,7 @@ function LargeAmount({ dose, shown }: DoseProps) {
       </Row>
       <Tablets
         count={getDrawnTabletCount(dose, shown)}
+        colour={colour}
         zoom={width < 360 && !largeText ? 0.75 : 1}
       />
     </Row>
@@ -73,6 +79,8 @@ function DoseCard({ dose, shown }: DoseProps) {
   const profile = useProfile();
   const stateText = state === 'skip' ? f.describeSkipDay(profile.drug) : f.state(dose, date);
   const stateDetail = f.stateDetail(dose, profile, date);
+  const combination = findShownCombination(dose, useTabletContext());
+  const spokenTablets = combination && f.formatSpokenTablets(combination);
   const isDifferent = dose.takenAmount !== null;
   const skipReason = state === 'skip' && dose.note;
   const stateColour = isPending ? 'onAccent' : 'accent';
@@ -80,7 +88,15 @@ function DoseCard({ dose, shown }: DoseProps) {
   return (
     <Touchable
       testID="today-dose"
-      label={[dose.drug, f.spokenAmount(shown), amountDetail, stateText, stateDetail, skipReason]
+      label={[
+        dose.drug,
+        f.spokenAmount(shown),
+        spokenTablets,
+        amountDetail,
+        stateText,
+        stateDetail,
+        skipReason,
+      ]
         .filter(Boolean)
         .join(', ')}
       accessibilityHint={isPending ? t.today.tapToConfirm : undefined}
@@ -91,6 +107,7 @@ function DoseCard({ dose, shown }: DoseProps) {
         {!largeText && medicineLine}
         {isDifferent && <Text colour="attention">{t.states.differentAmount}</Text>}
         <LargeAmount dose={dose} shown={shown} />
+        {combination && <CombinationView parts={combination} />}
         {amountDetail ? (
           <Text variant={shown.outdated ? 'body' : 'heading'} colour="soft">
             {amountDetail}

@@ -10,6 +10,7 @@ import { nowAt } from '../../diary/time/instant';
 import { writeIntakes } from '../intake/writeIntakes';
 import type { UnlockedResponse } from '../lock';
 import type { AppStore } from '../state';
+import { queryTabletContext } from '../supply/combinations';
 import { hasCurrentAmount } from './notifications';
 import { rejectOnTimeout } from './sync';
 
@@ -59,7 +60,8 @@ async function handleTaken(store: AppStore, date: Day, response: UnlockedRespons
 
         result.doseToPrompt = dose;
         result.isAmountUnseen =
-          !response.data.shownUnitKey || !hasCurrentAmount(response, dose, context.profile);
+          !response.data.shownUnitKey ||
+          !hasCurrentAmount(response, dose, await queryTabletContext(context, date));
         // The time of the response says nothing about when a missed dose was taken.
         if (result.isAmountUnseen || date < context.now.day) return {};
         const confirmedNotifications = [...keys, notificationKey].slice(-MAX_STORED_KEY_COUNT);

@@ -5,20 +5,25 @@ import { isAnswerAwaitedOn } from '../../diary/inr/clinicAnswer';
 import { takenRecently } from '../../diary/intake/confirming';
 import type { Appointment, Dose, Profile, Reading, Unit } from '../../diary/model';
 import { formatReminderId, isDoseKind, type Reminder } from '../../diary/reminders/reminderPlan';
+import {
+  findShownCombination,
+  getPartsKey,
+  type TabletContext,
+} from '../../diary/supply/dayTablets';
 import { isSameSubstance } from '../../diary/tablets/drugs';
 import type { Day } from '../../diary/time/day';
 import { epochOf, timeOfInstant } from '../../diary/time/instant';
 import { type ClockContext, findEarlierDueTime } from '../../diary/time/zoneChange';
 import type { Localization } from '../../i18n/localization';
 
-type NotificationContext = ClockContext & {
-  profile: Profile;
-  localization: Localization;
-  appointment: Appointment | undefined;
-  awaitedReading: Reading | undefined;
-  lastTaken: Dose | undefined;
-  remindedThrough: Day;
-};
+type NotificationContext = ClockContext &
+  TabletContext & {
+    localization: Localization;
+    appointment: Appointment | undefined;
+    awaitedReading: Reading | undefined;
+    lastTaken: Dose | undefined;
+    remindedThrough: Day;
+  };
 
 /** Null if a notification may not show the amount of `dose`. */
 function getNotifiedAmount(dose: Dose, profile: Profile) {
@@ -36,18 +41,21 @@ function getAmountKey(dose: Dose): string {
 const getUnitKey = (unit: Unit, { strength }: Profile) =>
   unit === 'mg' ? unit : `${unit} ${strength}`;
 
-/** True if `delivered` was made for the present amount of `dose`, and shows no other. */
+/** True if `delivered` was made for the present amount of `dose`, and shows no other amount or tablets. */
 export function hasCurrentAmount(
   { data }: DeliveredNotification,
   dose: Dose,
-  profile: Profile,
+  context: TabletContext,
 ): boolean {
+  const { profile } = context;
+  const combination = findShownCombination(dose, context);
   if (data.shownUnitKey && !isSameSubstance(dose.drug, profile.drug)) return false;
   const currentUnitKeys = [undefined, getUnitKey('mg', profile), getUnitKey('tablet', profile)];
   return (
     data.date === dose.date &&
     data.amountKey === getAmountKey(dose) &&
-    currentUnitKeys.includes(data.shownUnitKey)
+    currentUnitKeys.includes(data.shownUnitKey) &&
+    [undefined, combination && getPartsKey(combination)].includes(data.shownTabletsKey)
   );
 }
 
@@ -71,15 +79,17 @@ function buildDoseContent(reminder: Reminder, dose: Dose, context: NotificationC
   const awaitsAnswer = isAnswerAwaitedOn(date, context.awaitedReading);
   const doseLine =
     kind === 'dose' && !isOverdue ? t.notifications.dose : t.notifications.unconfirmed;
+  // An amount could prompt a late intake after midnight, or a second one after a flight.
+  const amount =
+    at.day === date && !earlierDueAt && !awaitsAnswer && getNotifiedAmount(dose, context.profile);
+  const combination = amount && findShownCombination(dose, context);
   const lines = [
     formatRecentDoseLine(reminder, context),
     isOverdue && t.intake.alreadyDue(f.elapsed(at.epochMs - dueAtMs)),
     mayBeRepeat && t.intake.mayBeRepeat,
+    combination && f.formatTablets(combination),
     awaitsAnswer ? t.clinicAnswer.reminder : doseLine,
   ];
-  // An amount could prompt a late intake after midnight, or a second one after a flight.
-  const amount =
-    at.day === date && !earlierDueAt && !awaitsAnswer && getNotifiedAmount(dose, context.profile);
   const actions: Notification['actions'] = amount ? ['taken', 'snooze'] : ['snooze'];
   return {
     // Both titles name the day, because a notification can stay in the tray past midnight.
@@ -89,6 +99,7 @@ function buildDoseContent(reminder: Reminder, dose: Dose, context: NotificationC
     amountKeys: {
       amountKey: getAmountKey(dose),
       ...(amount && { shownUnitKey: getUnitKey(amount.unit, context.profile) }),
+      ...(combination && { shownTabletsKey: getPartsKey(combination) }),
     },
   };
 }
@@ -107,6 +118,10 @@ export function buildNotification(
     const time = context.appointment?.time;
     const title = messages.checkTitle(f.day(date, 'long') + (time ? `, ${f.time(time)}` : ''));
     return { ...base, channel: 'checks', title, body: messages.checkBody };
+  }
+  if (kind === 'supply') {
+    const { notificationTitle: title, notificationBody: body } = t.supply;
+    return { ...base, channel: 'checks', title, body };
   }
   if (kind === 'futureIntake') {
     const { futureNotificationTitle: title, futureNotificationBody: body } = t.intake;

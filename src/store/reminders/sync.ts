@@ -23,11 +23,12 @@ const isTest = ({ id }: Notification) => parseReminderId(id)?.kind === 'test';
 /** Returns the most severe problem that affects a reminder which is switched on. */
 function selectProblem(
   blocks: ReminderBlock[],
-  { hasFailed, hasTest }: { hasFailed: boolean; hasTest: boolean },
+  { hasFailed, expected }: { hasFailed: boolean; expected: Notification[] },
   { profile }: AppState,
 ): AppState['reminderProblem'] {
-  const usesDoseChannel = hasTest || !!profile?.reminderEnabled;
-  const usesCheckChannel = !!profile?.checkReminderEnabled;
+  const usesDoseChannel = expected.some(isTest) || !!profile?.reminderEnabled;
+  const usesCheckChannel =
+    expected.some(({ channel }) => channel === 'checks') || !!profile?.checkReminderEnabled;
   if (!usesDoseChannel && !usesCheckChannel) return null;
   if (blocks.includes('permission')) return 'permission';
   if (hasFailed) return 'failed';
@@ -113,9 +114,8 @@ export function createReminderSync({ device, state, read, save }: Dependencies):
     }
     const blocks = (await callDevice(reminders.listBlocks())) ?? [];
     const expected = plan?.expected ?? [];
-    const outcome = { hasFailed, hasTest: expected.some(isTest) };
     state.setState((current) => ({
-      reminderProblem: selectProblem(blocks, outcome, current),
+      reminderProblem: selectProblem(blocks, { hasFailed, expected }, current),
       reminderTriggers: expected.filter((item) => !isTest(item)).map(({ at }) => at),
     }));
   }

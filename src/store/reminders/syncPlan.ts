@@ -10,8 +10,11 @@ import {
   type Reminder,
 } from '../../diary/reminders/reminderPlan';
 import { advanceRemindedThrough } from '../../diary/reminders/reminderState';
+import { isLowStock, listLastSupplyDays, type Stock } from '../../diary/supply/stock';
 import { addDays, type Day } from '../../diary/time/day';
 import type { ActionContext, AppState, SyncTrigger } from '../state';
+import { queryTabletContext } from '../supply/combinations';
+import { queryStocks } from '../supply/stock';
 import { buildNotification, hasCurrentAmount } from './notifications';
 
 export type SyncInput = {
@@ -23,13 +26,17 @@ export type SyncInput = {
 
 async function isStale(
   delivered: DeliveredNotification,
-  { db, now, profile }: ActionContext,
-  { trigger, state: { overview } }: SyncInput,
+  context: ActionContext,
+  { trigger, state: { overview }, stocks }: SyncInput & { stocks: Stock[] },
 ) {
+  const { db, now, profile } = context;
   const reminder = parseReminderId(delivered.id);
   if (!reminder) return true;
   const { kind, date } = reminder;
   if (kind === 'test') return false;
+  if (kind === 'supply') {
+    return !stocks.some((stock) => isLowStock(stock, profile.supplyWarningDays, now.day));
+  }
   if (kind === 'check' || kind === 'checkTomorrow') return overview.appointment?.date !== date;
   const dose = await selectDoseByDate(db, date);
   if (kind === 'planEnded') return hasDose(dose) && !isManualSkip(dose);
@@ -42,7 +49,7 @@ async function isStale(
   if (wasClockAhead || isLaterDayAnswered) return true;
   // One from the first release has no data, so it is trusted only until the next save.
   if (delivered.data.amountKey === undefined) return trigger === 'save';
-  return !hasCurrentAmount(delivered, dose, profile);
+  return !hasCurrentAmount(delivered, dose, await queryTabletContext(context, date));
 }
 
 const listDoseDates = (notifications: { id: string }[]): Day[] =>
@@ -66,18 +73,28 @@ function listFiredDates(reminders: Reminder[], { trigger, pending, delivered }: 
 /** Returns the notifications that must be pending, and the delivered ones that must go. */
 export async function readSyncPlan(context: ActionContext, input: SyncInput) {
   if (!context.isSetUp) return { expected: [], staleIds: input.delivered.map(({ id }) => id) };
+  const stocks = await queryStocks(context);
   const staleIds = [];
   for (const notification of input.delivered) {
-    if (await isStale(notification, context, input)) staleIds.push(notification.id);
+    if (await isStale(notification, context, { ...input, stocks })) staleIds.push(notification.id);
   }
 
   const { db, now, profile, zoneChanges } = context;
   const { overview, deviceState, localization, testReminderAt: testAt } = input.state;
-  const { appointment, awaitedReading, lastTaken } = overview;
+  const { appointment, awaitedReading, lastTaken, combinations } = overview;
   const records = await selectDayRecordsFrom(db, addDays(now.day, -1));
   const pendingTimes = new Map(input.pending.map(({ id, data }) => [id, data.plannedAtMs]));
+  const lastSupplyDays = listLastSupplyDays(stocks);
   const reminders = planReminders(
-    { profile, records, appointment, snoozes: deviceState.snoozes, testAt, pendingTimes },
+    {
+      profile,
+      records,
+      appointment,
+      lastSupplyDays,
+      snoozes: deviceState.snoozes,
+      testAt,
+      pendingTimes,
+    },
     now,
   );
 
@@ -92,6 +109,8 @@ export async function readSyncPlan(context: ActionContext, input: SyncInput) {
     now,
     zoneChanges,
     profile,
+    combinations,
+    today: now.day,
     localization,
     appointment,
     awaitedReading,

@@ -1,6 +1,7 @@
 import { selectPlanRecords } from '../../db/dayQueries';
 import * as query from '../../db/queries';
 import type { Db } from '../../db/schema';
+import { selectSupplyRecords } from '../../db/supplyQueries';
 import type { Diary, Intake, Profile } from '../../diary/model';
 import { MAX_DAY, MIN_DAY } from '../../diary/time/day';
 import type { ActionContext, AppStore } from '../state';
@@ -25,6 +26,7 @@ async function readDiaryInPages(profile: Profile, runQuery: RunQuery): Promise<D
     notes: await runQuery(query.selectAllNotes),
     readings: await runQuery(query.selectAllReadings),
     appointments: await runQuery(query.selectAllAppointments),
+    ...(await runQuery(selectSupplyRecords)),
     presets: await runQuery(query.selectReportPresets),
   };
 }

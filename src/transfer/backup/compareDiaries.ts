@@ -10,7 +10,14 @@ import { addDays, type Day, later, listDays, type Span } from '../../diary/time/
 import { findCoveringPeriod } from '../../diary/time/period';
 
 /** Every other list counts one entry for each record. A preset is a setting, not an entry. */
-const SEPARATELY_COUNTED_LISTS = ['intakes', 'overrides', 'notes', 'schedules', 'presets'];
+const SEPARATELY_COUNTED_LISTS = [
+  'intakes',
+  'overrides',
+  'notes',
+  'schedules',
+  'pillBoxDays',
+  'presets',
+];
 
 /** Converting format 1 or importing a file again gives the same entry other metadata. */
 const METADATA_FIELDS = ['id', 'createdAt', 'updatedAt'];
@@ -64,6 +71,8 @@ export function countLostEntries(current: Diary, restored: Diary): number {
     countLostDays(current, restored) +
     countLostPlans(current, restored) +
     listMissingRecords(spanNotes, restored.notes).length +
+    // The days of a pill box are one entry.
+    Math.min(1, listMissingRecords(current.pillBoxDays, restored.pillBoxDays).length) +
     otherRecords.length
   );
 }

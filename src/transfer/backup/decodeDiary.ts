@@ -17,6 +17,7 @@ import {
   decodeReading,
   decodeSchedule,
 } from './decodeRecords';
+import { decodeSupply } from './decodeSupply';
 import {
   appointmentSchema,
   type BackupFile,
@@ -108,6 +109,7 @@ export function decodeDiary(file: BackupFile, today: Day): Diary {
     readings,
     appointments: convertAppointments(appointments, readings),
     presets,
+    ...decodeSupply(file, profile),
   };
   assertDosesMatchRecords(doses, diary);
   if (file.exportedAt) assertNoDayIsOmitted(doses, diary, dayOfInstant(file.exportedAt));

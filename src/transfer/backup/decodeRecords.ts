@@ -24,8 +24,10 @@ import type {
 } from './schema';
 
 /** The schema has verified that `value` is exact at this scale, so rounding loses nothing. */
-const decodeAmount = (value: number | null | undefined) =>
-  value === null || value === undefined ? null : Math.round(value * AMOUNT_SCALE);
+export const scaleAmount = (value: number) => Math.round(value * AMOUNT_SCALE);
+
+export const decodeAmount = (value: number | null | undefined) =>
+  value === null || value === undefined ? null : scaleAmount(value);
 
 const decodeInr = (value: number) => Math.round(value * INR_SCALE);
 
@@ -48,6 +50,10 @@ export function decodeProfile({ drugName, tabletStrengthMg, ...settings }: Backu
     formerRanges: (settings.formerRanges ?? []).map((range) => ({
       ...range,
       ...decodeRange(range),
+    })),
+    strengths: (settings.strengths ?? []).map(({ strengthMg, colour }) => ({
+      strength: scaleAmount(strengthMg),
+      colour,
     })),
     highestTablets: decodeAmount(settings.highestTablets),
     highestMg: decodeAmount(settings.highestMg),
@@ -104,7 +110,7 @@ export function decodeSchedule(record: BackupSchedule, profile: Profile): Schedu
     planId: record.planId ?? record.id,
     startDate: record.startDate,
     endDate: record.endDate ?? null,
-    cycle: record.cycle.map((value) => Math.round(value * AMOUNT_SCALE)),
+    cycle: record.cycle.map(scaleAmount),
     drug: record.drugName ?? profile.drug,
     unit: record.unit ?? profile.unit,
     strength: decodeStrength(record.tabletStrengthMg, profile),

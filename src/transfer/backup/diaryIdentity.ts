@@ -3,7 +3,11 @@ import type { Diary } from '../../diary/model';
 import { normalizeSearchText } from '../../diary/tablets/drugs';
 
 const collectRecordIds = (diary: Diary) =>
-  new Set(RECORD_LISTS.flatMap(({ name }) => diary[name].map(({ id }) => id)));
+  new Set(
+    RECORD_LISTS.flatMap(({ name }) =>
+      diary[name].flatMap((record) => ('id' in record ? record.id : [])),
+    ),
+  );
 
 /** The share of the smaller diary's record ids that the other diary has too. */
 function computeSharedIdFraction(a: Diary, b: Diary): number {

@@ -3,8 +3,17 @@ import * as z from 'zod/mini';
 import { AMOUNT_SCALE, exactAmount } from '../../diary/amounts/amount';
 import { MAX_AMOUNTS } from '../../diary/amounts/limits';
 import { exactInr } from '../../diary/inr/reading';
-import { FOLLOW_UP_MINUTES, LANGUAGES, READING_SOURCES, REPORT_SECTIONS } from '../../diary/model';
+import {
+  DOSE_TIMINGS,
+  FOLLOW_UP_MINUTES,
+  LANGUAGES,
+  READING_SOURCES,
+  REPORT_SECTIONS,
+  TABLET_COLOURS,
+} from '../../diary/model';
 import { MAX_CYCLE_LENGTH } from '../../diary/plan/schedule';
+import { MAX_SUPPLY_WARNING_DAYS } from '../../diary/profile';
+import { MAX_STRENGTH_COUNT } from '../../diary/supply/strengths';
 import type { Day } from '../../diary/time/day';
 import type { Instant, Time } from '../../diary/time/instant';
 import { BACKUP_VERSION } from './version';
@@ -42,6 +51,14 @@ const formerRanges = z.pipe(
     ),
 );
 
+/** A list with at most one `item` for each strength. */
+const createStrengthList = <Item>(item: z.ZodMiniType<Item>) =>
+  z.pipe(z.array(z.unknown()).check(z.maxLength(MAX_STRENGTH_COUNT)), z.array(item));
+
+const strengths = createStrengthList(
+  z.object({ strengthMg: positiveAmount, colour: z.nullable(z.enum(TABLET_COLOURS)) }),
+);
+
 export const profileSchema = z.object({
   drugName: nonBlankText,
   unit,
@@ -49,6 +66,8 @@ export const profileSchema = z.object({
   targetLow: inr,
   targetHigh: inr,
   formerRanges: z.optional(formerRanges),
+  strengths: z.optional(strengths),
+  supplyWarningDays: z.optional(z.int().check(z.positive(), z.maximum(MAX_SUPPLY_WARNING_DAYS))),
   reminderEnabled: z.boolean(),
   reminderTime: time,
   checkReminderEnabled: z.boolean(),
@@ -168,6 +187,33 @@ export const presetSchema = z.object({
   periodEnd: z.nullish(day),
 });
 
+export const combinationSchema = z.object({
+  id: nonBlankText,
+  amountMg: positiveAmount,
+  tablets: createStrengthList(z.object({ strengthMg: positiveAmount, count: positiveAmount })),
+  startDate: day,
+  endDate: z.nullable(day),
+  createdAt: instant,
+});
+
+export const stockEntrySchema = z.object({
+  id: nonBlankText,
+  kind: z.enum(['count', 'refill']),
+  strengthMg: z.nullable(positiveAmount),
+  tabletCount: amount,
+  doseTiming: z.nullable(z.enum(DOSE_TIMINGS)),
+  createdAt: instant,
+});
+
+export const pillBoxDaySchema = z.object({
+  ...medicineFields,
+  date: day,
+  amount,
+  tablets: z.nullable(
+    createStrengthList(z.object({ strengthMg: z.nullable(positiveAmount), count: positiveAmount })),
+  ),
+});
+
 /** Records are validated one at a time, so that parsing stops at the first invalid one. */
 const records = z.custom<unknown[]>(Array.isArray);
 
@@ -183,6 +229,9 @@ export const backupSchema = z.object({
   dayOverrides: z.optional(records),
   pauses: z.optional(records),
   notes: z.optional(records),
+  combinations: z.optional(records),
+  stockEntries: z.optional(records),
+  pillBoxDays: z.optional(records),
 });
 
 export type BackupProfile = z.infer<typeof profileSchema>;

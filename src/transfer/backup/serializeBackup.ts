@@ -13,6 +13,8 @@ import type {
   Profile,
   Reading,
   Schedule,
+  SupplyRecords,
+  TabletPart,
   TargetRange,
 } from '../../diary/model';
 import { type DoseFields, isDue } from '../../diary/plan/dose';
@@ -46,6 +48,10 @@ function encodeProfile(profile: Profile): BackupProfile {
     ...encodeMedicine(profile),
     ...encodeRange(profile),
     formerRanges: profile.formerRanges.map((range) => ({ ...range, ...encodeRange(range) })),
+    strengths: profile.strengths.map(({ strength, colour }) => ({
+      strengthMg: strength / AMOUNT_SCALE,
+      colour,
+    })),
     highestTablets: encodeAmount(profile.highestTablets),
     highestMg: encodeAmount(profile.highestMg),
   };
@@ -95,6 +101,32 @@ function encodeReading({ date, measuredAt, value, ...reading }: Reading): Backup
   return { ...reading, measuredAt: measuredAt ?? date, value: value / INR_SCALE };
 }
 
+const encodeTablets = (parts: TabletPart[]) =>
+  parts.map(({ strength, count }) => ({
+    strengthMg: encodeAmount(strength),
+    count: encodeAmount(count),
+  }));
+
+function encodeSupply({ combinations, stockEntries, pillBoxDays }: SupplyRecords) {
+  return {
+    combinations: combinations.map(({ amount, parts, ...fields }) => ({
+      ...fields,
+      amountMg: encodeAmount(amount),
+      tablets: encodeTablets(parts),
+    })),
+    stockEntries: stockEntries.map(({ strength, tabletCount, ...fields }) => ({
+      ...fields,
+      strengthMg: encodeAmount(strength),
+      tabletCount: encodeAmount(tabletCount),
+    })),
+    pillBoxDays: pillBoxDays.map(({ amount, parts, ...fields }) => ({
+      ...encodeMedicine(fields),
+      amount: encodeAmount(amount),
+      tablets: parts && encodeTablets(parts),
+    })),
+  };
+}
+
 function encodeCommonFields(diary: Diary | Format1Diary, doses: DoseFields[], now: Now) {
   return {
     version: BACKUP_VERSION,
@@ -137,6 +169,7 @@ export function serializeBackup(diary: Diary, now: Now): string {
     dayOverrides: diary.overrides.map(encodeOverride),
     pauses: diary.pauses.map(encodeMedicine),
     notes: diary.notes,
+    ...encodeSupply(diary),
   });
 }
 

@@ -6,6 +6,7 @@ import { pauseActions } from './pauses';
 import { profileActions } from './profile';
 import { readingActions } from './readings';
 import { scheduleActions } from './schedules';
+import { supplyActions } from './supply';
 import { targetRangeActions } from './targetRanges';
 import { transferActions } from './transfer';
 import { travelActions } from './travel';
@@ -32,6 +33,7 @@ export const ACTIONS = {
   ...profileActions,
   ...readingActions,
   ...scheduleActions,
+  ...supplyActions,
   ...targetRangeActions,
   ...transferActions,
   ...travelActions,

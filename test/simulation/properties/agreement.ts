@@ -1,8 +1,9 @@
 import Papa from 'papaparse';
 
 import { addDays, indexByDate, listDays } from '../../../src/diary/time/day';
+import { readDoseSheetData } from '../../../src/store/doseSheet';
 import { readMonth } from '../../../src/store/plan/doses';
-import { readDoseSheetData, readReportData } from '../../../src/store/report';
+import { readReportData } from '../../../src/store/report';
 import { createCsvFile } from '../../../src/store/transfer/exportFiles';
 import { stored } from '../../support/patient';
 import { createBackupText } from '../../support/transfer';

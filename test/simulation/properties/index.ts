@@ -6,6 +6,7 @@ import { noteProperties } from './notes';
 import { planOutlookProperties } from './planOutlook';
 import { recordProperties } from './records';
 import { reminderProperties } from './reminders';
+import { supplyProperties } from './supply';
 
 /**
  * Each property has a `check(step)` that asserts a promise, and if it is slow an `interval` in steps.
@@ -19,5 +20,6 @@ export const PROPERTIES = {
   ...amountTextProperties,
   ...planOutlookProperties,
   ...reminderProperties,
+  ...supplyProperties,
   ...doubleDoseProperties,
 };

@@ -1,0 +1,86 @@
+import type { Dose, Profile, StockEntry } from '../model';
+import { listIntakeTimes } from '../plan/dose';
+import { WEEK } from '../plan/schedule';
+import { addDays, type Day, dayOfMonth } from '../time/day';
+import { dayOfInstant, epochOf } from '../time/instant';
+import { findUsedTablets, type TabletContext } from './dayTablets';
+
+/** The tablets that some days used. From `unknownDate` on, `usedCount` is incomplete. */
+export type StockUse = { usedCount: number; unknownDate: Day | null };
+
+/** The use from a count up to the day before `untilDate`. It is a cache, never a patient's record. */
+export type StockCheckpoint = StockUse & { untilDate: Day };
+
+/** A count with its latest checkpoint, which for a recent count is an empty one on its own day. */
+export type CountWithCheckpoint = { count: StockEntry; checkpoint: StockCheckpoint };
+
+/** All that the use of a past day takes from the profile. A checkpoint holds for one such key. */
+export function getMedicineKey(profile: Profile): string {
+  const { drug, unit, strength, strengths, medicineChangedAt } = profile;
+  const listedStrengths = strengths.map((listed) => listed.strength);
+  return JSON.stringify([drug, unit, strength, listedStrengths, medicineChangedAt]);
+}
+
+/** The first day of a month, at least a week ago, so that everyday edits come after it. */
+export function getCheckpointDate(today: Day): Day {
+  const weekAgo = addDays(today, -WEEK);
+  return addDays(weekAgo, 1 - dayOfMonth(weekAgo));
+}
+
+function countTablets(dose: Dose, { strength }: StockEntry, context: TabletContext) {
+  const parts = findUsedTablets(dose, context);
+  return parts && (parts.find((part) => part.strength === strength)?.count ?? 0);
+}
+
+function wasTakenBeforeCount(dose: Dose, { doseTiming, createdAt }: StockEntry): boolean {
+  if (doseTiming !== 'afterConfirmation') return doseTiming === 'afterDose';
+  // If that confirmation was undone, the dose was still among the counted tablets.
+  const [firstTime = dose.createdAt] = listIntakeTimes(dose);
+  return dose.outcome === 'taken' && epochOf(firstTime) <= epochOf(createdAt);
+}
+
+/** The tablets that `dose` takes from those of `count`. Null if that is not known. */
+export function computeDayUse(
+  dose: Dose,
+  count: StockEntry,
+  context: TabletContext,
+): number | null {
+  const countDay = dayOfInstant(count.createdAt);
+  if (dose.outcome === 'notTaken' || dose.date < countDay) return 0;
+  const totalCount = countTablets(dose, count, context);
+  if (dose.date > countDay || !wasTakenBeforeCount(dose, count)) return totalCount;
+
+  const [, ...laterTimes] = listIntakeTimes(dose);
+  if (!laterTimes.some((time) => epochOf(time) > epochOf(count.createdAt))) return 0;
+  const plannedCount = countTablets({ ...dose, takenAmount: null }, count, context);
+  if (totalCount === null || plannedCount === null) return null;
+  return Math.max(0, totalCount - plannedCount);
+}
+
+export function addDayUse(
+  { usedCount, unknownDate }: StockUse,
+  dose: Dose,
+  count: StockEntry,
+  context: TabletContext,
+): StockUse {
+  const dayUse = computeDayUse(dose, count, context);
+  if (dayUse === null) return { usedCount, unknownDate: unknownDate ?? dose.date };
+  return { usedCount: usedCount + dayUse, unknownDate };
+}
+
+/** Returns monthly checkpoints after `checkpoint`. The last one is at `untilDate`. */
+export function buildCheckpoints(
+  { count, checkpoint }: CountWithCheckpoint,
+  sortedDoses: readonly Dose[],
+  untilDate: Day,
+  context: TabletContext,
+): StockCheckpoint[] {
+  const checkpoints: StockCheckpoint[] = [];
+  let use: StockUse = checkpoint;
+  for (const dose of sortedDoses) {
+    if (dose.date < checkpoint.untilDate || dose.date >= untilDate) continue;
+    if (dayOfMonth(dose.date) === 1) checkpoints.push({ ...use, untilDate: dose.date });
+    use = addDayUse(use, dose, count, context);
+  }
+  return [...checkpoints, { ...use, untilDate }];
+}

@@ -1,0 +1,136 @@
+import { getLimits } from '../amounts/limits';
+import type {
+  Change,
+  DayRecords,
+  ListedStrength,
+  Medicine,
+  Profile,
+  RuleContext,
+  SupplyRecords,
+  TabletPart,
+} from '../model';
+import { validateProfile } from '../profile';
+import type { Day } from '../time/day';
+import { assertValid } from '../validation';
+import { endCombinations, isCurrentCombination } from './combinations';
+import { hasSeveralStrengths, hasStrength, listStrengths } from './strengths';
+
+const usesStrength = (parts: readonly TabletPart[], strength: number | null) =>
+  parts.some((part) => part.strength === strength);
+
+export const hasTabletsOfUnknownStrength = ({ intakes, overrides, schedules }: DayRecords) =>
+  [...intakes, ...overrides.filter(({ amount }) => amount), ...schedules].some(
+    ({ unit, strength }) => unit === 'tablet' && strength === null,
+  );
+
+/** A second strength changes the unit to mg. No dose is rewritten: each reads converted. */
+export function addStrength(added: ListedStrength, profile: Profile): Change {
+  const strengths = [...listStrengths(profile), added].sort((a, b) => a.strength - b.strength);
+  const strength = profile.strength ?? added.strength;
+  const unit = strengths.length > 1 ? 'mg' : profile.unit;
+  return { profile: validateProfile({ ...profile, strengths, strength, unit }) };
+}
+
+export function setTabletColour(edited: ListedStrength, profile: Profile): Change {
+  assertValid(hasStrength(profile, edited.strength), 'medicineChanged');
+  const strengths = listStrengths(profile).map((listed) =>
+    listed.strength === edited.strength ? edited : listed,
+  );
+  return { profile: validateProfile({ ...profile, strengths }) };
+}
+
+/** Ends the combinations that use `strength` before `firstDay`, and removes its stock. Doses stay. */
+export function removeStrength(
+  strength: number,
+  { combinations, stockEntries, firstDay }: SupplyRecords & { firstDay: Day },
+  { profile, now }: RuleContext,
+): Change {
+  const strengths = profile.strengths.filter((listed) => listed.strength !== strength);
+  const [lowest] = strengths;
+  assertValid(lowest && hasStrength(profile, strength), 'medicineChanged');
+  const replacedFields = strength === profile.strength && {
+    strength: lowest.strength,
+    medicineChangedAt: now.instant,
+    // `highestTablets` counted tablets of the removed strength.
+    highestTablets: null,
+    highestMg: profile.highestTablets ? getLimits(profile, profile).highest : profile.highestMg,
+  };
+  return {
+    profile: validateProfile({ ...profile, ...replacedFields, strengths }),
+    ...endCombinations(
+      combinations.filter(({ parts }) => usesStrength(parts, strength)),
+      firstDay,
+    ),
+    removedStockEntries: stockEntries
+      .filter((entry) => entry.strength === strength)
+      .map(({ id }) => id),
+  };
+}
+
+/** The profile's `strengths` after a change of medicine, and the change to the supply records. */
+type SupplyUpdate = { strengths: ListedStrength[]; change: Change };
+
+/** Other tablets start with no colours, combinations or stock. The pill box still holds the old ones. */
+export function switchSupply(
+  next: Medicine,
+  supply: SupplyRecords,
+  profile: Profile,
+): SupplyUpdate {
+  if (next.drug === profile.drug && next.strength === profile.strength) {
+    return { strengths: profile.strengths, change: {} };
+  }
+  const removedCombinations = supply.combinations.map(({ id }) => id);
+  const removedStockEntries = supply.stockEntries.map(({ id }) => id);
+  return { strengths: [], change: { removedCombinations, removedStockEntries } };
+}
+
+/**
+ * After a correction the tablets are the same ones, so their colour, stock and pill box stay.
+ * A combination that used a wrong strength no longer adds up, and is removed.
+ */
+export function correctSupply(
+  next: Medicine,
+  supply: SupplyRecords,
+  profile: Profile,
+): SupplyUpdate {
+  const { drug, strength } = next;
+  const correctStrength = <Item extends { strength: number | null }>(item: Item): Item =>
+    item.strength === profile.strength ? { ...item, strength } : item;
+  const pillBoxDays = supply.pillBoxDays
+    .filter((day) => day.drug === profile.drug)
+    .map((day) => ({
+      ...correctStrength(day),
+      drug,
+      parts: day.parts?.map(correctStrength) ?? null,
+    }));
+
+  if (strength === profile.strength)
+    return { strengths: profile.strengths, change: { pillBoxDays } };
+  if (hasSeveralStrengths(profile)) return switchSupply(next, supply, profile);
+  return {
+    strengths: strength === null ? [] : profile.strengths.map(correctStrength),
+    change: {
+      pillBoxDays,
+      stockEntries: supply.stockEntries.map(correctStrength),
+      removedCombinations: supply.combinations
+        .filter(({ parts }) => usesStrength(parts, profile.strength))
+        .map(({ id }) => id),
+    },
+  };
+}
+
+/** What `change` takes away, for the patient to confirm. */
+export function listSupplyLosses(change: Change, supply: SupplyRecords) {
+  const endedIds = new Set([
+    ...(change.removedCombinations ?? []),
+    ...(change.combinations ?? []).map(({ id }) => id),
+  ]);
+  return {
+    combinations: supply.combinations.filter(
+      (combination) => isCurrentCombination(combination) && endedIds.has(combination.id),
+    ),
+    removesStock: !!change.removedStockEntries?.length,
+  };
+}
+
+export type SupplyLosses = ReturnType<typeof listSupplyLosses>;

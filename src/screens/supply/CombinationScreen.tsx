@@ -1,0 +1,140 @@
+import { useState } from 'react';
+
+import { AMOUNT_SCALE, QUARTER } from '../../diary/amounts/amount';
+import { MAX_AMOUNTS, stepped } from '../../diary/amounts/limits';
+import type { CombinationPart } from '../../diary/model';
+import { isCurrentCombination, isValidCombination } from '../../diary/supply/combinations';
+import { sumPartsMg } from '../../diary/supply/dayTablets';
+import { listStrengths } from '../../diary/supply/strengths';
+import type { AppStore } from '../../store/state';
+import { deleteCombination, saveCombination } from '../../store/supply/combinations';
+import { Button } from '../../ui/Button';
+import { useDialogs } from '../../ui/dialogs';
+import { useLocalization } from '../../ui/environment';
+import { ErrorText } from '../../ui/Field';
+import { Box, Column, ListBox, Row, SideBySide, Spoken } from '../../ui/layout';
+import { SwitchRow } from '../../ui/rows';
+import { Stepper } from '../../ui/Stepper';
+import { Hint, Text } from '../../ui/Text';
+import { Page } from '../forms/Page';
+import { useDraft } from '../forms/useDraft';
+import { useLeaveGuard } from '../forms/useLeaveGuard';
+import type { RouteProps } from '../routes';
+import { useAction } from '../state/useAction';
+import { CombinationView } from './LabelledTablets';
+import { StrengthIcon } from './StrengthRow';
+import { useTabletContext } from './useTabletContext';
+
+const HALF = AMOUNT_SCALE / 2;
+
+type PartProps = { part: CombinationPart; step: number; onChange: (count: number) => void };
+
+function PartStepper({ part: { strength, count }, step, onChange }: PartProps) {
+  const { f } = useLocalization();
+  return (
+    <Box>
+      <SideBySide least={150}>
+        <Row gap="m">
+          <StrengthIcon strength={strength} />
+          <Text variant="heading">{f.formatStoredMg(strength)}</Text>
+        </Row>
+        <Stepper
+          label={f.describeStrength(strength)}
+          next={(direction) => stepped(count, direction, { step, highest: MAX_AMOUNTS.tablet })}
+          spoken={f.formatTabletCount}
+          onChange={onChange}
+        >
+          <Text variant="title" centred aria-label={f.formatTabletCount(count)}>
+            {f.figure({ value: count / AMOUNT_SCALE, unit: 'tablet' })}
+          </Text>
+        </Stepper>
+      </SideBySide>
+    </Box>
+  );
+}
+
+export function CombinationScreen({ route }: RouteProps<'Combination'>) {
+  const { amount } = route.params;
+  const { t, f } = useLocalization();
+  const { confirm } = useDialogs();
+  const run = useAction();
+  const { profile, combinations } = useTabletContext();
+  const savedParts =
+    combinations.filter(isCurrentCombination).find((saved) => saved.amount === amount)?.parts ?? [];
+  const { draft, edit, unsaved } = useDraft({
+    parts: listStrengths(profile)
+      .map(
+        ({ strength }) =>
+          savedParts.find((part) => part.strength === strength) ?? { strength, count: 0 },
+      )
+      .reverse(),
+  });
+  const leave = useLeaveGuard(unsaved);
+  const [usesQuarters, setUsesQuarters] = useState(
+    savedParts.some(({ count }) => count % HALF > 0),
+  );
+  const [showsMismatch, setShowsMismatch] = useState(false);
+  const parts = draft.parts.filter(({ count }) => count > 0);
+
+  function setCount(strength: number, count: number) {
+    edit({
+      parts: draft.parts.map((part) => (part.strength === strength ? { strength, count } : part)),
+    });
+    setShowsMismatch(false);
+  }
+
+  async function save(store: AppStore) {
+    if (!isValidCombination({ amount, parts })) return setShowsMismatch(true);
+    await saveCombination(store, { amount, parts });
+    leave();
+    return t.common.saved;
+  }
+
+  async function remove(store: AppStore) {
+    const question = { title: f.formatTablets(savedParts), message: t.combinations.removeMessage };
+    if (!(await confirm(question, t.combinations.remove))) return null;
+    await deleteCombination(store, amount);
+    leave();
+    return t.common.saved;
+  }
+
+  const footer = (
+    <Column>
+      <Text variant="heading" aria-live="polite">
+        {t.common.labelled(t.combinations.total, f.mg(sumPartsMg(parts)))}
+      </Text>
+      {showsMismatch && <ErrorText>{t.validationErrors.combinationMismatch}</ErrorText>}
+      <Button kind="main" label={t.common.save} onPress={() => run(save)} />
+    </Column>
+  );
+  return (
+    <Page title={t.combinations.editorTitle(f.formatStoredMg(amount))} footer={footer}>
+      <Hint>{t.combinations.hint}</Hint>
+      <Column>
+        {draft.parts.map((part) => (
+          <PartStepper
+            key={part.strength}
+            part={part}
+            step={usesQuarters ? QUARTER : HALF}
+            onChange={(count) => setCount(part.strength, count)}
+          />
+        ))}
+      </Column>
+      {parts.length > 0 && (
+        <Spoken label={f.formatSpokenTablets(parts)}>
+          <CombinationView parts={parts} />
+        </Spoken>
+      )}
+      <ListBox>
+        <SwitchRow
+          label={t.combinations.quarters}
+          value={usesQuarters}
+          onChange={setUsesQuarters}
+        />
+      </ListBox>
+      {savedParts.length > 0 && (
+        <Button kind="danger" label={t.combinations.remove} onPress={() => run(remove)} />
+      )}
+    </Page>
+  );
+}

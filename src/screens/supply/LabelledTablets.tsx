@@ -1,0 +1,71 @@
+import Svg, { Path, Text as SvgText } from 'react-native-svg';
+
+import type { CombinationPart } from '../../diary/model';
+import { type LabelledPiece, listLabelledPieces, UNIT_LABEL } from '../../graphics/labelledTablets';
+import { PIECE_SIZE } from '../../graphics/tabletShapes';
+import { useEnvironment } from '../../ui/environment';
+import { Column, Row } from '../../ui/layout';
+import { Text } from '../../ui/Text';
+import { useProfile } from '../state/store';
+
+const MAX_ZOOM = 1.25;
+
+function Piece({ piece, size }: { piece: LabelledPiece; size: number }) {
+  const { colours, localization } = useEnvironment();
+  const { outline, rest, fill, ink } = piece;
+  const { text, ...labelLayout } = piece.label;
+  return (
+    <Svg width={size} height={size} viewBox={`0 0 ${PIECE_SIZE} ${PIECE_SIZE}`}>
+      {rest && (
+        <Path
+          d={rest}
+          fill="none"
+          stroke={colours.outline}
+          strokeWidth={0.7}
+          strokeDasharray="1.5 2.5"
+        />
+      )}
+      <Path
+        d={outline}
+        fill={fill}
+        stroke={colours.text}
+        strokeWidth={1.2}
+        strokeLinejoin="round"
+      />
+      <SvgText {...labelLayout} fill={ink} fontWeight="700" textAnchor="middle">
+        {text}
+      </SvgText>
+      {!rest && (
+        <SvgText {...UNIT_LABEL} fill={ink} fontWeight="600" textAnchor="middle">
+          {localization.t.amounts.mg}
+        </SvgText>
+      )}
+    </Svg>
+  );
+}
+
+type Props = { parts: readonly CombinationPart[]; size?: number };
+
+/** Hidden from screen readers, so the text beside it must name the tablets. */
+export function LabelledTablets({ parts, size = 60 }: Props) {
+  const { textScale, localization } = useEnvironment();
+  const pieces = listLabelledPieces(parts, useProfile(), localization.f.number);
+  const zoom = Math.min(Math.max(textScale, 1), MAX_ZOOM);
+  return (
+    <Row wraps aria-hidden testID="labelled-tablets">
+      {pieces.map((piece, index) => (
+        <Piece key={index} piece={piece} size={size * zoom} />
+      ))}
+    </Row>
+  );
+}
+
+export function CombinationView({ parts }: Pick<Props, 'parts'>) {
+  const { f } = useEnvironment().localization;
+  return (
+    <Column gap="xs">
+      <LabelledTablets parts={parts} />
+      <Text variant="heading">{f.formatTablets(parts)}</Text>
+    </Column>
+  );
+}

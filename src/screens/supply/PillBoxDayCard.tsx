@@ -1,0 +1,47 @@
+import { AMOUNT_SCALE } from '../../diary/amounts/amount';
+import { showComing } from '../../diary/amounts/shownAmount';
+import type { CombinationPart, PillBoxDay, TabletPart } from '../../diary/model';
+import type { Day } from '../../diary/time/day';
+import { useLocalization } from '../../ui/environment';
+import { Box, Row, Spoken } from '../../ui/layout';
+import { Tablets } from '../../ui/Tablets';
+import { Text } from '../../ui/Text';
+import { useProfile } from '../state/store';
+import { CombinationView } from './LabelledTablets';
+
+const hasKnownStrength = (part: TabletPart): part is CombinationPart => part.strength !== null;
+
+function DayTablets({ parts }: { parts: TabletPart[] }) {
+  const [firstPart] = parts;
+  if (!firstPart) return null;
+  if (parts.every(hasKnownStrength)) return <CombinationView parts={parts} />;
+  return <Tablets count={firstPart.count / AMOUNT_SCALE} />;
+}
+
+/** `contents` is null for a day that is already answered. */
+type Props = { date: Day; contents: PillBoxDay | null; remark: string | null };
+
+export function PillBoxDayCard({ date, contents, remark }: Props) {
+  const { t, f } = useLocalization();
+  const profile = useProfile();
+  const shown = contents?.amount ? showComing(contents, profile) : null;
+  const parts = contents?.parts ?? [];
+  const spokenTexts = [
+    f.day(date, 'long'),
+    shown ? f.spokenAmount(shown) : t.pillBox.leaveEmpty,
+    shown?.unit === 'mg' && f.formatSpokenTablets(parts),
+    remark,
+  ];
+  return (
+    <Spoken label={spokenTexts.filter(Boolean).join(', ')}>
+      <Box>
+        <Row wraps spread style={{ rowGap: 0 }}>
+          <Text variant="heading">{f.day(date, 'long')}</Text>
+          <Text variant="title">{shown ? f.amount(shown) : t.pillBox.leaveEmpty}</Text>
+        </Row>
+        <DayTablets parts={parts} />
+        {remark && <Text colour="attention">{remark}</Text>}
+      </Box>
+    </Spoken>
+  );
+}

@@ -1,0 +1,108 @@
+import { useState } from 'react';
+
+import type { StockEntry } from '../../diary/model';
+import { parseTabletCount } from '../../diary/supply/stockEntries';
+import { unwrapParsed } from '../../diary/validation';
+import { readStockDetails, saveStockEntry, type StockDetails } from '../../store/supply/stock';
+import { Choice } from '../../ui/chips';
+import { useEnvironment, useLocalization } from '../../ui/environment';
+import { Box, Column, Row } from '../../ui/layout';
+import { Text } from '../../ui/Text';
+import { TextField } from '../../ui/TextField';
+import { Page } from '../forms/Page';
+import { useLeaveGuard } from '../forms/useLeaveGuard';
+import type { RouteProps } from '../routes';
+import { useToday } from '../state/store';
+import { useAction } from '../state/useAction';
+import { useQuery } from '../state/useQuery';
+import { AddCombinationButton } from './AddCombinationButton';
+import { StockEntries } from './StockEntries';
+import { StrengthIcon } from './StrengthRow';
+
+const ENTRY_KINDS = ['refill', 'count'] as const;
+
+function StockStatus({ details: { stock, blockingAmount } }: { details: StockDetails }) {
+  const { largeText, localization } = useEnvironment();
+  const today = useToday();
+  if (!stock) return null;
+  const { strength } = stock.count;
+  return (
+    <Box gap="m">
+      <Row gap="m">
+        {strength !== null && !largeText && <StrengthIcon strength={strength} />}
+        <Column gap="xs" style={{ flex: 1 }}>
+          {localization.f.describeStock(stock, today).map((line) => (
+            <Text key={line} variant="heading">
+              {line}
+            </Text>
+          ))}
+        </Column>
+      </Row>
+      {blockingAmount !== null && <AddCombinationButton amount={blockingAmount} />}
+    </Box>
+  );
+}
+
+export function StockScreen({ route }: RouteProps<'Stock'>) {
+  const { strength } = route.params;
+  const { t, f } = useLocalization();
+  const run = useAction();
+  const { data: details, failure } = useQuery(readStockDetails, strength);
+  const [chosenKind, setChosenKind] = useState<StockEntry['kind']>();
+  const [countText, setCountText] = useState('');
+  const [isAfterDose, setIsAfterDose] = useState<boolean>();
+  const [isChecked, setIsChecked] = useState(false);
+  const leave = useLeaveGuard(countText !== '');
+  const title = f.describeStrength(strength);
+  if (!details) return <Page title={title}>{failure}</Page>;
+
+  const kind = details.stock ? chosenKind : 'count';
+  const parsedCount = parseTabletCount(countText, kind ?? 'count');
+
+  const saveEntry = (kind: StockEntry['kind']) =>
+    run(async (store) => {
+      setIsChecked(true);
+      const tabletCount = unwrapParsed(parsedCount);
+      await saveStockEntry(store, { kind, strength, tabletCount, isAfterDose });
+      leave();
+      return t.common.saved;
+    });
+
+  return (
+    <Page title={title} onSave={kind && (() => saveEntry(kind))}>
+      <StockStatus details={details} />
+      {details.stock && (
+        <Choice
+          label={t.supply.entryKind}
+          options={ENTRY_KINDS.map((value) => ({ value, label: t.stockChoices[value] }))}
+          value={chosenKind}
+          onChange={setChosenKind}
+        />
+      )}
+      {kind && (
+        <TextField
+          kind="number"
+          label={t.stockFields[kind]}
+          hint={kind === 'count' ? t.supply.countHint : undefined}
+          error={
+            isChecked && typeof parsedCount === 'string' ? t.validationErrors[parsedCount] : null
+          }
+          value={countText}
+          onChange={setCountText}
+        />
+      )}
+      {kind === 'count' && details.needsDoseTiming && (
+        <Choice
+          label={t.supply.timing}
+          options={[
+            { value: false, label: t.supply.beforeDose },
+            { value: true, label: t.supply.afterDose },
+          ]}
+          value={isAfterDose}
+          onChange={setIsAfterDose}
+        />
+      )}
+      {details.stock && <StockEntries entries={details.entries} />}
+    </Page>
+  );
+}
