@@ -10,7 +10,6 @@ beforeEach(async () => {
   app = await createPatientWithPlan();
 });
 
-const getPlan = () => app.state.overview.schedules[0];
 const createTablets = (strengthMg) => ({
   drug: 'Warfarin',
   unit: 'tablet',

@@ -1,4 +1,3 @@
-import { computeWeeklyTotal } from '../../src/diary/plan/schedule';
 import { confirmDose } from '../../src/store/intake/intakes';
 import { deleteDose, readMonth } from '../../src/store/plan/doses';
 import { previewSchedule, saveSchedule } from '../../src/store/plan/schedules';

@@ -1,8 +1,8 @@
 import { getMedicine, type Measure, sumQuantities } from '../amounts/amount';
 import { deriveId } from '../ids';
 import type { Change, Medicine, Period, Schedule } from '../model';
-import { addDays, type Day, daysBetween, later, weekOf } from '../time/day';
-import { hasOverlap, intersectPeriods, reachesDay, subtractPeriods } from '../time/period';
+import { addDays, type Day, daysBetween } from '../time/day';
+import { hasOverlap, intersectPeriods, subtractPeriods } from '../time/period';
 
 export const MAX_CYCLE_LENGTH = 28;
 export const WEEK = 7;
@@ -19,16 +19,6 @@ export function getCycleAmount({ startDate, cycle }: Cycle, day: Day): number {
 export const rotateCycle = (schedule: Cycle, day: Day): number[] =>
   schedule.cycle.map((_, index) => getCycleAmount(schedule, addDays(day, index)));
 
-/** One cycle in display order: a week by weekday, any other cycle from its next day on. */
-export function listCycleDays(schedule: Cycle, today: Day, firstWeekday: number) {
-  const nextDay = later(today, schedule.startDate);
-  const from = schedule.cycle.length === WEEK ? weekOf(nextDay, firstWeekday).from : nextDay;
-  return rotateCycle(schedule, from).map((amount, index) => ({
-    day: addDays(from, index),
-    amount,
-  }));
-}
-
 export type WeeklyTotal = Measure & { isAverage: boolean };
 
 /** If weeks differ, because the cycle length does not divide 7, the average is rounded to 2 decimals. */
@@ -41,7 +31,7 @@ export function computeWeeklyTotal(plan: Medicine & Pick<Schedule, 'cycle'>): We
 }
 
 /** Returns the part of `schedule` within `period`, with every date's amount unchanged. */
-export function clipSchedule(schedule: Schedule, period: Period): Schedule {
+function clipSchedule(schedule: Schedule, period: Period): Schedule {
   const clipped = intersectPeriods(schedule, period);
   return { ...schedule, ...clipped, cycle: rotateCycle(schedule, clipped.startDate) };
 }
@@ -65,9 +55,3 @@ export function removePeriod(schedules: readonly Schedule[], period: Period) {
   };
   return { change, removedParts: affected.map((schedule) => clipSchedule(schedule, period)) };
 }
-
-/** Returns the schedule that covers `today`, else the next to begin. */
-export const findCurrentSchedule = (
-  sortedSchedules: readonly Schedule[],
-  today: Day,
-): Schedule | undefined => sortedSchedules.find((schedule) => reachesDay(schedule, today));

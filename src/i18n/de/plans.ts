@@ -25,7 +25,6 @@ export const plans = {
     replace: 'Unbestätigte ersetzen',
     keep: 'Bisherige behalten',
     ifReplaced: 'Wenn Sie ersetzen',
-    differences: (count: number) => `${count} ${count === 1 ? 'Tag weicht' : 'Tage weichen'} ab`,
     olderPlanEnds: (day: string) =>
       `Ab dem ${day} gilt der neue Plan. Der alte wird auch später nicht fortgesetzt.`,
     nothingFollows: (day: string) => `Nach dem ${day} ist keine Dosis eingetragen.`,

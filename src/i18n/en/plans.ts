@@ -23,7 +23,6 @@ export const plans = {
     replace: 'Replace unconfirmed',
     keep: 'Keep existing',
     ifReplaced: 'If you replace',
-    differences: (count: number) => `${count} ${count === 1 ? 'day differs' : 'days differ'}`,
     olderPlanEnds: (day: string) =>
       `The new plan takes over on ${day}. The older one does not resume.`,
     nothingFollows: (day: string) => `After ${day}, no dose is planned.`,

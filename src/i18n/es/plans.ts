@@ -23,7 +23,6 @@ export const plans = {
     replace: 'Sustituir las no confirmadas',
     keep: 'Mantener las actuales',
     ifReplaced: 'Si las sustituye',
-    differences: (count: number) => (count === 1 ? 'Cambia 1 día' : `Cambian ${count} días`),
     olderPlanEnds: (day: string) => `La nueva pauta empieza el ${day}. La anterior no se reanuda.`,
     nothingFollows: (day: string) => `Después del ${day} no hay ninguna dosis prevista.`,
     follows: (day: string, dose: string) => `Después del ${day}, el diario continúa el ${dose}.`,

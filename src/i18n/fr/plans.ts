@@ -23,10 +23,6 @@ export const plans = {
     replace: 'Remplacer les doses non confirmées',
     keep: 'Garder les doses actuelles',
     ifReplaced: 'Si vous remplacez',
-    differences(count: number): string {
-      if (count === 0) return 'Aucun jour ne change';
-      return count === 1 ? '1 jour change' : `${count} jours changent`;
-    },
     olderPlanEnds: (day: string) =>
       `Le nouveau schéma s’applique à partir du ${day}. L’ancien ne reprendra pas.`,
     nothingFollows: (day: string) => `Après le ${day}, aucune dose n’est prévue dans le carnet.`,

@@ -25,10 +25,6 @@ export const plans = {
     replace: 'Sostituisci le dosi non confermate',
     keep: 'Mantieni le dosi attuali',
     ifReplaced: 'Se sostituisce',
-    differences(count: number): string {
-      if (count === 0) return 'Nessun giorno cambia';
-      return count === 1 ? 'Cambia 1 giorno' : `Cambiano ${count} giorni`;
-    },
     olderPlanEnds: (day: string) =>
       `Il nuovo schema vale ${prependArticle('dal', day)}. Quello precedente non riprenderà.`,
     nothingFollows: (day: string) =>

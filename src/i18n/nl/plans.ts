@@ -24,7 +24,6 @@ export const plans = {
     replace: 'Onbevestigde vervangen',
     keep: 'Bestaande houden',
     ifReplaced: 'Als u vervangt',
-    differences: (count: number) => `${count} ${count === 1 ? 'dag is' : 'dagen zijn'} anders`,
     olderPlanEnds: (day: string) =>
       `Vanaf ${day} geldt het nieuwe schema. Het oude gaat ook later niet verder.`,
     nothingFollows: (day: string) => `Na ${day} is geen dosis ingevuld.`,

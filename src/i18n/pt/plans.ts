@@ -23,7 +23,6 @@ export const plans = {
     replace: 'Substituir as não confirmadas',
     keep: 'Manter as atuais',
     ifReplaced: 'Se substituir',
-    differences: (count: number) => `${count} ${count === 1 ? 'dia muda' : 'dias mudam'}`,
     olderPlanEnds: (day: string) => `O novo esquema começa em ${day}. O anterior não é retomado.`,
     nothingFollows: (day: string) => `Depois de ${day}, não há nenhuma dose prevista.`,
     follows: (day: string, dose: string) => `Depois de ${day}, a anotação seguinte é a de ${dose}.`,

@@ -6,7 +6,7 @@ import { Column } from '../../ui/layout';
 import { Hint } from '../../ui/Text';
 import { useProfile } from '../state/store';
 import { useQuery } from '../state/useQuery';
-import { PlanExceptionList } from './PlanExceptions';
+import { PlanExceptionList } from './PlanExceptionList';
 import { PlanSummary } from './PlanSummary';
 
 /** The current plan and the later ones in words, with their exceptions. */

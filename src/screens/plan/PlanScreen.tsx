@@ -16,7 +16,7 @@ import { type RouteProps, useRoutes } from '../routes';
 import { useAppState, useProfile } from '../state/store';
 import { useQuery } from '../state/useQuery';
 import { DoseRow } from './DoseRow';
-import { PlanExceptionList } from './PlanExceptions';
+import { PlanExceptionList } from './PlanExceptionList';
 import { PlanSummary } from './PlanSummary';
 import { useStopPlan } from './useStopPlan';
 

@@ -1,12 +1,9 @@
 import type { Medicine } from '../../diary/model';
 import type { PlanException } from '../../diary/plan/outlook';
-import { readPlanOutlook } from '../../store/plan/outlook';
 import { CappedList } from '../../ui/CappedList';
 import { useLocalization } from '../../ui/environment';
 import { Notice } from '../../ui/Notice';
 import { FactRow } from '../../ui/rows';
-import { useProfile } from '../state/store';
-import { useQuery } from '../state/useQuery';
 
 type Props = { exceptions: readonly PlanException[]; medicine: Medicine };
 
@@ -23,15 +20,5 @@ export function PlanExceptionList({ exceptions, medicine }: Props) {
         )}
       />
     </Notice>
-  );
-}
-
-export function PlanExceptions() {
-  const profile = useProfile();
-  const { data: outlook, failure } = useQuery(readPlanOutlook, undefined);
-  return outlook ? (
-    <PlanExceptionList exceptions={outlook.exceptions} medicine={profile} />
-  ) : (
-    failure
   );
 }
