@@ -1,7 +1,7 @@
 import type { AuthenticationResult, NotificationResponse } from '../device';
 import type { DeviceState } from '../diary/model';
 import type { Now } from '../diary/time/instant';
-import type { AppStore } from './state';
+import type { AppState, AppStore } from './state';
 
 function authenticate({ device, state }: AppStore): Promise<AuthenticationResult> {
   const { t } = state.getState().localization;
@@ -40,8 +40,13 @@ export function startLockProtection({ device, state }: AppStore): () => void {
 /** `respondedAt` is set if the response waited for an unlock. */
 export type UnlockedResponse = NotificationResponse & { respondedAt?: Now };
 
-const getDeferredResponses = ({ state }: AppStore) =>
-  state.getState().deviceState.deferredResponses as UnlockedResponse[];
+const selectDeferredResponses = ({ deviceState }: AppState) =>
+  deviceState.deferredResponses as UnlockedResponse[];
+
+const getDeferredResponses = ({ state }: AppStore) => selectDeferredResponses(state.getState());
+
+export const hasDeferredAction = (state: AppState): boolean =>
+  selectDeferredResponses(state).some(({ action }) => action !== 'open');
 
 /** It is saved, because the system hands a response over only once and the app may be killed. */
 const deferResponse = (store: AppStore, response: NotificationResponse) =>
@@ -58,7 +63,10 @@ async function takeDeferredResponses(store: AppStore): Promise<UnlockedResponse[
   await store.write(() => ({
     deviceState: { deferredResponses: getDeferredResponses(store).slice(responses.length) },
   }));
-  return responses;
+  // A plain tap from an earlier day would open that day's dose in place of today's.
+  return responses.filter(
+    ({ action, respondedAt }) => action !== 'open' || respondedAt?.day === store.now().day,
+  );
 }
 
 /** Like `reminders.onResponse`, but a response to a locked app is emitted after the unlock. */

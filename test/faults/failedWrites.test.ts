@@ -2,6 +2,7 @@ import { deleteReading, setNextCheck } from '../../src/store/inr/readings';
 import { saveTargetRange } from '../../src/store/inr/targetRange';
 import { clearAwaitedAnswer, savePlanContinuation } from '../../src/store/inr/visit';
 import * as intakes from '../../src/store/intake/intakes';
+import { saveLock } from '../../src/store/lock';
 import {
   dismissMissingEntries,
   dismissPlanPrompt,
@@ -16,6 +17,7 @@ import { saveReportOptions } from '../../src/store/report';
 import { deleteCombination } from '../../src/store/supply/combinations';
 import { clearPillBox } from '../../src/store/supply/pillBox';
 import { deleteStrength } from '../../src/store/supply/strengths';
+import { chooseBackupDirectory } from '../../src/store/transfer/directoryBackup';
 import { saveBackup } from '../../src/store/transfer/exportFiles';
 import { readSafetyCopy, undoTransfer } from '../../src/store/transfer/restore';
 import { writeWeeklyCopyIfDue } from '../../src/store/transfer/safetyCopies';
@@ -50,6 +52,12 @@ async function createTraveller() {
   const app = await createPatientWithPlan();
   await app.returnAt(`${TODAY}T20:00Z`, 'America/New_York');
   return app;
+}
+
+/** Emptying it gives every attempt the same file name. */
+function chooseEmptyDirectory({ store, device }) {
+  device.files.backupDirectories.textsByUri.clear();
+  return chooseBackupDirectory(store);
 }
 
 async function createRestoredDiary() {
@@ -174,6 +182,12 @@ const WRITES = [
     'dismissing the notice of missing entries',
     ({ store }) => dismissMissingEntries(store),
     createRestoredDiary,
+  ],
+  ['choosing a backup directory', chooseEmptyDirectory, createPatientWithPlan],
+  [
+    'switching the lock on',
+    ({ store }) => saveLock(store, { showsAlertCard: false }),
+    createPatientWithPlan,
   ],
   ['postponing the backup', ({ store }) => postponeBackup(store), createPatientWithPlan],
   ...SUPPLY_WRITES,

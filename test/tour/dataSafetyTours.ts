@@ -67,7 +67,7 @@ export const DATA_SAFETY_TOURS = {
     await app.tapRow(t.backupPrompt.title);
     await captureScreen('dialog-backup-prompt', t.backupPrompt.postpone);
     await app.tap(t.weeklyBackup.title);
-    await app.see(t.backup.saved);
+    await app.dontSee(t.backup.overdue);
     await app.failWeeklyBackup('2027-03-11T12:00:00Z');
     await captureScreen('today-backup-failed', t.weeklyBackup.change);
     await app.tap(t.weeklyBackup.change);

@@ -40,6 +40,7 @@ export const dataSafety = {
     change: 'Ordner ändern',
   },
   lock: {
+    actionWaits: 'Ihre Antwort auf die Erinnerung wird nach dem Entsperren eingetragen.',
     title: 'App-Sperre',
     enable: 'Tagebuch sperren',
     on: 'Ein',

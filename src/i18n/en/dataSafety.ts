@@ -36,6 +36,7 @@ export const dataSafety = {
     change: 'Change folder',
   },
   lock: {
+    actionWaits: 'Your answer to the reminder is recorded when you unlock.',
     title: 'App lock',
     enable: 'Lock the diary',
     on: 'On',

@@ -37,6 +37,7 @@ export const dataSafety = {
     change: 'Cambiar carpeta',
   },
   lock: {
+    actionWaits: 'Su respuesta al recordatorio se anotará cuando abra el diario.',
     title: 'Bloqueo del diario',
     enable: 'Bloquear el diario',
     on: 'Activado',

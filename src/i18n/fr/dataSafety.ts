@@ -41,6 +41,7 @@ export const dataSafety = {
     change: 'Changer de dossier',
   },
   lock: {
+    actionWaits: 'Votre réponse au rappel sera notée quand vous ouvrirez le carnet.',
     title: 'Verrou du carnet',
     enable: 'Verrouiller le carnet',
     on: 'Activé',

@@ -39,6 +39,7 @@ export const dataSafety = {
     change: 'Cambia cartella',
   },
   lock: {
+    actionWaits: 'La risposta al promemoria sarà registrata quando sblocca il diario.',
     title: 'Blocco dell’app',
     enable: 'Blocca il diario',
     on: 'Attivo',

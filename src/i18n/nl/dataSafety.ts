@@ -37,6 +37,7 @@ export const dataSafety = {
     change: 'Map wijzigen',
   },
   lock: {
+    actionWaits: 'Uw antwoord op de herinnering wordt verwerkt zodra u het dagboek opent.',
     title: 'App-slot',
     enable: 'Dagboek op slot',
     on: 'Aan',

@@ -37,6 +37,7 @@ export const dataSafety = {
     change: 'Mudar de pasta',
   },
   lock: {
+    actionWaits: 'A sua resposta ao lembrete será anotada quando abrir o diário.',
     title: 'Bloqueio do diário',
     enable: 'Bloquear o diário',
     on: 'Ativado',

@@ -3,9 +3,11 @@ import Lock from 'lucide-react-native/icons/lock';
 import { useEffect, useState } from 'react';
 import { BackHandler, Keyboard, Platform } from 'react-native';
 
+import { hasDeferredAction } from '../../store/lock';
 import { Button } from '../../ui/Button';
 import { EmptyState } from '../../ui/EmptyState';
 import { useLocalization } from '../../ui/environment';
+import { Notice } from '../../ui/Notice';
 import { Screen } from '../../ui/Screen';
 import { AlertCard } from '../documents/AlertCard';
 import { useAppState } from '../state/store';
@@ -17,6 +19,7 @@ export function LockedScreen() {
   const offersCard = useAppState(
     ({ deviceState, profile }) => profile !== null && deviceState.lock?.showsAlertCard,
   );
+  const isActionWaiting = useAppState(hasDeferredAction);
   const [isCardOpen, setIsCardOpen] = useState(false);
 
   useEffect(() => Keyboard.dismiss(), []);
@@ -49,6 +52,7 @@ export function LockedScreen() {
   return (
     <Screen title={t.common.appName} footer={footer}>
       <EmptyState glyph={Lock} title={t.lock.locked} />
+      {isActionWaiting && <Notice attention message={t.lock.actionWaits} />}
     </Screen>
   );
 }

@@ -51,9 +51,9 @@ export function TodayScreen() {
         <PlanEndNotice />
         <FutureReadingNotice />
         <CheckAndInr />
+        <WeeklyBackupFailure />
         <PastDays />
         <TodaysNotes />
-        <WeeklyBackupFailure />
         <BackupPrompt />
         <WeekStrip />
       </Column>

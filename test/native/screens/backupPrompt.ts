@@ -22,6 +22,14 @@ describe('with 30 days in no backup', () => {
     app.dontSeeControl(PROMPT);
   });
 
+  test('the row can start weekly backups', async () => {
+    await tapTodaysDose(app);
+    await app.tap(PROMPT);
+    await app.tap('Back up every week');
+    app.see('Backup saved');
+    expect(app.device.files.backupDirectories.textsByUri.size).toBe(1);
+  });
+
   test('the row stays if no folder is chosen', async () => {
     app.device.files.saveToDirectory = async () => null;
     await tapTodaysDose(app);

@@ -118,6 +118,15 @@ describe('with the lock on', () => {
     app.see('Did you send or save the backup?');
   });
 
+  test("a tap on yesterday's notification that was never unlocked leads to Today", async () => {
+    await app.leaveApp();
+    await app.setClock('2027-03-04T18:04Z');
+    await app.respondToNotification('open');
+    await app.setClock('2027-03-05T09:00Z');
+    await unlockDiary();
+    app.seeControl(TODAYS_DOSE);
+  });
+
   describe('"Taken" on a notification', () => {
     beforeEach(async () => {
       await app.leaveApp();
@@ -127,6 +136,10 @@ describe('with the lock on', () => {
 
     test('records nothing before the unlock', async () => {
       expect((await app.readDiary()).intakes).toEqual([]);
+    });
+
+    test('is named on the locked screen', () => {
+      app.see('Your answer to the reminder is recorded when you unlock.');
     });
 
     test('is applied at the unlock', async () => {

@@ -4,6 +4,10 @@ import * as fc from 'fast-check';
 import Papa from 'papaparse';
 
 import { addDays, indexByDate } from '../../../src/diary/time/day';
+import {
+  chooseBackupDirectory,
+  writeDirectoryBackupIfDue,
+} from '../../../src/store/transfer/directoryBackup';
 import { saveImport } from '../../../src/store/transfer/importFile';
 import { undoTransfer } from '../../../src/store/transfer/restore';
 import { writeWeeklyCopyIfDue } from '../../../src/store/transfer/safetyCopies';
@@ -149,8 +153,23 @@ export const transferActions = {
       };
     },
   },
-  writeWeeklyCopy: {
+  writeWeeklyCopies: {
     weight: 1,
-    prepare: ({ app }) => ({ keepsRecords: true, run: () => writeWeeklyCopyIfDue(app.store) }),
+    prepare: ({ app: { store }, before }) => ({
+      keepsRecords: true,
+      async run() {
+        await writeWeeklyCopyIfDue(store);
+        await (before.deviceState.backupDirectory
+          ? writeDirectoryBackupIfDue(store)
+          : chooseBackupDirectory(store));
+      },
+      check() {
+        assertEqual(
+          store.state.getState().directoryBackupFailedOn,
+          null,
+          'directoryBackupFailedOn',
+        );
+      },
+    }),
   },
 };
