@@ -62,7 +62,7 @@ const LAZY_PARTS = {
 
   async 'backup, CSV export and restore'(app) {
     await app.tapRow(t.backup.title);
-    await app.see(t.backup.intro);
+    await app.tapToReceive(t.backup.save);
     await app.tap(t.common.back);
     await app.tap(t.backup.csvTitle);
     await app.see(t.backup.csvIntro);
