@@ -10,6 +10,7 @@ import {
   getPartsKey,
   type TabletContext,
 } from '../../diary/supply/dayTablets';
+import { isSameSubstance } from '../../diary/tablets/drugs';
 import type { Day } from '../../diary/time/day';
 import { epochOf, timeOfInstant } from '../../diary/time/instant';
 import { type ClockContext, findEarlierDueTime } from '../../diary/time/zoneChange';
@@ -48,6 +49,7 @@ export function hasCurrentAmount(
 ): boolean {
   const { profile } = context;
   const combination = findShownCombination(dose, context);
+  if (data.shownUnitKey && !isSameSubstance(dose.drug, profile.drug)) return false;
   const currentUnitKeys = [undefined, getUnitKey('mg', profile), getUnitKey('tablet', profile)];
   return (
     data.date === dose.date &&
