@@ -3,9 +3,11 @@ import { createStore } from 'zustand/vanilla';
 
 import type { AuthenticationResult, ScreenLock } from '../../src/device';
 
+type Authentication = { result: AuthenticationResult };
+
 /** What the stand-in phone answers when it is asked for a face, fingerprint or code. */
-export const authentication = createStore<{ result: AuthenticationResult }>()(
-  persist(() => ({ result: 'granted' as AuthenticationResult }), { name: 'authentication' }),
+export const authentication = createStore<Authentication>()(
+  persist((): Authentication => ({ result: 'granted' }), { name: 'authentication' }),
 );
 
 /** While the stand-in app switcher is open, the app is in the background. */
