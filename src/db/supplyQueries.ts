@@ -15,6 +15,7 @@ export const selectCombinationsFrom = (db: Db, from: Day) =>
     .where(sql<SqlBool>`coalesce(endDate, '9999') >= ${from}`)
     .orderBy('startDate')
     .orderBy('amount')
+    .orderBy(sql`rowid`)
     .execute();
 
 const selectStockEntriesInOrder = (db: Db) =>

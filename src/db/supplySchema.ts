@@ -15,7 +15,7 @@ export const SUPPLY_STATEMENTS = [
     amount integer not null check (amount > 0),
     parts text not null check (json_array_length(parts) > 0),
     startDate text not null,
-    endDate text check (endDate >= startDate),
+    endDate text check (endDate >= date(startDate, '-1 day')),
     createdAt text not null
   ) strict`,
   `create index combinationsByEnd on combinations (coalesce(endDate, '9999'))`,

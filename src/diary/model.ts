@@ -154,7 +154,10 @@ export type TabletPart = { strength: number | null; count: number };
 
 export type CombinationPart = TabletPart & { strength: number };
 
-/** The tablets that the patient takes for `amount` mg. The periods of one amount never overlap. */
+/**
+ * The tablets that the patient takes for `amount` mg. The periods of one amount never overlap. One
+ * that ends on the day before it starts answers only for earlier days: see `findCombination`.
+ */
 export type Combination = Period & {
   id: string;
   amount: number;

@@ -28,22 +28,22 @@ const MAX_PIECE_COUNT = 12;
 /** The width of a bold digit, in em. A decimal separator takes half of it. */
 const DIGIT_WIDTH = 0.58;
 
-/** `rest` outlines what is missing from a whole tablet. The label is centred on `x`, with baseline `y`. */
+/**
+ * The label is centred on `x`, with baseline `y`. The missing part of a piece has no outline,
+ * which would make a white half look whole.
+ */
 const SHAPES = {
   whole: {
     outline: 'M1 20a19 19 0 0 1 38 0a19 19 0 0 1-38 0z',
-    rest: null,
-    label: { x: 20, y: 22.5, maxWidth: 28, maxFontSize: 19 },
+    label: { x: 20, y: 22.5, maxWidth: 27, maxFontSize: 19 },
   },
   half: {
-    outline: 'M1 20a19 19 0 0 1 38 0z',
-    rest: 'M1 20a19 19 0 0 0 38 0',
-    label: { x: 20, y: 17, maxWidth: 21, maxFontSize: 16 },
+    outline: 'M1 30a19 19 0 0 1 38 0z',
+    label: { x: 20, y: 27.2, maxWidth: 22, maxFontSize: 17 },
   },
   quarter: {
-    outline: 'M1 20a19 19 0 0 1 19-19v19z',
-    rest: 'M20 1a19 19 0 1 1-19 19',
-    label: { x: 12, y: 17.5, maxWidth: 13.5, maxFontSize: 14 },
+    outline: 'M8 31a23 23 0 0 1 23-23v23z',
+    label: { x: 21.5, y: 28, maxWidth: 16.5, maxFontSize: 17 },
   },
 } satisfies Record<PieceKind, unknown>;
 
@@ -61,9 +61,14 @@ export function listLabelledPieces(
     const textWidth = DIGIT_WIDTH * (text.length - (strength % AMOUNT_SCALE === 0 ? 0 : 0.5));
     const paint = TABLET_PAINTS[getTabletColour(profile, strength) ?? 'none'];
     return listPieceKinds(count / AMOUNT_SCALE).map((kind) => {
-      const { outline, rest, label } = SHAPES[kind];
+      const { outline, label } = SHAPES[kind];
       const fontSize = Math.min(label.maxFontSize, label.maxWidth / textWidth);
-      return { ...paint, outline, rest, label: { text, x: label.x, y: label.y, fontSize } };
+      return {
+        ...paint,
+        outline,
+        showsUnit: kind === 'whole',
+        label: { text, x: label.x, y: label.y, fontSize },
+      };
     });
   });
   const pieces = piecesByPart.flat();

@@ -48,14 +48,16 @@ function renderFigure(figure: string, unit = ''): Markup {
   return renderLine('figure', width, html`${figure}<span class="unit">${unit}</span>`);
 }
 
-function renderLabelledPiece({ outline, rest, fill, ink, label }: LabelledPiece, unit: string) {
+function renderLabelledPiece(
+  { outline, showsUnit, fill, ink, label }: LabelledPiece,
+  unit: string,
+) {
   const renderText = ({ x, y, fontSize }: typeof UNIT_LABEL, text: string) =>
     html`<text x="${x}" y="${y}" font-size="${fontSize}">${text}</text>`;
   return html`<svg class="labelled" viewBox="0 0 ${PIECE_SIZE} ${PIECE_SIZE}">
-    ${rest && html`<path d="${rest}" fill="none" stroke="#777" stroke-width="0.7" stroke-dasharray="1.5 2.5" />`}
     <path d="${outline}" fill="${fill}" stroke="#000" stroke-width="1.4" />
     <g fill="${ink}" font-weight="bold" text-anchor="middle">
-      ${renderText(label, label.text)} ${!rest && renderText(UNIT_LABEL, unit)}
+      ${renderText(label, label.text)} ${showsUnit && renderText(UNIT_LABEL, unit)}
     </g>
   </svg>`;
 }

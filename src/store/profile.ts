@@ -18,7 +18,7 @@ export const completeSetup = (store: AppStore, answers: SetupAnswers) =>
 export const changeSettings = (store: AppStore, settings: Partial<Settings>) =>
   store.write(({ profile }) => ({ profile: validateProfile({ ...profile, ...settings }) }));
 
-const selectMedicineRecords = async ({ db }: ActionContext, from: Day) => ({
+export const selectMedicineRecords = async ({ db }: ActionContext, from: Day) => ({
   ...(await selectDayRecordsFrom(db, from)),
   ...(await selectSupplyRecords(db)),
 });

@@ -83,6 +83,11 @@ describe('a second strength, for a plan of 1½ and ¾ of a 5 mg tablet,', () => 
     expect(await app.amountsFrom(TODAY, 2)).toEqual(['7.5 mg', '3.75 mg']);
   });
 
+  test('records the next dose in mg, not as tablets of the first strength', async () => {
+    await confirmWithAnswers(app, TODAY);
+    expect(await app.dose(TODAY)).toMatchObject({ amount: stored(7.5), unit: 'mg' });
+  });
+
   test('rules out counting in tablets', async () => {
     await expect(changeSettings(app.store, { unit: 'tablet' })).rejects.toMatchObject(
       expectedError('severalStrengthsNeedMg'),
@@ -99,6 +104,22 @@ describe('a second strength, for a plan of 1½ and ¾ of a 5 mg tablet,', () => 
     const { profile } = app.state;
     expect(getLimits(profile, profile).highest).toBe(stored(10));
   });
+});
+
+test('the move to mg rounds no amount', async () => {
+  const app = await patient({ strength: 2.5 });
+  await app.plan([0.3333]);
+  await app.enter('2027-03-05', 0.125);
+  await addStrength(app, 1);
+  expect(await app.amountsFrom(TODAY, 2)).toEqual(['0.83325 mg', '0.3125 mg']);
+});
+
+test('a second strength removes a delivered reminder that says "1 tablet"', async () => {
+  const app = await createPatientWithPlan({ settings: { reminderShowsAmount: true } });
+  await app.returnAt(`${TODAY}T18:05Z`);
+  await addStrength(app, 1);
+  await app.store.reminders.waitUntilIdle();
+  expect(app.device.reminders.tray.size).toBe(0);
 });
 
 test('a strength cannot be listed twice', async () => {

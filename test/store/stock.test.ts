@@ -16,6 +16,7 @@ import {
   readStock,
   refillStock,
 } from '../support/supply';
+import { createBackupText, restoreText } from '../support/transfer';
 
 const TODAY = '2027-03-04';
 
@@ -182,6 +183,15 @@ describe('a week after counting 28 tablets of 3 mg, of which each day takes one,
     expect(await describeStock(app, 3)).toBe(
       'Cannot be worked out: no tablets are entered for the dose of 6 March',
     );
+  });
+
+  test('editing its combination the next morning does not change past use', async () => {
+    await recordAmount(app, '2027-03-11', 8);
+    await enterCombination(app, 8, { 3: 2, 1: 2 });
+    await app.returnAt('2027-03-12T09:00Z');
+    await enterCombination(app, 8, { 5: 1, 3: 1 });
+    await restoreText(app, await createBackupText(app));
+    expect(await readBalance(app, 3)).toBe(19);
   });
 
   test('the first combination for that amount answers for the past day', async () => {

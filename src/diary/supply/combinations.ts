@@ -5,6 +5,7 @@ import { mergeChanges } from '../change';
 import type { Change, Combination, DayRecords, Profile, RuleContext } from '../model';
 import { getPlannedQuantity } from '../plan/dose';
 import { addDays, type Day } from '../time/day';
+import { dayOfInstant } from '../time/instant';
 import { reachesDay } from '../time/period';
 import { assertValid } from '../validation';
 import { getCombinationAmount, getPartsKey, sumPartsMg } from './dayTablets';
@@ -27,14 +28,19 @@ export function isValidCombination({ amount, parts }: CombinationEdit): boolean 
 }
 
 /** Ends `combinations` before `firstDay`, so that earlier days keep them. */
-export function endCombinations(combinations: readonly Combination[], firstDay: Day): Change {
+export function endCombinations(
+  combinations: readonly Combination[],
+  firstDay: Day,
+  today: Day,
+): Change {
+  // One that was entered today, with no dose taken since, is a slip that is being corrected.
+  const isUnused = ({ startDate, createdAt }: Combination) =>
+    startDate > firstDay || (startDate === firstDay && dayOfInstant(createdAt) >= today);
   const affected = combinations.filter((combination) => reachesDay(combination, firstDay));
   return {
-    removedCombinations: affected
-      .filter(({ startDate }) => startDate >= firstDay)
-      .map(({ id }) => id),
+    removedCombinations: affected.filter(isUnused).map(({ id }) => id),
     combinations: affected
-      .filter(({ startDate }) => startDate < firstDay)
+      .filter((combination) => !isUnused(combination))
       .map((combination) => ({ ...combination, endDate: addDays(firstDay, -1) })),
   };
 }
@@ -59,7 +65,7 @@ export function editCombination(
 
   const period = { startDate: firstDay, endDate: null };
   return mergeChanges([
-    endCombinations(versions, firstDay),
+    endCombinations(versions, firstDay, now.day),
     {
       combinations: [{ id: newId(), amount, parts, ...period, createdAt: now.instant }],
       // Today offers combinations for other amounts only once `strengths` is filled.

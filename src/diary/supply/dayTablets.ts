@@ -60,7 +60,9 @@ export function findShownCombination(dose: Dose, context: TabletContext): Combin
 export function findAmountWithoutCombination(dose: Dose, context: TabletContext): number | null {
   const { profile, today } = context;
   if (showDose(dose, profile, today)?.unit !== 'mg' || findCombination(dose, context)) return null;
-  return getCombinationAmount(getActualQuantity(dose), profile);
+  const amount = getCombinationAmount(getActualQuantity(dose), profile);
+  // A dose that was taken as a count of tablets keeps that count, whatever is entered now.
+  return isComing(dose, today) || !isInOwnTablets(dose, context) ? amount : null;
 }
 
 /** The tablets that the screens name for `dose`: its combination or its count. Null for mg alone. */

@@ -13,22 +13,32 @@ import { validateProfile } from '../profile';
 import type { Day } from '../time/day';
 import { assertValid } from '../validation';
 import { endCombinations, isCurrentCombination } from './combinations';
+import { convertPlanToMg } from './convertToMg';
 import { hasSeveralStrengths, hasStrength, listStrengths } from './strengths';
 
 const usesStrength = (parts: readonly TabletPart[], strength: number | null) =>
   parts.some((part) => part.strength === strength);
 
-export const hasTabletsOfUnknownStrength = ({ intakes, overrides, schedules }: DayRecords) =>
-  [...intakes, ...overrides.filter(({ amount }) => amount), ...schedules].some(
-    ({ unit, strength }) => unit === 'tablet' && strength === null,
-  );
+export function hasTabletsOfUnknownStrength(records: DayRecords & SupplyRecords): boolean {
+  const { intakes, overrides, schedules, stockEntries } = records;
+  const doses = [...intakes, ...overrides.filter(({ amount }) => amount), ...schedules];
+  const tabletRecords = [...doses.filter(({ unit }) => unit === 'tablet'), ...stockEntries];
+  return tabletRecords.some(({ strength }) => strength === null);
+}
 
-/** A second strength changes the unit to mg. No dose is rewritten: each reads converted. */
-export function addStrength(added: ListedStrength, profile: Profile): Change {
+/** With a second strength, a count of tablets is ambiguous, so the unit and the plan move to mg. */
+export function addStrength(
+  added: ListedStrength,
+  records: DayRecords,
+  { profile, now }: RuleContext,
+): Change {
   const strengths = [...listStrengths(profile), added].sort((a, b) => a.strength - b.strength);
-  const strength = profile.strength ?? added.strength;
-  const unit = strengths.length > 1 ? 'mg' : profile.unit;
-  return { profile: validateProfile({ ...profile, strengths, strength, unit }) };
+  const listingProfile = { ...profile, strengths, strength: profile.strength ?? added.strength };
+  if (strengths.length === 1) return { profile: validateProfile(listingProfile) };
+  return {
+    ...convertPlanToMg(records, now.day),
+    profile: validateProfile({ ...listingProfile, unit: 'mg' }),
+  };
 }
 
 export function setTabletColour(edited: ListedStrength, profile: Profile): Change {
@@ -60,6 +70,7 @@ export function removeStrength(
     ...endCombinations(
       combinations.filter(({ parts }) => usesStrength(parts, strength)),
       firstDay,
+      now.day,
     ),
     removedStockEntries: stockEntries
       .filter((entry) => entry.strength === strength)

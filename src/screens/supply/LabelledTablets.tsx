@@ -12,19 +12,10 @@ const MAX_ZOOM = 1.25;
 
 function Piece({ piece, size }: { piece: LabelledPiece; size: number }) {
   const { colours, localization } = useEnvironment();
-  const { outline, rest, fill, ink } = piece;
+  const { outline, showsUnit, fill, ink } = piece;
   const { text, ...labelLayout } = piece.label;
   return (
     <Svg width={size} height={size} viewBox={`0 0 ${PIECE_SIZE} ${PIECE_SIZE}`}>
-      {rest && (
-        <Path
-          d={rest}
-          fill="none"
-          stroke={colours.outline}
-          strokeWidth={0.7}
-          strokeDasharray="1.5 2.5"
-        />
-      )}
       <Path
         d={outline}
         fill={fill}
@@ -35,7 +26,7 @@ function Piece({ piece, size }: { piece: LabelledPiece; size: number }) {
       <SvgText {...labelLayout} fill={ink} fontWeight="700" textAnchor="middle">
         {text}
       </SvgText>
-      {!rest && (
+      {showsUnit && (
         <SvgText {...UNIT_LABEL} fill={ink} fontWeight="600" textAnchor="middle">
           {localization.t.amounts.mg}
         </SvgText>

@@ -40,7 +40,9 @@ export function useAskKindOfChange() {
     if (kind !== 'correction') return kind;
     const corrected = getCorrectedMedicine(next, profile);
     const firstDay = f.day(await readCorrectionStart(store, corrected), 'date');
-    const message = messages.correctMessage(oldName, f.medicine(corrected), firstDay);
+    const strengths = corrected.strength === profile.strength ? profile.strengths : [];
+    const newName = f.medicine({ ...corrected, strengths });
+    const message = messages.correctMessage(oldName, newName, firstDay);
     return (await confirm({ title: messages.correctTitle, message }, messages.correct))
       ? kind
       : null;

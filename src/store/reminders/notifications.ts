@@ -10,6 +10,7 @@ import {
   getPartsKey,
   type TabletContext,
 } from '../../diary/supply/dayTablets';
+import { hasSeveralStrengths } from '../../diary/supply/strengths';
 import { isSameSubstance } from '../../diary/tablets/drugs';
 import type { Day } from '../../diary/time/day';
 import { epochOf, timeOfInstant } from '../../diary/time/instant';
@@ -50,7 +51,8 @@ export function hasCurrentAmount(
   const { profile } = context;
   const combination = findShownCombination(dose, context);
   if (data.shownUnitKey && !isSameSubstance(dose.drug, profile.drug)) return false;
-  const currentUnitKeys = [undefined, getUnitKey('mg', profile), getUnitKey('tablet', profile)];
+  const currentUnitKeys = [undefined, getUnitKey('mg', profile)];
+  if (!hasSeveralStrengths(profile)) currentUnitKeys.push(getUnitKey('tablet', profile));
   return (
     data.date === dose.date &&
     data.amountKey === getAmountKey(dose) &&

@@ -43,7 +43,7 @@ export const saveCombination = (store: AppStore, edit: CombinationEdit) =>
 export const deleteCombination = (store: AppStore, amount: number) =>
   store.write(async (context) => {
     const { versions, firstDay } = await queryVersions(context, amount);
-    return endCombinations(versions, firstDay);
+    return endCombinations(versions, firstDay, context.now.day);
   });
 
 /** Every planned amount in mg and every amount that has a combination, in ascending order. */

@@ -12,19 +12,18 @@ import {
 } from '../../diary/supply/strengthChange';
 import { MIN_DAY } from '../../diary/time/day';
 import { assertValid } from '../../diary/validation';
+import { selectMedicineRecords } from '../profile';
 import type { ActionContext, AppStore } from '../state';
 import { queryFirstUntakenDay } from './combinations';
 
 export const saveNewStrength = (store: AppStore, added: ListedStrength) =>
-  store.write(async ({ db, profile }) => {
+  store.write(async (context) => {
     // Only the medicine form asks whether a first strength holds for the recorded tablets.
-    if (profile.strength === null) {
-      const records = await selectDayRecordsFrom(db, MIN_DAY);
+    if (context.profile.strength === null) {
+      const records = await selectMedicineRecords(context, MIN_DAY);
       assertValid(!hasTabletsOfUnknownStrength(records), 'currentStrengthMissing');
-      const { stockEntries } = await selectSupplyRecords(db);
-      assertValid(stockEntries.length === 0, 'currentStrengthMissing');
     }
-    return addStrength(added, profile);
+    return addStrength(added, await selectDayRecordsFrom(context.db, context.now.day), context);
   });
 
 export const saveTabletColour = (store: AppStore, edited: ListedStrength) =>

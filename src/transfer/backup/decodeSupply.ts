@@ -2,6 +2,7 @@ import type { Combination, Profile, StockEntry, SupplyRecords } from '../../diar
 import { isCurrentCombination, isValidCombination } from '../../diary/supply/combinations';
 import { isValidTabletCount } from '../../diary/supply/stockEntries';
 import { hasStrength } from '../../diary/supply/strengths';
+import { addDays } from '../../diary/time/day';
 import { compareByStartDate, reachesDay } from '../../diary/time/period';
 import { FileError } from '../fileText';
 import { decodeAmount, decodeMedicine, scaleAmount } from './decodeRecords';
@@ -25,7 +26,8 @@ function decodeCombinations(list: unknown[], profile: Profile): Combination[] {
     const { amount, parts, startDate } = combination;
     const previous = previousByAmount.get(amount);
     const hasValidPeriod =
-      reachesDay(combination, startDate) && !(previous && reachesDay(previous, startDate));
+      reachesDay(combination, addDays(startDate, -1)) &&
+      !(previous && reachesDay(previous, startDate));
     const hasValidStrengths =
       !isCurrentCombination(combination) ||
       parts.every(({ strength }) => hasStrength(profile, strength));

@@ -69,6 +69,8 @@ export const profileActions = {
         assertEqual(listChangedDays(before, after, formatFigures).join(), '', 'Changed figures');
         for (const date of changedDays) {
           const { strength } = before.days.get(date);
+          if (after.days.get(date).strength === strength && before.profile.strengths.length > 0)
+            continue;
           assertEqual(strength, before.profile.strength, `The former strength of ${date}`);
         }
       },

@@ -8,7 +8,7 @@ import { readSupplySummary } from '../../../src/store/supply/summary';
 import { stored } from '../../support/patient';
 import { addStrength, fillPillBox } from '../../support/supply';
 import { index, recentDayOffset, selectItem } from '../inputs';
-import { assertEqual, convertToMg } from '../snapshot';
+import { assertEqual, convertToMg, formatPlanned, listChangedDays } from '../snapshot';
 
 /** Fills `amount` from `strengths` in turn. The result may fall short, which must be refused. */
 function fillGreedily(amount, strengths) {
@@ -33,7 +33,13 @@ export const supplyActions = {
   addStrength: {
     weight: 1,
     input: { strengthMg: fc.constantFrom(0.5, 1, 3) },
-    prepare: ({ app }, { strengthMg }) => ({ run: () => addStrength(app, strengthMg, 'blue') }),
+    prepare: ({ app, before }, { strengthMg }) => ({
+      namedDays: [{ startDate: before.today }],
+      run: () => addStrength(app, strengthMg, 'blue'),
+      check({ after }) {
+        assertEqual(listChangedDays(before, after, formatPlanned).join(), '', 'Changed amounts');
+      },
+    }),
   },
   removeStrength: {
     weight: 1,
@@ -55,7 +61,8 @@ export const supplyActions = {
       const previous = before.diary.combinations.findLast(
         (combination) => combination.amount === amount,
       );
-      const previousBalances = previous?.startDate < before.today ? await readBalances(app) : [];
+      const previousBalances =
+        previous?.createdAt.slice(0, 10) < before.today ? await readBalances(app) : [];
       return {
         run: () => saveCombination(app.store, { amount, parts }),
         async check() {
