@@ -1,6 +1,7 @@
 import { showQuantity } from '../diary/amounts/shownAmount';
 import type { Dose, Profile, Reading } from '../diary/model';
 import { getActualQuantity } from '../diary/plan/dose';
+import { hasSeveralStrengths } from '../diary/supply/strengths';
 import type { Localization } from './localization';
 
 export type AlertCardData = { profile: Profile; lastReadings: Reading[]; lastTaken?: Dose };
@@ -32,7 +33,7 @@ export function formatAlertCard(
   return {
     front: createItems([
       [fields.patientName, [profile.patientName]],
-      [t.medicine.drug, [f.medicine(profile)]],
+      [t.medicine.drug, [hasSeveralStrengths(profile) ? profile.drug : f.medicine(profile)]],
       [t.range.title, [f.range(profile)]],
       [fields.treatmentReason, [profile.treatmentReason]],
     ]),

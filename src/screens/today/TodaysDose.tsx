@@ -81,6 +81,8 @@ function DoseCard({ dose, shown }: DoseProps) {
   const stateDetail = f.stateDetail(dose, profile, date);
   const combination = findShownCombination(dose, useTabletContext());
   const spokenTablets = combination && f.formatSpokenTablets(combination);
+  const tablets = combination && <CombinationView parts={combination} />;
+  const showsTabletsLast = largeText && !isPending;
   const isDifferent = dose.takenAmount !== null;
   const skipReason = state === 'skip' && dose.note;
   const stateColour = isPending ? 'onAccent' : 'accent';
@@ -107,7 +109,7 @@ function DoseCard({ dose, shown }: DoseProps) {
         {!largeText && medicineLine}
         {isDifferent && <Text colour="attention">{t.states.differentAmount}</Text>}
         <LargeAmount dose={dose} shown={shown} />
-        {combination && <CombinationView parts={combination} />}
+        {!showsTabletsLast && tablets}
         {amountDetail ? (
           <Text variant={shown.outdated ? 'body' : 'heading'} colour="soft">
             {amountDetail}
@@ -131,8 +133,13 @@ function DoseCard({ dose, shown }: DoseProps) {
           {isPending && <Text colour={stateColour}>{t.today.tapToConfirm}</Text>}
         </Row>
       </Row>
-      {/* With large text this line comes last, so that the state is visible without scrolling. */}
-      {largeText && <View style={styles.amount}>{medicineLine}</View>}
+      {/* With large text these come last, so that the state is visible without scrolling. */}
+      {largeText && (
+        <View style={styles.amount}>
+          {showsTabletsLast && tablets}
+          {medicineLine}
+        </View>
+      )}
     </Touchable>
   );
 }

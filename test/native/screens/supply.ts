@@ -150,6 +150,12 @@ test('a screen reader hears each tablet with its strength', async () => {
   );
 });
 
+test('with large text, "Taken" comes before the tablets', async () => {
+  await app.launch(await createPatientWithCombinations(), { textScale: 2, width: 320 });
+  await app.tap(/^Warfarin, 4 milligrams/);
+  expect(app.listTexts().join()).toMatch(/Taken at 12:00.*1 × 3 mg/);
+});
+
 test('tablets that do not add up are not saved', async () => {
   await app.launch(await createPatientWithStrengths());
   await app.tap('Add tablets for 4 mg');
