@@ -1,7 +1,7 @@
 /** The other parts of src/ that each part may import. */
 const MAY_IMPORT = {
   diary: ['memoize'],
-  graphics: ['diary'],
+  graphics: ['memoize', 'diary'],
   i18n: ['diary', 'device'],
   db: ['diary', 'device', 'batches'],
   chart: ['diary', 'i18n'],

@@ -121,8 +121,8 @@ const config: ExpoConfig = {
       {
         image: './assets/splash.png',
         imageWidth: 160,
-        backgroundColor: '#F5F8F5',
-        dark: { image: './assets/splash-dark.png', backgroundColor: '#0B120F' },
+        backgroundColor: '#EDF2EE',
+        dark: { image: './assets/splash-dark.png', backgroundColor: '#090F0C' },
       },
     ],
     './plugins/withDataExtractionRules',

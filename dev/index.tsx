@@ -2,6 +2,7 @@ import { registerRootComponent } from 'expo';
 
 import { App } from '../src/App';
 import { browserDevice } from './browser/device';
+import { registerPhoneFont } from './browser/phoneFont';
 import { loadRequestedSample } from './loadSample';
 import { Panel } from './Panel';
 import { TapBaseline } from './TapBaseline';
@@ -15,6 +16,8 @@ const DevEntry = () => (
     {location.search !== '?unsaved' && <Panel />}
   </>
 );
+
+registerPhoneFont();
 
 const loadStartMs = performance.now();
 void loadRequestedSample().then(() => {

@@ -192,6 +192,8 @@ export type Device = {
   announce: (message: string) => void;
   moveAccessibilityFocus: (view: HostInstance) => void;
   successHaptic: () => void;
+  /** A light tick, for a choice, switch, key or step. */
+  selectionHaptic: () => void;
   dial: (phoneNumber: string) => Promise<void>;
   /** Opens the share sheet. Resolves alike whether or not anything was sent. */
   shareText: (text: string) => Promise<void>;

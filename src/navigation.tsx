@@ -54,7 +54,6 @@ import { VisitScreen } from './screens/visit/VisitScreen';
 import type { AppState } from './store/state';
 import { DoubleTapGuard } from './ui/DoubleTapGuard';
 import { useEnvironment } from './ui/environment';
-import { useReducedMotion } from './ui/useReducedMotion';
 
 const Stack = createNativeStackNavigator<Routes>();
 const Tab = createBottomTabNavigator<Tabs>();
@@ -90,8 +89,8 @@ function selectFlow({ phase, profile }: AppState) {
 }
 
 function FlowNavigator({ flow }: { flow: ReturnType<typeof selectFlow> }) {
-  const { colours } = useEnvironment();
-  const animation = useReducedMotion() ? 'none' : 'default';
+  const { colours, reducesMotion } = useEnvironment();
+  const animation = reducesMotion ? 'none' : 'default';
   const theme = useMemo(
     () => ({ ...DefaultTheme, colors: { ...DefaultTheme.colors, background: colours.ground } }),
     [colours],

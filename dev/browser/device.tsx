@@ -24,6 +24,9 @@ const showIn = (id: string) => (textContent: string) => {
   setTimeout(() => line.remove(), 2500);
 };
 
+const vibrateFor = (durationMs: number) =>
+  void ('vibrate' in navigator && navigator.vibrate(durationMs));
+
 export const browserDevice: Device = {
   database,
   clock,
@@ -65,7 +68,8 @@ export const browserDevice: Device = {
     if (!element.hasAttribute('tabindex')) element.tabIndex = -1;
     element.focus({ preventScroll: true });
   },
-  successHaptic: () => void ('vibrate' in navigator && navigator.vibrate(20)),
+  successHaptic: () => vibrateFor(20),
+  selectionHaptic: () => vibrateFor(5),
   logError: (error) => console.error(error),
   shareText: (text) => files.share({ name: 'shared-text.txt', mimeType: 'text/plain', text }),
   dial: (phoneNumber) => Promise.resolve(showIn('toast')(`Calling ${phoneNumber}`)),

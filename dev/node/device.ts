@@ -63,6 +63,7 @@ export function createNodeDevice(connection = new DatabaseSync(':memory:')): Dev
     announce: throwUnsupported,
     moveAccessibilityFocus: throwUnsupported,
     successHaptic: throwUnsupported,
+    selectionHaptic: throwUnsupported,
     dial: throwUnsupported,
     shareText: throwUnsupported,
     logError: (error) => console.error(error),

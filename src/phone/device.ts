@@ -1,5 +1,5 @@
 import { randomUUID } from 'expo-crypto';
-import { notificationAsync, NotificationFeedbackType } from 'expo-haptics';
+import { notificationAsync, NotificationFeedbackType, selectionAsync } from 'expo-haptics';
 import { lazy } from 'react';
 import { AccessibilityInfo, AppState, PixelRatio, Share } from 'react-native';
 
@@ -50,6 +50,7 @@ export const phoneDevice: Device = {
     }, FOCUS_DELAY_MS);
   },
   successHaptic: () => void notificationAsync(NotificationFeedbackType.Success),
+  selectionHaptic: () => void selectionAsync(),
   logError: (error) => console.error(error),
   dial,
   shareText: async (message) => void (await Share.share({ message })),

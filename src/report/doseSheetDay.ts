@@ -12,9 +12,9 @@ import {
   UNIT_LABEL,
 } from '../graphics/labelledTablets';
 import { getDrawnTabletCount, listPlainPieces, PIECE_SIZE } from '../graphics/tabletShapes';
+import { measureText } from '../graphics/textLayout';
 import type { Localization } from '../i18n/localization';
 import type { Markup } from './document';
-import { measureText } from './textLayout';
 
 // All lengths are in points.
 const CONTENT_WIDTH = 70;

@@ -1,9 +1,9 @@
 import { compareByStartDate, hasOverlap, toPeriod } from '../diary/time/period';
 import type { ReportData } from '../diary/trends/reportData';
+import { wrapText } from '../graphics/textLayout';
 import type { Localization } from '../i18n/localization';
 import { listNotesAndComments } from '../i18n/noteFormats';
 import { createTableSection, type Section, splitLongText } from './sections';
-import { wrapText } from './textLayout';
 
 const COLUMN_WEIGHTS = { date: 0.17, text: 0.83 };
 const EXCERPT_LINE_COUNT = 4;

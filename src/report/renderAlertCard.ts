@@ -2,6 +2,7 @@ import { html } from 'hono/html';
 
 import type { Printable } from '../device';
 import type { Day } from '../diary/time/day';
+import { measureText } from '../graphics/textLayout';
 import { type AlertCardData, type AlertCardItem, formatAlertCard } from '../i18n/alertCardFormats';
 import type { Localization } from '../i18n/localization';
 import {
@@ -12,7 +13,6 @@ import {
   type TextBlock,
 } from './cardLayout';
 import { createPrintable } from './document';
-import { measureText } from './textLayout';
 
 // All lengths are in points. Each side has the size of a bank card.
 const POINTS_PER_MM = 72 / 25.4;

@@ -7,12 +7,12 @@ import { WEEK } from '../diary/plan/schedule';
 import type { TabletContext } from '../diary/supply/dayTablets';
 import { indexByDate, listDays, type Span } from '../diary/time/day';
 import { compareByStartDate, coversDay } from '../diary/time/period';
+import { wrapText } from '../graphics/textLayout';
 import type { Localization } from '../i18n/localization';
 import { createPrintable, getContentWidth, selectPaper } from './document';
 import { type Block, DOSE_CSS, renderDose } from './doseSheetDay';
 import { paginateSections } from './paginate';
 import type { Section } from './sections';
-import { wrapText } from './textLayout';
 
 /** `notes` and `pauses` are those that cover a day of `span`. */
 export type DoseSheetData = TabletContext & {

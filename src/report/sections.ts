@@ -1,8 +1,8 @@
 import { html, raw } from 'hono/html';
 
+import { wrapText } from '../graphics/textLayout';
 import { memoize } from '../memoize';
 import type { Markup } from './document';
-import { wrapText } from './textLayout';
 
 // All lengths are in points. The heights computed here must agree with `SECTION_CSS`.
 const FONTS = {

@@ -10,7 +10,7 @@ import { Platform, View } from 'react-native';
 import { themed, useLocalization } from '../ui/environment';
 import { Icon } from '../ui/Icon';
 import { Text } from '../ui/Text';
-import { RADIUS, SPACE } from '../ui/theme';
+import { CAPSULE_RADIUS, SPACE } from '../ui/theme';
 import { Touchable } from '../ui/Touchable';
 import type { Tabs } from './routes';
 
@@ -37,7 +37,7 @@ const Tab = memo(function Tab({ name, selected, navigation }: TabProps) {
       style={styles.tab}
     >
       <View style={[styles.pill, selected && styles.selected]}>
-        <Icon glyph={GLYPHS[name]} colour={selected ? 'onAccent' : 'soft'} size={22} />
+        <Icon glyph={GLYPHS[name]} colour={selected ? 'accent' : 'soft'} size={23} />
       </View>
       <Text variant="tab" colour={selected ? 'accent' : 'soft'}>
         {label}
@@ -71,6 +71,11 @@ const useStyles = themed((colours) => ({
     backgroundColor: colours.box,
   },
   tab: { flexGrow: 1, alignItems: 'center', gap: 2, paddingVertical: 6 },
-  pill: { paddingHorizontal: SPACE.m, paddingVertical: SPACE.xs, borderRadius: RADIUS },
-  selected: { backgroundColor: colours.accent },
+  pill: {
+    width: 56,
+    alignItems: 'center',
+    paddingVertical: SPACE.xs,
+    borderRadius: CAPSULE_RADIUS,
+  },
+  selected: { backgroundColor: colours.accentTint },
 }));

@@ -1,10 +1,12 @@
 import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
 
-import { themed, useEnvironment } from './environment';
+import { useEnvironment } from './environment';
 import { type Glyph, Icon } from './Icon';
 import { Row } from './layout';
+import { useFills } from './surface';
 import { Text } from './Text';
-import { RADIUS, SPACE } from './theme';
+import { CAPSULE_RADIUS, SPACE } from './theme';
 import { Touchable } from './Touchable';
 
 const INK = { main: 'onAccent', outlined: 'accent', plain: 'accent', danger: 'danger' } as const;
@@ -19,14 +21,19 @@ type Props = {
   disabled?: boolean;
 };
 
+function useFillStyle(kind: ButtonKind) {
+  const { colours } = useEnvironment();
+  const { tonal } = useFills();
+  if (kind === 'plain') return null;
+  const fills = { main: 'accent', outlined: tonal, danger: 'dangerTint' } as const;
+  return { backgroundColor: colours[fills[kind]] };
+}
+
 export function Button({ kind = 'outlined', glyph, grows, ...rest }: Props & { grows?: boolean }) {
-  const styles = useStyles();
+  const fillStyle = useFillStyle(kind);
   const { largeText } = useEnvironment();
   return (
-    <Touchable
-      style={[styles.button, styles.worded, styles[kind], grows && styles.grows]}
-      {...rest}
-    >
+    <Touchable style={[styles.button, styles.worded, fillStyle, grows && styles.grows]} {...rest}>
       {glyph && !largeText && <Icon glyph={glyph} colour={INK[kind]} size={22} />}
       <Text variant="strong" colour={INK[kind]} centred>
         {rest.label}
@@ -36,9 +43,9 @@ export function Button({ kind = 'outlined', glyph, grows, ...rest }: Props & { g
 }
 
 export function IconButton({ kind = 'plain', glyph, ...rest }: Props & { glyph: Glyph }) {
-  const styles = useStyles();
+  const fillStyle = useFillStyle(kind);
   return (
-    <Touchable style={[styles.button, styles[kind]]} {...rest}>
+    <Touchable style={[styles.button, fillStyle]} {...rest}>
       <Icon glyph={glyph} colour={INK[kind]} />
     </Touchable>
   );
@@ -47,20 +54,14 @@ export function IconButton({ kind = 'plain', glyph, ...rest }: Props & { glyph: 
 /** For buttons that grow: side by side where they fit, else one above the other. */
 export const ButtonRow = ({ children }: { children: ReactNode }) => <Row wraps>{children}</Row>;
 
-const useStyles = themed((colours) => ({
+const styles = StyleSheet.create({
   button: {
     flexDirection: 'row',
     alignItems: 'center',
     justifyContent: 'center',
     gap: SPACE.s,
-    borderRadius: RADIUS,
-    borderWidth: 1.5,
-    borderColor: 'transparent',
+    borderRadius: CAPSULE_RADIUS,
   },
   worded: { minHeight: 52, paddingHorizontal: SPACE.m, paddingVertical: SPACE.s },
   grows: { flexGrow: 1 },
-  main: { backgroundColor: colours.accent },
-  outlined: { backgroundColor: colours.box, borderColor: colours.accent },
-  plain: {},
-  danger: { backgroundColor: colours.box, borderColor: colours.danger },
-}));
+});

@@ -7,21 +7,11 @@ import {
   useRef,
   useState,
 } from 'react';
-import {
-  BackHandler,
-  type HostInstance,
-  Keyboard,
-  KeyboardAvoidingView,
-  Platform,
-  StyleSheet,
-  View,
-} from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { BackHandler, type HostInstance, Keyboard, Platform, StyleSheet, View } from 'react-native';
 
-import { themed, useEnvironment } from './environment';
-import { RADIUS, SPACE } from './theme';
+import { useEnvironment } from './environment';
+import { Sheet } from './Sheet';
 import { getLastPressedControl } from './Touchable';
-import { useDoubleTapGuard } from './useDoubleTapGuard';
 
 type ShowDialog = <Result>(
   title: string,
@@ -38,19 +28,6 @@ export function useShowDialog(): ShowDialog {
   const showDialog = use(Context);
   if (!showDialog) throw new Error('useShowDialog was called outside DialogHost');
   return showDialog;
-}
-
-function DialogPanel({ dialog: { id, content } }: { dialog: Dialog }) {
-  const styles = useStyles();
-  const { top, bottom } = useSafeAreaInsets();
-  const guardStyle = useDoubleTapGuard(id);
-  return (
-    <KeyboardAvoidingView behavior="padding" style={styles.scrim}>
-      <View style={[styles.panel, { marginTop: top + SPACE.l, paddingBottom: bottom }, guardStyle]}>
-        {content}
-      </View>
-    </KeyboardAvoidingView>
-  );
 }
 
 /** Returns the screen reader's focus to the opening control when `isOpen` becomes false. */
@@ -86,7 +63,9 @@ function DialogOverlay({ dialog }: { dialog: Dialog }) {
       aria-label={dialog.title}
       style={StyleSheet.absoluteFill}
     >
-      <DialogPanel key={dialog.id} dialog={dialog} />
+      <Sheet key={dialog.id} onDismiss={dialog.cancel}>
+        {dialog.content}
+      </Sheet>
     </View>
   );
 }
@@ -127,14 +106,3 @@ export function DialogHost({ children }: { children: ReactNode }) {
     </Context>
   );
 }
-
-const useStyles = themed((colours) => ({
-  scrim: { flex: 1, justifyContent: 'flex-end', backgroundColor: colours.scrim },
-  panel: {
-    flexShrink: 1,
-    overflow: 'hidden',
-    borderTopLeftRadius: RADIUS * 1.5,
-    borderTopRightRadius: RADIUS * 1.5,
-    backgroundColor: colours.box,
-  },
-}));

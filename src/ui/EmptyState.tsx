@@ -14,7 +14,7 @@ export function EmptyState({ glyph, title, hint, children }: Props) {
   return (
     <Column gap="m" style={styles.empty}>
       <View style={styles.disc}>
-        <Icon glyph={glyph} size={32} />
+        <Icon glyph={glyph} size={40} />
       </View>
       {title ? (
         <Text variant="heading" centred>
@@ -35,8 +35,9 @@ const useStyles = themed((colours) => ({
   empty: { flexGrow: 1, justifyContent: 'center', paddingVertical: SPACE.l },
   disc: {
     alignSelf: 'center',
-    padding: SPACE.l,
-    borderRadius: 48,
+    marginBottom: SPACE.xs,
+    padding: SPACE.xl,
+    borderRadius: 56,
     backgroundColor: colours.accentTint,
   },
 }));

@@ -18,7 +18,7 @@ export function ErrorText({ children }: { children: string }) {
 }
 
 export const Field = ({ label, hint, error, children }: FieldProps & { children: ReactNode }) => (
-  <Column gap="xs">
+  <Column style={{ gap: 6 }}>
     <Text variant="strong">{label}</Text>
     {children}
     {error ? <ErrorText>{error}</ErrorText> : null}
@@ -26,15 +26,19 @@ export const Field = ({ label, hint, error, children }: FieldProps & { children:
   </Column>
 );
 
+/** Unlike a wider border, an outline does not move the text. */
+const RING = { outlineWidth: 1.5, outlineStyle: 'solid' } as const;
+
 export const useFieldStyles = themed((colours) => ({
   frame: {
     minHeight: 52,
-    paddingHorizontal: SPACE.m,
+    paddingHorizontal: SPACE.l - 1,
     paddingVertical: SPACE.s,
-    borderWidth: 1.5,
+    borderWidth: 1,
     borderRadius: RADIUS,
     borderColor: colours.outline,
     backgroundColor: colours.box,
   },
-  wrong: { borderColor: colours.danger },
+  focused: { borderColor: colours.accent, outlineColor: colours.accent, ...RING },
+  wrong: { borderColor: colours.danger, outlineColor: colours.danger, ...RING },
 }));

@@ -2,6 +2,7 @@ import { Children, type ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { themed } from './environment';
+import { useSurfaceStyle } from './surface';
 import { RADIUS, SPACE } from './theme';
 import { Touchable, type TouchableProps } from './Touchable';
 
@@ -9,7 +10,15 @@ export const KEY_GAP = 6;
 
 export function Key({ isTinted, style, ...rest }: TouchableProps & { isTinted?: boolean }) {
   const styles = useStyles();
-  return <Touchable style={[styles.key, isTinted && styles.tinted, style]} {...rest} />;
+  const surfaceStyle = useSurfaceStyle();
+  return (
+    <Touchable
+      hasHaptic
+      feedback="highlight"
+      style={[styles.key, surfaceStyle, isTinted && styles.tinted, style]}
+      {...rest}
+    />
+  );
 }
 
 /** Lays `children` out in equal columns. */
@@ -32,13 +41,10 @@ const useStyles = themed((colours) => ({
     alignItems: 'center',
     justifyContent: 'center',
     paddingHorizontal: SPACE.xs / 2,
-    borderWidth: 1,
-    borderBottomWidth: 3,
     borderRadius: RADIUS,
-    borderColor: colours.outline,
-    backgroundColor: colours.ground,
+    boxShadow: `0 1.5px 0 ${colours.outline}`,
   },
-  tinted: { borderColor: colours.accent, backgroundColor: colours.accentTint },
+  tinted: { backgroundColor: colours.accentTint },
   grid: { flexDirection: 'row', flexWrap: 'wrap', margin: -KEY_GAP / 2 },
   gridCell: { padding: KEY_GAP / 2 },
 }));

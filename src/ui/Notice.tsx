@@ -3,12 +3,13 @@ import X from 'lucide-react-native/icons/x';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
-import { IconButton } from './Button';
+import { Button, IconButton } from './Button';
 import { useEnvironment } from './environment';
 import { type Glyph, Icon } from './Icon';
 import { Column, Row } from './layout';
+import { BackgroundContext } from './surface';
 import { Text } from './Text';
-import { RADIUS, SPACE } from './theme';
+import { SPACE, SURFACE_RADIUS } from './theme';
 
 type Props = {
   message: string;
@@ -21,20 +22,20 @@ type Props = {
 export function Notice({ message, glyph = Info, attention, dismiss, children }: Props) {
   const { colours, largeText } = useEnvironment();
   const backgroundColor = attention ? colours.attentionTint : colours.accentTint;
+  const padding = largeText ? SPACE.m : SPACE.l;
   return (
-    <Column style={{ backgroundColor, borderRadius: RADIUS, padding: SPACE.m }}>
+    <Column gap="m" style={{ backgroundColor, borderRadius: SURFACE_RADIUS, padding }}>
       <Row gap="m" style={{ alignItems: 'flex-start' }}>
         {!largeText && <Icon glyph={glyph} colour={attention ? 'attention' : 'accent'} size={22} />}
-        <Text fills colour={attention ? 'attention' : 'text'}>
-          {message}
-        </Text>
-        {dismiss && (
+        <Text fills>{message}</Text>
+        {dismiss && !largeText && (
           <View style={{ margin: -SPACE.m }}>
             <IconButton glyph={X} {...dismiss} />
           </View>
         )}
       </Row>
-      {children}
+      <BackgroundContext value="tint">{children}</BackgroundContext>
+      {dismiss && largeText && <Button kind="plain" {...dismiss} />}
     </Column>
   );
 }

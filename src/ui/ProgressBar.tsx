@@ -26,6 +26,6 @@ export function ProgressBar({ label, fraction }: { label: string; fraction: numb
 }
 
 const useStyles = themed((colours) => ({
-  track: { height: 20, borderRadius: 10, overflow: 'hidden', backgroundColor: colours.line },
+  track: { height: 12, borderRadius: 6, overflow: 'hidden', backgroundColor: colours.line },
   fill: { height: '100%', backgroundColor: colours.accent },
 }));

@@ -7,7 +7,7 @@ import { themed, useLocalization } from './environment';
 import { Icon } from './Icon';
 import { Row } from './layout';
 import { Text } from './Text';
-import { SPACE } from './theme';
+import { RADIUS, SPACE } from './theme';
 
 const GLYPHS = { in: Check, high: ArrowUp, low: ArrowDown };
 
@@ -18,7 +18,7 @@ export function RangeBadge({ position }: { position: RangePosition }) {
   return (
     <Row gap="xs" style={[styles.badge, styles[colour]]}>
       <Icon glyph={GLYPHS[position]} colour={colour} size={16} />
-      <Text variant="small" colour={colour}>
+      <Text variant="caption" colour={colour}>
         {t.inr.badge[position]}
       </Text>
     </Row>
@@ -26,7 +26,7 @@ export function RangeBadge({ position }: { position: RangePosition }) {
 }
 
 const useStyles = themed((colours) => ({
-  badge: { paddingHorizontal: SPACE.s, paddingVertical: SPACE.xs, borderRadius: SPACE.s },
+  badge: { paddingHorizontal: 10, paddingVertical: SPACE.xs, borderRadius: RADIUS },
   accent: { backgroundColor: colours.accentTint },
   attention: { backgroundColor: colours.attentionTint },
 }));

@@ -1,14 +1,12 @@
-import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import { type ReactNode, use } from 'react';
 import { KeyboardAvoidingView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { IconButton } from './Button';
 import { ClosedDialogCountContext } from './DialogHost';
 import { themed, useEnvironment } from './environment';
 import { FormScrollView } from './FormScrollView';
-import { Column, Row } from './layout';
-import { Hint, Text } from './Text';
+import { BackBar, LargeTitle } from './headers';
+import { Column } from './layout';
 import { SPACE } from './theme';
 import { useDoubleTapGuard } from './useDoubleTapGuard';
 
@@ -33,24 +31,14 @@ export function Screen(props: ScreenProps) {
   const { title, subtitle, onBack, footer, pinsFooter, keypad, inTabs, ownScrolling, children } =
     props;
   const styles = useStyles();
-  const { largeText, localization } = useEnvironment();
+  const { largeText } = useEnvironment();
   const { top, bottom, left, right } = useSafeAreaInsets();
   const closedDialogCount = use(ClosedDialogCountContext);
   // A tab opens away from the tab bar, so a second tap on that cannot reach its content.
   const guardStyle = useDoubleTapGuard(
     inTabs ? closedDialogCount : `${title} ${closedDialogCount}`,
   );
-  const back = onBack && (
-    <IconButton glyph={ChevronLeft} label={localization.t.common.back} onPress={onBack} />
-  );
-  const heading = (
-    <Row wraps spread style={styles.titles}>
-      <Text variant="title" role="heading">
-        {title}
-      </Text>
-      {subtitle !== undefined && <Hint>{subtitle}</Hint>}
-    </Row>
-  );
+  const heading = <LargeTitle title={title} subtitle={subtitle} />;
   const scrollsWhole = largeText && !ownScrolling;
   const scrollsFooter = scrollsWhole && !pinsFooter;
   const pinnedFooter = !scrollsFooter && footer;
@@ -65,12 +53,8 @@ export function Screen(props: ScreenProps) {
       ]}
     >
       <KeyboardAvoidingView behavior="padding" enabled={!inTabs} style={styles.page}>
-        {(back ?? !scrollsWhole) && (
-          <Row gap="xs" style={[styles.header, back && styles.headerWithBack]}>
-            {back}
-            {!scrollsWhole && <View style={styles.page}>{heading}</View>}
-          </Row>
-        )}
+        {onBack && <BackBar onBack={onBack} {...(!scrollsWhole && { title, subtitle })} />}
+        {!onBack && !scrollsWhole && <View style={styles.header}>{heading}</View>}
         {ownScrolling ? (
           children
         ) : (
@@ -93,15 +77,12 @@ export function Screen(props: ScreenProps) {
 
 const useStyles = themed((colours) => ({
   page: { flex: 1, backgroundColor: colours.ground },
-  header: { minHeight: 56, paddingHorizontal: SPACE.l, paddingVertical: SPACE.xs },
-  headerWithBack: { paddingLeft: SPACE.xs },
-  titles: { rowGap: 0, alignItems: 'baseline', paddingVertical: SPACE.xs },
+  header: { paddingHorizontal: SPACE.l, paddingVertical: SPACE.s },
   content: { flexGrow: 1, gap: SPACE.l, padding: SPACE.l, paddingTop: SPACE.xs },
   footer: {
     paddingHorizontal: SPACE.l,
     paddingVertical: SPACE.m,
     borderTopWidth: 1,
     borderTopColor: colours.line,
-    backgroundColor: colours.box,
   },
 }));

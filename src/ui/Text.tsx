@@ -1,8 +1,9 @@
 import { memo } from 'react';
 import { Text as NativeText, type TextProps } from 'react-native';
 
+import { measureText } from '../graphics/textLayout';
 import { useEnvironment } from './environment';
-import { type ColourName, TYPE } from './theme';
+import { type ColourName, SPACE, TYPE } from './theme';
 
 export type Variant = keyof typeof TYPE;
 
@@ -18,9 +19,22 @@ type Props = Pick<TextProps, 'role' | 'aria-label' | 'aria-hidden' | 'aria-live'
 const FRACTION = /([⅛¼⅜½⅝¾⅞])/;
 
 export function typeStyle(variant: Variant, textScale: number) {
-  const { size, line, weight, mostScale } = TYPE[variant];
-  const fontSize = size * Math.min(Math.max(textScale, 1), mostScale);
+  const { size, line, weight, maxScale } = TYPE[variant];
+  const fontSize = size * Math.min(Math.max(textScale, 1), maxScale);
   return { fontSize, lineHeight: Math.round(fontSize * line), fontWeight: weight };
+}
+
+/** The screen's margins and a box's padding, on both sides. */
+const TEXT_INSETS = 4 * SPACE.l;
+/** `measureText` assumes bold type, which is wider. */
+const REGULAR_WIDTH_RATIO = 0.9;
+const MIN_FIT_RATIO = 0.7;
+
+/** Returns the factor that shrinks `text` until its longest word fits on a line of `lineEms`. */
+function computeFitRatio(text: string, lineEms: number) {
+  const longWords = text.split(/[ \n\u00ad-]/).filter((word) => word.length > lineEms);
+  const ratio = lineEms / Math.max(lineEms, ...longWords.map(measureText));
+  return ratio < MIN_FIT_RATIO ? 1 : ratio;
 }
 
 /** The digits of ¼, ½ and ¾ are tiny at the size of their neighbours. */
@@ -45,15 +59,20 @@ export const Text = memo(function Text({
   fills,
   ...rest
 }: Props) {
-  const { colours, textScale } = useEnvironment();
+  const { colours, textScale, width } = useEnvironment();
   const type = typeStyle(variant, textScale);
+  const emWidth = type.fontSize * (type.fontWeight === '400' ? REGULAR_WIDTH_RATIO : 1);
+  const fitRatio = computeFitRatio(children, (width - TEXT_INSETS) / emWidth);
+  const fontSize = type.fontSize * fitRatio;
   return (
     <NativeText
       // The scale comes from the device and is applied above, so that layouts can know it.
       allowFontScaling={false}
       android_hyphenationFrequency="normal"
       style={{
-        ...type,
+        fontSize,
+        fontWeight: type.fontWeight,
+        lineHeight: Math.round(type.lineHeight * fitRatio),
         color: colours[colour],
         flexShrink: 1,
         maxWidth: '100%',
@@ -62,7 +81,7 @@ export const Text = memo(function Text({
       }}
       {...rest}
     >
-      {variant === 'display' ? children : withLargerFractions(children, type.fontSize)}
+      {variant === 'display' ? children : withLargerFractions(children, fontSize)}
     </NativeText>
   );
 });

@@ -30,16 +30,16 @@ export function TextField({ value, onChange, kind = 'name', autoFocus, ...field 
   const maxLength = Math.max(limit, initialLength, value.length);
   const { fontSize, fontWeight } = typeStyle(kind === 'number' ? 'title' : 'body', textScale);
   const inputRef = useRef<ComponentRef<typeof TextInput>>(null);
-  const isFocusedRef = useRef(false);
+  const [isFocused, setIsFocused] = useState(false);
   const revealInput = use(FocusedInputContext);
 
-  function handleFocusChange(isFocused: boolean) {
-    isFocusedRef.current = isFocused;
-    revealInput?.(isFocused ? inputRef.current : null);
+  function handleFocusChange(hasFocus: boolean) {
+    setIsFocused(hasFocus);
+    revealInput?.(hasFocus ? inputRef.current : null);
   }
 
   function handleLayout() {
-    if (isFocusedRef.current) revealInput?.(inputRef.current);
+    if (isFocused) revealInput?.(inputRef.current);
   }
 
   return (
@@ -62,6 +62,7 @@ export function TextField({ value, onChange, kind = 'name', autoFocus, ...field 
         keyboardAppearance={scheme}
         style={[
           styles.frame,
+          isFocused && styles.focused,
           !!field.error && styles.wrong,
           { color: colours.text, fontSize, fontWeight },
           kind === 'note' && { minHeight: fontSize * 4.5, textAlignVertical: 'top' },

@@ -4,16 +4,20 @@ import {
   type HostInstance,
   Pressable,
   type PressableProps,
-  StyleSheet,
   type ViewProps,
 } from 'react-native';
 
+import { themed, useEnvironment } from './environment';
 import { TARGET } from './theme';
 
 export type TouchableProps = Omit<PressableProps, 'style' | 'children' | 'onPress'> & {
   label: string;
   onPress: () => unknown;
   style?: ViewProps['style'];
+  /** How a press shows: a button dims, and a row or key is highlighted. */
+  feedback?: 'dim' | 'highlight';
+  /** For a control that changes a value in place. */
+  hasHaptic?: boolean;
   children: ReactNode;
 };
 
@@ -22,26 +26,44 @@ let lastPressedControl: HostInstance | null = null;
 /** React Native has no API that reports which view has the screen reader's focus. */
 export const getLastPressedControl = () => lastPressedControl;
 
-function handlePress(event: GestureResponderEvent, onPress: () => unknown) {
+function recordPressedControl(event: GestureResponderEvent) {
   lastPressedControl = event.currentTarget as HostInstance;
-  onPress();
 }
 
 /**
  * `label` must contain the control's visible text, so that voice control can address it. Symbols,
  * such as "1½" or a state mark, are spelled out instead.
  */
-export const Touchable = ({ label, onPress, style, role = 'button', ...rest }: TouchableProps) => (
-  <Pressable
-    role={role}
-    aria-label={label}
-    onPress={(event) => handlePress(event, onPress)}
-    style={({ pressed }) => [styles.target, style, (pressed || rest.disabled) && styles.faded]}
-    {...rest}
-  />
-);
+export function Touchable(props: TouchableProps) {
+  const { label, onPress, style, role = 'button', feedback = 'dim', hasHaptic, ...rest } = props;
+  const styles = useStyles();
+  const { device } = useEnvironment();
 
-const styles = StyleSheet.create({
+  function handlePress(event: GestureResponderEvent) {
+    recordPressedControl(event);
+    if (hasHaptic) device.selectionHaptic();
+    onPress();
+  }
+
+  return (
+    <Pressable
+      role={role}
+      aria-label={label}
+      onPress={handlePress}
+      style={({ pressed }) => [
+        styles.target,
+        style,
+        pressed && styles[feedback],
+        rest.disabled && styles.disabled,
+      ]}
+      {...rest}
+    />
+  );
+}
+
+const useStyles = themed((colours) => ({
   target: { minHeight: TARGET, minWidth: TARGET, maxWidth: '100%' },
-  faded: { opacity: 0.5 },
-});
+  dim: { opacity: 0.65 },
+  highlight: { backgroundColor: colours.pressed },
+  disabled: { opacity: 0.45 },
+}));

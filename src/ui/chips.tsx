@@ -3,12 +3,15 @@ import Plus from 'lucide-react-native/icons/plus';
 import type { ReactNode } from 'react';
 
 import { appendText, removeText } from '../diary/text';
-import { themed } from './environment';
+import { measureText } from '../graphics/textLayout';
+import { themed, useEnvironment } from './environment';
 import { Field } from './Field';
 import { type Glyph, Icon } from './Icon';
-import { Row } from './layout';
-import { Text } from './Text';
-import { RADIUS, SPACE } from './theme';
+import { ListBox, Row } from './layout';
+import { CheckRow } from './rows';
+import { useSurfaceStyle } from './surface';
+import { Text, typeStyle } from './Text';
+import { CAPSULE_RADIUS, SPACE, TARGET } from './theme';
 import { Touchable, type TouchableProps } from './Touchable';
 
 type ChipProps = Omit<TouchableProps, 'children'> & {
@@ -18,10 +21,11 @@ type ChipProps = Omit<TouchableProps, 'children'> & {
   picture?: ReactNode;
 };
 
-function Chip({ text, on, glyph, picture, ...rest }: ChipProps) {
+function Chip({ text, on, glyph, picture, style, ...rest }: ChipProps) {
   const styles = useStyles();
+  const surfaceStyle = useSurfaceStyle();
   return (
-    <Touchable style={[styles.chip, on && styles.on]} {...rest}>
+    <Touchable hasHaptic style={[styles.chip, surfaceStyle, style, on && styles.on]} {...rest}>
       {picture}
       {glyph && <Icon glyph={glyph} colour={on ? 'onAccent' : 'accent'} size={18} />}
       <Text variant={on ? 'strong' : 'body'} colour={on ? 'onAccent' : 'text'} centred>
@@ -42,22 +46,25 @@ type ChoiceProps<Value> = {
   isVertical?: boolean;
 };
 
-export function Choice<Value>({
-  label,
-  options,
-  value,
-  onChange,
-  bare,
-  isVertical,
-}: ChoiceProps<Value>) {
+const TRACK_PADDING = 3;
+const SEGMENT_PADDING = SPACE.xs;
+
+/** One segmented control if `options` fit on a line, and otherwise chips that wrap. */
+function InlineOptions<Value>({ label, options, value, onChange }: ChoiceProps<Value>) {
   const styles = useStyles();
-  const chips = (
+  const surfaceStyle = useSurfaceStyle();
+  const { width, textScale } = useEnvironment();
+  const { fontSize } = typeStyle('body', textScale);
+  const totalWidth = options
+    .map((option) => measureText(option.short ?? option.label) * fontSize + 2 * SEGMENT_PADDING)
+    .reduce((sum, segmentWidth) => sum + Math.max(segmentWidth, TARGET), 2 * TRACK_PADDING);
+  const isSegmented = totalWidth <= width - 2 * SPACE.l && !options.some(({ picture }) => picture);
+  return (
     <Row
-      gap={options.some(({ short }) => short) ? 'xs' : 's'}
-      wraps={!isVertical}
+      wraps
       role="radiogroup"
       aria-label={label}
-      style={isVertical && styles.vertical}
+      style={isSegmented && [styles.track, surfaceStyle]}
     >
       {options.map((option) => (
         <Chip
@@ -69,11 +76,30 @@ export function Choice<Value>({
           on={option.value === value}
           aria-checked={option.value === value}
           onPress={() => onChange(option.value)}
+          style={isSegmented && styles.segment}
         />
       ))}
     </Row>
   );
-  return bare ? chips : <Field label={label}>{chips}</Field>;
+}
+
+const ListedOptions = <Value,>({ label, options, value, onChange }: ChoiceProps<Value>) => (
+  <ListBox role="radiogroup" aria-label={label}>
+    {options.map((option) => (
+      <CheckRow
+        key={option.label}
+        role="radio"
+        label={option.label}
+        value={option.value === value}
+        onChange={() => onChange(option.value)}
+      />
+    ))}
+  </ListBox>
+);
+
+export function Choice<Value>(props: ChoiceProps<Value>) {
+  const options = props.isVertical ? <ListedOptions {...props} /> : <InlineOptions {...props} />;
+  return props.bare ? options : <Field label={props.label}>{options}</Field>;
 }
 
 type SuggestionsProps = { phrases: string[]; text: string; onChange: (text: string) => void };
@@ -107,13 +133,11 @@ const useStyles = themed((colours) => ({
     alignItems: 'center',
     justifyContent: 'center',
     gap: SPACE.xs,
-    paddingHorizontal: 6,
+    paddingHorizontal: 10,
     paddingVertical: SPACE.xs,
-    borderWidth: 1,
-    borderRadius: RADIUS,
-    borderColor: colours.outline,
-    backgroundColor: colours.box,
+    borderRadius: CAPSULE_RADIUS,
   },
-  vertical: { flexDirection: 'column', alignItems: 'stretch' },
-  on: { backgroundColor: colours.accent, borderColor: colours.accent },
+  track: { gap: 0, padding: TRACK_PADDING, borderRadius: CAPSULE_RADIUS },
+  segment: { paddingHorizontal: SEGMENT_PADDING },
+  on: { backgroundColor: colours.accent },
 }));

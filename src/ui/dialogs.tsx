@@ -28,7 +28,7 @@ export function DialogBody({ title, children, buttons, cancelLabel, onCancel }: 
     <FormScrollView
       testID="dialog"
       onAccessibilityEscape={onCancel}
-      contentContainerStyle={{ gap: SPACE.m, padding: SPACE.l, paddingTop: SPACE.xl }}
+      contentContainerStyle={{ gap: SPACE.m, padding: SPACE.l, paddingTop: 0 }}
     >
       <View ref={titleRef} accessible>
         <Heading>{title}</Heading>

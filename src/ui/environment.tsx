@@ -4,6 +4,7 @@ import { Dimensions, StyleSheet, useColorScheme, View } from 'react-native';
 import type { Device } from '../device';
 import type { Localization } from '../i18n/localization';
 import { type Colours, LARGE_TEXT, PALETTES } from './theme';
+import { useReducedMotion } from './useReducedMotion';
 
 type Given = { device: Device; localization: Localization; textScale: number };
 
@@ -11,6 +12,7 @@ type Environment = Given & {
   scheme: keyof typeof PALETTES;
   colours: Colours;
   largeText: boolean;
+  reducesMotion: boolean;
   /** Of the app, which may be narrower than the window. */
   width: number;
 };
@@ -21,10 +23,12 @@ export function EnvironmentProvider({ children, ...given }: Given & { children: 
   const { device, localization, textScale } = given;
   const scheme = useColorScheme() === 'dark' ? 'dark' : 'light';
   const [width, setWidth] = useState(() => Dimensions.get('window').width);
+  const reducesMotion = useReducedMotion();
   const environment = useMemo((): Environment => {
     const largeText = textScale >= LARGE_TEXT;
-    return { device, localization, textScale, scheme, colours: PALETTES[scheme], largeText, width };
-  }, [device, localization, textScale, scheme, width]);
+    const colours = PALETTES[scheme];
+    return { device, localization, textScale, scheme, colours, largeText, reducesMotion, width };
+  }, [device, localization, textScale, scheme, reducesMotion, width]);
   return (
     <View
       style={{ flex: 1, backgroundColor: environment.colours.ground }}
@@ -46,8 +50,8 @@ export const useLocalization = (): Localization => useEnvironment().localization
 type Styles = Parameters<typeof StyleSheet.create>[0];
 
 /** Makes a hook that gives these styles in the current colours. */
-export function themed<const ScheduleFormState extends Styles>(
-  styles: (colours: Colours) => ScheduleFormState,
+export function themed<const ThemedStyles extends Styles>(
+  styles: (colours: Colours) => ThemedStyles,
 ) {
   const sheets = {
     light: StyleSheet.create(styles(PALETTES.light)),

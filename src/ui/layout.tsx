@@ -2,8 +2,10 @@ import { Children, type ReactNode } from 'react';
 import { StyleSheet, View, type ViewProps } from 'react-native';
 
 import { themed, useEnvironment } from './environment';
+import { ICON_TILE_SIZE } from './IconTile';
+import { BackgroundContext, useFills, useSurfaceStyle } from './surface';
 import { Heading } from './Text';
-import { RADIUS, SPACE } from './theme';
+import { SPACE, SURFACE_RADIUS } from './theme';
 
 type Props = ViewProps & { gap?: keyof typeof SPACE };
 
@@ -33,25 +35,51 @@ export function SideBySide({ least, children }: { least: number; children: React
   );
 }
 
-export function Box({ style, ...rest }: Props) {
+function Surface({ style, children, ...rest }: Props) {
   const styles = useStyles();
-  return <Column style={[styles.box, styles.padded, style]} {...rest} />;
+  const surfaceStyle = useSurfaceStyle();
+  return (
+    <Column style={[styles.surface, surfaceStyle, style]} {...rest}>
+      <BackgroundContext value={useFills().surface}>{children}</BackgroundContext>
+    </Column>
+  );
 }
 
-/** A box of rows with lines between them. */
-export function ListBox({ children }: { children: ReactNode }) {
+export const Box = ({ style, ...rest }: Props) => (
+  <Surface style={[{ padding: SPACE.l }, style]} {...rest} />
+);
+
+type ListBoxProps = Pick<ViewProps, 'role' | 'aria-label'> & {
+  /** The rows start with icon tiles, which the separators leave clear. */
+  hasIcons?: boolean;
+  children: ReactNode;
+};
+
+/** A box of rows with separators between them. */
+export function ListBox({ hasIcons, children, ...rest }: ListBoxProps) {
   const styles = useStyles();
+  const { largeText } = useEnvironment();
+  const separator = <View style={[styles.separator, hasIcons && !largeText && styles.afterIcon]} />;
   return (
-    <View style={styles.box}>
-      <View style={styles.hidesFirstLine}>
-        {Children.map(children, (child) => child && <View style={styles.line}>{child}</View>)}
+    <Surface {...rest}>
+      <View>
+        {Children.map(
+          children,
+          (child) =>
+            child && (
+              <View>
+                {child}
+                {separator}
+              </View>
+            ),
+        )}
       </View>
-    </View>
+    </Surface>
   );
 }
 
 export const Section = ({ title, children }: { title: string; children: ReactNode }) => (
-  <Column>
+  <Column style={{ marginTop: SPACE.s }}>
     <Heading>{title}</Heading>
     {children}
   </Column>
@@ -69,14 +97,15 @@ const rows = StyleSheet.create({
 });
 
 const useStyles = themed((colours) => ({
-  box: {
-    backgroundColor: colours.box,
-    borderColor: colours.line,
-    borderWidth: 1,
-    borderRadius: RADIUS,
-    overflow: 'hidden',
+  surface: { borderRadius: SURFACE_RADIUS, overflow: 'hidden' },
+  // It lies just above its row, so the surface clips the first one.
+  separator: {
+    position: 'absolute',
+    top: -1,
+    left: SPACE.l,
+    right: 0,
+    height: 1,
+    backgroundColor: colours.line,
   },
-  padded: { padding: SPACE.m },
-  line: { borderTopColor: colours.line, borderTopWidth: 1 },
-  hidesFirstLine: { marginTop: -1 },
+  afterIcon: { left: SPACE.l + ICON_TILE_SIZE + SPACE.m },
 }));

@@ -1,4 +1,5 @@
 import Calendar from 'lucide-react-native/icons/calendar';
+import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import Clock from 'lucide-react-native/icons/clock';
 import X from 'lucide-react-native/icons/x';
 import { StyleSheet } from 'react-native';
@@ -10,6 +11,7 @@ import { useEnvironment, useLocalization } from './environment';
 import { Field, type FieldProps, useFieldStyles } from './Field';
 import { type Glyph, Icon } from './Icon';
 import { Row } from './layout';
+import { useSurfaceStyle } from './surface';
 import { Text } from './Text';
 import { SPACE } from './theme';
 import { Touchable } from './Touchable';
@@ -34,6 +36,7 @@ type PickedProps<Value> = Shared<Value> & {
 function PickedField<Value>(props: PickedProps<Value>) {
   const { glyph, text, pick, onChange, onClear, emptyText, label, hint, error } = props;
   const { frame, wrong } = useFieldStyles();
+  const surfaceStyle = useSurfaceStyle();
   const { largeText, localization } = useEnvironment();
   const { common } = localization.t;
   const shown = text ?? emptyText ?? common.notSet;
@@ -47,10 +50,14 @@ function PickedField<Value>(props: PickedProps<Value>) {
         <Touchable
           label={common.labelled(label, shown)}
           onPress={choose}
-          style={[frame, !!error && wrong, styles.picked]}
+          feedback="highlight"
+          style={[frame, styles.picked, surfaceStyle, !!error && wrong]}
         >
           {!largeText && <Icon glyph={glyph} size={20} />}
-          <Text colour={text ? 'text' : 'soft'}>{shown}</Text>
+          <Text fills variant={text ? 'label' : 'body'} colour={text ? 'text' : 'soft'}>
+            {shown}
+          </Text>
+          {!largeText && <Icon glyph={ChevronDown} colour="outline" size={20} />}
         </Touchable>
         {onClear && text !== null && (
           <IconButton glyph={X} label={common.clear(label)} onPress={onClear} />
@@ -89,5 +96,11 @@ export function TimeField(props: Shared<Time> & Valued<Time>) {
 }
 
 const styles = StyleSheet.create({
-  picked: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: SPACE.s },
+  picked: {
+    flex: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACE.s,
+    borderColor: 'transparent',
+  },
 });

@@ -1,34 +1,44 @@
 import Check from 'lucide-react-native/icons/check';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
-import Square from 'lucide-react-native/icons/square';
-import SquareCheck from 'lucide-react-native/icons/square-check-big';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { themed, useEnvironment, useLocalization } from './environment';
 import { type Glyph, Icon } from './Icon';
+import { IconTile, type Tone } from './IconTile';
 import { Spoken } from './layout';
 import { Hint, Text } from './Text';
 import { SPACE } from './theme';
 import { Touchable, type TouchableProps } from './Touchable';
 
+export const ROW_PADDING = { paddingHorizontal: SPACE.l, paddingVertical: 10 };
+
 type Words = { label: string; detail?: string | null };
 
 type ControlRowProps = Words &
-  Omit<TouchableProps, 'children'> & { before?: ReactNode; after?: ReactNode };
+  Omit<TouchableProps, 'children'> & {
+    before?: ReactNode;
+    after?: ReactNode;
+    isDanger?: boolean;
+    isStacked?: boolean;
+  };
 
-function ControlRow({ label, detail, before, after, ...rest }: ControlRowProps) {
+function ControlRow(props: ControlRowProps) {
+  const { label, detail, before, after, isDanger, isStacked, ...rest } = props;
   const styles = useStyles();
   const { t } = useLocalization();
   return (
     <Touchable
       label={detail ? t.common.labelled(label, detail) : label}
-      style={styles.row}
+      feedback="highlight"
+      style={[styles.row, isStacked && styles.stacked]}
       {...rest}
     >
       {before}
-      <View style={styles.words}>
-        <Text variant="strong">{label}</Text>
+      <View style={!isStacked && styles.words}>
+        <Text variant="label" colour={isDanger ? 'danger' : 'text'}>
+          {label}
+        </Text>
         {detail ? <Hint>{detail}</Hint> : null}
       </View>
       {after}
@@ -37,13 +47,19 @@ function ControlRow({ label, detail, before, after, ...rest }: ControlRowProps) 
 }
 
 /** `picture` is a decoration in place of `glyph`. */
-type LinkProps = Words & { glyph?: Glyph; picture?: ReactNode; onPress: () => unknown };
+type LinkProps = Words & {
+  glyph?: Glyph;
+  picture?: ReactNode;
+  tone?: Tone;
+  onPress: () => unknown;
+};
 
-export function LinkRow({ glyph, picture, ...rest }: LinkProps) {
+export function LinkRow({ glyph, picture, tone, ...rest }: LinkProps) {
   const { largeText } = useEnvironment();
   return (
     <ControlRow
-      before={!largeText && (glyph ? <Icon glyph={glyph} /> : picture)}
+      before={!largeText && (glyph ? <IconTile glyph={glyph} tone={tone} /> : picture)}
+      isDanger={tone === 'danger'}
       after={!largeText && <Icon glyph={ChevronRight} colour="outline" size={20} />}
       {...rest}
     />
@@ -55,6 +71,7 @@ type ToggleProps = Words & { value: boolean; onChange: (value: boolean) => unkno
 /** The whole row is the switch, which makes a far larger target than the system's control. */
 export function SwitchRow({ value, onChange, ...words }: ToggleProps) {
   const styles = useStyles();
+  const { largeText } = useEnvironment();
   const track = (
     <View style={[styles.track, value && styles.trackOn]}>
       <View style={styles.thumb}>{value && <Icon glyph={Check} size={16} />}</View>
@@ -62,19 +79,39 @@ export function SwitchRow({ value, onChange, ...words }: ToggleProps) {
   );
   const onPress = () => onChange(!value);
   return (
-    <ControlRow role="switch" aria-checked={value} onPress={onPress} after={track} {...words} />
+    <ControlRow
+      hasHaptic
+      isStacked={largeText}
+      role="switch"
+      aria-checked={value}
+      onPress={onPress}
+      after={track}
+      {...words}
+    />
   );
 }
 
-export const CheckRow = ({ value, onChange, ...words }: ToggleProps) => (
-  <ControlRow
-    role="checkbox"
-    aria-checked={value}
-    onPress={() => onChange(!value)}
-    before={<Icon glyph={value ? SquareCheck : Square} colour={value ? 'accent' : 'outline'} />}
-    {...words}
-  />
-);
+/** With the role `radio`, it is one of several exclusive options. */
+export function CheckRow(props: ToggleProps & { role?: 'checkbox' | 'radio' }) {
+  const { value, onChange, role = 'checkbox', ...words } = props;
+  const styles = useStyles();
+  const mark = (
+    <View style={[styles.mark, styles[role], value && styles.markOn]}>
+      {value && <Icon glyph={Check} colour="onAccent" size={17} />}
+    </View>
+  );
+  const onPress = () => onChange(!value);
+  return (
+    <ControlRow
+      hasHaptic
+      role={role}
+      aria-checked={value}
+      onPress={onPress}
+      before={mark}
+      {...words}
+    />
+  );
+}
 
 /** A label and its value, to be read only. */
 export function FactRow(props: { label: string; value: string; spoken?: string }) {
@@ -91,8 +128,8 @@ export function FactRow(props: { label: string; value: string; spoken?: string }
 
 /** A read-only row with `detail` beneath `label`. */
 export const DetailRow = ({ label, detail }: { label: string; detail: string }) => (
-  <View accessible style={{ padding: SPACE.m }}>
-    <Text variant="strong">{label}</Text>
+  <View accessible style={ROW_PADDING}>
+    <Text variant="label">{label}</Text>
     <Hint>{detail}</Hint>
   </View>
 );
@@ -103,8 +140,9 @@ const useStyles = themed((colours) => ({
     alignItems: 'center',
     gap: SPACE.m,
     minHeight: 56,
-    padding: SPACE.m,
+    ...ROW_PADDING,
   },
+  stacked: { flexDirection: 'column', alignItems: 'stretch', gap: SPACE.s },
   words: { flex: 1 },
   fact: {
     flexDirection: 'row',
@@ -112,9 +150,20 @@ const useStyles = themed((colours) => ({
     alignItems: 'center',
     justifyContent: 'space-between',
     columnGap: SPACE.m,
-    paddingHorizontal: SPACE.m,
-    paddingVertical: 10,
+    paddingHorizontal: SPACE.l,
+    paddingVertical: SPACE.m,
   },
+  mark: {
+    width: 26,
+    height: 26,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderWidth: 2,
+    borderColor: colours.outline,
+  },
+  checkbox: { borderRadius: 7 },
+  radio: { borderRadius: 13 },
+  markOn: { borderColor: colours.accent, backgroundColor: colours.accent },
   track: { width: 52, padding: 3, borderRadius: 16, backgroundColor: colours.outline },
   trackOn: { alignItems: 'flex-end', backgroundColor: colours.accent },
   thumb: {

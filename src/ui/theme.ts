@@ -1,37 +1,42 @@
 const light = {
-  ground: '#F5F8F5',
+  ground: '#EDF2EE',
   box: '#FFFFFF',
-  text: '#12211A',
-  soft: '#3C4C44',
-  line: '#CBD7CF',
-  /** The edge of a control. */
+  /** A row or key under a finger. */
+  pressed: '#DFE8E2',
+  text: '#0F1F17',
+  soft: '#3A4A42',
+  line: '#D5DED8',
+  /** The edge of a text field or an unticked box. */
   outline: '#6B7D74',
   accent: '#0B5138',
   onAccent: '#FFFFFF',
-  accentTint: '#E1F0E8',
+  accentTint: '#D3EADD',
   attention: '#653700',
-  attentionTint: '#FFF0D4',
-  danger: '#8E1B12',
-  tablet: '#DDE3DF',
-  scrim: '#06100BA6',
+  attentionTint: '#FFEBC6',
+  danger: '#8A1910',
+  dangerTint: '#FADFDB',
+  tablet: '#E9EEEB',
+  scrim: '#06100B8C',
 };
 
 export type Colours = typeof light;
 export type ColourName = keyof Colours;
 
 const dark: Colours = {
-  ground: '#0B120F',
-  box: '#151F1A',
+  ground: '#090F0C',
+  box: '#19241F',
+  pressed: '#28362F',
   text: '#F1F7F3',
-  soft: '#BFCEC5',
-  line: '#33433A',
+  soft: '#C5D3CB',
+  line: '#2F3E36',
   outline: '#84978D',
   accent: '#8FE0B8',
   onAccent: '#052116',
-  accentTint: '#163227',
+  accentTint: '#1C3D2F',
   attention: '#FFD58F',
-  attentionTint: '#33260E',
-  danger: '#FFB4AB',
+  attentionTint: '#382A10',
+  danger: '#FFBFB7',
+  dangerTint: '#43211D',
   tablet: '#4A5851',
   scrim: '#000000B8',
 };
@@ -39,19 +44,30 @@ const dark: Colours = {
 export const PALETTES = { light, dark };
 
 export const SPACE = { xs: 4, s: 8, m: 12, l: 16, xl: 24 };
-export const RADIUS = 12;
+/** Of fields, keys and cells. */
+export const RADIUS = 14;
+/** Of boxes, lists and notices. */
+export const SURFACE_RADIUS = 20;
+/** Makes a control with one line of text a capsule. */
+export const CAPSULE_RADIUS = 28;
 export const TARGET = 48;
 
 /** Large type grows less than body text, as it does in the phones' own apps. */
 export const TYPE = {
-  display: { size: 64, line: 1.2, weight: '700', mostScale: 1.15 },
-  title: { size: 26, line: 1.25, weight: '700', mostScale: 1.35 },
-  heading: { size: 20, line: 1.3, weight: '700', mostScale: 1.7 },
-  strong: { size: 17, line: 1.35, weight: '600', mostScale: 2 },
-  body: { size: 17, line: 1.35, weight: '400', mostScale: 2 },
-  small: { size: 15, line: 1.3, weight: '400', mostScale: 2 },
-  tab: { size: 13, line: 1.25, weight: '600', mostScale: 1 },
+  display: { size: 68, line: 1.15, weight: '700', maxScale: 1.1 },
+  figure: { size: 38, line: 1.15, weight: '700', maxScale: 1.4 },
+  largeTitle: { size: 32, line: 1.2, weight: '700', maxScale: 1.2 },
+  title: { size: 26, line: 1.25, weight: '700', maxScale: 1.35 },
+  heading: { size: 20, line: 1.25, weight: '700', maxScale: 1.7 },
+  label: { size: 18, line: 1.28, weight: '500', maxScale: 1.9 },
+  strong: { size: 17, line: 1.3, weight: '600', maxScale: 2 },
+  body: { size: 17, line: 1.35, weight: '400', maxScale: 2 },
+  caption: { size: 15, line: 1.3, weight: '600', maxScale: 2 },
+  small: { size: 15, line: 1.3, weight: '400', maxScale: 2 },
+  tab: { size: 13, line: 1.25, weight: '600', maxScale: 1 },
 } as const;
 
 /** From this text scale on, what stands side by side is stacked. */
 export const LARGE_TEXT = 1.3;
+
+export const MOTION_DURATION_MS = 220;

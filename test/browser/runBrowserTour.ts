@@ -6,6 +6,7 @@ export function runBrowserTour(tour, { onScreen, ...options }) {
     ...options,
     async onScreen(screenName) {
       await options.app.page.addStyleTag({ content: '#tray, #toast { display: none }' });
+      await options.app.page.evaluate(() => document.fonts.ready);
       await onScreen(screenName);
     },
   });

@@ -83,6 +83,7 @@ export function addScreenStubs(device, { textScale = 1, doubleTapTimeoutMs = 400
     moveAccessibilityFocus: jest.fn(),
     logError: recordWarning,
     successHaptic: jest.fn(),
+    selectionHaptic: jest.fn(),
     shareText: async (text) => void device.sharedTexts.push(text),
     dial: async (phoneNumber) => void device.dialledNumbers.push(phoneNumber),
   });

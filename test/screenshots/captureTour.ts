@@ -77,7 +77,12 @@ async function captureTours() {
   const baseURL = `http://localhost:${server.address().port}`;
   const browser = await chromium.launch(chromiumOptions());
   try {
-    const page = await browser.newPage({ ...pageOptions, baseURL, timezoneId: 'Europe/London' });
+    const page = await browser.newPage({
+      ...pageOptions,
+      baseURL,
+      timezoneId: 'Europe/London',
+      reducedMotion: 'reduce',
+    });
     for (const tourName of tourNames) {
       await runBrowserTour(TOURS[tourName], {
         app: createBrowserDriver(page),

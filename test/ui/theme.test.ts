@@ -17,7 +17,10 @@ function computeContrast(...colours) {
 const COLOUR_PAIRS = [
   ['onAccent', 'accent'],
   ...['text', 'soft', 'accent', 'attention', 'danger'].flatMap((foreground) =>
-    ['ground', 'box', 'accentTint', 'attentionTint'].map((background) => [foreground, background]),
+    ['ground', 'box', 'pressed', 'accentTint', 'attentionTint', 'dangerTint'].map((background) => [
+      foreground,
+      background,
+    ]),
   ),
 ];
 

@@ -2,7 +2,7 @@ import { screen } from '@testing-library/react-native';
 import { Dimensions } from 'react-native';
 import { Errata, loadYoga, MeasureMode } from 'yoga-layout/load';
 
-import { measureText, wrapText } from '../../../src/report/textLayout';
+import { measureText, wrapText } from '../../../src/graphics/textLayout';
 import { applyStyle } from './applyStyle';
 import { buildViewTree } from './viewTree';
 

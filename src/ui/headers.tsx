@@ -1,0 +1,58 @@
+import ArrowLeft from 'lucide-react-native/icons/arrow-left';
+import ChevronLeft from 'lucide-react-native/icons/chevron-left';
+import { Platform, View } from 'react-native';
+
+import { IconButton } from './Button';
+import { themed, useLocalization } from './environment';
+import { Row } from './layout';
+import { Text } from './Text';
+import { CAPSULE_RADIUS, SPACE, TARGET } from './theme';
+
+type Titles = { title: string; subtitle?: string };
+
+export const LargeTitle = ({ title, subtitle }: Titles) => (
+  <Row wraps spread style={{ rowGap: 0, alignItems: 'baseline' }}>
+    <Text variant="largeTitle" role="heading">
+      {title}
+    </Text>
+    {subtitle ? <Text colour="soft">{subtitle}</Text> : null}
+  </Row>
+);
+
+/** On iOS, a chevron on a disc and a centred title. On Android, an arrow and a leading title. */
+export function BackBar({ title, subtitle, onBack }: Partial<Titles> & { onBack: () => void }) {
+  const styles = useStyles();
+  const { t } = useLocalization();
+  const isIos = Platform.OS === 'ios';
+  return (
+    <Row style={[styles.bar, !isIos && styles.androidBar]}>
+      <View style={isIos && styles.disc}>
+        <IconButton
+          glyph={isIos ? ChevronLeft : ArrowLeft}
+          label={t.common.back}
+          onPress={onBack}
+        />
+      </View>
+      {title ? (
+        <View style={[styles.titles, isIos && styles.centredTitles]}>
+          <Text variant="heading" role="heading" centred={isIos}>
+            {title}
+          </Text>
+          {subtitle ? (
+            <Text variant="small" colour="soft" centred={isIos}>
+              {subtitle}
+            </Text>
+          ) : null}
+        </View>
+      ) : null}
+    </Row>
+  );
+}
+
+const useStyles = themed((colours) => ({
+  bar: { minHeight: 56, paddingHorizontal: SPACE.l, paddingVertical: SPACE.xs },
+  androidBar: { paddingLeft: SPACE.xs },
+  disc: { borderRadius: CAPSULE_RADIUS, backgroundColor: colours.box },
+  titles: { flex: 1 },
+  centredTitles: { marginRight: TARGET + SPACE.s },
+}));
