@@ -5,19 +5,19 @@ import { isSameSubstance } from '../diary/tablets/drugs';
 import type { WeekTotal } from '../diary/trends/weekTotal';
 import type { Localization } from './localization';
 
-/** "35 mg", or "20 mg Warfarin; 4 mg Sintrom" if any of it is not the `current` drug. */
-export function formatWeekSum(
+/** "35 mg", or "20 mg Warfarin" and "4 mg Sintrom" if any of it is not the `current` drug. */
+export function listWeekSums(
   { groups }: WeekTotal,
   current: Medicine,
   { f }: Localization,
-): string {
+): string[] {
+  if (groups.length === 0) return ['–'];
   const namesDrugs = groups.some(([{ drug }]) => !isSameSubstance(drug, current.drug));
-  const sums = groups.flatMap((group) => {
+  return groups.flatMap((group) => {
     const total = showTotal(group, current);
     if (!total) return [];
     return namesDrugs ? `${f.measure(total)} ${group[0].drug}` : f.measure(total);
   });
-  return sums.join('; ') || '–';
 }
 
 /** Counts the days that the sum leaves out, so that it is not mistaken for a full week's. */
@@ -32,6 +32,6 @@ export function formatWeekTotal(
     unconfirmedDayCount > 0 && messages.unconfirmedDays(unconfirmedDayCount),
     emptyDayCount > 0 && emptyDayCount < WEEK && messages.daysWithoutEntry(emptyDayCount),
   ].filter(Boolean);
-  const sum = formatWeekSum(total, current, localization);
+  const sum = listWeekSums(total, current, localization).join('; ');
   return gaps.length > 0 ? `${sum} (${gaps.join(', ')})` : sum;
 }

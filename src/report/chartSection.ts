@@ -17,7 +17,7 @@ export const GREYSCALE: ChartPalette = {
   dose: '#666',
 };
 const MAX_CHART_HEIGHT_PT = 180;
-const MIN_CHART_HEIGHT_PT = 105;
+const MIN_CHART_HEIGHT_PT = 96;
 const FONT_SIZE_PT = 9;
 const PX_PER_PT = 4 / 3;
 
@@ -47,7 +47,7 @@ function renderPlot(trends: Trends, localization: Localization, width: number, h
   );
 }
 
-/** `freeHeight` is what remains of page 1. The chart shrinks to stay there, if it is still legible. */
+/** `freeHeight` is what remains of page 1. The chart shrinks towards it, but stays legible. */
 export function createChartSection(
   data: ReportData,
   localization: Localization,
@@ -75,10 +75,7 @@ export function createChartSection(
     width,
   };
   const fittingHeight = Math.floor(freeHeight - measureFrame(frame) - legendHeight);
-  const height =
-    fittingHeight >= MIN_CHART_HEIGHT_PT
-      ? Math.min(fittingHeight, MAX_CHART_HEIGHT_PT)
-      : MAX_CHART_HEIGHT_PT;
+  const height = Math.min(Math.max(fittingHeight, MIN_CHART_HEIGHT_PT), MAX_CHART_HEIGHT_PT);
   return frameSection(frame, {
     frameHeight: 0,
     rowHeights: legendItems.length > 0 ? [height + legendHeight] : [],

@@ -9,7 +9,7 @@ import { dayOfInstant, timeOfInstant } from '../diary/time/instant';
 import type { ReportData } from '../diary/trends/reportData';
 import { computeWeekTotal, type WeekTotal } from '../diary/trends/weekTotal';
 import type { Localization } from '../i18n/localization';
-import { formatWeekSum } from '../i18n/totalFormats';
+import { listWeekSums } from '../i18n/totalFormats';
 import { memoize } from '../memoize';
 import { createTableSection, type Section } from './sections';
 
@@ -33,10 +33,18 @@ export function formatCellAmount(
     : `${f.figure(shown)} ${t.amounts.tabletsShort}`;
 }
 
-/** The line beneath a sum of fewer than seven days, which must not read as a weekly dose. */
-export function formatSettledDayCount(total: WeekTotal, { t }: Localization): string {
+export function formatTotalCell(
+  total: WeekTotal,
+  profile: Profile,
+  localization: Localization,
+): string {
+  const sums = listWeekSums(total, profile, localization);
+  // Several sums go beneath the bold line, so that no line joins one drug to another's amount.
+  const lines = sums.length > 1 ? ['', ...sums] : sums;
+  // A sum of fewer than seven days must not read as a weekly dose.
   const dayCount = WEEK - total.unconfirmedDayCount - total.emptyDayCount;
-  return dayCount > 0 && dayCount < WEEK ? `\n${t.report.daysOfWeek(dayCount)}` : '';
+  if (dayCount > 0 && dayCount < WEEK) lines.push(localization.t.report.daysOfWeek(dayCount));
+  return lines.join('\n');
 }
 
 export const formatAmountsTitle = (
@@ -123,7 +131,7 @@ export function createDoseTable(
     return [
       f.day(firstDay, 'date') + drugLine,
       ...days.map((day) => formatCell(day, hasMixedDrugs)),
-      formatWeekSum(total, profile, localization) + formatSettledDayCount(total, localization),
+      formatTotalCell(total, profile, localization),
     ];
   }
 

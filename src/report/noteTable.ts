@@ -48,7 +48,7 @@ export function createNoteTable(
       .sort(compareByStartDate)
       .flatMap((entry) =>
         splitLongText(entry.text, width * COLUMN_WEIGHTS.text).map((part) => [
-          f.notePeriod(entry),
+          f.notePeriod(entry).replace(' – ', ' –\n'),
           part,
         ]),
       ),

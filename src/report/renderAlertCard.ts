@@ -26,13 +26,15 @@ const MAX_HEADING_FONT_SIZE = 14;
 const TEXT_WIDTH = SIDE_WIDTH - 2 * (PADDING_X + BORDER_WIDTH);
 const TEXT_HEIGHT = SIDE_HEIGHT - 2 * (PADDING_Y + BORDER_WIDTH) + ITEM_GAP;
 
-// The card's left margin keeps its cutting line inside the printable area.
+// The cutting line is one uniform border: with mixed styles, an edge of it can vanish in print.
 const CSS = `
   body { font-size: 10pt; line-height: ${LINE_HEIGHT_RATIO} }
-  .card { display: flex; margin: 12pt 0 12pt 3pt }
-  .side { flex: none; width: ${SIDE_WIDTH}pt; height: ${SIDE_HEIGHT}pt; border: ${BORDER_WIDTH}pt solid; overflow: hidden; white-space: nowrap }
-  .side:first-child { border-right: 0 }
-  .side:last-child { border-left-style: dashed }
+  .card {
+    display: flex; width: ${2 * SIDE_WIDTH}pt; height: ${SIDE_HEIGHT}pt;
+    margin: 12pt 0 12pt 3pt; border: ${BORDER_WIDTH}pt solid
+  }
+  .side { width: 50%; overflow: hidden; white-space: nowrap }
+  .side + .side { border-left: ${BORDER_WIDTH}pt dashed }
   h1 { padding: 0 ${PADDING_X}pt; line-height: ${HEADING_HEIGHT}pt; color: #fff; background: #000 }
   dl { padding: ${PADDING_Y - ITEM_GAP}pt ${PADDING_X}pt 0 }
   dt { padding-top: ${ITEM_GAP}pt; font-size: ${LABEL_FONT_SIZE}pt }

@@ -45,14 +45,18 @@ function createSections(
     createIfIncluded('doses', createPlanSummaries),
   ].flat();
   const freeHeight = height - measureSections(summaries);
-  return [
-    summaries,
+  const chart = [
     createIfIncluded('chart', () => createChartSection(data, localization, width, freeHeight)),
+  ].flat();
+  const lists = [
     createIfIncluded('comments', createNoteTable),
     createIfIncluded('doses', createPauseTable),
     createIfIncluded('readings', createReadingTable),
-    createIfIncluded('doses', createDoseTable),
   ].flat();
+  // If the chart does not fit on page 1, the lists use the rest of that page.
+  const chartAndLists =
+    measureSections(chart) <= freeHeight ? [...chart, ...lists] : [...lists, ...chart];
+  return [summaries, chartAndLists, createIfIncluded('doses', createDoseTable)].flat();
 }
 
 function formatSubheading({ patient, trends }: ReportData, { t, f }: Localization): string {

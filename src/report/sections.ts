@@ -9,12 +9,12 @@ const FONTS = {
   compact: { size: 9, lineHeight: 9.75, padding: 0.75 },
   small: { size: 9, lineHeight: 10.5, padding: 0.75 },
   medium: { size: 10.5, lineHeight: 12, padding: 1.5 },
-  large: { size: 12, lineHeight: 15, padding: 3 },
+  large: { size: 12, lineHeight: 14.25, padding: 2.25 },
 };
-const TITLE_FONT = { size: 11, lineHeight: 13.5, paddingTop: 10.5, paddingBottom: 3 };
+const TITLE_FONT = { size: 11, lineHeight: 13.5, paddingTop: 8.25, paddingBottom: 2.25 };
 const CELL_PADDING_X = 3;
 const BORDER_WIDTH = 0.75;
-const FOOTNOTE_PADDING = 3;
+const FOOTNOTE_PADDING = 2.25;
 
 /** A longer cell continues in further rows, so that a page can break inside it. */
 const MAX_LINES_PER_ROW = 8;

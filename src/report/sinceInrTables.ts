@@ -10,14 +10,13 @@ import {
   formatPlanChanges,
   type SummaryGroup,
 } from '../i18n/sinceInrFormats';
-import { formatWeekSum } from '../i18n/totalFormats';
-import { formatAmountsTitle, formatCellAmount, formatSettledDayCount, MARKS } from './doseTable';
+import { formatAmountsTitle, formatCellAmount, formatTotalCell, MARKS } from './doseTable';
 import { splitExcerpt } from './noteTable';
 import { createTableSection, type Section, splitLongText } from './sections';
 import { createSummaryTable } from './summaryTables';
 
 const COLUMN_WEIGHTS = { topic: 0.24, text: 0.49, days: 0.27 };
-const TOTAL_COLUMN_WEIGHT = 1.4;
+const TOTAL_COLUMN_WEIGHT = 1.45;
 
 /** Uses words instead of the dose table's marks, because its legend may be pages away. */
 function formatDayCell(
@@ -49,9 +48,7 @@ function createWeekTable(
   }));
   const totalItem = {
     label: t.report.weekTotal,
-    value:
-      formatWeekSum(weekTotal, profile, localization) +
-      formatSettledDayCount(weekTotal, localization),
+    value: formatTotalCell(weekTotal, profile, localization),
     weight: TOTAL_COLUMN_WEIGHT,
   };
   const caption = formatAmountsTitle(t.sinceInr.lastWeek, profile, localization);

@@ -81,7 +81,7 @@ test('a week with two drugs has a total for each', async () => {
   const mixedApp = await patient({ unit: 'mg' });
   await importCsv(mixedApp, 'date,dose (mg),drug\n2027-03-01,2,Sintrom\n2027-03-02,5,Warfarin');
   expect(extractText((await createReport(mixedApp)).html)).toContain(
-    '| 2 Sintrom | 5 Warfarin | – | – | | | | 2 mg Sintrom; 5 mg Warfarin 2 of 7 days |',
+    '| 2 Sintrom | 5 Warfarin | – | – | | | | 2 mg Sintrom 5 mg Warfarin 2 of 7 days |',
   );
 });
 

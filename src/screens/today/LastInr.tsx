@@ -1,6 +1,7 @@
 import { getReadingPosition } from '../../diary/inr/targetRange';
+import { timeOfInstant } from '../../diary/time/instant';
 import { useLocalization } from '../../ui/environment';
-import { Column, Row } from '../../ui/layout';
+import { Row } from '../../ui/layout';
 import { RangeBadge } from '../../ui/RangeBadge';
 import { Hint, Text } from '../../ui/Text';
 import { SPACE } from '../../ui/theme';
@@ -11,23 +12,35 @@ export function LastInr() {
   const { t, f } = useLocalization();
   const profile = useProfile();
   const readings = useAppState(({ overview }) => overview.lastReadings);
-  const isSingle = readings.length === 1;
+  const [firstReading, ...otherReadings] = readings;
+  if (!firstReading) {
+    return (
+      <>
+        <Text variant="strong">{t.today.lastInr}</Text>
+        <Hint>{t.today.noneYet}</Hint>
+      </>
+    );
+  }
+
+  const dateText = f.day(firstReading.date, 'date');
+  const isSingle = otherReadings.length === 0;
   return (
     <>
-      {!isSingle && <Text variant="strong">{t.today.lastInr}</Text>}
-      {readings.length === 0 && <Hint>{t.today.noneYet}</Hint>}
+      <Text variant="strong">
+        {t.common.labelled(t.today.lastInr, isSingle ? f.inrWithSource(firstReading) : dateText)}
+      </Text>
       {readings.map((reading) => (
-        <Column key={reading.id} gap="xs">
-          <Text variant="strong">
-            {isSingle
-              ? t.common.labelled(t.today.lastInr, f.inrWithSource(reading))
-              : f.inrWithSource(reading)}
-          </Text>
-          <Row wraps style={{ rowGap: SPACE.xs }}>
-            <Hint>{isSingle ? f.day(reading.date, 'date') : f.measured(reading)}</Hint>
-            <RangeBadge position={getReadingPosition(reading, profile)} />
-          </Row>
-        </Column>
+        <Row key={reading.id} wraps style={{ rowGap: SPACE.xs }}>
+          {isSingle ? (
+            <Hint>{dateText}</Hint>
+          ) : (
+            <Text variant="strong">{f.inrWithSource(reading)}</Text>
+          )}
+          {!isSingle && reading.measuredAt && (
+            <Hint>{f.time(timeOfInstant(reading.measuredAt))}</Hint>
+          )}
+          <RangeBadge position={getReadingPosition(reading, profile)} />
+        </Row>
       ))}
     </>
   );
