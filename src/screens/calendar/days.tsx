@@ -134,7 +134,7 @@ export function DayCell({ view, heading }: { view: DayView; heading: string }) {
 
 /** The inside of a row, for when cells do not fit. */
 export function DayLine({ view: { day, dose, state, events } }: { view: DayView }) {
-  const { t, f } = useLocalization();
+  const { f } = useLocalization();
   const profile = useProfile();
   const today = useToday();
   return (

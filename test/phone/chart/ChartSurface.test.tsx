@@ -16,8 +16,8 @@ beforeAll(() => {
   jest.spyOn(console, 'warn').mockImplementation(() => {});
 });
 
-async function paintChart() {
-  await render(<ChartSurface option={buildSampleOption()} {...CHART_SIZE} />);
+async function paintChart(trendOverrides) {
+  await render(<ChartSurface option={buildSampleOption(trendOverrides)} {...CHART_SIZE} />);
   return rasteriseCanvas();
 }
 
@@ -42,6 +42,17 @@ test.each([
 test('paints the date labels below the plot', async () => {
   const labelRows = (await paintChart()).slice(230);
   expect(countPixels(labelRows, PALETTE.text)).toBeGreaterThan(100);
+});
+
+test('paints a note as a bar above the plot', async () => {
+  const pixels = await paintChart({ noteSpans: [{ from: '2027-03-04', to: '2027-03-05' }] });
+  expect(pixels[6][198]).toBe(PALETTE.text);
+});
+
+test('paints a label beside a reading with a sign', async () => {
+  const pixels = await paintChart({ readings: [{ date: '2027-03-09', value: 800, sign: '>' }] });
+  const leftOfMarker = pixels.map((row) => row.slice(0, 366));
+  expect(countPixels(leftOfMarker, PALETTE.outOfRange)).toBeGreaterThan(20);
 });
 
 test('a new option replaces the painted series', async () => {
