@@ -7,13 +7,6 @@ import type { Database } from '../../src/device';
 const FILE = 'database';
 const ARCHIVED_FILE = 'archived database';
 
-/** With ?unsaved, changes stay in memory, so that the benchmark times the app alone. */
-const saves = !new URLSearchParams(location.search).has('unsaved');
-
-/** The benchmark reads the number of rows returned so far from `window`. */
-const databaseStats = { rowCount: 0 };
-Object.assign(window, { databaseStats });
-
 let opened: Promise<SqlJsDatabase> | undefined;
 let changed = false;
 const pragmas = new Set<string>();
@@ -47,10 +40,9 @@ export const database: Database = {
     } finally {
       statement.free();
     }
-    databaseStats.rowCount += rows.length;
     if (/^pragma \w+ = (on|memory)/.test(sql)) pragmas.add(sql);
     changed ||= /^\s*(insert|update|delete|create)/.test(sql);
-    if (sql === 'commit' && changed && saves) await save(db);
+    if (sql === 'commit' && changed) await save(db);
     return rows;
   },
   async archiveFile() {
