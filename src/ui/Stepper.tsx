@@ -12,7 +12,7 @@ type Props = {
   /** The value one step down or up, or null at the end. */
   next: (direction: 1 | -1) => number | null;
   spoken: (value: number) => string;
-  onChange: (value: number) => void;
+  onChange: (value: number) => unknown;
   children: ReactNode;
 };
 

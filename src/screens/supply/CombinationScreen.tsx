@@ -21,8 +21,7 @@ import { useDraft } from '../forms/useDraft';
 import { useLeaveGuard } from '../forms/useLeaveGuard';
 import type { RouteProps } from '../routes';
 import { useAction } from '../state/useAction';
-import { CombinationView } from './LabelledTablets';
-import { StrengthIcon } from './StrengthRow';
+import { CombinationView, StrengthIcon } from './LabelledTablets';
 import { useTabletContext } from './useTabletContext';
 
 const HALF = AMOUNT_SCALE / 2;

@@ -1,5 +1,6 @@
 import Svg, { Path, Text as SvgText } from 'react-native-svg';
 
+import { AMOUNT_SCALE } from '../../diary/amounts/amount';
 import type { CombinationPart } from '../../diary/model';
 import { type LabelledPiece, listLabelledPieces, UNIT_LABEL } from '../../graphics/labelledTablets';
 import { PIECE_SIZE } from '../../graphics/tabletShapes';
@@ -38,18 +39,22 @@ function Piece({ piece, size }: { piece: LabelledPiece; size: number }) {
 type Props = { parts: readonly CombinationPart[]; size?: number };
 
 /** Hidden from screen readers, so the text beside it must name the tablets. */
-export function LabelledTablets({ parts, size = 60 }: Props) {
+function LabelledTablets({ parts, size = 60 }: Props) {
   const { textScale, localization } = useEnvironment();
   const pieces = listLabelledPieces(parts, useProfile(), localization.f.number);
   const zoom = Math.min(Math.max(textScale, 1), MAX_ZOOM);
   return (
-    <Row wraps aria-hidden testID="labelled-tablets">
+    <Row wraps aria-hidden>
       {pieces.map((piece, index) => (
         <Piece key={index} piece={piece} size={size * zoom} />
       ))}
     </Row>
   );
 }
+
+export const StrengthIcon = ({ strength }: { strength: number }) => (
+  <LabelledTablets parts={[{ strength, count: AMOUNT_SCALE }]} size={48} />
+);
 
 export function CombinationView({ parts }: Pick<Props, 'parts'>) {
   const { f } = useEnvironment().localization;

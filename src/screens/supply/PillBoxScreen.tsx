@@ -24,9 +24,9 @@ import { useToday } from '../state/store';
 import { useAction } from '../state/useAction';
 import { useQuery } from '../state/useQuery';
 import { AddCombinationButton } from './AddCombinationButton';
+import { StrengthIcon } from './LabelledTablets';
 import { PillBoxDayCard } from './PillBoxDayCard';
 import { PillBoxMismatchList } from './PillBoxMismatches';
-import { StrengthIcon } from './StrengthRow';
 
 function Totals({ days, missingAmounts }: { days: PillBoxDay[]; missingAmounts: number[] }) {
   const { largeText, localization } = useEnvironment();

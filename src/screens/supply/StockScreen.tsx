@@ -16,8 +16,8 @@ import { useToday } from '../state/store';
 import { useAction } from '../state/useAction';
 import { useQuery } from '../state/useQuery';
 import { AddCombinationButton } from './AddCombinationButton';
+import { StrengthIcon } from './LabelledTablets';
 import { StockEntries } from './StockEntries';
-import { StrengthIcon } from './StrengthRow';
 
 const ENTRY_KINDS = ['refill', 'count'] as const;
 

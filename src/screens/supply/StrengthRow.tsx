@@ -1,19 +1,17 @@
-import { AMOUNT_SCALE } from '../../diary/amounts/amount';
+import { getTabletColour } from '../../diary/supply/strengths';
 import { useLocalization } from '../../ui/environment';
 import { LinkRow } from '../../ui/rows';
-import { LabelledTablets } from './LabelledTablets';
-
-export const StrengthIcon = ({ strength }: { strength: number }) => (
-  <LabelledTablets parts={[{ strength, count: AMOUNT_SCALE }]} size={48} />
-);
+import { Tablets } from '../../ui/Tablets';
+import { useProfile } from '../state/store';
 
 type Props = { strength: number | null; detail: string; onPress: () => unknown };
 
 export function StrengthRow({ strength, ...row }: Props) {
   const { f } = useLocalization();
+  const colour = getTabletColour(useProfile(), strength);
   return (
     <LinkRow
-      picture={strength !== null && <StrengthIcon strength={strength} />}
+      picture={<Tablets count={1} colour={colour} zoom={0.75} />}
       label={f.describeStrength(strength)}
       {...row}
     />
