@@ -82,7 +82,7 @@ export async function inspectSpreadsheet(options: InspectOptions) {
   const result = await readImportEntries(store, table, createAnswers(options, table));
   if ('question' in result) throw new Error(formatQuestion(result.question, table));
   const { entries } = result;
-  const skipped = entries.skippedRows.map(formatSkippedRow);
+  const skipped = entries.skippedRows.concat(entries.skippedWeekdays).map(formatSkippedRow);
   if (entries.validRowCount === 0) {
     const causes = skipped
       .slice(0, MAX_LISTED_CAUSE_COUNT)

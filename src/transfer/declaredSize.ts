@@ -1,5 +1,5 @@
 // A diary can outgrow the limits on foreign files. The app's own file then starts with its exact
-// size in bytes, which exempts it from them. Once it is cut off or added to, they apply again.
+// size in bytes, which raises them. Once it is cut off or added to, they apply again.
 
 const DIGIT_COUNT = 12;
 const DECLARATION = new RegExp(String.raw`^\W*fileSize\W+(\d{${DIGIT_COUNT}})`);

@@ -2,12 +2,17 @@ import { DECLARATION_BYTE_COUNT, hasDeclaredSize } from './declaredSize';
 
 export const MAX_FILE_BYTES = 20 * 1024 * 1024;
 export const MAX_ROW_COUNT = 100_000;
+export const MAX_SHEET_COUNT = 1000;
+
+/** Multiplies each limit for a file that declares its size. That allows for centuries of entries. */
+const OWN_FILE_LIMIT_FACTOR = 5;
 
 export type FileErrorReason =
   | 'tooLarge'
   | 'tooLargeUnpacked'
   | 'tooManyRows'
   | 'tooManyCells'
+  | 'tooManySheets'
   | 'unreadableWorkbook'
   | 'noSpreadsheetInZip'
   | 'notUtf8'
@@ -44,13 +49,15 @@ export function decodeUtf8(bytes: Uint8Array, invalidReason: FileErrorReason): s
   }
 }
 
+export const getLimitFactor = (firstBytes: Uint8Array, fileSize = firstBytes.length): number =>
+  hasDeclaredSize(firstBytes, fileSize) ? OWN_FILE_LIMIT_FACTOR : 1;
+
 export async function readFileBytes(file: InputFile): Promise<Uint8Array> {
   if (file.size > MAX_FILE_BYTES) {
-    const firstBytes = await file.bytes(DECLARATION_BYTE_COUNT);
-    if (!hasDeclaredSize(firstBytes, file.size)) throw new FileError('tooLarge');
+    const limitFactor = getLimitFactor(await file.bytes(DECLARATION_BYTE_COUNT), file.size);
+    if (file.size > limitFactor * MAX_FILE_BYTES) throw new FileError('tooLarge');
   }
   return file.bytes();
 }
 
-export const getMaxRowCount = (bytes: Uint8Array): number =>
-  hasDeclaredSize(bytes, bytes.length) ? Infinity : MAX_ROW_COUNT;
+export const getMaxRowCount = (bytes: Uint8Array): number => getLimitFactor(bytes) * MAX_ROW_COUNT;

@@ -1,5 +1,6 @@
 import { writeFileSync } from 'node:fs';
 
+import { declareFileSize } from '../../src/transfer/declaredSize';
 import { setUpTempDirectory } from '../support/tempDirectory';
 import { CSV_HEADER } from '../support/transfer';
 import { runChild } from './runChild';
@@ -60,6 +61,16 @@ describe('with a 256 MB heap', () => {
       'dateInvalid',
       () => CSV_START + `\n${'\ufdfa'.repeat(50_000)},5,mg,,`.repeat(130),
     ],
+    [
+      'with 90 INR columns',
+      'tooManyRows',
+      () => `date${',inr'.repeat(90)}${`\n2027-03-01${',2'.repeat(90)}`.repeat(20_000)}`,
+    ],
+    [
+      'of millions of rows that declares its size',
+      'tooManyRows',
+      () => declareFileSize((digits) => `fileSize: ${digits}\n`, CSV_START + fillFile('\n1,1')),
+    ],
     ['of one huge line', 'noRows', () => fillFile('a')],
     ['with millions of delimiters', 'tooManyCells', () => CSV_START + fillFile('ab,')],
     ['with millions of quotation marks', 'tooManyCells', () => CSV_START + fillFile('"a')],
@@ -78,6 +89,11 @@ describe('with a 256 MB heap', () => {
     ['of more than 20 MB', 'tooLarge', () => createBackup('').padEnd(MAX_FILE_BYTES + 1)],
     ['of exactly 20 MB', 'accepted', () => createBackup('').padEnd(MAX_FILE_BYTES)],
     ['of millions of records', 'tooManyRows', () => createBackup(`${fillFile('0,')}0`)],
+    [
+      'of millions of objects that declares its size',
+      'tooManyRows',
+      () => declareFileSize((digits) => `{"fileSize":"${digits}",`, `"a":[${fillFile('{},')}0]}`),
+    ],
     ['nested millions of levels deep', 'tooManyRows', () => fillFile('[{"a":')],
     [
       'with a dose nested 250,000 levels deep',

@@ -1,5 +1,6 @@
 import { listUpcomingPauses } from '../../src/diary/plan/pause';
 import { findPlanEnd } from '../../src/diary/plan/planEnd';
+import { addDays } from '../../src/diary/time/day';
 import { confirmDose } from '../../src/store/intake/intakes';
 import { createCsvFile } from '../../src/store/transfer/exportFiles';
 import { createPatientWithPlan, patient } from '../support/patient';
@@ -68,6 +69,54 @@ describe("another phone's export, with today taken, a Skip in the plan and a pau
     test('warns two days before the doses run out', async () => {
       expect(findPlanEnd(await app.diary(), '2027-04-01')).toBe('2027-04-03');
     });
+  });
+});
+
+describe('an export from before a pause was removed', () => {
+  let app;
+  let exportText;
+  beforeAll(async () => {
+    app = await createPatientWithPlan();
+    await app.pause('2027-03-10', '2027-03-11', 'Surgery');
+    exportText = (await createCsvFile(app.store)).text;
+    await app.removePause('2027-03-10');
+  });
+
+  test('has the days of that pause listed for a question', async () => {
+    expect((await previewCsv(app, exportText)).upcomingPauseDates).toEqual([
+      '2027-03-10',
+      '2027-03-11',
+    ]);
+  });
+
+  test('leaves the doses due if the pause no longer applies', async () => {
+    await importCsv(app, exportText, { ...ALL, includePauses: false });
+    expect(await app.amountsFrom('2027-03-10', 2)).toEqual(['1 tablet', '1 tablet']);
+  });
+});
+
+describe("the first release's export, which marks no pause,", () => {
+  const createReleasedExport = (amounts) =>
+    [
+      'date,dose,unit,inr,comment,status,taken_at,measured_at,drug,strength_mg,planned_dose',
+      ...amounts.map(
+        (amount, index) =>
+          `${addDays(TODAY, index)},${amount},tablet,,,${amount ? 'planned' : 'skip'},,,Warfarin,5,`,
+      ),
+      '',
+    ].join('\r\n');
+
+  test('pauses the coming days that it skips and the plan does not', async () => {
+    const app = await patient();
+    await app.plan([1, 1, 0]);
+    await importCsv(app, createReleasedExport([1, 1, 0, 1, 1, 0, 0, 1, 0]));
+    expect(await listPauses(app)).toMatchObject([{ from: '2027-03-10', to: '2027-03-10' }]);
+  });
+
+  test("does not make pauses of a cycle's Skips", async () => {
+    const app = await patient();
+    await importCsv(app, createReleasedExport([1, 1, 0, 1, 1, 0, 1]), ALL);
+    expect(await listPauses(app)).toEqual([]);
   });
 });
 

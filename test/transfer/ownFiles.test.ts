@@ -97,6 +97,13 @@ describe('after a legal 70,000-row import', () => {
   });
 });
 
+test('a file that declares more than 100 MB is refused', async () => {
+  const file = { ...fileOf('{"fileSize":"000104857601",'), size: 104_857_601 };
+  await expect(readBackupFile((await patient()).store, file)).rejects.toMatchObject({
+    reason: 'tooLarge',
+  });
+});
+
 test('a plan since 1940 gives a backup that is read back with the clock in 2199', async () => {
   const app = await patient();
   await app.plan([1, 0.5], { from: '1940-01-01' });

@@ -144,6 +144,29 @@ describe('a row a week', () => {
     expect(describeDoses(entries)).toEqual(WEEK_FROM_THURSDAY);
   });
 
+  describe('that another row overlaps with different doses', () => {
+    const LINES = [
+      'Date,INR,Mon,Tue,Wed,Thu,Fri,Sat,Sun',
+      '2026-02-02,4.4,5,,,5,5,3,',
+      '2026-02-05,3.1,4,,,4,4,3,',
+    ];
+
+    test('keeps its INR and its other days', async () => {
+      const { entries } = await readLines(LINES, { unit: 'mg' });
+      expect(describeDoses(entries)).toEqual(['02-02 5 mg', '02-07 3 mg', '02-09 4 mg']);
+      expect(entries.readings).toMatchObject([{ value: 440 }, { value: 310 }]);
+    });
+
+    test('has the days that are left out named', async () => {
+      const { entries } = await readLines(LINES, { unit: 'mg' });
+      const value = '2026-02-05, 2026-02-06';
+      expect(entries.skippedWeekdays).toMatchObject([
+        { line: 2, value },
+        { line: 3, value },
+      ]);
+    });
+  });
+
   test('with one bad cell is skipped whole', async () => {
     const { entries } = await readLines(
       ['Date,INR,Mon,Tue,Wed,Thu,Fri,Sat,Sun', '2026-02-02,2.4,5,5,5,50,5,5,5'],
@@ -204,6 +227,53 @@ test('a second INR column with an unknown word in its header is asked about', as
   expect((await readLines(['Datum,INR,INR Urlaub', '2026-02-02,2.6,2.4'])).question.kind).toBe(
     'columns',
   );
+});
+
+test.each([
+  ['Date,INR,Dose (mg),,,,,,', ',,Mon,Tue,Wed,Thu,Fri,Sat,Sun', '2.4,5,,,,,,', 1],
+  ['Date,INR,,Dose', ',Lab,Home,mg', '2.4,2.6,5', 2],
+])('the two header rows %s and %s are read as one', async (upper, lower, cells, readingCount) => {
+  const { entries } = await readLines([upper, lower, `2026-02-02,${cells}`]);
+  expect([describeDoses(entries), entries.readings.length]).toEqual([['02-02 5 mg'], readingCount]);
+});
+
+test.each(['Dose date,Dose (mg),INR date,INR', 'Date,Dose (mg),Lab date,INR'])(
+  'doses and INRs with their own dates, under %s, are asked about',
+  async (header) => {
+    expect((await readLines([header, '2026-02-01,5,2026-01-05,3'])).question.kind).toBe('columns');
+  },
+);
+
+describe('a column headed "Missed"', () => {
+  const LINES = ['Date,Dose (mg),Missed', '2026-02-01,5,', '2026-02-02,5,yes', '2026-02-03,5,no'];
+
+  test('is asked about', async () => {
+    expect((await readLines(LINES)).question.kind).toBe('columns');
+  });
+
+  test('as the status makes a ticked dose not taken', async () => {
+    const { entries } = await readLines(LINES, { columns: ['date', 'dose', 'status'] });
+    expect(describeDoses(entries)).toEqual(['02-01 5 mg', '02-02 5 mg notTaken', '02-03 5 mg']);
+  });
+});
+
+test('a "Status" column about the INR is left out', async () => {
+  const { entries } = await readLines([
+    'Date,INR,Dose (mg),Status',
+    '2026-02-02,2.7,5,OK',
+    '2026-02-03,3.4,4,Too high',
+  ]);
+  expect(entries).toMatchObject({ validRowCount: 2, leftOut: { columnIndexes: [3] } });
+});
+
+test.each([
+  ['Date,Dose', '5 mg/day', { amount: 50_000, unit: 'mg' }],
+  ['Date,Dose', '1 comprimé par jour', { amount: 10_000, unit: 'tablet' }],
+  ['Date,Tablets (5 mg)', '1.5', { amount: 15_000, unit: 'tablet', strength: 50_000 }],
+  ['Date,Name,Dose', 'Warfarin 500 micrograms,1 tablet', { strength: 5000 }],
+])('under %s, the cells %s give %j', async (header, cells, expected) => {
+  const { entries } = await readLines([header, `2026-02-02,${cells}`], { strength: null });
+  expect(entries.doses).toMatchObject([expected]);
 });
 
 test('filled cells that no entry holds are named', async () => {

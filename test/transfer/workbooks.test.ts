@@ -8,6 +8,10 @@ import { createWorkbook, createZip, describeDoses, readCsv } from '../support/tr
 const HEADER = ['Date', 'Dose (mg)', 'INR'];
 const DAY = new Date('2026-03-04');
 const CSV = 'date,dose (mg)\n2026-03-04,5\n';
+const LATIN_1_CSV = Buffer.from('date,inr,comment\n2026-03-04,2,Erkältung\n', 'latin1');
+const SHEET_PATH = 'xl/worksheets/sheet1.xml';
+
+const createLog = (bookType) => createWorkbook({ Log: [HEADER, [DAY, 5]] }, { bookType });
 
 let app;
 beforeAll(async () => {
@@ -113,7 +117,31 @@ describe('a workbook with several sheets', () => {
   });
 });
 
+test('a sheet named after another medicine is left out, although it has the same columns', async () => {
+  const sheets = {
+    Bisoprolol: [HEADER, ['2026-03-01', 10], ['2026-03-02', 10]],
+    Warfarin: [HEADER, [DAY, 5]],
+  };
+  expect(describeDoses(await readWorkbook(sheets))).toEqual(['03-04 5 mg']);
+});
+
+test('a reading that is copied onto the next sheet comes in once', async () => {
+  const rows = [HEADER, [DAY, 5, 2.4]];
+  expect((await readWorkbook({ March: rows, April: rows })).readings).toHaveLength(1);
+});
+
+test('a link on a whole column adds no cells', async () => {
+  const workbook = editPart(createLog('xlsx'), SHEET_PATH, (xml) =>
+    xml.replace(
+      '</sheetData>',
+      '$&<hyperlinks><hyperlink ref="D1:XFD1048576" location="Log!A1"/></hyperlinks>',
+    ),
+  );
+  expect(describeDoses((await readCsv(app, workbook)).entries)).toEqual(['03-04 5 mg']);
+});
+
 test.each([
+  ['a CSV file and another that is not UTF-8', () => ({ 'a.csv': LATIN_1_CSV, 'b.csv': CSV })],
   [
     'a CSV file in a directory',
     () => ({ 'export/Archive.CSV': CSV, '__MACOSX/export/._Archive.CSV': '\0\x05' }),
@@ -130,7 +158,15 @@ test.each([
 });
 
 const PADDING = ' '.repeat(20 * 1024 * 1024);
-const createLog = (bookType) => createWorkbook({ Log: [HEADER, [DAY, 5]] }, { bookType });
+const addOdsRow = (cellXml, repeatCount = 1) =>
+  editPart(createLog('ods'), 'content.xml', (xml) =>
+    xml.replace(
+      '</table:table>',
+      `<table:table-row table:number-rows-repeated="${repeatCount}">${cellXml}</table:table-row>$&`,
+    ),
+  );
+const createOdsText = (xml) =>
+  `<table:table-cell office:value-type="string"><text:p>${xml}</text:p></table:table-cell>`;
 
 test.each([
   ['a zip with no spreadsheet', 'noSpreadsheetInZip', () => createZip({ 'report.pdf': '%PDF' })],
@@ -153,6 +189,47 @@ test.each([
       editPart(createLog('ods'), 'content.xml', (xml) =>
         xml.replace('<table:table-row', '$& table:number-rows-repeated="1000000"'),
       ),
+  ],
+  [
+    'an .ods file with a billion merged cells',
+    'tooManyRows',
+    () => addOdsRow('<table:covered-table-cell table:number-columns-repeated="1000000000"/>'),
+  ],
+  [
+    'an .ods file with 400 million spaces',
+    'tooLargeUnpacked',
+    () => addOdsRow(createOdsText('a<text:s text:c="400000000"/>b')),
+  ],
+  [
+    'a workbook whose cells share one long text',
+    'tooLargeUnpacked',
+    () => addOdsRow(createOdsText('1'.repeat(100_000)), 300),
+  ],
+  [
+    'an .xlsx file with a distant cell in many rows',
+    'tooLargeUnpacked',
+    () => {
+      const rows = Array.from(
+        { length: 6000 },
+        (_, index) => `<row r="${index + 3}"><c r="ALL${index + 3}"><v>1</v></c></row>`,
+      );
+      return editPart(createLog('xlsx'), SHEET_PATH, (xml) =>
+        xml.replace('</sheetData>', `${rows.join('')}$&`),
+      );
+    },
+  ],
+  [
+    'a zip of 1,001 spreadsheets',
+    'tooManySheets',
+    () =>
+      createZip(
+        Object.fromEntries(Array.from({ length: 1001 }, (_, index) => [`${index}.csv`, CSV])),
+      ),
+  ],
+  [
+    'a zip whose only diary is not UTF-8',
+    'notUtf8',
+    () => createZip({ 'inr.csv': LATIN_1_CSV, 'steps.csv': 'date,steps\n2026-03-04,900' }),
   ],
 ])('%s is rejected as %s', async (_name, reason, createBytes) => {
   await expect(readCsv(app, createBytes())).rejects.toMatchObject({ reason });

@@ -1,5 +1,7 @@
 export const fileImport = {
   csvImport: {
+    pauseQuestion: (dates: string) =>
+      `Die Datei enthält eine Pause, die nicht in Ihrem Tagebuch steht (${dates}). Gilt sie noch?`,
     title: 'Import',
     intro:
       'Übernehmen Sie Tagesdosen und INR-Werte aus einer Tabelle (Excel, LibreOffice oder CSV) oder aus dem Export einer App wie MedTimer oder MyTherapy.',
@@ -120,6 +122,7 @@ export const fileImport = {
     conflictingDoses: 'Die Datei nennt für diesen Tag verschiedene Mengen.',
   },
   fileErrors: {
+    tooManySheets: () => 'Die Datei hat mehr als die erlaubten 1.000 Tabellenblätter.',
     tooLarge: () => 'Die Datei ist größer als die erlaubten 20 MB.',
     tooManyRows: () => 'Die Datei hat mehr als die erlaubten 100.000 Zeilen.',
     tooLargeUnpacked: () => 'Entpackt ist die Datei größer als die erlaubten 20 MB.',

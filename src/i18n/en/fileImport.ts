@@ -1,5 +1,7 @@
 export const fileImport = {
   csvImport: {
+    pauseQuestion: (dates: string) =>
+      `The file has a pause that is not in your diary (${dates}). Does it still apply?`,
     title: 'Import',
     intro:
       'Bring in doses and INR results from a spreadsheet (Excel, LibreOffice or CSV), or from an export of a medication app such as MedTimer or MyTherapy.',
@@ -116,6 +118,7 @@ export const fileImport = {
     conflictingDoses: 'The file has different doses for this day.',
   },
   fileErrors: {
+    tooManySheets: () => 'The file has more than the limit of 1,000 sheets.',
     tooLarge: () => 'The file is larger than the limit of 20 MB.',
     tooManyRows: () => 'The file has more than the limit of 100,000 rows.',
     tooLargeUnpacked: () => 'Unpacked, the file is larger than the limit of 20 MB.',

@@ -1,5 +1,7 @@
 export const fileImport = {
   csvImport: {
+    pauseQuestion: (dates: string) =>
+      `El archivo tiene una pausa que no está en su diario (${dates}). ¿Sigue vigente?`,
     title: 'Importar',
     intro:
       'Importe dosis y resultados de INR desde una hoja de cálculo (Excel, LibreOffice o CSV) o desde un archivo exportado de una aplicación como MedTimer o MyTherapy.',
@@ -118,6 +120,7 @@ export const fileImport = {
     conflictingDoses: 'El archivo tiene dosis distintas para este día.',
   },
   fileErrors: {
+    tooManySheets: () => 'El archivo supera el límite de 1000 hojas.',
     tooLarge: () => 'El archivo supera el límite de 20 MB.',
     tooManyRows: () => 'El archivo supera el límite de 100\u00a0000 filas.',
     tooLargeUnpacked: () => 'Una vez descomprimido, el archivo supera el límite de 20 MB.',

@@ -1,5 +1,7 @@
 export const fileImport = {
   csvImport: {
+    pauseQuestion: (dates: string) =>
+      `Le fichier contient une pause qui n’est pas dans votre carnet (${dates}). Est-elle toujours valable\u00a0?`,
     title: 'Importer',
     intro:
       'Importez des doses et des résultats d’INR depuis un tableau (Excel, LibreOffice ou CSV), ou depuis un fichier exporté par une application comme MedTimer ou MyTherapy.',
@@ -123,6 +125,7 @@ export const fileImport = {
     conflictingDoses: 'Le fichier contient des doses différentes pour ce jour.',
   },
   fileErrors: {
+    tooManySheets: () => 'Le fichier dépasse la limite de 1\u00a0000 feuilles.',
     tooLarge: () => 'Le fichier dépasse la limite de 20\u00a0Mo.',
     tooManyRows: () => 'Le fichier dépasse la limite de 100\u00a0000 lignes.',
     tooLargeUnpacked: () => 'Une fois décompressé, le fichier dépasse la limite de 20\u00a0Mo.',

@@ -1,5 +1,7 @@
 export const fileImport = {
   csvImport: {
+    pauseQuestion: (dates: string) =>
+      `Il file contiene una pausa che non è nel diario (${dates}). Vale ancora?`,
     title: 'Importa',
     intro:
       'Può importare dosi e risultati INR da un foglio di calcolo (Excel, LibreOffice o CSV), oppure da un file esportato da un’app come MedTimer o MyTherapy.',
@@ -115,6 +117,7 @@ export const fileImport = {
     conflictingDoses: 'Il file contiene dosi diverse per questo giorno.',
   },
   fileErrors: {
+    tooManySheets: () => 'Il file supera il limite di 1000 fogli.',
     tooLarge: () => 'Il file supera il limite di 20 MB.',
     tooManyRows: () => 'Il file supera il limite di 100.000 righe.',
     tooLargeUnpacked: () => 'Una volta estratto, il file supera il limite di 20 MB.',

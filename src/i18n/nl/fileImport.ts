@@ -1,5 +1,7 @@
 export const fileImport = {
   csvImport: {
+    pauseQuestion: (dates: string) =>
+      `Het bestand bevat een pauze die niet in uw dagboek staat (${dates}). Geldt die nog?`,
     title: 'Importeren',
     intro:
       'Haal doses en INR-uitslagen uit een spreadsheet (Excel, LibreOffice of CSV), of uit een export van een app zoals MedTimer of MyTherapy.',
@@ -120,6 +122,7 @@ export const fileImport = {
     conflictingDoses: 'In het bestand staan verschillende doses voor deze dag.',
   },
   fileErrors: {
+    tooManySheets: () => 'Het bestand heeft meer dan het maximum van 1.000 werkbladen.',
     tooLarge: () => 'Het bestand is groter dan het maximum van 20 MB.',
     tooManyRows: () => 'Het bestand heeft meer dan het maximum van 100.000 rijen.',
     tooLargeUnpacked: () => 'Uitgepakt is het bestand groter dan het maximum van 20 MB.',

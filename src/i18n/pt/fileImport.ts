@@ -1,5 +1,7 @@
 export const fileImport = {
   csvImport: {
+    pauseQuestion: (dates: string) =>
+      `O arquivo tem uma pausa que não está no seu diário (${dates}). Ela ainda vale?`,
     title: 'Importar',
     intro:
       'Importe doses e resultados de INR de uma tabela (Excel, LibreOffice ou CSV) ou de uma exportação de apps como o MedTimer ou o MyTherapy.',
@@ -118,6 +120,7 @@ export const fileImport = {
     conflictingDoses: 'A tabela tem doses diferentes para este dia.',
   },
   fileErrors: {
+    tooManySheets: () => 'O arquivo ultrapassa o limite de mil folhas.',
     tooLarge: () => 'O arquivo ultrapassa o limite de 20 MB.',
     tooManyRows: () => 'O arquivo ultrapassa o limite de 100 mil linhas.',
     tooLargeUnpacked: () => 'Depois de extraído, o arquivo ultrapassa o limite de 20 MB.',

@@ -1,6 +1,6 @@
 import { type ReactNode, useCallback, useMemo, useState } from 'react';
 
-import { compareByDate } from '../../diary/time/day';
+import { compareByDate, groupConsecutiveDays } from '../../diary/time/day';
 import type { AppStore } from '../../store/state';
 import { type ImportRequest, previewImport, saveImport } from '../../store/transfer/importFile';
 import {
@@ -9,6 +9,7 @@ import {
 } from '../../transfer/import/change/reviewImport';
 import type { ImportEntries, Table } from '../../transfer/import/types';
 import { Button } from '../../ui/Button';
+import { Choice } from '../../ui/chips';
 import { useLocalization } from '../../ui/environment';
 import { ListBox, Section } from '../../ui/layout';
 import { Notice } from '../../ui/Notice';
@@ -22,11 +23,13 @@ import { Differences } from './Differences';
 import { ImportSummary } from './ImportSummary';
 import { LeftOutSections } from './LeftOutSections';
 import { RecordList } from './RecordList';
+import { joinFirstItems } from './tableTexts';
 
 type Props = { table: Table; entries: ImportEntries; onImported: () => void; children: ReactNode };
 
 export function ImportPreview({ table, entries, onImported, children }: Props) {
-  const messages = useLocalization().t.csvImport;
+  const { t, f } = useLocalization();
+  const messages = t.csvImport;
   const runAction = useAction();
   const { progress, trackProgress } = useProgress();
   const [request, setRequest] = useState({ entries, options: DEFAULT_IMPORT_OPTIONS });
@@ -53,7 +56,7 @@ export function ImportPreview({ table, entries, onImported, children }: Props) {
     );
   }
 
-  const bindOption = (name: keyof ImportOptions) => ({
+  const bindOption = <Name extends keyof ImportOptions>(name: Name) => ({
     value: request.options[name],
     onChange: (value: boolean) =>
       setRequest({ entries, options: { ...request.options, [name]: value } }),
@@ -66,12 +69,14 @@ export function ImportPreview({ table, entries, onImported, children }: Props) {
       return messages.complete;
     });
 
+  const pauseSpans = groupConsecutiveDays(preview.upcomingPauseDates);
+  const isPauseUnanswered = pauseSpans.length > 0 && request.options.includePauses === undefined;
   const footer =
     progress === null ? (
       <Button
         kind="main"
         label={messages.confirm}
-        disabled={records.length === 0 || preview.request !== request}
+        disabled={records.length === 0 || isPauseUnanswered || preview.request !== request}
         onPress={confirmImport}
       />
     ) : (
@@ -81,10 +86,20 @@ export function ImportPreview({ table, entries, onImported, children }: Props) {
     preview.duplicates.length + preview.answeredDays.length + preview.contradictions.length;
   return (
     <Page title={messages.title} footer={footer} pinsFooter>
+      {pauseSpans.length > 0 && (
+        <Choice
+          label={messages.pauseQuestion(joinFirstItems(pauseSpans, f.span))}
+          options={[
+            { value: true, label: messages.yes },
+            { value: false, label: messages.no },
+          ]}
+          {...bindOption('includePauses')}
+        />
+      )}
       {differenceCount > 0 && (
         <Notice attention message={messages.differenceCount(differenceCount)} />
       )}
-      <ImportSummary entries={entries} review={preview} />
+      <ImportSummary sheetNames={table.sheetNames} entries={entries} review={preview} />
       <Differences review={preview} overwriteOption={bindOption('overwriteDuplicates')} />
       {preview.hasPastWithoutStatus && (
         <ListBox>

@@ -9,10 +9,10 @@ import { ListBox, Section } from '../../ui/layout';
 import { FactRow } from '../../ui/rows';
 import { joinFirstItems } from './tableTexts';
 
-type Props = { entries: ImportEntries; review: ImportReview };
+type Props = { sheetNames: string[]; entries: ImportEntries; review: ImportReview };
 
 /** The heading counts the file's rows. The facts beneath it count what would be saved. */
-export const ImportSummary = memo(function ImportSummary({ entries, review }: Props) {
+export const ImportSummary = memo(function ImportSummary({ sheetNames, entries, review }: Props) {
   const { t, f } = useLocalization();
   const messages = t.csvImport;
   const { readings, unchangedCount } = review;
@@ -42,6 +42,9 @@ export const ImportSummary = memo(function ImportSummary({ entries, review }: Pr
         )}
         {medicines.length > 0 && (
           <FactRow label={t.medicine.drug} value={joinFirstItems(medicines)} />
+        )}
+        {sheetNames.length > 1 && (
+          <FactRow label={messages.leftOutKinds.sheets} value={joinFirstItems(sheetNames)} />
         )}
         {unchangedCount > 0 && (
           <FactRow label={messages.unchanged} value={String(unchangedCount)} />

@@ -9,7 +9,7 @@ import { getColumnName, joinFirstItems, prefixSheet } from './tableTexts';
 export function LeftOutSections({ table, entries }: { table: Table; entries: ImportEntries }) {
   const { t } = useLocalization();
   const messages = t.csvImport;
-  const { skippedRows, leftOut } = entries;
+  const { skippedRows, skippedWeekdays, leftOut } = entries;
   const causes = { ...t.validationErrors, ...t.rowProblems };
   const describeCell = (cell: CellExcerpt) =>
     prefixSheet(cell, messages.line(cell.line, cell.value), t);
@@ -21,7 +21,11 @@ export function LeftOutSections({ table, entries }: { table: Table; entries: Imp
     },
     { label: messages.leftOutKinds.names, detail: joinFirstItems(leftOut.names) },
   ].filter(({ detail }) => detail !== '');
-  const leftOutItems = [...groups, ...leftOut.cells];
+  const weekdayItems = skippedWeekdays.map((row) => ({
+    label: describeCell(row),
+    detail: causes[row.reason],
+  }));
+  const leftOutItems = [...weekdayItems, ...groups, ...leftOut.cells];
 
   return (
     <>

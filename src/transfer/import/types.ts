@@ -129,5 +129,7 @@ export type ImportEntries = {
   summedDates: Day[];
   validRowCount: number;
   skippedRows: SkippedRow[];
+  /** For each row a week that another contradicts, the dates left out. The rest of it is valid. */
+  skippedWeekdays: SkippedRow[];
   leftOut: LeftOut;
 };

@@ -125,6 +125,18 @@ test('the preview says that a status in the file answers a day', async () => {
   app.see('1 tablet, Planned → 1 tablet, Taken');
 });
 
+test('a coming pause that only the file has is asked about before the import', async () => {
+  await app.launch(await createPatientWithPlan());
+  await pickCsv(app, 'date,dose,inr\n2027-03-01,,2.5\n2027-03-10,Pause,');
+  app.see(/^The file has a pause that is not in your diary \(10 Mar 2027/);
+  expect(app.listControls().findLast(({ label }) => label === 'Import')).toMatchObject({
+    disabled: true,
+  });
+  await app.tap('No');
+  await app.tap('Import');
+  expect(await app.readDiary()).toMatchObject({ pauses: [], readings: [{ value: 250 }] });
+});
+
 test('a backup picked under Import is offered to Restore', async () => {
   await pickFile(await createBackupText(await createPatientWithPlan()));
   app.see('This file is a backup');

@@ -67,7 +67,7 @@ export const INR_QUALIFIERS =
   ospedale farmacia arzt hausarzt praxis klinik gemessen messung kontrolle hopital medecin cabinet
   huisarts ziekenhuis trombosedienst`);
 
-export const WEEK_WORDS = createSet(`week weekly wk semana semanal settimana settimanale woche
+export const WEEK_WORDS = createSet(`week weekly wk sem semana semanal settimana settimanale woche
   wochentlich wochentliche semaine hebdomadaire hebdo wekelijks wekelijkse`);
 
 /** A numeric column headed only by these words holds neither a dose nor an INR. */
@@ -79,7 +79,12 @@ export const UNRELATED_HEADERS =
 export const DERIVED_VALUE_WORDS = createSet(`target goal range min max low high lower upper limit
   average avg mean change difference previous next objetivo rango minimo maximo media obiettivo
   massimo ziel zielwert zielbereich soll untergrenze obergrenze mittelwert cible objectif moyenne
-  alvo meta streef streefwaarde doel gemiddelde`);
+  alvo meta streef streefwaarde doel gemiddelde proximo proxima prossimo prossima nachste nachster
+  nachstes prochain prochaine volgende`);
+
+/** A "Status" column with one of these words in its cells is about the INR, not the dose. */
+export const RANGE_WORDS = createSet(`range high low above below therapeutic normal rango alto bajo
+  basso zielbereich bereich hoch niedrig cible haut bas eleve baixo alvo hoog laag`);
 
 /** A column with one of these words in its header may name each row's medicine. */
 export const NAME_WORDS = createSet(`name med meds drug medicine medication product item brand

@@ -1,4 +1,4 @@
-import { parseAmount } from '../../../diary/amounts/amount';
+import { exactAmount, parseAmount } from '../../../diary/amounts/amount';
 import type { Medicine } from '../../../diary/model';
 import { strengthProblem } from '../../../diary/profile';
 import { findDrug } from '../../../diary/tablets/drugs';
@@ -6,7 +6,7 @@ import { normalizeTerm, splitTerms, splitWords, UNITS } from './vocabulary';
 
 export type NamedMedicine = Pick<Medicine, 'drug' | 'strength'>;
 
-const STRENGTH = /([\d.,]{1,10})\s?(?:mg\b|мг)/i;
+const STRENGTH = /([\d.,]{1,10})\s?(?:mg\b|мг|(mcg|[µμ]g|micrograms?)\b)/i;
 const MAX_NAME_LENGTH = 200;
 
 /** A reminder such as "Warfarin blood test" or "Marcumar Rezept" is not for a dose. */
@@ -16,12 +16,18 @@ const ERRAND_WORDS = new Set(
     analise recept prikken`),
 );
 
+/** Finds a strength such as "5 mg" or "500 mcg" in `text`. `rest` is the text without it. */
+export function extractStrength(text: string): { strength: number | null; rest: string } {
+  const [, figure = '', microgramUnit] = STRENGTH.exec(text) ?? [];
+  const amount = microgramUnit ? exactAmount(Number(figure) / 1000) : parseAmount(figure);
+  const strength = typeof amount === 'number' && !strengthProblem(amount) ? amount : null;
+  return { strength, rest: text.replace(STRENGTH, '') };
+}
+
 /** Splits a name such as "Warfarin 5 mg tablets". `drug` is null if it names no anticoagulant. */
 export function parseMedicineName(cell: string, profileDrug: string) {
   const name = cell.slice(0, MAX_NAME_LENGTH);
-  const amount = parseAmount(STRENGTH.exec(name)?.[1] ?? '');
-  const strength = typeof amount === 'number' && !strengthProblem(amount) ? amount : null;
-  const bareName = name.replace(STRENGTH, '');
+  const { strength, rest: bareName } = extractStrength(name);
   const words = splitWords(bareName).filter((word) => !UNITS.has(word));
   const term = words.join('');
   const isProfileDrug = [normalizeTerm(name), term].includes(normalizeTerm(profileDrug));
@@ -37,6 +43,15 @@ export function parseMedicineName(cell: string, profileDrug: string) {
 /** The endings of common generic drug names, in the app's languages. */
 const GENERIC_NAME =
   /(olol|pril|sartan|statin|prazol|formin|dipin|semid|parin|[cx]ill?in|xaban|gatran|grel|oxin|aspirin|vitamin|cetamol|profen)[aeo]?$/;
+
+/** True for a title such as "Bisoprolol 2026", but not for "Warfarin and vitamin K" or "INR on heparin". */
+export function namesOtherMedicine(title: string): boolean {
+  const words = splitWords(title);
+  return (
+    words.some((word) => GENERIC_NAME.test(word)) &&
+    !words.some((word) => word === 'inr' || findDrug(word))
+  );
+}
 
 /** True if `cell` reads as the name of a medicine, whether an anticoagulant or not. */
 export function isMedicineName(cell: string, profileDrug: string): boolean {

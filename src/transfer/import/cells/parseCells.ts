@@ -3,7 +3,7 @@ import { parseInr } from '../../../diary/inr/reading';
 import type { Inr, Unit } from '../../../diary/model';
 import { strengthProblem } from '../../../diary/profile';
 import type { CellExcerpt, RowLocation, SkippedRow } from '../types';
-import { DOSE_WORDS, normalizeTerm, STATUSES, UNITS } from './vocabulary';
+import { DAILY_WORDS, DOSE_WORDS, normalizeTerm, splitWords, STATUSES, UNITS } from './vocabulary';
 
 /** The row that contains the cell `value` is skipped. */
 export class CellError extends Error {
@@ -65,8 +65,10 @@ export function parseDoseCell(cell: string): { amount: number; unit: Unit | unde
   const unitStart = text.search(LETTER);
   const amount = parseAmount(unitStart < 0 ? text : text.slice(0, unitStart));
   if (typeof amount === 'string') throw new CellError(amount, cell);
-  const unit = unitStart < 0 ? undefined : UNITS.get(normalizeTerm(text.slice(unitStart)));
-  if (unitStart >= 0 && !unit) throw new CellError('unitInvalid', cell);
+  if (unitStart < 0) return { amount, unit: undefined };
+  const unitWords = splitWords(text.slice(unitStart)).filter((word) => !DAILY_WORDS.has(word));
+  const unit = UNITS.get(unitWords.join(''));
+  if (!unit) throw new CellError('unitInvalid', cell);
   return { amount, unit };
 }
 

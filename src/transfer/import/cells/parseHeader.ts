@@ -9,7 +9,15 @@ import {
   INR_QUALIFIERS,
   WEEK_WORDS,
 } from './headerVocabulary';
-import { SOURCES, splitWords, UNITS } from './vocabulary';
+import { extractStrength } from './medicineNames';
+import {
+  DOSE_WORDS,
+  MAX_TERM_LENGTH,
+  normalizeTerm,
+  SOURCES,
+  splitWords,
+  UNITS,
+} from './vocabulary';
 
 export type ParsedHeader = {
   field?: Field;
@@ -17,6 +25,7 @@ export type ParsedHeader = {
   fallbackField?: Field;
   unit?: Unit;
   drug?: string;
+  strength?: number;
   source?: ReadingSource;
   /** The header is a word such as "Amount", with nothing that says of what. */
   isVague?: boolean;
@@ -31,8 +40,18 @@ function findOnlyValue<Value>(words: string[], lookup: Map<string, Value>): Valu
 export const parseSource = (text: string): ReadingSource | undefined =>
   findOnlyValue(splitWords(text), SOURCES);
 
+/** Under "Missed" or "Skipped", a tick means that the dose was not taken. */
+export const isNegatedStatusHeader = (cell: string): boolean => DOSE_WORDS.has(normalizeTerm(cell));
+
 /** Every word must be known, so "Target INR" matches no field. */
 export function parseHeader(cell: string): ParsedHeader {
+  const { strength, rest } = extractStrength(cell.slice(0, MAX_TERM_LENGTH));
+  if (strength !== null && findOnlyValue(splitWords(rest), UNITS) === 'tablet') {
+    const header = parseHeader(rest);
+    // "Tablets (5 mg)" counts tablets, but "Dose (5 mg tablets)" may head tablets or mg.
+    return { ...header, strength, unit: header.field ? undefined : header.unit };
+  }
+
   const words = splitWords(cell);
   // In "Warfarin 5 mg", mg is the unit of the strength.
   const unit = /\d/.test(cell) ? undefined : findOnlyValue(words, UNITS);

@@ -6,7 +6,7 @@ import { normalizeSearchText } from '../../../diary/tablets/drugs';
 const SEPARATORS = /[\s.,;:_*?!'’"°º/()[\]{}-]+/;
 
 /** Longer than any term. Unicode normalization can make a text 18 times longer. */
-const MAX_TERM_LENGTH = 100;
+export const MAX_TERM_LENGTH = 100;
 
 export const splitWords = (text: string): string[] =>
   normalizeSearchText(text.trim().slice(0, MAX_TERM_LENGTH))
@@ -28,11 +28,17 @@ export function createLookup<Key extends string>(
 export const UNITS = createLookup({
   mg: `mg mgs milligram milligrams milligramme milligrammes miligramo miligramos milligrammo
     milligrammi milligramm miligrama miligramas мг 毫克`,
-  tablet: `tablet tablets tab tabs tbl tabl pill pills comprimido comprimidos comp pastilla pastillas
-    tableta tabletas compressa compresse compressae cpr cp pastiglia pastiglie pillola pillole
-    pillolae tablette tabletten stuck stk comprime comprimes pilule pilules pilula pilulas pil pille
-    pillen tablett tabletter tabletka tabletki таблетка таблетки таб 片 錠 정`,
+  tablet: `tablet tablets tab tabs tbl tabl pill pills piece pieces comprimido comprimidos comp
+    pastilla pastillas tableta tabletas compressa compresse compressae cpr cp pastiglia pastiglie
+    pillola pillole pillolae tablette tabletten stuck stk comprime comprimes pilule pilules pilula
+    pilulas pil pille pillen tablett tabletter tabletka tabletki таблетка таблетки таб 片 錠 정`,
 });
+
+/** As in "5 mg/day" or "1 comprimé par jour". */
+export const DAILY_WORDS = new Set(
+  splitTerms(`a al per pro par por daily day d dia diario diaria die giorno tag taglich tgl jour j dag
+    dagelijks`),
+);
 
 /** In a dose cell, these mean that a dose was due and was not taken. */
 const FORGOTTEN_TERMS = `forgot forgotten forgotdose misseddose nottaken olvidada olvidado olvido

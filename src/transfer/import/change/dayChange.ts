@@ -13,7 +13,7 @@ import { hasDose, hasImplicitOverride, toIntake, toOverride } from '../../../dia
 import { type Day, groupByDate, indexByDate } from '../../../diary/time/day';
 import { findCoveringPeriod } from '../../../diary/time/period';
 import type { ImportedDose } from '../types';
-import { createPauses, createSchedules, type PauseDay } from './periods';
+import { createPauses, createSchedules, isRepeatingCycle, type PauseDay } from './periods';
 
 /** A day to save. `next` is how it must read afterwards. */
 export type SavedDay = {
@@ -53,6 +53,7 @@ export async function createDayChange(
   const removedNotes: string[] = [];
   const pauseDays: PauseDay[] = [];
   const scheduledDoses: Dose[] = [];
+  const scheduledSkips: Dose[] = [];
 
   /** Coming doses outside every plan become a plan, which warns before it ends and can be replaced. */
   function addPlannedAmount({ imported, next }: SavedDay) {
@@ -61,8 +62,8 @@ export async function createDayChange(
       !overridesByDate.has(next.date) &&
       !findCoveringPeriod(existing.schedules, next.date);
     if (isScheduled) scheduledDoses.push(next);
-    if (!isScheduled || (next.amount === 0 && !imported.isCycleSkip))
-      overrides.push(toOverride(next));
+    else overrides.push(toOverride(next));
+    if (isScheduled && next.amount === 0 && !imported.isCycleSkip) scheduledSkips.push(next);
   }
 
   await visitInBatches(days, (day) => {
@@ -89,5 +90,9 @@ export async function createDayChange(
 
   const pauses = createPauses(pauseDays, context);
   const schedules = createSchedules(scheduledDoses, context);
+  // A Skip that does not recur may be a pause, so it must outlast a change of plan.
+  for (const skip of scheduledSkips)
+    if (!isRepeatingCycle(findCoveringPeriod(schedules, skip.date)))
+      overrides.push(toOverride(skip));
   return { intakes, removedIntakes, overrides, notes, removedNotes, pauses, schedules };
 }

@@ -3,6 +3,7 @@ import type { Dose, Pause, RecordContext, Schedule } from '../../../diary/model'
 import { MAX_PAUSE_DAYS } from '../../../diary/plan/pause';
 import { MAX_CYCLE_LENGTH } from '../../../diary/plan/schedule';
 import { addDays } from '../../../diary/time/day';
+import { reachesDay } from '../../../diary/time/period';
 
 type Run<Item> = [Item, ...Item[]];
 
@@ -63,3 +64,8 @@ export function createSchedules(doses: Dose[], context: RecordContext): Schedule
       cycle: run.slice(0, findCycleLength(run)).map(({ amount }) => amount ?? 0),
     }));
 }
+
+/** True if the cycle of `schedule` has a dose and occurs at least twice. */
+export const isRepeatingCycle = (schedule: Schedule | undefined): boolean =>
+  !!schedule?.cycle.some((amount) => amount > 0) &&
+  reachesDay(schedule, addDays(schedule.startDate, 2 * schedule.cycle.length - 1));

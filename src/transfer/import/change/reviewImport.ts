@@ -1,6 +1,6 @@
 import { type OnProgress, visitInBatches } from '../../../batches';
 import type { Change, DayRecords, Dose, Reading, RecordContext } from '../../../diary/model';
-import { hasDose, isComing } from '../../../diary/plan/dose';
+import { hasDose, isComing, isDue } from '../../../diary/plan/dose';
 import { createDayResolver } from '../../../diary/plan/resolveDay';
 import { compareByDate, type Day, groupByDate } from '../../../diary/time/day';
 import { findCoveringPeriod } from '../../../diary/time/period';
@@ -14,6 +14,8 @@ export type ImportOptions = {
   /** Applies to past doses that have no status. */
   markPastTaken: boolean;
   includeUpcoming: boolean;
+  /** For pauses from today on. Until the patient answers, the review includes them. */
+  includePauses?: boolean;
   overwriteDuplicates: boolean;
 };
 
@@ -45,6 +47,8 @@ export type ImportReview = {
   contradictions: Difference[];
   /** Unconfirmed doses from today on, whether or not `includeUpcoming` is set. */
   upcomingDoses: Dose[];
+  /** The days from today on that only the file pauses, whatever `includePauses` is. */
+  upcomingPauseDates: Day[];
   /** Records that the diary already contains. */
   unchangedCount: number;
   /** `markPastTaken` applies to at least one dose. */
@@ -87,6 +91,17 @@ function createIncomingDose(
   };
 }
 
+/** A spreadsheet, like the first release's export, writes a coming pause as plain Skips. */
+function markImplicitPause(
+  imported: ImportedDose,
+  old: Dose | undefined,
+  today: Day,
+): ImportedDose {
+  const isPause =
+    imported.amount === 0 && !imported.isCycleSkip && imported.date >= today && old && isDue(old);
+  return isPause && !imported.pause ? { ...imported, pause: { reason: null } } : imported;
+}
+
 async function reviewDoses(
   importedDoses: ImportedDose[],
   existing: DayRecords,
@@ -98,6 +113,7 @@ async function reviewDoses(
   const doseContext = { now: context.now, newId: createIdSequence(context.newId()) };
   const savedDays: SavedDay[] = [];
   const upcomingDoses: Dose[] = [];
+  const upcomingPauseDates: Day[] = [];
   const differences: Record<'answered' | 'differs' | 'contradicts', Difference[]> = {
     answered: [],
     differs: [],
@@ -105,9 +121,10 @@ async function reviewDoses(
   };
   let unchangedCount = 0;
 
-  function reviewDose(imported: ImportedDose): void {
-    const { date } = imported;
+  function reviewDose(fileDose: ImportedDose): void {
+    const { date } = fileDose;
     const old = resolve(date);
+    const imported = markImplicitPause(fileDose, old, context.now.day);
     const incoming = createIncomingDose(imported, options.markPastTaken, doseContext);
     const { kind, next }: DayComparison = old
       ? compareDay(old, incoming, imported, !!findCoveringPeriod(existing.pauses, date))
@@ -116,15 +133,10 @@ async function reviewDoses(
       unchangedCount++;
       return;
     }
-    // A coming pause needs no acceptance: leaving it out would keep its doses due.
-    if (
-      kind !== 'contradicts' &&
-      isComing(next, context.now.day) &&
-      hasDose(next) &&
-      !imported.pause
-    ) {
-      upcomingDoses.push(next);
-      if (!options.includeUpcoming) return;
+    if (kind !== 'contradicts' && isComing(next, context.now.day) && hasDose(next)) {
+      if (imported.pause) upcomingPauseDates.push(date);
+      else upcomingDoses.push(next);
+      if (imported.pause ? options.includePauses === false : !options.includeUpcoming) return;
     }
     if (old && kind !== 'added') differences[kind].push({ date, old: [old], next: [next] });
     if (kind === 'differs' ? options.overwriteDuplicates : kind !== 'contradicts')
@@ -132,7 +144,7 @@ async function reviewDoses(
   }
 
   await visitInBatches(importedDoses, reviewDose, onProgress);
-  return { savedDays, upcomingDoses, differences, unchangedCount };
+  return { savedDays, upcomingDoses, upcomingPauseDates, differences, unchangedCount };
 }
 
 async function reviewReadings(
@@ -208,6 +220,7 @@ export async function reviewImport(
     answeredDays: differences.answered,
     contradictions: differences.contradicts,
     upcomingDoses: doseReview.upcomingDoses,
+    upcomingPauseDates: doseReview.upcomingPauseDates,
     unchangedCount:
       doseReview.unchangedCount + readingReview.unchangedCount + noteReview.unchangedCount,
     hasPastWithoutStatus: entries.doses.some(

@@ -1,5 +1,5 @@
 import { type OnProgress, visitInBatches } from '../../../batches';
-import { FileError } from '../../fileText';
+import { FileError, MAX_ROW_COUNT } from '../../fileText';
 import type { NamedMedicine } from '../cells/medicineNames';
 import { CellError, createExcerpt, createSkippedRow } from '../cells/parseCells';
 import { isDateCell, type ParsedDateTime } from '../cells/parseDateTime';
@@ -21,6 +21,8 @@ export type DatedRow = {
   fields: RowFields;
   date: ParsedDateTime;
   medicine: NamedMedicine | null;
+  /** The number of rows above this one whose date could not be read. */
+  undatedRowCount: number;
 };
 
 export type DatedRows = {
@@ -47,6 +49,7 @@ export async function dateRows(
   const { layout, anticoagulants, timeParser, profile } = context;
   const defaultMedicine = { drug: layout.headerDrug ?? profile.drug, strength: null };
   const result: DatedRows = { datedRows: [], skippedRows: [], leftOutCells: [] };
+  let extraRecordCount = 0;
 
   function addRow(row: Row): ImportQuestion | undefined {
     const fields = layout.readRow(row);
@@ -67,7 +70,11 @@ export async function dateRows(
       fields,
       date: timeParser.parseDate(fields.date, 'dateInvalid'),
       medicine,
+      undatedRowCount: result.skippedRows.length,
     });
+    // Weekday columns and further INR columns multiply the records that a row gives.
+    extraRecordCount += (fields.weekdayDoses?.length ?? 0) + Math.max(fields.inrs.length - 1, 0);
+    if (extraRecordCount > MAX_ROW_COUNT) throw new FileError('tooManyRows');
     return undefined;
   }
 

@@ -1,6 +1,7 @@
-import { addDays, type Day, dayNumber, listDays } from '../../../diary/time/day';
+import { addDays, type Day, dayNumber, daysBetween, listDays } from '../../../diary/time/day';
+import { FileError, MAX_ROW_COUNT } from '../../fileText';
 import { createExcerpt } from '../cells/parseCells';
-import type { ImportQuestion, SkippedRow } from '../types';
+import type { ImportQuestion } from '../types';
 import type { DatedRow } from './dateRows';
 import type { ParsedRow } from './parseRow';
 
@@ -27,33 +28,29 @@ export const convertToWeeklyTotal = ({ fields, ...datedRow }: DatedRow): DatedRo
 });
 
 /**
- * The returned function repeats a row's dose on each day before the next of `datedRows`. A row of
- * `undatedRows` between the two may have changed the dose on any day, so the dose is then not repeated.
+ * The returned function repeats a row's dose on each day before the next of `datedRows`. An undated
+ * row between the two may have changed the dose on any day, so the dose is then not repeated.
  */
-export function createDoseRepeater(
-  datedRows: readonly DatedRow[],
-  undatedRows: readonly SkippedRow[],
-) {
-  const rowsByDay = new Map(datedRows.map(({ row, date }) => [date.day, row]));
+export function createDoseRepeater(datedRows: readonly DatedRow[]) {
+  const rowsByDay = new Map(datedRows.map((datedRow) => [datedRow.date.day, datedRow]));
   const days = [...rowsByDay.keys()].sort();
   const nextDays = new Map<Day, Day | undefined>(days.map((day, index) => [day, days[index + 1]]));
+  let repeatCount = 0;
 
   return function repeatDose(parsedRow: ParsedRow): void {
+    const { fields, undatedRowCount } = parsedRow.datedRow;
     const [dose] = parsedRow.doses;
     const nextDay = dose && nextDays.get(dose.date);
-    if (!dose || dose.amount === null || !nextDay || parsedRow.datedRow.fields.weekdayDoses) return;
-    const { line, sheet } = parsedRow.datedRow.row;
-    const nextRow = rowsByDay.get(nextDay);
-    const nextLine = nextRow && nextRow.sheet === sheet ? nextRow.line : Infinity;
-    const isBetween = (row: SkippedRow) =>
-      row.sheet === sheet &&
-      row.line > Math.min(line, nextLine) &&
-      row.line < Math.max(line, nextLine);
-    if (undatedRows.some(isBetween)) return;
+    if (!dose || dose.amount === null || !nextDay || fields.weekdayDoses) return;
+    if (rowsByDay.get(nextDay)?.undatedRowCount !== undatedRowCount) return;
+    // Many rows on one day would each fill the same gap.
+    repeatCount += daysBetween(dose.date, nextDay);
+    if (repeatCount > MAX_ROW_COUNT) throw new FileError('tooManyRows');
     const repeats = listDays({ from: addDays(dose.date, 1), to: addDays(nextDay, -1) }).map(
       (date) => ({
         ...dose,
         date,
+        outcome: dose.outcome === 'notTaken' ? null : dose.outcome,
         takenAt: null,
         late: false,
         note: null,

@@ -78,7 +78,9 @@ export function createDoseParser({ layout, answers, profile, now, timeParser }: 
     const isSkip = readAmount(amountCell).amount === 0;
     const unit = findUnit(fields, amountCell) ?? (isSkip ? profile.unit : null);
     if (!unit) return { kind: 'unit', ...createExcerpt(row, amountCell) };
-    const strength = fields.strength ? readStrength(fields.strength) : named.strength;
+    const strength = fields.strength
+      ? readStrength(fields.strength)
+      : (named.strength ?? layout.headerStrength ?? null);
     if (strength !== null || unit === 'mg' || isSkip || isOwnExport)
       return { drug: named.drug, unit, strength };
     const { strengthsByName } = answers;

@@ -81,7 +81,7 @@ export async function readEntries(
   );
   if ('kind' in parsed) return { question: parsed };
   if (doseMeaning === 'until-next')
-    await visitInBatches(parsed.parsedRows, createDoseRepeater(datedRows, dated.skippedRows));
+    await visitInBatches(parsed.parsedRows, createDoseRepeater(datedRows));
 
   const { conflictingRows, ...records } = await mergeRows(parsed.parsedRows, context);
   const skippedRows = dated.skippedRows.concat(parsed.skippedRows, conflictingRows);

@@ -8,14 +8,16 @@ import {
   NAME_WORDS,
   PERSON_WORDS,
   PLANNED_HEADERS,
+  RANGE_WORDS,
   UNRELATED_HEADERS,
 } from '../cells/headerVocabulary';
 import { parseMedicineName } from '../cells/medicineNames';
+import { parseStatus } from '../cells/parseCells';
 import { isDateCell, parseTime } from '../cells/parseDateTime';
-import { parseHeader, parseSource } from '../cells/parseHeader';
+import { isNegatedStatusHeader, parseHeader, parseSource } from '../cells/parseHeader';
 import { normalizeTerm, SOURCES, splitWords } from '../cells/vocabulary';
 import type { Columns, Field, Table } from '../types';
-import { listColumnValues } from './columnCells';
+import { isColumnFilled, listColumnValues } from './columnCells';
 import { findWeekdayColumns } from './weekdayColumns';
 
 const SAMPLE_COUNT = 50;
@@ -52,6 +54,15 @@ export function isNameHeader(label: string): boolean {
 const isTimestamp = (cell: string) =>
   isDateCell(cell) || (/[:a-z]/i.test(cell) && !!parseTime(cell));
 
+/** "OK" fits both a dose and an INR, so a column needs another status to be about doses. */
+function holdsRangePositions({ rows }: Table, columnIndex: number): boolean {
+  const cells = listColumnValues(rows, columnIndex, SAMPLE_COUNT);
+  return (
+    cells.some((cell) => splitWords(cell).some((word) => RANGE_WORDS.has(word))) &&
+    cells.every((cell) => !parseStatus(cell) || normalizeTerm(cell) === 'ok')
+  );
+}
+
 /** Some headers mean one thing over times and another over ticks or amounts. */
 function refineField(
   table: Table,
@@ -59,6 +70,7 @@ function refineField(
   field: Field | undefined,
 ): Field | undefined {
   const isPlanned = PLANNED_HEADERS.has(normalizeTerm(table.header[columnIndex] ?? ''));
+  if (field === 'status' && holdsRangePositions(table, columnIndex)) return undefined;
   if (field === 'status') return holdsMostly(table, columnIndex, isTimestamp) ? 'takenAt' : field;
   if (field === 'scheduledTime' || isPlanned)
     return holdsMostly(table, columnIndex, isTimestamp) ? 'scheduledTime' : undefined;
@@ -124,7 +136,7 @@ function mapByContent(table: Table, headerColumns: Columns, profileDrug: string)
   return columns;
 }
 
-/** True if a column with an unknown header may hold doses, INRs or statuses that would be lost. */
+/** True if a column with an unknown header may hold doses, INRs, their dates or statuses that would be lost. */
 function hasUnmappedData(table: Table, columns: Columns, profile: Profile): boolean {
   const maxDose = getLimits({ ...profile, unit: 'mg' }, profile).highest;
   const isInr = (cell: string) => typeof parseInr(cell) === 'number';
@@ -140,11 +152,18 @@ function hasUnmappedData(table: Table, columns: Columns, profile: Profile): bool
       words.some((word) => DERIVED_VALUE_WORDS.has(word));
     if (columns[index] || isUnrelated) return false;
     const mentions = (field: Field) => words.some((word) => HEADER_FIELDS.get(word) === field);
-    if (mentions('status') && !columns.includes('status')) return true;
+    const mentionsInr = mentions('inr') || words.some((word) => SOURCES.has(word));
+    const mayHoldStatuses = mentions('status')
+      ? !holdsRangePositions(table, index)
+      : hasDailyDoses && isNegatedStatusHeader(label) && isColumnFilled(table.rows, index);
+    if (mayHoldStatuses && !columns.includes('status')) return true;
+    // Doses and INRs side by side may each have their own dates.
+    if (hasDailyDoses && (mentions('dose') || mentionsInr) && holdsMostly(table, index, isDateCell))
+      return true;
     // Beside weekday columns, a number without "INR" in its header is the week's total.
     const lacksInr =
       !columns.includes('inr') && !columns.includes('weekdayDose') && !parseHeader(label).field;
-    const mayHoldInrs = lacksInr || mentions('inr') || words.some((word) => SOURCES.has(word));
+    const mayHoldInrs = lacksInr || mentionsInr;
     return holdsMostly(
       table,
       index,

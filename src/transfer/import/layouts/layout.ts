@@ -71,4 +71,5 @@ export type Layout = {
   marksPauses?: boolean;
   headerUnit?: Unit;
   headerDrug?: string;
+  headerStrength?: number;
 };

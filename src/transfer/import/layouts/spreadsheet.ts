@@ -1,8 +1,8 @@
 import { isExportHeader, unescapeFormula } from '../../export/exportFormat';
 import { FileError } from '../../fileText';
-import { getText, getValue } from '../cells/parseCells';
+import { getText, getValue, parseDoseWord, parseStatus } from '../cells/parseCells';
 import { isDateCell } from '../cells/parseDateTime';
-import { parseHeader } from '../cells/parseHeader';
+import { isNegatedStatusHeader, parseHeader } from '../cells/parseHeader';
 import type { Columns, Field, Row, Table } from '../types';
 import { isColumnFilled, listColumnValues } from './columnCells';
 import { AMOUNT_FIELDS, findDateIndex } from './detectColumns';
@@ -54,7 +54,8 @@ export function readSpreadsheet(table: Table, columns: Columns): Layout {
 
   const isOwnExport = isExportHeader(header);
   const readDrugCell = isOwnExport ? getText : getValue;
-  const hasStatusColumn = isColumnFilled(rows, statusIndex);
+  const isStatusNegated = isNegatedStatusHeader(header[statusIndex] ?? '');
+  const hasStatusColumn = !isStatusNegated && isColumnFilled(rows, statusIndex);
   // Beside a scheduled time, or under the header "Taken", a blank time is an unanswered dose.
   const isTimeStatus =
     !hasStatusColumn &&
@@ -74,6 +75,13 @@ export function readSpreadsheet(table: Table, columns: Columns): Layout {
     return dayIndex === scheduledIndex
       ? getValue(cells, timeIndex) || getValue(cells, dateIndex)
       : null;
+  }
+
+  function readStatus(cells: string[]): string {
+    const cell = getValue(cells, statusIndex);
+    const status = isStatusNegated && parseStatus(cell);
+    if (!status) return cell;
+    return status === 'taken' || parseDoseWord(cell) === 'forgotten' ? 'not taken' : '';
   }
 
   function readInrs(cells: string[]): InrCell[] {
@@ -112,7 +120,7 @@ export function readSpreadsheet(table: Table, columns: Columns): Layout {
       weekdayDoses: weekdayIndexes?.map((index) => getValue(cells, index)) ?? null,
       weeklyTotal: getValue(cells, weeklyTotalIndex),
       unit: getValue(cells, unitIndex),
-      status: isTimeStatus && takenAt ? 'taken' : getValue(cells, statusIndex),
+      status: isTimeStatus && takenAt ? 'taken' : readStatus(cells),
       drug: readDrugCell(cells, drugIndex),
       strength: getValue(cells, strengthIndex),
       inrs: readInrs(cells),
@@ -142,5 +150,6 @@ export function readSpreadsheet(table: Table, columns: Columns): Layout {
     marksPauses: isOwnExport && pauseReasonIndex >= 0,
     headerUnit: doseHeader.unit,
     headerDrug: doseHeader.drug,
+    headerStrength: doseHeader.strength,
   };
 }

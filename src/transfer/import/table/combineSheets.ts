@@ -1,4 +1,5 @@
-import { FileError } from '../../fileText';
+import { FileError, MAX_SHEET_COUNT } from '../../fileText';
+import { namesOtherMedicine } from '../cells/medicineNames';
 import { parseHeader } from '../cells/parseHeader';
 import { normalizeTerm } from '../cells/vocabulary';
 import { isKnownLayout } from '../layouts/selectLayout';
@@ -41,7 +42,12 @@ function appendTable(target: Table, table: Table): Table {
   };
 }
 
+const isLikelyDiary = (table: Table) =>
+  isKnownLayout(table) && !table.sheetNames.some(namesOtherMedicine);
+
 export function combineSheets(sheets: Sheet[], maxRowCount: number): Tables {
+  if (sheets.filter(({ rows }) => rows.length > 0).length > MAX_SHEET_COUNT)
+    throw new FileError('tooManySheets');
   const tablesByColumns = new Map<string, Table>();
   let rowCount = 0;
   for (const sheet of sheets) {
@@ -52,16 +58,21 @@ export function combineSheets(sheets: Sheet[], maxRowCount: number): Tables {
     if (rowCount > maxRowCount) throw new FileError('tooManyRows');
     // Without headers, nothing shows that two sheets have the same columns.
     const columnsKey = listColumnKeys(table.header).filter(Boolean).sort().join() || sheet.name;
-    const key = `${table.delimiter} ${columnsKey}`;
+    const key = `${table.delimiter} ${namesOtherMedicine(sheet.name)} ${columnsKey}`;
     const previous = tablesByColumns.get(key);
     tablesByColumns.set(key, previous ? appendTable(previous, table) : table);
   }
 
   const names = sheets.map(({ name }) => name);
-  const [first, ...others] = [...tablesByColumns.values()]
+  const tables = [...tablesByColumns.values()];
+  const likelyTables = new Set(tables.filter(isLikelyDiary));
+  // With no diary among the readable files of a zip, an unreadable one may be it.
+  const error = sheets.find((sheet) => sheet.error)?.error;
+  if (error && likelyTables.size === 0) throw error;
+  const [first, ...others] = tables
     .sort(
       (a, b) =>
-        Number(isKnownLayout(b)) - Number(isKnownLayout(a)) || b.rows.length - a.rows.length,
+        Number(likelyTables.has(b)) - Number(likelyTables.has(a)) || b.rows.length - a.rows.length,
     )
     .map((table) => ({
       ...table,

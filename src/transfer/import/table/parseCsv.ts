@@ -3,7 +3,7 @@ import Papa from 'papaparse';
 import { type OnProgress, yieldIfDue } from '../../../batches';
 import { hasDeclaredSize } from '../../declaredSize';
 import { isExportHeader } from '../../export/exportFormat';
-import { decodeUtf8, FileError, MAX_ROW_COUNT } from '../../fileText';
+import { decodeUtf8, FileError, getLimitFactor, MAX_ROW_COUNT } from '../../fileText';
 import { isFilled } from '../cells/parseCells';
 import { isMedTimerTable } from '../layouts/medTimer';
 import type { Row } from '../types';
@@ -80,15 +80,14 @@ function findLineEnd(text: string, minIndex: number): number {
   return lineBreak.test(text) ? lineBreak.lastIndex : text.length;
 }
 
-const hasTooManySeparators = (block: string, { delimiter }: Dialect) =>
-  block.length > MAX_SEPARATOR_COUNT &&
-  block.split(new RegExp(`["${delimiter}]`), MAX_SEPARATOR_COUNT).length === MAX_SEPARATOR_COUNT;
+const hasTooManySeparators = (block: string, { delimiter }: Dialect, maxCount: number) =>
+  block.length > maxCount &&
+  block.split(new RegExp(`["${delimiter}]`), maxCount).length === maxCount;
 
-/** With `isOwnFile`, no limit applies. */
 async function parseRows(
   text: string,
   dialect: Dialect,
-  isOwnFile: boolean,
+  limitFactor: number,
   onProgress?: OnProgress,
 ): Promise<Row[]> {
   const rows: Row[] = [];
@@ -99,7 +98,7 @@ async function parseRows(
   while (start < text.length) {
     const end = findLineEnd(text, start + blockLength);
     const blockText = text.slice(start, end);
-    if (!isOwnFile && hasTooManySeparators(blockText, dialect))
+    if (hasTooManySeparators(blockText, dialect, limitFactor * MAX_SEPARATOR_COUNT))
       throw new FileError(openQuoteLine ? 'unclosedQuote' : 'tooManyCells', openQuoteLine ?? '');
     const { rows: blockRows, quoteError, lastLine } = parseBlock(blockText, line, dialect);
     openQuoteLine = quoteError?.isOpen ? quoteError.line : null;
@@ -112,7 +111,7 @@ async function parseRows(
     if (quoteError && !isCutInsideQuotes) throw new FileError('unclosedQuote', quoteError.line);
     for (const row of blockRows)
       rows.push(isCutInsideQuotes && row.line === lastLine ? { ...row, isCutOff: true } : row);
-    if (!isOwnFile && rows.length > MAX_ROW_COUNT + HEADER_SEARCH_ROW_COUNT)
+    if (rows.length > limitFactor * MAX_ROW_COUNT + HEADER_SEARCH_ROW_COUNT)
       throw new FileError('tooManyRows');
 
     [start, line, blockLength] = [end, lastLine, BLOCK_LENGTH];
@@ -160,10 +159,9 @@ export async function parseCsv(
     text,
     declaredDelimiter ? [declaredDelimiter] : DELIMITERS,
   );
-  const isOwnFile = hasDeclaredSize(bytes, bytes.length);
-  const rows = await parseRows(text, dialect, isOwnFile, onProgress);
+  const rows = await parseRows(text, dialect, getLimitFactor(bytes), onProgress);
   // The first row is the declaration.
-  if (isOwnFile) rows.shift();
+  if (hasDeclaredSize(bytes, bytes.length)) rows.shift();
   for (const row of listCutOffRows(text, rows, header)) row.isCutOff = true;
   return { name, rows, delimiter: dialect.delimiter };
 }

@@ -1,7 +1,7 @@
 import type { CellObject, WorkBook } from '@e965/xlsx';
 
 import { type OnProgress, visitInBatches } from '../../../batches';
-import { FileError } from '../../fileText';
+import { FileError, MAX_FILE_BYTES } from '../../fileText';
 import { isFilled } from '../cells/parseCells';
 import type { Row } from '../types';
 import { loadSheetJs } from './lazyLibraries';
@@ -62,6 +62,7 @@ function readWorkbook(bytes: Uint8Array): WorkBook {
 export async function parseWorkbook(bytes: Uint8Array, onProgress?: OnProgress): Promise<Sheet[]> {
   const workbook = readWorkbook(bytes);
   const sheets = [];
+  let textLength = 0;
   for (const [sheetIndex, name] of workbook.SheetNames.entries()) {
     const cellsByRow = workbook.Sheets[name]?.['!data'] ?? [];
     const rows: Row[] = [];
@@ -70,6 +71,9 @@ export async function parseWorkbook(bytes: Uint8Array, onProgress?: OnProgress):
       Object.keys(cellsByRow).map(Number),
       (rowIndex) => {
         const cells = formatCells(cellsByRow[rowIndex] ?? []);
+        // Any number of cells can share one stored text.
+        for (const cell of cells) textLength += cell.length;
+        if (textLength > MAX_FILE_BYTES) throw new FileError('tooLargeUnpacked');
         if (cells.some(isFilled)) rows.push({ line: rowIndex + 1, cells });
       },
       (fraction) => onProgress?.((sheetIndex + fraction) / workbook.SheetNames.length),

@@ -1,6 +1,6 @@
 import { type OnProgress, yieldIfDue } from '../../../batches';
 import { detectFileKind } from '../../fileKind';
-import { FileError, getMaxRowCount, MAX_ROW_COUNT } from '../../fileText';
+import { FileError, type FileErrorReason, getMaxRowCount, MAX_ROW_COUNT } from '../../fileText';
 import type { Tables } from '../types';
 import { combineSheets } from './combineSheets';
 import { parseCsv } from './parseCsv';
@@ -10,20 +10,36 @@ import { openZip, type UnpackedSize, type ZippedFile } from './zip';
 
 const INITIAL_PROGRESS = 0.01;
 
+/** Any other `FileError`, such as a limit, rejects the whole zip. */
+const UNREADABLE_REASONS: FileErrorReason[] = ['notUtf8', 'unreadableWorkbook', 'unclosedQuote'];
+
+/** A file that holds no table, such as a PDF or a readme, gives a sheet with no rows. */
+async function readZippedFile(
+  { name, bytes }: ZippedFile,
+  size: UnpackedSize,
+  onProgress: OnProgress,
+): Promise<Sheet[]> {
+  const emptySheet = { name, rows: [], delimiter: null };
+  try {
+    return bytes ? await readSheets(name, bytes, size, onProgress) : [emptySheet];
+  } catch (error) {
+    if (!(error instanceof FileError)) throw error;
+    if (error.reason === 'noRows') return [emptySheet];
+    if (UNREADABLE_REASONS.includes(error.reason)) return [{ ...emptySheet, error }];
+    throw error;
+  }
+}
+
 async function readZippedFiles(files: ZippedFile[], size: UnpackedSize, onProgress?: OnProgress) {
   const sheets: Sheet[] = [];
-  for (const [index, { name, bytes }] of files.entries()) {
+  let rowCount = 0;
+  for (const [index, file] of files.entries()) {
     const reportProgress = (fraction: number) => onProgress?.((index + fraction) / files.length);
-    // A file that holds no table, such as a PDF or a readme, is named in the preview as left out.
-    const leftOut = [{ name, rows: [], delimiter: null }];
-    try {
-      sheets.push(...(bytes ? await readSheets(name, bytes, size, reportProgress) : leftOut));
-    } catch (error) {
-      if (!(error instanceof FileError && error.reason === 'noRows')) throw error;
-      sheets.push(...leftOut);
+    for (const sheet of await readZippedFile(file, size, reportProgress)) {
+      sheets.push(sheet);
+      rowCount += sheet.rows.length;
     }
     // Stops early to bound memory. `combineSheets` applies the exact limit.
-    const rowCount = sheets.reduce((count, { rows }) => count + rows.length, 0);
     if (rowCount > 2 * MAX_ROW_COUNT) throw new FileError('tooManyRows');
   }
   return sheets;

@@ -1,4 +1,5 @@
 import { isExportHeader } from '../../export/exportFormat';
+import type { FileError } from '../../fileText';
 import { isFilled } from '../cells/parseCells';
 import { isDateCell } from '../cells/parseDateTime';
 import { parseHeader } from '../cells/parseHeader';
@@ -8,7 +9,13 @@ import { findWeekdayColumns } from '../layouts/weekdayColumns';
 import type { Row, Table } from '../types';
 
 /** The non-empty rows of one CSV file or worksheet. `delimiter` is null for a worksheet. */
-export type Sheet = { name: string; rows: Row[]; delimiter: string | null };
+export type Sheet = {
+  name: string;
+  rows: Row[];
+  delimiter: string | null;
+  /** Why a file in a zip has no rows. */
+  error?: FileError;
+};
 
 /** The header must be within this many non-empty rows. */
 export const HEADER_SEARCH_ROW_COUNT = 30;
@@ -49,6 +56,47 @@ function isLabelRow({ cells }: Row): boolean {
   return labels.length > 1 && labels.every((label) => !/^\s*\d/.test(label));
 }
 
+/** A merged title is stored in its first column only, and heads each label beneath it. */
+function joinLabels(titles: string[], labels: string[]): string[] {
+  const length = Math.min(Math.max(titles.length, labels.length), MAX_COLUMN_COUNT);
+  return Array.from({ length }, (_, index) => {
+    const title = titles.slice(0, index + 1).findLast(isFilled) ?? '';
+    return isFilled(labels[index] ?? '') ? `${title} ${labels[index]}` : (titles[index] ?? '');
+  });
+}
+
+function countKnownColumns(labels: string[]): number {
+  const parsedHeaders = labels.slice(0, MAX_COLUMN_COUNT).map(parseHeader);
+  const namedCount = parsedHeaders.filter(
+    ({ field, fallbackField }) => field ?? fallbackField,
+  ).length;
+  return namedCount + (findWeekdayColumns(labels.slice(0, MAX_COLUMN_COUNT))?.length ?? 0);
+}
+
+/** Joins `headerRow` to the row above or below it, if together they name more columns. */
+function joinHeaderRows(rows: Row[], headerRow: Row): { rows: Row[]; headerRow: Row } {
+  const headerIndex = rows.indexOf(headerRow);
+  for (const upperIndex of [headerIndex - 1, headerIndex]) {
+    const [upper, lower] = [rows[upperIndex], rows[upperIndex + 1]];
+    if (!upper || !lower || findFirstDataIndex([upper, lower]) >= 0) continue;
+    const joinedRow = { ...upper, cells: joinLabels(upper.cells, lower.cells) };
+    if (countKnownColumns(joinedRow.cells) <= countKnownColumns(headerRow.cells)) continue;
+    const joinedRows = rows.slice(0, upperIndex).concat(joinedRow, rows.slice(upperIndex + 2));
+    return { rows: joinedRows, headerRow: joinedRow };
+  }
+  return { rows, headerRow };
+}
+
+/** Returns null if `rows` have neither a known header nor a date. */
+function findHeader(rows: Row[]): { rows: Row[]; headerRow?: Row } | null {
+  const knownHeader = findKnownHeader(rows);
+  if (knownHeader) return joinHeaderRows(rows, knownHeader);
+  const firstDataIndex = findFirstDataIndex(rows);
+  if (firstDataIndex < 0) return null;
+  const rowAbove = rows[firstDataIndex - 1];
+  return rowAbove && isLabelRow(rowAbove) ? { rows, headerRow: rowAbove } : { rows };
+}
+
 function padHeader(labels: string[], rows: Row[]): string[] {
   const width = rows.reduce((count, { cells }) => Math.max(count, cells.length), labels.length);
   const length = Math.min(width, MAX_COLUMN_COUNT);
@@ -56,14 +104,10 @@ function padHeader(labels: string[], rows: Row[]): string[] {
 }
 
 /** Splits `sheet` into title rows, header and data. Returns null if it holds no dated rows. */
-export function findTable({ name, rows, delimiter }: Sheet): Table | null {
-  let headerRow = findKnownHeader(rows);
-  if (!headerRow) {
-    const firstDataIndex = findFirstDataIndex(rows);
-    if (firstDataIndex < 0) return null;
-    const rowAbove = rows[firstDataIndex - 1];
-    if (rowAbove && isLabelRow(rowAbove)) headerRow = rowAbove;
-  }
+export function findTable({ name, rows: sheetRows, delimiter }: Sheet): Table | null {
+  const match = findHeader(sheetRows);
+  if (!match) return null;
+  const { rows, headerRow } = match;
   // In a CSV file, a cell beyond the header is a sign of a misaligned row. In a worksheet it is not.
   const header = padHeader(headerRow?.cells ?? [], headerRow && delimiter ? [] : rows);
   const headerIndex = headerRow ? rows.indexOf(headerRow) : -1;

@@ -1,11 +1,13 @@
-import { decodeUtf8, FileError, MAX_FILE_BYTES, MAX_ROW_COUNT } from '../../fileText';
+import type { UnzipFileInfo } from 'fflate';
+
+import { FileError, MAX_FILE_BYTES, MAX_SHEET_COUNT } from '../../fileText';
 import { loadFflate } from './lazyLibraries';
+import { prepareWorkbookPart } from './workbookXml';
 
 const WORKBOOK_MAIN_PART = /^(xl\/workbook\.|content\.xml$)/;
 const SPREADSHEET_NAME = /\.(csv|tsv|txt|xlsx|xlsm|xls|ods)$/i;
 /** Directories, and the hidden files that macOS adds to a zip. */
 const IGNORED_PATH = /\/$|(^|\/)(\.[^/]|__MACOSX\/)/;
-const MAX_WORKBOOK_CELL_COUNT = 10 * MAX_ROW_COUNT;
 
 /** Shared by a zip and the workbooks inside it. */
 export type UnpackedSize = { byteCount: number };
@@ -14,10 +16,10 @@ export type UnpackedSize = { byteCount: number };
 function unzip(bytes: Uint8Array, isSelected: (path: string) => boolean, size: UnpackedSize) {
   const { unzipSync } = loadFflate();
   const paths: string[] = [];
-  function filter({ name, originalSize }: { name: string; originalSize: number }) {
+  function filter({ name, compression, size: packedSize, originalSize }: UnzipFileInfo) {
     paths.push(name);
     if (!isSelected(name)) return false;
-    size.byteCount += originalSize;
+    size.byteCount += compression ? originalSize : packedSize;
     if (size.byteCount > MAX_FILE_BYTES) throw new FileError('tooLargeUnpacked');
     return true;
   }
@@ -28,28 +30,13 @@ function unzip(bytes: Uint8Array, isSelected: (path: string) => boolean, size: U
   }
 }
 
-/** An .ods file stores equal cells once, with a repeat count, and SheetJS expands them all. */
-function countOdsCells(contentXml: string): number {
-  let cellCount = 0;
-  let rowRepeatCount = 1;
-  for (const [tag, element] of contentXml.matchAll(/<table:table-(row|cell)\b[^<>]*>/g)) {
-    const repeatCount = Number(/-repeated="(\d+)"/.exec(tag)?.[1] ?? 1);
-    if (element === 'row') rowRepeatCount = repeatCount;
-    else if (!tag.endsWith('/>')) cellCount += rowRepeatCount * repeatCount;
-  }
-  return cellCount;
-}
-
 /** SheetJS inflates without a limit, so it gets the checked parts again, uncompressed. */
 function repackWorkbook(bytes: Uint8Array, size: UnpackedSize): Uint8Array {
   const { bytesByPath } = unzip(bytes, (path) => !path.endsWith('/'), size);
-  const odsContent = bytesByPath['content.xml'];
-  if (
-    odsContent &&
-    countOdsCells(decodeUtf8(odsContent, 'unreadableWorkbook')) > MAX_WORKBOOK_CELL_COUNT
-  )
-    throw new FileError('tooManyRows');
-  return loadFflate().zipSync(bytesByPath, { level: 0 });
+  const parts = Object.entries(bytesByPath).map(
+    ([path, partBytes]) => [path, prepareWorkbookPart(path, partBytes)] as const,
+  );
+  return loadFflate().zipSync(Object.fromEntries(parts), { level: 0 });
 }
 
 /** `bytes` is undefined for a file that is no spreadsheet. */
@@ -64,7 +51,9 @@ export function openZip(
   if (paths.some((path) => WORKBOOK_MAIN_PART.test(path)))
     return { workbook: repackWorkbook(bytes, size) };
   const isSpreadsheet = (path: string) => SPREADSHEET_NAME.test(path) && !IGNORED_PATH.test(path);
-  if (!paths.some(isSpreadsheet)) throw new FileError('noSpreadsheetInZip');
+  const spreadsheetCount = paths.filter(isSpreadsheet).length;
+  if (spreadsheetCount === 0) throw new FileError('noSpreadsheetInZip');
+  if (spreadsheetCount > MAX_SHEET_COUNT) throw new FileError('tooManySheets');
   const { bytesByPath } = unzip(bytes, isSpreadsheet, size);
   const names = [...new Set(paths)].filter((path) => !IGNORED_PATH.test(path));
   return { files: names.map((name) => ({ name, bytes: bytesByPath[name] })) };
