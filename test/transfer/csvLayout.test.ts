@@ -161,10 +161,13 @@ test('comments with line breaks stay whole throughout a long file', async () => 
   expect(readings.map((reading) => reading.comment)).toEqual(Array(2000).fill(comment));
 });
 
-test('a file over 20 MB is rejected without being read', async () => {
+test('a file over 20 MB is rejected from its first bytes alone', async () => {
   const file = {
     size: 20 * 1024 * 1024 + 1,
-    bytes: () => Promise.reject(new Error('bytes() was called')),
+    bytes: (byteCount) =>
+      byteCount
+        ? Promise.resolve(new Uint8Array(byteCount))
+        : Promise.reject(new Error('byteCount is missing')),
   };
   await expect(readTableFile(file)).rejects.toMatchObject({ reason: 'tooLarge' });
 });
