@@ -123,7 +123,6 @@ function FlowNavigator({ flow }: { flow: ReturnType<typeof selectFlow> }) {
             <Stack.Screen name="HighestDose" component={HighestDoseScreen} />
             <Stack.Screen name="Reminders" component={RemindersScreen} />
             <Stack.Screen name="LockSettings" component={LockSettingsScreen} />
-            <Stack.Screen name="Language" component={LanguageScreen} />
             <Stack.Screen name="Visit" component={VisitScreen} />
             <Stack.Screen name="Pause" component={PauseScreen} />
             <Stack.Screen name="PauseEditor" component={PauseEditorScreen} />
@@ -148,6 +147,7 @@ function FlowNavigator({ flow }: { flow: ReturnType<typeof selectFlow> }) {
           </>
         )}
         {flow === 'recovery' && <Stack.Screen name="Recovery" component={RecoveryScreen} />}
+        <Stack.Screen name="Language" component={LanguageScreen} />
         <Stack.Screen name="Restore" getComponent={loadRestoreScreen} />
       </Stack.Navigator>
     </NavigationContainer>

@@ -9,9 +9,9 @@ export const PIECE_SIZE = 40;
 
 const PLAIN_SHAPES = {
   // The score line is slanted, so that it cannot be read as a strength of 1.
-  whole: { width: 40, outline: 'M20 2a18 18 0 1 0 .01 0zM12 28l16-16' },
-  half: { width: 22, outline: 'M20 2a18 18 0 0 0 0 36z' },
-  quarter: { width: 22, outline: 'M20 11a18 18 0 0 0-18 18h18z' },
+  whole: { width: 40, outline: 'M20 2a18 18 0 1 0 .01 0z', score: 'M12 28l16-16' },
+  half: { width: 22, outline: 'M20 2a18 18 0 0 0 0 36z', score: '' },
+  quarter: { width: 22, outline: 'M20 11a18 18 0 0 0-18 18h18z', score: '' },
 };
 
 export type PieceKind = keyof typeof PLAIN_SHAPES;

@@ -89,13 +89,13 @@ function renderTabletCount(
   // Up to three large pieces fit in one row, and ten small ones in two.
   const pieceHeight = pieces.length > 3 ? 11 : 20;
   const drawings = pieces.map(
-    ({ width, outline }) =>
+    ({ width, outline, score }) =>
       html`<svg
         width="${(width * pieceHeight) / PIECE_SIZE}pt"
         height="${pieceHeight}pt"
         viewBox="0 0 ${width} ${PIECE_SIZE}"
       >
-        <path d="${outline}" fill="${fill}" stroke="#000" stroke-width="2" />
+        <path d="${outline + score}" fill="${fill}" stroke="#000" stroke-width="2" />
       </svg>`,
   );
   return {

@@ -44,6 +44,7 @@ export function createAppStore(device: Device): AppStore {
     localization: createEnglishLocalization(device.locale()),
     textScale: device.textScale(),
     profile: null,
+    setupLanguage: null,
     overview: EMPTY_OVERVIEW,
     deviceState: INITIAL_DEVICE_STATE,
     revision: 0,
@@ -71,8 +72,14 @@ export function createAppStore(device: Device): AppStore {
     };
   }
 
-  const loadProfileLocalization = async (profile: Profile | null) =>
-    loadLocalization(profile?.language ?? null, device.locale(), state.getState().localization);
+  async function loadProfileLocalization(profile: Profile | null) {
+    const { setupLanguage, localization } = state.getState();
+    return loadLocalization(
+      profile ? profile.language : setupLanguage,
+      device.locale(),
+      localization,
+    );
+  }
 
   /** Corruption can lie in pages that start-up never reads, so any later query may find it. */
   function detectCorruption(error: unknown): never {

@@ -1,6 +1,6 @@
 import { hasDoses, selectDayRecordsFrom } from '../db/dayQueries';
 import { selectSupplyRecords } from '../db/supplyQueries';
-import type { Medicine, Settings } from '../diary/model';
+import type { Language, Medicine, Settings } from '../diary/model';
 import { newProfile, type SetupAnswers, validateProfile } from '../diary/profile';
 import {
   correctMedicine,
@@ -10,13 +10,23 @@ import {
 import { type Day, MIN_DAY } from '../diary/time/day';
 import type { ActionContext, AppStore } from './state';
 
-export const completeSetup = (store: AppStore, answers: SetupAnswers) =>
-  store.write(({ now, newId }) => ({
-    profile: { ...newProfile(answers, now.zone), diaryId: newId() },
+export function completeSetup(store: AppStore, answers: SetupAnswers) {
+  const language = store.state.getState().setupLanguage;
+  return store.write(({ now, newId }) => ({
+    profile: { ...newProfile({ language, ...answers }, now.zone), diaryId: newId() },
   }));
+}
 
 export const changeSettings = (store: AppStore, settings: Partial<Settings>) =>
   store.write(({ profile }) => ({ profile: validateProfile({ ...profile, ...settings }) }));
+
+/** Also works before setup. Null follows the phone. */
+export async function changeLanguage(store: AppStore, language: Language | null): Promise<void> {
+  const isSetUp = store.state.getState().profile !== null;
+  if (isSetUp) await changeSettings(store, { language });
+  store.state.setState({ setupLanguage: language });
+  if (!isSetUp) await store.refreshState();
+}
 
 export const selectMedicineRecords = async ({ db }: ActionContext, from: Day) => ({
   ...(await selectDayRecordsFrom(db, from)),

@@ -3,7 +3,7 @@ import type { StoreApi } from 'zustand/vanilla';
 import type { OnProgress } from '../batches';
 import type { Db } from '../db/schema';
 import type { Device, Notification, ReminderBlock } from '../device';
-import type { Change, DeviceState, Profile, RuleContext } from '../diary/model';
+import type { Change, DeviceState, Language, Profile, RuleContext } from '../diary/model';
 import type { Day } from '../diary/time/day';
 import type { Instant, Now } from '../diary/time/instant';
 import type { ClockContext } from '../diary/time/zoneChange';
@@ -18,6 +18,8 @@ export type AppState = {
   textScale: number;
   /** Null until setup is done. */
   profile: Profile | null;
+  /** The language last chosen. It applies while there is no profile, and setup stores it there. */
+  setupLanguage: Language | null;
   overview: Overview;
   deviceState: DeviceState;
   /** Goes up with every save, so that screens read again. */

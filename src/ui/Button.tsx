@@ -33,7 +33,16 @@ export function Button({ kind = 'outlined', glyph, grows, ...rest }: Props & { g
   const fillStyle = useFillStyle(kind);
   const { largeText } = useEnvironment();
   return (
-    <Touchable style={[styles.button, styles.worded, fillStyle, grows && styles.grows]} {...rest}>
+    <Touchable
+      style={[
+        styles.button,
+        styles.worded,
+        largeText && styles.narrow,
+        fillStyle,
+        grows && styles.grows,
+      ]}
+      {...rest}
+    >
       {glyph && !largeText && <Icon glyph={glyph} colour={INK[kind]} size={22} />}
       <Text variant="strong" colour={INK[kind]} centred>
         {rest.label}
@@ -62,6 +71,7 @@ const styles = StyleSheet.create({
     gap: SPACE.s,
     borderRadius: CAPSULE_RADIUS,
   },
-  worded: { minHeight: 52, paddingHorizontal: SPACE.m, paddingVertical: SPACE.s },
+  worded: { minHeight: 52, paddingHorizontal: SPACE.l, paddingVertical: SPACE.s },
+  narrow: { paddingHorizontal: SPACE.m },
   grows: { flexGrow: 1 },
 });

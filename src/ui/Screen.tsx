@@ -13,6 +13,8 @@ import { useDoubleTapGuard } from './useDoubleTapGuard';
 export type ScreenProps = {
   title: string;
   subtitle?: string;
+  /** A button beside the large title. */
+  titleAction?: ReactNode;
   onBack?: () => void;
   /** The main action. It stays in view, unless large text leaves too little room for that. */
   footer?: ReactNode;
@@ -38,7 +40,7 @@ export function Screen(props: ScreenProps) {
   const guardStyle = useDoubleTapGuard(
     inTabs ? closedDialogCount : `${title} ${closedDialogCount}`,
   );
-  const heading = <LargeTitle title={title} subtitle={subtitle} />;
+  const heading = <LargeTitle title={title} subtitle={subtitle} action={props.titleAction} />;
   const scrollsWhole = largeText && !ownScrolling;
   const scrollsFooter = scrollsWhole && !pinsFooter;
   const pinnedFooter = !scrollsFooter && footer;

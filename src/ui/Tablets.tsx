@@ -21,7 +21,7 @@ export const Tablets = memo(function Tablets({
   const scale = zoom * (pieces.length > 2 ? 0.9 : 1.3);
   return (
     <Row wraps gap="xs" aria-hidden>
-      {pieces.map(({ width, outline }, index) => (
+      {pieces.map(({ width, outline, score }, index) => (
         <Svg
           key={index}
           width={width * scale}
@@ -32,9 +32,19 @@ export const Tablets = memo(function Tablets({
             d={outline}
             fill={colour ? TABLET_PAINTS[colour].fill : colours.tablet}
             stroke={colours.soft}
-            strokeWidth={1.8}
+            strokeWidth={1.4}
             strokeLinejoin="round"
           />
+          {/* At full strength, the score would make a whole tablet look like a prohibition sign. */}
+          {score ? (
+            <Path
+              d={score}
+              stroke={colours.outline}
+              strokeOpacity={0.4}
+              strokeWidth={2}
+              strokeLinecap="round"
+            />
+          ) : null}
         </Svg>
       ))}
     </Row>

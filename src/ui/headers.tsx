@@ -1,5 +1,6 @@
 import ArrowLeft from 'lucide-react-native/icons/arrow-left';
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
+import type { ReactNode } from 'react';
 import { Platform, View } from 'react-native';
 
 import { IconButton } from './Button';
@@ -10,12 +11,17 @@ import { CAPSULE_RADIUS, SPACE, TARGET } from './theme';
 
 type Titles = { title: string; subtitle?: string };
 
-export const LargeTitle = ({ title, subtitle }: Titles) => (
-  <Row wraps spread style={{ rowGap: 0, alignItems: 'baseline' }}>
+export const LargeTitle = ({ title, subtitle, action }: Titles & { action?: ReactNode }) => (
+  <Row
+    wraps
+    spread
+    style={{ rowGap: action ? SPACE.s : 0, alignItems: action ? 'center' : 'baseline' }}
+  >
     <Text variant="largeTitle" role="heading">
       {title}
     </Text>
     {subtitle ? <Text colour="soft">{subtitle}</Text> : null}
+    {action}
   </Row>
 );
 

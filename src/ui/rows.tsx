@@ -8,7 +8,7 @@ import { type Glyph, Icon } from './Icon';
 import { IconTile, type Tone } from './IconTile';
 import { Spoken } from './layout';
 import { Hint, Text } from './Text';
-import { SPACE } from './theme';
+import { type ColourName, SPACE } from './theme';
 import { Touchable, type TouchableProps } from './Touchable';
 
 export const ROW_PADDING = { paddingHorizontal: SPACE.l, paddingVertical: 10 };
@@ -19,12 +19,12 @@ type ControlRowProps = Words &
   Omit<TouchableProps, 'children'> & {
     before?: ReactNode;
     after?: ReactNode;
-    isDanger?: boolean;
+    colour?: ColourName;
     isStacked?: boolean;
   };
 
 function ControlRow(props: ControlRowProps) {
-  const { label, detail, before, after, isDanger, isStacked, ...rest } = props;
+  const { label, detail, before, after, colour, isStacked, ...rest } = props;
   const styles = useStyles();
   const { t } = useLocalization();
   return (
@@ -36,7 +36,7 @@ function ControlRow(props: ControlRowProps) {
     >
       {before}
       <View style={!isStacked && styles.words}>
-        <Text variant="label" colour={isDanger ? 'danger' : 'text'}>
+        <Text variant="label" colour={colour}>
           {label}
         </Text>
         {detail ? <Hint>{detail}</Hint> : null}
@@ -59,7 +59,8 @@ export function LinkRow({ glyph, picture, tone, ...rest }: LinkProps) {
   return (
     <ControlRow
       before={!largeText && (glyph ? <IconTile glyph={glyph} tone={tone} /> : picture)}
-      isDanger={tone === 'danger'}
+      // Large text leaves no room for the chevron, so the colour marks the row as a link.
+      colour={tone ?? (largeText ? 'accent' : 'text')}
       after={!largeText && <Icon glyph={ChevronRight} colour="outline" size={20} />}
       {...rest}
     />

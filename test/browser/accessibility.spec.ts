@@ -11,7 +11,7 @@ import { runBrowserTour } from './runBrowserTour';
  * These controls show symbols, such as "1½" and state marks, which their labels spell out. WCAG's
  * Label in Name criterion exempts symbolic text, but axe cannot recognise it.
  */
-const SYMBOLIC_CONTROLS = ['today-dose', 'calendar-day', 'amount-value']
+const SYMBOLIC_CONTROLS = ['today-dose', 'week-day', 'calendar-day', 'amount-value']
   .map((testId) => `[data-testid=${testId}]`)
   .join();
 

@@ -1,6 +1,7 @@
 import { expect } from '@playwright/test';
 
 import { de } from '../../src/i18n/de';
+import { es } from '../../src/i18n/es';
 import { THURSDAY_NOON } from '../acceptance/steps';
 import { TOURS } from '../tour';
 import { test } from './app';
@@ -9,15 +10,21 @@ import { runBrowserTour } from './runBrowserTour';
 
 test.use({ locale: 'de-DE', viewport: { width: 320, height: 568 } });
 
-for (const [tourName, tour] of Object.entries(TOURS)) {
-  test(`${tourName}: no German text is clipped or overlapped at 200% on 320 dp`, async ({
-    app,
-    page,
-  }) => {
-    async function checkScreen(screenName) {
-      expect.soft(await page.evaluate(findTextProblems), screenName).toEqual([]);
+for (const [locale, t] of Object.entries({ 'de-DE': de, 'es-ES': es })) {
+  test.describe(`in ${locale} at 200% on 320 dp`, () => {
+    test.use({ locale });
+
+    for (const [tourName, tour] of Object.entries(TOURS)) {
+      test(`${tourName}: no text is clipped, overlapped or split in a word`, async ({
+        app,
+        page,
+      }) => {
+        async function checkScreen(screenName) {
+          expect.soft(await page.evaluate(findTextProblems), screenName).toEqual([]);
+        }
+        await runBrowserTour(tour, { app, t, textScale: 2, onScreen: checkScreen });
+      });
     }
-    await runBrowserTour(tour, { app, t: de, textScale: 2, onScreen: checkScreen });
   });
 }
 
@@ -40,6 +47,7 @@ test('the schedule editor keeps the selected day in view above its keys at 200%'
 
 for (const [problem, css] of [
   ['clipped', '[data-testid=today-dose] { height: 80px }'],
+  ['word is split', '[data-testid=today-dose] { width: 120px }'],
   ['overlap', '[data-testid=today-dose] [dir] { margin-bottom: -40px }'],
 ]) {
   test(`findTextProblems reports a planted "${problem}" fault`, async ({ app, page }) => {

@@ -1,6 +1,6 @@
 // These functions run in the page, so each is self-contained.
 
-/** Lists text that is clipped, leaves its control, overlaps other text or breaks inside a number. */
+/** Lists text that is clipped, leaves its control, overlaps other text or breaks inside a word. */
 export function findTextProblems() {
   const TOLERANCE_PX = 1;
   const root = document.querySelector('[role=dialog]') ?? document.getElementById('root');
@@ -45,9 +45,14 @@ export function findTextProblems() {
     if (coveredViews.some((view) => view.contains(node))) continue;
     const text = node.textContent;
     const rects = [];
-    for (const { 0: word, index } of text.matchAll(/[^\s–/-]+/g)) {
+    for (const { 0: word, index } of text.matchAll(/[^\s\u00ad–/-]+/g)) {
       const wordRects = getLineRects(node, index, index + word.length);
-      if (wordRects.length > 1 && /\d/.test(word)) problems.push(`number is split: ${word}`);
+      // The hyphen that a soft hyphen shows at the end of a line is also in the next part's range.
+      const ownRects =
+        text[index - 1] === '\u00ad'
+          ? getLineRects(node, index + 1, index + word.length)
+          : wordRects;
+      if (new Set(ownRects.map(({ top }) => top)).size > 1) problems.push(`word is split: ${word}`);
       rects.push(...wordRects);
     }
 

@@ -1,7 +1,29 @@
+import { LANGUAGES } from '../../src/diary/model';
 import { findNonAntagonist, proposedUnit, searchDrugs } from '../../src/diary/tablets/drugs';
 
-test('with nothing typed, the picker lists the eleven substances', () => {
-  expect(new Set(searchDrugs('').map(({ substance }) => substance.name)).size).toBe(11);
+describe.each(LANGUAGES)('with nothing typed in %s, the picker', (language) => {
+  const substances = searchDrugs('', language).map(({ substance }) => substance);
+
+  test('lists the eleven substances', () => {
+    expect(new Set(substances).size).toBe(11);
+  });
+
+  test('lists the five in use before the historical ones', () => {
+    expect(substances.findLastIndex(({ isHistorical }) => !isHistorical)).toBe(4);
+  });
+});
+
+test.each([
+  ['en', 'Warfarin'],
+  ['es', 'Acenocumarol'],
+  ['de', 'Phenprocoumon'],
+  ['pt', 'Varfarina'],
+])('the first drug listed in %s is %s', (language, name) => {
+  expect(searchDrugs('', language)[0].name).toBe(name);
+});
+
+test('a search finds the local spelling first', () => {
+  expect(searchDrugs('warf', 'es')[0].name).toBe('Warfarina');
 });
 
 test.each([

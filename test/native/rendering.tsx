@@ -1,9 +1,10 @@
 import { act, cleanup, fireEvent, render } from '@testing-library/react-native';
 import { Profiler } from 'react';
 import { Dimensions } from 'react-native';
+import { initialWindowMetrics } from 'react-native-safe-area-context';
 
 import { App } from '../../src/App';
-import { getWindowSize } from '../support/windowSizes';
+import { getSafeAreaInsets, getWindowSize } from '../support/windowSizes';
 import { listVisibleElements } from './queries';
 
 const FRAME_MS = 16;
@@ -34,6 +35,7 @@ export async function dispatchEvent(element, eventName, ...parameters) {
 
 function setDimensions(width) {
   const metrics = { ...getWindowSize(width), scale: 3, fontScale: 1 };
+  Object.assign(initialWindowMetrics.insets, getSafeAreaInsets(width));
   Dimensions.set({ window: metrics, screen: metrics });
 }
 

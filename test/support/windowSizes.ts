@@ -8,3 +8,13 @@ export function getWindowSize(width) {
   assert(height, `width is ${width}, but must be one of: ${Object.keys(HEIGHTS_BY_WIDTH)}`);
   return { width, height };
 }
+
+/** The system bars of the same phones. The one at 360 dp has a camera cutout and three buttons. */
+const INSETS_BY_WIDTH = {
+  320: { top: 20, bottom: 0 },
+  360: { top: 36, bottom: 48 },
+  390: { top: 47, bottom: 34 },
+  430: { top: 59, bottom: 34 },
+};
+
+export const getSafeAreaInsets = (width) => INSETS_BY_WIDTH[width];

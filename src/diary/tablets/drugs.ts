@@ -46,16 +46,22 @@ const substanceKey = (name: string) => findDrug(name)?.substance.name ?? normali
 export const isSameSubstance = (a: string, b: string): boolean =>
   a === b || substanceKey(a) === substanceKey(b);
 
-const LOCAL_NAMES: Partial<Record<Language, string[]>> = list.localNames;
+/** In the spelling of `language`, the most used first. */
+const listSubstances = (language: Language): DrugName[] =>
+  list.localNames[language].flatMap((name) => findDrug(name) ?? []);
 
-function listSubstances(language: Language): DrugName[] {
-  const localDrugs = LOCAL_NAMES[language]?.map(findDrug) ?? [];
-  return NAMES.filter(({ name, substance }) => name === substance.name).map(
-    (drug) => localDrugs.find((localDrug) => localDrug?.substance === drug.substance) ?? drug,
+export const getLocalName = (substance: Substance, language: Language): string =>
+  listSubstances(language).find((drug) => drug.substance === substance)?.name ?? substance.name;
+
+/** The brands sold where `language` is spoken come first. */
+export function listBrands(substance: Substance, language: Language): string[] {
+  const localBrands = list.localBrands[language].filter(
+    (brand) => findDrug(brand)?.substance === substance,
   );
+  return [...new Set([...localBrands, ...substance.brands])];
 }
 
-/** Returns the names that match `typed`, prefix matches first, or all substances if it is empty. */
+/** Returns the matches of `typed`, local spellings and prefixes first. Empty, it matches the substances. */
 export function searchDrugs(typed: string, language: Language = 'en'): DrugName[] {
   const query = normalizeSearchText(typed);
   if (query === '') return listSubstances(language);
@@ -64,7 +70,8 @@ export function searchDrugs(typed: string, language: Language = 'en'): DrugName[
     ({ normalizedName }) =>
       normalizedName.indexOf(query) > 0 || query.startsWith(`${normalizedName} `),
   );
-  return [...starting, ...others];
+  const local = starting.filter(({ name }) => list.localNames[language].includes(name));
+  return [...new Set([...local, ...starting, ...others])];
 }
 
 /** The direct oral anticoagulant that was typed, if any: INR does not apply to those. */

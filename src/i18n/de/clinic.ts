@@ -42,7 +42,7 @@ export const clinic = {
     noPlan: 'Für diese vier Wochen haben Sie keinen Plan. Es gibt daher nichts zu drucken.',
     title: 'Plan in großer Schrift',
     intro: 'Ihr Plan für vier Wochen, mit einem Kästchen zum Abhaken für jeden Tag.',
-    heading: 'Mein Dosierungs\u00adplan',
+    heading: 'Meine Dosierung',
     fileName: 'Dosierungsplan',
     replaceHint:
       'Wenn sich Ihr Plan oder Ihre Tabletten ändern, werfen Sie dieses Blatt weg und drucken Sie ein neues.',

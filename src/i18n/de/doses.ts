@@ -5,7 +5,7 @@ export const doses = {
     genericName: (name: string) => name,
     skipDay: (drug: string) => `Heute kein ${drug}`,
     tapToConfirm: 'Zum Bestätigen tippen',
-    thisWeek: 'Diese Woche',
+    warningBelow: 'Warnung unten',
     lastDose: 'Letzte Einnahme',
     noneYet: 'Noch kein Eintrag',
     todayAt: (time: string) => `heute um ${time}`,

@@ -1,6 +1,6 @@
 export const plans = {
   scheduleEditor: {
-    title: 'Dosierungs\u00adplan',
+    title: 'Plan',
     start: 'Erster Tag',
     end: 'Letzter Tag',
     noEnd: 'Ohne Enddatum',
@@ -35,7 +35,7 @@ export const plans = {
     title: 'Aktueller Plan',
     later: 'Späterer Plan',
     empty: 'Kein aktueller Plan',
-    emptyHint: 'Tragen Sie den Dosierungs\u00adplan Ihrer Praxis ein.',
+    emptyHint: 'Tragen Sie den Plan Ihrer Praxis ein.',
     from: (day: string) => `Ab ${day}, ohne Enddatum`,
     change: 'Plan ändern',
     stop: 'Plan beenden',

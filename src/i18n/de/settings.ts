@@ -8,6 +8,7 @@ export const settings = {
     reminderTime: 'Uhrzeit der Erinnerung',
   },
   drugPicker: {
+    historical: 'Heute selten verwendet',
     search: 'Nach dem Namen auf der Packung suchen',
     other: 'Anderes Medikament',
     otherHint: 'Einen Namen eintragen, der in der Liste fehlt',
@@ -55,9 +56,11 @@ export const settings = {
   },
   language: { title: 'Sprache', system: 'Sprache des Handys' },
   more: {
-    treatment: 'Behandlung',
+    doses: 'Ihre Einnahme',
+    tablets: 'Ihre Tabletten',
+    checks: 'Ihre INR-Kontrollen',
     documents: 'Zum Drucken und Vorzeigen',
     settings: 'Einstellungen',
-    data: 'Ihre Daten',
+    files: 'Sicherung und Dateien',
   },
 };

@@ -6,7 +6,8 @@ export const doses = {
     genericName: (name: string) => name.toLowerCase(),
     skipDay: (drug: string) => `No ${drug} today`,
     tapToConfirm: 'Tap to confirm',
-    thisWeek: 'This week',
+    /** Fifteen characters at most. */
+    warningBelow: 'Warning below',
     lastDose: 'Last dose taken',
     noneYet: 'None yet',
     todayAt: (time: string) => `today at ${time}`,

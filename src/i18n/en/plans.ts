@@ -1,6 +1,6 @@
 export const plans = {
   scheduleEditor: {
-    title: 'Schedule',
+    title: 'Plan',
     start: 'Start date',
     end: 'End date',
     noEnd: 'No end',
@@ -12,7 +12,7 @@ export const plans = {
     noEndTitle: 'Save this plan with no end date?',
     before: 'Before',
     preview: 'First 14 days',
-    saved: 'Schedule saved',
+    saved: 'Plan saved',
   },
   scheduleReview: {
     replaceEditedDays: 'No, use the new plan',

@@ -8,6 +8,7 @@ export const settings = {
     reminderTime: 'Reminder time',
   },
   drugPicker: {
+    historical: 'Rarely used now',
     search: 'Search by the name on the box',
     other: 'Other',
     otherHint: 'Type a name that is not listed',
@@ -55,9 +56,11 @@ export const settings = {
   },
   language: { title: 'Language', system: 'Same as the phone' },
   more: {
-    treatment: 'Treatment',
+    doses: 'Your doses',
+    tablets: 'Your tablets',
+    checks: 'Your INR checks',
     documents: 'To print or show',
     settings: 'Settings',
-    data: 'Your data',
+    files: 'Backups and files',
   },
 };

@@ -7,7 +7,7 @@ export const doses = {
     genericName: (name: string) => name.toLowerCase(),
     skipDay: (drug: string) => `Hoy no toca ${drug}`,
     tapToConfirm: 'Pulse para confirmar',
-    thisWeek: 'Esta semana',
+    warningBelow: 'Aviso abajo',
     lastDose: 'Última toma',
     noneYet: 'Aún sin datos',
     todayAt: (time: string) => `hoy ${formatAtTime(time)}`,

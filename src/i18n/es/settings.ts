@@ -8,6 +8,7 @@ export const settings = {
     reminderTime: 'Hora del recordatorio',
   },
   drugPicker: {
+    historical: 'Poco usados hoy',
     search: 'Busque el nombre que figura en la caja',
     other: 'Otro',
     otherHint: 'Escriba un nombre que no esté en la lista',
@@ -55,9 +56,11 @@ export const settings = {
   },
   language: { title: 'Idioma', system: 'El del teléfono' },
   more: {
-    treatment: 'Tratamiento',
+    doses: 'Sus dosis',
+    tablets: 'Sus comprimidos',
+    checks: 'Sus controles de INR',
     documents: 'Para imprimir o mostrar',
     settings: 'Ajustes',
-    data: 'Sus datos',
+    files: 'Copias y archivos',
   },
 };

@@ -5,7 +5,7 @@ export const doses = {
     genericName: (name: string) => name.toLowerCase(),
     skipDay: (drug: string) => `Pas ${/^[aeéiou]/i.test(drug) ? 'd’' : 'de '}${drug} aujourd’hui`,
     tapToConfirm: 'Appuyez pour confirmer',
-    thisWeek: 'Cette semaine',
+    warningBelow: 'Alerte plus bas',
     lastDose: 'Dernière dose prise',
     noneYet: 'Rien de noté',
     todayAt: (time: string) => `aujourd’hui à ${time}`,

@@ -1,6 +1,6 @@
 export const plans = {
   scheduleEditor: {
-    title: 'Schéma de prise',
+    title: 'Schéma',
     start: 'Date de début',
     end: 'Date de fin',
     noEnd: 'Aucune',

@@ -8,6 +8,7 @@ export const settings = {
     reminderTime: 'Heure du rappel',
   },
   drugPicker: {
+    historical: 'Rarement utilisés aujourd’hui',
     search: 'Chercher le nom écrit sur la boîte',
     other: 'Autre',
     otherHint: 'Saisir un nom absent de la liste',
@@ -55,9 +56,11 @@ export const settings = {
   },
   language: { title: 'Langue', system: 'Celle du téléphone' },
   more: {
-    treatment: 'Traitement',
+    doses: 'Vos doses',
+    tablets: 'Vos comprimés',
+    checks: 'Vos contrôles d’INR',
     documents: 'À imprimer ou à montrer',
     settings: 'Réglages',
-    data: 'Vos données',
+    files: 'Sauvegardes et fichiers',
   },
 };

@@ -5,7 +5,7 @@ export const doses = {
     genericName: (name: string) => name.toLowerCase(),
     skipDay: (drug: string) => `Oggi niente ${drug}`,
     tapToConfirm: 'Tocchi per confermare',
-    thisWeek: 'Questa settimana',
+    warningBelow: 'Avviso sotto',
     lastDose: 'Ultima dose presa',
     noneYet: 'Nessun dato',
     todayAt: (time: string) => `oggi alle ${time}`,

@@ -10,6 +10,7 @@ export const settings = {
     reminderTime: 'Ora del promemoria',
   },
   drugPicker: {
+    historical: 'Oggi poco usati',
     search: 'Cerchi il nome scritto sulla confezione',
     other: 'Altro',
     otherHint: 'Scriva un nome che non è in elenco',
@@ -57,9 +58,11 @@ export const settings = {
   },
   language: { title: 'Lingua', system: 'Quella del telefono' },
   more: {
-    treatment: 'Terapia',
+    doses: 'Le Sue dosi',
+    tablets: 'Le Sue compresse',
+    checks: 'I Suoi controlli INR',
     documents: 'Da stampare o mostrare',
     settings: 'Impostazioni',
-    data: 'I Suoi dati',
+    files: 'Backup e file',
   },
 };

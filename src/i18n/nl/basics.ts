@@ -111,7 +111,7 @@ export const basics = {
     currentStrengthMissing:
       'Sla eerst bij ‘Medicijn en tabletten’ de sterkte op van de tabletten die u al neemt.',
     severalStrengthsNeedMg: 'Bij meerdere sterktes staat de dosis in mg.',
-    combinationMismatch: 'Deze tabletten zijn samen niet de dosis. Kijk het na op uw doseerschema.',
+    combinationMismatch: 'Deze tabletten zijn samen niet de dosis. Kijk het na op uw schema.',
     tabletCountInvalid: 'Vul een aantal tabletten tot 2000 in, zoals 28 of 13,5.',
     doseTimingUnanswered: 'Kies of u voor of na de dosis van vandaag hebt geteld.',
     stockNotCounted: 'Tel deze tabletten eerst.',

@@ -42,7 +42,7 @@ export const clinic = {
     noPlan: 'U hebt geen schema voor deze vier weken, dus er is niets om af te drukken.',
     title: 'Schema in grote letters',
     intro: 'Uw schema voor vier weken, met voor elke dag een vakje om af te vinken.',
-    heading: 'Mijn doseerschema',
+    heading: 'Mijn doses',
     fileName: 'doseerschema',
     replaceHint:
       'Krijgt u een ander schema of andere tabletten? Gooi dit blad dan weg en druk een nieuw blad af.',

@@ -5,7 +5,7 @@ export const doses = {
     genericName: (name: string) => name.toLowerCase(),
     skipDay: (drug: string) => `Vandaag geen ${drug}`,
     tapToConfirm: 'Tik om te bevestigen',
-    thisWeek: 'Deze week',
+    warningBelow: 'Lees hieronder',
     lastDose: 'Laatste inname',
     noneYet: 'Nog niets genoteerd',
     todayAt: (time: string) => `vandaag om ${time}`,

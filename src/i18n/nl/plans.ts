@@ -1,6 +1,6 @@
 export const plans = {
   scheduleEditor: {
-    title: 'Doseerschema',
+    title: 'Schema',
     start: 'Begindatum',
     end: 'Einddatum',
     noEnd: 'Geen einddatum',
@@ -34,7 +34,7 @@ export const plans = {
     title: 'Huidig schema',
     later: 'Later schema',
     empty: 'Er loopt geen schema',
-    emptyHint: 'Vul het doseerschema van uw trombose\u00addienst hier in.',
+    emptyHint: 'Vul het schema van uw trombose\u00addienst hier in.',
     from: (day: string) => `Vanaf ${day}, zonder einddatum`,
     change: 'Schema wijzigen',
     stop: 'Schema stoppen',

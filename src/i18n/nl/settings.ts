@@ -8,6 +8,7 @@ export const settings = {
     reminderTime: 'Tijd van de herinnering',
   },
   drugPicker: {
+    historical: 'Nu zelden gebruikt',
     search: 'Zoek de naam die op het doosje staat',
     other: 'Ander medicijn',
     otherHint: 'Typ een naam die niet in de lijst staat',
@@ -55,9 +56,11 @@ export const settings = {
   },
   language: { title: 'Taal', system: 'Taal van de telefoon' },
   more: {
-    treatment: 'Behandeling',
+    doses: 'Uw doses',
+    tablets: 'Uw tabletten',
+    checks: 'Uw INR-controles',
     documents: 'Afdrukken of laten zien',
     settings: 'Instellingen',
-    data: 'Uw gegevens',
+    files: 'Back-ups en bestanden',
   },
 };

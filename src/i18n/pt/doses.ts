@@ -7,7 +7,7 @@ export const doses = {
     genericName: (name: string) => name.toLowerCase(),
     skipDay: (drug: string) => `Hoje não toma ${drug}`,
     tapToConfirm: 'Toque para confirmar',
-    thisWeek: 'Esta semana',
+    warningBelow: 'Aviso abaixo',
     lastDose: 'Última dose tomada',
     noneYet: 'Ainda sem dados',
     todayAt: (time: string) => `hoje ${formatAtTime(time)}`,

@@ -8,6 +8,7 @@ export const settings = {
     reminderTime: 'Hora do lembrete',
   },
   drugPicker: {
+    historical: 'Pouco usados hoje',
     search: 'Procure o nome que está na caixa',
     other: 'Outro',
     otherHint: 'Escreva um nome que não esteja na lista',
@@ -55,9 +56,11 @@ export const settings = {
   },
   language: { title: 'Idioma', system: 'Igual ao do telefone' },
   more: {
-    treatment: 'Tratamento',
+    doses: 'As suas doses',
+    tablets: 'Os seus comprimidos',
+    checks: 'Os seus exames de INR',
     documents: 'Para imprimir ou mostrar',
     settings: 'Configurações',
-    data: 'Os seus dados',
+    files: 'Cópias e importação',
   },
 };

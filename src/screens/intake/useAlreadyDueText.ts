@@ -2,15 +2,20 @@ import type { Dose } from '../../diary/model';
 import { getDoseState } from '../../diary/plan/dose';
 import { epochOf } from '../../diary/time/instant';
 import { findEarlierDueTime } from '../../diary/time/zoneChange';
+import type { AppState } from '../../store/state';
 import { useLocalization } from '../../ui/environment';
 import { selectClockContext, useAppState } from '../state/store';
 
-/** For a Planned `dose` that was due before the clock moved back, says how long ago. Else null. */
+/** When a Planned `dose` was due before the clock moved back. Null for any other dose. */
+export function selectEarlierDueTime(state: AppState, dose: Dose | undefined) {
+  if (!dose || getDoseState(dose, state.now.day) !== 'planned') return null;
+  return findEarlierDueTime(dose.date, selectClockContext(state));
+}
+
 export function useAlreadyDueText(dose: Dose | undefined): string | null {
   const { t, f } = useLocalization();
   return useAppState((state) => {
-    if (!dose || getDoseState(dose, state.now.day) !== 'planned') return null;
-    const dueAt = findEarlierDueTime(dose.date, selectClockContext(state));
+    const dueAt = selectEarlierDueTime(state, dose);
     return dueAt && t.intake.alreadyDue(f.elapsed(state.now.epochMs - epochOf(dueAt)));
   });
 }

@@ -4,7 +4,6 @@ import CirclePause from 'lucide-react-native/icons/circle-pause';
 import ClipboardList from 'lucide-react-native/icons/clipboard-list';
 import FileText from 'lucide-react-native/icons/file-text';
 import Gauge from 'lucide-react-native/icons/gauge';
-import Globe from 'lucide-react-native/icons/globe';
 import IdCard from 'lucide-react-native/icons/id-card';
 import Package from 'lucide-react-native/icons/package';
 import Pill from 'lucide-react-native/icons/pill';
@@ -14,7 +13,6 @@ import Target from 'lucide-react-native/icons/target';
 
 import { AMOUNT_SCALE } from '../../diary/amounts/amount';
 import { getLimits } from '../../diary/amounts/limits';
-import { LANGUAGE_NAMES } from '../../i18n/localization';
 import { useLocalization } from '../../ui/environment';
 import { ListBox, Section } from '../../ui/layout';
 import { LinkRow } from '../../ui/rows';
@@ -22,10 +20,11 @@ import { Screen } from '../../ui/Screen';
 import { Hint } from '../../ui/Text';
 import { useRoutes } from '../routes';
 import { useProfile } from '../state/store';
-import { DataSection } from './DataSection';
+import { FilesSection } from './FilesSection';
+import { SettingsSection } from './SettingsSection';
 
 export function MoreScreen() {
-  const { t, f, language } = useLocalization();
+  const { t, f } = useLocalization();
   const { navigate } = useRoutes();
   const profile = useProfile();
   const highest = f.measure({
@@ -34,12 +33,16 @@ export function MoreScreen() {
   });
   return (
     <Screen inTabs title={t.tabs.More}>
-      <Section title={t.more.treatment}>
-        <ListBox>
+      <Section title={t.more.doses}>
+        <ListBox hasIcons>
           <LinkRow glyph={ClipboardList} label={t.plan.title} onPress={() => navigate('Plan')} />
           <LinkRow glyph={CirclePause} label={t.pause.title} onPress={() => navigate('Pause')} />
-          <LinkRow glyph={Package} label={t.supply.title} onPress={() => navigate('Supply')} />
-          <LinkRow glyph={StickyNote} label={t.notes.title} onPress={() => navigate('Notes')} />
+          <LinkRow
+            glyph={Bell}
+            label={t.reminders.title}
+            detail={profile.reminderEnabled ? f.time(profile.reminderTime) : t.reminders.off}
+            onPress={() => navigate('Reminders')}
+          />
           <LinkRow
             glyph={CalendarCheck}
             label={t.unconfirmed.title}
@@ -47,13 +50,41 @@ export function MoreScreen() {
           />
         </ListBox>
       </Section>
-      <Section title={t.more.documents}>
-        <ListBox>
+      <Section title={t.more.checks}>
+        <ListBox hasIcons>
           <LinkRow
             glyph={FileText}
             label={t.reportBuilder.title}
             onPress={() => navigate('Report')}
           />
+          <LinkRow glyph={StickyNote} label={t.notes.title} onPress={() => navigate('Notes')} />
+          <LinkRow
+            glyph={Target}
+            label={t.range.title}
+            detail={f.range(profile)}
+            onPress={() => navigate('TargetRange')}
+          />
+        </ListBox>
+      </Section>
+      <Section title={t.more.tablets}>
+        <ListBox hasIcons>
+          <LinkRow
+            glyph={Pill}
+            label={t.medicine.title}
+            detail={f.medicine(profile)}
+            onPress={() => navigate('Medicine')}
+          />
+          <LinkRow glyph={Package} label={t.supply.title} onPress={() => navigate('Supply')} />
+          <LinkRow
+            glyph={Gauge}
+            label={t.limit.title}
+            detail={highest}
+            onPress={() => navigate('HighestDose')}
+          />
+        </ListBox>
+      </Section>
+      <Section title={t.more.documents}>
+        <ListBox hasIcons>
           <LinkRow
             glyph={Printer}
             label={t.doseSheet.title}
@@ -62,41 +93,8 @@ export function MoreScreen() {
           <LinkRow glyph={IdCard} label={t.alertCard.title} onPress={() => navigate('AlertCard')} />
         </ListBox>
       </Section>
-      <Section title={t.more.settings}>
-        <ListBox>
-          <LinkRow
-            glyph={Pill}
-            label={t.medicine.title}
-            detail={f.medicine(profile)}
-            onPress={() => navigate('Medicine')}
-          />
-          <LinkRow
-            glyph={Target}
-            label={t.range.title}
-            detail={f.range(profile)}
-            onPress={() => navigate('TargetRange')}
-          />
-          <LinkRow
-            glyph={Bell}
-            label={t.reminders.title}
-            detail={profile.reminderEnabled ? f.time(profile.reminderTime) : t.reminders.off}
-            onPress={() => navigate('Reminders')}
-          />
-          <LinkRow
-            glyph={Gauge}
-            label={t.limit.title}
-            detail={highest}
-            onPress={() => navigate('HighestDose')}
-          />
-          <LinkRow
-            glyph={Globe}
-            label={t.language.title}
-            detail={LANGUAGE_NAMES[language]}
-            onPress={() => navigate('Language')}
-          />
-        </ListBox>
-      </Section>
-      <DataSection />
+      <FilesSection />
+      <SettingsSection />
       <Hint>{t.common.disclaimer}</Hint>
     </Screen>
   );

@@ -8,7 +8,7 @@ import { NoteRow } from './NoteRow';
 /** Those of `notes` that cover `day`, newest first, and the row that adds one. */
 export function DayNotes({ day, notes }: { day: Day; notes: readonly Note[] }) {
   return (
-    <ListBox>
+    <ListBox hasIcons>
       {notes
         .filter((note) => coversDay(note, day))
         .reverse()

@@ -1,23 +1,24 @@
 import { type Language, LANGUAGES } from '../../diary/model';
 import { LANGUAGE_NAMES } from '../../i18n/localization';
-import { changeSettings } from '../../store/profile';
+import { changeLanguage } from '../../store/profile';
 import { Choice } from '../../ui/chips';
 import { useLocalization } from '../../ui/environment';
 import { Page } from '../forms/Page';
-import { useProfile } from '../state/store';
+import { useAppState } from '../state/store';
 import { useAction } from '../state/useAction';
 
 export function LanguageScreen() {
   const messages = useLocalization().t.language;
   const runAction = useAction();
+  const chosenLanguage = useAppState(({ profile, setupLanguage }) =>
+    profile ? profile.language : setupLanguage,
+  );
   const options = [
     { value: null, label: messages.system },
     ...LANGUAGES.map((value) => ({ value, label: LANGUAGE_NAMES[value] })),
   ];
   const selectLanguage = (language: Language | null) =>
-    runAction(async (store) => {
-      await changeSettings(store, { language });
-    });
+    runAction((store) => changeLanguage(store, language));
   return (
     <Page title={messages.title}>
       <Choice
@@ -25,7 +26,7 @@ export function LanguageScreen() {
         isVertical
         label={messages.title}
         options={options}
-        value={useProfile().language}
+        value={chosenLanguage}
         onChange={selectLanguage}
       />
     </Page>

@@ -1,12 +1,20 @@
 import { useState } from 'react';
 
-import { findNonAntagonist, searchDrugs } from '../../diary/tablets/drugs';
+import {
+  type DrugName,
+  findNonAntagonist,
+  getLocalName,
+  listBrands,
+  searchDrugs,
+} from '../../diary/tablets/drugs';
 import { Button } from '../../ui/Button';
 import { useLocalization } from '../../ui/environment';
-import { ListBox } from '../../ui/layout';
+import { ListBox, Section } from '../../ui/layout';
 import { LinkRow } from '../../ui/rows';
 import { TextField } from '../../ui/TextField';
 import { Page } from '../forms/Page';
+
+const SHOWN_BRAND_COUNT = 3;
 
 export function DrugPicker({ onPick }: { onPick: (drug: string) => void }) {
   const { t, language } = useLocalization();
@@ -16,6 +24,21 @@ export function DrugPicker({ onPick }: { onPick: (drug: string) => void }) {
   const matches = searchDrugs(typed, language);
   const unsuited = findNonAntagonist(typed);
   const name = typed.trim();
+  const historicalDrugs = name ? [] : matches.filter(({ substance }) => substance.isHistorical);
+
+  function renderDrugRow({ name, substance }: DrugName) {
+    const localName = getLocalName(substance, language);
+    const brands = listBrands(substance, language).slice(0, SHOWN_BRAND_COUNT).join(', ');
+    return (
+      <LinkRow
+        key={name}
+        label={name}
+        detail={name === localName ? brands : localName}
+        onPress={() => onPick(name)}
+      />
+    );
+  }
+
   const proceed = (
     <Button
       kind="main"
@@ -35,21 +58,21 @@ export function DrugPicker({ onPick }: { onPick: (drug: string) => void }) {
         hint={unlisted || unsuited || matches.length > 0 ? undefined : words.noMatch}
       />
       {!unlisted && !unsuited && (
-        <ListBox>
-          {matches.map((drug) => (
+        <>
+          <ListBox>
+            {matches.filter((drug) => !historicalDrugs.includes(drug)).map(renderDrugRow)}
             <LinkRow
-              key={drug.name}
-              label={drug.name}
-              detail={
-                !name || drug.name === drug.substance.name
-                  ? drug.substance.brands.slice(0, 3).join(', ')
-                  : drug.substance.name
-              }
-              onPress={() => onPick(drug.name)}
+              label={words.other}
+              detail={words.otherHint}
+              onPress={() => setUnlisted(true)}
             />
-          ))}
-          <LinkRow label={words.other} detail={words.otherHint} onPress={() => setUnlisted(true)} />
-        </ListBox>
+          </ListBox>
+          {historicalDrugs.length > 0 && (
+            <Section title={words.historical}>
+              <ListBox>{historicalDrugs.map(renderDrugRow)}</ListBox>
+            </Section>
+          )}
+        </>
       )}
     </Page>
   );

@@ -3,11 +3,9 @@ import Clock from 'lucide-react-native/icons/clock';
 import { Notice } from '../../ui/Notice';
 import { useAlreadyDueText } from '../intake/useAlreadyDueText';
 import { useAppState } from '../state/store';
+import { selectTodaysDose } from './selectors';
 
 export function AlreadyDueNotice() {
-  const dose = useAppState(({ overview, now }) =>
-    overview.doses.find(({ date }) => date === now.day),
-  );
-  const message = useAlreadyDueText(dose);
+  const message = useAlreadyDueText(useAppState(selectTodaysDose));
   return message ? <Notice attention glyph={Clock} message={message} /> : null;
 }

@@ -1,26 +1,21 @@
 import Save from 'lucide-react-native/icons/save';
 
-import { isDue } from '../../diary/plan/dose';
-import { postponeBackup, readIsBackupOverdue } from '../../store/maintenance';
+import { postponeBackup } from '../../store/maintenance';
 import { useDialogs } from '../../ui/dialogs';
 import { useLocalization } from '../../ui/environment';
 import { ListBox } from '../../ui/layout';
 import { LinkRow } from '../../ui/rows';
 import { useBackupActions } from '../backup/useBackupActions';
-import { useAppState } from '../state/store';
 import { type Action, useAction } from '../state/useAction';
-import { useQuery } from '../state/useQuery';
 
 const postpone: Action = async (store) => void (await postponeBackup(store));
 
-function OverdueBackupRow() {
+export function BackupPrompt() {
   const { t } = useLocalization();
   const messages = t.backupPrompt;
   const { ask } = useDialogs();
   const runAction = useAction();
   const { saveFile, shareFile, chooseDirectory } = useBackupActions();
-  const { data: isOverdue } = useQuery(readIsBackupOverdue, undefined);
-  if (!isOverdue) return null;
 
   const askForBackup: Action = async (store) => {
     const weeklyAnswer = { label: t.weeklyBackup.title, value: chooseDirectory };
@@ -42,12 +37,4 @@ function OverdueBackupRow() {
       />
     </ListBox>
   );
-}
-
-/** Stays away while today's dose is unconfirmed, so that nothing competes with it. */
-export function BackupPrompt() {
-  const isDoseDue = useAppState(({ overview, now }) =>
-    overview.doses.some((dose) => dose.date === now.day && isDue(dose)),
-  );
-  return isDoseDue ? null : <OverdueBackupRow />;
 }

@@ -1,7 +1,7 @@
 import Clock from 'lucide-react-native/icons/clock';
 
 import type { Dose } from '../../diary/model';
-import { Button } from '../../ui/Button';
+import { Button, ButtonRow } from '../../ui/Button';
 import { useLocalization } from '../../ui/environment';
 import { Notice } from '../../ui/Notice';
 import { useConfirming } from '../intake/useConfirming';
@@ -13,15 +13,15 @@ function FutureDoseActions({ dose }: { dose: Dose }) {
   const doses = useAppState(({ overview }) => overview.doses);
   const { listMoves, moveIntake, editTime, undo } = useConfirming();
   return (
-    <>
+    <ButtonRow>
       {listMoves(dose, doses).map(({ label, target }) => (
-        <Button key={label} label={label} onPress={() => moveIntake(dose, target)} />
+        <Button grows key={label} label={label} onPress={() => moveIntake(dose, target)} />
       ))}
       {dose.date <= today && (
-        <Button label={t.confirming.editTime} onPress={() => editTime(dose)} />
+        <Button grows label={t.confirming.editTime} onPress={() => editTime(dose)} />
       )}
-      <Button label={t.common.undo} onPress={() => undo(dose)} />
-    </>
+      <Button grows label={t.common.undo} onPress={() => undo(dose)} />
+    </ButtonRow>
   );
 }
 

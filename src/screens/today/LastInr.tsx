@@ -1,47 +1,65 @@
-import { getReadingPosition } from '../../diary/inr/targetRange';
+import Plus from 'lucide-react-native/icons/plus';
+import { View } from 'react-native';
+
+import { getReadingPosition, getTargetRange } from '../../diary/inr/targetRange';
+import type { Reading } from '../../diary/model';
 import { timeOfInstant } from '../../diary/time/instant';
+import { IconButton } from '../../ui/Button';
 import { useLocalization } from '../../ui/environment';
-import { Row } from '../../ui/layout';
+import { Box, Row, Spoken } from '../../ui/layout';
 import { RangeBadge } from '../../ui/RangeBadge';
+import { RangeScale } from '../../ui/RangeScale';
 import { Hint, Text } from '../../ui/Text';
 import { SPACE } from '../../ui/theme';
+import { useRoutes } from '../routes';
 import { useAppState, useProfile } from '../state/store';
+
+function Result({ reading, showsTime }: { reading: Reading; showsTime: boolean }) {
+  const { t, f } = useLocalization();
+  const position = getReadingPosition(reading, useProfile());
+  const detail = [
+    reading.source && t.readingDetails.sources[reading.source],
+    showsTime && reading.measuredAt && f.time(timeOfInstant(reading.measuredAt)),
+  ]
+    .filter(Boolean)
+    .join(', ');
+  const spokenValue = t.common.labelled(t.today.lastInr, f.inrWithSource(reading));
+  return (
+    <Spoken label={[spokenValue, t.inr.badge[position], f.measured(reading)].join(', ')}>
+      <Row wraps gap="m" style={{ rowGap: 0 }}>
+        <Text variant="figure">{f.inr(reading)}</Text>
+        <RangeBadge position={position} />
+        {detail ? <Hint>{detail}</Hint> : null}
+      </Row>
+    </Spoken>
+  );
+}
 
 /** Several results of one day are listed alike, because their order may be unknown. */
 export function LastInr() {
   const { t, f } = useLocalization();
+  const { navigate } = useRoutes();
   const profile = useProfile();
   const readings = useAppState(({ overview }) => overview.lastReadings);
-  const [firstReading, ...otherReadings] = readings;
-  if (!firstReading) {
-    return (
-      <>
-        <Text variant="strong">{t.today.lastInr}</Text>
-        <Hint>{t.today.noneYet}</Hint>
-      </>
-    );
-  }
-
-  const dateText = f.day(firstReading.date, 'date');
-  const isSingle = otherReadings.length === 0;
+  const date = readings[0]?.date;
   return (
-    <>
-      <Text variant="strong">
-        {t.common.labelled(t.today.lastInr, isSingle ? f.inrWithSource(firstReading) : dateText)}
-      </Text>
+    <Box gap="xs" style={{ paddingVertical: SPACE.m }}>
+      <Row>
+        <View style={{ flex: 1 }}>
+          <Text variant="label">{t.today.lastInr}</Text>
+          <Hint>{date ? f.day(date, 'date') : t.today.noneYet}</Hint>
+        </View>
+        <IconButton
+          kind="outlined"
+          glyph={Plus}
+          label={t.today.addInr}
+          onPress={() => navigate('InrEditor')}
+        />
+      </Row>
       {readings.map((reading) => (
-        <Row key={reading.id} wraps style={{ rowGap: SPACE.xs }}>
-          {isSingle ? (
-            <Hint>{dateText}</Hint>
-          ) : (
-            <Text variant="strong">{f.inrWithSource(reading)}</Text>
-          )}
-          {!isSingle && reading.measuredAt && (
-            <Hint>{f.time(timeOfInstant(reading.measuredAt))}</Hint>
-          )}
-          <RangeBadge position={getReadingPosition(reading, profile)} />
-        </Row>
+        <Result key={reading.id} reading={reading} showsTime={readings.length > 1} />
       ))}
-    </>
+      {date && <RangeScale readings={readings} range={getTargetRange(profile, date)} />}
+    </Box>
   );
 }

@@ -14,12 +14,7 @@ export function MissingEntriesNotice() {
   const since = useAppState(({ deviceState }) => deviceState.missingEntriesSince);
   if (!since) return null;
 
-  const dismissNotice = () =>
-    runAction(async (store) => {
-      // The dose then moves up to where this button is, and a second tap would confirm it.
-      await new Promise((resolve) => setTimeout(resolve, store.device.doubleTapTimeoutMs));
-      await dismissMissingEntries(store);
-    });
+  const dismissNotice = () => runAction(async (store) => void (await dismissMissingEntries(store)));
   return (
     <Notice
       attention

@@ -25,7 +25,7 @@ export function RestoredPlanPrompt() {
         />
         <Button grows label={t.restore.reviewPlan} onPress={() => navigate('Plan')} />
       </ButtonRow>
-      {undo && <Button {...undo} />}
+      {undo && <Button kind="plain" {...undo} />}
     </Notice>
   );
 }

@@ -1,4 +1,4 @@
-import Circle from 'lucide-react-native/icons/circle';
+import { memo } from 'react';
 import { View } from 'react-native';
 
 import { showDose, type ShownAmount } from '../../diary/amounts/shownAmount';
@@ -8,26 +8,28 @@ import { findShownCombination } from '../../diary/supply/dayTablets';
 import { getTabletColour } from '../../diary/supply/strengths';
 import { getDrawnTabletCount } from '../../graphics/tabletShapes';
 import { Button } from '../../ui/Button';
-import { themed, useEnvironment, useLocalization } from '../../ui/environment';
-import { Icon } from '../../ui/Icon';
-import { Box, Row } from '../../ui/layout';
-import { StateMark } from '../../ui/StateMark';
+import { useEnvironment, useLocalization } from '../../ui/environment';
+import { Column, Row } from '../../ui/layout';
 import { Tablets } from '../../ui/Tablets';
 import { Hint, Text } from '../../ui/Text';
-import { RADIUS, SPACE } from '../../ui/theme';
+import { SPACE } from '../../ui/theme';
 import { Touchable } from '../../ui/Touchable';
 import { useConfirming } from '../intake/useConfirming';
 import { useRoutes } from '../routes';
 import { useAppState, useProfile, useToday } from '../state/store';
 import { CombinationView } from '../supply/LabelledTablets';
 import { useTabletContext } from '../supply/useTabletContext';
+import { ConfirmBar, PlannedLine, StateBar } from './DoseStatusBar';
+import { selectTodaysDose } from './selectors';
+
+const MAX_SHORT_UNIT_LENGTH = 7;
 
 function NoDose() {
   const { t } = useLocalization();
   const { navigate } = useRoutes();
   const date = useToday();
   return (
-    <Box gap="m" style={{ padding: SPACE.l }}>
+    <Column gap="m" style={{ padding: SPACE.l }}>
       <Text variant="heading" centred>
         {t.today.noDose}
       </Text>
@@ -37,7 +39,7 @@ function NoDose() {
         onPress={() => navigate('ScheduleEditor')}
       />
       <Button label={t.today.addDose} onPress={() => navigate('DoseEditor', { date })} />
-    </Box>
+    </Column>
   );
 }
 
@@ -47,96 +49,102 @@ function LargeAmount({ dose, shown }: DoseProps) {
   const { f } = useLocalization();
   const { width, largeText } = useEnvironment();
   const colour = getTabletColour(useProfile(), dose.strength);
+  const detail = f.amountDetail(shown);
   if (shown.outdated || shown.value === 0) {
-    return <Text variant={shown.outdated ? 'title' : 'display'}>{f.amount(shown)}</Text>;
+    return (
+      <>
+        <Text variant={shown.outdated ? 'title' : 'display'}>{f.amount(shown)}</Text>
+        {detail ? <Hint>{detail}</Hint> : null}
+      </>
+    );
   }
+  const tablets = (
+    <Tablets
+      count={getDrawnTabletCount(dose, shown)}
+      colour={colour}
+      zoom={width < 360 && !largeText ? 0.75 : 1}
+    />
+  );
+  const figure = f.figure(shown);
+  const unitWord = f.unitWord(shown);
+  // After a long unit such as "comprimidos", the drawing would take a line of its own.
+  const drawsBesideFigure = !largeText && unitWord.length <= MAX_SHORT_UNIT_LENGTH;
   return (
-    <Row wraps spread style={{ rowGap: 0 }}>
-      <Row wraps style={{ gap: 0, alignItems: 'baseline' }}>
-        <Text variant="display">{f.figure(shown)}</Text>
-        <Text variant="title">{` ${f.unitWord(shown)}`}</Text>
+    <>
+      <Row wraps spread style={{ rowGap: 0 }}>
+        <Row wraps style={{ rowGap: 0, alignItems: 'baseline' }}>
+          <Text variant="display">{figure}</Text>
+          <Text variant="title">{unitWord}</Text>
+        </Row>
+        {drawsBesideFigure && tablets}
       </Row>
-      <Tablets
-        count={getDrawnTabletCount(dose, shown)}
-        colour={colour}
-        zoom={width < 360 && !largeText ? 0.75 : 1}
-      />
-    </Row>
+      <Row wraps spread style={{ rowGap: 0 }}>
+        {detail ? (
+          <Text variant="heading" colour="soft">
+            {detail}
+          </Text>
+        ) : null}
+        {!drawsBesideFigure && tablets}
+      </Row>
+    </>
   );
 }
 
-function DoseCard({ dose, shown }: DoseProps) {
-  const styles = useStyles();
+function DoseButton({ dose, shown, hasWarning }: DoseProps & { hasWarning: boolean }) {
   const { localization, largeText } = useEnvironment();
   const { t, f } = localization;
   const { navigate } = useRoutes();
   const { tap } = useConfirming();
+  const profile = useProfile();
   const { date } = dose;
   const state = getDoseState(dose, date);
   const isConfirmable = state !== 'skip' && !shown.outdated;
   const isPending = isConfirmable && state === 'planned';
-  const amountDetail = f.amountDetail(shown);
-  const profile = useProfile();
   const stateText = state === 'skip' ? f.describeSkipDay(profile.drug) : f.state(dose, date);
-  const stateDetail = f.stateDetail(dose, profile, date);
   const combination = findShownCombination(dose, useTabletContext());
-  const spokenTablets = combination && f.formatSpokenTablets(combination);
   const tablets = combination && <CombinationView parts={combination} />;
   const showsTabletsLast = largeText && !isPending;
   const isDifferent = dose.takenAmount !== null;
+  const plannedLine = isDifferent && (
+    <Hint>{t.common.labelled(t.states.planned, f.describePlannedAmount(dose, profile))}</Hint>
+  );
   const skipReason = state === 'skip' && dose.note;
-  const stateColour = isPending ? 'onAccent' : 'accent';
   const medicineLine = <Hint>{shown.unit === 'tablet' ? f.medicine(dose) : dose.drug}</Hint>;
+  const spokenParts = [
+    dose.drug,
+    f.spokenAmount(shown),
+    combination && f.formatSpokenTablets(combination),
+    f.amountDetail(shown),
+    stateText,
+    f.stateDetail(dose, profile, date),
+    skipReason,
+    isPending && hasWarning && t.today.warningBelow,
+  ];
   return (
     <Touchable
       testID="today-dose"
-      label={[
-        dose.drug,
-        f.spokenAmount(shown),
-        spokenTablets,
-        amountDetail,
-        stateText,
-        stateDetail,
-        skipReason,
-      ]
-        .filter(Boolean)
-        .join(', ')}
+      label={spokenParts.filter(Boolean).join(', ')}
       accessibilityHint={isPending ? t.today.tapToConfirm : undefined}
       onPress={() => (isConfirmable ? tap(dose) : navigate('DoseEditor', { date }))}
-      style={styles.label}
+      style={{ gap: 2, padding: SPACE.l }}
     >
-      <View style={styles.amount}>
-        {!largeText && medicineLine}
-        {isDifferent && <Text colour="attention">{t.states.differentAmount}</Text>}
-        <LargeAmount dose={dose} shown={shown} />
-        {!showsTabletsLast && tablets}
-        {amountDetail ? (
-          <Text variant={shown.outdated ? 'body' : 'heading'} colour="soft">
-            {amountDetail}
-          </Text>
-        ) : null}
-        {isDifferent && (
-          <Hint>{t.common.labelled(t.states.planned, f.describePlannedAmount(dose, profile))}</Hint>
-        )}
-        {skipReason ? <Hint>{skipReason}</Hint> : null}
-      </View>
-      <Row gap="m" style={[styles.band, isPending && styles.bandAwaiting]}>
-        {isPending ? (
-          <Icon glyph={Circle} colour={stateColour} size={28} />
-        ) : (
-          <StateMark state={state} size={28} />
-        )}
-        <Row wraps spread style={styles.bandWords}>
-          <Text variant="heading" colour={stateColour}>
-            {stateText}
-          </Text>
-          {isPending && <Text colour={stateColour}>{t.today.tapToConfirm}</Text>}
-        </Row>
-      </Row>
+      {!largeText && medicineLine}
+      {isDifferent && <Text colour="attention">{t.states.differentAmount}</Text>}
+      <LargeAmount dose={dose} shown={shown} />
+      {isPending && largeText && <PlannedLine hasWarning={hasWarning} />}
+      {!showsTabletsLast && tablets}
+      {!largeText && plannedLine}
+      {skipReason ? <Hint>{skipReason}</Hint> : null}
+      {isPending ? (
+        <ConfirmBar hasWarning={hasWarning} />
+      ) : (
+        <StateBar dose={dose} title={stateText} />
+      )}
       {/* With large text these come last, so that the state is visible without scrolling. */}
       {largeText && (
-        <View style={styles.amount}>
+        <View style={{ marginTop: SPACE.s }}>
           {showsTabletsLast && tablets}
+          {plannedLine}
           {medicineLine}
         </View>
       )}
@@ -144,29 +152,13 @@ function DoseCard({ dose, shown }: DoseProps) {
   );
 }
 
-export function TodaysDose() {
+export const TodaysDose = memo(function TodaysDose({ hasWarning }: { hasWarning: boolean }) {
   const profile = useProfile();
-  const today = useToday();
-  const dose = useAppState(({ overview }) => overview.doses.find(({ date }) => date === today));
-  const shown = dose && showDose(dose, profile, today);
-  return dose && shown ? <DoseCard dose={dose} shown={shown} /> : <NoDose />;
-}
-
-const useStyles = themed((colours) => ({
-  label: {
-    overflow: 'hidden',
-    borderWidth: 2,
-    borderRadius: RADIUS,
-    borderColor: colours.accent,
-    backgroundColor: colours.box,
-  },
-  amount: { paddingHorizontal: SPACE.l, paddingVertical: SPACE.m },
-  band: {
-    minHeight: 64,
-    paddingHorizontal: SPACE.l,
-    paddingVertical: SPACE.xs,
-    backgroundColor: colours.accentTint,
-  },
-  bandAwaiting: { backgroundColor: colours.accent },
-  bandWords: { flex: 1, rowGap: 0 },
-}));
+  const dose = useAppState(selectTodaysDose);
+  const shown = dose && showDose(dose, profile, dose.date);
+  return dose && shown ? (
+    <DoseButton dose={dose} shown={shown} hasWarning={hasWarning} />
+  ) : (
+    <NoDose />
+  );
+});

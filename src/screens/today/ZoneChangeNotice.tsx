@@ -1,20 +1,18 @@
 import Globe from 'lucide-react-native/icons/globe';
 
-import { addDays } from '../../diary/time/day';
-import { summarizeZoneChange } from '../../diary/time/zoneChange';
 import { acknowledgeZoneChanges } from '../../store/intake/intakes';
 import type { AppState } from '../../store/state';
 import { Button, ButtonRow } from '../../ui/Button';
 import { useLocalization } from '../../ui/environment';
 import { Notice } from '../../ui/Notice';
 import { useRoutes } from '../routes';
-import { selectClockContext, useAppState } from '../state/store';
+import { useAppState } from '../state/store';
 import { useAction } from '../state/useAction';
+import { selectZoneChange } from './selectors';
 
 function selectMessage(state: AppState): string | null {
   const { t, f } = state.localization;
-  const isYesterdayMissed = state.overview.missed[0]?.date === addDays(state.now.day, -1);
-  const summary = summarizeZoneChange(selectClockContext(state), isYesterdayMissed);
+  const summary = selectZoneChange(state);
   if (!summary) return null;
   const { shiftMinutes, reminder, passedOverDay, repeatedDay } = summary;
   const hours = Math.abs(shiftMinutes) / 60;

@@ -25,3 +25,5 @@ export const readSupplyAlerts = (store: AppStore) =>
       mismatches,
     };
   });
+
+export type SupplyAlerts = Awaited<ReturnType<typeof readSupplyAlerts>>;

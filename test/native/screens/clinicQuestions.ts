@@ -6,8 +6,8 @@ describe('after antibiotics, a missed day, a pause, a nosebleed and two results'
   beforeEach(async () => app.launch(await createClinicStory()));
 
   test('Today shows both results', () => {
-    app.see('3.8 (Meter)');
-    app.see('3.1 (Lab)');
+    app.seeLabel(/^Last INR: 3\.8 \(Meter\)/);
+    app.seeLabel(/^Last INR: 3\.1 \(Lab\)/);
   });
 
   test('one screen has every answer', async () => {
@@ -126,7 +126,7 @@ test("yesterday's re-test with no time is shown beside the result that has one",
   await app.tap('Save');
   await app.restart();
   app.see('7.9');
-  app.see('2.9 (Lab)');
+  app.seeLabel(/^Last INR: 2\.9 \(Lab\)/);
 });
 
 test('the visit leads to the time since the result before', async () => {

@@ -32,12 +32,12 @@ test('an overwriting import shows old and new values, and can be undone', async 
   await app.tap('Overwrite');
   await app.tap('Import');
   await app.tap('Today');
-  app.see('Last INR: 4.4');
+  app.seeLabel(/^Last INR: 4\.4,/);
   await app.tap('More');
   await app.tap(/^Undo import/);
   await app.tap('Undo import');
   await app.tap('Today');
-  app.see(/^Last INR: 2\./);
+  app.seeLabel(/^Last INR: 2\./);
 });
 
 async function pickFile(bytes, options) {

@@ -48,7 +48,7 @@ describe("the clinic's instruction", () => {
   async function replacePlan() {
     await app.tap('Save');
     await app.tap('Replace unconfirmed');
-    app.see('Schedule saved');
+    app.see('Plan saved');
   }
 
   test('"4 mg Monday, Wednesday and Friday, 3.5 mg on other days" takes 10 taps', async () => {

@@ -166,7 +166,7 @@ test('"Keep existing" over an open-ended plan with a deleted day says that nothi
   app.see(/^None of the new plan will apply/);
   await app.tap('Keep existing');
   app.see(/^The new plan was not applied/);
-  app.dontSee('Schedule saved');
+  app.dontSee('Plan saved');
 });
 
 test("the review says that today's taken dose does not change", async () => {

@@ -1,3 +1,4 @@
+import { es } from '../../../src/i18n/es';
 import { setUp, tapTodaysDose } from '../../acceptance/steps';
 import { app } from '../app';
 
@@ -45,4 +46,26 @@ test("a first day's entries on Sintrom are all there after a restart", async () 
   app.seeControl('Friday 5 March, a quarter of a tablet, Planned');
   await app.tap('INR');
   app.seeControl(/^INR 3\.4, Out of range: High, .*Illness$/);
+});
+
+describe('a language chosen on the welcome screen', () => {
+  beforeEach(async () => {
+    await app.install();
+    await app.tap('English');
+    await app.tap('Español');
+    await app.tap(es.common.back);
+  });
+
+  test('stays after a return to the app', async () => {
+    await app.returnToApp();
+    app.seeControl('Empezar');
+  });
+
+  test('is kept by setup', async () => {
+    await app.tap('Empezar');
+    await app.tapRow('Acenocumarol');
+    await app.tap(es.setup.finish);
+    await app.restart();
+    app.seeControl('Hoy');
+  });
 });

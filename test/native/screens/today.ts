@@ -1,6 +1,7 @@
 import { tapTodaysDose } from '../../acceptance/steps';
 import { createPatientWithPlan } from '../../support/patient';
 import { app } from '../app';
+import { measureFrame } from '../layout/viewport';
 
 beforeEach(async () => app.launch(await createPatientWithPlan()));
 
@@ -50,8 +51,7 @@ describe("after midnight, with yesterday's dose unconfirmed", () => {
   });
 
   test("a tap can confirm yesterday's dose instead of today's", () => {
-    app.see('Last dose taken: today at 00:10');
-    app.see('a moment ago');
+    app.see('Last dose taken: today at 00:10 (a moment ago)');
     app.see('Planned');
   });
 
@@ -76,4 +76,44 @@ test('several unconfirmed days are marked together', async () => {
 test('the date follows the time zone on a return to the app', async () => {
   await app.setClock('2027-03-04T12:00Z', 'Pacific/Auckland');
   app.see('Friday 5 March');
+});
+
+test('a confirmed dose gives its time once', async () => {
+  await tapTodaysDose(app);
+  expect(app.listTexts().filter((text) => text.includes('12:00'))).toEqual(['Taken at 12:00']);
+});
+
+test("the dose's label mentions a dose taken within 12 hours", async () => {
+  await app.setClock('2027-03-04T23:00Z');
+  await tapTodaysDose(app);
+  await app.setClock('2027-03-05T08:00Z');
+  app.seeControl('Warfarin, 1 tablet, 5 mg, Planned, Warning below');
+  app.see('Last dose taken: yesterday at 23:00 (9 hours ago)');
+});
+
+describe('the week strip', () => {
+  test('shows the three days before a Monday', async () => {
+    await app.setClock('2027-03-08T12:00Z');
+    app.seeControl(/^Friday 5 March, 1 tablet, Missed/);
+  });
+
+  test('opens a day without confirming it', async () => {
+    await app.tap('Thursday 4 March, 1 tablet, Planned');
+    app.seeControl('Mark as taken');
+  });
+});
+
+test.each([
+  [1.8, 0, 1],
+  [2.5, 1, 2],
+  [9, 2, 3],
+])('an INR of %d is marked between thirds %d and %d of the scale', async (value, start, end) => {
+  const diary = await createPatientWithPlan();
+  await diary.addInr('2027-02-01', value);
+  await app.launch(diary);
+  const scale = await measureFrame('range-scale');
+  const marker = await measureFrame('range-marker');
+  const position = (3 * (marker.x + marker.width / 2 - scale.x)) / scale.width;
+  expect(position).toBeGreaterThan(start);
+  expect(position).toBeLessThan(end);
 });
