@@ -45,7 +45,7 @@ describe("at 00:20, with yesterday's 1 tablet unconfirmed and 2 planned for toda
     await tapTodaysDose(app);
     await app.tap('This was yesterday’s dose');
     await app.tap('I took 1 tablet');
-    app.seeControl('Warfarin, 2 tablets, 10 mg, Planned');
+    app.seeControl('Warfarin, 2 tablets, 10 mg, Planned, Warning below');
     app.seeLabel('Thursday 4 March, 1 tablet, Taken on Fri 5 Mar, 00:20, Confirmed late');
   });
 });

@@ -50,11 +50,11 @@ test.each([
   ['de-DE', de],
   ['es-ES', es],
 ])(
-  'at twice the text size on 320 dp in %s, the dose and the sign of a warning are in view',
+  'at twice the text size on 320 dp in %s, the amount and the sign of a warning are in view',
   async (locale, t) => {
     await app.install(THURSDAY_NOON, { sample: 'month', width: 320, textScale: 2, locale });
     await app.setClock(AFTER_MIDNIGHT);
-    expect(await listTextsOutOfView(['1½', t.today.warningBelow, t.today.tapToConfirm])).toEqual(
+    expect(await listTextsOutOfView(['1½', t.amounts.tablets(1.5), t.today.warningBelow])).toEqual(
       [],
     );
   },
