@@ -5,7 +5,7 @@ const MAY_IMPORT = {
   i18n: ['diary', 'device'],
   db: ['diary', 'device', 'batches'],
   chart: ['diary', 'i18n'],
-  report: ['diary', 'i18n', 'chart', 'graphics', 'device', 'memoize'],
+  report: ['diary', 'i18n', 'chart', 'graphics', 'device', 'memoize', 'batches'],
   transfer: ['diary', 'memoize', 'batches'],
   store: ['diary', 'i18n', 'db', 'transfer', 'device', 'batches'],
   ui: ['diary', 'i18n', 'graphics', 'device'],

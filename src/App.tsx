@@ -10,6 +10,7 @@ import { Navigation } from './navigation';
 import { useWeeklyCopies } from './screens/backup/useWeeklyCopies';
 import { CrashScreen } from './screens/CrashScreen';
 import { LockGate } from './screens/lock/LockGate';
+import { ProgressOverlay } from './screens/ProgressOverlay';
 import { createQueryClient } from './screens/state/queryClient';
 import { StoreContext } from './screens/state/store';
 import { createAppStore } from './store/createStore';
@@ -41,6 +42,7 @@ export function App({ device }: { device: Device }) {
             <QueryClientProvider client={queryClient}>
               <LockGate>
                 <DialogHost>{phase !== 'opening' && <Navigation />}</DialogHost>
+                <ProgressOverlay />
               </LockGate>
             </QueryClientProvider>
           </ErrorBoundary>

@@ -1,7 +1,7 @@
 export type OnProgress = (fraction: number) => void;
 
-/** About one frame, so that a tap is never kept waiting. */
-const MAX_BLOCKING_MS = 16;
+/** With the batch that exceeds it, about one frame, so that a tap is never kept waiting. */
+const MAX_BLOCKING_MS = 10;
 const BATCH_SIZE = 250;
 
 let lastYieldMs = 0;
@@ -19,16 +19,45 @@ export async function yieldIfDue(): Promise<void> {
  */
 export async function visitInBatches<Item, Result = void>(
   items: readonly Item[],
-  visit: (item: Item) => Result | undefined,
+  visit: (item: Item, index: number) => Result | undefined,
   onProgress?: OnProgress,
 ): Promise<Result | undefined> {
-  for (let index = 0; index < items.length; index++) {
-    if (index > 0 && index % BATCH_SIZE === 0) {
-      onProgress?.(index / items.length);
+  for (let startIndex = 0; startIndex < items.length; startIndex += BATCH_SIZE) {
+    if (startIndex > 0) {
+      onProgress?.(startIndex / items.length);
       await yieldIfDue();
     }
-    const result = visit(items[index] as Item);
-    if (result !== undefined) return result;
+    const endIndex = Math.min(startIndex + BATCH_SIZE, items.length);
+    for (let index = startIndex; index < endIndex; index++) {
+      const result = visit(items[index] as Item, index);
+      if (result !== undefined) return result;
+    }
   }
   return undefined;
 }
+
+/** Maps `items` as `visitInBatches` visits them, and leaves out the results that are undefined. */
+export async function mapInBatches<Item, Result>(
+  items: readonly Item[],
+  transform: (item: Item, index: number) => Result | undefined,
+  onProgress?: OnProgress,
+): Promise<Result[]> {
+  const results: Result[] = [];
+  function addResult(item: Item, index: number) {
+    const result = transform(item, index);
+    if (result !== undefined) results.push(result);
+  }
+  await visitInBatches(items, addResult, onProgress);
+  return results;
+}
+
+export const filterInBatches = <Item>(
+  items: readonly Item[],
+  isIncluded: (item: Item) => boolean,
+) => mapInBatches(items, (item) => (isIncluded(item) ? item : undefined));
+
+/** For a step that takes a job from the fraction `start` to the fraction `end`. */
+export const scaleProgress =
+  (onProgress: OnProgress | undefined, start: number, end: number): OnProgress =>
+  (fraction) =>
+    onProgress?.(start + fraction * (end - start));

@@ -78,5 +78,6 @@ export async function writeReport(
     sections: [...REPORT_SECTIONS],
     ...NO_PATIENT_DETAILS,
   });
-  await writeFile(outputPath, renderReport(data, store.state.getState().localization).html);
+  const { html } = await renderReport(data, store.state.getState().localization);
+  await writeFile(outputPath, html);
 }

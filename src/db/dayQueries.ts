@@ -1,7 +1,8 @@
 import { sql, type SqlBool } from 'kysely';
 
+import { mapInBatches } from '../batches';
 import type { DayRecords, Intake } from '../diary/model';
-import { createDayResolver, resolveDay, resolveSpan } from '../diary/plan/resolveDay';
+import { createDayResolver, listRecordDays, resolveDay } from '../diary/plan/resolveDay';
 import { addDays, type Day, earlier, later, MAX_DAY, type Span } from '../diary/time/day';
 import type { Instant } from '../diary/time/instant';
 import type { Db } from './schema';
@@ -11,6 +12,9 @@ const TIME_TAKEN = sql<number>`julianday(takenAt)`;
 
 const NEARBY_INTAKE_COUNT = 5;
 
+/** A statement's rows become objects on the JavaScript thread, all at once. */
+const INTAKE_PAGE_SIZE = 1000;
+
 export const isDateWithin = ({ from, to }: Span) => sql<SqlBool>`date between ${from} and ${to}`;
 
 /** Rows of `table` never overlap, so only the last one to start by `from` can reach into the span. */
@@ -18,8 +22,28 @@ const mayOverlap = (table: 'schedules' | 'pauses', { from, to }: Span) =>
   sql<SqlBool>`startDate <= ${to} and startDate >=
     coalesce((select max(startDate) from ${sql.table(table)} where startDate <= ${from}), ${from})`;
 
+export type RunQuery = <Result>(select: (db: Db) => Promise<Result>) => Promise<Result>;
+
+const selectIntakePage = (db: Db, span: Span) =>
+  db
+    .selectFrom('intakes')
+    .selectAll()
+    .where(isDateWithin(span))
+    .orderBy('date')
+    .limit(INTAKE_PAGE_SIZE)
+    .execute();
+
+/** Each page goes through `runQuery`, which may let other work run between them. */
+export async function selectIntakesInPages(runQuery: RunQuery, span: Span): Promise<Intake[]> {
+  const page = await runQuery((db) => selectIntakePage(db, span));
+  const lastIntake = page[INTAKE_PAGE_SIZE - 1];
+  if (!lastIntake) return page;
+  const remainingSpan = { from: addDays(lastIntake.date, 1), to: span.to };
+  return page.concat(await selectIntakesInPages(runQuery, remainingSpan));
+}
+
 export const selectIntakes = (db: Db, span: Span) =>
-  db.selectFrom('intakes').selectAll().where(isDateWithin(span)).orderBy('date').execute();
+  selectIntakesInPages((select) => select(db), span);
 
 export const selectNotesStartingIn = (db: Db, span: Span) =>
   db
@@ -67,8 +91,10 @@ export const selectDayRecordsFrom = (db: Db, from: Day) =>
   selectDayRecords(db, { from, to: MAX_DAY });
 
 /** `span.to` must be a real day, because a schedule with no end has a dose on every day. */
-export const selectDoses = async (db: Db, span: Span) =>
-  resolveSpan(await selectDayRecords(db, span), span);
+export async function selectDoses(db: Db, span: Span) {
+  const records = await selectDayRecords(db, span);
+  return mapInBatches(listRecordDays(records, span), createDayResolver(records));
+}
 
 /** Reads no intake between `days`, which may lie years apart. The doses have no notes. */
 export async function selectDosesOnDays(db: Db, days: readonly Day[]) {

@@ -1,5 +1,6 @@
 import { sql } from 'kysely';
 
+import { type OnProgress, scaleProgress } from '../batches';
 import {
   convertFormat1,
   type Format1Appointment,
@@ -24,9 +25,15 @@ const FORMAT_1_TABLES = [
   'housekeeping',
 ] as const;
 
+/** The share of the migration's time that reading the diary and writing its safety copy take. */
+const COPIED_FRACTION = 0.5;
+
 export type MigrationContext = {
   today: Day;
   newId: () => string;
+  onProgress: OnProgress;
+  /** Called before the first progress is reported, unless the diary was never set up. */
+  onProfileRead: (profile: Profile) => Promise<void>;
   /** Called before the first write. A rejection cancels the migration. */
   writeSafetyCopy: (diary: Format1Diary) => Promise<unknown>;
 };
@@ -40,9 +47,11 @@ async function selectRows<Row>(
   return (await statement.execute(db)).rows;
 }
 
-async function selectFormat1Diary(db: Db): Promise<Format1Diary | null> {
+async function selectFormat1Diary(db: Db, context: MigrationContext): Promise<Format1Diary | null> {
   const [profile] = await selectRows<Profile>(db, 'profile');
   if (!profile) return null;
+  await context.onProfileRead(profile);
+  context.onProgress(0);
   const doses = await selectRows<Omit<DoseFields, 'earlierTimes'>>(db, 'doses', 'date');
   const readings = await selectRows<Omit<Reading, 'source'>>(db, 'readings');
   return {
@@ -57,14 +66,18 @@ async function selectFormat1Diary(db: Db): Promise<Format1Diary | null> {
 
 /** Rebuilds a format 1 database as format 2. Call it inside a transaction. */
 export async function migrateFormat1(db: Db, context: MigrationContext): Promise<void> {
-  const diary = await selectFormat1Diary(db);
+  const diary = await selectFormat1Diary(db, context);
   const [deviceState] = await selectRows<DeviceState>(db, 'housekeeping');
-  if (diary) await context.writeSafetyCopy(diary);
+  if (diary) {
+    await context.writeSafetyCopy(diary);
+    context.onProgress(COPIED_FRACTION);
+  }
 
   for (const table of FORMAT_1_TABLES) await sql`drop table ${sql.table(table)}`.execute(db);
   for (const statement of VERSION_2_STATEMENTS) await sql.raw(statement).execute(db);
   await upsertRecords(db, 'deviceState', 'rowid', [{ ...INITIAL_DEVICE_STATE, ...deviceState }]);
   if (!diary) return;
   const profile = { ...diary.profile, diaryId: context.newId() };
-  await saveChange(db, convertFormat1({ ...diary, profile }, context.today));
+  const change = convertFormat1({ ...diary, profile }, context.today);
+  await saveChange(db, change, scaleProgress(context.onProgress, COPIED_FRACTION, 1));
 }

@@ -92,15 +92,6 @@ export const selectAwaitedReading = (db: Db) =>
 export const selectReportPresets = (db: Db) =>
   db.selectFrom('presets').selectAll().orderBy(AS_ENTERED).execute();
 
-export const selectIntakePage = (db: Db, afterDate: Day, limit: number) =>
-  db
-    .selectFrom('intakes')
-    .selectAll()
-    .where('date', '>', afterDate)
-    .orderBy('date')
-    .limit(limit)
-    .execute();
-
 export const selectAllNotes = (db: Db) =>
   db.selectFrom('notes').selectAll().orderBy('startDate').orderBy(AS_ENTERED).execute();
 

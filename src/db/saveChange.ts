@@ -57,7 +57,7 @@ export async function saveChange(db: Db, change: Change, onProgress?: OnProgress
       const batch = records.slice(start, start + ROWS_PER_STATEMENT);
       await upsertRecords(db, table, key, batch);
       saved += batch.length;
-      onProgress?.(saved / total);
+      if (total > ROWS_PER_STATEMENT) onProgress?.(saved / total);
     }
   }
 

@@ -1,5 +1,6 @@
 import { sql } from 'kysely';
 
+import { mapInBatches } from '../batches';
 import { createDayResolver } from '../diary/plan/resolveDay';
 import { addDays, type Day, listDays, type Span } from '../diary/time/day';
 import {
@@ -38,17 +39,29 @@ async function selectIntakeAggregates(
   return rows;
 }
 
-/** Returns the runs of days within `span` that have no intake. */
-async function selectUnansweredSpans(db: Db, span: Span): Promise<Span[]> {
-  const { rows } = await sql<Span>`
-    select date(previousDate, '+1 day') as "from", date(date, '-1 day') as "to"
-    from (
-      select date, lag(date, 1, ${addDays(span.from, -1)}) over (order by date) as previousDate
-      from (select date from intakes where ${isDateWithin(span)} union all select ${addDays(span.to, 1)})
+const BLOCK_DAY_COUNT = 32;
+
+/** Counts the intakes of each block of days, and reads the dates of the incomplete blocks only. */
+async function selectUnansweredDays(db: Db, span: Span): Promise<Day[]> {
+  const blockIntakes = sql`intakes where date between firstDay and lastDay`;
+  const getBlockEnd = (dayBefore: unknown) =>
+    sql`min(date(${dayBefore}, ${`+${BLOCK_DAY_COUNT} days`}), ${span.to})`;
+  const { rows } = await sql<Span & { answeredDates: string | null }>`
+    with recursive blocks (firstDay, lastDay) as (
+      select ${span.from}, ${getBlockEnd(addDays(span.from, -1))}
+      union all
+      select date(lastDay, '+1 day'), ${getBlockEnd(sql`lastDay`)} from blocks where lastDay < ${span.to}
     )
-    where julianday(date) - julianday(previousDate) > 1
+    select firstDay as "from", lastDay as "to",
+      (select group_concat(date) from ${blockIntakes}) as answeredDates
+    from blocks
+    where (select count(*) from ${blockIntakes}) <= julianday(lastDay) - julianday(firstDay)
   `.execute(db);
-  return rows;
+  const days: Day[] = [];
+  for (const { answeredDates, ...block } of rows) {
+    days.push(...listDays(block).filter((day) => !answeredDates?.includes(day)));
+  }
+  return days;
 }
 
 /** Returns the doses of `span` that have no intake, without reading the days that have one. */
@@ -58,9 +71,7 @@ export async function selectUnansweredDoses(db: Db, span: Span) {
     intakes: [],
     notes: [],
   });
-  return (await selectUnansweredSpans(db, span))
-    .flatMap(listDays)
-    .flatMap((day) => resolve(day) ?? []);
+  return mapInBatches(await selectUnansweredDays(db, span), resolve);
 }
 
 export async function selectDoseAggregates(db: Db, span: Span, options: AggregateOptions) {

@@ -1,3 +1,4 @@
+import { type OnProgress, visitInBatches } from '../batches';
 import { hasSameTablets } from '../diary/amounts/amount';
 import { showQuantity } from '../diary/amounts/shownAmount';
 import type { Dose, Medicine, Profile } from '../diary/model';
@@ -11,7 +12,7 @@ import { computeWeekTotal, type WeekTotal } from '../diary/trends/weekTotal';
 import type { Localization } from '../i18n/localization';
 import { listWeekSums } from '../i18n/totalFormats';
 import { memoize } from '../memoize';
-import { createTableSection, type Section } from './sections';
+import { createTableBuilder, type Section } from './sections';
 
 /** Plain characters, which every font has and which survive a fax or a photocopy. */
 export const MARKS = { late: '*', missed: '?', notTaken: 'X', differentAmount: '!', noEntry: '–' };
@@ -94,11 +95,12 @@ function formatLegend({ doses, profile }: ReportData, { t }: Localization): stri
   return `${legend.plain} ${entries.map((entry) => entry.join('\u00a0=\u00a0')).join('; ')}.`;
 }
 
-export function createDoseTable(
+export async function createDoseTable(
   data: ReportData,
   localization: Localization,
   width: number,
-): Section {
+  onProgress?: OnProgress,
+): Promise<Section> {
   const { t, f } = localization;
   const { profile, trends } = data;
   const showsTimes = data.sections.includes('times');
@@ -141,7 +143,7 @@ export function createDoseTable(
     ? listDays({ from: firstWeek.from, to: weekOf(lastDose.date, f.firstWeekday).to })
     : [];
   const weekStarts = days.filter((_, index) => index % WEEK === 0);
-  return createTableSection({
+  const table = createTableBuilder({
     width,
     fontName: 'compact',
     title: formatAmountsTitle(t.backup.doses, profile, localization),
@@ -155,8 +157,11 @@ export function createDoseTable(
       })),
       { label: t.report.weekTotal, weight: 1.6, isBold: true },
     ],
-    rows: weekStarts.map((day, index) =>
-      formatWeek(day, days.slice(index * WEEK, (index + 1) * WEEK)),
-    ),
   });
+  await visitInBatches(
+    weekStarts,
+    (day, index) => table.addRow(formatWeek(day, days.slice(index * WEEK, (index + 1) * WEEK))),
+    onProgress,
+  );
+  return table.buildSection();
 }

@@ -1,9 +1,10 @@
+import { visitInBatches } from '../batches';
 import { compareByStartDate, hasOverlap, toPeriod } from '../diary/time/period';
 import type { ReportData } from '../diary/trends/reportData';
 import { wrapText } from '../graphics/textLayout';
 import type { Localization } from '../i18n/localization';
 import { listNotesAndComments } from '../i18n/noteFormats';
-import { createTableSection, type Section, splitLongText } from './sections';
+import { createTableBuilder, type Section, splitLongText } from './sections';
 
 const COLUMN_WEIGHTS = { date: 0.17, text: 0.83 };
 const EXCERPT_LINE_COUNT = 4;
@@ -20,11 +21,11 @@ export function splitExcerpt(text: string): { excerpt: string; remainder: string
 }
 
 /** Lists by date the notes and comments, or the remainders of them, that page 1 does not have. */
-export function createNoteTable(
+export async function createNoteTable(
   { trends, notes, sinceInr, sections }: ReportData,
   localization: Localization,
   width: number,
-): Section {
+): Promise<Section> {
   const { t, f } = localization;
   const showsInr = sections.includes('readings');
   const earlierEntries = listNotesAndComments(
@@ -37,20 +38,18 @@ export function createNoteTable(
     const { remainder } = splitExcerpt(entry.text);
     return remainder ? { ...entry, text: remainder } : [];
   });
-  return createTableSection({
+  const table = createTableBuilder({
     width,
     title: t.report.notes,
     columns: [
       { label: t.inrEditor.date, weight: COLUMN_WEIGHTS.date },
       { label: t.csvImport.fields.comment, weight: COLUMN_WEIGHTS.text },
     ],
-    rows: [...earlierEntries, ...remainders]
-      .sort(compareByStartDate)
-      .flatMap((entry) =>
-        splitLongText(entry.text, width * COLUMN_WEIGHTS.text).map((part) => [
-          f.notePeriod(entry).replace(' – ', ' –\n'),
-          part,
-        ]),
-      ),
   });
+  await visitInBatches([...earlierEntries, ...remainders].sort(compareByStartDate), (entry) => {
+    for (const part of splitLongText(entry.text, width * COLUMN_WEIGHTS.text)) {
+      table.addRow([f.notePeriod(entry).replace(' – ', ' –\n'), part]);
+    }
+  });
+  return table.buildSection();
 }

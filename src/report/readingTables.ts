@@ -1,3 +1,4 @@
+import { visitInBatches } from '../batches';
 import {
   getReadingPosition,
   getTargetRange,
@@ -10,7 +11,7 @@ import { computeWeekTotal, listWeekBefore } from '../diary/trends/weekTotal';
 import type { Localization } from '../i18n/localization';
 import { formatRangeHistory } from '../i18n/rangeFormats';
 import { formatWeekTotal } from '../i18n/totalFormats';
-import { type Column, createTableSection, type Section } from './sections';
+import { type Column, createTableBuilder, type Section } from './sections';
 
 /** Names the reading's range too, if the range changed within the report's period. */
 function formatPosition(
@@ -24,11 +25,11 @@ function formatPosition(
     : position;
 }
 
-export function createReadingTable(
+export async function createReadingTable(
   { trends, doses, sections, profile }: ReportData,
   localization: Localization,
   width: number,
-): Section {
+): Promise<Section> {
   const { t, f } = localization;
   const dosesByDate = indexByDate(doses);
   const showsDoses = sections.includes('doses');
@@ -43,16 +44,19 @@ export function createReadingTable(
     { label: t.inr.name, weight: 2.4, isBold: true },
     { label: t.report.position, weight: 3 },
   ];
-  return createTableSection({
+  const table = createTableBuilder({
     width,
     fontName: 'compact',
     title: `${t.backup.readings} · ${t.inr.target(formatRangeHistory(trends.range, localization))}`,
     columns: showsDoses ? [...columns, { label: t.report.totalBefore, weight: 5 }] : columns,
-    rows: trends.readings.map((reading) => [
+  });
+  await visitInBatches(trends.readings, (reading) =>
+    table.addRow([
       f.measured(reading),
       f.inrWithSource(reading),
       formatPosition(reading, trends.range, localization),
       ...(showsDoses ? [formatTotalBefore(reading.date)] : []),
     ]),
-  });
+  );
+  return table.buildSection();
 }

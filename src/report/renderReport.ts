@@ -1,5 +1,6 @@
 import { html } from 'hono/html';
 
+import type { OnProgress } from '../batches';
 import type { Printable } from '../device';
 import type { ReportSection } from '../diary/model';
 import type { ReportData } from '../diary/trends/reportData';
@@ -25,18 +26,19 @@ const FOOTER_GAP = 6;
 /** Absorbs the rounding differences between print engines. */
 const SPARE_HEIGHT = 15;
 
-type SectionFactory = (
+type SectionFactory<Result> = (
   data: ReportData,
   localization: Localization,
   width: number,
-) => Section | Section[];
+) => Result;
 
-function createSections(
+async function createSections(
   data: ReportData,
   localization: Localization,
   { width, height }: { width: number; height: number },
-): Section[] {
-  const createIfIncluded = (name: ReportSection, createSection: SectionFactory) =>
+  onProgress?: OnProgress,
+): Promise<Section[]> {
+  const createIfIncluded = <Result>(name: ReportSection, createSection: SectionFactory<Result>) =>
     data.sections.includes(name) ? createSection(data, localization, width) : [];
   const summaries = [
     createTreatmentSummary(data, localization, width),
@@ -49,14 +51,17 @@ function createSections(
     createIfIncluded('chart', () => createChartSection(data, localization, width, freeHeight)),
   ].flat();
   const lists = [
-    createIfIncluded('comments', createNoteTable),
+    await createIfIncluded('comments', createNoteTable),
     createIfIncluded('doses', createPauseTable),
-    createIfIncluded('readings', createReadingTable),
+    await createIfIncluded('readings', createReadingTable),
   ].flat();
   // If the chart does not fit on page 1, the lists use the rest of that page.
   const chartAndLists =
     measureSections(chart) <= freeHeight ? [...chart, ...lists] : [...lists, ...chart];
-  return [summaries, chartAndLists, createIfIncluded('doses', createDoseTable)].flat();
+  const doseTable = await createIfIncluded('doses', () =>
+    createDoseTable(data, localization, width, onProgress),
+  );
+  return [summaries, chartAndLists, doseTable].flat();
 }
 
 function formatSubheading({ patient, trends }: ReportData, { t, f }: Localization): string {
@@ -70,7 +75,11 @@ function formatSubheading({ patient, trends }: ReportData, { t, f }: Localizatio
     .join(' · ');
 }
 
-export function renderReport(data: ReportData, localization: Localization): Printable {
+export async function renderReport(
+  data: ReportData,
+  localization: Localization,
+  onProgress?: OnProgress,
+): Promise<Printable> {
   const { t, f } = localization;
   const { span } = data.trends;
   const paper = selectPaper(localization);
@@ -92,7 +101,7 @@ export function renderReport(data: ReportData, localization: Localization): Prin
   const footerHeight = measureParagraph(footer, width) + FOOTER_GAP;
   const contentHeight = pageHeight - headerHeight - footerHeight;
   const pages = paginateSections(
-    createSections(data, localization, { width, height: contentHeight }),
+    await createSections(data, localization, { width, height: contentHeight }, onProgress),
     contentHeight,
   );
 

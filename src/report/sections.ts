@@ -119,14 +119,10 @@ function renderCell(text: string, { isBold, isHeading }: Column): Markup {
   return renderElement('td', [renderElement('b', firstLine), detail]);
 }
 
-type Table = Frame & { columns: Column[]; rows: string[][]; fontName?: keyof typeof FONTS };
+type TableLayout = Frame & { columns: Column[]; fontName?: keyof typeof FONTS };
 
-export function createTableSection({
-  columns,
-  rows,
-  fontName = 'small',
-  ...frame
-}: Table): Section {
+/** Takes one row at a time, so that a table that grows with the history can be built in batches. */
+export function createTableBuilder({ columns, fontName = 'small', ...frame }: TableLayout) {
   const totalWeight = columns.reduce((sum, { weight }) => sum + weight, 0);
 
   function measureCell(text: string, { weight, isBold }: Column, font = FONTS[fontName]) {
@@ -143,9 +139,6 @@ export function createTableSection({
       markup: renderCell(text, column),
     })),
   );
-  const cellRows = rows.map((texts) =>
-    cellFactories.map((createCell, index) => createCell(texts[index] ?? '')),
-  );
   const widths = columns.map(
     ({ weight }) => html`<col style="width:${(100 * weight) / totalWeight}%" />`,
   );
@@ -155,21 +148,42 @@ export function createTableSection({
     columns.map(({ label }) => renderElement('th', label)),
   );
 
-  return frameSection(frame, {
-    frameHeight: hasHeader
-      ? Math.max(...columns.map((column) => measureCell(column.label, column, FONTS.small)))
-      : 0,
-    rowHeights: cellRows.map((cells) => Math.max(...cells.map(({ height }) => height))),
-    render(startIndex, endIndex) {
-      const body = cellRows.slice(startIndex, endIndex).map((cells) =>
-        renderElement(
-          'tr',
-          cells.map(({ markup }) => markup),
-        ),
-      );
-      return html`<table class="${fontName}">
-        ${[widths, hasHeader && renderElement('thead', header), body]}
-      </table>`;
-    },
-  });
+  const rowHeights: number[] = [];
+  const rowMarkups: Markup[] = [];
+
+  function addRow(texts: string[]) {
+    const cells = cellFactories.map((createCell, index) => createCell(texts[index] ?? ''));
+    rowHeights.push(Math.max(...cells.map(({ height }) => height)));
+    rowMarkups.push(
+      renderElement(
+        'tr',
+        cells.map(({ markup }) => markup),
+      ),
+    );
+  }
+
+  const buildSection = () =>
+    frameSection(frame, {
+      frameHeight: hasHeader
+        ? Math.max(...columns.map((column) => measureCell(column.label, column, FONTS.small)))
+        : 0,
+      rowHeights,
+      render(startIndex, endIndex) {
+        const body = rowMarkups.slice(startIndex, endIndex);
+        return html`<table class="${fontName}">
+          ${[widths, hasHeader && renderElement('thead', header), body]}
+        </table>`;
+      },
+    });
+
+  return { addRow, buildSection };
+}
+
+export function createTableSection({
+  rows,
+  ...layout
+}: TableLayout & { rows: string[][] }): Section {
+  const table = createTableBuilder(layout);
+  rows.forEach(table.addRow);
+  return table.buildSection();
 }

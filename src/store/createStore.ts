@@ -19,6 +19,7 @@ import { saveReminderState } from './reminders/saveReminderState';
 import { createReminderSync } from './reminders/sync';
 import type { ActionContext, AppState, AppStore } from './state';
 import { updateStockCheckpoints } from './supply/stock';
+import { trackProgress } from './trackProgress';
 import { writeUpgradeCopy } from './transfer/safetyCopies';
 
 const SETTING_FIELDS = ['profile', 'presets', 'deviceState'];
@@ -51,6 +52,7 @@ export function createAppStore(device: Device): AppStore {
     stale: false,
     hasSafetyCopyFailed: false,
     directoryBackupFailedOn: null,
+    progress: null,
     isLocked: false,
     reminderProblem: null,
     reminderTriggers: [],
@@ -103,7 +105,9 @@ export function createAppStore(device: Device): AppStore {
         if (before.deviceState.undo && invalidatesUndo(change)) {
           change.deviceState = { undo: null, ...change.deviceState };
         }
-        await saveChange(db, change, onProgress);
+        await trackProgress({ state }, (publishProgress) =>
+          saveChange(db, change, onProgress ?? publishProgress),
+        );
         const profile = change.profile ?? (change.removeAll ? null : before.profile);
         if (profile) await updateStockCheckpoints({ db, now, profile });
         const overview = await readOverview(db, now);
@@ -153,11 +157,17 @@ export function createAppStore(device: Device): AppStore {
 
   function prepareConnection() {
     const now = readClock();
-    return prepareDatabase(connection, {
-      today: now.day,
-      newId: device.newId,
-      writeSafetyCopy: (diary) => writeUpgradeCopy(device, diary, now),
-    });
+    return trackProgress({ state }, (onProgress) =>
+      prepareDatabase(connection, {
+        today: now.day,
+        newId: device.newId,
+        onProgress,
+        // The progress bar is labelled in the patient's language.
+        onProfileRead: async (profile) =>
+          state.setState({ localization: await loadProfileLocalization(profile) }),
+        writeSafetyCopy: (diary) => writeUpgradeCopy(device, diary, now),
+      }),
+    );
   }
 
   async function open() {

@@ -26,6 +26,8 @@ export type AppState = {
   revision: number;
   /** The diary could not be read again on a return to the app, or at midnight. */
   stale: boolean;
+  /** The fraction done of a long job whose screen has no progress bar of its own. */
+  progress: number | null;
   isLocked: boolean;
   hasSafetyCopyFailed: boolean;
   directoryBackupFailedOn: Day | null;

@@ -1,7 +1,7 @@
-import { readSafetyCopy, restoreBackup, undoTransfer } from '../../src/store/transfer/restore';
+import { readSafetyCopy, undoTransfer } from '../../src/store/transfer/restore';
 import { listSafetyCopies } from '../../src/store/transfer/safetyCopies';
 import { openApp } from '../support/patient';
-import { restoreText } from '../support/transfer';
+import { restoreBackup, restoreText } from '../support/transfer';
 import {
   createFormat1Device,
   DIARY_NAMES,

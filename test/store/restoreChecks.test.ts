@@ -1,11 +1,16 @@
 import { confirmDose } from '../../src/store/intake/intakes';
 import { readIsBackupOverdue } from '../../src/store/maintenance';
-import { readBackupFile, readSafetyCopy, restoreBackup } from '../../src/store/transfer/restore';
+import { readBackupFile, readSafetyCopy } from '../../src/store/transfer/restore';
 import { listSafetyCopies, writeWeeklyCopyIfDue } from '../../src/store/transfer/safetyCopies';
 import { fileOf } from '../stubs/files';
 import { createOwner } from '../support/couple';
 import { openApp, patient } from '../support/patient';
-import { createBackupText, previewRestoreText, restoreText } from '../support/transfer';
+import {
+  createBackupText,
+  previewRestoreText,
+  restoreBackup,
+  restoreText,
+} from '../support/transfer';
 
 const TODAY = '2027-03-04';
 const TOMORROW = '2027-03-05';

@@ -3,12 +3,18 @@ import { readFileSync } from 'node:fs';
 import { confirmDose } from '../../src/store/intake/intakes';
 import { changeSettings } from '../../src/store/profile';
 import { saveBackup } from '../../src/store/transfer/exportFiles';
-import { readSafetyCopy, restoreBackup, undoTransfer } from '../../src/store/transfer/restore';
+import { readSafetyCopy, undoTransfer } from '../../src/store/transfer/restore';
 import { listSafetyCopies } from '../../src/store/transfer/safetyCopies';
 import { testDevice } from '../stubs/device';
 import { createOwner, createSpouse } from '../support/couple';
 import { openApp } from '../support/patient';
-import { createBackupText, importCsv, previewRestoreText, restoreText } from '../support/transfer';
+import {
+  createBackupText,
+  importCsv,
+  previewRestoreText,
+  restoreBackup,
+  restoreText,
+} from '../support/transfer';
 
 const TODAY = '2027-03-04';
 

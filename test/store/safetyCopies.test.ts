@@ -62,8 +62,8 @@ test('a write during a weekly copy runs first and cancels the copy', async () =>
   const app = await createPatientWithPlan();
   let confirmation;
   app.device.database.before = (sql) => {
-    if (sql.startsWith('select * from "intakes" where "date" > ?'))
-      confirmation = confirmDose(app.store, '2027-03-04');
+    if (sql.startsWith('select * from "intakes"'))
+      confirmation ??= confirmDose(app.store, '2027-03-04');
   };
   await writeWeeklyCopyIfDue(app.store);
   await expect(confirmation).resolves.toMatchObject({ intakes: [{ outcome: 'taken' }] });

@@ -12,7 +12,7 @@ import {
   previewRestore,
   readBackupFile,
   readRestoreTarget,
-  restoreBackup,
+  saveRestore,
 } from '../../src/store/transfer/restore';
 import { DEFAULT_IMPORT_OPTIONS } from '../../src/transfer/import/change/reviewImport';
 import { loadFflate, loadSheetJs } from '../../src/transfer/import/table/lazyLibraries';
@@ -37,6 +37,12 @@ export const importCsv = async (app, content, options, onProgress) =>
   saveImport(app.store, await previewCsv(app, content, options), onProgress);
 
 export const createBackupText = async (app) => (await createBackupFile(app.store)).text;
+
+const previewBackup = async (store, backup, options) =>
+  previewRestore(store, { backup, target: await readRestoreTarget(store), options });
+
+export const restoreBackup = async (store, backup, options) =>
+  saveRestore(store, await previewBackup(store, backup, options));
 
 export const restoreText = async (app, content, keepRecentDoses = true) =>
   restoreBackup(app.store, await readBackupFile(app.store, fileOf(content)), { keepRecentDoses });
@@ -70,5 +76,5 @@ export const describeDoses = ({ doses }) =>
 
 export async function previewRestoreText({ store }, content) {
   const backup = await readBackupFile(store, fileOf(content));
-  return previewRestore(store, backup, await readRestoreTarget(store), { keepRecentDoses: true });
+  return previewBackup(store, backup, { keepRecentDoses: true });
 }

@@ -5,12 +5,18 @@ import * as fc from 'fast-check';
 import { getReadingKey } from '../../src/diary/inr/reading';
 import { hasDose } from '../../src/diary/plan/dose';
 import { createCsvFile } from '../../src/store/transfer/exportFiles';
-import { readBackupFile, restoreBackup } from '../../src/store/transfer/restore';
+import { readBackupFile } from '../../src/store/transfer/restore';
 import { FileError } from '../../src/transfer/fileText';
 import { fileOf } from '../stubs/files';
 import { arbitraryDiary } from '../support/arbitraries';
 import { createPatientWithPlan, openApp, patient } from '../support/patient';
-import { createBackupText, importCsv, readCsv, restoreText } from '../support/transfer';
+import {
+  createBackupText,
+  importCsv,
+  readCsv,
+  restoreBackup,
+  restoreText,
+} from '../support/transfer';
 
 const checkProperty = (arbitrary, numRuns, predicate) =>
   fc.assert(fc.asyncProperty(arbitrary, predicate), { seed: 2027, numRuns });

@@ -47,21 +47,17 @@ export const listIntakeTimes = ({
 /** A dose as a file or a format 1 database holds it. */
 export type DoseFields = Omit<Dose, 'source'>;
 
-const CONTENT_FIELDS = [
-  'amount',
-  'drug',
-  'unit',
-  'strength',
-  'outcome',
-  'takenAt',
-  'takenAmount',
-  'late',
-  'note',
-] as const;
-
 /** Compares the fields that the patient sees, ignoring ids and record timestamps. */
 export const hasSameContent = (a: DoseFields, b: DoseFields): boolean =>
-  CONTENT_FIELDS.every((field) => a[field] === b[field]) &&
+  a.amount === b.amount &&
+  a.drug === b.drug &&
+  a.unit === b.unit &&
+  a.strength === b.strength &&
+  a.outcome === b.outcome &&
+  a.takenAt === b.takenAt &&
+  a.takenAmount === b.takenAmount &&
+  a.late === b.late &&
+  a.note === b.note &&
   a.earlierTimes?.join() === b.earlierTimes?.join();
 
 export const UNCONFIRMED = {
@@ -104,7 +100,7 @@ export const updateDose = (dose: Dose, fields: Partial<Dose>, now: Now): Dose =>
   updatedAt: now.instant,
 });
 
-export function toIntake(dose: DoseFields): Intake {
+export function toIntake(dose: Omit<DoseFields, 'note'>): Intake {
   if (dose.outcome === 'unconfirmed') throw new Error(`dose ${dose.date} has no outcome`);
   return {
     id: dose.id,

@@ -1,5 +1,5 @@
 import { deriveId } from '../ids';
-import type { DayOverride, DayRecords, Dose, Medicine } from '../model';
+import type { DayOverride, DayRecords, Dose, Intake, Medicine } from '../model';
 import { indexDayNotes, isDayNote } from '../notes/dayNote';
 import {
   addDays,
@@ -12,7 +12,7 @@ import {
   type Span,
 } from '../time/day';
 import { findCoveringPeriod } from '../time/period';
-import { isDue } from './dose';
+import { isDue, toIntake } from './dose';
 import { getCycleAmount, MAX_CYCLE_LENGTH } from './schedule';
 
 /** A day with only a note has no amount, so nothing reads its medicine. */
@@ -47,6 +47,14 @@ function createUnconfirmedDose(
   };
 }
 
+/** Spreading `intake` would cost several times more, and this runs for each day of a history. */
+function createAnsweredDose(intake: Intake, note: string | null): Dose {
+  const dose = toIntake(intake) as Dose;
+  dose.source = 'intake';
+  dose.note = note;
+  return dose;
+}
+
 /** Returns `resolveDay` for `records`, indexed once for many days. */
 export function createDayResolver(records: DayRecords): (day: Day) => Dose | undefined {
   const intakes = indexByDate(records.intakes);
@@ -57,7 +65,7 @@ export function createDayResolver(records: DayRecords): (day: Day) => Dose | und
   return (date) => {
     const note = noteTexts.get(date) ?? null;
     const intake = intakes.get(date);
-    if (intake) return { ...intake, source: 'intake', note };
+    if (intake) return createAnsweredDose(intake, note);
 
     const pause = findCoveringPeriod(records.pauses, date);
     if (pause) return createUnconfirmedDose('pause', pause, { date, amount: 0, note });
@@ -79,6 +87,12 @@ export function createDayResolver(records: DayRecords): (day: Day) => Dose | und
       createUnconfirmedDose('note', { ...NO_MEDICINE, ...noteRecord }, { date, amount: null, note })
     );
   };
+}
+
+/** `createDayResolver` for the days from `firstDay` on. It does not index the intakes before that. */
+export function createDayResolverFrom(records: DayRecords, firstDay: Day) {
+  const firstIndex = records.intakes.findLastIndex(({ date }) => date < firstDay) + 1;
+  return createDayResolver({ ...records, intakes: records.intakes.slice(firstIndex) });
 }
 
 /**
@@ -105,10 +119,13 @@ export function getFirstRecordDate({
   ].reduce<Day>((firstDate, date) => earlier(firstDate, date ?? MAX_DAY), MAX_DAY);
 }
 
+/** Returns the days of `span` from the first of `records` on. `span.from` may be `MIN_DAY`. */
+export const listRecordDays = (records: DayRecords, { from, to }: Span): Day[] =>
+  listDays({ from: later(from, getFirstRecordDate(records)), to });
+
 /** Returns the days of `span` that have a dose or a note. `span.from` may be `MIN_DAY`. */
 export function resolveSpan(records: DayRecords, span: Span): Dose[] {
-  const from = later(span.from, getFirstRecordDate(records));
-  return listDays({ from, to: span.to })
+  return listRecordDays(records, span)
     .map(createDayResolver(records))
     .filter((dose) => dose !== undefined);
 }

@@ -38,9 +38,21 @@ export const getEnclosingSpan = (days: readonly Day[]): Span => ({
   to: days.reduce(later, MIN_DAY),
 });
 
+/** Day 0 of the next month is the last day of this one. */
+const countDaysInMonth = (day: Day): number =>
+  new Date(Date.UTC(Number(day.slice(0, 4)), Number(day.slice(5, 7)), 0)).getUTCDate();
+
+/** Works month by month, because formatting a `Date` for each day costs several times more. */
 export function listDays({ from, to }: Span): Day[] {
-  const first = dayNumber(from);
-  return Array.from({ length: dayNumber(to) - first + 1 }, (_, i) => dayFromNumber(first + i));
+  const days: Day[] = [];
+  for (let firstDay = from; firstDay <= to; firstDay = addDays(from, days.length)) {
+    const monthPrefix = firstDay.slice(0, 8);
+    const lastNumber = to.startsWith(monthPrefix) ? dayOfMonth(to) : countDaysInMonth(firstDay);
+    for (let number = dayOfMonth(firstDay); number <= lastNumber; number++) {
+      days.push(`${monthPrefix}${number < 10 ? '0' : ''}${number}` as Day);
+    }
+  }
+  return days;
 }
 
 /** Monday is 1 and Sunday is 7. */
@@ -69,8 +81,11 @@ export const getSupportedSpan = (today: Day): Span => ({
 
 export const isWithin = (day: Day, { from, to }: Span): boolean => from <= day && day <= to;
 
-export const indexByDate = <T extends { date: Day }>(records: readonly T[]): Map<Day, T> =>
-  new Map(records.map((record) => [record.date, record]));
+export function indexByDate<T extends { date: Day }>(records: readonly T[]): Map<Day, T> {
+  const recordsByDate = new Map<Day, T>();
+  records.forEach((record) => recordsByDate.set(record.date, record));
+  return recordsByDate;
+}
 
 export function groupByDate<T extends { date: Day }>(records: readonly T[]): Map<Day, T[]> {
   const groups = new Map<Day, T[]>();

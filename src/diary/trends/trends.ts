@@ -80,33 +80,46 @@ function getBucketStart(day: Day, { grouping, firstWeekday }: AggregateOptions):
   return grouping === 'week' ? weekOf(day, firstWeekday).from : (`${day.slice(0, 8)}01` as Day);
 }
 
-/** `doses` must be unconfirmed and sorted by date. */
+const createEmptyAggregate = (
+  { drug, unit, strength }: Medicine,
+  bucketStart: Day,
+): DoseAggregate => ({
+  drug,
+  unit,
+  strength,
+  bucketStart,
+  lastDoseDate: null,
+  dayCount: 0,
+  takenSum: 0,
+  unconfirmedSum: 0,
+  takenCount: 0,
+  dueCount: 0,
+  differentAmountCount: 0,
+});
+
+/** Gives one aggregate per run of a medicine in a bucket. `doses` must be unconfirmed and sorted. */
 export function aggregateUnansweredDoses(doses: readonly Dose[], options: AggregateOptions) {
-  const aggregates = new Map<string, DoseAggregate>();
-  for (const { date, amount, drug, unit, strength } of doses) {
+  const aggregates: DoseAggregate[] = [];
+  let aggregate: DoseAggregate | undefined;
+  for (const dose of doses) {
+    const { date, amount } = dose;
     const bucketStart = getBucketStart(date, options);
-    const key = `${bucketStart} ${unit} ${strength} ${drug}`;
-    const aggregate = aggregates.get(key) ?? {
-      drug,
-      unit,
-      strength,
-      bucketStart,
-      lastDoseDate: null,
-      dayCount: 0,
-      takenSum: 0,
-      unconfirmedSum: 0,
-      takenCount: 0,
-      dueCount: 0,
-      differentAmountCount: 0,
-    };
-    aggregates.set(key, aggregate);
+    if (
+      aggregate?.bucketStart !== bucketStart ||
+      aggregate.drug !== dose.drug ||
+      aggregate.unit !== dose.unit ||
+      aggregate.strength !== dose.strength
+    ) {
+      aggregate = createEmptyAggregate(dose, bucketStart);
+      aggregates.push(aggregate);
+    }
     aggregate.dayCount++;
     if (!amount) continue;
     aggregate.lastDoseDate = date;
     aggregate.unconfirmedSum += amount;
     if (date < options.today) aggregate.dueCount++;
   }
-  return [...aggregates.values()];
+  return aggregates;
 }
 
 function findLatest(aggregates: readonly DoseAggregate[]): DoseAggregate | undefined {

@@ -15,6 +15,8 @@ const SPOKEN_HALVES: Partial<Record<number, string>> = {
 
 export const basics = {
   common: {
+    pleaseWait: 'Bitte warten…',
+    updatingDiary: 'Tagebuch wird aktualisiert…',
     appName: 'Dose Diary',
     save: 'Speichern',
     saved: 'Gespeichert',

@@ -2,6 +2,8 @@ import type { ValidationReason } from '../../diary/validation';
 
 export const basics = {
   common: {
+    pleaseWait: 'Please wait…',
+    updatingDiary: 'Updating your diary…',
     /** The installed name, which is not translated. */
     appName: 'Dose Diary',
     save: 'Save',

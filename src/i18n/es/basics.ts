@@ -3,6 +3,8 @@ import { formatAtTime } from './grammar';
 
 export const basics = {
   common: {
+    pleaseWait: 'Un momento…',
+    updatingDiary: 'Actualizando el diario…',
     appName: 'Dose Diary',
     save: 'Guardar',
     saved: 'Guardado',

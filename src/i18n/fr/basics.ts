@@ -4,6 +4,8 @@ const getTabletNoun = (count: number): string => (count < 2 ? 'comprimé' : 'com
 
 export const basics = {
   common: {
+    pleaseWait: 'Veuillez patienter…',
+    updatingDiary: 'Mise à jour du carnet…',
     appName: 'Dose Diary',
     save: 'Enregistrer',
     saved: 'Enregistré',

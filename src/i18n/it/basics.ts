@@ -5,6 +5,8 @@ const getTabletNoun = (count: number): string =>
 
 export const basics = {
   common: {
+    pleaseWait: 'Un momento…',
+    updatingDiary: 'Aggiornamento del diario…',
     appName: 'Dose Diary',
     save: 'Salva',
     saved: 'Salvato',

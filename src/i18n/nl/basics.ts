@@ -11,6 +11,8 @@ const SPOKEN_HALVES: Partial<Record<number, string>> = {
 
 export const basics = {
   common: {
+    pleaseWait: 'Even geduld…',
+    updatingDiary: 'Dagboek wordt bijgewerkt…',
     appName: 'Dose Diary',
     save: 'Opslaan',
     saved: 'Opgeslagen',

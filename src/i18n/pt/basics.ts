@@ -3,6 +3,8 @@ import { formatAtTime } from './grammar';
 
 export const basics = {
   common: {
+    pleaseWait: 'Um momento…',
+    updatingDiary: 'Atualização do diário…',
     appName: 'Dose Diary',
     save: 'Guardar',
     saved: 'Guardado',

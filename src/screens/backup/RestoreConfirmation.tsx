@@ -1,9 +1,8 @@
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
-import { useMemo, useState } from 'react';
+import { useState } from 'react';
 
-import { previewRestore, restoreBackup } from '../../store/transfer/restore';
-import type { RestoreOptions, RestoreTarget } from '../../transfer/backup/computeRestore';
-import type { Backup } from '../../transfer/backup/parseBackup';
+import { previewRestore, type RestorePreview, saveRestore } from '../../store/transfer/restore';
+import type { RestoreOptions } from '../../transfer/backup/computeRestore';
 import { Button } from '../../ui/Button';
 import { Choice } from '../../ui/chips';
 import { useDialogs } from '../../ui/dialogs';
@@ -22,11 +21,9 @@ import { BackupSummary } from './BackupSummary';
 import { ComingWeek } from './ComingWeek';
 import { UnusualEntriesQuestion } from './UnusualEntriesQuestion';
 
-export type RestoreCandidate = { backup: Backup; target: RestoreTarget };
+type Props = { initialPreview: RestorePreview; leaveScreen: (navigate: () => void) => void };
 
-type Props = RestoreCandidate & { leaveScreen: (navigate: () => void) => void };
-
-export function RestoreConfirmation({ backup, target, leaveScreen }: Props) {
+export function RestoreConfirmation({ initialPreview, leaveScreen }: Props) {
   const { t, f } = useLocalization();
   const messages = t.restore;
   const store = useAppStore();
@@ -34,11 +31,8 @@ export function RestoreConfirmation({ backup, target, leaveScreen }: Props) {
   const runAction = useAction();
   const { confirm } = useDialogs();
   const { progress, trackProgress } = useProgress();
-  const [options, setOptions] = useState<RestoreOptions>({ keepRecentDoses: true });
-  const preview = useMemo(
-    () => previewRestore(store, backup, target, options),
-    [store, backup, target, options],
-  );
+  const [preview, setPreview] = useState(initialPreview);
+  const { backup, target, options } = preview.request;
   const { isOtherDiary, otherMedicine, unusual, lostPauses, lostEntryCount, recentDoseDates } =
     preview;
   const hasDiary = target.current !== null;
@@ -55,11 +49,16 @@ export function RestoreConfirmation({ backup, target, leaveScreen }: Props) {
       : t.restoreCheck.otherDiaryUnnamed,
   };
 
+  const setOptions = (nextOptions: RestoreOptions) =>
+    runAction(async () =>
+      setPreview(await previewRestore(store, { backup, target, options: nextOptions })),
+    );
+
   const confirmRestore = () =>
     runAction(async () => {
       if (isOtherDiary && !(await confirm(otherDiaryQuestion, messages.confirmReplace)))
         return null;
-      await trackProgress((onProgress) => restoreBackup(store, backup, options, onProgress));
+      await trackProgress((onProgress) => saveRestore(store, preview, onProgress));
       // Without a previous diary, the navigator is remounted on Today.
       if (hasDiary) leaveScreen(() => navigation.popTo('Tabs', { screen: 'Today' }));
       return messages.complete;

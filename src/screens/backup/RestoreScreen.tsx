@@ -1,7 +1,12 @@
 import { useEffect, useEffectEvent, useState } from 'react';
 
 import type { AppStore } from '../../store/state';
-import { readRestoreTarget, readSafetyCopy } from '../../store/transfer/restore';
+import {
+  previewRestore,
+  readRestoreTarget,
+  readSafetyCopy,
+  type RestorePreview,
+} from '../../store/transfer/restore';
 import { listSafetyCopies } from '../../store/transfer/safetyCopies';
 import type { Backup } from '../../transfer/backup/parseBackup';
 import { Button } from '../../ui/Button';
@@ -14,7 +19,7 @@ import { useLeaveGuard } from '../forms/useLeaveGuard';
 import type { RouteProps } from '../routes';
 import { useAction } from '../state/useAction';
 import { useQuery } from '../state/useQuery';
-import { type RestoreCandidate, RestoreConfirmation } from './RestoreConfirmation';
+import { RestoreConfirmation } from './RestoreConfirmation';
 import { usePickBackup } from './usePickBackup';
 
 const readCopies = (store: AppStore) => listSafetyCopies(store.device.files);
@@ -24,14 +29,18 @@ export function RestoreScreen({ route }: RouteProps<'Restore'>) {
   const messages = t.restore;
   const runAction = useAction(messages.unreadable);
   const { data: copies = [], failure } = useQuery(readCopies, undefined);
-  const [candidate, setCandidate] = useState<RestoreCandidate | null>(null);
-  const leaveScreen = useLeaveGuard(false, candidate && (() => setCandidate(null)));
+  const [preview, setPreview] = useState<RestorePreview | null>(null);
+  const leaveScreen = useLeaveGuard(false, preview && (() => setPreview(null)));
   const pickBackup = usePickBackup();
 
   const selectBackup = (loadBackup: (store: AppStore) => Promise<Backup | null>) =>
     runAction(async (store) => {
       const backup = await loadBackup(store);
-      if (backup) setCandidate({ backup, target: await readRestoreTarget(store) });
+      if (!backup) return;
+      const target = await readRestoreTarget(store);
+      setPreview(
+        await previewRestore(store, { backup, target, options: { keepRecentDoses: true } }),
+      );
     });
 
   const passedBackup = route.params?.backup;
@@ -42,7 +51,7 @@ export function RestoreScreen({ route }: RouteProps<'Restore'>) {
     if (passedBackup) void openBackup(passedBackup);
   }, [passedBackup]);
 
-  if (candidate) return <RestoreConfirmation {...candidate} leaveScreen={leaveScreen} />;
+  if (preview) return <RestoreConfirmation initialPreview={preview} leaveScreen={leaveScreen} />;
 
   const footer = (
     <Button kind="main" label={t.csvImport.chooseFile} onPress={() => selectBackup(pickBackup)} />

@@ -1,7 +1,9 @@
 import { useState } from 'react';
 
+import { type OnProgress, scaleProgress } from '../../batches';
 import type { Pdf, Printable } from '../../device';
 import type { AppStore } from '../../store/state';
+import { trackProgress } from '../../store/trackProgress';
 import { Button } from '../../ui/Button';
 import { useShowDialog } from '../../ui/DialogHost';
 import { DialogBody } from '../../ui/dialogs';
@@ -46,17 +48,27 @@ function PdfDialog({ pdf, onClose }: { pdf: Pdf; onClose: () => void }) {
   );
 }
 
+/** The rest of the time is the print engine's, which reports no progress. */
+const RENDERED_FRACTION = 0.5;
+
 export function usePdfGenerator() {
   const { t } = useLocalization();
   const showDialog = useShowDialog();
   const runAction = useAction();
   const [isGenerating, setIsGenerating] = useState(false);
 
-  const generatePdf = (render: (store: AppStore) => Printable | Promise<Printable>) =>
+  const generatePdf = (
+    render: (store: AppStore, onProgress: OnProgress) => Printable | Promise<Printable>,
+  ) =>
     runAction(async (store) => {
       setIsGenerating(true);
       try {
-        const pdf = await store.device.makePdf(await render(store));
+        const pdf = await trackProgress(store, async (onProgress) => {
+          onProgress(0);
+          const printable = await render(store, scaleProgress(onProgress, 0, RENDERED_FRACTION));
+          onProgress(RENDERED_FRACTION);
+          return store.device.makePdf(printable);
+        });
         void showDialog(t.reportBuilder.ready, (close) => (
           <PdfDialog pdf={pdf} onClose={() => close(null)} />
         ));

@@ -36,7 +36,7 @@ function ReportForm({ initialOptions }: { initialOptions: ReportOptions }) {
   }
 
   const generateReport = () =>
-    generatePdf(async (store) => {
+    generatePdf(async (store, onProgress) => {
       const trimmedOptions = {
         ...options,
         headerName: textOrNull(options.headerName),
@@ -46,7 +46,7 @@ function ReportForm({ initialOptions }: { initialOptions: ReportOptions }) {
       const data = await readReportData(store, trimmedOptions);
       // The report is still made if its options cannot be saved, as on a full disk.
       await saveReportOptions(store, trimmedOptions).catch(store.device.logError);
-      return renderReport(data, localization);
+      return renderReport(data, localization, onProgress);
     });
 
   const footer = (

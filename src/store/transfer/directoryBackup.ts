@@ -2,12 +2,13 @@ import pLimit from 'p-limit';
 
 import type { BackupDirectories } from '../../device';
 import { isWeeklyCopyDue, listExpiredWeeklyCopies } from '../../diary/backups/rotation';
-import type { BackupDirectory, Diary } from '../../diary/model';
+import type { BackupDirectory } from '../../diary/model';
 import type { Now } from '../../diary/time/instant';
 import { serializeBackup } from '../../transfer/backup/serializeBackup';
 import type { AppStore } from '../state';
+import { trackProgress } from '../trackProgress';
 import { assertFileReadsBack, BACKUP_MIME_TYPE } from './fileVerification';
-import { readDiary, readDiaryWhileIdle } from './readDiary';
+import { readDiary, serializeDiaryWhileIdle } from './readDiary';
 
 /** Separate from the store's queue, so that a slow memory card never delays confirming a dose. */
 const enqueue = pLimit(1);
@@ -24,15 +25,22 @@ const selectOwnFiles = (files: BackupDirectory['files'], diaryId: string | null)
 
 const clearFailure = (store: AppStore) => store.state.setState({ directoryBackupFailedOn: null });
 
+type SerializedDiary = { diaryId: string | null; text: string };
+
 /** Returns the URI of a new file that has been read back. A failure leaves no file behind. */
-async function writeVerifiedFile(store: AppStore, directoryUri: string, diary: Diary, now: Now) {
+async function writeVerifiedFile(
+  store: AppStore,
+  directoryUri: string,
+  { diaryId, text }: SerializedDiary,
+  now: Now,
+) {
   const directories = getDirectories(store);
   // Two phones may sync one directory, so the name includes part of the diary id.
-  const suffix = (diary.profile.diaryId ?? '').replace(/\W/g, '').slice(-6);
+  const suffix = (diaryId ?? '').replace(/\W/g, '').slice(-6);
   const file = {
     name: `anticoagulant-diary-weekly-${now.day}-${suffix}.json`,
     mimeType: BACKUP_MIME_TYPE,
-    text: serializeBackup(diary, now),
+    text,
   };
   const uri = await directories.createFile(directoryUri, file);
   try {
@@ -45,9 +53,9 @@ async function writeVerifiedFile(store: AppStore, directoryUri: string, diary: D
 }
 
 /** Deletes only files whose URI it recorded, and only once the new one is verified. */
-async function writeBackup(store: AppStore, directory: BackupDirectory, diary: Diary) {
+async function writeBackup(store: AppStore, directory: BackupDirectory, diary: SerializedDiary) {
   const now = store.now();
-  const { diaryId } = diary.profile;
+  const { diaryId } = diary;
   const uri = await writeVerifiedFile(store, directory.uri, diary, now);
   // The URI of a file that the patient deleted can be given out again.
   const files = [
@@ -74,7 +82,11 @@ export const backUpToDirectory = (store: AppStore, { uri, name }: Omit<BackupDir
   enqueue(async () => {
     const previous = store.state.getState().deviceState.backupDirectory;
     const files = previous?.uri === uri ? previous.files : [];
-    await writeBackup(store, { uri, name, files }, await store.read(readDiary));
+    const diary = await store.read(readDiary);
+    const text = await trackProgress(store, (onProgress) =>
+      serializeBackup(diary, store.now(), onProgress),
+    );
+    await writeBackup(store, { uri, name, files }, { diaryId: diary.profile.diaryId, text });
   });
 
 /** Returns false if cancelled. */
@@ -100,9 +112,9 @@ async function writeWeeklyBackup(store: AppStore): Promise<void> {
   if (deviceState.undo?.of === 'restore') return;
   if (!isWeeklyCopyDue(selectOwnFiles(directory.files, profile.diaryId), today)) return;
 
-  const { diary, isCurrent } = await readDiaryWhileIdle(store, profile);
+  const { text, isCurrent } = await serializeDiaryWhileIdle(store, profile);
   // The caller retries after each write.
-  if (isCurrent()) await writeBackup(store, directory, diary);
+  if (isCurrent()) await writeBackup(store, directory, { diaryId: profile.diaryId, text });
 }
 
 /** Never rejects: a failure sets `directoryBackupFailedOn`, and is retried on the next day. */

@@ -2,21 +2,22 @@ import type { TextFile } from '../../device';
 import { serializeBackup } from '../../transfer/backup/serializeBackup';
 import { serializeCsv } from '../../transfer/export/exportCsv';
 import type { AppStore } from '../state';
+import { trackProgress } from '../trackProgress';
 import { assertFileReadsBack, BACKUP_MIME_TYPE } from './fileVerification';
 import { readDiary } from './readDiary';
 
 export const createBackupFile = (store: AppStore): Promise<TextFile> =>
-  store.read(async (context) => ({
-    name: `anticoagulant-diary-backup-${context.now.day}.json`,
+  trackProgress(store, async (onProgress) => ({
+    name: `anticoagulant-diary-backup-${store.now().day}.json`,
     mimeType: BACKUP_MIME_TYPE,
-    text: serializeBackup(await readDiary(context), context.now),
+    text: await serializeBackup(await store.read(readDiary), store.now(), onProgress),
   }));
 
 export const createCsvFile = (store: AppStore): Promise<TextFile> =>
-  store.read(async (context) => ({
-    name: `anticoagulant-diary-${context.now.day}.csv`,
+  trackProgress(store, async (onProgress) => ({
+    name: `anticoagulant-diary-${store.now().day}.csv`,
     mimeType: 'text/csv',
-    text: serializeCsv(await readDiary(context), context.now.day),
+    text: await serializeCsv(await store.read(readDiary), store.now().day, onProgress),
   }));
 
 /** Returns false if cancelled. Throws unless the saved file reads back as `file.text`. */

@@ -1,7 +1,6 @@
-import { type OnProgress, yieldIfDue } from '../../batches';
-import { selectIntakes, selectNotesStartingIn, selectPlanRecords } from '../../db/dayQueries';
+import type { OnProgress } from '../../batches';
+import { selectDayRecords } from '../../db/dayQueries';
 import * as query from '../../db/queries';
-import type { Db } from '../../db/schema';
 import type { Measure } from '../../diary/amounts/amount';
 import { compareByDate, type Day, type Span } from '../../diary/time/day';
 import { assertValid } from '../../diary/validation';
@@ -68,27 +67,13 @@ function getDateSpan(sortedRecords: readonly { date: Day }[]): Span | undefined 
   return first && last && { from: first.date, to: last.date };
 }
 
-const PAGE_DAY_COUNT = 1000;
-
-async function selectIntakesInPages(db: Db, sortedDoses: readonly { date: Day }[]) {
-  const pages = [];
-  for (let start = 0; start < sortedDoses.length; start += PAGE_DAY_COUNT) {
-    if (start > 0) await yieldIfDue();
-    const span = getDateSpan(sortedDoses.slice(start, start + PAGE_DAY_COUNT));
-    if (span) pages.push(await selectIntakes(db, span));
-  }
-  return pages.flat();
-}
-
 async function selectExistingRecords({ db, now }: ActionContext, entries: ImportEntries) {
   const noteStarts = entries.spanningNotes.map(({ startDate }) => ({ date: startDate }));
   const boundaries = [...entries.doses.slice(0, 1), ...entries.doses.slice(-1), ...noteStarts];
   const doseSpan = getDateSpan(boundaries.sort(compareByDate)) ?? { from: now.day, to: now.day };
   const readingSpan = getDateSpan(entries.readings);
   return {
-    intakes: await selectIntakesInPages(db, entries.doses),
-    ...(await selectPlanRecords(db, doseSpan)),
-    notes: await selectNotesStartingIn(db, doseSpan),
+    ...(await selectDayRecords(db, doseSpan)),
     readings: readingSpan ? await query.selectReadings(db, readingSpan) : [],
   };
 }

@@ -1,28 +1,19 @@
-import { selectPlanRecords } from '../../db/dayQueries';
+import { type RunQuery, selectIntakesInPages, selectPlanRecords } from '../../db/dayQueries';
 import * as query from '../../db/queries';
-import type { Db } from '../../db/schema';
 import { selectSupplyRecords } from '../../db/supplyQueries';
-import type { Diary, Intake, Profile } from '../../diary/model';
+import type { Diary, Profile } from '../../diary/model';
 import { MAX_DAY, MIN_DAY } from '../../diary/time/day';
+import { serializeBackup } from '../../transfer/backup/serializeBackup';
 import type { ActionContext, AppStore } from '../state';
 
-const INTAKE_PAGE_SIZE = 1000;
-
-type RunQuery = <Result>(select: (db: Db) => Promise<Result>) => Promise<Result>;
+const ALL_DAYS = { from: MIN_DAY, to: MAX_DAY };
 
 /** Every query goes through `runQuery`, which may yield to other work between them. */
 async function readDiaryInPages(profile: Profile, runQuery: RunQuery): Promise<Diary> {
-  const intakes: Intake[] = [];
-  let page;
-  do {
-    const afterDate = intakes.at(-1)?.date ?? MIN_DAY;
-    page = await runQuery((db) => query.selectIntakePage(db, afterDate, INTAKE_PAGE_SIZE));
-    intakes.push(...page);
-  } while (page.length === INTAKE_PAGE_SIZE);
   return {
     profile,
-    intakes,
-    ...(await runQuery((db) => selectPlanRecords(db, { from: MIN_DAY, to: MAX_DAY }))),
+    intakes: await selectIntakesInPages(runQuery, ALL_DAYS),
+    ...(await runQuery((db) => selectPlanRecords(db, ALL_DAYS))),
     notes: await runQuery(query.selectAllNotes),
     readings: await runQuery(query.selectAllReadings),
     appointments: await runQuery(query.selectAllAppointments),
@@ -36,8 +27,8 @@ export const readDiary = ({ db, profile }: ActionContext): Promise<Diary> =>
 
 const yieldToEventLoop = () => new Promise((resolve) => setTimeout(resolve, 0));
 
-/** Lets taps run between its queries. `diary` is consistent only while `isCurrent()` is true. */
-export async function readDiaryWhileIdle(store: AppStore, profile: Profile) {
+/** Holds the store's queue for one query at a time. `text` is valid only while `isCurrent()` is true. */
+export async function serializeDiaryWhileIdle(store: AppStore, profile: Profile) {
   const { revision } = store.state.getState();
   const diary = await readDiaryInPages(profile, async (select) => {
     await yieldToEventLoop();
@@ -47,5 +38,5 @@ export async function readDiaryWhileIdle(store: AppStore, profile: Profile) {
     const state = store.state.getState();
     return state.revision === revision && state.profile === profile;
   };
-  return { diary, isCurrent };
+  return { text: await serializeBackup(diary, store.now()), isCurrent };
 }

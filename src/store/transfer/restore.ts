@@ -1,10 +1,12 @@
 import type { OnProgress } from '../../batches';
 import type { Change, DeviceState, RestoreStatus } from '../../diary/model';
+import type { Day } from '../../diary/time/day';
 import { assertValid } from '../../diary/validation';
 import {
   computeRestore,
   computeRestoreStatus,
   type RestoreOptions,
+  type RestoreResult,
   type RestoreTarget,
 } from '../../transfer/backup/computeRestore';
 import { type Backup, parseBackup } from '../../transfer/backup/parseBackup';
@@ -17,19 +19,24 @@ import {
 } from '../../transfer/fileText';
 import { requestReminderPermission } from '../reminders/actions';
 import type { ActionContext, AppStore } from '../state';
+import { trackProgress } from '../trackProgress';
 import { readDiary } from './readDiary';
 import { writeSafetyCopy } from './safetyCopies';
 
+const parseBackupBytes = (store: AppStore, bytes: Uint8Array, maxRowCount: number) =>
+  trackProgress(store, (onProgress) =>
+    parseBackup(decodeUtf8(bytes, 'notBackup'), store.now().day, maxRowCount, onProgress),
+  );
+
 export async function readBackupFile(store: AppStore, file: InputFile): Promise<Backup> {
   const bytes = await readFileBytes(file);
-  return parseBackup(decodeUtf8(bytes, 'notBackup'), store.now().day, getMaxRowCount(bytes));
+  return parseBackupBytes(store, bytes, getMaxRowCount(bytes));
 }
 
 /** The size limits do not apply: a copy of the diary must be restorable whatever its size. */
 export async function readSafetyCopy(store: AppStore, name: string): Promise<Backup> {
   const bytes = await store.device.files.safetyCopies.read(name);
-  const backup = parseBackup(decodeUtf8(bytes, 'notBackup'), store.now().day, Infinity);
-  return { ...backup, isSafetyCopy: true };
+  return { ...(await parseBackupBytes(store, bytes, Infinity)), isSafetyCopy: true };
 }
 
 const isDatabaseOpen = (store: AppStore) => store.state.getState().phase === 'open';
@@ -52,22 +59,42 @@ async function readOriginalDiary(store: AppStore) {
   }
 }
 
-const readTarget = async (store: AppStore, context: ActionContext): Promise<RestoreTarget> => ({
+/** `revision` is the store's at the time of reading. */
+type TargetSnapshot = RestoreTarget & { revision: number };
+
+const readTarget = async (store: AppStore, context: ActionContext): Promise<TargetSnapshot> => ({
+  revision: store.state.getState().revision,
   current: context.isSetUp ? await readDiary(context) : null,
   original: await readOriginalDiary(store),
 });
 
-export const readRestoreTarget = async (store: AppStore): Promise<RestoreTarget> =>
+export const readRestoreTarget = async (store: AppStore): Promise<TargetSnapshot> =>
   isDatabaseOpen(store)
     ? store.read((context) => readTarget(store, context))
-    : { current: null, original: null };
+    : { revision: store.state.getState().revision, current: null, original: null };
 
-export const previewRestore = (
+type RestoreRequest = { backup: Backup; target: TargetSnapshot; options: RestoreOptions };
+
+export type RestorePreview = RestoreResult & { request: RestoreRequest; computedOn: Day };
+
+export async function previewRestore(
   store: AppStore,
-  backup: Backup,
-  target: RestoreTarget,
-  options: RestoreOptions,
-) => computeRestore(backup, target, options, { now: store.now(), newId: store.device.newId });
+  request: RestoreRequest,
+): Promise<RestorePreview> {
+  const { backup, target, options } = request;
+  const now = store.now();
+  const result = await computeRestore(backup, target, options, { now, newId: store.device.newId });
+  return { ...result, request, computedOn: now.day };
+}
+
+async function refreshPreview(store: AppStore, preview: RestorePreview, context: ActionContext) {
+  const { request, computedOn } = preview;
+  const isCurrent =
+    request.target.revision === store.state.getState().revision && computedOn === context.now.day;
+  return isCurrent
+    ? preview
+    : previewRestore(store, { ...request, target: await readTarget(store, context) });
+}
 
 function selectRestoreStatus(deviceState: DeviceState): RestoreStatus {
   const { lastBackupAt, backupPostponedOn, askIfPlanCurrent, missingEntriesSince } = deviceState;
@@ -86,17 +113,17 @@ async function prepareUndo(
   return original ? getRunUndo(store) : { of: 'restore', copy, status };
 }
 
-export async function restoreBackup(
+/** Saves the previewed diary, or computes it again after a write or a change of date. */
+export async function saveRestore(
   store: AppStore,
-  backup: Backup,
-  options: RestoreOptions,
+  preview: RestorePreview,
   onProgress?: OnProgress,
 ): Promise<void> {
   const replacesSetup = store.state.getState().profile === null;
   if (!isDatabaseOpen(store)) await store.replaceDatabase();
   await store.write(async (context) => {
-    const target = await readTarget(store, context);
-    const result = computeRestore(backup, target, options, context);
+    const result = await refreshPreview(store, preview, context);
+    const { backup, target } = result.request;
     const undo = await prepareUndo(store, target, context);
     const previousStatus = undo?.status ?? store.state.getState().deviceState;
     const status = computeRestoreStatus(backup, result, previousStatus, context.now);

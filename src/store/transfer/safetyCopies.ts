@@ -7,7 +7,7 @@ import type { Day } from '../../diary/time/day';
 import type { Now, Time, WallTime } from '../../diary/time/instant';
 import { serializeBackup, serializeFormat1Backup } from '../../transfer/backup/serializeBackup';
 import type { AppStore } from '../state';
-import { readDiaryWhileIdle } from './readDiary';
+import { serializeDiaryWhileIdle } from './readDiary';
 
 /**
  * Counted per reason, so that one kind of copy never evicts another. 'restore' is the copy from
@@ -81,19 +81,19 @@ async function writeCopyFile(
 }
 
 /** Returns the file name. Call it inside `store.read` or `store.write`, so that no erase overlaps it. */
-export function writeSafetyCopy(
+export async function writeSafetyCopy(
   store: AppStore,
   diary: Diary,
   reason: SafetyCopy['reason'],
   now: Now,
 ) {
   const undoCopyName = store.state.getState().deviceState.undo?.copy;
-  const text = serializeBackup(diary, now);
+  const text = await serializeBackup(diary, now);
   return writeCopyFile(store.device, { text, reason, now, undoCopyName });
 }
 
-export const writeUpgradeCopy = (device: Device, diary: Format1Diary, now: Now) =>
-  writeCopyFile(device, { text: serializeFormat1Backup(diary, now), reason: 'upgrade', now });
+export const writeUpgradeCopy = async (device: Device, diary: Format1Diary, now: Now) =>
+  writeCopyFile(device, { text: await serializeFormat1Backup(diary, now), reason: 'upgrade', now });
 
 async function writeWeeklyCopy(store: AppStore): Promise<void> {
   const { profile } = store.state.getState();
@@ -103,10 +103,10 @@ async function writeWeeklyCopy(store: AppStore): Promise<void> {
   if (!isWeeklyCopyDue(weeklyCopies, store.now().day)) return;
   if ((await store.read(({ db }) => selectFirstDay(db))) === null) return;
 
-  const { diary, isCurrent } = await readDiaryWhileIdle(store, profile);
+  const { text, isCurrent } = await serializeDiaryWhileIdle(store, profile);
   await store.read(async ({ now }) => {
     // The caller retries after each write.
-    if (isCurrent()) await writeSafetyCopy(store, diary, 'weekly', now);
+    if (isCurrent()) await writeCopyFile(store.device, { text, reason: 'weekly', now });
   });
 }
 

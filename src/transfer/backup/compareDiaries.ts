@@ -1,10 +1,11 @@
+import { filterInBatches, mapInBatches, visitInBatches } from '../../batches';
 import { isSameQuantity } from '../../diary/amounts/amount';
 import { RECORD_LISTS } from '../../diary/change';
 import type { Diary, Dose } from '../../diary/model';
 import { isDayNote } from '../../diary/notes/dayNote';
 import { getActualQuantity, hasSameContent, isManualSkip } from '../../diary/plan/dose';
 import { listUpcomingPauses } from '../../diary/plan/pause';
-import { createDayResolver } from '../../diary/plan/resolveDay';
+import { createDayResolver, createDayResolverFrom } from '../../diary/plan/resolveDay';
 import { WEEK } from '../../diary/plan/schedule';
 import { addDays, type Day, later, listDays, type Span } from '../../diary/time/day';
 import { findCoveringPeriod } from '../../diary/time/period';
@@ -24,62 +25,69 @@ const METADATA_FIELDS = ['id', 'createdAt', 'updatedAt'];
 
 const getContentKey = (record: object) =>
   JSON.stringify(
-    Object.entries(record)
-      .filter(([field]) => !METADATA_FIELDS.includes(field))
-      .sort(([a], [b]) => (a < b ? -1 : 1)),
+    Object.keys(record)
+      .filter((field) => !METADATA_FIELDS.includes(field))
+      .sort()
+      .map((field) => record[field as keyof object]),
   );
 
-function listMissingRecords<Item extends object>(
+async function listMissingRecords<Item extends object>(
   records: readonly Item[],
   restoredRecords: readonly Item[],
-): Item[] {
-  const restoredKeys = new Set(restoredRecords.map(getContentKey));
-  return records.filter((record) => !restoredKeys.has(getContentKey(record)));
+): Promise<Item[]> {
+  const restoredKeys = new Set(await mapInBatches(restoredRecords, getContentKey));
+  return filterInBatches(records, (record) => !restoredKeys.has(getContentKey(record)));
 }
 
 /** A day's intake, override and note are one entry to the patient. */
-function countLostDays(current: Diary, restored: Diary): number {
+async function countLostDays(current: Diary, restored: Diary): Promise<number> {
   const [resolveCurrent, resolveRestored] = [
     createDayResolver(current),
     createDayResolver(restored),
   ];
-  const enteredDates = new Set([
-    ...[...current.intakes, ...current.overrides].map(({ date }) => date),
-    ...current.notes.filter(isDayNote).map(({ startDate }) => startDate),
-  ]);
-  return [...enteredDates].filter((date) => {
-    const [dose, restoredDose] = [resolveCurrent(date), resolveRestored(date)];
-    return dose && restoredDose ? !hasSameContent(dose, restoredDose) : dose !== restoredDose;
-  }).length;
+  const lostDates = new Set<Day>();
+  function addIfLost({ date }: { date: Day }) {
+    const dose = resolveCurrent(date);
+    const restoredDose = resolveRestored(date);
+    const isKept =
+      dose && restoredDose ? hasSameContent(dose, restoredDose) : dose === restoredDose;
+    if (!isKept) lostDates.add(date);
+  }
+  await visitInBatches(current.intakes, addIfLost);
+  await visitInBatches(current.overrides, addIfLost);
+  await visitInBatches(current.notes.filter(isDayNote), (note) =>
+    addIfLost({ date: note.startDate }),
+  );
+  return lostDates.size;
 }
 
 /** A new plan also shortens the one before it, which is no second entry. A stopped plan is one. */
-function countLostPlans(current: Diary, restored: Diary): number {
-  const changedSchedules = listMissingRecords(current.schedules, restored.schedules);
+async function countLostPlans(current: Diary, restored: Diary): Promise<number> {
+  const changedSchedules = await listMissingRecords(current.schedules, restored.schedules);
   const newPlanIds = new Set(changedSchedules.map(({ planId }) => planId));
   for (const { planId } of restored.schedules) newPlanIds.delete(planId);
   return changedSchedules.length === 0 ? 0 : Math.max(1, newPlanIds.size);
 }
 
 /** Counts the entries of `current` that `restored` lacks or holds differently. */
-export function countLostEntries(current: Diary, restored: Diary): number {
-  const otherRecords = RECORD_LISTS.filter(
-    ({ name }) => !SEPARATELY_COUNTED_LISTS.includes(name),
-  ).flatMap(({ name }) => listMissingRecords<object>(current[name], restored[name]));
+export async function countLostEntries(current: Diary, restored: Diary): Promise<number> {
   const spanNotes = current.notes.filter((note) => !isDayNote(note));
-  return (
-    countLostDays(current, restored) +
-    countLostPlans(current, restored) +
-    listMissingRecords(spanNotes, restored.notes).length +
+  let lostCount =
+    (await countLostDays(current, restored)) +
+    (await countLostPlans(current, restored)) +
+    (await listMissingRecords(spanNotes, restored.notes)).length +
     // The days of a pill box are one entry.
-    Math.min(1, listMissingRecords(current.pillBoxDays, restored.pillBoxDays).length) +
-    otherRecords.length
-  );
+    Math.min(1, (await listMissingRecords(current.pillBoxDays, restored.pillBoxDays)).length);
+  for (const { name } of RECORD_LISTS) {
+    if (SEPARATELY_COUNTED_LISTS.includes(name)) continue;
+    lostCount += (await listMissingRecords<object>(current[name], restored[name])).length;
+  }
+  return lostCount;
 }
 
 /** Returns the pauses of `current` with a day from `today` on that `restored` does not skip. */
 export function listLostPauses(current: Diary, restored: Diary, today: Day): Span[] {
-  const resolveRestored = createDayResolver(restored);
+  const resolveRestored = createDayResolverFrom(restored, today);
   return listUpcomingPauses(current, today).filter(({ from, to }) =>
     listDays({ from: later(from, today), to }).some(
       (day) => !isManualSkip(resolveRestored(day)) && !findCoveringPeriod(restored.pauses, day),
@@ -97,8 +105,8 @@ function hasSameAmountAndOutcome(a: Dose | undefined, b: Dose | undefined): bool
 
 /** With no `current` diary, no day counts as changed. */
 export function compareComingWeek(current: Diary | null, restored: Diary, today: Day) {
-  const resolveCurrent = current && createDayResolver(current);
-  const resolveRestored = createDayResolver(restored);
+  const resolveCurrent = current && createDayResolverFrom(current, today);
+  const resolveRestored = createDayResolverFrom(restored, today);
   return listDays({ from: today, to: addDays(today, WEEK - 1) }).map((date): DayComparison => {
     const [old, next] = [resolveCurrent?.(date), resolveRestored(date)];
     return { date, old, next, isChanged: current !== null && !hasSameAmountAndOutcome(old, next) };

@@ -47,12 +47,12 @@ export type RestoreResult = {
 };
 
 /** Used for both the preview and the save. */
-export function computeRestore(
+export async function computeRestore(
   backup: Backup,
   { current, original }: RestoreTarget,
   options: RestoreOptions,
   context: RecordContext,
-): RestoreResult {
+): Promise<RestoreResult> {
   const { now } = context;
   const ownDiary = original ?? current;
   const sameDiaries = [original, current]
@@ -72,12 +72,14 @@ export function computeRestore(
   }
   const recentDoseDates = new Set<Day>();
   for (const source of sameDiaries) {
-    const intakes = listRecentIntakes(source, diary, now);
+    const intakes = await listRecentIntakes(source, diary, now);
     for (const { date } of intakes) recentDoseDates.add(date);
     if (options.keepRecentDoses) diary = copyIntakes(intakes, source, diary);
   }
 
-  const lostEntryCounts = sameDiaries.map((source) => countLostEntries(source, diary));
+  const lostEntryCounts = await Promise.all(
+    sameDiaries.map((source) => countLostEntries(source, diary)),
+  );
   return {
     diary,
     isOtherDiary: ownDiary !== null && !sameDiaries.includes(ownDiary),

@@ -1,10 +1,11 @@
 import * as z from 'zod/mini';
 
+import { mapInBatches, type OnProgress, visitInBatches } from '../../batches';
 import { convertAppointments, convertFormat1 } from '../../diary/format1';
 import { type Diary, NO_PATIENT_DETAILS } from '../../diary/model';
 import { type DoseFields, hasDose, hasSameContent, toIntake } from '../../diary/plan/dose';
-import { createDayResolver, getFirstRecordDate } from '../../diary/plan/resolveDay';
-import { type Day, dayFromNumber, dayNumber } from '../../diary/time/day';
+import { createDayResolver, listRecordDays } from '../../diary/plan/resolveDay';
+import { type Day, indexByDate, MIN_DAY } from '../../diary/time/day';
 import { dayOfInstant } from '../../diary/time/instant';
 import { compareByStartDate } from '../../diary/time/period';
 import { FileError } from '../fileText';
@@ -42,11 +43,11 @@ const compiledDoseSchema = z.compile(doseSchema);
 const compiledReadingSchema = z.compile(readingSchema);
 
 /** Unanswered days and notes are in the file twice. If the two differ, neither can be trusted. */
-function assertDosesMatchRecords(doses: readonly DoseFields[], diary: Diary): void {
+async function assertDosesMatchRecords(doses: readonly DoseFields[], diary: Diary): Promise<void> {
   const resolve = createDayResolver(diary);
   const noteDates = new Set(diary.notes.map(({ startDate }) => startDate));
-  for (const dose of doses) {
-    if (dose.outcome !== 'unconfirmed' && dose.note === null && !noteDates.has(dose.date)) continue;
+  await visitInBatches(doses, (dose) => {
+    if (dose.outcome !== 'unconfirmed' && dose.note === null && !noteDates.has(dose.date)) return;
     const resolved = resolve(dose.date);
     const isMatch =
       resolved &&
@@ -54,36 +55,45 @@ function assertDosesMatchRecords(doses: readonly DoseFields[], diary: Diary): vo
         ? hasSameContent(dose, resolved)
         : dose.note === resolved.note);
     if (!isMatch) throw new FileError('invalidField', dose.date);
-  }
+  });
 }
 
 /** A day that was removed from `doses` alone would silently come back from the other records. */
-function assertNoDayIsOmitted(doses: readonly DoseFields[], diary: Diary, exportDay: Day): void {
-  const listedDayNumbers = new Set(doses.map(({ date }) => dayNumber(date)));
+async function assertNoDayIsOmitted(
+  doses: readonly DoseFields[],
+  diary: Diary,
+  exportDay: Day,
+): Promise<void> {
   const resolve = createDayResolver({ ...diary, intakes: [] });
-  const lastNumber = dayNumber(exportDay);
-  for (let number = dayNumber(getFirstRecordDate(diary)); number <= lastNumber; number++) {
-    const omittedDose = listedDayNumbers.has(number) ? undefined : resolve(dayFromNumber(number));
-    if (omittedDose) throw new FileError('invalidField', omittedDose.date);
-  }
+  const dosesByDate = indexByDate(doses);
+  await visitInBatches(listRecordDays(diary, { from: MIN_DAY, to: exportDay }), (day) => {
+    if (!dosesByDate.has(day) && resolve(day)) throw new FileError('invalidField', day);
+  });
 }
 
 /** A file without `dayOverrides` is in format 1, where `doses` is the only record of each day. */
-export function decodeDiary(file: BackupFile, today: Day): Diary {
+export async function decodeDiary(
+  file: BackupFile,
+  today: Day,
+  onProgress?: OnProgress,
+): Promise<Diary> {
   const profile = decodeProfile(file.profile);
   const doses = sortUniqueDates(
-    file.doses.map((value, index) =>
-      decodeDose(validateValue(compiledDoseSchema, value, 'doses', index), profile),
+    await mapInBatches(
+      file.doses,
+      (value, index) =>
+        decodeDose(validateValue(compiledDoseSchema, value, 'doses', index), profile),
+      onProgress,
     ),
   );
-  const scheduleRecords = validatePeriods(scheduleSchema, file.schedules, 'schedules');
-  const readings = validateList(compiledReadingSchema, file.readings, 'readings').map(
+  const scheduleRecords = await validatePeriods(scheduleSchema, file.schedules, 'schedules');
+  const readings = (await validateList(compiledReadingSchema, file.readings, 'readings')).map(
     decodeReading,
   );
-  const appointments = validateList(appointmentSchema, file.appointments, 'appointments').map(
-    (appointment) => ({ sourceReadingId: null, ...appointment }),
-  );
-  const presets = validateList(presetSchema, file.reportPresets ?? [], 'reportPresets').map(
+  const appointments = (
+    await validateList(appointmentSchema, file.appointments, 'appointments')
+  ).map((appointment) => ({ sourceReadingId: null, ...appointment }));
+  const presets = (await validateList(presetSchema, file.reportPresets ?? [], 'reportPresets')).map(
     (preset) => ({ periodEnd: null, ...NO_PATIENT_DETAILS, ...preset }),
   );
   if (!file.dayOverrides) {
@@ -93,25 +103,27 @@ export function decodeDiary(file: BackupFile, today: Day): Diary {
 
   const diary: Diary = {
     profile,
-    intakes: doses.filter(({ outcome }) => outcome !== 'unconfirmed').map(toIntake),
+    intakes: await mapInBatches(doses, (dose) =>
+      dose.outcome === 'unconfirmed' ? undefined : toIntake(dose),
+    ),
     pauses: sortDisjointPeriods(
-      validatePeriods(pauseSchema, file.pauses ?? [], 'pauses').map(decodeMedicine),
+      (await validatePeriods(pauseSchema, file.pauses ?? [], 'pauses')).map(decodeMedicine),
     ),
     overrides: sortUniqueDates(
-      file.dayOverrides.map((value, index) =>
+      await mapInBatches(file.dayOverrides, (value, index) =>
         decodeOverride(validateValue(overrideSchema, value, 'dayOverrides', index)),
       ),
     ),
     schedules: sortDisjointPeriods(
       scheduleRecords.map((record) => decodeSchedule(record, profile)),
     ),
-    notes: validatePeriods(noteSchema, file.notes ?? [], 'notes').sort(compareByStartDate),
+    notes: (await validatePeriods(noteSchema, file.notes ?? [], 'notes')).sort(compareByStartDate),
     readings,
     appointments: convertAppointments(appointments, readings),
     presets,
-    ...decodeSupply(file, profile),
+    ...(await decodeSupply(file, profile)),
   };
-  assertDosesMatchRecords(doses, diary);
-  if (file.exportedAt) assertNoDayIsOmitted(doses, diary, dayOfInstant(file.exportedAt));
+  await assertDosesMatchRecords(doses, diary);
+  if (file.exportedAt) await assertNoDayIsOmitted(doses, diary, dayOfInstant(file.exportedAt));
   return diary;
 }

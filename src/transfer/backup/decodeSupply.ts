@@ -9,8 +9,8 @@ import { decodeAmount, decodeMedicine, scaleAmount } from './decodeRecords';
 import { type BackupFile, combinationSchema, pillBoxDaySchema, stockEntrySchema } from './schema';
 import { sortUniqueDates, validateList, validateValue } from './validateRecords';
 
-function decodeCombinations(list: unknown[], profile: Profile): Combination[] {
-  const combinations = validateList(combinationSchema, list, 'combinations').map(
+async function decodeCombinations(list: unknown[], profile: Profile): Promise<Combination[]> {
+  const combinations = (await validateList(combinationSchema, list, 'combinations')).map(
     ({ amountMg, tablets, ...fields }) => ({
       ...fields,
       amount: scaleAmount(amountMg),
@@ -40,9 +40,9 @@ function decodeCombinations(list: unknown[], profile: Profile): Combination[] {
 }
 
 /** For each strength, the count comes first and its refills follow. */
-function decodeStockEntries(list: unknown[], profile: Profile): StockEntry[] {
+async function decodeStockEntries(list: unknown[], profile: Profile): Promise<StockEntry[]> {
   const countedStrengths = new Set<number | null>();
-  return validateList(stockEntrySchema, list, 'stockEntries').map(
+  return (await validateList(stockEntrySchema, list, 'stockEntries')).map(
     ({ strengthMg, tabletCount, ...fields }, index) => {
       const strength = decodeAmount(strengthMg);
       const entry = { ...fields, strength, tabletCount: scaleAmount(tabletCount) };
@@ -73,8 +73,8 @@ function decodePillBoxDay(value: unknown, index: number) {
   return { ...decodeMedicine(fields), amount: scaleAmount(amount), parts: parts ?? null };
 }
 
-export const decodeSupply = (file: BackupFile, profile: Profile): SupplyRecords => ({
-  combinations: decodeCombinations(file.combinations ?? [], profile),
-  stockEntries: decodeStockEntries(file.stockEntries ?? [], profile),
+export const decodeSupply = async (file: BackupFile, profile: Profile): Promise<SupplyRecords> => ({
+  combinations: await decodeCombinations(file.combinations ?? [], profile),
+  stockEntries: await decodeStockEntries(file.stockEntries ?? [], profile),
   pillBoxDays: sortUniqueDates((file.pillBoxDays ?? []).map(decodePillBoxDay)),
 });

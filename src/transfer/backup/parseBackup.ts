@@ -1,9 +1,10 @@
 import * as z from 'zod/mini';
 
+import type { OnProgress } from '../../batches';
 import type { Diary } from '../../diary/model';
 import type { Day } from '../../diary/time/day';
 import type { Instant } from '../../diary/time/instant';
-import { FileError, MAX_ROW_COUNT } from '../fileText';
+import { FileError } from '../fileText';
 import { decodeDiary } from './decodeDiary';
 import { backupSchema } from './schema';
 import { validateValue } from './validateRecords';
@@ -34,8 +35,13 @@ function reachesBracketLimit(text: string, maxCount: number): boolean {
   return false;
 }
 
-/** Throws `FileError` unless all of `text` is a valid backup. */
-export function parseBackup(text: string, today: Day, maxRowCount = MAX_ROW_COUNT): Backup {
+/** Rejects with `FileError` unless all of `text` is a valid backup. */
+export async function parseBackup(
+  text: string,
+  today: Day,
+  maxRowCount: number,
+  onProgress?: OnProgress,
+): Promise<Backup> {
   // JSON.parse would allocate for every bracket. A record has two at most, so this bounds it.
   if (reachesBracketLimit(text, 3 * maxRowCount)) throw new FileError('tooManyRows');
   const json = parseJson(text);
@@ -48,5 +54,5 @@ export function parseBackup(text: string, today: Day, maxRowCount = MAX_ROW_COUN
   if (lists.reduce((count, { length }) => count + length, 0) > maxRowCount) {
     throw new FileError('tooManyRows');
   }
-  return { diary: decodeDiary(file, today), exportedAt: file.exportedAt ?? null };
+  return { diary: await decodeDiary(file, today, onProgress), exportedAt: file.exportedAt ?? null };
 }

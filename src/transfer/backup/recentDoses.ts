@@ -1,8 +1,9 @@
+import { filterInBatches } from '../../batches';
 import { applyChange } from '../../diary/change';
 import type { Diary, Intake, Note } from '../../diary/model';
 import { isDayNote } from '../../diary/notes/dayNote';
 import { hasSameContent } from '../../diary/plan/dose';
-import { createDayResolver } from '../../diary/plan/resolveDay';
+import { createDayResolverFrom } from '../../diary/plan/resolveDay';
 import { daysBetween } from '../../diary/time/day';
 import { epochOf, HOUR_MS, type Now } from '../../diary/time/instant';
 
@@ -16,14 +17,19 @@ function wasTakenRecently({ outcome, takenAt, date }: Intake, now: Now): boolean
 }
 
 /** Returns the doses taken in the last 48 hours that `restored` lacks or holds differently. */
-export function listRecentIntakes(source: Diary, restored: Diary, now: Now): Intake[] {
-  const [resolveSource, resolveRestored] = [createDayResolver(source), createDayResolver(restored)];
-  return source.intakes
-    .filter((intake) => wasTakenRecently(intake, now))
-    .filter(({ date }) => {
-      const [dose, restoredDose] = [resolveSource(date), resolveRestored(date)];
-      return !dose || !restoredDose || !hasSameContent(dose, restoredDose);
-    });
+export async function listRecentIntakes(
+  source: Diary,
+  restored: Diary,
+  now: Now,
+): Promise<Intake[]> {
+  const intakes = await filterInBatches(source.intakes, (intake) => wasTakenRecently(intake, now));
+  const firstDay = intakes[0]?.date ?? now.day;
+  const resolveSource = createDayResolverFrom(source, firstDay);
+  const resolveRestored = createDayResolverFrom(restored, firstDay);
+  return intakes.filter(({ date }) => {
+    const [dose, restoredDose] = [resolveSource(date), resolveRestored(date)];
+    return !dose || !restoredDose || !hasSameContent(dose, restoredDose);
+  });
 }
 
 /** Returns `restored` with `intakes`, and with the notes that `source` has on their days. */

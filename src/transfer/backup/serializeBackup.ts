@@ -1,3 +1,4 @@
+import { mapInBatches, type OnProgress } from '../../batches';
 import { AMOUNT_SCALE } from '../../diary/amounts/amount';
 import type { Format1Diary, Format1Schedule } from '../../diary/format1';
 import {
@@ -18,7 +19,7 @@ import type {
   TargetRange,
 } from '../../diary/model';
 import { type DoseFields, isDue } from '../../diary/plan/dose';
-import { createDayResolver, resolveSpan } from '../../diary/plan/resolveDay';
+import { createDayResolver, listRecordDays } from '../../diary/plan/resolveDay';
 import { type Day, MIN_DAY } from '../../diary/time/day';
 import type { Now } from '../../diary/time/instant';
 import { declareFileSize } from '../declaredSize';
@@ -127,26 +128,28 @@ function encodeSupply({ combinations, stockEntries, pillBoxDays }: SupplyRecords
   };
 }
 
-function encodeCommonFields(diary: Diary | Format1Diary, doses: DoseFields[], now: Now) {
+async function encodeCommonFields(diary: Diary | Format1Diary, doses: BackupDose[], now: Now) {
   return {
     version: BACKUP_VERSION,
     exportedAt: now.instant,
     profile: encodeProfile(diary.profile),
-    doses: doses.map((dose) => encodeDose(dose, diary.profile, now.day)),
+    doses,
     schedules: diary.schedules.map(encodeSchedule),
-    readings: diary.readings.map(encodeReading),
+    readings: await mapInBatches(diary.readings, encodeReading),
     reportPresets: diary.presets,
   };
 }
 
 /** Every day through `today`, and any later day that was answered while the clock was ahead. */
-function listBackupDoses(diary: Diary, today: Day): DoseFields[] {
-  const futureIntakes = diary.intakes.filter(({ date }) => date > today);
-  const resolve = createDayResolver({ ...diary, intakes: futureIntakes });
-  return [
-    ...resolveSpan(diary, { from: MIN_DAY, to: today }),
-    ...futureIntakes.flatMap(({ date }) => resolve(date) ?? []),
-  ];
+function encodeDays(diary: Diary, today: Day, onProgress?: OnProgress): Promise<BackupDose[]> {
+  const futureDays = diary.intakes.filter(({ date }) => date > today).map(({ date }) => date);
+  const days = listRecordDays(diary, { from: MIN_DAY, to: today }).concat(futureDays);
+  const resolve = createDayResolver(diary);
+  function encodeDay(day: Day) {
+    const dose = resolve(day);
+    return dose && encodeDose(dose, diary.profile, today);
+  }
+  return mapInBatches(days, encodeDay, onProgress);
 }
 
 /** A shorter text is within both limits: a character has up to 3 bytes, and a record over 70 characters. */
@@ -158,15 +161,19 @@ function stringifyBackup(fields: object): string {
   return declareFileSize((digits) => `{"fileSize":"${digits}",`, text.slice('{'.length));
 }
 
-export function serializeBackup(diary: Diary, now: Now): string {
+export async function serializeBackup(
+  diary: Diary,
+  now: Now,
+  onProgress?: OnProgress,
+): Promise<string> {
   const lastReadingDate = getLastReadingDate(diary.readings, getLatestCredibleDate(now.day));
   return stringifyBackup({
-    ...encodeCommonFields(diary, listBackupDoses(diary, now.day), now),
+    ...(await encodeCommonFields(diary, await encodeDays(diary, now.day, onProgress), now)),
     appointments: diary.appointments.map((appointment) => ({
       ...appointment,
       done: isAppointmentDone(appointment, lastReadingDate),
     })),
-    dayOverrides: diary.overrides.map(encodeOverride),
+    dayOverrides: await mapInBatches(diary.overrides, encodeOverride),
     pauses: diary.pauses.map(encodeMedicine),
     notes: diary.notes,
     ...encodeSupply(diary),
@@ -174,7 +181,8 @@ export function serializeBackup(diary: Diary, now: Now): string {
 }
 
 /** Writes a diary as the first release did, so that its safety copy does not depend on the conversion. */
-export function serializeFormat1Backup(diary: Format1Diary, now: Now): string {
-  const { doses, appointments } = diary;
-  return stringifyBackup({ ...encodeCommonFields(diary, doses, now), appointments });
+export async function serializeFormat1Backup(diary: Format1Diary, now: Now): Promise<string> {
+  const { profile, appointments } = diary;
+  const doses = await mapInBatches(diary.doses, (dose) => encodeDose(dose, profile, now.day));
+  return stringifyBackup({ ...(await encodeCommonFields(diary, doses, now)), appointments });
 }

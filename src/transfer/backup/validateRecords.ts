@@ -1,5 +1,6 @@
 import type * as z from 'zod/mini';
 
+import { mapInBatches } from '../../batches';
 import type { Period } from '../../diary/model';
 import { compareByDate, type Day, isDay } from '../../diary/time/day';
 import { compareByStartDate, reachesDay } from '../../diary/time/period';
@@ -34,7 +35,7 @@ export function validateList<Output extends { id: string }>(
   name: string,
 ) {
   const ids = new Set<string>();
-  return list.map((value, index) => {
+  return mapInBatches(list, (value, index) => {
     const record = validateValue(schema, value, name, index);
     if (ids.has(record.id)) throw createRecordError(record, name, index, 'id');
     ids.add(record.id);
@@ -42,12 +43,10 @@ export function validateList<Output extends { id: string }>(
   });
 }
 
-export function validatePeriods<Output extends Partial<Period> & { id: string; startDate: Day }>(
-  schema: z.ZodMiniType<Output>,
-  list: unknown[],
-  name: string,
-) {
-  const periods = validateList(schema, list, name);
+export async function validatePeriods<
+  Output extends Partial<Period> & { id: string; startDate: Day },
+>(schema: z.ZodMiniType<Output>, list: unknown[], name: string) {
+  const periods = await validateList(schema, list, name);
   const inverted = periods.find(({ startDate, endDate }) => endDate && endDate < startDate);
   if (inverted) throw createRecordError(inverted);
   return periods;

@@ -1,11 +1,12 @@
 import Papa from 'papaparse';
 
+import { mapInBatches, type OnProgress } from '../../batches';
 import { AMOUNT_SCALE } from '../../diary/amounts/amount';
 import { formatInrValue } from '../../diary/inr/reading';
 import type { Diary, Dose, Note, Reading } from '../../diary/model';
 import { isDayNote } from '../../diary/notes/dayNote';
 import { getDoseState, isManualSkip } from '../../diary/plan/dose';
-import { resolveSpan } from '../../diary/plan/resolveDay';
+import { createDayResolver, listRecordDays } from '../../diary/plan/resolveDay';
 import { MAX_SAVED_TEXT_LENGTH } from '../../diary/text';
 import { addDays, compareByDate, type Day, MIN_DAY } from '../../diary/time/day';
 import { findCoveringPeriod } from '../../diary/time/period';
@@ -79,11 +80,16 @@ const createSpanningNoteRow = ({ startDate, endDate, text }: Note): ExportRow =>
 });
 
 /** Writes one row per record, so that a dose's note and a reading's comment never share a cell. */
-export function serializeCsv(diary: Diary, today: Day): string {
-  const doses = resolveSpan(diary, { from: MIN_DAY, to: addDays(today, EXPORTED_DAYS_AHEAD) });
+export async function serializeCsv(
+  diary: Diary,
+  today: Day,
+  onProgress?: OnProgress,
+): Promise<string> {
+  const days = listRecordDays(diary, { from: MIN_DAY, to: addDays(today, EXPORTED_DAYS_AHEAD) });
+  const doses = await mapInBatches(days, createDayResolver(diary));
   const data = [
     ...diary.readings.map(createReadingRow),
-    ...doses.map((dose) => createDoseRow(dose, diary, today)),
+    ...(await mapInBatches(doses, (dose) => createDoseRow(dose, diary, today), onProgress)),
     ...diary.notes.filter((note) => !isDayNote(note)).map(createSpanningNoteRow),
   ].sort(compareByDate);
   const csv = Papa.unparse(

@@ -1,4 +1,4 @@
-import { type OnProgress, visitInBatches } from '../../../batches';
+import { type OnProgress, scaleProgress, visitInBatches } from '../../../batches';
 import { unescapeFormula } from '../../export/exportFormat';
 import { FileError } from '../../fileText';
 import { selectAnticoagulants } from '../cells/medicineNames';
@@ -67,7 +67,7 @@ export async function readEntries(
   if ('kind' in context) return { question: context };
   const { layout, answers } = context;
 
-  const dated = await dateRows(context, (fraction) => onProgress?.(fraction / 2));
+  const dated = await dateRows(context, scaleProgress(onProgress, 0, 0.5));
   if ('kind' in dated) return { question: dated };
 
   const doseMeaning = layout.hasStatuses ? 'day' : answers.doseMeaning;
@@ -76,9 +76,7 @@ export async function readEntries(
   const datedRows =
     doseMeaning === 'weekly' ? dated.datedRows.map(convertToWeeklyTotal) : dated.datedRows;
 
-  const parsed = await parseRows(datedRows, context, (fraction) =>
-    onProgress?.((1 + fraction) / 2),
-  );
+  const parsed = await parseRows(datedRows, context, scaleProgress(onProgress, 0.5, 1));
   if ('kind' in parsed) return { question: parsed };
   if (doseMeaning === 'until-next')
     await visitInBatches(parsed.parsedRows, createDoseRepeater(datedRows));
