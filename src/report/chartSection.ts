@@ -18,6 +18,7 @@ export const GREYSCALE: ChartPalette = {
 };
 const MAX_CHART_HEIGHT_PT = 180;
 const MIN_CHART_HEIGHT_PT = 96;
+const UNTITLED_GAP_PT = 6;
 const FONT_SIZE_PT = 9;
 const PX_PER_PT = 4 / 3;
 
@@ -69,18 +70,21 @@ export function createChartSection(
     legendItems.map(({ label }) => `MM${label}`).join(' '),
     width,
   );
-  const frame = {
-    title: localization.t.tabs.Chart,
-    footnote: formatChartCaption(trends, localization),
-    width,
-  };
+  const untitledFrame = { footnote: formatChartCaption(trends, localization), width };
+  const titledFrame = { ...untitledFrame, title: localization.t.tabs.Chart };
+  // On a full page the title gives way, because the legend also says what the chart shows.
+  const fitsTitle = freeHeight - measureFrame(titledFrame) - legendHeight >= MIN_CHART_HEIGHT_PT;
+  const frame = fitsTitle ? titledFrame : untitledFrame;
+  const gap = fitsTitle ? 0 : UNTITLED_GAP_PT;
   const fittingHeight = Math.floor(freeHeight - measureFrame(frame) - legendHeight);
   const height = Math.min(Math.max(fittingHeight, MIN_CHART_HEIGHT_PT), MAX_CHART_HEIGHT_PT);
   return frameSection(frame, {
     frameHeight: 0,
     rowHeights: legendItems.length > 0 ? [height + legendHeight] : [],
     render: () =>
-      html`<div class="chart">${renderPlot(trends, localization, width, height)}</div>
+      html`<div class="chart" style="padding-top:${gap}pt">
+          ${renderPlot(trends, localization, width, height - gap)}
+        </div>
         <p class="legend">${legend}</p>`,
   });
 }

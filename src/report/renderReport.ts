@@ -40,12 +40,16 @@ async function createSections(
 ): Promise<Section[]> {
   const createIfIncluded = <Result>(name: ReportSection, createSection: SectionFactory<Result>) =>
     data.sections.includes(name) ? createSection(data, localization, width) : [];
-  const summaries = [
-    createTreatmentSummary(data, localization, width),
-    createSinceInrTables(data, localization, width),
-    createIfIncluded('readings', createReadingSummaries),
-    createIfIncluded('doses', createPlanSummaries),
-  ].flat();
+  const treatment = createTreatmentSummary(data, localization, width);
+  const sinceInr = createSinceInrTables(data, localization, width);
+  const results = [createIfIncluded('readings', createReadingSummaries)].flat();
+  const plans = [createIfIncluded('doses', createPlanSummaries)].flat();
+  // A long list of notes continues on page 2, and must not take the latest results with it.
+  const latestResults = results.slice(0, 1);
+  const summaries =
+    measureSections([treatment, ...sinceInr, ...latestResults]) <= height
+      ? [treatment, ...sinceInr, ...results, ...plans]
+      : [treatment, ...latestResults, ...sinceInr, ...results.slice(1), ...plans];
   const freeHeight = height - measureSections(summaries);
   const chart = [
     createIfIncluded('chart', () => createChartSection(data, localization, width, freeHeight)),

@@ -71,6 +71,28 @@ for (const [paperName, locale] of Object.entries(LOCALES)) {
   });
 }
 
+for (const tag of ['es-US', 'fr-CA']) {
+  test(`92 days with a full page 1 print on 2 Letter pages in ${tag}`, async ({ printPages }) => {
+    const { app } = await createDenseDiary(92, { ...LOCALES.Letter, languageTags: [tag] });
+    await app.pause('2027-02-23', '2027-02-27', 'Dental treatment');
+    await app.addNote('Antibiotic', '2027-02-13', '2027-02-19');
+    await app.addNote('Heparin injections', '2027-02-23', '2027-02-27');
+    await app.addNote('Nosebleed', '2027-03-02');
+    await app.addInr('2027-03-04', 3.8, { time: '08:10', source: 'meter', comment: COMMENT });
+    expect(
+      await printPages(await createReport(app, { periodDays: 92, ...PATIENT_DETAILS })),
+    ).toHaveLength(2);
+  });
+}
+
+test('a page of recent notes leaves the latest results on page 1', async ({ printPages }) => {
+  const { app } = await createDenseDiary(28, LOCALES.Letter);
+  for (let index = 0; index < 25; index++)
+    await app.addNote(`${index} ${COMMENT}`, '2027-03-01', '2027-03-02');
+  const [firstPage] = await printPages(await createReport(app));
+  expect(firstPage).toMatch(/Latest INR results.*Since your last INR/);
+});
+
 test.describe('a report of one year', () => {
   let report;
   test.beforeAll(async () => {
