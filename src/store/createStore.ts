@@ -15,6 +15,12 @@ import { createEnglishLocalization, loadLocalization } from '../i18n/localizatio
 import { assertTextWithinLimit } from './assertTextWithinLimit';
 import { isStorageFullError } from './errors';
 import { EMPTY_OVERVIEW, readOverview } from './overview';
+import {
+  hasSameProtections,
+  readProtections,
+  selectProtections,
+  writeProtections,
+} from './protections';
 import { saveReminderState } from './reminders/saveReminderState';
 import { createReminderSync } from './reminders/sync';
 import type { ActionContext, AppState, AppStore } from './state';
@@ -124,11 +130,16 @@ export function createAppStore(device: Device): AppStore {
   const reminders = createReminderSync({ device, state, read, save });
 
   const write: AppStore['write'] = async (decide, onProgress) => {
-    const { localization } = state.getState();
+    const { localization, deviceState } = state.getState();
     const change = await save(decide, onProgress);
     void reminders.sync('save');
     // The channels and action buttons are named in the app's language.
     if (state.getState().localization !== localization) void reminders.sync('foreground');
+    if (!hasSameProtections(deviceState, state.getState().deviceState)) {
+      await enqueue(() => writeProtections(device, state.getState().deviceState)).catch(
+        device.logError,
+      );
+    }
     return change;
   };
 
@@ -188,7 +199,9 @@ export function createAppStore(device: Device): AppStore {
         (localization) => state.setState({ localization }),
         device.logError,
       );
-      state.setState({ phase: selectFailurePhase(error), profile: null });
+      const deviceState = { ...INITIAL_DEVICE_STATE, ...(await readProtections(device)) };
+      const isLocked = deviceState.lock !== null;
+      state.setState({ phase: selectFailurePhase(error), profile: null, deviceState, isLocked });
     }
   }
 
@@ -196,7 +209,10 @@ export function createAppStore(device: Device): AppStore {
     enqueue(async () => {
       await device.database.archiveFile();
       await prepareConnection();
-      state.setState({ deviceState: INITIAL_DEVICE_STATE, hasSafetyCopyFailed: false });
+      const protections = selectProtections(state.getState().deviceState);
+      const deviceState = { ...INITIAL_DEVICE_STATE, ...protections };
+      await connection.transaction().execute((db) => saveChange(db, { deviceState: protections }));
+      state.setState({ deviceState, hasSafetyCopyFailed: false });
     });
 
   async function refreshState() {

@@ -1,6 +1,8 @@
 import { readFileSync, writeFileSync } from 'node:fs';
 
-import { startNewDiary } from '../../src/store/maintenance';
+import { saveLock } from '../../src/store/lock';
+import { eraseAllData, startNewDiary } from '../../src/store/maintenance';
+import { chooseBackupDirectory } from '../../src/store/transfer/directoryBackup';
 import { writeWeeklyCopyIfDue } from '../../src/store/transfer/safetyCopies';
 import { testDatabase } from '../stubs/database';
 import { createPatientWithPlan } from '../support/patient';
@@ -91,4 +93,44 @@ test.each([
   app.device.database.executeDirectly(statement);
   await app.restart();
   expect(app.state.phase).toBe('damaged');
+});
+
+describe('with the lock and the weekly backup on', () => {
+  let app;
+  beforeEach(async () => {
+    app = await createPatientWithPlan({ path: resolveTempPath('diary.sqlite') });
+    await saveLock(app.store, { showsAlertCard: false });
+    await chooseBackupDirectory(app.store);
+  });
+
+  async function restartDamaged() {
+    await app.store.reminders.waitUntilIdle();
+    app.device.database.executeDirectly('drop table deviceState');
+    await app.restart();
+  }
+
+  test('a damaged database opens locked', async () => {
+    await restartDamaged();
+    expect(app.state).toMatchObject({ phase: 'damaged', isLocked: true });
+  });
+
+  test('both stay on after a recovery', async () => {
+    const { lock, backupDirectory } = app.state.deviceState;
+    const backupText = await createBackupText(app);
+    await restartDamaged();
+    await restoreText(app, backupText);
+    await app.restart();
+    expect(app.state.deviceState).toMatchObject({ lock, backupDirectory });
+  });
+
+  test('a lock that was switched off does not return with a damaged database', async () => {
+    await saveLock(app.store, null);
+    await restartDamaged();
+    expect(app.state.isLocked).toBe(false);
+  });
+
+  test('erasing all data leaves no private file', async () => {
+    await eraseAllData(app.store);
+    expect(await app.device.files.safetyCopies.list()).toEqual([]);
+  });
 });
