@@ -30,7 +30,7 @@ const COPIED_FRACTION = 0.5;
 
 export type MigrationContext = {
   today: Day;
-  newId: () => string;
+  diaryId: string;
   onProgress: OnProgress;
   /** Called before the first progress is reported, unless the diary was never set up. */
   onProfileRead: (profile: Profile) => Promise<void>;
@@ -64,20 +64,48 @@ async function selectFormat1Diary(db: Db, context: MigrationContext): Promise<Fo
   };
 }
 
+/** First drops the tables of `convertFormat1InMemory`, which hide those of the file. */
+async function selectFormat1Contents(db: Db, context: MigrationContext) {
+  const statement = sql<{ name: string }>`select name from sqlite_temp_master where type = 'table'`;
+  for (const { name } of (await statement.execute(db)).rows) {
+    await sql`drop table temp.${sql.table(name)}`.execute(db);
+  }
+  const [deviceState] = await selectRows<DeviceState>(db, 'housekeeping');
+  return { diary: await selectFormat1Diary(db, context), deviceState };
+}
+
+type Format1Contents = Awaited<ReturnType<typeof selectFormat1Contents>>;
+
+async function insertConvertedContents(
+  db: Db,
+  { diary, deviceState }: Format1Contents,
+  context: MigrationContext,
+) {
+  await upsertRecords(db, 'deviceState', 'rowid', [{ ...INITIAL_DEVICE_STATE, ...deviceState }]);
+  if (!diary) return;
+  const profile = { ...diary.profile, diaryId: context.diaryId };
+  const change = convertFormat1({ ...diary, profile }, context.today);
+  await saveChange(db, change, scaleProgress(context.onProgress, COPIED_FRACTION, 1));
+}
+
 /** Rebuilds a format 1 database as format 2. Call it inside a transaction. */
 export async function migrateFormat1(db: Db, context: MigrationContext): Promise<void> {
-  const diary = await selectFormat1Diary(db, context);
-  const [deviceState] = await selectRows<DeviceState>(db, 'housekeeping');
-  if (diary) {
-    await context.writeSafetyCopy(diary);
+  const contents = await selectFormat1Contents(db, context);
+  if (contents.diary) {
+    await context.writeSafetyCopy(contents.diary);
     context.onProgress(COPIED_FRACTION);
   }
 
   for (const table of FORMAT_1_TABLES) await sql`drop table ${sql.table(table)}`.execute(db);
   for (const statement of VERSION_2_STATEMENTS) await sql.raw(statement).execute(db);
-  await upsertRecords(db, 'deviceState', 'rowid', [{ ...INITIAL_DEVICE_STATE, ...deviceState }]);
-  if (!diary) return;
-  const profile = { ...diary.profile, diaryId: context.newId() };
-  const change = convertFormat1({ ...diary, profile }, context.today);
-  await saveChange(db, change, scaleProgress(context.onProgress, COPIED_FRACTION, 1));
+  await insertConvertedContents(db, contents, context);
+}
+
+/** Leaves the file as it is, and fills temporary tables, which SQLite reads in place of its own. */
+export async function convertFormat1InMemory(db: Db, context: MigrationContext): Promise<void> {
+  const contents = await selectFormat1Contents(db, context);
+  for (const statement of VERSION_2_STATEMENTS) {
+    await sql.raw(statement.replace('create table', 'create temp table')).execute(db);
+  }
+  await insertConvertedContents(db, contents, context);
 }

@@ -108,6 +108,11 @@ const MIGRATIONS = [createFormat1, migrateFormat1];
 
 export class NewerDatabaseError extends Error {}
 
+export async function selectVersion(db: Db): Promise<number> {
+  const { rows } = await sql<{ user_version: number }>`pragma user_version`.execute(db);
+  return rows[0]?.user_version ?? 0;
+}
+
 /** Sets the connection up and brings the file to the latest version. */
 export async function prepareDatabase(db: Db, context: MigrationContext): Promise<void> {
   await sql`pragma foreign_keys = on`.execute(db);
@@ -116,8 +121,7 @@ export async function prepareDatabase(db: Db, context: MigrationContext): Promis
   await sql`pragma temp_store = memory`.execute(db);
   // Only a transaction lifts this, so no read can change a record.
   await sql`pragma query_only = on`.execute(db);
-  const { rows } = await sql<{ user_version: number }>`pragma user_version`.execute(db);
-  const version = rows[0]?.user_version ?? 0;
+  const version = await selectVersion(db);
   if (version > MIGRATIONS.length) throw new NewerDatabaseError();
   for (const [index, migrate] of MIGRATIONS.entries()) {
     if (index < version) continue;

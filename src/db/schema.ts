@@ -59,6 +59,7 @@ export const DECODERS: Record<string, (stored: unknown) => unknown> = {
   snoozes: fromJson,
   awaitedReadingIds: fromJson,
   zoneChanges: fromJson,
+  futureIntakeKeys: fromJson,
   undo: fromJson,
   confirmedNotifications: fromJson,
 };

@@ -149,6 +149,7 @@ export const VERSION_2_STATEMENTS = [
     zone text,
     zoneChanges text not null,
     remindedThrough text,
+    futureIntakeKeys text not null,
     askIfPlanCurrent integer not null,
     awaitedReadingIds text not null,
     undo text,

@@ -297,6 +297,8 @@ export type DeviceState = RestoreStatus & {
   zoneChanges: ZoneChange[];
   /** The last date whose reminder may have fired. It stays when the clock moves back. */
   remindedThrough: Day | null;
+  /** The intakes that were seen to lie ahead of the clock: see `wasAheadOfClock`. */
+  futureIntakeKeys: string[];
 };
 
 export const INITIAL_DEVICE_STATE: DeviceState = {
@@ -315,6 +317,7 @@ export const INITIAL_DEVICE_STATE: DeviceState = {
   zone: null,
   zoneChanges: [],
   remindedThrough: null,
+  futureIntakeKeys: [],
 };
 
 /** A rule's result, saved atomically. Removals are applied first, then records are upserted by key. */

@@ -58,7 +58,14 @@ function createLocalization(language: Language, catalogue: Catalogue, locale: Lo
 /** `t` holds the texts and `f` the formats of amounts, dates and numbers. */
 export type Localization = ReturnType<typeof createLocalization>;
 
-export const createEnglishLocalization = (locale: Locale): Localization =>
+const DEFAULT_LOCALE: Locale = {
+  languageTags: ['en'],
+  region: null,
+  uses24Hours: true,
+  firstWeekday: 1,
+};
+
+export const createEnglishLocalization = (locale = DEFAULT_LOCALE): Localization =>
   createLocalization('en', en, locale);
 
 /** Gives the current wording back when nothing has changed, so that no screen redraws. */

@@ -2,7 +2,7 @@ import pLimit from 'p-limit';
 import { createStore } from 'zustand/vanilla';
 
 import { connect, DamagedDatabaseError, isCorruptionError, isSchemaError } from '../db/connection';
-import { NewerDatabaseError, prepareDatabase } from '../db/migrations';
+import { NewerDatabaseError } from '../db/migrations';
 import * as query from '../db/queries';
 import { saveChange } from '../db/saveChange';
 import type { Db } from '../db/schema';
@@ -14,6 +14,7 @@ import { assertValid } from '../diary/validation';
 import { createEnglishLocalization, loadLocalization } from '../i18n/localization';
 import { assertTextWithinLimit } from './assertTextWithinLimit';
 import { isStorageFullError } from './errors';
+import { openDatabase, type PendingUpgrade } from './openDatabase';
 import { EMPTY_OVERVIEW, readOverview } from './overview';
 import {
   hasSameProtections,
@@ -25,8 +26,6 @@ import { saveReminderState } from './reminders/saveReminderState';
 import { createReminderSync } from './reminders/sync';
 import type { ActionContext, AppState, AppStore } from './state';
 import { updateStockCheckpoints } from './supply/stock';
-import { trackProgress } from './trackProgress';
-import { writeUpgradeCopy } from './transfer/safetyCopies';
 
 const SETTING_FIELDS = ['profile', 'presets', 'deviceState'];
 
@@ -44,12 +43,14 @@ function selectFailurePhase(error: unknown): AppState['phase'] {
 export function createAppStore(device: Device): AppStore {
   const connection = connect(device.database);
   const enqueue = pLimit(1);
+  let pendingUpgrade: PendingUpgrade = null;
   const readClock = () => nowAt(device.clock.epochMs(), device.clock.zone());
+  // `open` reads the zone, locale and text scale, because only it can show a failure.
   const state = createStore<AppState>(() => ({
     phase: 'opening',
-    now: readClock(),
-    localization: createEnglishLocalization(device.locale()),
-    textScale: device.textScale(),
+    now: nowAt(device.clock.epochMs(), 'UTC'),
+    localization: createEnglishLocalization(),
+    textScale: 1,
     profile: null,
     setupLanguage: null,
     overview: EMPTY_OVERVIEW,
@@ -71,6 +72,7 @@ export function createAppStore(device: Device): AppStore {
       db,
       now,
       zoneChanges: trackZoneChanges(deviceState, profile, now),
+      futureIntakeKeys: deviceState.futureIntakeKeys,
       newId: device.newId,
       isSetUp: profile !== null,
       get profile() {
@@ -102,6 +104,8 @@ export function createAppStore(device: Device): AppStore {
     // The time of the tap, however long it waits in the queue.
     const now = readClock();
     return enqueue(async () => {
+      await pendingUpgrade?.();
+      pendingUpgrade = null;
       const before = state.getState();
       // What the screen needs is read before the commit, so an error always means "not saved".
       const { change, ...shown } = await connection.transaction().execute(async (db) => {
@@ -166,24 +170,10 @@ export function createAppStore(device: Device): AppStore {
     void reminders.sync('foreground');
   }
 
-  function prepareConnection() {
-    const now = readClock();
-    return trackProgress({ state }, (onProgress) =>
-      prepareDatabase(connection, {
-        today: now.day,
-        newId: device.newId,
-        onProgress,
-        // The progress bar is labelled in the patient's language.
-        onProfileRead: async (profile) =>
-          state.setState({ localization: await loadProfileLocalization(profile) }),
-        writeSafetyCopy: (diary) => writeUpgradeCopy(device, diary, now),
-      }),
-    );
-  }
-
   async function open() {
     try {
-      await prepareConnection();
+      state.setState({ now: readClock(), textScale: device.textScale() });
+      pendingUpgrade = await openDatabase(connection, { device, state }, readClock());
       const profile = (await query.selectProfile(connection)) ?? null;
       const deviceState = await query.selectDeviceState(connection);
       const mayBeEmptied = !profile && !deviceState.hasStartedNewDiary;
@@ -208,7 +198,7 @@ export function createAppStore(device: Device): AppStore {
   const replaceDatabase = () =>
     enqueue(async () => {
       await device.database.archiveFile();
-      await prepareConnection();
+      pendingUpgrade = await openDatabase(connection, { device, state }, readClock());
       const protections = selectProtections(state.getState().deviceState);
       const deviceState = { ...INITIAL_DEVICE_STATE, ...protections };
       await connection.transaction().execute((db) => saveChange(db, { deviceState: protections }));

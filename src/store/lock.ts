@@ -1,5 +1,7 @@
 import type { AuthenticationResult, NotificationResponse } from '../device';
 import type { DeviceState } from '../diary/model';
+import { parseReminderId } from '../diary/reminders/reminderPlan';
+import type { Day } from '../diary/time/day';
 import type { Now } from '../diary/time/instant';
 import type { AppState, AppStore } from './state';
 
@@ -47,6 +49,11 @@ const getDeferredResponses = ({ state }: AppStore) => selectDeferredResponses(st
 
 export const hasDeferredAction = (state: AppState): boolean =>
   selectDeferredResponses(state).some(({ action }) => action !== 'open');
+
+export const listDeferredTakenDates = (state: AppState): Day[] =>
+  selectDeferredResponses(state)
+    .filter(({ action }) => action === 'taken')
+    .flatMap(({ id }) => parseReminderId(id)?.date ?? []);
 
 /** It is saved, because the system hands a response over only once and the app may be killed. */
 const deferResponse = (store: AppStore, response: NotificationResponse) =>

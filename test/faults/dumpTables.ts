@@ -5,7 +5,7 @@ export function dumpTables({ database }) {
   return Object.fromEntries(
     tables.map(({ name }) => [
       name,
-      selectRows(`select * from ${name}`)
+      selectRows(`select * from main.${name}`)
         .map((row) => JSON.stringify(row))
         .sort(),
     ]),

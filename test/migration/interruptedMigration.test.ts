@@ -34,14 +34,47 @@ test('the safety copy is written before the database changes', async () => {
   expect(filesAtWrite).toEqual([FORMAT_1_FILE]);
 });
 
-test('with no room for the safety copy, the file stays as it was and the cause is named', async () => {
-  const device = createFormat1Device(DIARY_NAME);
-  device.files.onWrite = () => {
-    throw new Error('ENOSPC');
-  };
-  const app = await openApp({ device });
-  expect(app.state.phase).toBe('storageFull');
-  expect(dumpFile(device)).toEqual(FORMAT_1_FILE);
+describe('with no room for the safety copy', () => {
+  let app;
+  beforeEach(async () => {
+    const device = createFormat1Device(DIARY_NAME);
+    device.files.onWrite = () => {
+      throw new Error('ENOSPC');
+    };
+    app = await openApp({ device });
+  });
+  const addNote = () => app.addNote('Nosebleed', app.state.now.day);
+
+  test('the file stays as it was', async () => {
+    await app.store.reminders.waitUntilIdle();
+    expect(dumpFile(app.device)).toEqual(FORMAT_1_FILE);
+  });
+
+  test('every day can be read', () => expectReleasedDiary(app, DIARY_NAME));
+
+  test('the reminders are those of the upgraded diary', async () => {
+    const expected = await (
+      await openApp({ device: createFormat1Device(DIARY_NAME) })
+    ).listPending();
+    expect(expected).not.toEqual([]);
+    expect(await app.listPending()).toEqual(expected);
+  });
+
+  test('a save is refused for lack of space', async () => {
+    await expect(addNote()).rejects.toThrow('ENOSPC');
+  });
+
+  test('every day can still be read after a refused save', async () => {
+    await Promise.allSettled([addNote()]);
+    await expectReleasedDiary(app, DIARY_NAME);
+  });
+
+  test('the first save with room again upgrades the file, and lasts', async () => {
+    app.device.files.onWrite = (text) => text;
+    await addNote();
+    expect(readVersion(app.device)).toBe(2);
+    expect(dumpTables(app.device).notes.join()).toContain('Nosebleed');
+  });
 });
 
 test('a migration that fails at any operation changes nothing, and the next start completes it', async () => {
@@ -54,7 +87,6 @@ test('a migration that fails at any operation changes nothing, and the next star
     if (readVersion(device) > 1) break;
     failedOperations.push(failedOperation);
     expect(dumpFile(device)).toEqual(FORMAT_1_FILE);
-    expect(device.reminders.calls).toEqual([]);
 
     await expectReleasedDiary(await openApp({ device }), DIARY_NAME);
     expect([...device.files.kept.values()].map((text) => JSON.parse(text).version)).toEqual([1]);

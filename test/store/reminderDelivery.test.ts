@@ -1,9 +1,10 @@
 import { confirmDose, undoDose } from '../../src/store/intake/intakes';
-import { changeSettings } from '../../src/store/profile';
+import { changeSettings, saveMedicineCorrection } from '../../src/store/profile';
 import { handleReminderResponse, sendTestReminder } from '../../src/store/reminders/actions';
 import { selectNextReminder } from '../../src/store/reminders/sync';
 import { undoTransfer } from '../../src/store/transfer/restore';
 import { createPatientWithPlan, patient } from '../support/patient';
+import { addStrength } from '../support/supply';
 import { createBackupText, CSV_HEADER, importCsv, restoreText } from '../support/transfer';
 
 const TODAY = '2027-03-04';
@@ -53,6 +54,45 @@ describe('after the reminder came', () => {
   ])('%s leaves it in the tray', async (_name, changeDiary) => {
     await changeDiary();
     expect(await listTrayIds()).toEqual([`dose_${TODAY}`]);
+  });
+
+  describe.each([
+    ["an INR that awaits the clinic's answer", () => app.addInr(TODAY, 4.6)],
+    ['a second strength', () => addStrength(app, 1)],
+    [
+      "correcting the drug's name",
+      () => saveMedicineCorrection(app.store, { ...app.quantity(1), drug: 'Coumadin' }),
+    ],
+  ])('%s', (_name, changeDiary) => {
+    beforeEach(changeDiary);
+
+    test('takes it out of the tray', async () => {
+      expect(await listTrayIds()).toEqual([]);
+    });
+
+    test('brings one more reminder 30 minutes later, also after a restart', async () => {
+      await app.restart();
+      expect(await listArrivalTimes()).toEqual(['18:00', '18:35']);
+    });
+  });
+
+  describe('and was snoozed', () => {
+    let backupText;
+    beforeEach(async () => {
+      backupText = await createBackupText(app);
+      await respondToLatest('snooze');
+    });
+
+    test('a restore keeps the snooze', async () => {
+      await restoreText(app, backupText);
+      expect(await listArrivalTimes()).toEqual(['18:00', '18:35']);
+    });
+
+    test('a restore does not revive the snooze of a dose that was taken since', async () => {
+      await confirmDose(app.store, TODAY);
+      await restoreText(app, backupText, false);
+      expect(await listArrivalTimes()).toEqual(['18:00']);
+    });
   });
 
   test('a changed amount is reminded 30 minutes later', async () => {

@@ -36,6 +36,12 @@ describe("the clinic's answer to a result saved at 10:00", () => {
     },
   );
 
+  test("leaves the next day's reminder with no amount or Taken too", async () => {
+    expect(await app.listPending('dose_2027-03-05')).toMatchObject([
+      { title: 'Dose for Friday 5 March', actions: ['snooze'] },
+    ]);
+  });
+
   test('gives the reminder its amount back once it is entered', async () => {
     await app.plan([0.5]);
     const [{ title, actions }] = await app.listPending(`dose_${TODAY}`);
@@ -45,6 +51,10 @@ describe("the clinic's answer to a result saved at 10:00", () => {
   test.each([
     ['a dismissal', () => clearAwaitedAnswer(app.store)],
     ['a new plan', () => app.plan([0.5])],
+    [
+      'back-dating the result by a month',
+      () => app.addInr('2027-02-04', 4.6, { id: app.state.overview.lastReadings[0].id }),
+    ],
     ['stopping the plan', () => app.stopPlan(TODAY)],
     ['deleting the result', () => deleteReading(app.store, app.state.overview.lastReadings[0].id)],
   ])('is not awaited after %s', async (_name, runAction) => {

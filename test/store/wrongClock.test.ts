@@ -108,3 +108,25 @@ test('an INR from before a flight west over the date line stays the last INR', a
   await app.returnAt(`${THURSDAY}T23:00-10:00`, 'Pacific/Honolulu');
   expect(app.state.overview.lastReadings.at(-1).date).toBe(FRIDAY);
 });
+
+describe('a dose confirmed with the clock a day ahead, once that time has come,', () => {
+  beforeEach(async () => {
+    await app.returnAt(`${FRIDAY}T17:00Z`);
+    await confirmDose(app.store, FRIDAY);
+    await app.returnAt(`${THURSDAY}T17:10Z`);
+    await app.passTo(`${FRIDAY}T17:30Z`);
+    await app.restart();
+  });
+
+  test('still gets a notice at the reminder time', async () => {
+    expect((await app.listPending())[0]).toMatchObject({
+      title: 'Please check your diary',
+      at: { day: FRIDAY, time: '18:00' },
+    });
+  });
+
+  test('moves to yesterday with its time of day', async () => {
+    await saveIntakeMove(app.store, { from: FRIDAY, to: THURSDAY });
+    expect(await app.stateOn(THURSDAY)).toBe('Taken at 17:00');
+  });
+});

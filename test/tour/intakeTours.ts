@@ -46,5 +46,7 @@ export const INTAKE_TOURS = {
     await app.tap(t.tabs.Today);
     await app.setClock('2027-02-10T12:00-08:00');
     await captureScreen('today-future-reading', t.intake.correctDate);
+    await app.setClock('2027-03-08T19:00-08:00');
+    await captureScreen('today-reached-dose', t.confirming.pastYes);
   },
 };

@@ -22,14 +22,28 @@ const CLOCK_TOLERANCE_MS = 5 * MINUTE_MS;
 /** A `WallTime` is read in the present zone, or in that of the time which it corrects. */
 export type StatedTime = WallTime | Instant;
 
+type DatedIntake = Pick<Intake, 'date' | 'takenAt' | 'updatedAt'>;
+
 /** True if `intake` lies ahead of the clock, so the clock was wrong then or is wrong now. */
-export function isFutureIntake(
-  { date, takenAt, updatedAt }: Pick<Intake, 'date' | 'takenAt' | 'updatedAt'>,
-  now: Now,
-): boolean {
+export function isFutureIntake({ date, takenAt, updatedAt }: DatedIntake, now: Now): boolean {
   if (takenAt === null && date <= now.day) return false;
   return epochOf(takenAt ?? updatedAt) > now.epochMs + CLOCK_TOLERANCE_MS;
 }
+
+/** It changes when the patient corrects the time, or answers the day afresh. */
+export const getIntakeKey = ({ date, takenAt, updatedAt }: DatedIntake): string =>
+  `${date} ${takenAt ?? updatedAt}`;
+
+/** Like `isFutureIntake`, but it stays true to the end of the intake's day, whose dose may be due. */
+export const wasAheadOfClock = (
+  intake: DatedIntake,
+  { now, futureIntakeKeys }: Omit<ClockContext, 'zoneChanges'>,
+): boolean =>
+  isFutureIntake(intake, now) ||
+  (intake.date >= now.day && futureIntakeKeys.includes(getIntakeKey(intake)));
+
+export const listFutureIntakeKeys = (intakes: readonly Intake[], context: ClockContext): string[] =>
+  intakes.filter((intake) => wasAheadOfClock(intake, context)).map(getIntakeKey);
 
 export function toTimeFields(times: readonly Instant[]): Pick<Intake, 'takenAt' | 'earlierTimes'> {
   const sortedTimes = [...new Set(times)].sort((a, b) => epochOf(a) - epochOf(b));

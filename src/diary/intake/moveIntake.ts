@@ -10,17 +10,11 @@ import {
 } from '../plan/dose';
 import { createDayResolver } from '../plan/resolveDay';
 import { addDays, type Day, daysBetween } from '../time/day';
-import {
-  dayOfInstant,
-  epochOf,
-  type Instant,
-  instantAt,
-  type Now,
-  timeOfInstant,
-} from '../time/instant';
+import { dayOfInstant, epochOf, type Instant, instantAt, timeOfInstant } from '../time/instant';
+import type { ClockContext } from '../time/zoneChange';
 import { assertValid } from '../validation';
 import { removeIntake } from './confirming';
-import { isFutureIntake, toTimeFields } from './intakeTimes';
+import { toTimeFields, wasAheadOfClock } from './intakeTimes';
 import { toTakenAmountFields } from './takenAmount';
 
 export type IntakeMove = {
@@ -34,9 +28,10 @@ export type IntakeMove = {
  * Returns the times that `dose` has once it is moved to `to`. They stay as they are, unless the
  * clock was ahead: then they move with the date, and any that is still to come is dropped.
  */
-export function listMovedTimes(dose: Dose, to: Day, now: Now): Instant[] {
+export function listMovedTimes(dose: Dose, to: Day, context: ClockContext): Instant[] {
+  const { now } = context;
   const times = listIntakeTimes(dose);
-  if (!isFutureIntake(dose, now)) return times;
+  if (!wasAheadOfClock(dose, context)) return times;
   const dayCount = daysBetween(dose.date, to);
   return times
     .map((at) => ({ day: addDays(dayOfInstant(at), dayCount), time: timeOfInstant(at) }))
@@ -45,8 +40,10 @@ export function listMovedTimes(dose: Dose, to: Day, now: Now): Instant[] {
 }
 
 /** Returns those of `doses` that the taken `dose` may have been meant for, latest first. */
-export function listMoveTargets(dose: Dose, doses: readonly Dose[], now: Now): Dose[] {
-  if (dose.outcome !== 'taken' || (dose.date !== now.day && !isFutureIntake(dose, now))) return [];
+export function listMoveTargets(dose: Dose, doses: readonly Dose[], context: ClockContext): Dose[] {
+  const { now } = context;
+  if (dose.outcome !== 'taken') return [];
+  if (dose.date !== now.day && !wasAheadOfClock(dose, context)) return [];
   const yesterday = addDays(now.day, -1);
   return doses
     .filter(({ date }) => yesterday <= date && date <= now.day && date < dose.date)
@@ -58,7 +55,7 @@ export function listMoveTargets(dose: Dose, doses: readonly Dose[], now: Now): D
 export function moveIntake(
   { from, to, taken }: IntakeMove,
   records: DayRecords,
-  context: RecordContext,
+  context: RecordContext & ClockContext,
 ): Change {
   const { now } = context;
   const resolve = createDayResolver(records);
@@ -70,7 +67,7 @@ export function moveIntake(
   const target = resolve(to) ?? createDose(to, quantity, null, context);
   assertValid(target.outcome !== 'taken', 'dayAlreadyTaken');
 
-  const times = listMovedTimes(source, to, now);
+  const times = listMovedTimes(source, to, context);
   const firstDay = times[0] ? dayOfInstant(times[0]) : to;
   assertValid(firstDay >= to, 'timeBeforeDose');
   const fields = { ...toTakenAmountFields(target, quantity), ...toTimeFields(times) };

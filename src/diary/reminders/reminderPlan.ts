@@ -1,5 +1,5 @@
 import { memoize } from '../../memoize';
-import { isFutureIntake } from '../intake/intakeTimes';
+import { wasAheadOfClock } from '../intake/intakeTimes';
 import type { Appointment, DayRecords, DeviceState, Settings } from '../model';
 import { isDue } from '../plan/dose';
 import { listPlanEndNoticeDays } from '../plan/planEnd';
@@ -74,6 +74,7 @@ export type ReminderPlanInput = {
   /** The last day that each counted strength covers, in date order. */
   lastSupplyDays: Day[];
   snoozes: DeviceState['snoozes'];
+  futureIntakeKeys: string[];
   testAt: Instant | null;
   /** The `plannedAtMs` of each pending notification, by id. */
   pendingTimes: Map<string, number | undefined>;
@@ -97,7 +98,10 @@ export function getLastDueDay(reminderTime: Time, now: Now): Day {
   return hasPassed ? now.day : addDays(now.day, -1);
 }
 
-function planDailyReminders({ profile, records }: ReminderPlanInput, now: Now): Reminder[] {
+function planDailyReminders(
+  { profile, records, futureIntakeKeys }: ReminderPlanInput,
+  now: Now,
+): Reminder[] {
   const createReminder = (kind: Reminder['kind'], date: Day, time = profile.reminderTime) => ({
     kind,
     date,
@@ -121,7 +125,7 @@ function planDailyReminders({ profile, records }: ReminderPlanInput, now: Now): 
 
   // A day answered under a wrong clock has no dose reminder, although its dose may still be due.
   for (const intake of records.intakes) {
-    if (intake.date <= windowEnd && isFutureIntake(intake, now)) {
+    if (intake.date <= windowEnd && wasAheadOfClock(intake, { now, futureIntakeKeys })) {
       reminders.push(createReminder('futureIntake', intake.date));
     }
   }

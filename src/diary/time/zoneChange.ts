@@ -20,7 +20,7 @@ const LONG_SHIFT_MINUTES = 6 * 60;
 const PASSED_OVER_DURATION_MS = 24 * HOUR_MS;
 const NOTICE_DURATION_MS = 48 * HOUR_MS;
 
-export type ClockContext = { now: Now; zoneChanges: ZoneChange[] };
+export type ClockContext = Pick<DeviceState, 'zoneChanges' | 'futureIntakeKeys'> & { now: Now };
 
 /** True until 06:00 on `day`, while a patient may still count the time to the evening before. */
 export const isBeforeMorningOf = (day: Day, at: WallTime): boolean =>

@@ -7,7 +7,7 @@ import type { Day } from '../../diary/time/day';
 import { assertValid } from '../../diary/validation';
 import { useDialogs } from '../../ui/dialogs';
 import { useLocalization } from '../../ui/environment';
-import { useAppStore, useProfile } from '../state/store';
+import { getClockContext, useAppStore, useProfile } from '../state/store';
 
 /** The returned function confirms moving an intake to `to`. It gives the amount taken, or null. */
 export function useAskIntakeMove() {
@@ -23,7 +23,7 @@ export function useAskIntakeMove() {
     const isDifferent = !entered && planned?.amount && !isSameQuantity(planned, recorded);
     const lines = [
       t.common.labelled(t.states.planned, f.describePlannedAmount(target, profile)),
-      ...listMovedTimes(source, to, store.now()).map((at) =>
+      ...listMovedTimes(source, to, getClockContext(store)).map((at) =>
         t.states.takenOn(f.instant(at, 'short')),
       ),
       ...(source.amount ? [t.confirming.undoMessage(f.day(source.date, 'long'))] : []),

@@ -14,7 +14,7 @@ import { assertValid } from '../../diary/validation';
 import { useDialogs } from '../../ui/dialogs';
 import { useLocalization } from '../../ui/environment';
 import { usePicker } from '../../ui/usePicker';
-import { selectClockContext, useAppStore, useProfile } from '../state/store';
+import { getClockContext, useAppStore, useProfile } from '../state/store';
 
 /** The dialogs that ask when a dose was taken. Each returns null if cancelled. */
 export function useAskIntakeTime() {
@@ -46,8 +46,7 @@ export function useAskIntakeTime() {
     // The time comes first, because at 00:30 a patient still calls the night "yesterday".
     const time = await askWallTime();
     if (!time) return null;
-    const context = selectClockContext({ ...store.state.getState(), now: store.now() });
-    const candidates = listTimeCandidates(date, time, context);
+    const candidates = listTimeCandidates(date, time, getClockContext(store));
     assertValid(candidates[0], 'futureTime');
     if (candidates.length === 1) return candidates[0];
     return ask(

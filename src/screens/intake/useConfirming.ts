@@ -14,7 +14,7 @@ import {
 import { useDialogs } from '../../ui/dialogs';
 import { useLocalization } from '../../ui/environment';
 import { useRoutes } from '../routes';
-import { useAppStore } from '../state/store';
+import { getClockContext, useAppStore } from '../state/store';
 import { useAction } from '../state/useAction';
 import { useAskIntakeMove } from './useAskIntakeMove';
 import { useAskIntakeTime } from './useAskIntakeTime';
@@ -74,11 +74,11 @@ export function useConfirming() {
 
   /** Returns those of `doses` that the taken `dose` may belong to, each with a button's label. */
   function listMoves(dose: Dose, doses: Dose[]) {
-    const now = store.now();
-    return listMoveTargets(dose, doses, now).map((target) => ({
+    const context = getClockContext(store);
+    return listMoveTargets(dose, doses, context).map((target) => ({
       target,
       label:
-        dose.date === now.day
+        dose.date === context.now.day
           ? t.intake.wasYesterdays
           : t.intake.moveTo(f.day(target.date, 'long')),
     }));

@@ -21,7 +21,12 @@ export const useAppState = <Part>(select: (state: AppState) => Part): Part =>
 export const selectClockContext = ({ deviceState, profile, now }: AppState): ClockContext => ({
   now,
   zoneChanges: trackZoneChanges(deviceState, profile, now),
+  futureIntakeKeys: deviceState.futureIntakeKeys,
 });
+
+/** With the clock itself, where the state's `now` may be up to a minute old. */
+export const getClockContext = (store: AppStore): ClockContext =>
+  selectClockContext({ ...store.state.getState(), now: store.now() });
 
 export const useToday = () => useAppState((state) => state.now.day);
 

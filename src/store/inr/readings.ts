@@ -1,7 +1,7 @@
 import { selectDosesOnDays } from '../../db/dayQueries';
 import * as query from '../../db/queries';
 import { type AppointmentDetails, replaceAppointment } from '../../diary/inr/appointment';
-import { startsVisit } from '../../diary/inr/clinicAnswer';
+import { isVisitDate, startsVisit } from '../../diary/inr/clinicAnswer';
 import { enterReading, type ReadingEntry } from '../../diary/inr/reading';
 import { type Day, indexByDate, MIN_DAY } from '../../diary/time/day';
 import { computeWeekTotal, listWeekBefore } from '../../diary/trends/weekTotal';
@@ -40,13 +40,17 @@ export const saveReading = (store: AppStore, entry: ReadingEntry) =>
     const openAppointments = await query.selectOpenAppointments(context.db, context.now.day);
     const lastReadingDate = getLastReadingDate(store);
     const change = enterReading(entry, original, { openAppointments, lastReadingDate }, context);
-    if (original || !startsVisit(entry.date, lastReadingDate, context.now.day)) return change;
+    const { awaitedReadingIds: ids } = store.state.getState().deviceState;
+    const savedIds = (change.readings ?? []).map(({ id }) => id);
     // Saved with the reading, so that closing the app at the question leaves the answer awaited.
-    const awaitedReadingIds = [
-      ...store.state.getState().deviceState.awaitedReadingIds,
-      ...(change.readings ?? []).map(({ id }) => id),
-    ];
-    return { ...change, deviceState: { awaitedReadingIds } };
+    if (!original && startsVisit(entry.date, lastReadingDate, context.now.day)) {
+      return { ...change, deviceState: { awaitedReadingIds: [...ids, ...savedIds] } };
+    }
+    if (original && !isVisitDate(entry.date, context.now.day)) {
+      const awaitedReadingIds = ids.filter((id) => id !== original.id);
+      return { ...change, deviceState: { awaitedReadingIds } };
+    }
+    return change;
   });
 
 export const deleteReading = (store: AppStore, id: string) =>

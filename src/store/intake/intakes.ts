@@ -7,10 +7,10 @@ import {
 import { selectUnansweredDoses } from '../../db/trendQueries';
 import { mergeChanges } from '../../diary/change';
 import { confirm, removeIntake, setDoseOutcomes } from '../../diary/intake/confirming';
-import { correctTime, type StatedTime } from '../../diary/intake/intakeTimes';
+import { correctTime, getIntakeKey, type StatedTime } from '../../diary/intake/intakeTimes';
 import { type IntakeMove, moveIntake } from '../../diary/intake/moveIntake';
 import { recordTakenAmount, type TakenTime } from '../../diary/intake/takenAmount';
-import type { Quantity } from '../../diary/model';
+import type { Dose, Quantity } from '../../diary/model';
 import { setDayNote } from '../../diary/notes/dayNote';
 import { isDue } from '../../diary/plan/dose';
 import { resolveDay } from '../../diary/plan/resolveDay';
@@ -103,4 +103,10 @@ export const acknowledgeZoneChanges = (store: AppStore) =>
       zone: now.zone,
       zoneChanges: zoneChanges.map((change) => ({ ...change, isAcknowledged: true })),
     },
+  }));
+
+/** The patient says that `dose` is recorded rightly, although it once lay ahead of the clock. */
+export const acknowledgeFutureIntake = (store: AppStore, dose: Dose) =>
+  store.write(({ futureIntakeKeys: keys }) => ({
+    deviceState: { futureIntakeKeys: keys.filter((key) => key !== getIntakeKey(dose)) },
   }));

@@ -24,7 +24,7 @@ export const writeIntakes = (
 ) =>
   store.write(async (writeContext) => {
     const context = tappedAt ? { ...writeContext, now: tappedAt } : writeContext;
-    const { db, now, zoneChanges } = context;
+    const { db, now } = context;
     const change = await decide(context);
     const yesterday = addDays(now.day, -1);
     for (const intake of change.intakes ?? []) {
@@ -36,7 +36,7 @@ export const writeIntakes = (
       const yesterdaysDose = isDayAmbiguous(context)
         ? await selectDoseByDate(db, yesterday)
         : undefined;
-      const facts = { now, zoneChanges, intakes, yesterdaysDose, isAmountUnseen };
+      const facts = { ...context, intakes, yesterdaysDose, isAmountUnseen };
       assertQuestionsAnswered(intake, facts, answerKeys);
     }
     return change;

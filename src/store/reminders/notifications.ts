@@ -1,7 +1,6 @@
 import type { DeliveredNotification, Notification } from '../../device';
 import { milligrams } from '../../diary/amounts/amount';
 import { showDose } from '../../diary/amounts/shownAmount';
-import { isAnswerAwaitedOn } from '../../diary/inr/clinicAnswer';
 import { takenRecently } from '../../diary/intake/confirming';
 import type { Appointment, Dose, Profile, Reading, Unit } from '../../diary/model';
 import { formatReminderId, isDoseKind, type Reminder } from '../../diary/reminders/reminderPlan';
@@ -22,6 +21,8 @@ type NotificationContext = ClockContext &
     localization: Localization;
     appointment: Appointment | undefined;
     awaitedReading: Reading | undefined;
+    /** The dates whose Taken action waits for an unlock. */
+    deferredTakenDates: Day[];
     lastTaken: Dose | undefined;
     remindedThrough: Day;
   };
@@ -70,6 +71,13 @@ function formatRecentDoseLine({ at }: Reminder, { lastTaken, localization }: Not
     : t.confirming.recordedAt(f.time(timeOfInstant(lastTaken.takenAt)));
 }
 
+/** The line of a reminder that must not offer the dose before the diary is opened. Else null. */
+function formatOpenDiaryLine({ date }: Reminder, context: NotificationContext) {
+  const { t } = context.localization;
+  if (context.deferredTakenDates.includes(date)) return t.lock.actionWaits;
+  return context.awaitedReading ? t.clinicAnswer.reminder : null;
+}
+
 function buildDoseContent(reminder: Reminder, dose: Dose, context: NotificationContext) {
   const { kind, date, at } = reminder;
   const { t, f } = context.localization;
@@ -78,19 +86,19 @@ function buildDoseContent(reminder: Reminder, dose: Dose, context: NotificationC
   const dueAtMs = earlierDueAt ? epochOf(earlierDueAt) : reminder.dueAtMs;
   const isOverdue = dueAtMs !== undefined && dueAtMs < at.epochMs;
   const mayBeRepeat = !isOverdue && date <= context.remindedThrough;
-  const awaitsAnswer = isAnswerAwaitedOn(date, context.awaitedReading);
+  const openDiaryLine = formatOpenDiaryLine(reminder, context);
   const doseLine =
     kind === 'dose' && !isOverdue ? t.notifications.dose : t.notifications.unconfirmed;
   // An amount could prompt a late intake after midnight, or a second one after a flight.
   const amount =
-    at.day === date && !earlierDueAt && !awaitsAnswer && getNotifiedAmount(dose, context.profile);
+    at.day === date && !earlierDueAt && !openDiaryLine && getNotifiedAmount(dose, context.profile);
   const combination = amount && findShownCombination(dose, context);
   const lines = [
     formatRecentDoseLine(reminder, context),
     isOverdue && t.intake.alreadyDue(f.elapsed(at.epochMs - dueAtMs)),
     mayBeRepeat && t.intake.mayBeRepeat,
     combination && f.formatTablets(combination),
-    awaitsAnswer ? t.clinicAnswer.reminder : doseLine,
+    openDiaryLine ?? doseLine,
   ];
   const actions: Notification['actions'] = amount ? ['taken', 'snooze'] : ['snooze'];
   return {

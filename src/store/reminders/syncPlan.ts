@@ -1,17 +1,22 @@
 import { selectDayRecordsFrom, selectDoseByDate } from '../../db/dayQueries';
 import type { DeliveredNotification, PendingNotification } from '../../device';
+import { listFutureIntakeKeys } from '../../diary/intake/intakeTimes';
+import type { DayRecords, DeviceState } from '../../diary/model';
 import { hasDose, isDue, isManualSkip } from '../../diary/plan/dose';
-import { createDayResolver } from '../../diary/plan/resolveDay';
+import { createDayResolver, resolveDay } from '../../diary/plan/resolveDay';
 import {
   getLastDueDay,
   isDoseKind,
   parseReminderId,
   planReminders,
   type Reminder,
+  REMINDER_WINDOW_DAYS,
 } from '../../diary/reminders/reminderPlan';
-import { advanceRemindedThrough } from '../../diary/reminders/reminderState';
+import { addSnooze, advanceRemindedThrough } from '../../diary/reminders/reminderState';
 import { isLowStock, listLastSupplyDays, type Stock } from '../../diary/supply/stock';
 import { addDays, type Day } from '../../diary/time/day';
+import { epochOf } from '../../diary/time/instant';
+import { listDeferredTakenDates } from '../lock';
 import type { ActionContext, AppState, SyncTrigger } from '../state';
 import { queryTabletContext } from '../supply/combinations';
 import { queryStocks } from '../supply/stock';
@@ -49,6 +54,7 @@ async function isStale(
   if (wasClockAhead || isLaterDayAnswered) return true;
   // One from the first release has no data, so it is trusted only until the next save.
   if (delivered.data.amountKey === undefined) return trigger === 'save';
+  if (overview.awaitedReading && delivered.data.shownUnitKey) return true;
   return !hasCurrentAmount(delivered, dose, await queryTabletContext(context, date));
 }
 
@@ -70,6 +76,47 @@ function listFiredDates(reminders: Reminder[], { trigger, pending, delivered }: 
   return [...listDoseDates(delivered), ...missingReminders.map(({ date }) => date)];
 }
 
+/** True if dismissing `staleIds` leaves no notification for today's dose, and none is to come. */
+function losesTodaysReminder(
+  staleIds: string[],
+  { now, profile }: ActionContext,
+  { delivered, state }: SyncInput,
+): boolean {
+  const todaysNotifications = delivered.filter(({ id }) => {
+    const reminder = parseReminderId(id);
+    return reminder?.date === now.day && isDoseKind(reminder.kind);
+  });
+  return (
+    todaysNotifications.length > 0 &&
+    todaysNotifications.every(({ id }) => staleIds.includes(id)) &&
+    getLastDueDay(profile.reminderTime, now) === now.day &&
+    !state.deviceState.snoozes.some(
+      ({ date, until }) => date === now.day && epochOf(until) > now.epochMs,
+    )
+  );
+}
+
+/** Returns the fields that record what this sync sees, but a later one could not. */
+function computeDeviceStateUpdate(
+  { records, staleIds }: { records: DayRecords; staleIds: string[] },
+  context: ActionContext,
+  input: SyncInput,
+): Partial<DeviceState> {
+  const { now } = context;
+  const update: Partial<DeviceState> = {};
+  const todaysDose = resolveDay(records, now.day);
+  if (todaysDose && isDue(todaysDose) && losesTodaysReminder(staleIds, context, input)) {
+    update.snoozes = addSnooze(input.state.deviceState.snoozes, now.day, now);
+  }
+  const windowEnd = addDays(now.day, REMINDER_WINDOW_DAYS);
+  const keys = listFutureIntakeKeys(
+    records.intakes.filter(({ date }) => date <= windowEnd),
+    context,
+  );
+  if (keys.some((key) => !context.futureIntakeKeys.includes(key))) update.futureIntakeKeys = keys;
+  return update;
+}
+
 /** Returns the notifications that must be pending, and the delivered ones that must go. */
 export async function readSyncPlan(context: ActionContext, input: SyncInput) {
   if (!context.isSetUp) return { expected: [], staleIds: input.delivered.map(({ id }) => id) };
@@ -80,9 +127,12 @@ export async function readSyncPlan(context: ActionContext, input: SyncInput) {
   }
 
   const { db, now, profile, zoneChanges } = context;
-  const { overview, deviceState, localization, testReminderAt: testAt } = input.state;
+  const { overview, localization, testReminderAt: testAt } = input.state;
   const { appointment, awaitedReading, lastTaken, combinations } = overview;
   const records = await selectDayRecordsFrom(db, addDays(now.day, -1));
+  const update = computeDeviceStateUpdate({ records, staleIds }, context, input);
+  const deviceState = { ...input.state.deviceState, ...update };
+  const { snoozes, futureIntakeKeys } = deviceState;
   const pendingTimes = new Map(input.pending.map(({ id, data }) => [id, data.plannedAtMs]));
   const lastSupplyDays = listLastSupplyDays(stocks);
   const reminders = planReminders(
@@ -91,7 +141,8 @@ export async function readSyncPlan(context: ActionContext, input: SyncInput) {
       records,
       appointment,
       lastSupplyDays,
-      snoozes: deviceState.snoozes,
+      snoozes,
+      futureIntakeKeys,
       testAt,
       pendingTimes,
     },
@@ -104,16 +155,19 @@ export async function readSyncPlan(context: ActionContext, input: SyncInput) {
     remindedThrough !== deviceState.remindedThrough &&
     remindedThrough > getLastDueDay(profile.reminderTime, now);
 
+  if (hasFiredEarly) update.remindedThrough = remindedThrough;
   const resolve = createDayResolver(records);
   const facts = {
     now,
     zoneChanges,
+    futureIntakeKeys,
     profile,
     combinations,
     today: now.day,
     localization,
     appointment,
     awaitedReading,
+    deferredTakenDates: listDeferredTakenDates(input.state),
     lastTaken,
     remindedThrough,
   };
@@ -122,7 +176,7 @@ export async function readSyncPlan(context: ActionContext, input: SyncInput) {
       buildNotification(reminder, resolve(reminder.date), facts),
     ),
     staleIds,
-    // The sync removes the evidence, so it is stored. On an ordinary day nothing is written.
-    deviceState: hasFiredEarly ? { remindedThrough } : undefined,
+    // On an ordinary day nothing is written.
+    deviceState: Object.keys(update).length > 0 ? update : undefined,
   };
 }

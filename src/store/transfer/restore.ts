@@ -1,5 +1,6 @@
 import type { OnProgress } from '../../batches';
 import type { Change, DeviceState, RestoreStatus } from '../../diary/model';
+import { isDue } from '../../diary/plan/dose';
 import type { Day } from '../../diary/time/day';
 import { assertValid } from '../../diary/validation';
 import {
@@ -113,6 +114,13 @@ async function prepareUndo(
   return original ? getRunUndo(store) : { of: 'restore', copy, status };
 }
 
+/** The snooze of a dose that was taken since must not fire if a restore makes it due again. */
+function listDueSnoozes({ state }: AppStore): DeviceState['snoozes'] {
+  const { deviceState, overview } = state.getState();
+  const dueDates = overview.doses.filter(isDue).map(({ date }) => date);
+  return deviceState.snoozes.filter(({ date }) => dueDates.includes(date));
+}
+
 /** Saves the previewed diary, or computes it again after a write or a change of date. */
 export async function saveRestore(
   store: AppStore,
@@ -127,7 +135,11 @@ export async function saveRestore(
     const undo = await prepareUndo(store, target, context);
     const previousStatus = undo?.status ?? store.state.getState().deviceState;
     const status = computeRestoreStatus(backup, result, previousStatus, context.now);
-    return { ...result.diary, removeAll: true, deviceState: { ...status, snoozes: [], undo } };
+    return {
+      ...result.diary,
+      removeAll: true,
+      deviceState: { ...status, snoozes: listDueSnoozes(store), undo },
+    };
   }, onProgress);
   if (replacesSetup) await requestReminderPermission(store);
 }

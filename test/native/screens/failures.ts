@@ -61,3 +61,16 @@ test('a start that fails for lack of space says so', async () => {
   await app.restart();
   app.see(/The phone has no free space/);
 });
+
+test.each([
+  ['locale', () => (app.device.locale = throwInjectedFailure)],
+  ['time zone', () => (app.device.clock.zone = throwInjectedFailure)],
+  ['text size', () => (app.device.textScale = throwInjectedFailure)],
+])(
+  "a start at which the phone's %s cannot be read offers Try again",
+  async (_name, breakDevice) => {
+    breakDevice();
+    await app.restart();
+    app.seeControl('Try again');
+  },
+);

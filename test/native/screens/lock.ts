@@ -5,7 +5,7 @@ const LOCKED = 'Your diary is locked';
 const TODAYS_DOSE = /^Warfarin, 1 tablet/;
 
 beforeEach(async () => {
-  const settings = { patientName: 'Owner', reminderShowsAmount: true };
+  const settings = { patientName: 'Owner', reminderShowsAmount: true, followUpMinutes: 30 };
   await app.launch(await createPatientWithPlan({ settings }));
 });
 
@@ -140,6 +140,14 @@ describe('with the lock on', () => {
 
     test('is named on the locked screen', () => {
       app.see('Your answer to the reminder is recorded when you unlock.');
+    });
+
+    test('leaves the follow-up with no amount or Taken', () => {
+      expect(app.listPendingReminders()[0]).toMatchObject({
+        title: 'Dose for Thursday 4 March',
+        body: expect.stringContaining('Your answer to the reminder is recorded when you unlock.'),
+        actions: ['snooze'],
+      });
     });
 
     test('is applied at the unlock', async () => {

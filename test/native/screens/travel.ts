@@ -126,6 +126,26 @@ describe('after a dose was confirmed with the clock a day ahead', () => {
     app.seeControl('Yes, I took this one too');
   });
 
+  describe('and ignored until that time has passed', () => {
+    const QUESTION = /clock was set differently\. Did you take the dose for Friday 5 March\?/;
+    beforeEach(() => app.setClock('2027-03-05T21:00Z'));
+
+    test('Today asks about it until the patient answers', async () => {
+      app.see(QUESTION);
+      await app.tap('Yes, taken');
+      await app.restart();
+      app.dontSee(QUESTION);
+    });
+
+    test("moving it to yesterday leaves today's dose to confirm with one tap", async () => {
+      await app.tap('This was yesterday’s dose');
+      await app.tap('I took 1 tablet');
+      await app.tap(/^Warfarin, /);
+      app.see('Taken at 21:00');
+      app.dontSee(QUESTION);
+    });
+  });
+
   test('the next morning it can still be moved', async () => {
     await app.setClock('2027-03-05T09:00Z');
     await app.tap('This was yesterday’s dose');
