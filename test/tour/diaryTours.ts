@@ -55,6 +55,7 @@ export const DIARY_TOURS = {
     await app.tap(t.common.save);
     await captureScreen('visit', t.visit.question);
     await app.tap(t.visit.changedPlan);
+    await app.tap(t.scheduleEntry.newPlan);
     await captureScreen('schedule-methods', t.scheduleEntry.orNewPlan);
     await app.tapRow(t.scheduleEntry.copyPlan);
     await app.tap(t.scheduleEntry.firstDays.add);
@@ -65,7 +66,8 @@ export const DIARY_TOURS = {
     await app.tap(t.common.save);
     await captureScreen('schedule-review', t.scheduleChanges.weekTotal);
     await app.tap(t.scheduleReview.replace);
-    await app.tap(t.check.weeks(1));
+    await app.tapRow(t.check.title);
+    await app.pick('2027-03-11');
     await app.tapRow(t.appointment.time);
     await app.pick('08:15');
     await app.type(t.appointment.location, 'Elm Road Surgery');

@@ -82,6 +82,11 @@ export const getMedicine = ({ drug, unit, strength }: Medicine): Medicine => ({
 export const hasSameTablets = (a: Medicine, b: Medicine): boolean =>
   a.strength === b.strength && isSameSubstance(a.drug, b.drug);
 
+/** True if amounts planned in `planned` can be taken from `current`. Amounts in mg suit any strength. */
+export const isUsableWith = (planned: Medicine, current: Medicine): boolean =>
+  isSameSubstance(planned.drug, current.drug) &&
+  (planned.unit === 'mg' || planned.strength === current.strength);
+
 /** True also for one 5 mg tablet and 5 mg. */
 export function isSameQuantity(a: Quantity, b: Quantity): boolean {
   if (a.amount === 0 || b.amount === 0) return a.amount === b.amount;

@@ -1,4 +1,4 @@
-import { hasSameTablets } from '../amounts/amount';
+import { isUsableWith } from '../amounts/amount';
 import type { Change, DayRecords, Medicine, RuleContext } from '../model';
 import { addDays, type Day, earlier, listDays, MAX_DAY } from '../time/day';
 import { findCoveringPeriod, reachesDay, toPeriod } from '../time/period';
@@ -38,7 +38,7 @@ export function findPlanShortfall(
   return {
     plan,
     lastDay: plan.endDate,
-    canContinue: plan.pattern !== undefined && hasSameTablets(plan, medicine),
+    canContinue: plan.pattern !== undefined && isUsableWith(plan, medicine),
     continuedEndDate: toPeriod({ from: today, to }).endDate,
   };
 }

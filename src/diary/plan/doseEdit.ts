@@ -36,6 +36,8 @@ export type DoseEdit = {
   /** Null leaves the planned amount exactly as it is. */
   planned: Quantity | null;
   note: string | null;
+  /** Whether the saved note of `from` goes to `date` with its dose. By default it stays. */
+  movesNote?: boolean;
   /** The answer to "was it taken?", for a dose entered on a past day. */
   wasTaken?: boolean;
   /** What a new `planned` on a taken day corrects: the plan, the amount taken, or both. */
@@ -45,7 +47,13 @@ export type DoseEdit = {
 };
 
 export type DoseQuestion =
-  'move' | 'moveIntake' | 'planOrIntake' | 'changeTaken' | 'replaceTargetDose' | 'wasTaken';
+  | 'move'
+  | 'moveIntake'
+  | 'planOrIntake'
+  | 'changeTaken'
+  | 'replaceTargetDose'
+  | 'wasTaken'
+  | 'noteDay';
 
 /** Returns the dose being edited, and any other that is on the chosen date. */
 export function resolveEditedDays({ from, date }: DoseEdit, records: DayRecords) {
@@ -78,10 +86,15 @@ const isAmountAmbiguous = ({ date, planned }: DoseEdit, original: Dose | undefin
   original.outcome === 'taken' &&
   original.takenAmount === null;
 
+/** A saved note may be about the day, such as a nosebleed, rather than about the dose that moves. */
+const isNoteDayAmbiguous = ({ from, date, note }: DoseEdit, original: Dose | undefined) =>
+  from !== date && note !== null && hasDose(original) && !!original?.note;
+
 /** Returns what to ask before saving, in order. */
 export function listDoseQuestions(edit: DoseEdit, records: DayRecords, today: Day): DoseQuestion[] {
-  if (isIntakeMove(edit, records)) return ['moveIntake'];
   const { original, targetDateDose } = resolveEditedDays(edit, records);
+  const noteQuestions: DoseQuestion[] = isNoteDayAmbiguous(edit, original) ? ['noteDay'] : [];
+  if (isIntakeMove(edit, records)) return ['moveIntake', ...noteQuestions];
   if (isAmountAmbiguous(edit, original)) return ['planOrIntake'];
   const movesDose = hasDose(original) && edit.from !== edit.date;
   const changesDose = edit.planned !== null || movesDose;
@@ -90,7 +103,7 @@ export function listDoseQuestions(edit: DoseEdit, records: DayRecords, today: Da
   if (changesDose && original?.outcome === 'taken') questions.push('changeTaken');
   if (changesDose && hasDose(targetDateDose)) questions.push('replaceTargetDose');
   if (entersPastDose(edit, original, today)) questions.push('wasTaken');
-  return questions;
+  return [...questions, ...noteQuestions];
 }
 
 function setPlannedAmount(dose: Dose, planned: Quantity, { profile, now }: RuleContext): Dose {
@@ -115,6 +128,18 @@ function removeDose(dose: Dose, { pauses, schedules }: DayRecords, now: Now): Ch
   return { removedIntakes, ...clearDays([dose], schedules, now) };
 }
 
+function editDayNotes(edit: DoseEdit, records: DayRecords, context: RecordContext): Change {
+  const { original, targetDateDose } = resolveEditedDays(edit, records);
+  const { notes } = records;
+  if (original && isNoteDayAmbiguous(edit, original) && !edit.movesNote) {
+    return setDayNote(notes, original.date, edit.note, context);
+  }
+  return mergeChanges([
+    original && original.date !== edit.date ? setDayNote(notes, original.date, null, context) : {},
+    setDayNote(notes, edit.date, appendText(targetDateDose?.note ?? null, edit.note), context),
+  ]);
+}
+
 export function editDose(
   edit: DoseEdit,
   records: DayRecords,
@@ -124,10 +149,7 @@ export function editDose(
   const { profile, now } = context;
   const { date, planned } = edit;
   const isMove = original !== undefined && original.date !== date;
-  const changes = [
-    isMove ? setDayNote(records.notes, original.date, null, context) : {},
-    setDayNote(records.notes, date, appendText(targetDateDose?.note ?? null, edit.note), context),
-  ];
+  const changes = [editDayNotes(edit, records, context)];
   const movesDose = isMove && hasDose(original);
   if (!planned && !movesDose) {
     assertValid(original || edit.note !== null, 'amountMissing');
@@ -168,11 +190,10 @@ export function editDose(
   ]);
 }
 
-/** Removes the dose and the note of `day`. */
+/** Removes the dose of `day` and keeps its note. On a day with no dose, it removes the note. */
 export function deleteDay(day: Day, records: DayRecords, context: RecordContext): Change {
   const dose = resolveDay(records, day);
-  return mergeChanges([
-    dose && hasDose(dose) ? removeDose(dose, records, context.now) : {},
-    setDayNote(records.notes, day, null, context),
-  ]);
+  return dose && hasDose(dose)
+    ? removeDose(dose, records, context.now)
+    : setDayNote(records.notes, day, null, context);
 }

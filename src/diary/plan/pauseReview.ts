@@ -1,7 +1,7 @@
 import { applyChange } from '../change';
 import type { Change, DayRecords, Dose } from '../model';
 import { addDays, type Day, listDays, type Span } from '../time/day';
-import { hasDose, isManualSkip } from './dose';
+import { hasDose, isDue, isManualSkip } from './dose';
 import { createDayResolver } from './resolveDay';
 import { WEEK } from './schedule';
 
@@ -9,6 +9,8 @@ type DayComparison = { day: Day; old: Dose | undefined; next: Dose | undefined }
 
 export type PauseReview = {
   changedDays: DayComparison[];
+  /** The doses that past days get back, which the patient may have taken. */
+  pastDoses: Dose[];
   /** Doses within the pause that are already taken, which a pause never changes. */
   takenDoses: Dose[];
   /** The week after the pause. Empty if the pause is removed. */
@@ -23,6 +25,7 @@ export type PauseChange = { change: Change; oldSpan: Span | null; nextSpan: Span
 export function reviewPauseChange(
   { change, oldSpan, nextSpan }: PauseChange,
   records: DayRecords,
+  today: Day,
 ): PauseReview {
   const resolveOld = createDayResolver(records);
   const resolveNext = createDayResolver(applyChange(records, change));
@@ -33,12 +36,18 @@ export function reviewPauseChange(
     .sort()
     .map(compareDay)
     .filter(({ old, next }) => (old?.amount ?? null) !== (next?.amount ?? null));
-  if (!nextSpan) return { changedDays, takenDoses: [], daysAfter: [], emptyRestartDay: null };
+  const pastDoses = changedDays
+    .flatMap(({ next }) => next ?? [])
+    .filter((dose) => dose.date < today && isDue(dose));
+  if (!nextSpan) {
+    return { changedDays, pastDoses, takenDoses: [], daysAfter: [], emptyRestartDay: null };
+  }
 
   let restartDay = addDays(nextSpan.to, 1);
   while (isManualSkip(resolveNext(restartDay))) restartDay = addDays(restartDay, 1);
   return {
     changedDays,
+    pastDoses,
     takenDoses: listDays(nextSpan)
       .flatMap((day) => resolveNext(day) ?? [])
       .filter(({ outcome }) => outcome === 'taken'),

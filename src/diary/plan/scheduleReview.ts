@@ -1,5 +1,6 @@
-import { getMedicine, isSameQuantity } from '../amounts/amount';
+import { isSameQuantity } from '../amounts/amount';
 import { applyChange, mergeChanges } from '../change';
+import { setDoseOutcomes } from '../intake/confirming';
 import type {
   Change,
   DayOverride,
@@ -20,10 +21,11 @@ import {
   subtractPeriods,
   toSpan,
 } from '../time/period';
-import { isDue, toIntake, updateDose } from './dose';
+import { isDue } from './dose';
+import { getScheduledQuantity } from './plan';
 import { isFollowedByEmptyDay } from './planEnd';
 import { findNextDueDose, resolveSpan } from './resolveDay';
-import { getCycleAmount, removePeriod, subtractFromSchedule } from './schedule';
+import { removePeriod, subtractFromSchedule } from './schedule';
 import { compareSchedules } from './scheduleComparison';
 import { createSchedules, type ScheduleDraft } from './scheduleDraft';
 
@@ -101,7 +103,7 @@ function listExceptions(schedules: readonly Schedule[], records: DayRecords) {
   function differsFromSchedule(record: DayOverride) {
     const schedule = findCoveringPeriod(schedules, record.date);
     if (!schedule) return false;
-    const scheduled = { ...getMedicine(schedule), amount: getCycleAmount(schedule, record.date) };
+    const scheduled = getScheduledQuantity(schedule, record.date);
     return (
       record.amount === null || !isSameQuantity({ ...record, amount: record.amount }, scheduled)
     );
@@ -178,9 +180,7 @@ export function reviewSchedule(
   const pastDoses = resolveSpan(applyChange(records, change), pastSpan).filter(
     (dose) => isDue(dose) && addedIds.has(dose.scheduleId),
   );
-  if (answers.pastTaken) {
-    change.intakes = pastDoses.map((dose) => toIntake(updateDose(dose, { outcome: 'taken' }, now)));
-  }
+  if (answers.pastTaken) change.intakes = setDoseOutcomes(pastDoses, 'taken', now).intakes;
 
   const nextRecords = applyChange(records, change);
   return {

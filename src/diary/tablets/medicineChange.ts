@@ -1,4 +1,4 @@
-import { getMedicine } from '../amounts/amount';
+import { getMedicine, isUsableWith } from '../amounts/amount';
 import { applyChange, mergeChanges } from '../change';
 import { deriveId } from '../ids';
 import type {
@@ -64,9 +64,7 @@ export function switchMedicine(
 ): MedicineSwitch {
   const { drug, strength } = next;
   const isObsoleteMedicine = (planned: Medicine) =>
-    drug !== profile.drug ||
-    !isSameSubstance(planned.drug, drug) ||
-    (planned.unit === 'tablet' && planned.strength !== strength);
+    drug !== profile.drug || !isUsableWith(planned, next);
   // An amount in mg stays, and is taken from the new tablets.
   const needsNewStrength = (planned: Medicine) =>
     !isObsoleteMedicine(planned) && planned.strength !== strength;

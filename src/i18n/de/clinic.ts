@@ -22,7 +22,6 @@ export const clinic = {
     restartDay: 'Erster Tag nach der Pause',
     changedDays: 'Diese Tage ändern sich',
     takenDosesStay: 'Schon genommen, bleibt so',
-    pastDaysUnconfirmed: 'Vergangene Tage erscheinen dann als nicht bestätigt.',
     noDoseFollows: 'Für den Tag nach der Pause ist keine Dosis geplant.',
     noDoseOnRestartDay: (day: string) =>
       `Für den Tag nach der Pause ist keine Dosis geplant: ${day}.`,

@@ -60,6 +60,8 @@ export const doses = {
     amountsIn: { tablet: 'Mengen in Tabletten', mg: 'Mengen in mg' },
   },
   doseEditor: {
+    noteDayTitle: 'Zu welchem Tag gehört diese Notiz?',
+    noteStays: 'Die Notiz bleibt',
     title: 'Dosis',
     date: 'Datum',
     note: 'Notiz (freiwillig)',

@@ -1,5 +1,6 @@
 export const scheduleEntry = {
   scheduleEntry: {
+    newPlan: 'Neuen Plan eintragen',
     question: 'Wie hat Ihre Praxis die Dosierung angegeben?',
     orNewPlan: 'Oder neuen Plan eintragen',
     copyPlan: 'Von diesem Plan ausgehen',

@@ -22,7 +22,6 @@ export const clinic = {
     restartDay: 'First day after the pause',
     changedDays: 'Days that change',
     takenDosesStay: 'Doses already taken stay',
-    pastDaysUnconfirmed: 'The days that have passed will show as not confirmed.',
     noDoseFollows: 'No dose is planned for the day after the pause.',
     noDoseOnRestartDay: (day: string) => `No dose is planned for the day after the pause: ${day}.`,
     removeTitle: 'Remove this pause?',

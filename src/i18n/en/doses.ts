@@ -60,6 +60,8 @@ export const doses = {
     amountsIn: { tablet: 'Amounts in tablets', mg: 'Amounts in mg' },
   },
   doseEditor: {
+    noteDayTitle: 'Which day is this note about?',
+    noteStays: 'The note stays',
     title: 'Dose',
     date: 'Date',
     note: 'Note (optional)',

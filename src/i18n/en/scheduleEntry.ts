@@ -1,5 +1,6 @@
 export const scheduleEntry = {
   scheduleEntry: {
+    newPlan: 'Enter a new plan',
     question: 'How did your clinic give the doses?',
     orNewPlan: 'Or enter a new plan',
     copyPlan: 'Start from this plan',

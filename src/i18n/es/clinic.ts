@@ -23,7 +23,6 @@ export const clinic = {
     restartDay: 'Primer día tras la pausa',
     changedDays: 'Días que cambian',
     takenDosesStay: 'Las dosis ya tomadas no cambian',
-    pastDaysUnconfirmed: 'Los días ya pasados figurarán como no confirmados.',
     noDoseFollows: 'No hay ninguna dosis prevista para el día siguiente a la pausa.',
     noDoseOnRestartDay: (day: string) =>
       `No hay ninguna dosis prevista para el día siguiente a la pausa: ${day}.`,

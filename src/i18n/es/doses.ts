@@ -60,6 +60,8 @@ export const doses = {
     amountsIn: { tablet: 'Cantidades en comprimidos', mg: 'Cantidades en mg' },
   },
   doseEditor: {
+    noteDayTitle: '¿A qué día se refiere esta nota?',
+    noteStays: 'La nota se conserva',
     title: 'Dosis',
     date: 'Fecha',
     note: 'Nota (opcional)',

@@ -1,5 +1,6 @@
 export const scheduleEntry = {
   scheduleEntry: {
+    newPlan: 'Anotar una pauta nueva',
     question: '¿Cómo le han indicado las dosis?',
     orNewPlan: 'O anote una pauta nueva',
     copyPlan: 'Partir de esta pauta',

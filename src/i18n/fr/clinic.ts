@@ -22,7 +22,6 @@ export const clinic = {
     restartDay: 'Premier jour après la pause',
     changedDays: 'Jours modifiés',
     takenDosesStay: 'Les doses déjà prises restent',
-    pastDaysUnconfirmed: 'Les jours déjà passés apparaîtront comme non confirmés.',
     noDoseFollows: 'Aucune dose n’est prévue le lendemain de la pause.',
     noDoseOnRestartDay: (day: string) =>
       `Aucune dose n’est prévue le lendemain de la pause\u00a0: ${day}.`,

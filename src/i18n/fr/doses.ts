@@ -60,6 +60,8 @@ export const doses = {
     amountsIn: { tablet: 'Quantités en comprimés', mg: 'Quantités en mg' },
   },
   doseEditor: {
+    noteDayTitle: 'Quel jour cette note concerne-t-elle\u00a0?',
+    noteStays: 'La note est conservée',
     title: 'Dose',
     date: 'Date',
     note: 'Note (facultative)',

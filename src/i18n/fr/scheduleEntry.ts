@@ -1,5 +1,6 @@
 export const scheduleEntry = {
   scheduleEntry: {
+    newPlan: 'Saisir un nouveau schéma',
     question: 'Comment les doses vous ont-elles été prescrites\u00a0?',
     orNewPlan: 'Ou saisissez un nouveau schéma',
     copyPlan: 'Partir de ce schéma',

@@ -23,7 +23,6 @@ export const clinic = {
     restartDay: 'Primo giorno dopo la pausa',
     changedDays: 'Giorni che cambiano',
     takenDosesStay: 'Le dosi già prese restano',
-    pastDaysUnconfirmed: 'I giorni già trascorsi risulteranno non confermati.',
     noDoseFollows: 'Per il giorno dopo la pausa non è prevista nessuna dose.',
     noDoseOnRestartDay: (day: string) =>
       `Non è prevista nessuna dose per il giorno dopo la pausa: ${day}.`,

@@ -58,6 +58,8 @@ export const doses = {
     amountsIn: { tablet: 'Quantità in compresse', mg: 'Quantità in mg' },
   },
   doseEditor: {
+    noteDayTitle: 'A quale giorno si riferisce questa nota?',
+    noteStays: 'La nota resta',
     title: 'Dose',
     date: 'Data',
     note: 'Nota (facoltativa)',

@@ -1,5 +1,6 @@
 export const scheduleEntry = {
   scheduleEntry: {
+    newPlan: 'Inserisci un nuovo schema',
     question: 'Come Le sono state indicate le dosi?',
     orNewPlan: 'Oppure inserisca un nuovo schema',
     copyPlan: 'Parti da questo schema',

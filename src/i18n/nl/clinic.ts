@@ -22,7 +22,6 @@ export const clinic = {
     restartDay: 'Eerste dag na de pauze',
     changedDays: 'Dagen die veranderen',
     takenDosesStay: 'Al ingenomen, blijft staan',
-    pastDaysUnconfirmed: 'De dagen die al voorbij zijn, staan dan als niet bevestigd.',
     noDoseFollows: 'Voor de dag na de pauze is geen dosis gepland.',
     noDoseOnRestartDay: (day: string) =>
       `Er is geen dosis gepland voor de dag na de pauze: ${day}.`,

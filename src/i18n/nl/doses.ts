@@ -60,6 +60,8 @@ export const doses = {
     amountsIn: { tablet: 'Hoeveelheden in tabletten', mg: 'Hoeveelheden in mg' },
   },
   doseEditor: {
+    noteDayTitle: 'Bij welke dag hoort deze notitie?',
+    noteStays: 'De notitie blijft',
     title: 'Dosis',
     date: 'Datum',
     note: 'Notitie (niet verplicht)',

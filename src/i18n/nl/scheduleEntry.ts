@@ -1,5 +1,6 @@
 export const scheduleEntry = {
   scheduleEntry: {
+    newPlan: 'Nieuw schema invullen',
     question: 'Hoe is uw dosering opgegeven?',
     orNewPlan: 'Of vul een nieuw schema in',
     copyPlan: 'Uitgaan van dit schema',

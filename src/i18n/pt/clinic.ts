@@ -23,7 +23,6 @@ export const clinic = {
     restartDay: 'Primeiro dia após a pausa',
     changedDays: 'Dias que mudam',
     takenDosesStay: 'As doses já tomadas mantêm-se',
-    pastDaysUnconfirmed: 'Os dias que já passaram ficam como não confirmados.',
     noDoseFollows: 'Não há nenhuma dose prevista para o dia a seguir à pausa.',
     noDoseOnRestartDay: (day: string) =>
       `Não há nenhuma dose prevista para o dia a seguir à pausa: ${day}.`,

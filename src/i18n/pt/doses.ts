@@ -60,6 +60,8 @@ export const doses = {
     amountsIn: { tablet: 'Quantidades em comprimidos', mg: 'Quantidades em mg' },
   },
   doseEditor: {
+    noteDayTitle: 'A que dia se refere esta nota?',
+    noteStays: 'A nota é mantida',
     title: 'Dose',
     date: 'Data',
     note: 'Nota (opcional)',

@@ -1,5 +1,6 @@
 export const scheduleEntry = {
   scheduleEntry: {
+    newPlan: 'Anotar um novo esquema',
     question: 'Como lhe indicaram as doses?',
     orNewPlan: 'Ou anote um novo esquema',
     copyPlan: 'Partir deste esquema',

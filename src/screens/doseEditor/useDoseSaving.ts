@@ -1,6 +1,8 @@
 import { showQuantity } from '../../diary/amounts/shownAmount';
 import type { Dose, Quantity } from '../../diary/model';
+import { hasDose } from '../../diary/plan/dose';
 import type { DoseEdit } from '../../diary/plan/doseEdit';
+import type { Day } from '../../diary/time/day';
 import { deleteDose, reviewDoseEdit, saveDose } from '../../store/plan/doses';
 import { useDialogs } from '../../ui/dialogs';
 import { useLocalization } from '../../ui/environment';
@@ -23,7 +25,11 @@ export function useDoseSaving(leave: () => void) {
   const askIfTaken = useAskIfTaken();
   const run = useAction();
   const describe = (dose: Dose) =>
-    [f.datedDose(dose, profile, today), dose.outcome === 'taken' && f.state(dose, today), dose.note]
+    [
+      f.datedDose(dose, profile, today),
+      dose.outcome === 'taken' && f.state(dose, today),
+      dose.note && hasDose(dose) ? t.common.labelled(messages.noteStays, dose.note) : dose.note,
+    ]
       .filter(Boolean)
       .join('\n');
 
@@ -39,6 +45,12 @@ export function useDoseSaving(leave: () => void) {
     const isJustTaken = await askIfJustTaken(dose.date, dose, entered);
     return isJustTaken === null ? null : { amountMeaning, isJustTaken };
   }
+
+  const askIfNoteMoves = (from: Day, { date, note }: DoseEdit) =>
+    ask({ title: messages.noteDayTitle, message: note ?? '' }, [
+      { label: f.day(from, 'long'), value: false },
+      { label: f.day(date, 'long'), value: true },
+    ]);
 
   const save = (edit: DoseEdit) =>
     run(async (store) => {
@@ -68,8 +80,11 @@ export function useDoseSaving(leave: () => void) {
       }
       const wasTaken = questions.includes('wasTaken') && (await askIfTaken([edit.date]));
       if (wasTaken === null) return null;
+      const movesNote =
+        !!edit.from && questions.includes('noteDay') && (await askIfNoteMoves(edit.from, edit));
+      if (movesNote === null) return null;
       const isSaved = await saveWithQuestions({ date: edit.date }, (request) =>
-        saveDose(store, { ...edit, ...answers, wasTaken }, request),
+        saveDose(store, { ...edit, ...answers, wasTaken, movesNote }, request),
       );
       if (!isSaved) return null;
       leave();

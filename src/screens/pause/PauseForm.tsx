@@ -17,6 +17,7 @@ import { Page } from '../forms/Page';
 import { SpanFields } from '../forms/SpanFields';
 import { useDraft } from '../forms/useDraft';
 import { useLeaveGuard } from '../forms/useLeaveGuard';
+import { useSaveWithPastDays } from '../intake/useSaveWithPastDays';
 import { useRoutes } from '../routes';
 import { useToday } from '../state/store';
 import { useAction } from '../state/useAction';
@@ -39,6 +40,7 @@ export function PauseForm({ original }: { original?: PauseEntry }) {
   const navigation = useRoutes();
   const today = useToday();
   const runAction = useAction();
+  const saveWithPastDays = useSaveWithPastDays();
   const { pickDay } = usePicker();
   const { draft, edit, unsaved } = useDraft<Draft>({
     span: original ? { from: original.from, to: original.to } : null,
@@ -60,13 +62,17 @@ export function PauseForm({ original }: { original?: PauseEntry }) {
   const { data: preview, failure } = useQuery(readPreview, request);
   const overlappingPause =
     preview && 'overlappingPause' in preview ? preview.overlappingPause : null;
-  const reviewSections =
-    preview && 'changedDays' in preview ? <PauseReviewSections review={preview} /> : null;
+  const review = preview && 'changedDays' in preview ? preview : null;
+  const reviewSections = review && <PauseReviewSections review={review} />;
 
   const submitPause = () =>
     runAction(async (store) => {
-      if (!request) return null;
-      await savePause(store, { ...request, reason: draft.reason });
+      if (!request || !review) return null;
+      const pastDays = review.pastDoses.map(({ date }) => date);
+      const hasSaved = await saveWithPastDays(pastDays, (answers) =>
+        savePause(store, { ...request, reason: draft.reason }, answers),
+      );
+      if (!hasSaved) return null;
       setIsSaved(true);
       leaveScreen();
       return messages.saved;

@@ -4,6 +4,7 @@ import { Button } from '../../ui/Button';
 import { useLocalization } from '../../ui/environment';
 import { Hint, Text } from '../../ui/Text';
 import { Page } from '../forms/Page';
+import { useSaveWithPastDays } from '../intake/useSaveWithPastDays';
 import { useAction } from '../state/useAction';
 import { useQuery } from '../state/useQuery';
 import { PauseReviewSections } from './PauseReviewSections';
@@ -18,11 +19,16 @@ export function PauseRemovalPage({
   const { t, f } = useLocalization();
   const messages = t.pause;
   const runAction = useAction();
+  const saveWithPastDays = useSaveWithPastDays();
   const { data: review, failure } = useQuery(previewPauseRemoval, entry);
 
   const submitRemoval = () =>
     runAction(async (store) => {
-      await deletePause(store, entry);
+      const pastDays = review?.pastDoses.map(({ date }) => date) ?? [];
+      const isSaved = await saveWithPastDays(pastDays, (answers) =>
+        deletePause(store, entry, answers),
+      );
+      if (!isSaved) return null;
       onRemoved();
       return messages.removed;
     });

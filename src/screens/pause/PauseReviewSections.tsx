@@ -1,10 +1,8 @@
-import { getDoseState } from '../../diary/plan/dose';
 import type { PauseReview } from '../../diary/plan/pauseReview';
 import { CappedList } from '../../ui/CappedList';
 import { useLocalization } from '../../ui/environment';
 import { ListBox, Section } from '../../ui/layout';
 import { Notice } from '../../ui/Notice';
-import { Hint } from '../../ui/Text';
 import { ChangeRow } from '../plan/ChangeRow';
 import { DoseRow } from '../plan/DoseRow';
 import { useProfile, useToday } from '../state/store';
@@ -15,9 +13,6 @@ export function PauseReviewSections({ review }: { review: PauseReview }) {
   const messages = t.pause;
   const profile = useProfile();
   const today = useToday();
-  const leavesMissedDays = changedDays.some(
-    ({ next }) => next && getDoseState(next, today) === 'missed',
-  );
   return (
     <>
       {emptyRestartDay && (
@@ -44,7 +39,6 @@ export function PauseReviewSections({ review }: { review: PauseReview }) {
               />
             )}
           />
-          {leavesMissedDays && <Hint>{messages.pastDaysUnconfirmed}</Hint>}
         </Section>
       )}
       {daysAfter.length > 0 && (

@@ -33,9 +33,11 @@ type Props = {
   previousPlan: Plan | undefined;
   onChange: (form: ScheduleFormState) => void;
   onSave: () => unknown;
+  /** Set if the page of entry methods was passed over. */
+  onNewPlan?: () => void;
 };
 
-export function AmountsPage({ form, previousPlan, onChange, onSave }: Props) {
+export function AmountsPage({ form, previousPlan, onChange, onSave, onNewPlan }: Props) {
   const { localization, largeText } = useEnvironment();
   const profile = useProfile();
   const { t, f } = localization;
@@ -73,6 +75,7 @@ export function AmountsPage({ form, previousPlan, onChange, onSave }: Props) {
       pinsFooter
       footer={pinsSaveButton && saveButton}
     >
+      {onNewPlan && <Button label={t.scheduleEntry.newPlan} onPress={onNewPlan} />}
       <Hint>{f.describeDoseMedicine(form, profile)}</Hint>
       <DayField
         label={t.scheduleEditor.start}

@@ -10,8 +10,7 @@ import type { AppStore } from '../../store/state';
 import { useDialogs } from '../../ui/dialogs';
 import { useLocalization } from '../../ui/environment';
 import { useLeaveGuard } from '../forms/useLeaveGuard';
-import { useAskIfTaken } from '../intake/useAskIfTaken';
-import { useIntakeQuestions } from '../intake/useIntakeQuestions';
+import { useSaveWithPastDays } from '../intake/useSaveWithPastDays';
 import type { RouteProps } from '../routes';
 import { useAppState, useProfile, useToday } from '../state/store';
 import { useAction } from '../state/useAction';
@@ -28,24 +27,32 @@ export function ScheduleEditorScreen({ route }: RouteProps<'ScheduleEditor'>) {
   const { t, f } = useLocalization();
   const { confirm } = useDialogs();
   const runAction = useAction();
-  const askIfTaken = useAskIfTaken();
-  const saveWithQuestions = useIntakeQuestions();
+  const saveWithPastDays = useSaveWithPastDays();
   const finishVisit = useFinishVisit();
   const today = useToday();
   const profile = useProfile();
   const schedules = useAppState(({ overview }) => overview.schedules);
-  const [method, setMethod] = useState<EntryMethod | null>(null);
-  // Each method has its own form, so going back to choose another loses nothing.
-  const [editedForms, setEditedForms] = useState<{ [Key in EntryMethod]?: ScheduleFormState }>({});
-  const [reviews, setReviews] = useState<Reviews | null>(null);
-  const stepBack = reviews ? () => setReviews(null) : method && (() => setMethod(null));
-  const leaveScreen = useLeaveGuard(Object.keys(editedForms).length > 0, stepBack);
 
   const laterSegments = schedules.filter(
     ({ planId, startDate }) => planId === basedOn?.planId && startDate > basedOn.startDate,
   );
   const [basePlan] = groupPlans(basedOn ? [basedOn, ...laterSegments] : []);
   const copiedForm = basePlan && copyPlanToForm(basePlan, profile, today);
+
+  // A clinic mostly changes a few days of a weekday sheet, so a visit opens on the current one.
+  const [openingMethod] = useState<EntryMethod | null>(
+    visit && copiedForm?.kind === 'weekly' ? 'copy' : null,
+  );
+  const [method, setMethod] = useState(openingMethod);
+  // Each method has its own form, so going back to choose another loses nothing.
+  const [editedForms, setEditedForms] = useState<{ [Key in EntryMethod]?: ScheduleFormState }>({});
+  const [reviews, setReviews] = useState<Reviews | null>(null);
+  const stepBack = () => (reviews ? setReviews(null) : setMethod(method ? null : openingMethod));
+  const isFirstPage = !reviews && method === openingMethod;
+  const leaveScreen = useLeaveGuard(
+    Object.keys(editedForms).length > 0,
+    isFirstPage ? null : stepBack,
+  );
 
   function getInitialForm(chosenMethod: EntryMethod) {
     if (chosenMethod === 'copy') return copiedForm;
@@ -60,10 +67,8 @@ export function ScheduleEditorScreen({ route }: RouteProps<'ScheduleEditor'>) {
   ) {
     const { addedSchedules, pastDays } = await previewSchedule(store, draft, answers);
     assertValid(addedSchedules.length > 0, 'planNotApplied');
-    const pastTaken = await askIfTaken(pastDays);
-    if (pastTaken === null) return null;
-    const isSaved = await saveWithQuestions({ date: draft.startDate }, ({ answerKeys }) =>
-      saveSchedule(store, draft, { ...answers, pastTaken, answerKeys }),
+    const isSaved = await saveWithPastDays(pastDays, (pastAnswers) =>
+      saveSchedule(store, draft, { ...answers, ...pastAnswers }),
     );
     if (!isSaved) return null;
     leaveScreen(visit && (() => finishVisit(visit)));
@@ -101,6 +106,7 @@ export function ScheduleEditorScreen({ route }: RouteProps<'ScheduleEditor'>) {
     <AmountsPage
       form={form}
       previousPlan={basePlan}
+      onNewPlan={isFirstPage ? () => setMethod(null) : undefined}
       onChange={(nextForm) => setEditedForms({ ...editedForms, [method]: nextForm })}
       onSave={() => runAction((store) => submitDraft(store, createDraft(form)))}
     />

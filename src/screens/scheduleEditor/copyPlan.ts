@@ -1,4 +1,4 @@
-import { getMedicine, hasSameTablets } from '../../diary/amounts/amount';
+import { getMedicine, isUsableWith } from '../../diary/amounts/amount';
 import { amountIn } from '../../diary/amounts/shownAmount';
 import type { Medicine, Schedule } from '../../diary/model';
 import type { Plan } from '../../diary/plan/plan';
@@ -41,7 +41,7 @@ export function copyPlanToForm(
   medicine: Medicine,
   today: Day,
 ): ScheduleFormState | null {
-  if (!hasSameTablets(plan, medicine) || !(plan.pattern || reachesDay(plan, today))) return null;
+  if (!isUsableWith(plan, medicine) || !(plan.pattern || reachesDay(plan, today))) return null;
   const segments = convertSegments(plan.segments, medicine);
   const pattern = segments.find(({ id }) => id === plan.pattern?.id);
   const patternStart = addDays(plan.startDate, plan.firstDays.length);

@@ -1,6 +1,6 @@
 import { useState } from 'react';
 
-import { getMedicine, hasSameTablets } from '../../diary/amounts/amount';
+import { getMedicine, isUsableWith } from '../../diary/amounts/amount';
 import { amountIn, showQuantity } from '../../diary/amounts/shownAmount';
 import type { Medicine } from '../../diary/model';
 import type { Localization } from '../../i18n/localization';
@@ -21,7 +21,7 @@ import { useChooseAmount } from './useChooseAmount';
 /** Returns the amounts of the current, later and last plans that read exactly in `medicine`. */
 function listPlannedAmounts({ schedules, lastEnded }: Overview, medicine: Medicine): number[] {
   return [...schedules, ...(lastEnded ? [lastEnded] : [])]
-    .filter((schedule) => hasSameTablets(schedule, medicine))
+    .filter((schedule) => isUsableWith(schedule, medicine))
     .flatMap((schedule) => schedule.cycle.map((amount) => ({ ...getMedicine(schedule), amount })))
     .flatMap((quantity) => amountIn(quantity, medicine) ?? []);
 }

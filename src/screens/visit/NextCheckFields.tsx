@@ -11,11 +11,13 @@ type Props = {
   after: Day;
   value: Day | null;
   onChange: (day: Day) => unknown;
+  /** Called for a number of weeks, in place of `onChange`. */
+  onPickWeeks?: (day: Day) => unknown;
   onClear?: () => void;
   emptyText?: string;
 };
 
-export function NextCheckFields({ after, ...field }: Props) {
+export function NextCheckFields({ after, onPickWeeks, ...field }: Props) {
   const { t } = useLocalization();
   const today = useToday();
   const options = WEEKS.map((weeks) => ({
@@ -35,7 +37,7 @@ export function NextCheckFields({ after, ...field }: Props) {
         label={t.check.inWeeks}
         options={options.filter(({ value }) => value >= today)}
         value={field.value ?? undefined}
-        onChange={field.onChange}
+        onChange={onPickWeeks ?? field.onChange}
       />
     </>
   );

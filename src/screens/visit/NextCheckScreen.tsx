@@ -26,7 +26,7 @@ type Draft = Pick<Appointment, 'time'> & { date: Day | null; location: string };
 
 export function NextCheckScreen({ route }: RouteProps<'NextCheck'>) {
   const { after: reading, keepsPlan } = route.params ?? {};
-  const { t } = useLocalization();
+  const { t, f } = useLocalization();
   const today = useToday();
   const appointment = useAppState(({ overview }) => overview.appointment);
   const { data: lastLocation } = useQuery(readLastLocation, undefined);
@@ -42,14 +42,21 @@ export function NextCheckScreen({ route }: RouteProps<'NextCheck'>) {
   const leaveScreen = useLeaveGuard(unsaved);
   const setLocation = (location: string) => edit({ location });
 
-  async function saveAppointment(store: AppStore) {
-    const { date, ...details } = draft;
-    const isAccepted = unsaved && (!reading || (await askToReplace(reading.date, date)));
+  async function saveAppointment(store: AppStore, pickedDate?: Day) {
+    const { date, ...details } = { ...draft, date: pickedDate ?? draft.date };
+    const isChanged = unsaved || date !== draft.date;
+    const isAccepted = isChanged && (!reading || (await askToReplace(reading.date, date)));
     if (isAccepted === null) return null;
     if (isAccepted) await setNextCheck(store, date, { ...details, sourceReadingId: reading?.id });
     if (keepsPlan) await offerContinuation(store);
     leaveScreen();
-    return isAccepted ? t.check.saved : null;
+    return isAccepted && date ? t.common.labelled(t.check.saved, f.day(date, 'short')) : null;
+  }
+
+  /** "In four weeks" is a whole answer, so it ends a visit, unless a time or place needs checking. */
+  function pickWeeks(date: Day) {
+    if (!reading || draft.time || draft.location) return edit({ date });
+    return runAction((store) => saveAppointment(store, date));
   }
 
   async function removeAppointment(store: AppStore) {
@@ -73,6 +80,7 @@ export function NextCheckScreen({ route }: RouteProps<'NextCheck'>) {
         after={reading?.date ?? today}
         value={draft.date}
         onChange={(date) => edit({ date })}
+        onPickWeeks={pickWeeks}
       />
       {draft.date && (
         <>

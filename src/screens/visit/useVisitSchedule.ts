@@ -1,4 +1,4 @@
-import { hasSameTablets } from '../../diary/amounts/amount';
+import { isUsableWith } from '../../diary/amounts/amount';
 import type { Schedule } from '../../diary/model';
 import { useAppState, useProfile } from '../state/store';
 
@@ -6,5 +6,5 @@ import { useAppState, useProfile } from '../state/store';
 export function useVisitSchedule(): Schedule | undefined {
   const profile = useProfile();
   const { schedules, lastEnded } = useAppState((state) => state.overview);
-  return schedules[0] ?? (lastEnded && hasSameTablets(lastEnded, profile) ? lastEnded : undefined);
+  return schedules[0] ?? (lastEnded && isUsableWith(lastEnded, profile) ? lastEnded : undefined);
 }

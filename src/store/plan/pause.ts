@@ -4,6 +4,7 @@ import {
   selectPlanRecords,
   selectSkipOverrides,
 } from '../../db/dayQueries';
+import { setDoseOutcomes } from '../../diary/intake/confirming';
 import {
   editPause,
   findOverlappingPause,
@@ -21,6 +22,7 @@ import {
 } from '../../diary/plan/pauseReview';
 import { addDays, type Day, earlier, later, type Span } from '../../diary/time/day';
 import { findCoveringPeriod, hasOverlap, toPeriod, toSpan } from '../../diary/time/period';
+import { type IntakeAnswers, writeIntakes } from '../intake/writeIntakes';
 import type { ActionContext, AppStore } from '../state';
 
 export const readPauses = (store: AppStore) =>
@@ -40,14 +42,29 @@ export async function queryEndedPauses({ db, now }: ActionContext, span: Span) {
   return pauses.filter((pause) => pause.endDate < now.day && hasOverlap(pause, toPeriod(span)));
 }
 
-async function queryPauseReview({ db }: ActionContext, pauseChange: PauseChange) {
+async function queryPauseReview({ db, now }: ActionContext, pauseChange: PauseChange) {
   const spans = [pauseChange.oldSpan, pauseChange.nextSpan].filter((span) => span !== null);
   const records = await selectDayRecords(db, {
     from: spans.map(({ from }) => from).reduce(earlier),
     // Another pause may follow at once, and the review looks beyond it.
     to: addDays(spans.map(({ to }) => to).reduce(later), MAX_PAUSE_DAYS + 1),
   });
-  return reviewPauseChange(pauseChange, records);
+  return reviewPauseChange(pauseChange, records, now.day);
+}
+
+async function buildEditChange(context: ActionContext, edit: PauseEdit): Promise<PauseChange> {
+  const pauses = await selectAllPauses(context.db);
+  const original = pauses.find(({ id }) => id === edit.id);
+  return {
+    change: editPause(edit, pauses, context),
+    oldSpan: original ? toSpan(original) : null,
+    nextSpan: edit,
+  };
+}
+
+async function buildRemovalChange({ db }: ActionContext, entry: PauseEntry): Promise<PauseChange> {
+  const change = removePause(entry, await selectDayRecords(db, entry));
+  return { change, oldSpan: entry, nextSpan: null };
 }
 
 export type PausePreview = PauseReview | { overlappingPause: PauseEntry };
@@ -57,31 +74,33 @@ export const previewPause = (
   edit: Omit<PauseEdit, 'reason'>,
 ): Promise<PausePreview> =>
   store.read(async (context) => {
-    const pauses = await selectAllPauses(context.db);
-    const overlappingPause = findOverlappingPause(edit, pauses);
+    const overlappingPause = findOverlappingPause(edit, await selectAllPauses(context.db));
     if (overlappingPause) return { overlappingPause: toPauseEntry(overlappingPause) };
-    const original = pauses.find(({ id }) => id === edit.id);
-    return queryPauseReview(context, {
-      change: editPause({ ...edit, reason: null }, pauses, context),
-      oldSpan: original ? toSpan(original) : null,
-      nextSpan: edit,
-    });
+    return queryPauseReview(context, await buildEditChange(context, { ...edit, reason: null }));
   });
-
-export const savePause = (store: AppStore, edit: PauseEdit) =>
-  store.write(async (context) => editPause(edit, await selectAllPauses(context.db), context));
-
-const buildRemovalChange = async ({ db }: ActionContext, entry: PauseEntry) =>
-  removePause(entry, await selectDayRecords(db, entry));
 
 export const previewPauseRemoval = (store: AppStore, entry: PauseEntry) =>
   store.read(async (context) =>
-    queryPauseReview(context, {
-      change: await buildRemovalChange(context, entry),
-      oldSpan: entry,
-      nextSpan: null,
-    }),
+    queryPauseReview(context, await buildRemovalChange(context, entry)),
   );
 
-export const deletePause = (store: AppStore, entry: PauseEntry) =>
-  store.write((context) => buildRemovalChange(context, entry));
+/** `pastTaken` marks the review's `pastDoses` as taken. */
+type PauseAnswers = IntakeAnswers & { pastTaken?: boolean };
+
+const writePauseChange = (
+  store: AppStore,
+  answers: PauseAnswers,
+  buildChange: (context: ActionContext) => Promise<PauseChange>,
+) =>
+  writeIntakes(store, answers, async (context) => {
+    const pauseChange = await buildChange(context);
+    if (!answers.pastTaken) return pauseChange.change;
+    const { pastDoses } = await queryPauseReview(context, pauseChange);
+    return { ...pauseChange.change, ...setDoseOutcomes(pastDoses, 'taken', context.now) };
+  });
+
+export const savePause = (store: AppStore, edit: PauseEdit, answers: PauseAnswers = {}) =>
+  writePauseChange(store, answers, (context) => buildEditChange(context, edit));
+
+export const deletePause = (store: AppStore, entry: PauseEntry, answers: PauseAnswers = {}) =>
+  writePauseChange(store, answers, (context) => buildRemovalChange(context, entry));

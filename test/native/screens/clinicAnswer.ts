@@ -1,6 +1,7 @@
 import { setNextCheck } from '../../../src/store/inr/readings';
 import { tapTodaysDose } from '../../acceptance/steps';
 import { createPatientWithPlan, patient } from '../../support/patient';
+import { addStrength } from '../../support/supply';
 import { app } from '../app';
 import { expectSavedAmounts } from '../savedAmounts';
 
@@ -14,11 +15,6 @@ async function typeInr(diary) {
 
 async function saveInr(diary) {
   await typeInr(diary);
-  await app.tap('Save');
-}
-
-async function saveNextCheck(weeksLabel) {
-  await app.tap(weeksLabel);
   await app.tap('Save');
 }
 
@@ -47,7 +43,7 @@ describe('while the answer is awaited', () => {
 
   test('"Same" ends the wait and asks for the next check', async () => {
     await app.tap('Same');
-    await saveNextCheck('1 week');
+    await app.tap('1 week');
     app.see('Thu 11 Mar · In 7 days');
     app.dontSee(NOTICE);
   });
@@ -60,7 +56,7 @@ describe('while the answer is awaited', () => {
     await app.tap('half a tablet');
     await app.tap('Save');
     await app.tap('Replace unconfirmed');
-    await saveNextCheck('1 week');
+    await app.tap('1 week');
     app.seeControl(/^Warfarin, half a tablet/);
     app.dontSee(NOTICE);
   });
@@ -94,7 +90,7 @@ describe('"Same as before"', () => {
     const { schedules } = await diary.diary();
     await saveInr(diary);
     await app.tap('Same as before');
-    await saveNextCheck('4 weeks');
+    await app.tap('4 weeks');
     app.see('Thu 1 Apr · In 28 days');
     expect((await app.readDiary()).schedules).toEqual(schedules);
   });
@@ -102,15 +98,15 @@ describe('"Same as before"', () => {
   test.each([
     ['Continue it until Thu 11 Mar', '1 tablet'],
     ['Leave it as it is', 'No dose'],
-  ])('with a plan that ends before the check takes 6 taps with "%s"', async (answer, amount) => {
+  ])('with a plan that ends before the check takes 5 taps with "%s"', async (answer, amount) => {
     const diary = await patient();
     await diary.plan([1], { to: '2027-03-09' });
     await saveInr(diary);
     await app.tap('Same as before');
-    await saveNextCheck('1 week');
+    await app.tap('1 week');
     app.see('Your plan ends on Tuesday 9 March.');
     await app.tap(answer);
-    expect(app.tapCount).toBe(6);
+    expect(app.tapCount).toBe(5);
     await expectSavedAmounts('2027-03-09', ['1 tablet', amount, amount, 'No dose']);
   });
 });
@@ -140,7 +136,8 @@ describe('with a check on Monday 8 March', () => {
     await typeInr(diary);
     await app.tapRow('Date');
     await app.pick('2027-02-15');
-    await saveNextCheck('4 weeks');
+    await app.tap('4 weeks');
+    await app.tap('Save');
     await app.tap(answer);
     app.see(expected);
   });
@@ -177,4 +174,44 @@ test('Calendar leads to the pauses', async () => {
   await app.tap('Calendar');
   await app.tap('Pause');
   app.seeControl('First day: Not set');
+});
+
+test('an unchanged visit with an early result and a plan that ends takes 6 taps', async () => {
+  const diary = await patient();
+  await diary.plan([1], { to: '2027-03-08' });
+  await setNextCheck(diary.store, '2027-03-08');
+  await saveInr(diary);
+  for (const label of ['Yes, that check is done', 'Same as before', '1 week']) await app.tap(label);
+  await app.tap('Continue it until Thu 11 Mar');
+  expect(app.tapCount).toBe(6);
+  await expectSavedAmounts('2027-03-11', ['1 tablet', 'No dose']);
+});
+
+describe('a plan in mg from before the strengths were listed', () => {
+  beforeEach(async () => {
+    const diary = await patient({ unit: 'mg', strength: null });
+    await diary.plan([7.5], { to: '2027-03-08' });
+    await addStrength(diary, 1);
+    await addStrength(diary, 3);
+    await saveInr(diary);
+  });
+
+  test('can be continued', async () => {
+    await app.tap('Same as before');
+    await app.tap('1 week');
+    await app.tap('Continue it until Thu 11 Mar');
+    await expectSavedAmounts('2027-03-11', ['7.5 mg', 'No dose']);
+  });
+
+  test('can be the start of the next plan', async () => {
+    await app.tap('The plan has changed');
+    await app.tapRow('Start from this plan');
+    app.seeControl('Every day: 7.5 milligrams');
+  });
+
+  test('has its amount among the keys', async () => {
+    await app.tap('The plan has changed');
+    await app.tapRow('Same every day');
+    app.seeControl('7.5 milligrams');
+  });
 });

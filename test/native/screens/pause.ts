@@ -87,14 +87,34 @@ describe('a pause from 10 to 12 March', () => {
     expect(await diary.amountsFrom('2027-03-10', 3)).toEqual(['Skip', 'Skip', '1 tablet']);
   });
 
-  test('can be removed after it has passed', async () => {
-    await diary.returnAt('2027-04-01T12:00Z');
+  test.each([
+    ['Yes, taken', 'Taken'],
+    ['Leave unconfirmed', 'Missed'],
+    ['Cancel', 'Skip'],
+  ])(
+    'that is removed after it has passed asks, and "%s" leaves its days %s',
+    async (answer, expected) => {
+      await diary.returnAt('2027-04-01T12:00Z');
+      await openPauses();
+      await app.tap(SURGERY_ROW);
+      await app.tap('Remove this pause');
+      await app.tap('Remove this pause');
+      app.see('Were these 3 doses taken?');
+      await app.tap(answer);
+      expect(await diary.stateOn('2027-03-11')).toBe(expected);
+    },
+  );
+
+  test('that is ended from yesterday asks about yesterday only', async () => {
+    await diary.returnAt('2027-03-12T12:00Z');
     await openPauses();
     await app.tap(SURGERY_ROW);
-    await app.tap('Remove this pause');
-    app.see('The days that have passed will show as not confirmed.');
-    await app.tap('Remove this pause');
-    app.see('No pauses');
+    await app.tap('End the pause early');
+    await app.pick('2027-03-11');
+    await app.tap('Save');
+    await app.tap('Yes, taken');
+    const states = await Promise.all(['2027-03-10', '2027-03-11', '2027-03-12'].map(diary.stateOn));
+    expect(states).toEqual(['Skip', 'Taken', 'Planned']);
   });
 
   test('stays if the patient goes back from its removal', async () => {

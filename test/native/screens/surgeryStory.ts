@@ -134,7 +134,6 @@ test('the calendar, reminders and report follow a pause, new tablets and a doubl
   await app.tap('Save');
   await app.tap('Replace unconfirmed');
   await app.tap('1 week');
-  await app.tap('Save');
   await expectDiary({
     calendarDays: ['Thursday 11 March, Skip, Has a note, INR >8.0'],
     nextReminder: 'Friday 12 March: 2 tablets',

@@ -11,7 +11,6 @@ async function saveInr(value) {
 
 async function saveCheckInFourWeeks() {
   await app.tap('4 weeks');
-  await app.tap('Save');
   app.see('Thu 1 Apr · In 28 days');
 }
 
@@ -22,10 +21,9 @@ test('a visit with an unchanged plan takes at most 6 taps', async () => {
   expect(app.tapCount).toBeLessThanOrEqual(6);
 });
 
-test('a visit that changes three weekdays takes at most 14 taps', async () => {
+test('a visit that changes three weekdays takes at most 12 taps', async () => {
   await saveInr('3.6');
   await app.tap('The plan has changed');
-  await app.tapRow('Start from this plan');
   for (const weekday of ['Tuesday', 'Thursday', 'Saturday']) {
     await app.tapRow(weekday);
     await app.tap('one and a quarter tablets');
@@ -36,7 +34,34 @@ test('a visit that changes three weekdays takes at most 14 taps', async () => {
   await app.tap('Replace unconfirmed');
   await saveCheckInFourWeeks();
   app.seeControl(/^Warfarin, one and a quarter tablets/);
-  expect(app.tapCount).toBeLessThanOrEqual(14);
+  expect(app.tapCount).toBeLessThanOrEqual(12);
+});
+
+test('a visit that opens on the weekday sheet leads to a new plan too', async () => {
+  await saveInr('3.6');
+  await app.tap('The plan has changed');
+  await app.tap('Enter a new plan');
+  await app.tapRow('Same every day');
+  app.seeControl('Every day: Not set');
+});
+
+test("a second tap on a number of weeks does not confirm today's dose", async () => {
+  await saveInr('2.4');
+  await app.tap('Same as before');
+  await app.tap('4 weeks');
+  await app.tapImmediately(/^Warfarin, /);
+  app.seeControl(/^Warfarin, .*Planned/);
+});
+
+test('a next check that is entered by date takes a time before the visit ends', async () => {
+  await saveInr('2.4');
+  await app.tap('Same as before');
+  await app.tapRow('Next check');
+  await app.pick('2027-04-01');
+  await app.tapRow('Time (optional)');
+  await app.pick('08:15');
+  await app.tap('Save');
+  app.seeControl(/Thu 1 Apr, 08:15/);
 });
 
 test('a visit on the day of the check preselects no next check', async () => {
@@ -50,7 +75,6 @@ test('a visit on the day of the check preselects no next check', async () => {
 test('a visit can skip today and then continue the plan', async () => {
   await saveInr('5.1');
   await app.tap('The plan has changed');
-  await app.tapRow('Start from this plan');
   await app.tap('The first days are different');
   await app.tap('1');
   await app.tap('Skip');
@@ -70,7 +94,6 @@ test('continuing a plan that has run out asks before it becomes open-ended', asy
   await app.tap('Today');
   await saveInr('2.4');
   await app.tap('The plan has changed');
-  await app.tapRow('Start from this plan');
   await app.tap('Save');
   app.see('Save this plan with no end date?');
 });
