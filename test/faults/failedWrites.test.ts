@@ -1,8 +1,8 @@
 import { deleteReading, setNextCheck } from '../../src/store/inr/readings';
-import { saveTargetRange } from '../../src/store/inr/targetRange';
+import { deleteTargetRange, saveTargetRange } from '../../src/store/inr/targetRange';
 import { clearAwaitedAnswer, savePlanContinuation } from '../../src/store/inr/visit';
 import * as intakes from '../../src/store/intake/intakes';
-import { saveLock } from '../../src/store/lock';
+import { saveLock, subscribeToResponses } from '../../src/store/lock';
 import {
   dismissMissingEntries,
   dismissPlanPrompt,
@@ -11,13 +11,19 @@ import {
 } from '../../src/store/maintenance';
 import { deleteNote, saveNote } from '../../src/store/notes';
 import * as doses from '../../src/store/plan/doses';
+import { deletePause, readPauses, savePause } from '../../src/store/plan/pause';
+import { saveSchedule } from '../../src/store/plan/schedules';
 import * as profile from '../../src/store/profile';
 import { handleReminderResponse } from '../../src/store/reminders/actions';
 import { saveReportOptions } from '../../src/store/report';
 import { deleteCombination } from '../../src/store/supply/combinations';
 import { clearPillBox } from '../../src/store/supply/pillBox';
-import { deleteStrength } from '../../src/store/supply/strengths';
-import { chooseBackupDirectory } from '../../src/store/transfer/directoryBackup';
+import { deleteStockEntry } from '../../src/store/supply/stock';
+import { deleteStrength, saveTabletColour } from '../../src/store/supply/strengths';
+import {
+  chooseBackupDirectory,
+  stopDirectoryBackups,
+} from '../../src/store/transfer/directoryBackup';
 import { saveBackup } from '../../src/store/transfer/exportFiles';
 import { readSafetyCopy, undoTransfer } from '../../src/store/transfer/restore';
 import { writeWeeklyCopyIfDue } from '../../src/store/transfer/safetyCopies';
@@ -42,6 +48,7 @@ async function createFullDiary() {
   await app.pause(PAUSE.from, PAUSE.to, PAUSE.reason);
   await app.addNote('Antibiotic', TAKEN_DATE, null);
   await app.addInr('2027-03-03', 2.5, { nextCheck: TODAY });
+  await clearAwaitedAnswer(app.store);
   await restoreText(app, await createBackupText(app));
   await app.returnAt(`${TODAY}T18:04Z`);
   await app.store.reminders.waitUntilIdle();
@@ -85,6 +92,7 @@ async function createSupplyDiary() {
   await supply.countStock(app, 1, 60);
   await supply.fillPillBox(app);
   await app.returnAt('2027-04-20T12:00Z');
+  [app.stockEntry] = (await app.diary()).stockEntries;
   return app;
 }
 
@@ -94,9 +102,28 @@ const SUPPLY_WRITES = [
   ['editing a combination', (app) => supply.enterCombination(app, 1, { 0.5: 2 })],
   ['removing a combination', ({ store }) => deleteCombination(store, 10_000)],
   ['counting tablets', (app) => supply.countStock(app, 1, 28)],
+  ['adding a refill', (app) => supply.refillStock(app, 1, 28)],
+  ['deleting a count', ({ store, stockEntry }) => deleteStockEntry(store, stockEntry)],
+  [
+    'choosing a colour',
+    ({ store }) => saveTabletColour(store, { strength: 10_000, colour: 'brown' }),
+  ],
   ['filling a pill box', (app) => supply.fillPillBox(app)],
   ['emptying a pill box', ({ store }) => clearPillBox(store)],
 ].map((entry) => [...entry, createSupplyDiary]);
+
+/** Returns a factory for a diary with a plan, on which `prepare` has run. */
+const defineDiary = (prepare) => async () => {
+  const app = await createPatientWithPlan({ settings: { reminderEnabled: false } });
+  await prepare(app);
+  return app;
+};
+
+const createDiaryWithPastPause = defineDiary(async (app) => {
+  await app.pause(PAUSE.from, PAUSE.to);
+  [app.pauseEntry] = await readPauses(app.store);
+  await app.returnAt('2027-03-13T12:00Z');
+});
 
 const answerReminder = ({ store, device }, action) =>
   handleReminderResponse(store, { ...device.reminders.arrived.at(-1), action });
@@ -129,6 +156,15 @@ const WRITES = [
     ({ store }) => intakes.acknowledgeZoneChanges(store),
     createTraveller,
   ],
+  [
+    'accepting a dose recorded under a wrong clock',
+    ({ store, state }) => intakes.acknowledgeFutureIntake(store, state.overview.lastTaken),
+    defineDiary(async (app) => {
+      await intakes.confirmDose(app.store, TODAY);
+      await app.returnAt('2027-03-03T12:00Z');
+      await app.returnAt(`${TODAY}T13:00Z`);
+    }),
+  ],
   ['entering a distant dose', (app) => app.enter('2027-08-01', 2), createPatientWithPlan],
   ['moving a dose', (app) => app.enter('2027-02-20', 2, { from: TAKEN_DATE })],
   ['deleting a dose', ({ store }) => doses.deleteDose(store, TODAY)],
@@ -138,6 +174,16 @@ const WRITES = [
   ],
   ['replacing a plan', (app) => app.plan([2], { to: '2027-03-06' })],
   ['adding to a plan', (app) => app.plan([2], { from: '2027-02-20', to: TODAY, existing: 'keep' })],
+  [
+    'a back-dated plan with first days',
+    (app) =>
+      saveSchedule(
+        app.store,
+        { ...app.draft([2], '2027-03-02'), firstAmounts: [5000, 0] },
+        { existing: 'replace', pastTaken: true },
+      ),
+    createPatientWithPlan,
+  ],
   ['stopping a plan', (app) => app.stopPlan(TODAY)],
   ['adding a note', (app) => app.addNote('Nosebleed', TODAY)],
   [
@@ -147,19 +193,56 @@ const WRITES = [
   ['deleting a note', ({ store, state }) => deleteNote(store, state.overview.notes[0].id)],
   ['pausing', (app) => app.pause(TODAY, '2027-03-06')],
   ['removing a pause', (app) => app.removePause(PAUSE.from)],
-  ['adding a reading', (app) => app.addInr(TODAY, 3.1, { nextCheck: '2027-04-01' })],
+  [
+    'shortening a past pause whose doses were taken',
+    ({ store, pauseEntry }) =>
+      savePause(store, { ...pauseEntry, to: PAUSE.from }, { pastTaken: true }),
+    createDiaryWithPastPause,
+  ],
+  [
+    'removing a past pause whose doses were taken',
+    ({ store, pauseEntry }) => deletePause(store, pauseEntry, { pastTaken: true }),
+    createDiaryWithPastPause,
+  ],
+  [
+    'adding a reading',
+    (app) => app.addInr(TODAY, 3.1, { nextCheck: '2027-04-01' }),
+    defineDiary(({ store }) => setNextCheck(store, TODAY)),
+  ],
   [
     'deleting a reading',
     ({ store, state }) => deleteReading(store, state.overview.lastReadings.at(-1).id),
   ],
   ['moving the check', ({ store }) => setNextCheck(store, '2027-04-01')],
-  ["entering the clinic's answer", ({ store }) => clearAwaitedAnswer(store)],
+  [
+    "entering the clinic's answer",
+    ({ store }) => clearAwaitedAnswer(store),
+    defineDiary((app) => app.addInr(TODAY, 4.6)),
+  ],
+  [
+    'adding an early result',
+    (app) => app.addInr(TODAY, 2.5, { isEarlyResult: true }),
+    defineDiary(({ store }) => setNextCheck(store, '2027-03-08')),
+  ],
+  [
+    'back-dating a result',
+    (app) => app.addInr('2027-02-01', 4.6, { id: app.state.overview.awaitedReading.id }),
+    defineDiary((app) => app.addInr(TODAY, 4.6)),
+  ],
   ['continuing a plan', ({ store }) => savePlanContinuation(store), createDiaryWithEndedPlan],
   ['changing a setting', ({ store }) => profile.changeSettings(store, { reminderTime: '20:00' })],
   [
     'changing the target range',
     ({ store }) => saveTargetRange(store, { targetLow: 250, targetHigh: 350, from: TODAY }),
   ],
+  [
+    'removing a target range',
+    ({ store }) => deleteTargetRange(store, { from: TODAY, to: TODAY }),
+    defineDiary(({ store }) =>
+      saveTargetRange(store, { targetLow: 250, targetHigh: 350, from: TODAY }),
+    ),
+  ],
+  ['moving a plan to mg', (app) => supply.addStrength(app, 1), createPatientWithPlan],
   ['switching medicine', ({ store }) => profile.saveMedicineSwitch(store, NEW_MEDICINE)],
   ['correcting the medicine', ({ store }) => profile.saveMedicineCorrection(store, NEW_MEDICINE)],
   [
@@ -188,6 +271,11 @@ const WRITES = [
     'switching the lock on',
     ({ store }) => saveLock(store, { showsAlertCard: false }),
     createPatientWithPlan,
+  ],
+  [
+    'stopping weekly backups',
+    ({ store }) => stopDirectoryBackups(store),
+    defineDiary(chooseEmptyDirectory),
   ],
   ['postponing the backup', ({ store }) => postponeBackup(store), createPatientWithPlan],
   ...SUPPLY_WRITES,
@@ -268,6 +356,24 @@ for (const [name, write, createApp] of WRITES) {
 
 test('a write that SQLite has rolled back by itself rejects with the original error', () =>
   expectAtomicWrite((app) => importCsv(app, CSV), { rollsBack: true }));
+
+test('a response to a locked app that fails at any operation is either reported or kept', async () => {
+  for (let failureIndex = 0; ; failureIndex++) {
+    const app = await createPatientWithPlan();
+    await app.passTo(`${TODAY}T18:04Z`);
+    app.store.state.setState({ isLocked: true });
+    const onError = jest.fn();
+    subscribeToResponses(app.store, jest.fn(), onError);
+    const { reminders } = app.device;
+    const { failedOperation } = await runWithFailure(app, { failureIndex }, () => {
+      reminders.answer(reminders.arrived[0], 'snooze');
+      return app.store.read(() => new Promise(setImmediate));
+    });
+    const { deferredResponses } = (await openApp({ device: app.device })).state.deviceState;
+    expect(deferredResponses.length + onError.mock.calls.length).toBe(1);
+    if (!failedOperation) break;
+  }
+});
 
 test('a backup is saved although a full disk cannot record its time', async () => {
   const app = await createPatientWithPlan();

@@ -26,7 +26,8 @@ export function testDevice({
     database: testDatabase(path),
     reminders: recordingReminders(clock),
     files: memoryFiles(),
-    newId: () => `${now}-${++ids}`,
+    // As in a UUID, the first characters differ: `deriveId` replaces the last eight.
+    newId: () => `${++ids}-${now}`,
     locale: () => locale,
     textScale: () => 1,
     loggedErrors,

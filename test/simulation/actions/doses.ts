@@ -25,8 +25,8 @@ export function assertIntakeMoved({ before, after }, from, to, expectedTaken) {
 /** `from` is the day that the editor was opened on, or null for a new dose. */
 function prepareEdit({ app, before }, from, date, input) {
   const planned = input.amount === null ? null : createEditorQuantity(before, from, input.amount);
-  const { wasTaken, amountMeaning } = input;
-  const edit = { from, date, planned, note: input.note, wasTaken, amountMeaning };
+  const { wasTaken, amountMeaning, movesNote } = input;
+  const edit = { from, date, planned, note: input.note, wasTaken, amountMeaning, movesNote };
   const original = before.days.get(from);
   return {
     namedDays: [from ?? date, date],
@@ -51,7 +51,10 @@ function prepareEdit({ app, before }, from, date, input) {
       } else if (typeof entered?.amount === 'number') {
         assertEqual(formatPlanned(dose), formatPlanned(entered), date);
       }
-      if (input.note) assert.ok(dose.note.includes(input.note), `${date} lacks the note`);
+      const noteDate = questions.includes('noteDay') && !movesNote ? from : date;
+      if (input.note) {
+        assert.ok(after.days.get(noteDate).note.includes(input.note), `${noteDate} lacks the note`);
+      }
       if (planned && original?.outcome === 'taken') {
         assert.ok(questions.length > 0, 'A taken dose was changed without a question');
       }
@@ -65,6 +68,7 @@ const editFields = {
   amount: fc.option(amount),
   note,
   wasTaken: fc.boolean(),
+  movesNote: fc.boolean(),
   amountMeaning: fc.constantFrom('plan', 'intake', 'both'),
 };
 
@@ -92,7 +96,10 @@ export const doseActions = {
       namedDays: [day],
       mayChangeAnswered: true,
       run: () => deleteDose(app.store, day),
-      check({ after }) {
+      check({ before, after }) {
+        if (formatActual(before.days.get(day)) !== 'none') {
+          assert.deepEqual(after.diary.notes, before.diary.notes);
+        }
         const expected = includesDay(after.diary.pauses, day) ? 'skip' : 'none';
         assertEqual(formatPlanned(after.days.get(day)), expected, day);
       },

@@ -1,5 +1,6 @@
 import { deviceActions } from './device';
 import { doseActions } from './doses';
+import { maintenanceActions } from './maintenance';
 import { noteActions } from './notes';
 import { outcomeActions } from './outcomes';
 import { pauseActions } from './pauses';
@@ -27,6 +28,7 @@ import { visitActions } from './visits';
 export const ACTIONS = {
   ...deviceActions,
   ...doseActions,
+  ...maintenanceActions,
   ...noteActions,
   ...outcomeActions,
   ...pauseActions,

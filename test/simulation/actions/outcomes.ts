@@ -10,7 +10,9 @@ import {
   saveIntakeMove,
   saveTakenAmount,
   undoDose,
+  undoDoses,
 } from '../../../src/store/intake/intakes';
+import { subscribeToResponses } from '../../../src/store/lock';
 import { handleReminderResponse } from '../../../src/store/reminders/actions';
 import { answerQuestions, confirmWithAnswers } from '../../support/intakeQuestions';
 import { amount, index, recentDayOffset, selectItem, time } from '../inputs';
@@ -28,6 +30,19 @@ function assertAnswered({ before, after }, day, outcome) {
   assertEqual(formatPlanned(after.days.get(day)), formatPlanned(before.days.get(day)), day);
 }
 
+const listMissedDays = ({ days, today }) =>
+  [...days.keys()].filter((date) => date < today && isDue(days.get(date)));
+
+/** Answers `notification` on a locked app. Returns the response that the unlock then emits. */
+async function respondWhileLocked({ store, device }, notification, action) {
+  const { promise, resolve, reject } = Promise.withResolvers();
+  store.state.setState({ isLocked: true });
+  const unsubscribe = subscribeToResponses(store, resolve, reject);
+  device.reminders.answer(notification, action);
+  store.state.setState({ isLocked: false });
+  return promise.finally(unsubscribe);
+}
+
 export const outcomeActions = {
   confirmDose: {
     weight: 10,
@@ -42,6 +57,41 @@ export const outcomeActions = {
         assert.equal(step.after.days.get(day).takenAt, app.store.now().instant);
       },
     }),
+  },
+  confirmAtStatedTime: {
+    weight: 2,
+    input: { dayOffset: recentDayOffset, time },
+    prepare: ({ app, before, day }, input) =>
+      isDue(before.days.get(day)) && {
+        namedDays: [day],
+        run: () => confirmWithAnswers(app, day, { day, time: input.time }),
+        check: ({ after }) =>
+          assertEqual(after.days.get(day).takenAt.slice(0, 16), `${day}T${input.time}`, day),
+      },
+  },
+  markTodayNotTaken: {
+    weight: 2,
+    prepare: ({ app, before, day }) =>
+      isDue(before.days.get(day)) && {
+        namedDays: [day],
+        run: () => saveDoseOutcomes(app.store, [day], 'notTaken'),
+        check: (step) => assertAnswered(step, day, 'notTaken'),
+      },
+  },
+  markThenUndo: {
+    weight: 1,
+    prepare({ app, before }) {
+      const days = listMissedDays(before);
+      return (
+        days.length > 0 && {
+          keepsRecords: true,
+          async run() {
+            await saveDoseOutcomes(app.store, days, 'notTaken');
+            await undoDoses(app.store, days);
+          },
+        }
+      );
+    },
   },
   confirmThenUndo: {
     weight: 3,
@@ -110,9 +160,7 @@ export const outcomeActions = {
       outcome: fc.constantFrom('taken', 'notTaken'),
     },
     prepare({ app, before }, { dayCount, outcome }) {
-      const days = [...before.days.keys()]
-        .filter((date) => date < before.today && isDue(before.days.get(date)))
-        .slice(-dayCount);
+      const days = listMissedDays(before).slice(-dayCount);
       if (days.length === 0) return null;
       return {
         namedDays: days,
@@ -155,6 +203,7 @@ export const outcomeActions = {
       // Above 0, the notification may have left the tray or been answered already.
       index: fc.constantFrom(0, 0, 0, 1, 2, 5),
       action: fc.constantFrom('taken', 'taken', 'taken', 'snooze', 'open'),
+      isLocked: fc.boolean(),
     },
     prepare({ app, before }, { action, ...input }) {
       const notification = selectItem(app.device.reminders.arrived, input.index);
@@ -163,7 +212,12 @@ export const outcomeActions = {
       return {
         keepsRecords: action !== 'taken' || !isDue(before.days.get(day)),
         namedDays: day ? [day] : [],
-        run: () => handleReminderResponse(app.store, { ...notification, action }),
+        async run() {
+          const response = input.isLocked
+            ? await respondWhileLocked(app, notification, action)
+            : { ...notification, action };
+          return handleReminderResponse(app.store, response);
+        },
         async check({ changedDays }) {
           if (changedDays.length === 0) return;
           const title = notification.title.replaceAll('\u00a0', ' ');

@@ -1,16 +1,31 @@
+import * as fc from 'fast-check';
+
 import { addDays, listDays } from '../../../src/diary/time/day';
 import { deletePause, readPauses, savePause } from '../../../src/store/plan/pause';
+import { answerQuestions } from '../../support/intakeQuestions';
 import { dayOffset, duration, index, note, selectItem } from '../inputs';
 import { assertEqual, formatPlanned, isAnswered } from '../snapshot';
 
-const pauseFields = { dayOffset, duration, reason: note };
+const pauseFields = { dayOffset, duration, reason: note, pastTaken: fc.boolean() };
+
+/** Exactly the past days that get a dose back are taken, and only if the patient said so. */
+function assertPastDaysAnswered({ after: { days, today }, changedDays }, pastTaken) {
+  for (const date of changedDays) {
+    const isExpected = !!pastTaken && date < today && days.get(date)?.amount > 0;
+    assertEqual(isAnswered(days.get(date)), isExpected, `${date} is answered`);
+  }
+}
 
 function preparePause({ app, day }, input, original) {
   const span = { from: day, to: addDays(day, input.duration) };
+  const edit = { ...span, id: original?.id ?? null, reason: input.reason };
+  const { pastTaken } = input;
   return {
     namedDays: [span, original ?? span],
-    run: () => savePause(app.store, { ...span, id: original?.id ?? null, reason: input.reason }),
-    check({ after: { days, diary } }) {
+    run: () => answerQuestions((answers) => savePause(app.store, edit, { ...answers, pastTaken })),
+    check(step) {
+      assertPastDaysAnswered(step, pastTaken);
+      const { days, diary } = step.after;
       const pause = diary.pauses.find(({ startDate }) => startDate === span.from);
       assertEqual(pause?.endDate, span.to, 'endDate');
       for (const date of listDays(span)) {
@@ -32,10 +47,17 @@ export const pauseActions = {
   },
   removePause: {
     weight: 4,
-    input: { index },
-    async prepare({ app }, input) {
+    input: { index, pastTaken: fc.boolean() },
+    async prepare({ app }, { pastTaken, ...input }) {
       const entry = selectItem(await readPauses(app.store), input.index);
-      return entry && { namedDays: [entry], run: () => deletePause(app.store, entry) };
+      return (
+        entry && {
+          namedDays: [entry],
+          run: () =>
+            answerQuestions((answers) => deletePause(app.store, entry, { ...answers, pastTaken })),
+          check: (step) => assertPastDaysAnswered(step, pastTaken),
+        }
+      );
     },
   },
   pauseThenRemove: {

@@ -4,6 +4,7 @@ import * as fc from 'fast-check';
 
 import { addDays, earlier, later, listDays } from '../../../src/diary/time/day';
 import { previewSchedule, previewStop, saveSchedule } from '../../../src/store/plan/schedules';
+import { stored } from '../../support/patient';
 import { amount, dayOffset, duration, index, makeOptional, selectItem } from '../inputs';
 import {
   ALL_DAYS,
@@ -19,6 +20,7 @@ const scheduleFields = {
   dayOffset,
   duration: makeOptional(duration),
   cycle: fc.array(fc.option(amount, { freq: 100 }), { minLength: 1, maxLength: 7 }),
+  firstAmounts: makeOptional(fc.array(amount, { maxLength: 3 })),
   keepsEditedDays: fc.constantFrom(true, true, false, false, undefined),
   pastTaken: fc.boolean(),
 };
@@ -35,10 +37,14 @@ const listKeptDays = (review, { existing, keepsEditedDays }) => [
 /** Each day of the draft has the draft's amount, or its old one if the review said so. */
 function assertDraftApplied(draft, keptDays, { before, after }) {
   const span = { from: draft.startDate, to: draft.endDate ?? after.lastDay };
+  const { firstAmounts, cycle } = draft;
   for (const [dayIndex, date] of listDays(span).entries()) {
     const expected = includesDay(keptDays, date)
       ? formatPlanned(before.days.get(date))
-      : formatQuantity(draft.cycle[dayIndex % draft.cycle.length], draft);
+      : formatQuantity(
+          firstAmounts[dayIndex] ?? cycle[(dayIndex - firstAmounts.length) % cycle.length],
+          draft,
+        );
     assertEqual(formatPlanned(after.days.get(date)), expected, date);
   }
 }
@@ -81,7 +87,11 @@ function assertOldPlansEnded(draft, { before, after }) {
 
 function prepareSchedule({ app, day }, input, existing, editedPlanId) {
   const endDate = input.duration === null ? null : addDays(day, input.duration);
-  const draft = { ...app.draft(input.cycle, day, endDate), editedPlanId };
+  const draft = {
+    ...app.draft(input.cycle, day, endDate),
+    firstAmounts: input.firstAmounts?.map(stored) ?? [],
+    editedPlanId,
+  };
   const answers = { existing, keepsEditedDays: input.keepsEditedDays, pastTaken: input.pastTaken };
   return {
     // `assertReviewListsChanges` is the stricter check.

@@ -2,8 +2,9 @@ import * as fc from 'fast-check';
 
 import { listCountableStrengths, listStrengths } from '../../../src/diary/supply/strengths';
 import { deleteCombination, saveCombination } from '../../../src/store/supply/combinations';
-import { saveStockEntry } from '../../../src/store/supply/stock';
-import { deleteStrength } from '../../../src/store/supply/strengths';
+import { clearPillBox } from '../../../src/store/supply/pillBox';
+import { deleteStockEntry, saveStockEntry } from '../../../src/store/supply/stock';
+import { deleteStrength, saveTabletColour } from '../../../src/store/supply/strengths';
 import { readSupplySummary } from '../../../src/store/supply/summary';
 import { stored } from '../../support/patient';
 import { addStrength, fillPillBox } from '../../support/supply';
@@ -31,7 +32,7 @@ const readBalances = async (app) =>
 
 export const supplyActions = {
   addStrength: {
-    weight: 1,
+    weight: 3,
     input: { strengthMg: fc.constantFrom(0.5, 1, 3) },
     prepare: ({ app, before }, { strengthMg }) => ({
       namedDays: [{ startDate: before.today }],
@@ -42,11 +43,29 @@ export const supplyActions = {
     }),
   },
   removeStrength: {
-    weight: 1,
+    weight: 3,
     input: { index },
     prepare({ app, before }, input) {
       const listed = selectItem(before.profile.strengths, input.index);
       return listed && { run: () => deleteStrength(app.store, listed.strength) };
+    },
+  },
+  changeColour: {
+    weight: 1,
+    input: { index, colour: fc.constantFrom('pink', null) },
+    prepare({ app, before }, input) {
+      const listed = selectItem(listStrengths(before.profile), input.index);
+      return (
+        listed && {
+          run: () => saveTabletColour(app.store, { ...listed, colour: input.colour }),
+          check: ({ after }) =>
+            assertEqual(
+              selectItem(after.profile.strengths, input.index).colour,
+              input.colour,
+              'colour',
+            ),
+        }
+      );
     },
   },
   enterCombination: {
@@ -75,7 +94,7 @@ export const supplyActions = {
     },
   },
   removeCombination: {
-    weight: 1,
+    weight: 2,
     input: { index },
     prepare({ app, before }, input) {
       const combination = selectItem(before.overview.combinations, input.index);
@@ -83,7 +102,7 @@ export const supplyActions = {
     },
   },
   addStockEntry: {
-    weight: 2,
+    weight: 4,
     input: {
       index,
       entryKind: fc.constantFrom('count', 'refill'),
@@ -104,6 +123,31 @@ export const supplyActions = {
           }),
       };
     },
+  },
+  removeStockEntry: {
+    weight: 3,
+    input: { index },
+    prepare({ app, before }, input) {
+      const entry = selectItem(before.diary.stockEntries, input.index);
+      return (
+        entry && {
+          run: () => deleteStockEntry(app.store, entry),
+          check: ({ after }) =>
+            assertEqual(
+              after.diary.stockEntries.find(({ id }) => id === entry.id),
+              undefined,
+              entry.id,
+            ),
+        }
+      );
+    },
+  },
+  emptyPillBox: {
+    weight: 1,
+    prepare: ({ app }) => ({
+      run: () => clearPillBox(app.store),
+      check: ({ after }) => assertEqual(after.diary.pillBoxDays.length, 0, 'pillBoxDays'),
+    }),
   },
   fillPillBox: {
     weight: 1,

@@ -14,7 +14,7 @@ const listRecentDays = (today) => listDays({ from: addDays(today, -30), to: addD
 
 export const targetRangeActions = {
   changeTargetRange: {
-    weight: 1,
+    weight: 2,
     input: {
       dayOffset: recentDayOffset,
       targetLow: fc.constantFrom(200, 250, 300),

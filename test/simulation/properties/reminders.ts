@@ -34,13 +34,22 @@ export const reminderProperties = {
       }
     },
   },
-  "no reminder offers Taken on the day of a result that awaits the clinic's answer": {
+  "no reminder offers Taken while the clinic's answer is awaited": {
     check({ app, after: { overview } }) {
-      const entryDay = overview.awaitedReading?.createdAt.slice(0, 10);
-      for (const notification of app.device.reminders.pending.values()) {
-        if (!entryDay || getDoseDate(notification) !== entryDay) continue;
+      if (!overview.awaitedReading) return;
+      for (const notification of listDoseNotifications(app)) {
         assert.ok(!notification.actions.includes('taken'), notification.id);
       }
+    },
+  },
+  "a save that removes today's delivered reminder leaves another, if the dose is still due": {
+    check({ app, kind, action, after: { days, today, profile }, memory }) {
+      const isTodays = (notification) => getDoseDate(notification) === today;
+      const hadReminder = memory.trayNotifications?.some(isTodays);
+      memory.trayNotifications = [...app.device.reminders.tray.values()];
+      if (!hadReminder || action.keepsRecords || kind === 'answerNotification') return;
+      if (!profile.reminderEnabled || !isDue(days.get(today))) return;
+      assert.ok(listDoseNotifications(app).some(isTodays), `${today} has no reminder`);
     },
   },
   'each due dose of the next 30 days is reminded at the local reminder time': {
