@@ -1,4 +1,5 @@
 import { getMedicine, type Measure, sumQuantities } from '../amounts/amount';
+import { mergeChanges } from '../change';
 import { deriveId } from '../ids';
 import type { Change, Medicine, Period, Schedule } from '../model';
 import { addDays, type Day, daysBetween } from '../time/day';
@@ -54,4 +55,19 @@ export function removePeriod(schedules: readonly Schedule[], period: Period) {
     schedules: affected.flatMap((schedule) => subtractFromSchedule(schedule, [period])),
   };
   return { change, removedParts: affected.map((schedule) => clipSchedule(schedule, period)) };
+}
+
+/** Splits `schedules` at `firstDay`, and sets the result of `getFields` on the parts from that day. */
+export function updateSchedulesFrom(
+  schedules: readonly Schedule[],
+  firstDay: Day,
+  getFields: (schedule: Schedule) => Partial<Schedule>,
+): Change {
+  const { change, removedParts } = removePeriod(schedules, { startDate: firstDay, endDate: null });
+  const updatedParts = removedParts.map((part) => ({
+    ...part,
+    ...getFields(part),
+    id: deriveId(part.id, part.startDate),
+  }));
+  return mergeChanges([change, { schedules: updatedParts }]);
 }

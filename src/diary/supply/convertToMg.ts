@@ -1,9 +1,7 @@
 import { AMOUNT_SCALE } from '../amounts/amount';
 import { MAX_AMOUNTS } from '../amounts/limits';
-import { mergeChanges } from '../change';
-import { deriveId } from '../ids';
 import type { Change, DayRecords, Medicine } from '../model';
-import { removePeriod } from '../plan/schedule';
+import { updateSchedulesFrom } from '../plan/schedule';
 import type { Day } from '../time/day';
 
 const toStoredMg = (amount: number, { strength }: Medicine) =>
@@ -19,24 +17,16 @@ const isConvertible = (medicine: Medicine, amounts: readonly number[]) =>
 
 /** Stores the amounts planned from `today` on in mg. Every day keeps exactly its quantity. */
 export function convertPlanToMg({ schedules, overrides }: DayRecords, today: Day): Change {
-  const { change, removedParts } = removePeriod(
-    schedules.filter((schedule) => isConvertible(schedule, schedule.cycle)),
-    { startDate: today, endDate: null },
-  );
-  return mergeChanges([
-    change,
-    {
-      schedules: removedParts.map((schedule) => ({
-        ...schedule,
-        id: deriveId(schedule.id, schedule.startDate),
-        unit: 'mg',
-        cycle: schedule.cycle.map((amount) => toStoredMg(amount, schedule)),
-      })),
-      overrides: overrides.flatMap((override) => {
-        const { date, amount } = override;
-        if (date < today || !amount || !isConvertible(override, [amount])) return [];
-        return { ...override, unit: 'mg', amount: toStoredMg(amount, override) };
-      }),
-    },
-  ]);
+  const convertible = schedules.filter((schedule) => isConvertible(schedule, schedule.cycle));
+  return {
+    ...updateSchedulesFrom(convertible, today, (schedule) => ({
+      unit: 'mg',
+      cycle: schedule.cycle.map((amount) => toStoredMg(amount, schedule)),
+    })),
+    overrides: overrides.flatMap((override) => {
+      const { date, amount } = override;
+      if (date < today || !amount || !isConvertible(override, [amount])) return [];
+      return { ...override, unit: 'mg', amount: toStoredMg(amount, override) };
+    }),
+  };
 }

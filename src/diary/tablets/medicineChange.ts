@@ -1,6 +1,5 @@
 import { getMedicine, isUsableWith } from '../amounts/amount';
 import { applyChange, mergeChanges } from '../change';
-import { deriveId } from '../ids';
 import type {
   Change,
   DayOverride,
@@ -16,7 +15,7 @@ import type {
 } from '../model';
 import { EMPTY_SUPPLY } from '../model';
 import { clearDays } from '../plan/overrides';
-import { removePeriod } from '../plan/schedule';
+import { removePeriod, updateSchedulesFrom } from '../plan/schedule';
 import { validateProfile } from '../profile';
 import { correctSupply, switchSupply } from '../supply/strengthChange';
 import { type Day, earlier, later, MAX_DAY, MIN_DAY } from '../time/day';
@@ -71,18 +70,10 @@ export function switchMedicine(
 
   const fromToday = { startDate: now.day, endDate: null };
   const obsolete = removePeriod(records.schedules.filter(isObsoleteMedicine), fromToday);
-  const continued = removePeriod(records.schedules.filter(needsNewStrength), fromToday);
-  const continuations = continued.removedParts.map((schedule) => ({
-    ...schedule,
-    id: deriveId(schedule.id, schedule.startDate),
-    strength,
-  }));
   const scheduleChange = mergeChanges([
     obsolete.change,
-    continued.change,
-    { schedules: continuations },
+    updateSchedulesFrom(records.schedules.filter(needsNewStrength), now.day, () => ({ strength })),
   ]);
-
   const comingOverrides = records.overrides.filter(({ date, amount }) => date >= now.day && amount);
   const obsoleteOverrides = comingOverrides.filter(isObsoleteMedicine);
   const supply = switchSupply(next, records, profile);
