@@ -6,6 +6,7 @@ const NOTICE_LEVELS = {
   readFailure: 'warning',
   missingEntries: 'warning',
   futureDose: 'warning',
+  reachedDose: 'warning',
   recentDose: 'warning',
   twoDays: 'warning',
   alreadyDue: 'warning',

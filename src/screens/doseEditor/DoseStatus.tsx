@@ -16,6 +16,7 @@ export function DoseStatus({ dose }: { dose: Dose }) {
   const today = useToday();
   const { tap, undo, editTime, markNotTaken, listMoves, moveIntake } = useConfirming();
   const nearbyDoses = useAppState(({ overview }) => overview.doses);
+  const isAnswerAwaited = useAppState(({ overview }) => !!overview.awaitedReading);
   const profile = useProfile();
   const alreadyDueText = useAlreadyDueText(dose);
   const state = getDoseState(dose, today);
@@ -45,6 +46,9 @@ export function DoseStatus({ dose }: { dose: Dose }) {
             </Text>
           )}
           {alreadyDueText ? <Text colour="attention">{alreadyDueText}</Text> : null}
+          {isDueToday && isAnswerAwaited && (
+            <Text colour="attention">{t.clinicAnswer.notEntered}</Text>
+          )}
           {detail ? <Hint>{detail}</Hint> : null}
         </View>
       </Row>

@@ -1,15 +1,14 @@
 import Clock from 'lucide-react-native/icons/clock';
 
-import { wasAheadOfClock } from '../../diary/intake/intakeTimes';
 import type { Dose } from '../../diary/model';
-import { Button, ButtonRow } from '../../ui/Button';
 import { acknowledgeFutureIntake } from '../../store/intake/intakes';
-import type { AppState } from '../../store/state';
+import { Button, ButtonRow } from '../../ui/Button';
 import { useLocalization } from '../../ui/environment';
 import { Notice } from '../../ui/Notice';
 import { useConfirming } from '../intake/useConfirming';
-import { selectClockContext, useAppState, useToday } from '../state/store';
+import { useAppState, useToday } from '../state/store';
 import { useAction } from '../state/useAction';
+import { selectReachedDose } from './selectors';
 
 function FutureDoseActions({ dose }: { dose: Dose }) {
   const { t } = useLocalization();
@@ -29,13 +28,8 @@ function FutureDoseActions({ dose }: { dose: Dose }) {
   );
 }
 
-const selectReachedDose = (state: AppState) =>
-  state.overview.doses.find(
-    (dose) => dose.source === 'intake' && wasAheadOfClock(dose, selectClockContext(state)),
-  );
-
-/** Once the clock reaches such an answer, it would hide a dose that is still due. */
-function ReachedDoseNotice() {
+/** A day that was answered while the clock was ahead may still have its dose to take when it comes. */
+export function ReachedDoseNotice() {
   const { t, f } = useLocalization();
   const runAction = useAction();
   const dose = useAppState(selectReachedDose);
@@ -58,7 +52,7 @@ function ReachedDoseNotice() {
 export function FutureDoseNotice() {
   const { t, f } = useLocalization();
   const dose = useAppState(({ overview }) => overview.futureDose);
-  if (!dose) return <ReachedDoseNotice />;
+  if (!dose) return null;
   const when = dose.takenAt ? f.instant(dose.takenAt, 'full') : f.day(dose.date, 'full');
   return (
     <Notice

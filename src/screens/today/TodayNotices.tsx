@@ -11,7 +11,7 @@ import { AlreadyDueNotice } from './AlreadyDueNotice';
 import { AwaitedAnswerNotice } from './AwaitedAnswerNotice';
 import { BackupPrompt } from './BackupPrompt';
 import { CurrentPauseRow } from './CurrentPauseRow';
-import { FutureDoseNotice } from './FutureDoseNotice';
+import { FutureDoseNotice, ReachedDoseNotice } from './FutureDoseNotice';
 import { FutureReadingNotice } from './FutureReadingNotice';
 import { RecentDoseNotice } from './LastDose';
 import { MissingCombination } from './MissingCombination';
@@ -28,6 +28,7 @@ const COMPONENTS: Record<NoticeKind, ComponentType<SupplyAlerts>> = {
   readFailure: ReadFailure,
   missingEntries: MissingEntriesNotice,
   futureDose: FutureDoseNotice,
+  reachedDose: ReachedDoseNotice,
   recentDose: RecentDoseNotice,
   twoDays: TwoDaysNotice,
   alreadyDue: AlreadyDueNotice,

@@ -1,5 +1,6 @@
 import { takenRecently } from '../../diary/intake/confirming';
 import { isDayAmbiguous } from '../../diary/intake/intakeQuestions';
+import { wasAheadOfClock } from '../../diary/intake/intakeTimes';
 import { isDue } from '../../diary/plan/dose';
 import { findAmountWithoutCombination } from '../../diary/supply/dayTablets';
 import { addDays } from '../../diary/time/day';
@@ -53,3 +54,10 @@ export function selectAmountWithoutCombination(state: AppState): number | null {
 
 export const selectZoneChange = (state: AppState) =>
   summarizeZoneChange(selectClockContext(state), !!selectMissedYesterday(state));
+
+/** Today's answer, if it lay ahead of the clock and no longer does. */
+export function selectReachedDose(state: AppState) {
+  const dose = selectTodaysDose(state);
+  if (dose?.source !== 'intake' || dose.date === state.overview.futureDose?.date) return undefined;
+  return wasAheadOfClock(dose, selectClockContext(state)) ? dose : undefined;
+}

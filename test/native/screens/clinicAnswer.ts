@@ -28,6 +28,14 @@ test.each([
   app.see(NOTICE);
 });
 
+test('a reminder that opens the dose over the unanswered visit says that the answer is not entered', async () => {
+  await saveInr(await createPatientWithPlan());
+  await app.setClock('2027-03-04T18:01Z');
+  await app.respondToNotification('open');
+  app.seeControl('Mark as taken');
+  app.see(NOTICE);
+});
+
 describe('while the answer is awaited', () => {
   beforeEach(async () => {
     const diary = await createPatientWithPlan({ settings: { clinicPhone: '02079460000' } });
