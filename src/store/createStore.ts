@@ -26,6 +26,7 @@ import { saveReminderState } from './reminders/saveReminderState';
 import { createReminderSync } from './reminders/sync';
 import type { ActionContext, AppState, AppStore } from './state';
 import { updateStockCheckpoints } from './supply/stock';
+import { trackProgress } from './trackProgress';
 
 const SETTING_FIELDS = ['profile', 'presets', 'deviceState'];
 

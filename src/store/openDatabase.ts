@@ -1,11 +1,11 @@
 import { convertFormat1InMemory, type MigrationContext } from '../db/migrateFormat1';
 import { prepareDatabase, selectVersion } from '../db/migrations';
 import type { Db } from '../db/schema';
+import type { Now } from '../diary/time/instant';
 import { loadLocalization } from '../i18n/localization';
+import { isStorageFullError } from './errors';
 import type { AppStore } from './state';
 import { trackProgress } from './trackProgress';
-import type { Now } from '../diary/time/instant';
-import { isStorageFullError } from './errors';
 import { writeUpgradeCopy } from './transfer/safetyCopies';
 
 /** Must resolve before anything is saved. Null if the file is of the latest version. */
