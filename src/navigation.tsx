@@ -3,54 +3,13 @@ import { DefaultTheme, NavigationContainer, useIsFocused } from '@react-navigati
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { type ReactNode, useMemo, useState } from 'react';
 
-import { RecoveryScreen } from './screens/backup/RecoveryScreen';
-import { CalendarScreen } from './screens/calendar/CalendarScreen';
-import { AlertCardEditorScreen } from './screens/documents/AlertCardEditorScreen';
-import { DoseEditorScreen } from './screens/doseEditor/DoseEditorScreen';
-import { InrEditorScreen } from './screens/inr/InrEditorScreen';
-import { SinceInrScreen } from './screens/inr/SinceInrScreen';
-import { TargetRangeScreen } from './screens/inr/TargetRangeScreen';
-import { TakenAmountScreen } from './screens/intake/TakenAmountScreen';
-import { UnconfirmedScreen } from './screens/intake/UnconfirmedScreen';
-import {
-  loadAlertCardScreen,
-  loadBackupScreen,
-  loadChartScreen,
-  loadCsvExportScreen,
-  loadDoseSheetScreen,
-  loadImportScreen,
-  loadInrScreen,
-  loadReportScreen,
-  loadRestoreScreen,
-} from './screens/lazyScreens';
-import { LockSettingsScreen } from './screens/lock/LockSettingsScreen';
-import { MoreScreen } from './screens/more/MoreScreen';
-import { NoteEditorScreen } from './screens/notes/NoteEditorScreen';
-import { NotesScreen } from './screens/notes/NotesScreen';
-import { PauseEditorScreen } from './screens/pause/PauseEditorScreen';
-import { PauseScreen } from './screens/pause/PauseScreen';
-import { PlanScreen } from './screens/plan/PlanScreen';
+import * as screens from './screens/lazyScreens';
 import { ReminderResponseListener } from './screens/reminders/ReminderResponseListener';
-import { RemindersScreen } from './screens/reminders/RemindersScreen';
 import type { Routes, Tabs } from './screens/routes';
-import { ScheduleEditorScreen } from './screens/scheduleEditor/ScheduleEditorScreen';
-import { HighestDoseScreen } from './screens/settings/HighestDoseScreen';
-import { LanguageScreen } from './screens/settings/LanguageScreen';
-import { SetupDetailsScreen } from './screens/setup/SetupDetailsScreen';
-import { SetupDrugScreen } from './screens/setup/SetupDrugScreen';
-import { WelcomeScreen } from './screens/setup/WelcomeScreen';
 import { StartFailureScreen } from './screens/StartFailureScreen';
 import { useAppState } from './screens/state/store';
-import { CombinationScreen } from './screens/supply/CombinationScreen';
-import { PillBoxScreen } from './screens/supply/PillBoxScreen';
-import { StockScreen } from './screens/supply/StockScreen';
-import { SupplyScreen } from './screens/supply/SupplyScreen';
 import { TabBar } from './screens/TabBar';
-import { MedicineScreen } from './screens/tablets/MedicineScreen';
-import { StrengthScreen } from './screens/tablets/StrengthScreen';
 import { TodayScreen } from './screens/today/TodayScreen';
-import { NextCheckScreen } from './screens/visit/NextCheckScreen';
-import { VisitScreen } from './screens/visit/VisitScreen';
 import type { AppState } from './store/state';
 import { DoubleTapGuard } from './ui/DoubleTapGuard';
 import { useEnvironment } from './ui/environment';
@@ -73,10 +32,10 @@ function TabScreens() {
         screenOptions={{ headerShown: false }}
       >
         <Tab.Screen name="Today" component={TodayScreen} />
-        <Tab.Screen name="Calendar" component={CalendarScreen} />
-        <Tab.Screen name="Inr" getComponent={loadInrScreen} />
-        <Tab.Screen name="Chart" getComponent={loadChartScreen} />
-        <Tab.Screen name="More" component={MoreScreen} />
+        <Tab.Screen name="Calendar" getComponent={screens.loadCalendarScreen} />
+        <Tab.Screen name="Inr" getComponent={screens.loadInrScreen} />
+        <Tab.Screen name="Chart" getComponent={screens.loadChartScreen} />
+        <Tab.Screen name="More" getComponent={screens.loadMoreScreen} />
       </Tab.Navigator>
     </TabsGuard>
   );
@@ -105,50 +64,52 @@ function FlowNavigator({ flow }: { flow: ReturnType<typeof selectFlow> }) {
             <Stack.Screen name="Tabs" component={TabScreens} />
             <Stack.Screen
               name="DoseEditor"
-              component={DoseEditorScreen}
+              getComponent={screens.loadDoseEditorScreen}
               getId={({ params }) => params?.date}
             />
-            <Stack.Screen name="Unconfirmed" component={UnconfirmedScreen} />
-            <Stack.Screen name="ScheduleEditor" component={ScheduleEditorScreen} />
-            <Stack.Screen name="Plan" component={PlanScreen} />
-            <Stack.Screen name="InrEditor" component={InrEditorScreen} />
-            <Stack.Screen name="NextCheck" component={NextCheckScreen} />
-            <Stack.Screen name="Medicine" component={MedicineScreen} />
-            <Stack.Screen name="Strength" component={StrengthScreen} />
-            <Stack.Screen name="Supply" component={SupplyScreen} />
-            <Stack.Screen name="Combination" component={CombinationScreen} />
-            <Stack.Screen name="Stock" component={StockScreen} />
-            <Stack.Screen name="PillBox" component={PillBoxScreen} />
-            <Stack.Screen name="TargetRange" component={TargetRangeScreen} />
-            <Stack.Screen name="HighestDose" component={HighestDoseScreen} />
-            <Stack.Screen name="Reminders" component={RemindersScreen} />
-            <Stack.Screen name="LockSettings" component={LockSettingsScreen} />
-            <Stack.Screen name="Visit" component={VisitScreen} />
-            <Stack.Screen name="Pause" component={PauseScreen} />
-            <Stack.Screen name="PauseEditor" component={PauseEditorScreen} />
-            <Stack.Screen name="TakenAmount" component={TakenAmountScreen} />
-            <Stack.Screen name="SinceInr" component={SinceInrScreen} />
-            <Stack.Screen name="Notes" component={NotesScreen} />
-            <Stack.Screen name="NoteEditor" component={NoteEditorScreen} />
-            <Stack.Screen name="AlertCardEditor" component={AlertCardEditorScreen} />
-            <Stack.Screen name="AlertCard" getComponent={loadAlertCardScreen} />
-            <Stack.Screen name="DoseSheet" getComponent={loadDoseSheetScreen} />
-            <Stack.Screen name="Report" getComponent={loadReportScreen} />
-            <Stack.Screen name="Import" getComponent={loadImportScreen} />
-            <Stack.Screen name="Backup" getComponent={loadBackupScreen} />
-            <Stack.Screen name="CsvExport" getComponent={loadCsvExportScreen} />
+            <Stack.Screen name="Unconfirmed" getComponent={screens.loadUnconfirmedScreen} />
+            <Stack.Screen name="ScheduleEditor" getComponent={screens.loadScheduleEditorScreen} />
+            <Stack.Screen name="Plan" getComponent={screens.loadPlanScreen} />
+            <Stack.Screen name="InrEditor" getComponent={screens.loadInrEditorScreen} />
+            <Stack.Screen name="NextCheck" getComponent={screens.loadNextCheckScreen} />
+            <Stack.Screen name="Medicine" getComponent={screens.loadMedicineScreen} />
+            <Stack.Screen name="Strength" getComponent={screens.loadStrengthScreen} />
+            <Stack.Screen name="Supply" getComponent={screens.loadSupplyScreen} />
+            <Stack.Screen name="Combination" getComponent={screens.loadCombinationScreen} />
+            <Stack.Screen name="Stock" getComponent={screens.loadStockScreen} />
+            <Stack.Screen name="PillBox" getComponent={screens.loadPillBoxScreen} />
+            <Stack.Screen name="TargetRange" getComponent={screens.loadTargetRangeScreen} />
+            <Stack.Screen name="HighestDose" getComponent={screens.loadHighestDoseScreen} />
+            <Stack.Screen name="Reminders" getComponent={screens.loadRemindersScreen} />
+            <Stack.Screen name="LockSettings" getComponent={screens.loadLockSettingsScreen} />
+            <Stack.Screen name="Visit" getComponent={screens.loadVisitScreen} />
+            <Stack.Screen name="Pause" getComponent={screens.loadPauseScreen} />
+            <Stack.Screen name="PauseEditor" getComponent={screens.loadPauseEditorScreen} />
+            <Stack.Screen name="TakenAmount" getComponent={screens.loadTakenAmountScreen} />
+            <Stack.Screen name="SinceInr" getComponent={screens.loadSinceInrScreen} />
+            <Stack.Screen name="Notes" getComponent={screens.loadNotesScreen} />
+            <Stack.Screen name="NoteEditor" getComponent={screens.loadNoteEditorScreen} />
+            <Stack.Screen name="AlertCardEditor" getComponent={screens.loadAlertCardEditorScreen} />
+            <Stack.Screen name="AlertCard" getComponent={screens.loadAlertCardScreen} />
+            <Stack.Screen name="DoseSheet" getComponent={screens.loadDoseSheetScreen} />
+            <Stack.Screen name="Report" getComponent={screens.loadReportScreen} />
+            <Stack.Screen name="Import" getComponent={screens.loadImportScreen} />
+            <Stack.Screen name="Backup" getComponent={screens.loadBackupScreen} />
+            <Stack.Screen name="CsvExport" getComponent={screens.loadCsvExportScreen} />
           </>
         )}
         {flow === 'setup' && (
           <>
-            <Stack.Screen name="Welcome" component={WelcomeScreen} />
-            <Stack.Screen name="SetupDrug" component={SetupDrugScreen} />
-            <Stack.Screen name="SetupDetails" component={SetupDetailsScreen} />
+            <Stack.Screen name="Welcome" getComponent={screens.loadWelcomeScreen} />
+            <Stack.Screen name="SetupDrug" getComponent={screens.loadSetupDrugScreen} />
+            <Stack.Screen name="SetupDetails" getComponent={screens.loadSetupDetailsScreen} />
           </>
         )}
-        {flow === 'recovery' && <Stack.Screen name="Recovery" component={RecoveryScreen} />}
-        <Stack.Screen name="Language" component={LanguageScreen} />
-        <Stack.Screen name="Restore" getComponent={loadRestoreScreen} />
+        {flow === 'recovery' && (
+          <Stack.Screen name="Recovery" getComponent={screens.loadRecoveryScreen} />
+        )}
+        <Stack.Screen name="Language" getComponent={screens.loadLanguageScreen} />
+        <Stack.Screen name="Restore" getComponent={screens.loadRestoreScreen} />
       </Stack.Navigator>
     </NavigationContainer>
   );

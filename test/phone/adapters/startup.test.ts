@@ -29,6 +29,13 @@ test('the phone entry registers the root component', () => {
   expect(AppRegistry.getAppKeys()).toContain('main');
 });
 
+test('the phone entry evaluates no screen that needs a tap to open', () => {
+  const screenNames = Object.keys(require.cache).flatMap(
+    (filePath) => /src.screens.+?(\w+)Screens?\.tsx$/.exec(filePath)?.[1] ?? [],
+  );
+  expect(screenNames.sort()).toEqual(['Crash', 'Locked', 'StartFailure', 'Today']);
+});
+
 test('the phone entry evaluates no chart, print, share or file picker package', () => {
   expect(mockEvaluatedPackages).toEqual([]);
 });
