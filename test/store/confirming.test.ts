@@ -1,4 +1,5 @@
 import { isDoubleTap, takenRecently } from '../../src/diary/intake/confirming';
+import { listDays } from '../../src/diary/time/day';
 import {
   confirmDose,
   editTakenTime,
@@ -138,6 +139,23 @@ test('after five weeks away nothing is confirmed, and the days can be marked tog
   expect(days).toHaveLength(35);
   await saveDoseOutcomes(app.store, days.slice(1), 'taken');
   expect(await readMissed(app.store)).toMatchObject([{ date: '2027-04-07' }]);
+});
+
+describe('after four years away', () => {
+  let app;
+  beforeEach(async () => {
+    app = await createPatientWithPlan();
+    await app.returnAt('2031-03-04T12:00Z');
+  });
+
+  test('every missed day is read once, newest first', async () => {
+    const expectedDays = listDays({ from: '2027-03-04', to: '2031-03-03' }).reverse();
+    expect((await readMissed(app.store)).map(({ date }) => date)).toEqual(expectedDays);
+  });
+
+  test('a page of missed days reads only the last year', async () => {
+    expect(await readMissed(app.store, 120)).toHaveLength(366);
+  });
 });
 
 describe('editing a dose', () => {

@@ -37,7 +37,7 @@ export const intake = {
     passedOver: (day: string) => `${day}, wurde übersprungen, und die Dosis ist nicht bestätigt.`,
     comesTwice: (day: string) => `${day}, kommt zweimal: Dort war der Tag schon vorbei.`,
     mark: 'Eintragen',
-    olderDays: (days: string) => `Noch nicht aufgeführt: ${days} davor.`,
+    olderDays: 'Ältere Tage folgen, sobald Sie diese eingetragen haben.',
     futureReading: (day: string) =>
       `Ein INR-Wert trägt ein Datum in der Zukunft: ${day}. Er zählt nicht als letzter INR-Wert.`,
     futureDate: 'Datum in der Zukunft',

@@ -35,7 +35,7 @@ export const intake = {
     passedOver: (day: string) => `${day} was passed over, and its dose is not confirmed.`,
     comesTwice: (day: string) => `${day} comes twice: it had already ended there.`,
     mark: 'Mark',
-    olderDays: (days: string) => `Not listed yet: ${days} before these.`,
+    olderDays: 'Older days follow once you have marked these.',
     futureReading: (day: string) =>
       `An INR is dated ${day}, which is still to come. It does not count as your last INR.`,
     futureDate: 'Date still to come',

@@ -39,7 +39,7 @@ export const intake = {
       `El ${day} quedó atrás con el cambio y su dosis no está confirmada.`,
     comesTwice: (day: string) => `El ${day} se repite: allí ya había terminado.`,
     mark: 'Marcar',
-    olderDays: (days: string) => `Aún sin mostrar: ${days} antes de estos.`,
+    olderDays: 'Los días anteriores aparecerán al marcar estos.',
     futureReading: (day: string) =>
       `Hay un INR con fecha ${day}, que aún no ha llegado. No cuenta como su último INR.`,
     futureDate: 'Fecha futura',

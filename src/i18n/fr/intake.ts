@@ -39,7 +39,7 @@ export const intake = {
     comesTwice: (day: string) =>
       `Le ${day} revient une seconde fois\u00a0: là-bas, il était déjà terminé.`,
     mark: 'Noter',
-    olderDays: (days: string) => `Pas encore dans la liste\u00a0: ${days} avant ceux-ci.`,
+    olderDays: 'Les jours plus anciens suivront une fois ceux-ci notés.',
     futureReading: (day: string) =>
       `Un INR est daté du ${day}, une date à venir. Il ne compte pas comme votre dernier INR.`,
     futureDate: 'Date à venir',

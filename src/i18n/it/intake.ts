@@ -39,7 +39,7 @@ export const intake = {
       `Con il cambio si è passati oltre ${day} e la sua dose non è confermata.`,
     comesTwice: (day: string) => `Si ripete ${day}: là quel giorno era già finito.`,
     mark: 'Segna',
-    olderDays: (days: string) => `Non ancora in elenco: ${days} prima di questi.`,
+    olderDays: 'I giorni precedenti compariranno dopo aver segnato questi.',
     futureReading: (day: string) =>
       `Un INR ha la data ${day}, non ancora arrivata. Non conta come ultimo INR.`,
     futureDate: 'Data futura',

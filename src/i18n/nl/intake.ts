@@ -36,7 +36,7 @@ export const intake = {
       `Door het tijdverschil is ${day} al voorbij, en die dosis is niet bevestigd.`,
     comesTwice: (day: string) => `Het is opnieuw ${day}: daar was die dag al voorbij.`,
     mark: 'Noteren',
-    olderDays: (days: string) => `Nog niet in de lijst: ${days} hiervoor.`,
+    olderDays: 'Oudere dagen volgen zodra deze zijn genoteerd.',
     futureReading: (day: string) =>
       `Een INR heeft de datum ${day}, die nog moet komen. Hij telt niet als uw laatste INR.`,
     futureDate: 'Datum in de toekomst',

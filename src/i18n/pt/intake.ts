@@ -37,7 +37,7 @@ export const intake = {
       `Com a mudança, ${day} ficou para trás e a sua dose não está confirmada.`,
     comesTwice: (day: string) => `Repete-se ${day}: lá esse dia já tinha terminado.`,
     mark: 'Marcar',
-    olderDays: (days: string) => `Ainda fora da lista: ${days} antes destes.`,
+    olderDays: 'Os dias anteriores aparecem depois de marcar estes.',
     futureReading: (day: string) =>
       `Há um INR com a data ${day}, que ainda não chegou. Não conta como o seu último INR.`,
     futureDate: 'Data futura',

@@ -1,6 +1,7 @@
 import CalendarCheck from 'lucide-react-native/icons/calendar-check';
-import { useState } from 'react';
+import { type Dispatch, memo, type SetStateAction, useState } from 'react';
 
+import type { Dose } from '../../diary/model';
 import type { Day } from '../../diary/time/day';
 import { readMissed } from '../../store/intake/intakes';
 import { EmptyState } from '../../ui/EmptyState';
@@ -15,28 +16,48 @@ import { MarkDaysFooter, type MarkedDays } from './MarkDaysFooter';
 
 /** How many unconfirmed days are reviewed at once. Older ones follow when these are marked. */
 const MAX_LISTED_COUNT = 120;
-const RECENT_DAY_COUNT = 366;
 
-/** The last year is read first, so that the list appears as quickly whatever the history's length. */
+/** The latest are read first, so that the list appears as quickly whatever the history's length. */
 function useMissedDoses() {
-  const recent = useQuery(readMissed, RECENT_DAY_COUNT);
-  const { data, failure } = useQuery(readMissed, undefined);
+  const recent = useQuery(readMissed, 1);
+  const { data, failure } = useQuery(readMissed, MAX_LISTED_COUNT + 1);
   const hasRecentOnly = !data && !failure && !!recent.data?.length;
-  return { missedDoses: hasRecentOnly ? recent.data : data, isComplete: !!data, failure };
+  return { missedDoses: hasRecentOnly ? recent.data : data, failure };
 }
 
-export function UnconfirmedScreen() {
-  const { t, f } = useLocalization();
-  const messages = t.unconfirmed;
+type DayRowProps = {
+  dose: Dose;
+  isSelected: boolean;
+  setSelectedDays: Dispatch<SetStateAction<Day[]>>;
+};
+
+/** Memoized, so that selecting a day does not render the whole list again. */
+const DayRow = memo(function DayRow({ dose, isSelected, setSelectedDays }: DayRowProps) {
+  const { f } = useLocalization();
   const profile = useProfile();
   const today = useToday();
-  const { missedDoses, isComplete, failure } = useMissedDoses();
+  const { date } = dose;
+  return (
+    <CheckRow
+      label={f.day(date, 'full')}
+      detail={f.doseAmount(dose, profile, today)}
+      value={isSelected}
+      onChange={(isOn) =>
+        setSelectedDays((days) => days.filter((day) => day !== date).concat(isOn ? date : []))
+      }
+    />
+  );
+});
+
+export function UnconfirmedScreen() {
+  const { t } = useLocalization();
+  const messages = t.unconfirmed;
+  const { missedDoses, failure } = useMissedDoses();
   const [selectedDays, setSelectedDays] = useState<Day[]>([]);
   const [marked, setMarked] = useState<MarkedDays | null>(null);
   if (!missedDoses) return <Page title={messages.title}>{failure}</Page>;
 
   const listedDoses = missedDoses.slice(0, MAX_LISTED_COUNT);
-  const olderCount = missedDoses.length - listedDoses.length;
   const footer = (listedDoses.length > 0 || marked) && (
     <MarkDaysFooter
       selectedDays={selectedDays}
@@ -57,7 +78,7 @@ export function UnconfirmedScreen() {
   return (
     <Page title={messages.title} footer={footer} pinsFooter>
       <Hint>{messages.intro}</Hint>
-      {isComplete && olderCount > 0 && <Hint>{t.intake.olderDays(t.intake.days(olderCount))}</Hint>}
+      {missedDoses.length > MAX_LISTED_COUNT && <Hint>{t.intake.olderDays}</Hint>}
       <ListBox>
         <CheckRow
           label={messages.all}
@@ -65,18 +86,11 @@ export function UnconfirmedScreen() {
           onChange={(isOn) => setSelectedDays(isOn ? listedDoses.map(({ date }) => date) : [])}
         />
         {listedDoses.map((dose) => (
-          <CheckRow
+          <DayRow
             key={dose.date}
-            label={f.day(dose.date, 'full')}
-            detail={f.doseAmount(dose, profile, today)}
-            value={selectedDays.includes(dose.date)}
-            onChange={(isOn) =>
-              setSelectedDays(
-                isOn
-                  ? [...selectedDays, dose.date]
-                  : selectedDays.filter((day) => day !== dose.date),
-              )
-            }
+            dose={dose}
+            isSelected={selectedDays.includes(dose.date)}
+            setSelectedDays={setSelectedDays}
           />
         ))}
       </ListBox>

@@ -14,18 +14,31 @@ import type { Dose, Quantity } from '../../diary/model';
 import { setDayNote } from '../../diary/notes/dayNote';
 import { isDue } from '../../diary/plan/dose';
 import { resolveDay } from '../../diary/plan/resolveDay';
-import { addDays, type Day, getEnclosingSpan } from '../../diary/time/day';
+import { addDays, type Day, getEnclosingSpan, later } from '../../diary/time/day';
 import type { Instant } from '../../diary/time/instant';
 import type { AppStore } from '../state';
 import { type IntakeAnswers, writeIntakes } from './writeIntakes';
 
-/** Returns the missed doses, newest first: all of them, or those of the last `dayCount` days. */
-export const readMissed = (store: AppStore, dayCount?: number) =>
+const FIRST_WINDOW_DAY_COUNT = 366;
+
+/**
+ * Returns missed doses, newest first. It reads back from yesterday in windows that double in length,
+ * and stops after the one that reaches `minCount` doses.
+ */
+export const readMissed = (store: AppStore, minCount = Infinity) =>
   store.read(async ({ db, now }) => {
-    const from = dayCount ? addDays(now.day, -dayCount) : await selectFirstDay(db);
-    if (from === null || from >= now.day) return [];
-    const doses = await selectUnansweredDoses(db, { from, to: addDays(now.day, -1) });
-    return doses.filter(isDue).reverse();
+    const firstDay = (await selectFirstDay(db)) ?? now.day;
+    let missedDoses: Dose[] = [];
+    let to = addDays(now.day, -1);
+    let dayCount = FIRST_WINDOW_DAY_COUNT;
+    while (to >= firstDay && missedDoses.length < minCount) {
+      const from = later(firstDay, addDays(to, 1 - dayCount));
+      const doses = await selectUnansweredDoses(db, { from, to });
+      missedDoses = missedDoses.concat(doses.filter(isDue).reverse());
+      to = addDays(from, -1);
+      dayCount *= 2;
+    }
+    return missedDoses;
   });
 
 export const confirmDose = (

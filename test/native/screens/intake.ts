@@ -121,15 +121,26 @@ describe('with 288 unconfirmed days', () => {
     await app.tap('Select all');
   }
 
-  test('marking all gives the counts, asks first and can be undone', async () => {
+  test('marking all gives the count, asks first and can be undone', async () => {
     await selectAllDays();
-    app.see('Not listed yet: 168 days before these.');
     await app.tap('Mark as not taken');
     app.see('120 days');
     await app.tap('Mark as not taken');
-    app.see('Not listed yet: 48 days before these.');
     await app.tap('Undo');
     expect((await app.readDiary()).intakes).toEqual([]);
+  });
+
+  test('older days are announced until the last of them are listed', async () => {
+    const hint = 'Older days follow once you have marked these.';
+    await selectAllDays();
+    for (let pageIndex = 0; pageIndex < 2; pageIndex++) {
+      app.see(hint);
+      await app.tap('Mark as not taken');
+      await app.tap('Mark as not taken');
+      await app.tap('Select all');
+    }
+    app.dontSee(hint);
+    app.seeControl(/^Thu,? 4 Mar 2027/);
   });
 
   test('in large text, one button leads to both answers', async () => {
