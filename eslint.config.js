@@ -64,6 +64,8 @@ module.exports = defineConfig([
   { files: ['**/*.js'], languageOptions: { globals: globals.node } },
   {
     files: ['index.tsx', '{src,modules,dev,bench}/**/*.{ts,tsx}'],
+    // It is built on the tests' untyped stubs.
+    ignores: ['bench/screens/**'],
     extends: [typescript.configs.recommendedTypeCheckedOnly],
     languageOptions: { parserOptions: { project: 'tsconfig.json', tsconfigRootDir: __dirname } },
     rules: {
