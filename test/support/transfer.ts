@@ -50,12 +50,15 @@ export const restoreText = async (app, content, keepRecentDoses = true) =>
 export const readImportFixture = (name) => readFileSync(`test/fixtures/import/${name}`);
 
 /** `sheets` maps each sheet's name to its rows. A cell is a value or a SheetJS cell object. */
-export function createWorkbook(sheets, { bookType = 'xlsx', date1904 = false } = {}) {
+export function createWorkbook(
+  sheets,
+  { bookType = 'xlsx', date1904 = false, bookSST = false } = {},
+) {
   const { utils, write } = loadSheetJs();
   const workbook = { ...utils.book_new(), Workbook: { WBProps: { date1904 } } };
   for (const [name, rows] of Object.entries(sheets))
     utils.book_append_sheet(workbook, utils.aoa_to_sheet(rows, { UTC: true, date1904 }), name);
-  return new Uint8Array(write(workbook, { type: 'array', bookType, compression: true }));
+  return new Uint8Array(write(workbook, { type: 'array', bookType, bookSST, compression: true }));
 }
 
 export function createZip(contentsByPath) {

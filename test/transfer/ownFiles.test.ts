@@ -97,6 +97,21 @@ describe('after a legal 70,000-row import', () => {
   });
 });
 
+test.each([
+  [
+    'parts taken in two zones',
+    'Date,Name,Dose,Status,Time taken\n2027-03-01,Warfarin,3 mg,taken,2027-03-01T18:00+01:00\n2027-03-01,Warfarin,2 mg,taken,2027-03-01T17:30Z',
+  ],
+  [
+    'an earlier time after the time taken',
+    'date,dose,taken_at,earlier_times\n2027-03-01,5 mg,08:00,11:00',
+  ],
+])('an import with %s gives a backup that is read back', async (_name, csv) => {
+  const app = await patient();
+  await importCsv(app, csv);
+  expect((await readOwnBackup(app)).diary).toEqual(await app.diary());
+});
+
 test('a file that declares more than 100 MB is refused', async () => {
   const file = { ...fileOf('{"fileSize":"000104857601",'), size: 104_857_601 };
   await expect(readBackupFile((await patient()).store, file)).rejects.toMatchObject({

@@ -237,6 +237,11 @@ test.each([
   expect([describeDoses(entries), entries.readings.length]).toEqual([['02-02 5 mg'], readingCount]);
 });
 
+test('a row of chart limits below the header does not make INR columns of them', async () => {
+  const { entries } = await readLines(['Date,INR,,', ',,2,3', '2026-02-01,2.4,2,3']);
+  expect(entries.readings).toMatchObject([{ value: 240 }]);
+});
+
 test.each(['Dose date,Dose (mg),INR date,INR', 'Date,Dose (mg),Lab date,INR'])(
   'doses and INRs with their own dates, under %s, are asked about',
   async (header) => {

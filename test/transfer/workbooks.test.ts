@@ -169,6 +169,36 @@ const createOdsText = (xml) =>
   `<table:table-cell office:value-type="string"><text:p>${xml}</text:p></table:table-cell>`;
 
 test.each([
+  [
+    "a formula's empty result",
+    'table:formula="of:=T(1)"><text:p/></table:table-cell>',
+    [50_000],
+    0,
+  ],
+  ['a hidden 0', 'office:value-type="float" office:value="0"/>', [50_000, 0], 0],
+  [
+    'an error stored as 0',
+    'office:value-type="float" office:value="0"><text:p>#WERT!</text:p></table:table-cell>',
+    [50_000],
+    1,
+  ],
+])('an .ods dose cell with %s is read as such', async (_name, cellEnd, amounts, skippedCount) => {
+  const { entries } = await readCsv(
+    app,
+    addOdsRow(`${createOdsText('2026-03-05')}<table:table-cell ${cellEnd}`),
+  );
+  expect([entries.doses.map(({ amount }) => amount), entries.skippedRows.length]).toEqual([
+    amounts,
+    skippedCount,
+  ]);
+});
+
+test.each([
+  [
+    'an .xlsx file whose cells share one long text',
+    'tooLargeUnpacked',
+    () => createWorkbook({ Log: Array(700).fill([DAY, 'a'.repeat(32_000)]) }, { bookSST: true }),
+  ],
   ['a zip with no spreadsheet', 'noSpreadsheetInZip', () => createZip({ 'report.pdf': '%PDF' })],
   ['a cut-off .xlsx file', 'unreadableWorkbook', () => createLog('xlsx').slice(0, 2000)],
   ['a cut-off .xls file', 'unreadableWorkbook', () => createLog('xls').slice(0, 600)],
@@ -201,7 +231,7 @@ test.each([
     () => addOdsRow(createOdsText('a<text:s text:c="400000000"/>b')),
   ],
   [
-    'a workbook whose cells share one long text',
+    'an .ods file that repeats a long text',
     'tooLargeUnpacked',
     () => addOdsRow(createOdsText('1'.repeat(100_000)), 300),
   ],

@@ -175,7 +175,7 @@ export function createDoseParser({ layout, answers, profile, now, timeParser }: 
     if (mayBeTaken && (fields.takenAt !== null || fields.inrs.length === 0))
       dose.takenAt = timeParser.parseTakenAt(fields, date);
     if (dose.takenAt && fields.earlierTimes)
-      dose.earlierTimes = timeParser.parseEarlierTimes(fields, date);
+      dose.earlierTimes = timeParser.parseEarlierTimes(fields, date, dose.takenAt);
     const wasTakenLater =
       !isOwnExport && dose.takenAt !== null && dayOfInstant(dose.takenAt) > date.day;
     dose.late = dose.outcome !== 'notTaken' && (status === 'takenLate' || wasTakenLater);

@@ -2,6 +2,7 @@ import { exactAmount, isSameQuantity, sumQuantities } from '../../../diary/amoun
 import { getLimits } from '../../../diary/amounts/limits';
 import type { Quantity } from '../../../diary/model';
 import { hasDose } from '../../../diary/plan/dose';
+import { epochOf } from '../../../diary/time/instant';
 import type { ImportedDose, SkippedRow } from '../types';
 import type { RowContext } from './dateRows';
 import type { ParsedRow } from './parseRow';
@@ -63,7 +64,9 @@ function sumParts(
   const total = addQuantities(getQuantity(first), doses.map(getQuantity), nameCount === 1);
   if (!total) return 'conflictingDoses';
   if (total.amount > getLimits(total, profile).highest) return 'amountOverLimit';
-  const times = [...new Set(doses.flatMap(({ takenAt }) => takenAt ?? []))].sort();
+  const times = [...new Set(doses.flatMap(({ takenAt }) => takenAt ?? []))].sort(
+    (a, b) => epochOf(a) - epochOf(b),
+  );
   return {
     ...first,
     ...total,

@@ -83,10 +83,14 @@ export function createTimeParser({ answers, now }: ImportContext) {
       : parseInstant(fields.takenAt, fields, date);
   }
 
-  const parseEarlierTimes = (fields: RowFields, date: ParsedDateTime): Instant[] =>
+  const parseEarlierTimes = (
+    fields: RowFields,
+    date: ParsedDateTime,
+    takenAt: Instant,
+  ): Instant[] =>
     fields.earlierTimes.split(/\s+/).map((cell) => {
       const instant = parseInstant(cell, fields, date);
-      if (!instant) throw new CellError('timeInvalid', cell);
+      if (!instant || epochOf(instant) > epochOf(takenAt)) throw new CellError('timeInvalid', cell);
       return instant;
     });
 

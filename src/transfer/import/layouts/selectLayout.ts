@@ -21,10 +21,11 @@ import { readSpreadsheet } from './spreadsheet';
 const NAME_SAMPLE_COUNT = 50;
 
 /** True if the headers of `table` name its dates, and its doses or INRs. */
-export const isKnownLayout = (table: Table): boolean =>
-  isMedTimerTable(table) ||
-  isMyTherapyHeader(table.header) ||
-  (hasRequiredColumns(mapColumns(table)) && !isDoseColumnDoubtful(table, mapColumns(table)));
+export function isKnownLayout(table: Table): boolean {
+  if (isMedTimerTable(table) || isMyTherapyHeader(table.header)) return true;
+  const columns = mapColumns(table);
+  return hasRequiredColumns(columns) && !isDoseColumnDoubtful(table, columns);
+}
 
 function mayNameMedicine({ header, rows }: Table, columnIndex: number, profileDrug: string) {
   const label = header[columnIndex] ?? '';

@@ -65,7 +65,7 @@ export function combineSheets(sheets: Sheet[], maxRowCount: number): Tables {
 
   const names = sheets.map(({ name }) => name);
   const tables = [...tablesByColumns.values()];
-  const likelyTables = new Set(tables.filter(isLikelyDiary));
+  const likelyTables = new Set(sheets.length > 1 ? tables.filter(isLikelyDiary) : tables);
   // With no diary among the readable files of a zip, an unreadable one may be it.
   const error = sheets.find((sheet) => sheet.error)?.error;
   if (error && likelyTables.size === 0) throw error;

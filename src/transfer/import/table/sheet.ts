@@ -73,12 +73,17 @@ function countKnownColumns(labels: string[]): number {
   return namedCount + (findWeekdayColumns(labels.slice(0, MAX_COLUMN_COUNT))?.length ?? 0);
 }
 
+const hasValueCell = ({ cells }: Row) =>
+  cells
+    .slice(0, MAX_COLUMN_COUNT)
+    .some((cell) => /^[\d.,]+$/.test(cell.trim()) || isDateCell(cell));
+
 /** Joins `headerRow` to the row above or below it, if together they name more columns. */
 function joinHeaderRows(rows: Row[], headerRow: Row): { rows: Row[]; headerRow: Row } {
   const headerIndex = rows.indexOf(headerRow);
   for (const upperIndex of [headerIndex - 1, headerIndex]) {
     const [upper, lower] = [rows[upperIndex], rows[upperIndex + 1]];
-    if (!upper || !lower || findFirstDataIndex([upper, lower]) >= 0) continue;
+    if (!upper || !lower || [upper, lower].some(hasValueCell)) continue;
     const joinedRow = { ...upper, cells: joinLabels(upper.cells, lower.cells) };
     if (countKnownColumns(joinedRow.cells) <= countKnownColumns(headerRow.cells)) continue;
     const joinedRows = rows.slice(0, upperIndex).concat(joinedRow, rows.slice(upperIndex + 2));
