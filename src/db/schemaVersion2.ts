@@ -123,6 +123,7 @@ export const VERSION_2_STATEMENTS = [
     isClosed integer not null
   ) strict`,
   `create index appointmentsByDate on appointments (date)`,
+  `create index appointmentsWithLocation on appointments (date) where location is not null`,
 
   ...SUPPLY_STATEMENTS,
 

@@ -29,6 +29,7 @@ export const SUPPLY_STATEMENTS = [
     createdAt text not null
   ) strict`,
   `create index stockEntriesByKind on stockEntries (kind, strength, tabletCount)`,
+  `create index stockEntriesByStrength on stockEntries (strength)`,
 
   `create table pillBoxDays (
     date text primary key,
