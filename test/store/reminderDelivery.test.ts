@@ -1,5 +1,9 @@
 import { confirmDose, undoDose } from '../../src/store/intake/intakes';
-import { changeSettings, saveMedicineCorrection } from '../../src/store/profile';
+import {
+  changeSettings,
+  saveMedicineCorrection,
+  saveMedicineSwitch,
+} from '../../src/store/profile';
 import { handleReminderResponse, sendTestReminder } from '../../src/store/reminders/actions';
 import { selectNextReminder } from '../../src/store/reminders/sync';
 import { undoTransfer } from '../../src/store/transfer/restore';
@@ -101,6 +105,17 @@ describe('after the reminder came', () => {
       title: 'Thursday 4 March: 2 tablets',
       at: { time: '18:35' },
     });
+  });
+
+  test.each([
+    ['new tablets', () => saveMedicineSwitch(app.store, { ...app.quantity(1), strength: 10_000 })],
+    ['a stopped plan', () => app.stopPlan(TODAY)],
+  ])('a plan that is entered straight after %s brings a reminder', async (_name, removeDose) => {
+    await removeDose();
+    await app.returnAt(`${TODAY}T18:10Z`);
+    await app.store.reminders.waitUntilIdle();
+    await app.plan([4]);
+    expect(await listArrivalTimes()).toEqual(['18:00', '18:35']);
   });
 
   test('a pause that is entered and removed again leaves a reminder', async () => {

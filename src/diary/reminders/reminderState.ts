@@ -38,6 +38,10 @@ function hasBecomeDueAgain({ kind, before, after }: Save): boolean {
   return !previous || !current || !isSameQuantity(previous, current);
 }
 
+/** New tablets, for example, remove a due dose minutes before the patient enters it afresh. */
+const removesDueDose = ({ kind, before, after }: Save): boolean =>
+  kind === 'edit' && !!before.dose && isDue(before.dose) && !hasDose(after.dose);
+
 /**
  * Returns the fields of `deviceState` that must change with `save`: the zone, the last day that may
  * have been reminded, and a snooze for a due dose that the save or a flight left with no reminder.
@@ -64,13 +68,13 @@ export function updateReminderState(
   const remindedThrough = advanceRemindedThrough(deviceState.remindedThrough, dueDays, now.day);
   if (remindedThrough !== deviceState.remindedThrough) update.remindedThrough = remindedThrough;
 
-  if (settings.reminderEnabled && lastDueDay === now.day && dose && isDue(dose)) {
-    const zoneChange = update.zoneChanges?.at(-1);
-    const formerDueAt = zoneChange && getFormerDueTime(zoneChange, now.day);
-    const wasTimeSkipped = !!formerDueAt && epochOf(formerDueAt) > now.epochMs;
-    if (wasTimeSkipped || hasBecomeDueAgain(save)) {
-      update.snoozes = addSnooze(deviceState.snoozes, now.day, now);
-    }
-  }
+  if (!settings.reminderEnabled || lastDueDay !== now.day) return update;
+  const zoneChange = update.zoneChanges?.at(-1);
+  const formerDueAt = zoneChange && getFormerDueTime(zoneChange, now.day);
+  const wasTimeSkipped = !!formerDueAt && epochOf(formerDueAt) > now.epochMs;
+  // A snooze fires only if its day has a due dose by then.
+  const needsSnooze =
+    dose && isDue(dose) ? wasTimeSkipped || hasBecomeDueAgain(save) : removesDueDose(save);
+  if (needsSnooze) update.snoozes = addSnooze(deviceState.snoozes, now.day, now);
   return update;
 }
