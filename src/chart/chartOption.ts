@@ -7,40 +7,60 @@ import 'echarts/lib/component/gridSimple';
 import type { GridComponentOption } from 'echarts/components';
 import type { ComposeOption } from 'echarts/core';
 
-import { INR_SCALE } from '../diary/inr/reading';
-import { listRangePeriods } from '../diary/inr/targetRange';
 import { dayNumber } from '../diary/time/day';
 import type { Trends } from '../diary/trends/trends';
 import type { Localization } from '../i18n/localization';
-import { type ChartSize, getDayExtent, getPlotInsets, listDateTicks } from './axes';
-import { createInrSeries, getPlottedValue } from './inrSeries';
+import { listDateLabels } from './dayAxis';
+import type { ChartSize } from './geometry';
+import { createInrSeries } from './inrSeries';
+import { type ChartLayout, computeChartLayout, LABEL_MARGIN_EMS } from './layout';
 import type { ChartPalette } from './legend';
 import { createDoseSeries, createNoteSeries, type Series } from './series';
 
-/** Fractions of the plot height. The bars stay below the INR line, so that neither hides the other. */
-const INR_HEIGHT_RATIO = 0.66;
-const DOSE_HEIGHT_RATIO = 0.26;
-
-const NOTE_SCALE = { min: 0, max: 1, ticks: [] };
-
-function computeInrScale({ readings, range, bars }: Trends) {
-  const values = readings.map(getPlottedValue);
-  const periods = listRangePeriods(range);
-  const lowerLimit = Math.min(INR_SCALE, ...periods.map(({ targetLow }) => targetLow));
-  const upperLimit = Math.max(...periods.map(({ targetHigh }) => targetHigh));
-  const lowest = Math.floor(values.reduce((a, b) => Math.min(a, b), lowerLimit) / INR_SCALE);
-  const max = Math.ceil(values.reduce((a, b) => Math.max(a, b), upperLimit + 1) / INR_SCALE);
-  const step = max - lowest > 5 ? 2 : 1;
-  const ticks = [];
-  for (let tick = max; tick >= lowest; tick -= step) ticks.unshift(tick);
-  const heightRatio = bars.length > 0 ? INR_HEIGHT_RATIO : 1;
-  return { min: max - (max - lowest) / heightRatio, max, ticks: readings.length > 0 ? ticks : [] };
+/** Shows each text at its axis value, and no other label. */
+function createLabelOption(
+  entries: [number, string][],
+  { size }: ChartLayout,
+  palette: ChartPalette,
+) {
+  const textsByValue = new Map(entries);
+  return {
+    color: palette.text,
+    fontSize: size.fontSize,
+    margin: LABEL_MARGIN_EMS * size.fontSize,
+    showMinLabel: true,
+    showMaxLabel: true,
+    customValues: [...textsByValue.keys()],
+    formatter: (value: number) => textsByValue.get(value) ?? '',
+  };
 }
 
-function computeDoseScale({ bars, readings }: Trends) {
-  const highest = Math.ceil(Math.max(1, ...bars.map((bar) => bar.taken + bar.unconfirmed)));
-  const heightRatio = readings.length > 0 ? DOSE_HEIGHT_RATIO : 1;
-  return { min: 0, max: highest / heightRatio, ticks: bars.length > 0 ? [0, highest] : [] };
+function createValueAxisOption(
+  { scale, ticks, labels }: ChartLayout['leftAxis' | 'rightAxis'],
+  layout: ChartLayout,
+  palette: ChartPalette,
+) {
+  const { fontSize } = layout.size;
+  const entries = labels.map(({ text, y, style }): [number, string] => [
+    scale.getValue(y),
+    `{${style}|${text}}`,
+  ]);
+  // The Skia painter draws rich text at 12 px unless its own style has a `fontSize`.
+  const rich = {
+    tick: { fontSize, color: palette.text },
+    title: { fontSize, fontWeight: 'bold', color: palette.text },
+    limit: { fontSize, fontWeight: 'bold', color: palette.inr },
+  } as const;
+  return {
+    type: 'value' as const,
+    show: labels.length > 0,
+    min: scale.getValue(layout.plot.bottom),
+    max: scale.getValue(layout.plot.top),
+    axisLine: { show: false, onZero: false },
+    axisTick: { show: false, customValues: ticks },
+    axisLabel: { ...createLabelOption(entries, layout, palette), rich },
+    splitLine: { lineStyle: { color: palette.grid, width: fontSize / 20 } },
+  };
 }
 
 /** Used for both the screen and the report. */
@@ -50,45 +70,42 @@ export function buildChartOption(
   palette: ChartPalette,
   localization: Localization,
 ): ComposeOption<Series | GridComponentOption> {
-  const labelStyle = { color: palette.text, fontSize: size.fontSize, margin: size.fontSize / 2 };
-  const dateLabels = new Map(
-    listDateTicks(trends, size, localization).map(({ day, label }) => [dayNumber(day), label]),
-  );
-  const dateTicks = [...dateLabels.keys()];
+  const layout = computeChartLayout(trends, size, localization);
+  const { plot, dayScale } = layout;
+  const dateLabels = listDateLabels(trends, dayScale, size, localization);
   const series = [
-    ...(trends.readings.length > 0 ? createInrSeries(trends, size, palette, localization) : []),
-    ...createDoseSeries(trends, size, palette),
-    createNoteSeries(trends, size, palette),
+    ...(trends.readings.length > 0 ? createInrSeries(trends, layout, palette, localization) : []),
+    ...createDoseSeries(trends, layout, palette),
+    createNoteSeries(trends, layout, palette),
   ];
   return {
     animation: false,
-    // With `outerBoundsMode` or `containShape`, echarts would move the plot away from `createDayScale`.
-    grid: { ...getPlotInsets(size), outerBoundsMode: 'none' },
+    // With `outerBoundsMode` or `containShape`, echarts would move the plot away from `layout`.
+    grid: {
+      left: plot.left,
+      top: plot.top,
+      width: plot.right - plot.left,
+      height: plot.bottom - plot.top,
+      outerBoundsMode: 'none',
+    },
     xAxis: {
       type: 'value',
-      ...getDayExtent(trends),
+      min: dayScale.min,
+      max: dayScale.max,
       containShape: false,
-      axisLine: { show: true, onZero: false, lineStyle: { color: palette.text } },
-      axisTick: { show: true, customValues: dateTicks },
-      axisLabel: {
-        ...labelStyle,
-        customValues: dateTicks,
-        formatter: (value: number) => dateLabels.get(value) ?? '',
-      },
+      axisLine: { show: true, onZero: false, lineStyle: { color: palette.dose } },
+      axisTick: { show: true, customValues: dateLabels.map(({ day }) => dayNumber(day)) },
+      axisLabel: createLabelOption(
+        dateLabels.map(({ x, text }) => [dayScale.getValue(x), text]),
+        layout,
+        palette,
+      ),
       splitLine: { show: false },
     },
-    yAxis: [computeInrScale(trends), computeDoseScale(trends), NOTE_SCALE].map(
-      ({ min, max, ticks }) => ({
-        type: 'value',
-        show: ticks.length > 0,
-        min,
-        max,
-        axisLine: { show: false, onZero: false },
-        axisTick: { show: false, customValues: ticks },
-        axisLabel: { ...labelStyle, customValues: ticks },
-        splitLine: { lineStyle: { color: palette.grid, width: size.fontSize / 20 } },
-      }),
-    ),
+    yAxis: [
+      { ...createValueAxisOption(layout.leftAxis, layout, palette), position: 'left' },
+      { ...createValueAxisOption(layout.rightAxis, layout, palette), position: 'right' },
+    ],
     series: series.filter(({ data }) => (data as unknown[]).length > 0),
   };
 }

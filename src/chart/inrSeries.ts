@@ -7,44 +7,66 @@ import {
   type TargetRangePeriod,
 } from '../diary/inr/targetRange';
 import { averageByDay, isInterpolated } from '../diary/inr/timeInRange';
-import type { Inr, Reading } from '../diary/model';
+import type { Reading } from '../diary/model';
 import { dayNumber } from '../diary/time/day';
 import type { Trends } from '../diary/trends/trends';
 import type { Localization } from '../i18n/localization';
-import { type ChartSize, createDayScale, getDayExtent } from './axes';
+import type { ChartLayout } from './layout';
 import { type ChartPalette, hasDenseReadings } from './legend';
+import { positionReadingLabels } from './readingLabels';
 import { createMarkerSeries, type Series } from './series';
-
-const SIGN_FACTORS = { '>': 1.07, '<': 0.8 };
-
-/** A reading with a sign is drawn beyond its number, and labelled with what the meter showed. */
-export const getPlottedValue = ({ value, sign }: Inr): number =>
-  sign ? value * SIGN_FACTORS[sign] : value;
+import { getPlottedValue } from './valueAxes';
 
 const getPoint = (reading: Reading) => [
   dayNumber(reading.date),
   getPlottedValue(reading) / INR_SCALE,
 ];
 
+const getEdges = ({ from, to }: TargetRangePeriod, { dayScale }: ChartLayout) =>
+  [
+    Math.max(dayNumber(from) - 0.5, dayScale.min),
+    Math.min(dayNumber(to) + 0.5, dayScale.max),
+  ] as const;
+
 function createBandSeries(
   period: TargetRangePeriod,
-  trends: Trends,
+  layout: ChartLayout,
   palette: ChartPalette,
 ): LineSeriesOption {
-  const { min, max } = getDayExtent(trends);
-  const edges = [
-    Math.max(dayNumber(period.from) - 0.5, min),
-    Math.min(dayNumber(period.to) + 0.5, max),
-  ];
   return {
     name: 'target',
     type: 'line',
-    data: edges.map((x) => [x, period.targetHigh / INR_SCALE]),
+    data: getEdges(period, layout).map((x) => [x, period.targetHigh / INR_SCALE]),
     symbol: 'none',
     lineStyle: { width: 0 },
     areaStyle: { color: palette.band, opacity: 1, origin: period.targetLow / INR_SCALE },
     clip: false,
     z: -1,
+  };
+}
+
+/** The band's tint is too faint to mark the limits, so each has a line. */
+function createLimitSeries(
+  periods: readonly TargetRangePeriod[],
+  layout: ChartLayout,
+  palette: ChartPalette,
+): LineSeriesOption {
+  const data = periods.flatMap((period) => {
+    const [left, right] = getEdges(period, layout);
+    return [period.targetLow, period.targetHigh].flatMap((limit) => [
+      [left, limit / INR_SCALE],
+      [right, limit / INR_SCALE],
+      [right, NaN],
+    ]);
+  });
+  return {
+    id: 'limits',
+    type: 'line',
+    data,
+    symbol: 'none',
+    lineStyle: { color: palette.limit, width: layout.size.fontSize / 10 },
+    clip: false,
+    z: 1,
   };
 }
 
@@ -66,44 +88,41 @@ function traceLine(readings: readonly Reading[]) {
   return { data, isolatedDayIndexes };
 }
 
-function createSignSeries(
+function createLabelSeries(
   trends: Trends,
-  size: ChartSize,
+  layout: ChartLayout,
   palette: ChartPalette,
-  { f }: Localization,
+  localization: Localization,
 ): ScatterSeriesOption {
-  const { getX } = createDayScale(trends, size);
   return {
-    id: 'signs',
+    id: 'values',
     type: 'scatter',
-    data: trends.readings
-      .filter(({ sign }) => sign !== null)
-      .map((reading) => ({
-        value: getPoint(reading),
-        label: {
-          formatter: f.inr(reading),
-          position: getX(reading.date) > size.width / 2 ? 'left' : 'right',
-        },
-      })),
+    data: positionReadingLabels(trends, layout, localization).map(({ reading, text, offset }) => ({
+      value: getPoint(reading),
+      label: {
+        formatter: text,
+        offset: [offset.x, offset.y],
+        color:
+          getReadingPosition(reading, trends.range) === 'in' ? palette.inr : palette.outOfRangeText,
+      },
+    })),
     symbolSize: 1,
-    itemStyle: { color: palette.outOfRange, opacity: 1 },
-    label: {
-      show: true,
-      color: palette.outOfRange,
-      fontSize: size.fontSize,
-      distance: 0.6 * size.fontSize,
-    },
+    itemStyle: { color: palette.inr, opacity: 1 },
+    label: { show: true, position: 'inside', fontSize: layout.size.fontSize, fontWeight: 'bold' },
     clip: false,
+    z: 4,
   };
 }
 
 export function createInrSeries(
   trends: Trends,
-  size: ChartSize,
+  layout: ChartLayout,
   palette: ChartPalette,
   localization: Localization,
 ): Series[] {
   const { readings, range } = trends;
+  const { size } = layout;
+  const periods = listRangePeriods(range);
   const isDense = hasDenseReadings(trends);
   const { data, isolatedDayIndexes } = traceLine(readings);
   const markerSeries = (['in', 'high', 'low'] as const).map((position) => {
@@ -113,20 +132,25 @@ export function createInrSeries(
       )
       .filter((reading) => getReadingPosition(reading, range) === position)
       .map(getPoint);
-    const symbolSize = size.fontSize * (isDense ? 0.45 : position === 'in' ? 0.6 : 0.85);
+    const symbolSize = size.fontSize * (isDense ? 0.45 : position === 'in' ? 0.65 : 0.9);
     return createMarkerSeries(position, points, symbolSize, palette);
   });
   return [
-    ...listRangePeriods(range).map((period) => createBandSeries(period, trends, palette)),
+    ...periods.map((period) => createBandSeries(period, layout, palette)),
+    createLimitSeries(periods, layout, palette),
     {
       id: 'inr',
       type: 'line',
       data,
       symbol: 'none',
-      lineStyle: { color: palette.inr, width: size.fontSize * (isDense ? 0.07 : 0.15) },
+      lineStyle: {
+        color: palette.inr,
+        width: size.fontSize * (isDense ? 0.07 : 0.16),
+        join: 'round',
+      },
       clip: false,
     },
     ...markerSeries,
-    createSignSeries(trends, size, palette, localization),
+    createLabelSeries(trends, layout, palette, localization),
   ];
 }

@@ -3,7 +3,10 @@ import type { Trends } from '../diary/trends/trends';
 import type { Localization } from '../i18n/localization';
 import { formatRangePeriod } from '../i18n/rangeFormats';
 
-export type ChartPalette = Record<'text' | 'grid' | 'band' | 'inr' | 'outOfRange' | 'dose', string>;
+export type ChartPalette = Record<
+  'text' | 'grid' | 'band' | 'limit' | 'inr' | 'outOfRange' | 'outOfRangeText' | 'dose',
+  string
+>;
 
 /** `symbol` is echarts' name for the shape that `path` draws in the legend, in a 12 × 12 box. */
 export const MARKERS = {
@@ -45,8 +48,8 @@ export function listLegendItems(trends: Trends, palette: ChartPalette, localizat
   ];
   return labels.flatMap(([marker, label]) => {
     const { colour, path } = MARKERS[marker];
-    const stroke = palette[colour];
-    const fill = marker === 'unconfirmed' ? 'none' : stroke;
+    const stroke = palette[marker === 'target' ? 'limit' : colour];
+    const fill = marker === 'unconfirmed' ? 'none' : palette[colour];
     return label ? [{ label, path, fill, stroke }] : [];
   });
 }

@@ -3,14 +3,14 @@ import type { BarSeriesOption, LineSeriesOption, ScatterSeriesOption } from 'ech
 import type { RangePosition } from '../diary/inr/reading';
 import { dayNumber } from '../diary/time/day';
 import type { DoseBar, Trends } from '../diary/trends/trends';
-import { BUCKET_DAYS, type ChartSize, createDayScale, getPlotInsets } from './axes';
+import { BUCKET_DAYS } from './dayAxis';
+import type { ChartLayout } from './layout';
 import { type ChartPalette, MARKERS } from './legend';
 
 export type Series = BarSeriesOption | LineSeriesOption | ScatterSeriesOption;
 
 const DOSE_AXIS_INDEX = 1;
-const NOTE_AXIS_INDEX = 2;
-const BAR_WIDTH_RATIO = 0.7;
+const BAR_WIDTH_RATIO = 0.62;
 
 /** `large` draws a series as one path instead of one per point. It supports built-in symbols only. */
 const SINGLE_PATH = { large: true, largeThreshold: 0, progressive: 0 };
@@ -34,7 +34,11 @@ export function createMarkerSeries(
   };
 }
 
-export function createDoseSeries(trends: Trends, size: ChartSize, palette: ChartPalette): Series[] {
+export function createDoseSeries(
+  trends: Trends,
+  { size, dayScale }: ChartLayout,
+  palette: ChartPalette,
+): Series[] {
   const { bars, grouping } = trends;
   const halfWidth = (BUCKET_DAYS[grouping] * BAR_WIDTH_RATIO) / 2;
 
@@ -61,7 +65,7 @@ export function createDoseSeries(trends: Trends, size: ChartSize, palette: Chart
       id: 'taken',
       type: 'bar',
       data: bars.map((bar) => [getCentre(bar), bar.taken]),
-      barWidth: 2 * halfWidth * createDayScale(trends, size).dayWidth,
+      barWidth: 2 * halfWidth * dayScale.dayWidth,
       itemStyle: { color: palette.dose },
     },
     // A `large` bar series cannot be stroked, so the hollow bars are one line with gaps.
@@ -77,23 +81,25 @@ export function createDoseSeries(trends: Trends, size: ChartSize, palette: Chart
   return series.map((options) => ({ ...options, yAxisIndex: DOSE_AXIS_INDEX, clip: false }));
 }
 
-/** Draws the days that have a note as bars just above the plot. */
-export function createNoteSeries(trends: Trends, size: ChartSize, palette: ChartPalette): Series {
-  const { top, bottom } = getPlotInsets(size);
-  const y = 1 + (0.7 * top) / (size.height - top - bottom);
-  const thickness = 0.35 * size.fontSize;
-  const paddingDays = Math.max(0.5, thickness / 2 / createDayScale(trends, size).dayWidth);
+/** Draws the days that have a note as bars above the doses. */
+export function createNoteSeries(
+  trends: Trends,
+  { size, noteY, dayScale, rightAxis }: ChartLayout,
+  palette: ChartPalette,
+): Series {
+  const thickness = 0.28 * size.fontSize;
+  const y = rightAxis.scale.getValue(noteY);
   return {
     id: 'notes',
     type: 'line',
-    yAxisIndex: NOTE_AXIS_INDEX,
+    yAxisIndex: DOSE_AXIS_INDEX,
     data: trends.noteSpans.flatMap(({ from, to }) => [
-      [dayNumber(from) - paddingDays, y],
-      [dayNumber(to) + paddingDays, y],
-      [dayNumber(to) + paddingDays, NaN],
+      [dayNumber(from) - 0.5, y],
+      [dayNumber(to) + 0.5, y],
+      [dayNumber(to) + 0.5, NaN],
     ]),
     symbol: 'none',
-    lineStyle: { color: palette[MARKERS.note.colour], width: thickness },
+    lineStyle: { color: palette[MARKERS.note.colour], width: thickness, cap: 'round' },
     clip: false,
   };
 }

@@ -54,6 +54,15 @@ export const selectNotesStartingIn = (db: Db, span: Span) =>
     .orderBy(sql`rowid`)
     .execute();
 
+/** Also returns the last pause that ended before `span`, if none covers its start. */
+export const selectPauses = (db: Db, span: Span) =>
+  db
+    .selectFrom('pauses')
+    .selectAll()
+    .where(mayOverlap('pauses', span))
+    .orderBy('startDate')
+    .execute();
+
 /** Also returns the last schedule and pause that ended before `span`, if none covers its start. */
 export async function selectDayRecords(db: Db, span: Span): Promise<DayRecords> {
   return {
@@ -66,12 +75,7 @@ export async function selectDayRecords(db: Db, span: Span): Promise<DayRecords> 
 /** The records that give an unanswered day its amount. */
 export async function selectPlanRecords(db: Db, span: Span) {
   return {
-    pauses: await db
-      .selectFrom('pauses')
-      .selectAll()
-      .where(mayOverlap('pauses', span))
-      .orderBy('startDate')
-      .execute(),
+    pauses: await selectPauses(db, span),
     overrides: await db
       .selectFrom('overrides')
       .selectAll()

@@ -144,21 +144,19 @@ function describeWeekDay(
 /** The content of the screen and of the shared text. Rows are newest first. */
 export function formatSinceInr(summary: SinceInr, profile: Profile, localization: Localization) {
   const { t, f } = localization;
-  const readingRows = [...groupByDate(summary.readings)].map(([date, readings]) => ({
-    label: `${t.inr.name}, ${f.day(date, 'date')}`,
-    value: f.sameDayInrs(readings),
-  }));
   const dayRows = summary.week.map(({ date, dose }) => ({
     label: f.day(date, 'short'),
     value: describeWeekDay(dose, profile, localization),
+    dose,
   }));
   const totalRow = {
     label: t.report.weekTotal,
     value: formatWeekTotal(summary.weekTotal, profile, localization),
   };
   return {
-    facts: [...readingRows.reverse(), { label: t.medicine.drug, value: f.medicine(profile) }],
-    week: { title: t.sinceInr.lastWeek, rows: [...dayRows.reverse(), totalRow] },
+    drugRow: { label: t.medicine.drug, value: f.medicine(profile) },
+    dayRows: dayRows.reverse(),
+    totalRow,
     events: [
       formatDeviations(summary, profile, localization),
       formatPlanChanges(summary, profile, localization),
@@ -173,8 +171,16 @@ export function formatSinceInrText(
   localization: Localization,
 ): string {
   const { t, f } = localization;
-  const { facts, week, events } = formatSinceInr(summary, profile, localization);
-  const heading = { title: `${t.sinceInr.title} (${f.span(summary.span)})`, rows: facts };
+  const { drugRow, dayRows, totalRow, events } = formatSinceInr(summary, profile, localization);
+  const readingRows = [...groupByDate(summary.readings)].map(([date, readings]) => ({
+    label: `${t.inr.name}, ${f.day(date, 'date')}`,
+    value: f.sameDayInrs(readings),
+  }));
+  const heading = {
+    title: `${t.sinceInr.title} (${f.span(summary.span)})`,
+    rows: [...readingRows.reverse(), drugRow],
+  };
+  const week = { title: t.sinceInr.lastWeek, rows: [...dayRows, totalRow] };
   return [heading, week, ...events]
     .map(({ title, rows }) =>
       rows.length === 0

@@ -1,5 +1,5 @@
-import { findLastReadings } from '../diary/inr/reading';
-import { roundPercentages } from '../diary/inr/timeInRange';
+import { findLastReadings, type RangePosition } from '../diary/inr/reading';
+import { roundPercentages, type TimeInRange } from '../diary/inr/timeInRange';
 import type { Trends } from '../diary/trends/trends';
 import type { Localization } from './localization';
 import { formatRangeHistory } from './rangeFormats';
@@ -15,12 +15,20 @@ function formatShare(exact: number, rounded: number, percentFormat: Intl.NumberF
   return percentFormat.format(rounded / 100);
 }
 
-/** The time-in-range figures as labelled values, for the Chart tab and the report. */
+export function formatRangeShares(timeInRange: TimeInRange, { tag }: Localization) {
+  const percentFormat = new Intl.NumberFormat(tag, { style: 'percent' });
+  const rounded = roundPercentages(timeInRange);
+  const formatPosition = (position: RangePosition) =>
+    formatShare(timeInRange.percentages[position], rounded[position], percentFormat);
+  return { low: formatPosition('low'), in: formatPosition('in'), high: formatPosition('high') };
+}
+
+/** The time-in-range figures as labelled values, for the report. */
 export function formatTimeInRange(
   { timeInRange, inRangeCount, readings }: Trends,
-  { t, tag }: Localization,
+  localization: Localization,
 ) {
-  const messages = t.statistics;
+  const messages = localization.t.statistics;
   const readingsItem = {
     label: messages.readingsInRange,
     value: messages.countOfTotal(inRangeCount, readings.length),
@@ -28,11 +36,10 @@ export function formatTimeInRange(
   if (!timeInRange)
     return [{ label: messages.timeInRange, value: messages.notEnoughData }, readingsItem];
 
-  const percentFormat = new Intl.NumberFormat(tag, { style: 'percent' });
-  const rounded = roundPercentages(timeInRange);
+  const shares = formatRangeShares(timeInRange, localization);
   const percentItems = (['low', 'in', 'high'] as const).map((position) => ({
     label: messages.positions[position],
-    value: formatShare(timeInRange.percentages[position], rounded[position], percentFormat),
+    value: shares[position],
   }));
   return [
     ...percentItems,

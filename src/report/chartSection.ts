@@ -9,12 +9,14 @@ import type { Localization } from '../i18n/localization';
 import { frameSection, measureFrame, measureParagraph, type Section } from './sections';
 
 export const GREYSCALE: ChartPalette = {
-  text: '#000',
-  grid: '#aaa',
+  text: '#000000',
+  grid: '#aaaaaa',
   band: '#e0e0e0',
-  inr: '#000',
-  outOfRange: '#000',
-  dose: '#666',
+  limit: '#666666',
+  inr: '#000000',
+  outOfRange: '#000000',
+  outOfRangeText: '#000000',
+  dose: '#666666',
 };
 const MAX_CHART_HEIGHT_PT = 180;
 const MIN_CHART_HEIGHT_PT = 96;

@@ -4,11 +4,11 @@ import * as query from '../db/queries';
 import { selectAdjacentEntryDays, selectDoseAggregates } from '../db/trendQueries';
 import { clipRangeHistory } from '../diary/inr/targetRange';
 import { MAX_INTERPOLATED_DAYS } from '../diary/inr/timeInRange';
-import { addDays, type Day, daysBetween, earlier, isWithin, type Span } from '../diary/time/day';
+import { addDays, type Day, daysBetween, isWithin, type Span } from '../diary/time/day';
 import {
   buildTrends,
   findLastIncomparableDate,
-  getRecentMonthsSpan,
+  getChartSpan,
   selectGrouping,
   type Trends,
 } from '../diary/trends/trends';
@@ -53,11 +53,9 @@ export const readTrends = (store: AppStore, monthCount: number | null) =>
     const today = context.now.day;
     const firstDay = await selectFirstDay(context.db);
     if (!firstDay || firstDay > today) return null;
-    const rangeStart = getRecentMonthsSpan(monthCount ?? 1, today).from;
-    const from = monthCount === null ? earlier(firstDay, rangeStart) : rangeStart;
     return queryTrends(
       context,
-      { from, to: today },
+      getChartSpan(monthCount, firstDay, today),
       store.state.getState().localization.f.firstWeekday,
     );
   });
@@ -73,6 +71,8 @@ async function queryDayDetails({ db }: ActionContext, day: Day, span: Span) {
     nextDay: nextDay && isWithin(nextDay, span) ? nextDay : null,
   };
 }
+
+export type DayDetails = Awaited<ReturnType<typeof queryDayDetails>>;
 
 /** Reads the date within `span` that has an entry and is nearest to `day`. */
 export const readNearestDay = (store: AppStore, { day, span }: { day: Day; span: Span }) =>

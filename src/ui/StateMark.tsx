@@ -1,7 +1,8 @@
 import { memo } from 'react';
-import Svg, { Path } from 'react-native-svg';
+import Svg, { Circle, Path } from 'react-native-svg';
 
 import { useEnvironment } from './environment';
+import type { ColourName } from './theme';
 
 const RING = 'M12 4a8 8 0 1 0 .01 0z';
 
@@ -19,7 +20,17 @@ const SHAPES = {
   appointment: 'M6 21V4h13l-3 4.5 3 4.5H6',
 };
 
-type Props = { state: keyof typeof SHAPES; size?: number };
+type Mark = keyof typeof SHAPES;
+
+const COLOURS: Partial<Record<Mark, ColourName>> = {
+  planned: 'outline',
+  taken: 'accent',
+  differentAmount: 'attention',
+  reading: 'accent',
+  appointment: 'accent',
+};
+
+type Props = { state: Mark; size?: number };
 
 /** A shape for each state, so that none rests on colour. */
 export const StateMark = memo(function StateMark({ state, size = 18 }: Props) {
@@ -30,8 +41,36 @@ export const StateMark = memo(function StateMark({ state, size = 18 }: Props) {
       <Path
         d={SHAPES[state]}
         fill="none"
-        stroke={state === 'taken' ? colours.accent : colours.soft}
+        stroke={colours[COLOURS[state] ?? 'soft']}
         strokeWidth={state === 'taken' ? 3.2 : 2.2}
+        strokeLinecap="round"
+        strokeLinejoin="round"
+      />
+    </Svg>
+  );
+});
+
+const BADGE_SIZE = 18;
+
+/** The mark on a disc, at the right edge of its parent. Only an exception's disc is solid. */
+export const StateBadge = memo(function StateBadge({ state, top }: { state: Mark; top: number }) {
+  const { colours } = useEnvironment();
+  const ink = colours[COLOURS[state] ?? 'soft'];
+  const [fill, stroke] = state === 'taken' ? [colours.accentTint, ink] : [ink, colours.box];
+  return (
+    <Svg
+      aria-hidden
+      width={BADGE_SIZE}
+      height={BADGE_SIZE}
+      viewBox="-5 -5 34 34"
+      style={{ position: 'absolute', top, right: 0, pointerEvents: 'none' }}
+    >
+      <Circle cx={12} cy={12} r={15.5} fill={fill} stroke={colours.box} strokeWidth={3} />
+      <Path
+        d={SHAPES[state]}
+        fill="none"
+        stroke={stroke}
+        strokeWidth={3.4}
         strokeLinecap="round"
         strokeLinejoin="round"
       />

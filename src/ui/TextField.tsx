@@ -10,8 +10,17 @@ import { typeStyle } from './Text';
 const KINDS = {
   name: { inputMode: 'text', autoCorrect: false },
   number: { inputMode: 'decimal' },
+  figure: { inputMode: 'decimal' },
   phone: { inputMode: 'tel' },
   note: { inputMode: 'text', multiline: true },
+} as const;
+
+const VARIANTS = {
+  name: 'body',
+  number: 'title',
+  figure: 'figure',
+  phone: 'body',
+  note: 'body',
 } as const;
 
 type Props = FieldProps & {
@@ -28,7 +37,7 @@ export function TextField({ value, onChange, kind = 'name', autoFocus, ...field 
   const limit = kind === 'note' ? MAX_NOTE_LENGTH : MAX_NAME_LENGTH;
   const [initialLength] = useState(value.length);
   const maxLength = Math.max(limit, initialLength, value.length);
-  const { fontSize, fontWeight } = typeStyle(kind === 'number' ? 'title' : 'body', textScale);
+  const { fontSize, fontWeight } = typeStyle(VARIANTS[kind], textScale);
   const inputRef = useRef<ComponentRef<typeof TextInput>>(null);
   const [isFocused, setIsFocused] = useState(false);
   const revealInput = use(FocusedInputContext);

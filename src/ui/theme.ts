@@ -15,6 +15,10 @@ const light = {
   attentionTint: '#FFEBC6',
   danger: '#8A1910',
   dangerTint: '#FADFDB',
+  /** For shapes, which need a contrast of 3:1, and never for text. */
+  attentionMark: '#BC5A06',
+  chartLimit: '#368560',
+  chartDose: '#81958B',
   tablet: '#E9EEEB',
   scrim: '#06100B8C',
 };
@@ -37,6 +41,9 @@ const dark: Colours = {
   attentionTint: '#382A10',
   danger: '#FFBFB7',
   dangerTint: '#43211D',
+  attentionMark: '#F5A94B',
+  chartLimit: '#54A37D',
+  chartDose: '#687C72',
   tablet: '#4A5851',
   scrim: '#000000B8',
 };
@@ -64,6 +71,7 @@ export const TYPE = {
   body: { size: 17, line: 1.35, weight: '400', maxScale: 2 },
   caption: { size: 15, line: 1.3, weight: '600', maxScale: 2 },
   small: { size: 15, line: 1.3, weight: '400', maxScale: 2 },
+  unit: { size: 14, line: 1.15, weight: '400', maxScale: 1 },
   tab: { size: 13, line: 1.25, weight: '600', maxScale: 1 },
 } as const;
 

@@ -64,6 +64,7 @@ test.each([
   [12, 365],
 ])('%i months are the same days on the chart and in the report', async (monthCount, periodDays) => {
   const app = await createPatientWithPlan({ now: '2028-08-31T12:00Z' });
+  await app.addInr('2026-01-15', 2.5);
   const report = await readReportData(app.store, { periodDays, periodEnd: null, sections: [] });
   expect(report.trends.span).toEqual((await readTrends(app.store, monthCount)).span);
 });

@@ -27,6 +27,22 @@ test.each([
   });
 });
 
+test.each([1, 3, 6, 12, null])(
+  'with three weeks of history, monthCount=%s starts on its first day',
+  async (monthCount) => {
+    const app = await createPatientWithRows('2027-02-12,5 mg');
+    expect(await readTrends(app.store, monthCount)).toMatchObject({
+      span: { from: '2027-02-12', to: '2027-03-04' },
+      grouping: 'day',
+    });
+  },
+);
+
+test('a history of two days is shown within a week', async () => {
+  const app = await createPatientWithRows('2027-03-03,5 mg');
+  expect((await readTrends(app.store, 3)).span).toEqual({ from: '2027-02-26', to: '2027-03-04' });
+});
+
 const MIXED_WEEK = [
   '2027-03-01,8 mg,taken',
   '2027-03-02,4 mg,missed',
@@ -35,7 +51,8 @@ const MIXED_WEEK = [
 ];
 
 test('a weekly bar is the average per recorded day, with unconfirmed doses apart', async () => {
-  const { bars } = await readTrends((await createPatientWithRows(...MIXED_WEEK)).store, 6);
+  const app = await createPatientWithRows('2020-01-15,5 mg', ...MIXED_WEEK);
+  const { bars } = await readTrends(app.store, 6);
   expect(bars).toMatchObject([{ start: '2027-03-01', taken: 2, unconfirmed: 1.5 }]);
 });
 

@@ -30,6 +30,9 @@ export const DIARY_TOURS = {
     await captureScreen('today-taken', t.check.title);
     await app.tap(t.tabs.Calendar);
     await captureScreen('calendar', t.calendar.addSingle);
+    await app.tap(t.calendar.legend);
+    await captureScreen('dialog-calendar-legend', t.report.legend.skip);
+    await app.tap(t.common.ok);
     await app.tap(/^\D+ 9\b/);
     await captureScreen('dose-editor', t.confirming.editTime);
     await app.tap(t.amounts.other);
@@ -49,6 +52,8 @@ export const DIARY_TOURS = {
     await app.tap(t.inr.add);
     await app.type(t.inrEditor.value, '3,6');
     await captureScreen('inr-editor', t.inrEditor.commentPrompt);
+    await app.tap(t.inrEditor.showSign);
+    await captureScreen('inr-editor-sign', t.inrEditor.sign);
     await app.tap(t.common.back);
     await captureScreen('dialog-discard', t.common.discardTitle);
     await app.tap(t.common.keepEditing);

@@ -40,6 +40,7 @@ export const PLAN_TOURS = {
     await app.tap(/^\D+ 5\b/);
     await captureScreen('dose-editor-paused', t.pause.open);
     await app.tap(t.common.back);
+    await captureScreen('calendar-paused', t.calendar.addSingle);
     await app.tap(t.tabs.More);
     await app.tap(t.pause.title);
     await captureScreen('pause-list', t.pause.upcoming);

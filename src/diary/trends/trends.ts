@@ -8,6 +8,7 @@ import {
   addMonths,
   type Day,
   daysBetween,
+  earlier,
   isWithin,
   later,
   type Span,
@@ -15,6 +16,7 @@ import {
 } from '../time/day';
 import { addToUnion, intersectPeriods, toPeriod, toSpan } from '../time/period';
 
+const MIN_CHART_DAY_COUNT = 7;
 const MAX_DAILY_SPAN_DAYS = 100;
 const MAX_WEEKLY_SPAN_DAYS = 550;
 
@@ -175,6 +177,14 @@ export const getRecentMonthsSpan = (monthCount: number, today: Day): Span => ({
   from: addDays(addMonths(today, -monthCount), 1),
   to: today,
 });
+
+/** Leaves out the time before `firstEntryDay`, so that a short history fills the chart. */
+export function getChartSpan(monthCount: number | null, firstEntryDay: Day, today: Day): Span {
+  const historyStart = earlier(firstEntryDay, addDays(today, 1 - MIN_CHART_DAY_COUNT));
+  const rangeStart =
+    monthCount === null ? historyStart : getRecentMonthsSpan(monthCount, today).from;
+  return { from: later(rangeStart, historyStart), to: today };
+}
 
 type TrendsInput = Pick<Trends, 'span' | 'range' | 'grouping' | 'incomparableThrough'> & {
   currentMedicine: Medicine;

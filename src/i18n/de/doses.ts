@@ -52,6 +52,8 @@ export const doses = {
     empty: 'Kein vergangener Tag ist unbestätigt',
   },
   calendar: {
+    earlierDays: 'Frühere Tage',
+    legend: 'Symbole',
     previous: 'Voriger Monat',
     next: 'Nächster Monat',
     thisMonth: 'Zum aktuellen Monat',

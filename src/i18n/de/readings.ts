@@ -11,6 +11,7 @@ export const readings = {
     deleted: 'Wert gelöscht',
   },
   inrEditor: {
+    showSign: 'Mein Gerät zeigt > oder <',
     title: 'INR-Messung',
     value: 'INR-Wert',
     sign: 'Zeichen auf dem Messgerät',

@@ -7,7 +7,7 @@ export const reports = {
     allTime: 'Gesamte Zeit',
     shortMonths: (count: number) => `${count} Mon.`,
     shortYear: '1 Jahr',
-    shortAllTime: 'Gesamt',
+    shortAllTime: 'Alles',
     line: 'Linie: INR-Wert, linke Skala.',
     bars: {
       day: (unit: string) => `Balken: Tagesdosis in ${unit}, rechte Skala.`,

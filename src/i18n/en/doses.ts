@@ -52,6 +52,8 @@ export const doses = {
     empty: 'No past day is waiting for an answer',
   },
   calendar: {
+    earlierDays: 'Earlier days',
+    legend: 'Symbols',
     previous: 'Previous month',
     next: 'Next month',
     thisMonth: 'Back to this month',

@@ -11,6 +11,7 @@ export const readings = {
     deleted: 'Result deleted',
   },
   inrEditor: {
+    showSign: 'My meter shows > or <',
     title: 'INR result',
     value: 'INR value',
     sign: 'Sign on the meter',

@@ -52,6 +52,8 @@ export const doses = {
     empty: 'No hay días pasados sin confirmar',
   },
   calendar: {
+    earlierDays: 'Días anteriores',
+    legend: 'Símbolos',
     previous: 'Mes anterior',
     next: 'Mes siguiente',
     thisMonth: 'Volver al mes actual',

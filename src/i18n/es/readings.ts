@@ -11,6 +11,7 @@ export const readings = {
     deleted: 'Resultado eliminado',
   },
   inrEditor: {
+    showSign: 'Mi medidor muestra > o <',
     title: 'Resultado de INR',
     value: 'Valor de INR',
     sign: 'Signo en el medidor',

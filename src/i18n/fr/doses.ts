@@ -52,6 +52,8 @@ export const doses = {
     empty: 'Aucun jour passé n’attend de réponse',
   },
   calendar: {
+    earlierDays: 'Jours passés',
+    legend: 'Symboles',
     previous: 'Mois précédent',
     next: 'Mois suivant',
     thisMonth: 'Revenir au mois en cours',

@@ -11,6 +11,7 @@ export const readings = {
     deleted: 'Résultat supprimé',
   },
   inrEditor: {
+    showSign: 'Mon appareil affiche > ou <',
     title: 'Résultat d’INR',
     value: 'Valeur de l’INR',
     sign: 'Signe sur l’appareil',

@@ -50,6 +50,8 @@ export const doses = {
     empty: 'Nessun giorno passato attende una risposta',
   },
   calendar: {
+    earlierDays: 'Giorni passati',
+    legend: 'Simboli',
     previous: 'Mese precedente',
     next: 'Mese successivo',
     thisMonth: 'Torna al mese in corso',

@@ -11,6 +11,7 @@ export const readings = {
     deleted: 'Risultato eliminato',
   },
   inrEditor: {
+    showSign: 'Il misuratore mostra > o <',
     title: 'Risultato INR',
     value: 'Valore INR',
     sign: 'Segno sul misuratore',

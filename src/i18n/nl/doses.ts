@@ -52,6 +52,8 @@ export const doses = {
     empty: 'Geen eerdere dagen om na te kijken',
   },
   calendar: {
+    earlierDays: 'Eerdere dagen',
+    legend: 'Symbolen',
     previous: 'Vorige maand',
     next: 'Volgende maand',
     thisMonth: 'Naar de huidige maand',

@@ -11,6 +11,7 @@ export const readings = {
     deleted: 'Uitslag verwijderd',
   },
   inrEditor: {
+    showSign: 'Mijn meter toont > of <',
     title: 'INR-uitslag',
     value: 'INR-waarde',
     sign: 'Teken op de meter',

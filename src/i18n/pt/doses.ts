@@ -52,6 +52,8 @@ export const doses = {
     empty: 'Não há dias passados sem resposta',
   },
   calendar: {
+    earlierDays: 'Dias anteriores',
+    legend: 'Símbolos',
     previous: 'Mês anterior',
     next: 'Mês seguinte',
     thisMonth: 'Voltar ao mês atual',

@@ -11,6 +11,7 @@ export const readings = {
     deleted: 'Resultado apagado',
   },
   inrEditor: {
+    showSign: 'O aparelho mostra > ou <',
     title: 'Resultado de INR',
     value: 'Valor do INR',
     sign: 'Sinal no aparelho',

@@ -3,7 +3,7 @@ import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import CirclePause from 'lucide-react-native/icons/circle-pause';
 import ClipboardList from 'lucide-react-native/icons/clipboard-list';
 import StickyNote from 'lucide-react-native/icons/sticky-note';
-import { useState } from 'react';
+import { memo, useState } from 'react';
 
 import { addMonths, type Day, getSupportedSpan, isWithin } from '../../diary/time/day';
 import { readMonth } from '../../store/plan/doses';
@@ -18,69 +18,108 @@ import { useRoutes } from '../routes';
 import { useToday } from '../state/store';
 import { useQuery } from '../state/useQuery';
 import { NextCheckRow } from '../visit/NextCheckRow';
-import { Legend } from './Legend';
-import { MonthDays } from './MonthDays';
+import { type DayEntries, useDayViews } from './days';
+import { LegendButton } from './Legend';
+import { MonthGrid, useFitsGrid } from './MonthGrid';
+import { MonthList } from './MonthList';
 
-function Month() {
-  const { t, f } = useLocalization();
-  const { device } = useEnvironment();
+const NO_ENTRIES: DayEntries = { doses: [], notes: [], readings: [] };
+
+function MonthHeader({ day, onMove }: { day: Day; onMove: (monthOffset: number) => void }) {
+  const { localization, largeText } = useEnvironment();
+  const { t, f } = localization;
+  return (
+    <Row gap="xs">
+      <IconButton
+        kind="outlined"
+        glyph={ChevronLeft}
+        label={t.calendar.previous}
+        onPress={() => onMove(-1)}
+      />
+      <Text variant="heading" role="heading" centred fills>
+        {f.day(day, largeText ? 'shortMonth' : 'month')}
+      </Text>
+      <IconButton
+        kind="outlined"
+        glyph={ChevronRight}
+        label={t.calendar.next}
+        onPress={() => onMove(1)}
+      />
+    </Row>
+  );
+}
+
+const AddButtons = memo(function AddButtons() {
+  const { t } = useLocalization();
+  const { navigate } = useRoutes();
+  return (
+    <ButtonRow>
+      <Button
+        grows
+        kind="main"
+        label={t.calendar.addSchedule}
+        onPress={() => navigate('ScheduleEditor')}
+      />
+      <Button grows label={t.calendar.addSingle} onPress={() => navigate('DoseEditor')} />
+    </ButtonRow>
+  );
+});
+
+const CalendarLinks = memo(function CalendarLinks() {
+  const { t } = useLocalization();
+  const { navigate } = useRoutes();
+  return (
+    <>
+      <ListBox hasIcons>
+        <NextCheckRow />
+        <LinkRow glyph={ClipboardList} label={t.plan.title} onPress={() => navigate('Plan')} />
+        <LinkRow glyph={CirclePause} label={t.pause.title} onPress={() => navigate('Pause')} />
+      </ListBox>
+      <ListBox hasIcons>
+        <AddNoteRow day={useToday()} />
+        <LinkRow glyph={StickyNote} label={t.notes.title} onPress={() => navigate('Notes')} />
+      </ListBox>
+    </>
+  );
+});
+
+export function CalendarScreen() {
+  const { device, localization } = useEnvironment();
+  const { t, f } = localization;
   const today = useToday();
   // Null follows today, also over the turn of a month.
-  const [chosen, setChosen] = useState<Day | null>(null);
-  const { data, failure } = useQuery(readMonth, chosen ?? today);
+  const [chosenDay, setChosenDay] = useState<Day | null>(null);
+  const { data: entries, failure } = useQuery(readMonth, chosenDay ?? today);
+  const span = entries?.month ?? { from: today, to: today };
+  const days = useDayViews(span, entries ?? NO_ENTRIES);
+  const fitsGrid = useFitsGrid(days);
 
   function changeMonth(monthOffset: number) {
-    const day = addMonths(chosen ?? today, monthOffset);
+    const day = addMonths(chosenDay ?? today, monthOffset);
     if (!isWithin(day, getSupportedSpan(today))) return;
-    setChosen(day);
+    setChosenDay(day);
     device.announce(f.day(day, 'month'));
   }
 
   return (
-    <Column gap="xs">
-      <Row gap="xs">
-        <IconButton
-          glyph={ChevronLeft}
-          label={t.calendar.previous}
-          onPress={() => changeMonth(-1)}
-        />
-        <Text variant="heading" role="heading" centred fills>
-          {f.day(data?.month.from ?? today, 'month')}
-        </Text>
-        <IconButton glyph={ChevronRight} label={t.calendar.next} onPress={() => changeMonth(1)} />
-      </Row>
-      {failure}
-      {data && <MonthDays {...data} />}
-      {data && !isWithin(today, data.month) && (
-        <Button kind="plain" label={t.calendar.thisMonth} onPress={() => setChosen(null)} />
-      )}
-    </Column>
-  );
-}
-
-export function CalendarScreen() {
-  const { t } = useLocalization();
-  const { navigate } = useRoutes();
-  return (
-    <Screen inTabs title={t.tabs.Calendar}>
-      <Month />
-      <Legend />
-      <ButtonRow>
-        <Button
-          grows
-          kind="main"
-          label={t.calendar.addSchedule}
-          onPress={() => navigate('ScheduleEditor')}
-        />
-        <Button grows label={t.calendar.addSingle} onPress={() => navigate('DoseEditor')} />
-      </ButtonRow>
-      <ListBox>
-        <NextCheckRow />
-        <AddNoteRow day={useToday()} />
-        <LinkRow glyph={StickyNote} label={t.notes.title} onPress={() => navigate('Notes')} />
-        <LinkRow glyph={ClipboardList} label={t.plan.title} onPress={() => navigate('Plan')} />
-        <LinkRow glyph={CirclePause} label={t.pause.title} onPress={() => navigate('Pause')} />
-      </ListBox>
+    <Screen
+      inTabs
+      pinsFooter
+      title={t.tabs.Calendar}
+      titleAction={<LegendButton />}
+      footer={!fitsGrid && <AddButtons />}
+    >
+      <Column gap={fitsGrid ? 's' : 'xs'}>
+        <MonthHeader day={span.from} onMove={changeMonth} />
+        {failure}
+        {entries && fitsGrid && <MonthGrid days={days} entries={entries} />}
+        {!isWithin(today, span) && (
+          <Button kind="plain" label={t.calendar.thisMonth} onPress={() => setChosenDay(null)} />
+        )}
+        {entries &&
+          (fitsGrid ? <AddButtons /> : <MonthList key={span.from} days={days} entries={entries} />)}
+      </Column>
+      <CalendarLinks />
     </Screen>
   );
 }

@@ -1,44 +1,60 @@
-import { useLocalization } from '../../ui/environment';
-import { Row } from '../../ui/layout';
-import { StateMark } from '../../ui/StateMark';
+import Info from 'lucide-react-native/icons/info';
+import { View } from 'react-native';
+
+import { Button, IconButton } from '../../ui/Button';
+import { useShowDialog } from '../../ui/DialogHost';
+import { DialogBody } from '../../ui/dialogs';
+import { useEnvironment, useLocalization } from '../../ui/environment';
+import { Column, Row } from '../../ui/layout';
+import { StateBadge, StateMark } from '../../ui/StateMark';
 import { Text } from '../../ui/Text';
 import { SPACE } from '../../ui/theme';
-import { useProfile } from '../state/store';
+import { useTileStyles } from './CalendarCell';
 
-const MARKS = [
-  'taken',
-  'planned',
-  'missed',
-  'notTaken',
-  'differentAmount',
-  'note',
-  'reading',
-  'appointment',
-] as const;
+const SWATCH_SIZE = 36;
 
-export function Legend() {
+function Legend() {
   const { t } = useLocalization();
-  const { unit } = useProfile();
-  const labels = {
-    ...t.states,
-    missed: t.common.labelled(t.states.missed, t.states.notConfirmed),
-    note: t.states.hasNote,
-    reading: t.inrEditor.title,
-    appointment: t.check.title,
-  };
+  const tiles = useTileStyles();
+  const items = [
+    ['taken', t.states.taken, tiles.taken],
+    ['differentAmount', t.states.differentAmount, tiles.taken],
+    [null, t.states.planned, tiles.planned],
+    ['missed', t.common.labelled(t.states.missed, t.states.notConfirmed), tiles.missed],
+    ['notTaken', t.states.notTaken, tiles.notTaken],
+    [null, t.report.legend.skip, tiles.skip],
+    ['reading', t.inrEditor.title, null],
+    ['appointment', t.check.title, null],
+    ['note', t.notes.editorTitle, null],
+  ] as const;
   return (
-    <Row wraps aria-hidden gap="m" style={{ rowGap: SPACE.xs }}>
-      <Text variant="small" colour="soft">
-        {t.calendar.amountsIn[unit]}
-      </Text>
-      {MARKS.map((mark) => (
-        <Row key={mark} gap="xs">
-          <StateMark state={mark} size={16} />
-          <Text variant="small" colour="soft">
-            {labels[mark]}
-          </Text>
+    <Column>
+      {items.map(([mark, label, tileStyle]) => (
+        <Row key={label} gap="m">
+          <View style={[tiles.tile, tileStyle, { width: SWATCH_SIZE, height: SWATCH_SIZE }]}>
+            {mark && (tileStyle ? <StateBadge state={mark} top={0} /> : <StateMark state={mark} />)}
+          </View>
+          <Text fills>{label}</Text>
         </Row>
       ))}
-    </Row>
+    </Column>
+  );
+}
+
+export function LegendButton() {
+  const title = useLocalization().t.calendar.legend;
+  const showDialog = useShowDialog();
+  const showLegend = () =>
+    showDialog(title, (close) => (
+      <DialogBody title={title} onCancel={() => close(null)}>
+        <Legend />
+      </DialogBody>
+    ));
+  const Control = useEnvironment().largeText ? IconButton : Button;
+  return (
+    // The margins keep the title at the same height as on the other tabs.
+    <View style={{ marginVertical: -SPACE.s, marginHorizontal: -SPACE.m }}>
+      <Control kind="plain" glyph={Info} label={title} onPress={showLegend} />
+    </View>
   );
 }

@@ -1,39 +1,70 @@
 import ChartLine from 'lucide-react-native/icons/chart-line';
 import FileText from 'lucide-react-native/icons/file-text';
-import { useState } from 'react';
+import { useMemo, useState } from 'react';
 
+import { type Day, isWithin } from '../../diary/time/day';
 import type { Trends } from '../../diary/trends/trends';
-import { formatTimeInRange } from '../../i18n/trendFormats';
-import { readTrends } from '../../store/trends';
+import { readNearestDay, readTrends } from '../../store/trends';
 import { Button } from '../../ui/Button';
 import { Choice } from '../../ui/chips';
 import { EmptyState } from '../../ui/EmptyState';
 import { useLocalization } from '../../ui/environment';
-import { ListBox, Section } from '../../ui/layout';
+import { Column, ListBox } from '../../ui/layout';
 import { Notice } from '../../ui/Notice';
 import { FactRow } from '../../ui/rows';
 import { Screen } from '../../ui/Screen';
-import { Hint } from '../../ui/Text';
+import { Text } from '../../ui/Text';
+import { DayNotes } from '../notes/DayNotes';
 import { useRoutes } from '../routes';
 import { useQuery } from '../state/useQuery';
+import { ChartLegend } from './ChartLegend';
+import { DayCard } from './DayCard';
 import { InteractiveChart } from './InteractiveChart';
+import { TimeInRangeBar } from './TimeInRangeBar';
+
+function ChartWithDay({ trends }: { trends: Trends }) {
+  const { span, readings } = trends;
+  const [selectedDay, setSelectedDay] = useState<Day | null>(null);
+  const day =
+    selectedDay && isWithin(selectedDay, span) ? selectedDay : (readings.at(-1)?.date ?? span.to);
+  const request = useMemo(() => ({ day, span }), [day, span]);
+  const { data: details, failure } = useQuery(readNearestDay, request);
+  return (
+    <>
+      <ListBox>
+        <TimeInRangeBar timeInRange={trends.timeInRange} />
+        <InteractiveChart
+          trends={trends}
+          // The previous range's day stays in `details` while the next one is read.
+          details={details && isWithin(details.day, span) ? details : undefined}
+          onSelectDay={setSelectedDay}
+        />
+      </ListBox>
+      {details ? <DayCard {...details} onSelectDay={setSelectedDay} /> : failure}
+      {details && <DayNotes day={details.day} notes={details.notes} />}
+    </>
+  );
+}
 
 function Statistics({ trends }: { trends: Trends }) {
-  const localization = useLocalization();
-  const messages = localization.t.statistics;
+  const { t } = useLocalization();
+  const messages = t.statistics;
   return (
-    <Section title={messages.timeInRange}>
+    <Column>
       <ListBox>
-        {formatTimeInRange(trends, localization).map((item) => (
-          <FactRow key={item.label} {...item} />
-        ))}
+        <FactRow
+          label={messages.readingsInRange}
+          value={messages.countOfTotal(trends.inRangeCount, trends.readings.length)}
+        />
         <FactRow
           label={messages.dosesConfirmed}
           value={messages.countOfTotal(trends.takenCount, trends.dueCount)}
         />
       </ListBox>
-      <Hint>{messages.method}</Hint>
-    </Section>
+      <Text variant="small" colour="soft">
+        {messages.method}
+      </Text>
+    </Column>
   );
 }
 
@@ -62,14 +93,17 @@ export function ChartScreen() {
   const hasEntries = trends.readings.length > 0 || trends.bars.length > 0;
   return (
     <Screen inTabs title={t.tabs.Chart}>
-      <Choice
-        bare
-        label={t.common.period}
-        options={options}
-        value={monthCount}
-        onChange={setMonthCount}
-      />
-      {hasEntries ? <InteractiveChart trends={trends} /> : <Notice message={t.chart.emptyRange} />}
+      <Column gap="m">
+        <Choice
+          bare
+          label={t.common.period}
+          options={options}
+          value={monthCount}
+          onChange={setMonthCount}
+        />
+        {hasEntries ? <ChartWithDay trends={trends} /> : <Notice message={t.chart.emptyRange} />}
+      </Column>
+      {hasEntries && <ChartLegend trends={trends} />}
       {hasEntries && <Statistics trends={trends} />}
       <Button glyph={FileText} label={t.reportBuilder.title} onPress={() => navigate('Report')} />
     </Screen>

@@ -2,9 +2,10 @@ import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 
 import { getReadingPosition } from '../../diary/inr/targetRange';
-import type { Dose, Reading } from '../../diary/model';
+import type { Dose } from '../../diary/model';
 import { getDoseState } from '../../diary/plan/dose';
 import type { Day } from '../../diary/time/day';
+import type { DayDetails } from '../../store/trends';
 import { IconButton } from '../../ui/Button';
 import { useEnvironment, useLocalization } from '../../ui/environment';
 import { Box, Column, Row, Spoken } from '../../ui/layout';
@@ -30,14 +31,7 @@ function DoseDetails({ day, dose }: { day: Day; dose: Dose | undefined }) {
   );
 }
 
-type Props = {
-  day: Day;
-  dose: Dose | undefined;
-  readings: Reading[];
-  previousDay: Day | null;
-  nextDay: Day | null;
-  onSelectDay: (day: Day) => void;
-};
+type Props = DayDetails & { onSelectDay: (day: Day) => void };
 
 export function DayCard({ day, dose, readings, previousDay, nextDay, onSelectDay }: Props) {
   const { device, localization } = useEnvironment();
@@ -51,7 +45,7 @@ export function DayCard({ day, dose, readings, previousDay, nextDay, onSelectDay
   }
 
   return (
-    <Box>
+    <Box gap="m">
       <Row gap="xs">
         <IconButton
           kind="outlined"
@@ -71,17 +65,17 @@ export function DayCard({ day, dose, readings, previousDay, nextDay, onSelectDay
           onPress={() => selectDay(nextDay)}
         />
       </Row>
-      <DoseDetails day={day} dose={dose} />
       {readings.map((reading) => (
         <Column key={reading.id} gap="xs">
           <Row wraps spread>
-            <Text variant="strong">{`${t.inr.name} ${f.inrWithSource(reading)}`}</Text>
+            <Text variant="heading">{`${t.inr.name} ${f.inrWithSource(reading)}`}</Text>
             <RangeBadge position={getReadingPosition(reading, profile)} />
           </Row>
           <FormerTargetLine day={day} />
           {reading.comment ? <Text>{reading.comment}</Text> : null}
         </Column>
       ))}
+      <DoseDetails day={day} dose={dose} />
     </Box>
   );
 }

@@ -25,6 +25,7 @@ import { CallClinicButton } from '../visit/CallButtons';
 import { NextCheckFields } from '../visit/NextCheckFields';
 import { useAppointmentQuestions } from '../visit/useAppointmentQuestions';
 import { CommentField } from './CommentField';
+import { SignField } from './SignField';
 import { useDeleteReading } from './useDeleteReading';
 
 type Draft = Omit<ReadingEntry, 'id' | 'value' | 'comment'> & {
@@ -32,8 +33,6 @@ type Draft = Omit<ReadingEntry, 'id' | 'value' | 'comment'> & {
   comment: string;
   timeStated: boolean;
 };
-
-const SIGNS = [null, '>', '<'] as const;
 
 export function InrEditorScreen({ route, navigation }: RouteProps<'InrEditor'>) {
   const reading = route.params?.reading;
@@ -92,7 +91,7 @@ export function InrEditorScreen({ route, navigation }: RouteProps<'InrEditor'>) 
     <Page title={messages.title} onSave={save}>
       <Column>
         <TextField
-          kind="number"
+          kind="figure"
           autoFocus={!reading}
           label={messages.value}
           value={draft.typed}
@@ -104,27 +103,6 @@ export function InrEditorScreen({ route, navigation }: RouteProps<'InrEditor'>) 
           {position && <RangeBadge position={position} />}
         </Row>
       </Column>
-      <Choice
-        label={messages.sign}
-        options={SIGNS.map((sign) => ({ value: sign, label: messages.signs[sign ?? 'none'] }))}
-        value={draft.sign}
-        onChange={(sign) => edit({ sign })}
-      />
-      <CommentField
-        highlighted={position === 'high' || position === 'low'}
-        value={draft.comment}
-        onChange={(comment) => edit({ comment })}
-      />
-      <Choice
-        label={t.readingDetails.source}
-        options={[
-          ...READING_SOURCES.map((value) => ({ value, label: t.readingDetails.sources[value] })),
-          { value: null, label: t.common.notSet },
-        ]}
-        value={draft.source}
-        onChange={(source) => edit({ source })}
-      />
-      {reading && <CallClinicButton inr={reading} />}
       <DayField
         label={messages.date}
         value={draft.date}
@@ -140,6 +118,27 @@ export function InrEditorScreen({ route, navigation }: RouteProps<'InrEditor'>) 
         opensAt={now.time}
         onChange={(time) => edit({ time, timeStated: true })}
         onClear={() => edit({ time: null })}
+      />
+      <SignField
+        value={draft.sign}
+        isNeeded={value === 'inrTooHigh'}
+        onChange={(sign) => edit({ sign })}
+      />
+      <CommentField
+        highlighted={position === 'high' || position === 'low'}
+        value={draft.comment}
+        onChange={(comment) => edit({ comment })}
+      />
+      {reading && <CallClinicButton inr={reading} />}
+      <Choice
+        label={t.readingDetails.source}
+        options={READING_SOURCES.map((value) => ({
+          value,
+          label: t.readingDetails.sources[value],
+        }))}
+        value={draft.source ?? undefined}
+        // The field is optional, so a second tap clears it.
+        onChange={(source) => edit({ source: source === draft.source ? null : source })}
       />
       {reading ? (
         <Button kind="danger" label={t.common.delete} onPress={() => remove(reading)} />

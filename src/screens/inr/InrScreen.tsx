@@ -16,7 +16,7 @@ import { EmptyState } from '../../ui/EmptyState';
 import { useEnvironment } from '../../ui/environment';
 import { Column } from '../../ui/layout';
 import { Screen } from '../../ui/Screen';
-import { Heading } from '../../ui/Text';
+import { Heading, Text } from '../../ui/Text';
 import { SPACE } from '../../ui/theme';
 import { useRoutes } from '../routes';
 import { useAppState, useProfile } from '../state/store';
@@ -38,6 +38,8 @@ export function InrScreen() {
   const outOfRangeReading = useAppState(({ overview }) => overview.lastReadings).findLast(
     (reading) => getReadingPosition(reading, profile) !== 'in',
   );
+  const hasCallButton = (reading?: Reading) =>
+    !!profile.clinicPhone && reading !== undefined && reading.id === outOfRangeReading?.id;
   const formatDoseText = (total: WeekTotal) =>
     total.emptyDayCount < WEEK
       ? t.common.labelled(
@@ -60,22 +62,55 @@ export function InrScreen() {
     </View>
   );
   return (
-    // With large text a floating button would cover a result.
-    <Screen inTabs ownScrolling title={t.tabs.Inr} subtitle={target} footer={largeText && add}>
+    // With large text a floating button would cover a result, and the target scrolls with the list.
+    <Screen
+      inTabs
+      ownScrolling
+      title={t.tabs.Inr}
+      subtitle={largeText ? undefined : target}
+      footer={largeText && add}
+    >
       <GestureHandlerRootView>
         <FlatList
           data={readings}
           keyExtractor={({ reading }) => reading.id}
-          ListHeaderComponent={<SinceInrLink />}
-          renderItem={({ item: { reading, weekTotal }, index }) => (
+          ListHeaderComponent={
             <Column>
-              {getYear(reading) !== getYear(readings?.[index - 1]?.reading) && (
-                <Heading>{getYear(reading)}</Heading>
+              {largeText && (
+                <Text variant="small" colour="soft">
+                  {target}
+                </Text>
               )}
-              <ReadingRow reading={reading} doseText={formatDoseText(weekTotal)} />
-              {reading.id === outOfRangeReading?.id && <CallClinicButton inr={reading} />}
+              <SinceInrLink />
             </Column>
-          )}
+          }
+          renderItem={({ item: { reading, weekTotal }, index }) => {
+            const year = getYear(reading);
+            const previousReading = readings?.[index - 1]?.reading;
+            const startsYear = year !== getYear(previousReading);
+            return (
+              <>
+                {startsYear && (
+                  <View style={styles.year}>
+                    <Heading>{year}</Heading>
+                  </View>
+                )}
+                <ReadingRow
+                  reading={reading}
+                  doseText={formatDoseText(weekTotal)}
+                  isFirst={startsYear || hasCallButton(previousReading)}
+                  isLast={
+                    year !== getYear(readings?.[index + 1]?.reading) || hasCallButton(reading)
+                  }
+                />
+                {hasCallButton(reading) && (
+                  <View style={styles.call}>
+                    <CallClinicButton inr={reading} />
+                  </View>
+                )}
+              </>
+            );
+          }}
           onEndReached={() => readings?.length === limit && setLimit(limit * 2)}
           initialNumToRender={7}
           windowSize={5}
@@ -89,7 +124,9 @@ export function InrScreen() {
 }
 
 const styles = StyleSheet.create({
-  list: { flexGrow: 1, gap: SPACE.s, padding: SPACE.l, paddingTop: SPACE.xs },
+  list: { flexGrow: 1, padding: SPACE.l, paddingTop: SPACE.xs },
+  year: { paddingTop: SPACE.l, paddingBottom: SPACE.s },
+  call: { paddingVertical: SPACE.s },
   clearOfButton: { paddingBottom: 88 },
   empty: { flexGrow: 1 },
   floating: { position: 'absolute', right: SPACE.l, bottom: SPACE.l, minWidth: 112 },

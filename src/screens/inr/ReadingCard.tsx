@@ -1,34 +1,74 @@
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import { StyleSheet, View } from 'react-native';
+
 import { isFutureReading } from '../../diary/inr/appointment';
 import { getReadingPosition } from '../../diary/inr/targetRange';
 import type { Reading } from '../../diary/model';
-import { useLocalization } from '../../ui/environment';
+import { useEnvironment } from '../../ui/environment';
+import { Icon } from '../../ui/Icon';
 import { Box, Row } from '../../ui/layout';
 import { RangeBadge } from '../../ui/RangeBadge';
-import { Hint, Text } from '../../ui/Text';
+import { Text } from '../../ui/Text';
+import { SPACE } from '../../ui/theme';
 import { useProfile, useToday } from '../state/store';
-import { FormerTargetLine } from './FormerTargetLine';
+import { useFormerTargetText } from './FormerTargetLine';
 
-export type ReadingCardProps = { reading: Reading; doseText?: string };
+type Props = { reading: Reading; doseText?: string; hasChevron?: boolean };
 
-export function ReadingCard({ reading, doseText }: ReadingCardProps) {
-  const { t, f } = useLocalization();
-  const source = reading.source && t.readingDetails.sources[reading.source];
+/** The values of a list stand in one column, so that the eye can run down them. */
+export function ReadingSummary({ reading, doseText, hasChevron }: Props) {
+  const { localization, largeText } = useEnvironment();
+  const { t, f } = localization;
+  const position = getReadingPosition(reading, useProfile());
   const isFuture = isFutureReading(reading, useToday());
+  const details = [useFormerTargetText(reading.date), doseText].filter(Boolean).join('\n');
   return (
-    <Box gap="xs">
-      <Row wraps spread>
-        <Text variant="title">{f.inr(reading)}</Text>
-        <RangeBadge position={getReadingPosition(reading, useProfile())} />
-      </Row>
-      <Hint>{source ? `${source} · ${f.measured(reading)}` : f.measured(reading)}</Hint>
-      {isFuture && (
-        <Text variant="strong" colour="attention">
-          {t.intake.futureDate}
+    <View style={!largeText && styles.summary}>
+      <View style={styles.value}>
+        <Text variant="figure" colour={position === 'in' ? 'text' : 'attention'}>
+          {f.inr(reading)}
         </Text>
-      )}
-      {doseText ? <Text>{doseText}</Text> : null}
-      <FormerTargetLine day={reading.date} />
-      {reading.comment ? <Text>{reading.comment}</Text> : null}
-    </Box>
+      </View>
+      <View style={[styles.details, !largeText && styles.beside]}>
+        <Row gap="xs">
+          <Text variant="label" fills>
+            {f.measured(reading)}
+          </Text>
+          {hasChevron && !largeText && <Icon glyph={ChevronRight} colour="outline" size={20} />}
+        </Row>
+        <Row wraps style={{ rowGap: SPACE.xs }}>
+          <RangeBadge position={position} />
+          {reading.source && (
+            <Text variant="caption" colour="soft">
+              {t.readingDetails.sources[reading.source]}
+            </Text>
+          )}
+        </Row>
+        {isFuture && (
+          <Text variant="strong" colour="attention">
+            {t.intake.futureDate}
+          </Text>
+        )}
+        {reading.comment ? <Text>{reading.comment}</Text> : null}
+        {details ? (
+          <Text variant="small" colour="soft">
+            {details}
+          </Text>
+        ) : null}
+      </View>
+    </View>
   );
 }
+
+export const ReadingCard = ({ reading }: { reading: Reading }) => (
+  <Box>
+    <ReadingSummary reading={reading} />
+  </Box>
+);
+
+const styles = StyleSheet.create({
+  summary: { flexDirection: 'row', gap: SPACE.s },
+  value: { minWidth: 76 },
+  details: { gap: SPACE.xs },
+  beside: { flex: 1, paddingTop: 2 },
+});

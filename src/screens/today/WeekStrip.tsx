@@ -67,7 +67,7 @@ function useVisibleDays(): DayView[] {
     from: addDays(today, -MAX_DAYS_EACH_SIDE),
     to: addDays(today, MAX_DAYS_EACH_SIDE),
   };
-  const { days } = useDayViews(span, entries, 2 * SPACE.l);
+  const days = useDayViews(span, entries);
   const figureWidths = days.map(({ state, figure }) =>
     state === 'skip' ? 0 : figure.length * DIGIT_WIDTH + SPACE.s,
   );

@@ -1,4 +1,4 @@
-import { selectDayRecords, selectDoseByDate, selectDoses } from '../../db/dayQueries';
+import { selectDayRecords, selectDoseByDate, selectDoses, selectPauses } from '../../db/dayQueries';
 import { selectNotes } from '../../db/noteQueries';
 import { selectReadings } from '../../db/queries';
 import {
@@ -22,10 +22,13 @@ export const readMonth = (store: AppStore, day: Day) =>
     return {
       month,
       doses: await selectDoses(db, month),
+      pauses: await selectPauses(db, month),
       notes: await selectNotes(db, month),
       readings: await selectReadings(db, month),
     };
   });
+
+export type MonthEntries = Awaited<ReturnType<typeof readMonth>>;
 
 function selectEditedRecords({ db, now }: ActionContext, { from, date }: DoseEdit) {
   if (from !== date) assertSupportedDay(date, now.day);

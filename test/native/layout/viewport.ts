@@ -19,3 +19,17 @@ export async function measureFrame(testId) {
   const { x, y, width, height } = boxes.find(({ view }) => view.testId === testId);
   return { x, y, width, height };
 }
+
+export const getBottom = ({ y, height }) => y + height;
+
+export const findBoxes = async (testId) =>
+  (await computeLayout()).boxes.filter(({ view }) => view.testId === testId);
+
+export const findTextBoxes = async (matcher) =>
+  (await computeLayout()).boxes.filter(({ view }) => view.text && matchesText(view.text, matcher));
+
+/** Returns the distance from `box` to the bottom edge of the screen's scroll view, unscrolled. */
+export async function measureSpaceBelow(box) {
+  const [viewport] = await findBoxes('scroll');
+  return getBottom(viewport) - getBottom(box);
+}

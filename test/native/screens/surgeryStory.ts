@@ -124,6 +124,7 @@ test('the calendar, reminders and report follow a pause, new tablets and a doubl
   await app.tap('Today');
   await app.tap('Add INR');
   await app.type('INR value', '8');
+  await app.tap('My meter shows > or <');
   await app.tap('> Above');
   await app.tap('Save');
   await app.tap('The plan has changed');

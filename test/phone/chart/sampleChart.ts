@@ -1,7 +1,7 @@
 import { buildChartOption } from '../../../src/chart/chartOption';
 import { createEnglishLocalization } from '../../../src/i18n/localization';
 
-/** The plot spans x = 38–438 px and y = 20–220 px. Day `n` of March is centred on x = 18 + 40n. */
+/** The plot spans x = 59–434 px and y = 12–220 px. Day `n` of March is at x = 40.5 + 37.5n. */
 export const CHART_SIZE = { width: 488, height: 260, fontSize: 20 };
 
 export const PALETTE = {
@@ -10,10 +10,12 @@ export const PALETTE = {
   band: '#00ff00',
   inr: '#0000ff',
   outOfRange: '#ff0000',
+  outOfRangeText: '#800000',
+  limit: '#ffff00',
   dose: '#00ffff',
 };
 
-/** The INR axis has 4.0 at y = 20 px, and 44 px per unit. */
+/** The INR axis has 4.0 at y = 37 px, and 33.2 px per unit. */
 const TRENDS = {
   span: { from: '2027-03-01', to: '2027-03-10' },
   range: { targetLow: 200, targetHigh: 300 },
