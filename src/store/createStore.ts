@@ -32,7 +32,9 @@ const SETTING_FIELDS = ['profile', 'presets', 'deviceState'];
 
 /** Only a diary entry ends the undo of an import or restore. */
 const invalidatesUndo = (change: Change) =>
-  Object.keys(change).some((field) => !SETTING_FIELDS.includes(field));
+  Object.entries(change)
+    .filter(([field]) => !SETTING_FIELDS.includes(field))
+    .some(([, value]) => (Array.isArray(value) ? value.length > 0 : value));
 
 /** Only the file's own contents lead to recovery, which offers to replace the diary. */
 function selectFailurePhase(error: unknown): AppState['phase'] {

@@ -8,6 +8,7 @@ import { listSafetyCopies } from '../../src/store/transfer/safetyCopies';
 import { testDevice } from '../stubs/device';
 import { createOwner, createSpouse } from '../support/couple';
 import { openApp } from '../support/patient';
+import { addStrength, createPatientWithStrengths } from '../support/supply';
 import {
   createBackupText,
   importCsv,
@@ -168,4 +169,12 @@ test('undoing an import keeps a setting that was changed since', async () => {
   await changeSettings(app.store, { reminderTime: '20:00' });
   await undoTransfer(app.store);
   expect(await app.diary()).toMatchObject({ readings: [], profile: { reminderTime: '20:00' } });
+});
+
+test('a tablet setting that changes no entry does not end the undo', async () => {
+  const app = await createPatientWithStrengths();
+  await importCsv(app, 'date,inr\n2027-03-01,2.5');
+  await addStrength(app, 2);
+  await undoTransfer(app.store);
+  expect((await app.diary()).readings).toEqual([]);
 });
