@@ -11,6 +11,7 @@ const APP_LOG_CSV = [
   '2027-03-04,Warfarin 3 mg,1 tablet,taken,',
   '2027-03-04,Warfarin 1 mg,2 tablets,taken,',
   '2027-03-04,Warfarin 1 mg,14 left,missed,',
+  '2027-03-10,Warfarin,Pause,,',
 ].join('\n');
 
 export const TRANSFER_TOURS = {

@@ -1,5 +1,6 @@
 import { createPatientWithPlan } from '../../support/patient';
 import { app } from '../app';
+import { expectWarning } from '../warnings';
 
 const LOCKED = 'Your diary is locked';
 const TODAYS_DOSE = /^Warfarin, 1 tablet/;
@@ -96,6 +97,15 @@ describe('with the lock on', () => {
     app.setAuthenticationResult('unavailable');
     await app.restart();
     app.seeControl(TODAYS_DOSE);
+  });
+
+  test('the recovery screen waits for the unlock', async () => {
+    app.device.database.executeDirectly('drop table deviceState');
+    await app.restart();
+    expectWarning(/no such table/);
+    app.dontSeeControl('Restore backup');
+    await unlockDiary();
+    app.seeControl('Restore backup');
   });
 
   test('typed text is still there after an unlock', async () => {
