@@ -31,7 +31,7 @@ export function createDayScale({ span, bars, grouping }: Trends, left: number, r
     dayWidth,
     getValue,
     getX: (day: Day) => left + (dayNumber(day) - min) * dayWidth,
-    getDay: (x: number) =>
+    findDay: (x: number) =>
       earlier(later(dayFromNumber(Math.round(getValue(x))), span.from), span.to),
   };
 }

@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import Svg, { Path } from 'react-native-svg';
 
 import { formatChartCaption, listLegendItems } from '../../chart/legend';
@@ -24,7 +25,7 @@ export function LegendItem({ label, path, ...paint }: ItemProps) {
   );
 }
 
-export function ChartLegend({ trends }: { trends: Trends }) {
+export const ChartLegend = memo(function ChartLegend({ trends }: { trends: Trends }) {
   const { colours, localization } = useEnvironment();
   return (
     <Box>
@@ -38,4 +39,4 @@ export function ChartLegend({ trends }: { trends: Trends }) {
       </Text>
     </Box>
   );
-}
+});

@@ -1,6 +1,6 @@
 import ChartLine from 'lucide-react-native/icons/chart-line';
 import FileText from 'lucide-react-native/icons/file-text';
-import { useMemo, useState } from 'react';
+import { memo, useMemo, useState } from 'react';
 
 import { type Day, isWithin } from '../../diary/time/day';
 import type { Trends } from '../../diary/trends/trends';
@@ -22,7 +22,7 @@ import { DayCard } from './DayCard';
 import { InteractiveChart } from './InteractiveChart';
 import { TimeInRangeBar } from './TimeInRangeBar';
 
-function ChartWithDay({ trends }: { trends: Trends }) {
+const ChartWithDay = memo(function ChartWithDay({ trends }: { trends: Trends }) {
   const { span, readings } = trends;
   const [selectedDay, setSelectedDay] = useState<Day | null>(null);
   const day =
@@ -44,9 +44,9 @@ function ChartWithDay({ trends }: { trends: Trends }) {
       {details && <DayNotes day={details.day} notes={details.notes} />}
     </>
   );
-}
+});
 
-function Statistics({ trends }: { trends: Trends }) {
+const Statistics = memo(function Statistics({ trends }: { trends: Trends }) {
   const { t } = useLocalization();
   const messages = t.statistics;
   return (
@@ -66,7 +66,7 @@ function Statistics({ trends }: { trends: Trends }) {
       </Text>
     </Column>
   );
-}
+});
 
 export function ChartScreen() {
   const { t } = useLocalization();

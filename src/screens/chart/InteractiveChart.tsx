@@ -22,7 +22,7 @@ function findTappedDay(x: number, { readings }: Trends, { dayScale }: ChartLayou
   const [nearest] = readings
     .map(({ date }) => ({ date, distance: Math.abs(dayScale.getX(date) - x) }))
     .sort((a, b) => a.distance - b.distance);
-  return nearest && nearest.distance <= SNAP_DISTANCE ? nearest.date : dayScale.getDay(x);
+  return nearest && nearest.distance <= SNAP_DISTANCE ? nearest.date : dayScale.findDay(x);
 }
 
 const Plot = memo(function Plot({ trends, size }: { trends: Trends; size: ChartSize }) {
@@ -48,6 +48,7 @@ export function InteractiveChart({ trends, details, onSelectDay }: Props) {
     const chartSize = computeChartSize({ width, height }, textScale, top + bottom);
     return computeChartLayout(trends, chartSize, localization);
   }, [trends, width, height, top, bottom, textScale, localization]);
+  const summary = useMemo(() => formatChartSummary(trends, localization), [trends, localization]);
   const { size, plot, dayScale } = layout;
   const cursorX = details ? dayScale.getX(details.day) : 0;
 
@@ -60,7 +61,7 @@ export function InteractiveChart({ trends, details, onSelectDay }: Props) {
     <View
       accessible
       role="img"
-      aria-label={formatChartSummary(trends, localization)}
+      aria-label={summary}
       // A scroll takes the responder over, so only a tap is released here.
       onStartShouldSetResponder={() => true}
       onResponderRelease={({ nativeEvent }) => selectDayAt(nativeEvent.locationX)}

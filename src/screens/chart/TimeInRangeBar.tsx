@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { View } from 'react-native';
 
 import { MARKERS } from '../../chart/legend';
@@ -14,7 +15,11 @@ const POSITIONS = ['low', 'in', 'high'] as const;
 const BAR_HEIGHT = 12;
 
 /** One bar of the time below, in and above the range, under the figure for the time in it. */
-export function TimeInRangeBar({ timeInRange }: { timeInRange: TimeInRange | null }) {
+export const TimeInRangeBar = memo(function TimeInRangeBar({
+  timeInRange,
+}: {
+  timeInRange: TimeInRange | null;
+}) {
   const styles = useStyles();
   const { colours, localization, largeText } = useEnvironment();
   const { t } = localization;
@@ -66,7 +71,7 @@ export function TimeInRangeBar({ timeInRange }: { timeInRange: TimeInRange | nul
       </Row>
     </Spoken>
   );
-}
+});
 
 const useStyles = themed((colours) => ({
   summary: { gap: 6, paddingHorizontal: SPACE.l, paddingTop: SPACE.s, paddingBottom: SPACE.s },
