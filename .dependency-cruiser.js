@@ -4,7 +4,7 @@ const MAY_IMPORT = {
   graphics: ['memoize', 'diary'],
   i18n: ['diary', 'device'],
   db: ['diary', 'device', 'batches'],
-  chart: ['diary', 'i18n'],
+  chart: ['graphics', 'diary', 'i18n'],
   report: ['diary', 'i18n', 'chart', 'graphics', 'device', 'memoize', 'batches'],
   transfer: ['diary', 'memoize', 'batches'],
   store: ['diary', 'i18n', 'db', 'transfer', 'device', 'batches'],

@@ -13,18 +13,21 @@ import { SPACE } from '../../ui/theme';
 import { useProfile, useToday } from '../state/store';
 import { useFormerTargetText } from './FormerTargetLine';
 
+/** A narrower screen cannot reserve space for a second decimal. */
+const MIN_ALIGNED_SCREEN_WIDTH = 360;
+
 type Props = { reading: Reading; doseText?: string; hasChevron?: boolean };
 
 /** The values of a list stand in one column, so that the eye can run down them. */
 export function ReadingSummary({ reading, doseText, hasChevron }: Props) {
-  const { localization, largeText } = useEnvironment();
+  const { localization, largeText, width } = useEnvironment();
   const { t, f } = localization;
   const position = getReadingPosition(reading, useProfile());
   const isFuture = isFutureReading(reading, useToday());
   const details = [useFormerTargetText(reading.date), doseText].filter(Boolean).join('\n');
   return (
     <View style={!largeText && styles.summary}>
-      <View style={styles.value}>
+      <View style={width >= MIN_ALIGNED_SCREEN_WIDTH && styles.value}>
         <Text variant="figure" colour={position === 'in' ? 'text' : 'attention'}>
           {f.inr(reading)}
         </Text>
@@ -67,7 +70,7 @@ export const ReadingCard = ({ reading }: { reading: Reading }) => (
 );
 
 const styles = StyleSheet.create({
-  summary: { flexDirection: 'row', gap: SPACE.s },
+  summary: { flexDirection: 'row', gap: SPACE.m },
   value: { minWidth: 76 },
   details: { gap: SPACE.xs },
   beside: { flex: 1, paddingTop: 2 },
