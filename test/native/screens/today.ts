@@ -117,3 +117,11 @@ test.each([
   expect(position).toBeGreaterThan(start);
   expect(position).toBeLessThan(end);
 });
+
+test('Taken does not wait for the reminder sync', async () => {
+  app.device.reminders.listPending = jest.fn(() => new Promise(() => {}));
+  await tapTodaysDose(app);
+  expect(app.device.reminders.listPending).toHaveBeenCalled();
+  app.see('Taken at 12:00');
+  expect(app.device.successHaptic).toHaveBeenCalled();
+});
