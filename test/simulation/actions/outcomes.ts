@@ -16,7 +16,7 @@ import { subscribeToResponses } from '../../../src/store/lock';
 import { handleReminderResponse } from '../../../src/store/reminders/actions';
 import { answerQuestions, confirmWithAnswers } from '../../support/intakeQuestions';
 import { amount, index, recentDayOffset, selectItem, time } from '../inputs';
-import { getDoseDate } from '../properties/reminders';
+import { assertShowsDaysAmount, getDoseDate } from '../properties/reminders';
 import { assertEqual, formatActual, formatPlanned, isAnswered, isDue } from '../snapshot';
 import { assertIntakeMoved, createEditorQuantity } from './doses';
 
@@ -218,10 +218,8 @@ export const outcomeActions = {
             : { ...notification, action };
           return handleReminderResponse(app.store, response);
         },
-        async check({ changedDays }) {
-          if (changedDays.length === 0) return;
-          const title = notification.title.replaceAll('\u00a0', ' ');
-          assert.ok(title.includes(await app.amountOn(day)), `"${title}" confirmed another amount`);
+        check(step) {
+          if (step.changedDays.length > 0) assertShowsDaysAmount(notification, step);
         },
       };
     },

@@ -11,6 +11,19 @@ export const getDoseDate = ({ id }) => /^(?:dose|followUp|snooze)_(.{10})/.exec(
 const listDoseNotifications = ({ device: { reminders } }) =>
   [...reminders.pending.values(), ...reminders.tray.values()].filter(getDoseDate);
 
+const getShownAmount = ({ title }) => /\S+\s(tablets?|mg)/.exec(title)?.[0];
+
+export function assertShowsDaysAmount(notification, { app, after: { days, profile } }) {
+  const shownAmount = getShownAmount(notification);
+  const date = getDoseDate(notification);
+  // A delivered notification outlasts a change of unit, which leaves its amount true.
+  const isDelivered = notification.shownAtMs !== undefined;
+  const shownUnit = shownAmount?.endsWith('mg') ? 'mg' : 'tablet';
+  const medicine = isDelivered ? { ...profile, unit: shownUnit } : profile;
+  const expected = app.state.localization.f.doseAmount(days.get(date), medicine, date);
+  assertEqual(shownAmount, expected, notification.id);
+}
+
 export const reminderProperties = {
   'only a due dose has a notification': {
     check({ app, after }) {
@@ -20,17 +33,9 @@ export const reminderProperties = {
     },
   },
   "a notification that shows an amount shows its day's": {
-    check({ app, after: { days, profile } }) {
-      for (const notification of listDoseNotifications(app)) {
-        const shownAmount = /\S+\s(tablets?|mg)/.exec(notification.title)?.[0];
-        if (!shownAmount) continue;
-        const date = getDoseDate(notification);
-        // A delivered notification outlasts a change of unit, which leaves its amount true.
-        const isDelivered = notification.shownAtMs !== undefined;
-        const shownUnit = shownAmount.endsWith('mg') ? 'mg' : 'tablet';
-        const medicine = isDelivered ? { ...profile, unit: shownUnit } : profile;
-        const expected = app.state.localization.f.doseAmount(days.get(date), medicine, date);
-        assertEqual(shownAmount, expected, notification.id);
+    check(step) {
+      for (const notification of listDoseNotifications(step.app).filter(getShownAmount)) {
+        assertShowsDaysAmount(notification, step);
       }
     },
   },
