@@ -31,7 +31,7 @@ export const noteActions = {
     },
   },
   deleteNote: {
-    weight: 1,
+    weight: 2,
     input: { index },
     prepare({ app, before }, input) {
       const original = selectItem(before.diary.notes, input.index);

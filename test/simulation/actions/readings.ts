@@ -59,7 +59,7 @@ export const readingActions = {
     },
   },
   deleteReading: {
-    weight: 1,
+    weight: 2,
     input: { index },
     prepare({ app, before }, input) {
       const reading = selectItem(before.diary.readings, input.index);

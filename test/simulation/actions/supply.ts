@@ -43,7 +43,7 @@ export const supplyActions = {
     }),
   },
   removeStrength: {
-    weight: 3,
+    weight: 6,
     input: { index },
     prepare({ app, before }, input) {
       const listed = selectItem(before.profile.strengths, input.index);
@@ -94,7 +94,7 @@ export const supplyActions = {
     },
   },
   removeCombination: {
-    weight: 2,
+    weight: 5,
     input: { index },
     prepare({ app, before }, input) {
       const combination = selectItem(before.overview.combinations, input.index);
@@ -125,7 +125,7 @@ export const supplyActions = {
     },
   },
   removeStockEntry: {
-    weight: 3,
+    weight: 6,
     input: { index },
     prepare({ app, before }, input) {
       const entry = selectItem(before.diary.stockEntries, input.index);

@@ -17,7 +17,7 @@ export const visitActions = {
     }),
   },
   continuePlan: {
-    weight: 2,
+    weight: 4,
     async prepare({ app }) {
       const shortfall = await readPlanShortfall(app.store);
       if (!shortfall?.canContinue) return null;
