@@ -1,6 +1,7 @@
 import { strFromU8, unzipSync } from 'fflate';
 
 import { readTableFile } from '../../src/store/transfer/importFile';
+import { loadFflate } from '../../src/transfer/import/table/lazyLibraries';
 import { fileOf } from '../stubs/files';
 import { patient } from '../support/patient';
 import { createWorkbook, createZip, describeDoses, readCsv } from '../support/transfer';
@@ -201,6 +202,16 @@ test.each([
   ],
   ['a zip with no spreadsheet', 'noSpreadsheetInZip', () => createZip({ 'report.pdf': '%PDF' })],
   ['a cut-off .xlsx file', 'unreadableWorkbook', () => createLog('xlsx').slice(0, 2000)],
+  [
+    'a zip with one changed digit',
+    'unreadableWorkbook',
+    () => {
+      const content = Buffer.from('date,inr\n2027-03-01,2.4');
+      const bytes = Buffer.from(loadFflate().zipSync({ 'a.csv': content }, { level: 0 }));
+      bytes.write('7', bytes.indexOf('2.4'));
+      return bytes;
+    },
+  ],
   ['a cut-off .xls file', 'unreadableWorkbook', () => createLog('xls').slice(0, 600)],
   [
     'a zip that unpacks to over 20 MB',

@@ -3,6 +3,7 @@ import type { UnzipFileInfo } from 'fflate';
 import { FileError, MAX_FILE_BYTES, MAX_SHEET_COUNT } from '../../fileText';
 import { loadFflate } from './lazyLibraries';
 import { prepareWorkbookPart } from './workbookXml';
+import { hasValidChecksums } from './zipChecksums';
 
 const WORKBOOK_MAIN_PART = /^(xl\/workbook\.|content\.xml$)/;
 const SPREADSHEET_NAME = /\.(csv|tsv|txt|xlsx|xlsm|xls|ods)$/i;
@@ -24,7 +25,10 @@ function unzip(bytes: Uint8Array, isSelected: (path: string) => boolean, size: U
     return true;
   }
   try {
-    return { bytesByPath: unzipSync(bytes, { filter }), paths };
+    const bytesByPath = unzipSync(bytes, { filter });
+    if (!hasValidChecksums(bytes, Object.values(bytesByPath)))
+      throw new FileError('unreadableWorkbook');
+    return { bytesByPath, paths };
   } catch (error) {
     throw error instanceof FileError ? error : new FileError('unreadableWorkbook');
   }
