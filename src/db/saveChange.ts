@@ -8,6 +8,11 @@ import { type Db, encodeValue } from './schema';
 /** SQLite allows 32,766 parameters per statement. */
 const ROWS_PER_STATEMENT = 1000;
 
+function hasSeveralValues(records: readonly Record<string, unknown>[], column: string): boolean {
+  const firstValue = records[0]?.[column];
+  return records.some((record) => record[column] !== firstValue);
+}
+
 /**
  * The SQL is assembled as text, because Kysely's builder costs more per row than the insert.
  * A column with one value for the whole batch is bound once, which halves the cost of an import.
@@ -20,16 +25,15 @@ export async function upsertRecords(
 ) {
   const firstRecord = records[0] ?? {};
   const columns = Object.keys(firstRecord);
+  // `values` needs at least one column.
   const rowColumns = columns.filter(
-    // `values` needs at least one column.
-    (column, index) =>
-      index === 0 || records.some((record) => record[column] !== firstRecord[column]),
+    (column, index) => index === 0 || hasSeveralValues(records, column),
   );
   const batchColumns = columns.filter((column) => !rowColumns.includes(column));
   const parameters = batchColumns.map((column) => encodeValue(firstRecord[column]));
-  for (const record of records) {
-    for (const column of rowColumns) parameters.push(encodeValue(record[column]));
-  }
+  records.forEach((record) => {
+    rowColumns.forEach((column) => parameters.push(encodeValue(record[column])));
+  });
   const rowPlaceholders = `(${rowColumns.map(() => '?').join()})`;
   const statement = `insert into "${table}" (${[...batchColumns, ...rowColumns].join()})
     select ${'?, '.repeat(batchColumns.length)}* from (values ${records.map(() => rowPlaceholders).join()}) where true

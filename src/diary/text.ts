@@ -8,7 +8,7 @@ export const MAX_SAVED_TEXT_LENGTH = 10_000;
 export const removeNulCharacters = (text: string): string => text.replaceAll('\0', '');
 
 export const textOrNull = (text: string | null): string | null =>
-  removeNulCharacters(text ?? '').trim() || null;
+  (text && removeNulCharacters(text).trim()) || null;
 
 /** Searches `value` at any depth. */
 export function findLongestTextLength(value: unknown): number {

@@ -142,7 +142,6 @@ export async function createDoseTable(
   const days = lastDose
     ? listDays({ from: firstWeek.from, to: weekOf(lastDose.date, f.firstWeekday).to })
     : [];
-  const weekStarts = days.filter((_, index) => index % WEEK === 0);
   const table = createTableBuilder({
     width,
     fontName: 'compact',
@@ -158,10 +157,9 @@ export async function createDoseTable(
       { label: t.report.weekTotal, weight: 1.6, isBold: true },
     ],
   });
-  await visitInBatches(
-    weekStarts,
-    (day, index) => table.addRow(formatWeek(day, days.slice(index * WEEK, (index + 1) * WEEK))),
-    onProgress,
-  );
+  function addWeekStartingOn(day: Day, index: number) {
+    if (index % WEEK === 0) table.addRow(formatWeek(day, days.slice(index, index + WEEK)));
+  }
+  await visitInBatches(days, addWeekStartingOn, onProgress);
   return table.buildSection();
 }

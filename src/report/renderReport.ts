@@ -104,10 +104,9 @@ export async function renderReport(
     HEADER_GAP;
   const footerHeight = measureParagraph(footer, width) + FOOTER_GAP;
   const contentHeight = pageHeight - headerHeight - footerHeight;
-  const pages = paginateSections(
-    await createSections(data, localization, { width, height: contentHeight }, onProgress),
-    contentHeight,
-  );
+  const contentSize = { width, height: contentHeight };
+  const sections = await createSections(data, localization, contentSize, onProgress);
+  const pages = paginateSections(sections, contentHeight);
 
   const css = `${SECTION_CSS}${CHART_CSS}
     section + section { break-before: page }

@@ -91,8 +91,8 @@ export function createDayResolver(records: DayRecords): (day: Day) => Dose | und
 
 /** `createDayResolver` for the days from `firstDay` on. It does not index the intakes before that. */
 export function createDayResolverFrom(records: DayRecords, firstDay: Day) {
-  const firstIndex = records.intakes.findLastIndex(({ date }) => date < firstDay) + 1;
-  return createDayResolver({ ...records, intakes: records.intakes.slice(firstIndex) });
+  const intakes = records.intakes.filter(({ date }) => date >= firstDay);
+  return createDayResolver({ ...records, intakes });
 }
 
 /**
@@ -132,7 +132,7 @@ export function resolveSpan(records: DayRecords, span: Span): Dose[] {
 
 /** `records` must hold everything after `afterDay`. */
 export function findNextDueDose(records: DayRecords, afterDay: Day): Dose | undefined {
-  const resolve = createDayResolver(records);
+  const resolve = createDayResolverFrom(records, afterDay);
   const lastBoundary = [
     ...[...records.schedules, ...records.pauses].map(
       (period) => period.endDate ?? period.startDate,

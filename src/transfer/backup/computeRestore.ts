@@ -72,7 +72,7 @@ export async function computeRestore(
   }
   const recentDoseDates = new Set<Day>();
   for (const source of sameDiaries) {
-    const intakes = await listRecentIntakes(source, diary, now);
+    const intakes = listRecentIntakes(source, diary, now);
     for (const { date } of intakes) recentDoseDates.add(date);
     if (options.keepRecentDoses) diary = copyIntakes(intakes, source, diary);
   }

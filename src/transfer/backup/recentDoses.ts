@@ -1,10 +1,9 @@
-import { filterInBatches } from '../../batches';
 import { applyChange } from '../../diary/change';
 import type { Diary, Intake, Note } from '../../diary/model';
 import { isDayNote } from '../../diary/notes/dayNote';
 import { hasSameContent } from '../../diary/plan/dose';
 import { createDayResolverFrom } from '../../diary/plan/resolveDay';
-import { daysBetween } from '../../diary/time/day';
+import { addDays, daysBetween } from '../../diary/time/day';
 import { epochOf, HOUR_MS, type Now } from '../../diary/time/instant';
 
 const RECENT_DOSE_DAYS = 2;
@@ -17,12 +16,12 @@ function wasTakenRecently({ outcome, takenAt, date }: Intake, now: Now): boolean
 }
 
 /** Returns the doses taken in the last 48 hours that `restored` lacks or holds differently. */
-export async function listRecentIntakes(
-  source: Diary,
-  restored: Diary,
-  now: Now,
-): Promise<Intake[]> {
-  const intakes = await filterInBatches(source.intakes, (intake) => wasTakenRecently(intake, now));
+export function listRecentIntakes(source: Diary, restored: Diary, now: Now): Intake[] {
+  // Compares text first, to parse only the last few times. The margin covers any two UTC offsets.
+  const earliestDay = addDays(now.day, -RECENT_DOSE_DAYS - 2);
+  const intakes = source.intakes.filter(
+    (intake) => (intake.takenAt ?? intake.date) >= earliestDay && wasTakenRecently(intake, now),
+  );
   const firstDay = intakes[0]?.date ?? now.day;
   const resolveSource = createDayResolverFrom(source, firstDay);
   const resolveRestored = createDayResolverFrom(restored, firstDay);
