@@ -1,4 +1,6 @@
-import { isDay, monthOf, weekOf } from '../../src/diary/time/day';
+import { DateTime } from 'luxon';
+
+import { isDay, listDays, monthOf, weekOf } from '../../src/diary/time/day';
 import { correctedInstant, instantAt } from '../../src/diary/time/instant';
 
 test.each([
@@ -8,6 +10,22 @@ test.each([
   ['2026-13-01', false],
   ['2026-3-1', false],
 ])('%s is a day: %s', (text, valid) => expect(isDay(text)).toBe(valid));
+
+test.each([
+  ['2027-03-04', 1],
+  ['2027-01-31', 2],
+  ['1999-12-15', 450],
+  ['2100-02-09', 40],
+])('the days from %s are listed as the calendar has them: %i', (from, length) => {
+  const expectedDays = Array.from({ length }, (_, days) =>
+    DateTime.fromISO(from, { zone: 'utc' }).plus({ days }).toISODate(),
+  );
+  expect(listDays({ from, to: expectedDays.at(-1) })).toEqual(expectedDays);
+});
+
+test('a span that ends before it starts has no days', () => {
+  expect(listDays({ from: '2027-03-04', to: '2027-03-03' })).toEqual([]);
+});
 
 test('weeks and months have the right ends', () => {
   expect(weekOf('2027-03-07', 1)).toEqual({ from: '2027-03-01', to: '2027-03-07' });

@@ -1,4 +1,9 @@
+import { readFileSync } from 'node:fs';
+
+import { Dimensions } from 'react-native';
+
 import { THURSDAY_NOON } from '../acceptance/steps';
+import { testDevice } from '../stubs/device';
 import { expectWarning } from './warnings';
 
 function throwInjectedFailure() {
@@ -19,4 +24,12 @@ export async function tourFailureScreens({ app, t, textScale, captureScreen }) {
   await app.restart();
   await captureScreen('start-failure', t.failures.startTitle);
   expectWarning(/Injected failure/);
+
+  const device = testDevice({ now: THURSDAY_NOON, locale: app.device.locale() });
+  device.database.executeDirectly(readFileSync('test/fixtures/format-1/database.sql', 'utf8'));
+  device.database.executeDirectly('update profile set language = null');
+  device.files.safetyCopies.write = () => new Promise(() => {});
+  await app.launch({ device }, { textScale, width: Dimensions.get('window').width });
+  await app.advanceTime(500);
+  await captureScreen('stalled-migration', t.common.updatingDiary);
 }
