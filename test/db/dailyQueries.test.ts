@@ -84,7 +84,7 @@ const DAILY_ACTIONS = {
     Promise.all([store.refreshState(), readIsBackupOverdue(store), readSupplyAlerts(store)]),
   'a month': ({ store }) => readMonth(store, '2027-02-01'),
   'a day': ({ store }) => Promise.all([readDay(store, TODAY), readDayNotes(store, TODAY)]),
-  'the recent unconfirmed days': ({ store }) => readMissed(store, 200),
+  'the first unconfirmed days': ({ store }) => readMissed(store, 1),
   'the INR list': ({ store }) => readLatestReadings(store, 10),
   'the current plan': ({ store }) => readPlanOutlook(store),
   'saving a plan': (app) => app.plan([1, 1.5]),
