@@ -9,7 +9,7 @@ import { Text } from './Text';
 import { CAPSULE_RADIUS, SPACE } from './theme';
 import { Touchable } from './Touchable';
 
-const INK = { main: 'onAccent', outlined: 'accent', plain: 'accent', danger: 'danger' } as const;
+const INK = { main: 'onAccent', tinted: 'accent', plain: 'accent', danger: 'danger' } as const;
 
 export type ButtonKind = keyof typeof INK;
 
@@ -23,13 +23,12 @@ type Props = {
 
 function useFillStyle(kind: ButtonKind) {
   const { colours } = useEnvironment();
-  const { tonal } = useFills();
+  const fills = useFills();
   if (kind === 'plain') return null;
-  const fills = { main: 'accent', outlined: tonal, danger: 'dangerTint' } as const;
-  return { backgroundColor: colours[fills[kind]] };
+  return { backgroundColor: colours[kind === 'main' ? 'accent' : fills[kind]] };
 }
 
-export function Button({ kind = 'outlined', glyph, grows, ...rest }: Props & { grows?: boolean }) {
+export function Button({ kind = 'tinted', glyph, grows, ...rest }: Props & { grows?: boolean }) {
   const fillStyle = useFillStyle(kind);
   const { largeText } = useEnvironment();
   return (

@@ -1,4 +1,5 @@
 import Info from 'lucide-react-native/icons/info';
+import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import X from 'lucide-react-native/icons/x';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
@@ -19,7 +20,13 @@ type Props = {
   children?: ReactNode;
 };
 
-export function Notice({ message, glyph = Info, attention, dismiss, children }: Props) {
+export function Notice({
+  message,
+  attention,
+  glyph = attention ? TriangleAlert : Info,
+  dismiss,
+  children,
+}: Props) {
   const { colours, largeText } = useEnvironment();
   const backgroundColor = attention ? colours.attentionTint : colours.accentTint;
   const padding = largeText ? SPACE.m : SPACE.l;

@@ -24,7 +24,7 @@ export function Stepper({ label, next, spoken, onChange, children }: Props) {
     const value = next(direction);
     return (
       <IconButton
-        kind="outlined"
+        kind="tinted"
         glyph={direction > 0 ? Plus : Minus}
         label={direction > 0 ? increase(label) : decrease(label)}
         disabled={value === null}

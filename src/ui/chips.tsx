@@ -113,6 +113,7 @@ export const Suggestions = ({ phrases, text, onChange }: SuggestionsProps) => (
         label={phrase}
         text={phrase}
         role="checkbox"
+        style={{ flexGrow: 0, paddingRight: SPACE.m }}
         aria-checked={text.includes(phrase)}
         on={text.includes(phrase)}
         glyph={text.includes(phrase) ? Check : Plus}

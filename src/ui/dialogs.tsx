@@ -5,7 +5,8 @@ import { Button, type ButtonKind } from './Button';
 import { useShowDialog } from './DialogHost';
 import { useEnvironment, useLocalization } from './environment';
 import { FormScrollView } from './FormScrollView';
-import { Column } from './layout';
+import { Column, ListBox } from './layout';
+import { LinkRow } from './rows';
 import { Heading, Text } from './Text';
 import { SPACE } from './theme';
 
@@ -50,6 +51,25 @@ type Message = { title: string; message?: string; cancelLabel?: string };
 
 type Answer<Value> = { label: string; value: Value; kind?: ButtonKind };
 
+/** More answers than this are easier to scan as a list. */
+const MAX_BUTTON_COUNT = 4;
+
+function Answers<Value>(props: { answers: Answer<Value>[]; onAnswer: (value: Value) => void }) {
+  const { answers, onAnswer } = props;
+  if (answers.length <= MAX_BUTTON_COUNT) {
+    return answers.map(({ value, ...button }) => (
+      <Button key={button.label} onPress={() => onAnswer(value)} {...button} />
+    ));
+  }
+  return (
+    <ListBox>
+      {answers.map(({ value, label }) => (
+        <LinkRow key={label} label={label} onPress={() => onAnswer(value)} />
+      ))}
+    </ListBox>
+  );
+}
+
 export function useDialogs() {
   const show = useShowDialog();
 
@@ -59,9 +79,7 @@ export function useDialogs() {
       <DialogBody
         {...words}
         onCancel={() => close(null)}
-        buttons={answers?.map(({ value, ...button }) => (
-          <Button key={button.label} onPress={() => close(value)} {...button} />
-        ))}
+        buttons={answers && <Answers answers={answers} onAnswer={close} />}
       >
         {message ? <Text>{message}</Text> : null}
       </DialogBody>

@@ -4,26 +4,33 @@ import type { ReactNode } from 'react';
 import { Platform, View } from 'react-native';
 
 import { IconButton } from './Button';
-import { themed, useLocalization } from './environment';
+import { themed, useEnvironment, useLocalization } from './environment';
 import { Row } from './layout';
 import { Text } from './Text';
 import { CAPSULE_RADIUS, SPACE, TARGET } from './theme';
 
 type Titles = { title: string; subtitle?: string };
 
-export const LargeTitle = ({ title, subtitle, action }: Titles & { action?: ReactNode }) => (
-  <Row
-    wraps
-    spread
-    style={{ rowGap: action ? SPACE.s : 0, alignItems: action ? 'center' : 'baseline' }}
-  >
-    <Text variant="largeTitle" role="heading">
-      {title}
-    </Text>
-    {subtitle ? <Text colour="soft">{subtitle}</Text> : null}
-    {action}
-  </Row>
-);
+export function LargeTitle({ title, subtitle, action }: Titles & { action?: ReactNode }) {
+  const { largeText } = useEnvironment();
+  return (
+    <Row
+      wraps
+      spread
+      style={{ rowGap: action ? SPACE.s : 0, alignItems: action ? 'center' : 'baseline' }}
+    >
+      <Text variant="largeTitle" role="heading">
+        {title}
+      </Text>
+      {subtitle ? (
+        <Text variant={largeText ? 'small' : 'body'} colour="soft">
+          {subtitle}
+        </Text>
+      ) : null}
+      {action}
+    </Row>
+  );
+}
 
 /** On iOS, a chevron on a disc and a centred title. On Android, an arrow and a leading title. */
 export function BackBar({ title, subtitle, onBack }: Partial<Titles> & { onBack: () => void }) {

@@ -11,6 +11,7 @@ import { useEnvironment, useLocalization } from './environment';
 import { Field, type FieldProps, useFieldStyles } from './Field';
 import { type Glyph, Icon } from './Icon';
 import { Row } from './layout';
+import { LinkRow } from './rows';
 import { useSurfaceStyle } from './surface';
 import { Text } from './Text';
 import { SPACE } from './theme';
@@ -93,6 +94,21 @@ export function TimeField(props: Shared<Time> & Valued<Time>) {
       pick={() => pickTime(props.label, start)}
     />
   );
+}
+
+/** A time as a row of a list, for a setting that is never empty. */
+export function TimeRow({
+  label,
+  value,
+  onChange,
+}: Pick<Shared<Time>, 'label' | 'onChange'> & { value: Time }) {
+  const { f } = useLocalization();
+  const { pickTime } = usePicker();
+  async function chooseTime() {
+    const time = await pickTime(label, value);
+    if (time !== null) onChange(time);
+  }
+  return <LinkRow label={label} detail={f.time(value)} onPress={chooseTime} />;
 }
 
 const styles = StyleSheet.create({

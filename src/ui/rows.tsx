@@ -51,6 +51,7 @@ type LinkProps = Words & {
   glyph?: Glyph;
   picture?: ReactNode;
   tone?: Tone;
+  disabled?: boolean;
   onPress: () => unknown;
 };
 

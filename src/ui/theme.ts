@@ -1,6 +1,8 @@
 const light = {
   ground: '#EDF2EE',
   box: '#FFFFFF',
+  /** A surface within a box. */
+  inset: '#EDF2EE',
   /** A row or key under a finger. */
   pressed: '#DFE8E2',
   text: '#0F1F17',
@@ -29,10 +31,11 @@ export type ColourName = keyof Colours;
 const dark: Colours = {
   ground: '#090F0C',
   box: '#19241F',
-  pressed: '#28362F',
+  inset: '#252F2A',
+  pressed: '#2D3B34',
   text: '#F1F7F3',
   soft: '#C5D3CB',
-  line: '#2F3E36',
+  line: '#33423A',
   outline: '#84978D',
   accent: '#8FE0B8',
   onAccent: '#052116',
@@ -44,7 +47,7 @@ const dark: Colours = {
   attentionMark: '#F5A94B',
   chartLimit: '#54A37D',
   chartDose: '#687C72',
-  tablet: '#4A5851',
+  tablet: '#DDE3DF',
   scrim: '#000000B8',
 };
 

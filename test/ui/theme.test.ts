@@ -5,10 +5,9 @@ import { computeContrast } from '../support/contrast';
 const COLOUR_PAIRS = [
   ['onAccent', 'accent'],
   ...['text', 'soft', 'accent', 'attention', 'danger'].flatMap((foreground) =>
-    ['ground', 'box', 'pressed', 'accentTint', 'attentionTint', 'dangerTint'].map((background) => [
-      foreground,
-      background,
-    ]),
+    ['ground', 'box', 'inset', 'pressed', 'accentTint', 'attentionTint', 'dangerTint'].map(
+      (background) => [foreground, background],
+    ),
   ),
 ];
 

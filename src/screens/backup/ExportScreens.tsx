@@ -1,4 +1,3 @@
-import Lock from 'lucide-react-native/icons/lock';
 import Save from 'lucide-react-native/icons/save';
 import Table from 'lucide-react-native/icons/table';
 import type { ReactNode } from 'react';
@@ -6,10 +5,9 @@ import type { ReactNode } from 'react';
 import type { AppStore } from '../../store/state';
 import { createCsvFile, saveVerifiedFile } from '../../store/transfer/exportFiles';
 import { Button } from '../../ui/Button';
-import { EmptyState } from '../../ui/EmptyState';
 import { useLocalization } from '../../ui/environment';
+import { Intro } from '../../ui/Intro';
 import { ListBox } from '../../ui/layout';
-import { Notice } from '../../ui/Notice';
 import { FactRow } from '../../ui/rows';
 import { Page } from '../forms/Page';
 import { type Action, useAction } from '../state/useAction';
@@ -41,12 +39,11 @@ export function BackupScreen() {
   const { saveFile, shareFile } = useBackupActions();
   return (
     <ExportPage title={messages.title} saveFile={saveFile} shareFile={shareFile}>
-      <EmptyState glyph={Save} hint={messages.intro} />
+      <Intro glyph={Save} message={messages.intro} hint={t.common.onlyOnThisPhone} />
       <ListBox>
         <FactRow label={messages.last} value={useLastBackupText()} />
       </ListBox>
       <WeeklyBackupSection />
-      <Notice glyph={Lock} message={t.common.onlyOnThisPhone} />
     </ExportPage>
   );
 }
@@ -65,7 +62,7 @@ export function CsvExportScreen() {
       saveFile={saveCsv}
       shareFile={async (store) => store.device.files.share(await createCsvFile(store))}
     >
-      <EmptyState glyph={Table} hint={messages.csvIntro} />
+      <Intro glyph={Table} message={messages.csvIntro} />
     </ExportPage>
   );
 }

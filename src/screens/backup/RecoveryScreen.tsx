@@ -22,13 +22,15 @@ export function RecoveryScreen({ navigation }: RouteProps<'Recovery'>) {
     });
 
   const footer = (
-    <Button kind="main" label={t.restore.title} onPress={() => navigation.navigate('Restore')} />
+    <>
+      <Button kind="main" label={t.restore.title} onPress={() => navigation.navigate('Restore')} />
+      <Button label={t.common.tryAgain} onPress={() => runAction((store) => store.open())} />
+      <Button kind="plain" label={messages.startNew} onPress={confirmNewDiary} />
+    </>
   );
   return (
     <Screen title={messages.title} footer={footer}>
       <Notice attention message={isNewer ? messages.newer : messages.damaged} />
-      <Button label={t.common.tryAgain} onPress={() => runAction((store) => store.open())} />
-      <Button kind="plain" label={messages.startNew} onPress={confirmNewDiary} />
     </Screen>
   );
 }

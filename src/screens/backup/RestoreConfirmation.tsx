@@ -1,4 +1,3 @@
-import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { useState } from 'react';
 
 import { previewRestore, type RestorePreview, saveRestore } from '../../store/transfer/restore';
@@ -77,9 +76,7 @@ export function RestoreConfirmation({ initialPreview, leaveScreen }: Props) {
     );
   return (
     <Page title={messages.title} footer={footer}>
-      {isOtherDiary && (
-        <Notice attention glyph={TriangleAlert} message={t.restoreCheck.otherDiary} />
-      )}
+      {isOtherDiary && <Notice attention message={t.restoreCheck.otherDiary} />}
       {hasUnusual && (
         <UnusualEntriesQuestion
           unusual={unusual}

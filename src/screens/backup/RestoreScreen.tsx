@@ -1,3 +1,4 @@
+import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
 import { useEffect, useEffectEvent, useState } from 'react';
 
 import type { AppStore } from '../../store/state';
@@ -11,9 +12,9 @@ import { listSafetyCopies } from '../../store/transfer/safetyCopies';
 import type { Backup } from '../../transfer/backup/parseBackup';
 import { Button } from '../../ui/Button';
 import { useLocalization } from '../../ui/environment';
+import { Intro } from '../../ui/Intro';
 import { ListBox, Section } from '../../ui/layout';
 import { LinkRow } from '../../ui/rows';
-import { Text } from '../../ui/Text';
 import { Page } from '../forms/Page';
 import { useLeaveGuard } from '../forms/useLeaveGuard';
 import type { RouteProps } from '../routes';
@@ -58,7 +59,7 @@ export function RestoreScreen({ route }: RouteProps<'Restore'>) {
   );
   return (
     <Page title={messages.title} footer={footer}>
-      <Text>{messages.intro}</Text>
+      <Intro glyph={RotateCcw} message={messages.intro} />
       {failure}
       {copies.length > 0 && (
         <Section title={messages.copies}>

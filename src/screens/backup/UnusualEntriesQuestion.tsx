@@ -19,10 +19,9 @@ export function UnusualEntriesQuestion({ unusual, removeUnusual, onChange }: Pro
   const messages = t.restoreCheck;
   const { amounts, futureIntakes } = unusual;
   return (
-    <Column>
+    <Column gap="m">
       {amounts.length > 0 && (
-        <>
-          <Notice attention message={messages.highAmounts} />
+        <Notice attention message={messages.highAmounts}>
           <CappedList
             items={amounts}
             row={(quantity, index) => (
@@ -33,18 +32,17 @@ export function UnusualEntriesQuestion({ unusual, removeUnusual, onChange }: Pro
               />
             )}
           />
-        </>
+        </Notice>
       )}
       {futureIntakes.length > 0 && (
-        <>
-          <Notice attention message={messages.futureIntakes} />
+        <Notice attention message={messages.futureIntakes}>
           <CappedList
             items={futureIntakes}
             row={({ date, outcome }) => (
               <FactRow key={date} label={f.day(date, 'full')} value={t.states[outcome]} />
             )}
           />
-        </>
+        </Notice>
       )}
       <Choice
         isVertical

@@ -22,7 +22,7 @@ export function useBackupActions() {
     await store.device.files.share(await createBackupFile(store));
     // The share sheet resolves the same way when it is cancelled.
     const question = { title: messages.sharedQuestion, cancelLabel: messages.sharedNo };
-    if (await confirm(question, messages.sharedYes, 'outlined')) await recordBackupTime(store);
+    if (await confirm(question, messages.sharedYes, 'tinted')) await recordBackupTime(store);
   }
 
   const chooseDirectory = async (store: AppStore) =>

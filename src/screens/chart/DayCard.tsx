@@ -48,7 +48,7 @@ export function DayCard({ day, dose, readings, previousDay, nextDay, onSelectDay
     <Box gap="m">
       <Row gap="xs">
         <IconButton
-          kind="outlined"
+          kind="tinted"
           glyph={ChevronLeft}
           label={t.chart.previousDay}
           disabled={!previousDay}
@@ -58,7 +58,7 @@ export function DayCard({ day, dose, readings, previousDay, nextDay, onSelectDay
           {f.day(day, 'full')}
         </Text>
         <IconButton
-          kind="outlined"
+          kind="tinted"
           glyph={ChevronRight}
           label={t.chart.nextDay}
           disabled={!nextDay}

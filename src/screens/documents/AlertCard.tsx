@@ -1,9 +1,9 @@
-import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { type AlertCardData, formatAlertCard } from '../../i18n/alertCardFormats';
 import { themed, useLocalization } from '../../ui/environment';
-import { Box, Column } from '../../ui/layout';
+import { ListBox } from '../../ui/layout';
+import { ROW_PADDING } from '../../ui/rows';
 import { Hint, Text } from '../../ui/Text';
 import { SPACE } from '../../ui/theme';
 import { useAppState, useProfile } from '../state/store';
@@ -15,8 +15,8 @@ export function useAlertCardData(): AlertCardData {
   return { profile, lastReadings, lastTaken };
 }
 
-/** Also shown while the app is locked, outside the navigator. `children` follow the call buttons. */
-export function AlertCard({ children }: { children?: ReactNode }) {
+/** Also shown while the app is locked, outside the navigator. */
+export function AlertCard() {
   const styles = useStyles();
   const localization = useLocalization();
   const messages = localization.t.alertCard;
@@ -24,33 +24,25 @@ export function AlertCard({ children }: { children?: ReactNode }) {
   const { front, back } = formatAlertCard(data, localization);
   return (
     <>
-      <Box style={styles.card}>
+      <ListBox>
         <View style={styles.banner}>
           <Text variant="title" colour="onAccent" role="heading">
             {messages.heading}
           </Text>
         </View>
         {[...front, ...back].map(({ label, values }) => (
-          <View key={label} accessible style={styles.item}>
+          <View key={label} accessible style={ROW_PADDING}>
             <Hint>{label}</Hint>
             <Text variant="title">{values.join('\n')}</Text>
           </View>
         ))}
-      </Box>
-      <Column>
-        <CallButton label={messages.callContact} phoneNumber={data.profile.emergencyPhone} />
-        <CallButton
-          label={localization.t.visit.callClinic}
-          phoneNumber={data.profile.clinicPhone}
-        />
-        {children}
-      </Column>
+      </ListBox>
+      <CallButton label={messages.callContact} phoneNumber={data.profile.emergencyPhone} />
+      <CallButton label={localization.t.visit.callClinic} phoneNumber={data.profile.clinicPhone} />
     </>
   );
 }
 
 const useStyles = themed((colours) => ({
-  card: { padding: 0, paddingBottom: SPACE.m, borderWidth: 2, borderColor: colours.accent },
-  banner: { padding: SPACE.m, backgroundColor: colours.accent },
-  item: { paddingHorizontal: SPACE.m },
+  banner: { marginBottom: 1, padding: SPACE.l, backgroundColor: colours.accent },
 }));

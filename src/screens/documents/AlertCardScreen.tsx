@@ -1,6 +1,10 @@
+import Pencil from 'lucide-react-native/icons/pencil';
+import Printer from 'lucide-react-native/icons/printer';
+
 import { renderAlertCard } from '../../report/renderAlertCard';
-import { Button } from '../../ui/Button';
 import { useLocalization } from '../../ui/environment';
+import { ListBox } from '../../ui/layout';
+import { LinkRow } from '../../ui/rows';
 import { Page } from '../forms/Page';
 import type { RouteProps } from '../routes';
 import { AlertCard, useAlertCardData } from './AlertCard';
@@ -15,10 +19,20 @@ export function AlertCardScreen({ navigation }: RouteProps<'AlertCard'>) {
     generatePdf((store) => renderAlertCard(data, store.now().day, localization));
   return (
     <Page title={messages.title}>
-      <AlertCard>
-        <Button label={messages.edit} onPress={() => navigation.navigate('AlertCardEditor')} />
-        <Button label={messages.print} disabled={isGenerating} onPress={generateCard} />
-      </AlertCard>
+      <AlertCard />
+      <ListBox hasIcons>
+        <LinkRow
+          glyph={Pencil}
+          label={messages.edit}
+          onPress={() => navigation.navigate('AlertCardEditor')}
+        />
+        <LinkRow
+          glyph={Printer}
+          label={messages.print}
+          disabled={isGenerating}
+          onPress={generateCard}
+        />
+      </ListBox>
     </Page>
   );
 }

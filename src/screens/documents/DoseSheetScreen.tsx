@@ -1,3 +1,4 @@
+import Printer from 'lucide-react-native/icons/printer';
 import { useState } from 'react';
 
 import { textOrNull } from '../../diary/text';
@@ -7,9 +8,9 @@ import { readDoseSheetData } from '../../store/doseSheet';
 import { changeSettings } from '../../store/profile';
 import { Button } from '../../ui/Button';
 import { useLocalization } from '../../ui/environment';
+import { Intro } from '../../ui/Intro';
 import { Notice } from '../../ui/Notice';
 import { DayField } from '../../ui/pickerFields';
-import { Hint } from '../../ui/Text';
 import { TextField } from '../../ui/TextField';
 import { Page } from '../forms/Page';
 import { useLeaveGuard } from '../forms/useLeaveGuard';
@@ -60,7 +61,7 @@ export function DoseSheetScreen({ navigation }: RouteProps<'DoseSheet'>) {
           />
         </Notice>
       ) : (
-        <Hint>{t.doseSheet.intro}</Hint>
+        <Intro glyph={Printer} message={t.doseSheet.intro} hint={t.doseSheet.replaceHint} />
       )}
       <TextField label={t.alertCard.fields.patientName} value={nameText} onChange={setNameText} />
       <DayField
@@ -69,7 +70,6 @@ export function DoseSheetScreen({ navigation }: RouteProps<'DoseSheet'>) {
         within={{ from: today }}
         onChange={setFirstDay}
       />
-      <Notice message={t.doseSheet.replaceHint} />
     </Page>
   );
 }

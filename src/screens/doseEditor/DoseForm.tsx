@@ -1,3 +1,5 @@
+import EqualNot from 'lucide-react-native/icons/equal-not';
+
 import { getLimits } from '../../diary/amounts/limits';
 import { editedAs, showDose } from '../../diary/amounts/shownAmount';
 import type { Dose, Quantity } from '../../diary/model';
@@ -9,8 +11,9 @@ import { Button } from '../../ui/Button';
 import { Suggestions } from '../../ui/chips';
 import { useLocalization } from '../../ui/environment';
 import { Field } from '../../ui/Field';
-import { Column } from '../../ui/layout';
+import { Column, ListBox } from '../../ui/layout';
 import { DayField } from '../../ui/pickerFields';
+import { LinkRow } from '../../ui/rows';
 import { Text } from '../../ui/Text';
 import { TextField } from '../../ui/TextField';
 import { Page } from '../forms/Page';
@@ -64,7 +67,7 @@ export function DoseForm({ day, dose, isNewEntry }: Props) {
   return (
     <Page title={messages.title} onSave={() => save({ ...draft, from, note })}>
       {isPaused ? (
-        <Text variant="strong">{f.day(day, 'full')}</Text>
+        <Text variant="heading">{f.day(day, 'full')}</Text>
       ) : (
         <DayField
           label={messages.date}
@@ -95,10 +98,13 @@ export function DoseForm({ day, dose, isNewEntry }: Props) {
       )}
       {showsSavedDose && dose && hasDose(dose) && <DoseStatus dose={dose} />}
       {showsSavedDose && day <= today && (
-        <Button
-          label={t.takenAmount.title}
-          onPress={() => navigate('TakenAmount', { date: day, note: unsavedNote })}
-        />
+        <ListBox>
+          <LinkRow
+            glyph={EqualNot}
+            label={t.takenAmount.title}
+            onPress={() => navigate('TakenAmount', { date: day, note: unsavedNote })}
+          />
+        </ListBox>
       )}
       <Column>
         <TextField kind="note" label={messages.note} value={draft.note} onChange={setNote} />

@@ -3,7 +3,7 @@ import { View } from 'react-native';
 import type { Dose } from '../../diary/model';
 import { getDoseState } from '../../diary/plan/dose';
 import { Button, ButtonRow } from '../../ui/Button';
-import { useLocalization } from '../../ui/environment';
+import { useEnvironment, useLocalization } from '../../ui/environment';
 import { Box, Row } from '../../ui/layout';
 import { StateMark } from '../../ui/StateMark';
 import { Hint, Text } from '../../ui/Text';
@@ -13,6 +13,7 @@ import { useAppState, useProfile, useToday } from '../state/store';
 
 export function DoseStatus({ dose }: { dose: Dose }) {
   const { t, f } = useLocalization();
+  const { largeText } = useEnvironment();
   const today = useToday();
   const { tap, undo, editTime, markNotTaken, listMoves, moveIntake } = useConfirming();
   const nearbyDoses = useAppState(({ overview }) => overview.doses);
@@ -35,11 +36,11 @@ export function DoseStatus({ dose }: { dose: Dose }) {
     })),
   ].filter(({ when }) => when);
   return (
-    <Box>
-      <Row gap="m">
-        <StateMark state={state} size={24} />
+    <Box gap="m">
+      <Row gap="m" style={{ alignItems: 'flex-start' }}>
+        {!largeText && <StateMark state={state} size={24} />}
         <View style={{ flex: 1 }}>
-          <Text variant="strong">{f.state(dose, today)}</Text>
+          <Text variant="heading">{f.state(dose, today)}</Text>
           {dose.takenAmount !== null && (
             <Text variant="strong" colour="attention">
               {t.common.labelled(t.takenAmount.total, f.doseAmount(dose, profile, today))}

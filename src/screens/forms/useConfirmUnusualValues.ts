@@ -12,7 +12,7 @@ export function useConfirmUnusualValues() {
     confirm(
       { title: t.intake.unusualTitle, message, cancelLabel: t.common.keepEditing },
       t.intake.unusualIsRight,
-      'outlined',
+      'tinted',
     );
   return {
     confirmStrength: async (drug: string, strength: number | null) =>

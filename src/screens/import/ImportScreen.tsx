@@ -8,9 +8,8 @@ import type { ReadResult } from '../../transfer/import/entries/readEntries';
 import type { Columns, ImportAnswers, Table, Tables } from '../../transfer/import/types';
 import { Button } from '../../ui/Button';
 import { useDialogs } from '../../ui/dialogs';
-import { EmptyState } from '../../ui/EmptyState';
 import { useLocalization } from '../../ui/environment';
-import { Notice } from '../../ui/Notice';
+import { Intro } from '../../ui/Intro';
 import { ProgressBar } from '../../ui/ProgressBar';
 import { Page } from '../forms/Page';
 import { useLeaveGuard } from '../forms/useLeaveGuard';
@@ -84,8 +83,7 @@ export function ImportScreen({ navigation, route }: RouteProps<'Import'>) {
     const footer = <Button kind="main" label={messages.chooseFile} onPress={pickFile} />;
     return (
       <Page title={messages.title} footer={footer} pinsFooter>
-        <EmptyState glyph={FileInput} hint={messages.intro} />
-        <Notice message={messages.format} />
+        <Intro glyph={FileInput} message={messages.intro} hint={messages.format} />
       </Page>
     );
   }

@@ -1,7 +1,12 @@
+import CalendarDays from 'lucide-react-native/icons/calendar-days';
+import Equal from 'lucide-react-native/icons/equal';
+import Pill from 'lucide-react-native/icons/pill';
+
 import type { Medicine } from '../../diary/model';
 import { computePlanWeeklyTotal, type Plan } from '../../diary/plan/plan';
-import { useLocalization } from '../../ui/environment';
-import { Box } from '../../ui/layout';
+import { useEnvironment, useLocalization } from '../../ui/environment';
+import { type Glyph, Icon } from '../../ui/Icon';
+import { Box, Column, Row } from '../../ui/layout';
 import { Hint, Text } from '../../ui/Text';
 import { useAppState } from '../state/store';
 
@@ -12,22 +17,34 @@ type Props = {
   medicine?: Medicine;
 };
 
+function PlanFact({ glyph, text }: { glyph: Glyph; text: string }) {
+  const { largeText } = useEnvironment();
+  return (
+    <Row>
+      {!largeText && <Icon glyph={glyph} size={18} />}
+      <Hint>{text}</Hint>
+    </Row>
+  );
+}
+
 /** A plan in words, with its tablets, period and weekly total. */
 export function PlanSummary({ plan, label, medicine }: Props) {
   const { f } = useLocalization();
   const profile = useAppState((state) => state.profile);
   const total = computePlanWeeklyTotal(plan);
   return (
-    <Box gap="xs">
+    <Box>
       {label ? <Hint>{label}</Hint> : null}
       {f.describePlan(plan, medicine ?? profile ?? plan).map((line) => (
-        <Text key={line} variant="strong">
+        <Text key={line} variant="heading">
           {line}
         </Text>
       ))}
-      <Text>{f.planPeriod(plan)}</Text>
-      <Hint>{f.describeDoseMedicine(plan, medicine ?? profile ?? plan)}</Hint>
-      {total && <Hint>{f.describeWeeklyTotal(total)}</Hint>}
+      <Column gap="xs">
+        <PlanFact glyph={CalendarDays} text={f.planPeriod(plan)} />
+        <PlanFact glyph={Pill} text={f.describeDoseMedicine(plan, medicine ?? profile ?? plan)} />
+        {total && <PlanFact glyph={Equal} text={f.describeWeeklyTotal(total)} />}
+      </Column>
     </Box>
   );
 }

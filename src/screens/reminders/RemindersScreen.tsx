@@ -7,8 +7,8 @@ import { Button } from '../../ui/Button';
 import { Choice } from '../../ui/chips';
 import { useDialogs } from '../../ui/dialogs';
 import { useLocalization } from '../../ui/environment';
-import { ListBox } from '../../ui/layout';
-import { TimeField } from '../../ui/pickerFields';
+import { ListBox, Section } from '../../ui/layout';
+import { TimeRow } from '../../ui/pickerFields';
 import { FactRow, SwitchRow } from '../../ui/rows';
 import { Page } from '../forms/Page';
 import { useAppState, useProfile } from '../state/store';
@@ -49,38 +49,44 @@ export function RemindersScreen() {
           label={messages.next}
           value={next ? `${f.day(next.day, 'short')}, ${f.time(next.time)}` : messages.noneDue}
         />
-        <SwitchRow label={t.setup.reminder} {...bindSetting('reminderEnabled')} />
       </ListBox>
-      {profile.reminderEnabled && (
-        <>
-          <TimeField label={t.setup.reminderTime} {...bindSetting('reminderTime')} />
-          <Choice
-            label={messages.followUp}
-            options={[null, ...FOLLOW_UP_MINUTES].map((value) => ({
-              value,
-              label: value ? messages.minutes(value) : messages.off,
-            }))}
-            {...bindSetting('followUpMinutes')}
-          />
-          <ListBox>
+      <Section title={t.notifications.names.doses}>
+        <ListBox>
+          <SwitchRow label={t.setup.reminder} {...bindSetting('reminderEnabled')} />
+          {profile.reminderEnabled && (
+            <TimeRow label={t.setup.reminderTime} {...bindSetting('reminderTime')} />
+          )}
+          {profile.reminderEnabled && (
             <SwitchRow
               label={messages.showAmount}
               detail={messages.showAmountHint}
               {...bindSetting('reminderShowsAmount')}
             />
-          </ListBox>
-        </>
-      )}
-      <ListBox>
-        <SwitchRow
-          label={messages.check}
-          detail={`${messages.checkHint(f.time(CHECK_DAY_TIME))} ${t.appointment.earlyReminder}`}
-          {...bindSetting('checkReminderEnabled')}
+          )}
+        </ListBox>
+      </Section>
+      {profile.reminderEnabled && (
+        <Choice
+          label={messages.followUp}
+          options={[null, ...FOLLOW_UP_MINUTES].map((value) => ({
+            value,
+            label: value ? messages.minutes(value) : messages.off,
+          }))}
+          {...bindSetting('followUpMinutes')}
         />
-      </ListBox>
-      {profile.checkReminderEnabled && (
-        <TimeField label={messages.checkTime} {...bindSetting('checkReminderTime')} />
       )}
+      <Section title={t.notifications.names.checks}>
+        <ListBox>
+          <SwitchRow
+            label={messages.check}
+            detail={`${messages.checkHint(f.time(CHECK_DAY_TIME))} ${t.appointment.earlyReminder}`}
+            {...bindSetting('checkReminderEnabled')}
+          />
+          {profile.checkReminderEnabled && (
+            <TimeRow label={messages.checkTime} {...bindSetting('checkReminderTime')} />
+          )}
+        </ListBox>
+      </Section>
       <Button label={messages.sendTest} onPress={sendTest} />
     </Page>
   );

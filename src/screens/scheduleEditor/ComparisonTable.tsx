@@ -142,7 +142,7 @@ export function ComparisonTable({ comparison }: Pick<ScheduleReview, 'comparison
 }
 
 const useStyles = themed((colours) => ({
-  row: { paddingHorizontal: SPACE.m, paddingVertical: SPACE.s },
+  row: { paddingHorizontal: SPACE.l, paddingVertical: SPACE.s },
   columns: { flexDirection: 'row', alignItems: 'center', gap: SPACE.xs },
   labelColumn: { width: '38%' },
   changed: { backgroundColor: colours.accentTint },

@@ -36,7 +36,7 @@ export function MethodPage({ planToCopy, onChoose }: Props) {
         </ListBox>
       )}
       <Section title={planToCopy ? messages.orNewPlan : messages.question}>
-        <ListBox>
+        <ListBox hasIcons>
           {PATTERN_KINDS.map((kind) => (
             <LinkRow
               key={kind}

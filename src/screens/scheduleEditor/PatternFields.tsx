@@ -1,9 +1,10 @@
 import { MAX_CYCLE_LENGTH } from '../../diary/plan/schedule';
 import { useLocalization } from '../../ui/environment';
 import { Field } from '../../ui/Field';
-import { Column } from '../../ui/layout';
+import { Box, Column } from '../../ui/layout';
 import { Stepper } from '../../ui/Stepper';
 import { Hint, Text } from '../../ui/Text';
+import { SPACE } from '../../ui/theme';
 import { CellGroup, CellRow, type SelectionProps } from './cells';
 import {
   getPatternStart,
@@ -21,16 +22,18 @@ function CycleLengthField(props: { length: number; onChange: (length: number) =>
     length + step >= 1 && length + step <= MAX_CYCLE_LENGTH ? length + step : null;
   return (
     <Field label={messages.cycleLength}>
-      <Stepper
-        label={messages.cycleLength}
-        next={stepLength}
-        spoken={messages.days}
-        onChange={onChange}
-      >
-        <Text variant="heading" centred>
-          {messages.days(length)}
-        </Text>
-      </Stepper>
+      <Box style={{ padding: SPACE.s }}>
+        <Stepper
+          label={messages.cycleLength}
+          next={stepLength}
+          spoken={messages.days}
+          onChange={onChange}
+        >
+          <Text variant="heading" centred>
+            {messages.days(length)}
+          </Text>
+        </Stepper>
+      </Box>
     </Field>
   );
 }

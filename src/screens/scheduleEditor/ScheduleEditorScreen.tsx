@@ -82,7 +82,7 @@ export function ScheduleEditorScreen({ route }: RouteProps<'ScheduleEditor'>) {
         title: t.scheduleEditor.noEndTitle,
         message: t.common.labelled(t.scheduleEditor.before, f.planPeriod(basePlan)),
       };
-      if (!(await confirm(question, t.common.continue, 'outlined'))) return null;
+      if (!(await confirm(question, t.common.continue, 'tinted'))) return null;
     }
     if (!needsReview(review)) return saveDraft(store, draft, { existing: 'replace' });
     // With `basedOn` or `visit`, the patient has already said that the plan changed.

@@ -94,7 +94,7 @@ export function ScheduleReviewPage({ reviews: { replace: review, keep }, onAnswe
       {/* Not a pinned footer, which could be pressed with a warning still out of view. */}
       <Column style={{ marginTop: 'auto' }}>
         <Button
-          kind={keep ? 'outlined' : 'main'}
+          kind={keep ? 'tinted' : 'main'}
           label={replacesDoses(review) ? messages.replace : t.common.save}
           onPress={replaceDoses}
         />

@@ -45,6 +45,7 @@ function CellControl(props: CellProps & { style: ViewProps['style']; children: R
       <Touchable
         testID="amount-value"
         role="radio"
+        hasHaptic
         aria-checked={id === selectedId}
         label={t.common.labelled(label, measure ? f.spokenAmount(measure) : t.common.notSet)}
         onPress={() => onSelect(id)}
@@ -161,8 +162,8 @@ const useStyles = themed((colours) => ({
     minHeight: 56,
     alignItems: 'center',
     justifyContent: 'center',
-    borderWidth: 1.5,
-    borderRadius: SPACE.s,
+    borderWidth: 1,
+    borderRadius: SPACE.m,
     borderColor: colours.outline,
     backgroundColor: colours.box,
   },
@@ -172,7 +173,7 @@ const useStyles = themed((colours) => ({
     alignContent: 'center',
     justifyContent: 'space-between',
     columnGap: SPACE.m,
-    paddingHorizontal: SPACE.m,
+    paddingHorizontal: SPACE.l - 1,
     paddingVertical: SPACE.xs,
     borderRadius: RADIUS,
   },

@@ -1,9 +1,11 @@
+import Gauge from 'lucide-react-native/icons/gauge';
+
 import { AMOUNT_SCALE, parseAmount } from '../../diary/amounts/amount';
 import { createLimitSettings, getLimits } from '../../diary/amounts/limits';
 import type { Unit } from '../../diary/model';
 import { unwrapParsed } from '../../diary/validation';
 import { useLocalization } from '../../ui/environment';
-import { Hint } from '../../ui/Text';
+import { Intro } from '../../ui/Intro';
 import { TextField } from '../../ui/TextField';
 import { Page } from '../forms/Page';
 import { useProfile } from '../state/store';
@@ -29,7 +31,7 @@ export function HighestDoseScreen() {
   const units: Unit[] = profile.strength === null ? [profile.unit, otherUnit] : [profile.unit];
   return (
     <Page title={t.limit.title} onSave={save}>
-      <Hint>{t.limit.hint}</Hint>
+      <Intro glyph={Gauge} message={t.limit.hint} />
       {units.map((unit) => {
         const amount = parseAmount(draft[unit]);
         return (

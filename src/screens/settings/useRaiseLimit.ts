@@ -27,7 +27,7 @@ export function useRaiseLimit(medicine: Medicine): RaiseLimit {
     };
     let isRaised = false;
     await runAction(async (store) => {
-      if (!(await confirm(question, t.raiseLimit.confirm(amountText), 'outlined'))) return;
+      if (!(await confirm(question, t.raiseLimit.confirm(amountText), 'tinted'))) return;
       await changeSettings(store, createLimitSettings(quantity, profile));
       isRaised = true;
     });

@@ -8,7 +8,7 @@ import { requestReminderPermission } from '../../store/reminders/actions';
 import { Button } from '../../ui/Button';
 import { useLocalization } from '../../ui/environment';
 import { ListBox, Section } from '../../ui/layout';
-import { TimeField } from '../../ui/pickerFields';
+import { TimeRow } from '../../ui/pickerFields';
 import { SwitchRow } from '../../ui/rows';
 import { Page } from '../forms/Page';
 import { useConfirmUnusualValues } from '../forms/useConfirmUnusualValues';
@@ -63,14 +63,14 @@ export function SetupDetailsScreen({ route }: RouteProps<'SetupDetails'>) {
           value={reminderEnabled}
           onChange={(reminderEnabled) => edit({ reminderEnabled })}
         />
+        {reminderEnabled && (
+          <TimeRow
+            label={t.setup.reminderTime}
+            value={reminderTime}
+            onChange={(reminderTime) => edit({ reminderTime })}
+          />
+        )}
       </ListBox>
-      {reminderEnabled && (
-        <TimeField
-          label={t.setup.reminderTime}
-          value={reminderTime}
-          onChange={(reminderTime) => edit({ reminderTime })}
-        />
-      )}
     </Page>
   );
 }

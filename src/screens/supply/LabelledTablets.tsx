@@ -5,8 +5,9 @@ import type { CombinationPart } from '../../diary/model';
 import { type LabelledPiece, listLabelledPieces, UNIT_LABEL } from '../../graphics/labelledTablets';
 import { PIECE_SIZE } from '../../graphics/tabletShapes';
 import { useEnvironment } from '../../ui/environment';
-import { Column, Row } from '../../ui/layout';
+import { Row } from '../../ui/layout';
 import { Text } from '../../ui/Text';
+import { SPACE } from '../../ui/theme';
 import { useProfile } from '../state/store';
 
 const MAX_ZOOM = 1.25;
@@ -59,9 +60,9 @@ export const StrengthIcon = ({ strength }: { strength: number }) => (
 export function CombinationView({ parts }: Pick<Props, 'parts'>) {
   const { f } = useEnvironment().localization;
   return (
-    <Column gap="xs">
+    <Row wraps gap="m" style={{ rowGap: SPACE.xs }}>
       <LabelledTablets parts={parts} />
       <Text variant="heading">{f.formatTablets(parts)}</Text>
-    </Column>
+    </Row>
   );
 }

@@ -1,5 +1,3 @@
-import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
-
 import { showQuantity } from '../../diary/amounts/shownAmount';
 import type { PillBoxDay } from '../../diary/model';
 import type { PillBoxMismatch } from '../../diary/supply/pillBox';
@@ -29,7 +27,7 @@ export function PillBoxNotice({ mismatches }: Props) {
   const { navigate } = useRoutes();
   if (mismatches.length === 0) return null;
   return (
-    <Notice attention glyph={TriangleAlert} message={describeMismatches(mismatches, localization)}>
+    <Notice attention message={describeMismatches(mismatches, localization)}>
       <Button label={localization.t.pillBox.open} onPress={() => navigate('PillBox')} />
     </Notice>
   );
@@ -51,11 +49,7 @@ export function PillBoxMismatchList({ mismatches }: Props) {
 
   return (
     <Column>
-      <Notice
-        attention
-        glyph={TriangleAlert}
-        message={describeMismatches(mismatches, localization)}
-      />
+      <Notice attention message={describeMismatches(mismatches, localization)} />
       {mismatches.map(({ filled, planned }) => (
         <PillBoxDayCard
           key={planned.date}

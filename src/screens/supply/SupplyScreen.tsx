@@ -7,11 +7,12 @@ import { readSupplySummary, type SupplySummary } from '../../store/supply/summar
 import { Button } from '../../ui/Button';
 import { useLocalization } from '../../ui/environment';
 import { Field } from '../../ui/Field';
-import { ListBox, Section } from '../../ui/layout';
+import { Box, ListBox, Section } from '../../ui/layout';
 import { Notice } from '../../ui/Notice';
 import { LinkRow } from '../../ui/rows';
 import { Stepper } from '../../ui/Stepper';
 import { Text } from '../../ui/Text';
+import { SPACE } from '../../ui/theme';
 import { Page } from '../forms/Page';
 import { useRoutes } from '../routes';
 import { useProfile, useToday } from '../state/store';
@@ -56,16 +57,18 @@ function WarningDaysField() {
 
   return (
     <Field label={t.supply.warning}>
-      <Stepper
-        label={t.supply.warning}
-        next={getNextDayCount}
-        spoken={t.supply.daysAhead}
-        onChange={saveDayCount}
-      >
-        <Text variant="heading" centred>
-          {t.supply.daysAhead(dayCount)}
-        </Text>
-      </Stepper>
+      <Box style={{ padding: SPACE.s }}>
+        <Stepper
+          label={t.supply.warning}
+          next={getNextDayCount}
+          spoken={t.supply.daysAhead}
+          onChange={saveDayCount}
+        >
+          <Text variant="heading" centred>
+            {t.supply.daysAhead(dayCount)}
+          </Text>
+        </Stepper>
+      </Box>
     </Field>
   );
 }

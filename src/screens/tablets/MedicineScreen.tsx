@@ -1,3 +1,4 @@
+import Pill from 'lucide-react-native/icons/pill';
 import { useState } from 'react';
 
 import { AMOUNT_SCALE } from '../../diary/amounts/amount';
@@ -98,7 +99,12 @@ export function MedicineScreen({ navigation }: RouteProps<'Medicine'>) {
   return (
     <Page title={t.medicine.title} onSave={() => run(save)}>
       <ListBox>
-        <LinkRow label={t.medicine.drug} detail={draft.drug} onPress={() => setStep('drug')} />
+        <LinkRow
+          glyph={Pill}
+          label={t.medicine.drug}
+          detail={draft.drug}
+          onPress={() => setStep('drug')}
+        />
       </ListBox>
       {(!hasSeveralStrengths(profile) || draft.drug !== drug) && (
         <>

@@ -11,12 +11,24 @@ import { Icon } from '../../ui/Icon';
 import { Row } from '../../ui/layout';
 import { StateMark } from '../../ui/StateMark';
 import { Text } from '../../ui/Text';
-import { type ColourName, RADIUS, SPACE } from '../../ui/theme';
+import { RADIUS, SPACE } from '../../ui/theme';
 import { useEntrance } from '../../ui/useEntrance';
 import { useAppState } from '../state/store';
 import { selectElapsedText, selectLastDosePlacement } from './selectors';
 
-type BarProps = { title: string; fill: ColourName; mark: ReactNode; children?: ReactNode };
+const TITLE_COLOURS_BY_FILL = {
+  accent: 'onAccent',
+  accentTint: 'accent',
+  attentionTint: 'attention',
+  inset: 'text',
+} as const;
+
+type BarProps = {
+  title: string;
+  fill: keyof typeof TITLE_COLOURS_BY_FILL;
+  mark: ReactNode;
+  children?: ReactNode;
+};
 
 function Bar({ title, fill, mark, children }: BarProps) {
   const styles = useStyles();
@@ -25,7 +37,7 @@ function Bar({ title, fill, mark, children }: BarProps) {
     <Row gap="m" style={[styles.bar, { backgroundColor: colours[fill] }]}>
       {mark}
       <View style={styles.texts}>
-        <Text variant="heading" colour={fill === 'accent' ? 'onAccent' : 'accent'}>
+        <Text variant="heading" colour={TITLE_COLOURS_BY_FILL[fill]}>
           {title}
         </Text>
         {children}
@@ -66,7 +78,7 @@ export function ConfirmBar({ hasWarning }: { hasWarning: boolean }) {
       title={localization.t.today.tapToConfirm}
       fill={hasWarning ? 'attentionTint' : 'accent'}
       mark={
-        !largeText && <View style={[styles.disc, styles.ring, hasWarning && styles.darkRing]} />
+        !largeText && <View style={[styles.disc, styles.ring, hasWarning && styles.warningRing]} />
       }
     >
       {!largeText && <PlannedLine hasWarning={hasWarning} />}
@@ -102,7 +114,7 @@ export function StateBar({ dose, title }: { dose: Dose; title: string }) {
     <StateMark state={state} size={28} />
   );
   return (
-    <Bar title={title} fill={isTaken ? 'accentTint' : 'ground'} mark={!largeText && mark}>
+    <Bar title={title} fill={isTaken ? 'accentTint' : 'inset'} mark={!largeText && mark}>
       {elapsedText ? (
         <Text variant="small" colour="soft">
           {elapsedText}
@@ -123,6 +135,6 @@ const useStyles = themed((colours) => ({
   texts: { flex: 1 },
   disc: { width: 36, height: 36, alignItems: 'center', justifyContent: 'center', borderRadius: 18 },
   ring: { borderWidth: 2.5, borderColor: colours.onAccent },
-  darkRing: { borderColor: colours.accent },
+  warningRing: { borderColor: colours.attention },
   taken: { backgroundColor: colours.accent },
 }));

@@ -50,7 +50,7 @@ export function LastInr() {
           <Hint>{date ? f.day(date, 'date') : t.today.noneYet}</Hint>
         </View>
         <IconButton
-          kind="outlined"
+          kind="tinted"
           glyph={Plus}
           label={t.today.addInr}
           onPress={() => navigate('InrEditor')}

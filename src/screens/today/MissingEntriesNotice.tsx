@@ -1,5 +1,3 @@
-import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
-
 import { dismissMissingEntries } from '../../store/maintenance';
 import { Button } from '../../ui/Button';
 import { useLocalization } from '../../ui/environment';
@@ -16,11 +14,7 @@ export function MissingEntriesNotice() {
 
   const dismissNotice = () => runAction(async (store) => void (await dismissMissingEntries(store)));
   return (
-    <Notice
-      attention
-      glyph={TriangleAlert}
-      message={t.restoreCheck.missingEntries(f.instant(since, 'date'))}
-    >
+    <Notice attention message={t.restoreCheck.missingEntries(f.instant(since, 'date'))}>
       <Button label={t.restoreCheck.understood} onPress={dismissNotice} />
     </Notice>
   );

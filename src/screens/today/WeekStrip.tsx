@@ -115,7 +115,7 @@ const useStyles = themed((colours) => ({
   weekday: { alignItems: 'center', paddingVertical: 2, borderRadius: RADIUS },
   today: { backgroundColor: colours.accent },
   dose: { alignItems: 'center', paddingTop: 2, paddingBottom: 6, borderRadius: SPACE.m },
-  planned: { backgroundColor: colours.ground },
+  planned: { backgroundColor: colours.inset },
   taken: { backgroundColor: colours.accentTint },
   figure: { minHeight: 28, alignItems: 'center', justifyContent: 'center' },
 }));

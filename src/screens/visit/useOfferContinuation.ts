@@ -30,7 +30,7 @@ export function useOfferContinuation() {
     const label = continuedEndDate
       ? messages.until(f.day(continuedEndDate, 'short'))
       : messages.withNoEnd;
-    if (await confirm({ title, message, cancelLabel: messages.decline }, label, 'outlined')) {
+    if (await confirm({ title, message, cancelLabel: messages.decline }, label, 'tinted')) {
       await savePlanContinuation(store);
     }
   };
