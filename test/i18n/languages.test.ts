@@ -108,3 +108,10 @@ test.each([
   const messages = [amountUnreadable, amountAmbiguous, inrUnreadable].join(' ');
   expect(new Set(messages.match(/(?<=\d)\D(?=\d)|\p{No}/gu))).toEqual(new Set(separator));
 });
+
+test('English says "schedule" only in "Add schedule"', () => {
+  const listTexts = (value) =>
+    typeof value === 'object' ? Object.values(value).flatMap(listTexts) : String(value);
+  const texts = listTexts(CATALOGUES_BY_LOCALE['en-GB']);
+  expect(texts.filter((text) => /\bschedules?\b/i.test(text))).toEqual(['Add schedule']);
+});

@@ -1,6 +1,6 @@
 import { expect } from '@playwright/test';
 
-import { THURSDAY_NOON } from '../acceptance/steps';
+import { tapTodaysDose, THURSDAY_NOON } from '../acceptance/steps';
 import { test } from '../browser/app';
 
 const saveScreenshot = (page, name) => page.screenshot({ path: `docs/images/${name}.png` });
@@ -10,6 +10,26 @@ test.beforeEach(({ app }) => app.install(THURSDAY_NOON, { sample: '5y' }));
 test('today.png', async ({ app, page }) => {
   await app.see('Tap to confirm');
   await saveScreenshot(page, 'today');
+});
+
+test('today-taken.png', async ({ app, page }) => {
+  await page.emulateMedia({ colorScheme: 'dark' });
+  await tapTodaysDose(app);
+  await app.see('Dose confirmed');
+  await app.dontSee('Dose confirmed');
+  await saveScreenshot(page, 'today-taken');
+});
+
+test('welcome.png', async ({ app, page }) => {
+  await app.install(THURSDAY_NOON);
+  await app.see('Get started');
+  await saveScreenshot(page, 'welcome');
+});
+
+test('more.png', async ({ app, page }) => {
+  await app.tap('More');
+  await app.see('Current plan');
+  await saveScreenshot(page, 'more');
 });
 
 test('calendar.png', async ({ app, page }) => {
