@@ -23,7 +23,7 @@ function DelayedProgressBar({ fraction }: { fraction: number }) {
 
   return (
     <View style={[StyleSheet.absoluteFill, styles.overlay]}>
-      <Box style={styles.box}>
+      <Box>
         <ProgressBar
           label={isOpening ? t.common.updatingDiary : t.common.pleaseWait}
           fraction={fraction}
@@ -40,6 +40,10 @@ export function ProgressOverlay() {
 }
 
 const useStyles = themed((colours) => ({
-  overlay: { justifyContent: 'center', padding: SPACE.xl, pointerEvents: 'none' },
-  box: { borderWidth: 2, borderColor: colours.accent },
+  overlay: {
+    justifyContent: 'center',
+    padding: SPACE.xl,
+    backgroundColor: colours.scrim,
+    pointerEvents: 'none',
+  },
 }));

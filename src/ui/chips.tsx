@@ -58,7 +58,8 @@ function InlineOptions<Value>({ label, options, value, onChange }: ChoiceProps<V
   const totalWidth = options
     .map((option) => measureText(option.short ?? option.label) * fontSize + 2 * SEGMENT_PADDING)
     .reduce((sum, segmentWidth) => sum + Math.max(segmentWidth, TARGET), 2 * TRACK_PADDING);
-  const isSegmented = totalWidth <= width - 2 * SPACE.l && !options.some(({ picture }) => picture);
+  const isSegmented =
+    totalWidth <= width - 2 * SPACE.l && !options.some(({ picture }) => !!picture);
   return (
     <Row
       wraps

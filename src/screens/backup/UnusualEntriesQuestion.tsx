@@ -11,7 +11,7 @@ import { Hint } from '../../ui/Text';
 type Props = {
   unusual: UnusualEntries;
   removeUnusual: boolean | undefined;
-  onChange: (removeUnusual: boolean) => void;
+  onChange: (removeUnusual: boolean) => unknown;
 };
 
 export function UnusualEntriesQuestion({ unusual, removeUnusual, onChange }: Props) {
