@@ -66,6 +66,6 @@ const useStyles = themed((colours) => ({
     borderColor: colours.accent,
     backgroundColor: colours.box,
   },
-  outOfRange: { borderColor: colours.attention },
+  outOfRange: { borderColor: colours.attentionMark },
   limits: { flexDirection: 'row', alignSelf: 'center', width: `${2 * BAND_PERCENT}%` },
 }));

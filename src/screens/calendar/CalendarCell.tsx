@@ -128,7 +128,7 @@ export const useTileStyles = themed((colours) => ({
     alignItems: 'center',
     marginHorizontal: -(CELL_PADDING + TILE_BORDER_WIDTH),
   },
-  planned: { backgroundColor: colours.ground },
+  planned: { backgroundColor: colours.inset },
   taken: { backgroundColor: colours.accentTint },
   missed: { borderStyle: 'dashed', borderColor: colours.outline },
   notTaken: { borderColor: colours.outline },

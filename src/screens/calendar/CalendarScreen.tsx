@@ -31,7 +31,7 @@ function MonthHeader({ day, onMove }: { day: Day; onMove: (monthOffset: number) 
   return (
     <Row gap="xs">
       <IconButton
-        kind="outlined"
+        kind="tinted"
         glyph={ChevronLeft}
         label={t.calendar.previous}
         onPress={() => onMove(-1)}
@@ -40,7 +40,7 @@ function MonthHeader({ day, onMove }: { day: Day; onMove: (monthOffset: number) 
         {f.day(day, largeText ? 'shortMonth' : 'month')}
       </Text>
       <IconButton
-        kind="outlined"
+        kind="tinted"
         glyph={ChevronRight}
         label={t.calendar.next}
         onPress={() => onMove(1)}

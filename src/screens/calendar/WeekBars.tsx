@@ -146,5 +146,5 @@ const useStyles = themed((colours) => ({
   openStart: { borderTopLeftRadius: 0, borderBottomLeftRadius: 0 },
   openEnd: { borderTopRightRadius: 0, borderBottomRightRadius: 0 },
   event: { flexDirection: 'row', gap: MARK_GAP },
-  note: { gap: SPACE.xs, backgroundColor: colours.ground },
+  note: { gap: SPACE.xs, backgroundColor: colours.inset },
 }));
