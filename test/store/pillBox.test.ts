@@ -13,6 +13,7 @@ import {
   enterCombination,
   fillPillBox,
 } from '../support/supply';
+import { createBackupText, restoreText } from '../support/transfer';
 
 const TODAY = '2027-03-04';
 const WHOLE_WEEK = [4, 5, 6, 7, 8, 9, 10];
@@ -87,4 +88,13 @@ test('the next filling starts after the last filled day', async () => {
   await fillPillBox(app, 14);
   const { span } = await readPillBox(app.store, { firstDay: null, dayCount: 7 });
   expect(span).toEqual({ from: '2027-03-18', to: '2027-03-24' });
+});
+
+test('a box filled after a backup is compared with the restored plan', async () => {
+  const app = await createPatientWithPlan();
+  const backupText = await createBackupText(app);
+  await app.plan([0.5], { from: '2027-03-09' });
+  await fillPillBox(app);
+  await restoreText(app, backupText);
+  expect(await listMismatchedDays(app)).toEqual([9, 10]);
 });

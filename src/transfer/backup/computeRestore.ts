@@ -75,6 +75,9 @@ export async function computeRestore(
     const intakes = listRecentIntakes(source, diary, now);
     for (const { date } of intakes) recentDoseDates.add(date);
     if (options.keepRecentDoses) diary = copyIntakes(intakes, source, diary);
+    // A restore does not change the real box, so its contents are compared with the restored plan.
+    const { pillBoxDays } = source;
+    if (pillBoxDays.some(({ date }) => date >= now.day)) diary = { ...diary, pillBoxDays };
   }
 
   const lostEntryCounts = await Promise.all(
