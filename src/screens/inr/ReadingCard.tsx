@@ -24,40 +24,38 @@ export function ReadingSummary({ reading, doseText, hasChevron }: Props) {
   const { t, f } = localization;
   const position = getReadingPosition(reading, useProfile());
   const isFuture = isFutureReading(reading, useToday());
-  const details = [useFormerTargetText(reading.date), doseText].filter(Boolean).join('\n');
+  const details = [doseText, useFormerTargetText(reading.date)].filter(Boolean).join('\n');
   return (
     <View style={!largeText && styles.summary}>
       <View style={width >= MIN_ALIGNED_SCREEN_WIDTH && styles.value}>
         <Text variant="figure" colour={position === 'in' ? 'text' : 'attention'}>
           {f.inr(reading)}
         </Text>
+        {reading.source && (
+          <Text variant="small" colour="soft">
+            {t.readingDetails.sources[reading.source]}
+          </Text>
+        )}
       </View>
       <View style={[styles.details, !largeText && styles.beside]}>
-        <Row gap="xs">
-          <Text variant="label" fills>
-            {f.measured(reading)}
-          </Text>
+        <Row spread gap="xs">
+          <View style={styles.badge}>
+            <RangeBadge position={position} />
+          </View>
           {hasChevron && !largeText && <Icon glyph={ChevronRight} colour="outline" size={20} />}
         </Row>
-        <Row wraps style={{ rowGap: SPACE.xs }}>
-          <RangeBadge position={position} />
-          {reading.source && (
-            <Text variant="caption" colour="soft">
-              {t.readingDetails.sources[reading.source]}
-            </Text>
-          )}
-        </Row>
+        <Text variant="label">{f.measured(reading)}</Text>
         {isFuture && (
           <Text variant="strong" colour="attention">
             {t.intake.futureDate}
           </Text>
         )}
-        {reading.comment ? <Text>{reading.comment}</Text> : null}
         {details ? (
           <Text variant="small" colour="soft">
             {details}
           </Text>
         ) : null}
+        {reading.comment ? <Text>{reading.comment}</Text> : null}
       </View>
     </View>
   );
@@ -73,5 +71,6 @@ const styles = StyleSheet.create({
   summary: { flexDirection: 'row', gap: SPACE.m },
   value: { minWidth: 76 },
   details: { gap: SPACE.xs },
-  beside: { flex: 1, paddingTop: 2 },
+  beside: { flex: 1, paddingTop: SPACE.xs },
+  badge: { flexShrink: 1 },
 });
