@@ -42,10 +42,9 @@ export async function selectIntakesInPages(runQuery: RunQuery, span: Span): Prom
   return page.concat(await selectIntakesInPages(runQuery, remainingSpan));
 }
 
-export const selectIntakes = (db: Db, span: Span) =>
-  selectIntakesInPages((select) => select(db), span);
+const selectIntakes = (db: Db, span: Span) => selectIntakesInPages((select) => select(db), span);
 
-export const selectNotesStartingIn = (db: Db, span: Span) =>
+const selectNotesStartingIn = (db: Db, span: Span) =>
   db
     .selectFrom('notes')
     .selectAll()

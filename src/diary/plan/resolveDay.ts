@@ -103,13 +103,7 @@ export const resolveDay = (records: DayRecords, day: Day): Dose | undefined =>
   createDayResolver(records)(day);
 
 /** Returns `MAX_DAY` if there is no record. */
-export function getFirstRecordDate({
-  intakes,
-  pauses,
-  overrides,
-  schedules,
-  notes,
-}: DayRecords): Day {
+function getFirstRecordDate({ intakes, pauses, overrides, schedules, notes }: DayRecords): Day {
   return [
     intakes[0]?.date,
     overrides[0]?.date,
