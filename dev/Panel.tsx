@@ -3,14 +3,13 @@ import { DateTime } from 'luxon';
 import { useStore } from 'zustand';
 
 import type { ReminderBlock } from '../src/device';
+import { DAY_MS } from '../src/diary/time/day';
 import { HOUR_MS, MINUTE_MS, nowAt } from '../src/diary/time/instant';
 import { clock, controls, setClock } from './browser/controls';
 import { notifications } from './browser/reminders';
 import { PanelLock } from './PanelLock';
 import { PanelMemoryCard } from './PanelMemoryCard';
 import { SAMPLE_DAYS } from './sampleDiary';
-
-const DAY_MS = 24 * HOUR_MS;
 
 const SHIFTS = {
   '−1 day': -DAY_MS,

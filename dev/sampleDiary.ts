@@ -3,7 +3,7 @@ import { xoroshiro128plus } from 'pure-rand/generator/xoroshiro128plus';
 
 import { AMOUNT_SCALE, QUARTER } from '../src/diary/amounts/amount';
 import { APPOINTMENT_DEFAULTS } from '../src/diary/inr/appointment';
-import type { Diary, Dose, Schedule } from '../src/diary/model';
+import { type Diary, type Dose, EMPTY_SUPPLY, type Schedule } from '../src/diary/model';
 import { toIntake } from '../src/diary/plan/dose';
 import { resolveSpan } from '../src/diary/plan/resolveDay';
 import { newProfile } from '../src/diary/profile';
@@ -47,9 +47,7 @@ export function sampleDiary(days: number, now: Now, seed: number): Diary {
     readings: [],
     appointments: [{ id: newId(), date: addDays(now.day, 14), ...APPOINTMENT_DEFAULTS }],
     presets: [],
-    combinations: [],
-    stockEntries: [],
-    pillBoxDays: [],
+    ...EMPTY_SUPPLY,
   };
 
   let offset = '';

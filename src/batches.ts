@@ -6,10 +6,12 @@ const BATCH_SIZE = 250;
 
 let lastYieldMs = 0;
 
+export const yieldToEventLoop = () => new Promise((resolve) => setTimeout(resolve, 0));
+
 /** Lets the event loop run, unless it already has within `MAX_BLOCKING_MS`. */
 export async function yieldIfDue(): Promise<void> {
   if (performance.now() - lastYieldMs < MAX_BLOCKING_MS) return;
-  await new Promise((resolve) => setTimeout(resolve, 0));
+  await yieldToEventLoop();
   lastYieldMs = performance.now();
 }
 

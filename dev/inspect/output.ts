@@ -12,7 +12,7 @@ import {
   type TargetRange,
 } from '../../src/diary/model';
 import { getDoseState, hasDose } from '../../src/diary/plan/dose';
-import { type Day, earlier, later } from '../../src/diary/time/day';
+import { type Day, getEnclosingSpan } from '../../src/diary/time/day';
 import { compareByStartDate } from '../../src/diary/time/period';
 import { createReportPeriod } from '../../src/diary/trends/reportData';
 import { en } from '../../src/i18n/en';
@@ -72,7 +72,7 @@ export async function writeReport(
   const { renderReport } = await import('../../src/report/renderReport');
   const dates = [...doses, ...readings].map(({ date }) => date);
   if (dates.length === 0) throw new Error(en.validationErrors.emptyPeriod);
-  const period = createReportPeriod({ from: dates.reduce(earlier), to: dates.reduce(later) });
+  const period = createReportPeriod(getEnclosingSpan(dates));
   const data = await readReportData(store, {
     ...period,
     sections: [...REPORT_SECTIONS],

@@ -3,7 +3,7 @@ import { sql, type SqlBool } from 'kysely';
 import { mapInBatches } from '../batches';
 import type { DayRecords, Intake } from '../diary/model';
 import { createDayResolver, listRecordDays, resolveDay } from '../diary/plan/resolveDay';
-import { addDays, type Day, earlier, later, MAX_DAY, type Span } from '../diary/time/day';
+import { addDays, type Day, getEnclosingSpan, MAX_DAY, type Span } from '../diary/time/day';
 import type { Instant } from '../diary/time/instant';
 import type { Db } from './schema';
 
@@ -103,7 +103,7 @@ export async function selectDoses(db: Db, span: Span) {
 export async function selectDosesOnDays(db: Db, days: readonly Day[]) {
   if (days.length === 0) return [];
   const resolve = createDayResolver({
-    ...(await selectPlanRecords(db, { from: days.reduce(earlier), to: days.reduce(later) })),
+    ...(await selectPlanRecords(db, getEnclosingSpan(days))),
     intakes: await db
       .selectFrom('intakes')
       .selectAll()

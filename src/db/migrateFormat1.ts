@@ -1,13 +1,14 @@
 import { sql } from 'kysely';
 
 import { type OnProgress, scaleProgress } from '../batches';
+import { type DeviceState, INITIAL_DEVICE_STATE } from '../diary/deviceState';
 import {
   convertFormat1,
   type Format1Appointment,
   type Format1Diary,
   type Format1Schedule,
 } from '../diary/format1';
-import { type DeviceState, INITIAL_DEVICE_STATE, type Profile, type Reading } from '../diary/model';
+import type { Profile, Reading } from '../diary/model';
 import type { DoseFields } from '../diary/plan/dose';
 import { PROFILE_DEFAULTS } from '../diary/profile';
 import type { Day } from '../diary/time/day';

@@ -1,10 +1,10 @@
 import type { Kysely } from 'kysely';
 
+import type { DeviceState } from '../diary/deviceState';
 import type {
   Appointment,
   Combination,
   DayOverride,
-  DeviceState,
   Intake,
   Note,
   Pause,

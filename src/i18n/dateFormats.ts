@@ -38,14 +38,17 @@ export function dateFormats(tag: string, { uses24Hours, firstWeekday }: Locale) 
     : { hour: 'numeric', minute: '2-digit', hourCycle: 'h12' };
   const day = (value: Day, style: DayStyle) => format(style, DAY_STYLES[style], value);
 
+  const formatSpanInStyle = ({ from, to }: Span, style: DayStyle) =>
+    from === to ? day(from, style) : `${day(from, style)} – ${day(to, style)}`;
+
   return {
     firstWeekday,
     uses24Hours: hours24,
     day,
     /** Three letters at most, for a narrow column. */
     shortWeekday: (value: Day) => day(value, 'shortWeekday').slice(0, 3).replace('.', ''),
-    span: ({ from, to }: Span) =>
-      from === to ? day(from, 'date') : `${day(from, 'date')} – ${day(to, 'date')}`,
+    span: (span: Span) => formatSpanInStyle(span, 'date'),
+    formatSpanInStyle,
     time: (time: Time) => format('time', timeStyle, `2000-01-01T${time}:00Z`),
   };
 }

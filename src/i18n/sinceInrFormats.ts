@@ -68,10 +68,7 @@ export function formatDeviations(
   if (runs.length <= MAX_DEVIATION_ROW_COUNT)
     return { title, rows: createDatedRows(runs, localization) };
 
-  function formatShortPeriod(period: Period): string {
-    const { from, to } = toSpan(period);
-    return [...new Set([from, to])].map((day) => f.day(day, 'dayMonth')).join(' – ');
-  }
+  const formatShortPeriod = (period: Period) => f.formatSpanInStyle(toSpan(period), 'dayMonth');
 
   runs.reverse();
   const rows = [...new Set(runs.map(({ text }) => text))].map((text) => {

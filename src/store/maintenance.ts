@@ -1,6 +1,6 @@
 import { selectFirstDay } from '../db/dayQueries';
 import { isBackupOverdue } from '../diary/backups/overdue';
-import { INITIAL_DEVICE_STATE } from '../diary/model';
+import { INITIAL_DEVICE_STATE } from '../diary/deviceState';
 import type { AppStore } from './state';
 
 export const readIsBackupOverdue = (store: AppStore) =>

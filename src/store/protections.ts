@@ -1,6 +1,6 @@
 // The lock and the weekly backup must outlast the database, so a file beside the safety copies repeats them.
 import type { Device } from '../device';
-import { type DeviceState, INITIAL_DEVICE_STATE } from '../diary/model';
+import { type DeviceState, INITIAL_DEVICE_STATE } from '../diary/deviceState';
 
 const FILE_NAME = 'protections.json';
 

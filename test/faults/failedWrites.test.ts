@@ -2,7 +2,7 @@ import { deleteReading, setNextCheck } from '../../src/store/inr/readings';
 import { deleteTargetRange, saveTargetRange } from '../../src/store/inr/targetRange';
 import { clearAwaitedAnswer, savePlanContinuation } from '../../src/store/inr/visit';
 import * as intakes from '../../src/store/intake/intakes';
-import { saveLock, subscribeToResponses } from '../../src/store/lock';
+import { saveLock } from '../../src/store/lock';
 import {
   dismissMissingEntries,
   dismissPlanPrompt,
@@ -15,6 +15,7 @@ import { deletePause, readPauses, savePause } from '../../src/store/plan/pause';
 import { saveSchedule } from '../../src/store/plan/schedules';
 import * as profile from '../../src/store/profile';
 import { handleReminderResponse } from '../../src/store/reminders/actions';
+import { subscribeToResponses } from '../../src/store/reminders/deferredResponses';
 import { saveReportOptions } from '../../src/store/report';
 import { deleteCombination } from '../../src/store/supply/combinations';
 import { clearPillBox } from '../../src/store/supply/pillBox';

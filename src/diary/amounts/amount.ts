@@ -55,6 +55,10 @@ export function milligrams(amount: number, medicine: Medicine): number | null {
   return fine === null ? null : fine / FINE;
 }
 
+/** For ordering comparable quantities: mg where known, else the stored tablet count. */
+export const getMagnitude = (quantity: Quantity): number =>
+  milligrams(quantity.amount, quantity) ?? quantity.amount;
+
 /** In mg where known, else in tablets. Null for different drugs, or a mix of the two. */
 export function sumQuantities(quantities: readonly Quantity[]): Measure | null {
   const first = quantities.find(({ amount }) => amount > 0) ?? quantities[0];

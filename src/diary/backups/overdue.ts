@@ -1,4 +1,4 @@
-import type { DeviceState } from '../model';
+import type { DeviceState } from '../deviceState';
 import { addDays, type Day, isWithin } from '../time/day';
 import { dayOfInstant } from '../time/instant';
 

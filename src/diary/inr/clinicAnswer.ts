@@ -1,4 +1,4 @@
-import type { DeviceState } from '../model';
+import type { DeviceState } from '../deviceState';
 import { type Day, daysBetween } from '../time/day';
 
 const MAX_VISIT_AGE_DAYS = 7;

@@ -1,4 +1,4 @@
-import { getMedicine, isComparable, milligrams } from '../amounts/amount';
+import { getMagnitude, getMedicine, isComparable } from '../amounts/amount';
 import { getLimits, type Limits, MAX_AMOUNTS, type OwnLimits } from '../amounts/limits';
 import { amountIn } from '../amounts/shownAmount';
 import type { Change, Dose, Medicine, Quantity, RuleContext } from '../model';
@@ -49,8 +49,7 @@ export function mayBeJustTaken(
   if (daysBetween(date, today) > 1) return false;
   const recorded = dose?.outcome === 'taken' && getActualQuantity(dose);
   if (!recorded) return date < today;
-  const getSize = (quantity: Quantity) => milligrams(quantity.amount, quantity) ?? quantity.amount;
-  return getSize(taken) > getSize(recorded);
+  return getMagnitude(taken) > getMagnitude(recorded);
 }
 
 /** With neither field, a taken dose keeps its times and a past day gets none. */

@@ -5,7 +5,7 @@ import { findCoveringPeriod, reachesDay, toSpan } from '../time/period';
 import { getActualQuantity, getPlannedQuantity } from './dose';
 import {
   type DatedQuantity,
-  getScheduledQuantity,
+  findScheduledQuantity,
   groupPlans,
   groupQuantityRuns,
   type Plan,
@@ -33,9 +33,9 @@ export type PlanOutlook = {
 };
 
 function differsFromPlan({ date, quantity }: DatedQuantity, { schedules }: DayRecords): boolean {
-  const schedule = findCoveringPeriod(schedules, date);
-  if (!schedule) return quantity !== null;
-  return !quantity || !isSameQuantity(quantity, getScheduledQuantity(schedule, date));
+  const scheduled = findScheduledQuantity(schedules, date);
+  if (!scheduled) return quantity !== null;
+  return !quantity || !isSameQuantity(quantity, scheduled);
 }
 
 function listExceptions(

@@ -1,7 +1,7 @@
 import { getMedicine, isSameQuantity } from '../amounts/amount';
 import type { Medicine, Period, Quantity, Schedule } from '../model';
 import { addDays, type Day, daysBetween, listDays, type Span } from '../time/day';
-import { toSpan } from '../time/period';
+import { findCoveringPeriod, toSpan } from '../time/period';
 import { computeWeeklyTotal, getCycleAmount, WEEK, type WeeklyTotal } from './schedule';
 
 /** A null `quantity` is a day with no dose. */
@@ -23,6 +23,11 @@ export const getScheduledQuantity = (schedule: Schedule, day: Day): Quantity => 
   ...getMedicine(schedule),
   amount: getCycleAmount(schedule, day),
 });
+
+export function findScheduledQuantity(schedules: readonly Schedule[], day: Day): Quantity | null {
+  const schedule = findCoveringPeriod(schedules, day);
+  return schedule ? getScheduledQuantity(schedule, day) : null;
+}
 
 const countDays = (period: Period) => daysBetween(period.startDate, toSpan(period).to) + 1;
 

@@ -1,7 +1,7 @@
 import { getMedicine, type Measure, sumQuantities } from '../amounts/amount';
 import { mergeChanges } from '../change';
 import { deriveId } from '../ids';
-import type { Change, Medicine, Period, Schedule } from '../model';
+import type { Change, Medicine, Period, Quantity, Schedule } from '../model';
 import { addDays, type Day, daysBetween } from '../time/day';
 import { hasOverlap, intersectPeriods, subtractPeriods } from '../time/period';
 
@@ -20,11 +20,14 @@ export function getCycleAmount({ startDate, cycle }: Cycle, day: Day): number {
 export const rotateCycle = (schedule: Cycle, day: Day): number[] =>
   schedule.cycle.map((_, index) => getCycleAmount(schedule, addDays(day, index)));
 
+export const listCycleQuantities = (schedule: Medicine & Pick<Schedule, 'cycle'>): Quantity[] =>
+  schedule.cycle.map((amount) => ({ ...getMedicine(schedule), amount }));
+
 export type WeeklyTotal = Measure & { isAverage: boolean };
 
 /** If weeks differ, because the cycle length does not divide 7, the average is rounded to 2 decimals. */
 export function computeWeeklyTotal(plan: Medicine & Pick<Schedule, 'cycle'>): WeeklyTotal | null {
-  const cycleTotal = sumQuantities(plan.cycle.map((amount) => ({ ...getMedicine(plan), amount })));
+  const cycleTotal = sumQuantities(listCycleQuantities(plan));
   if (!cycleTotal) return null;
   const isAverage = WEEK % plan.cycle.length !== 0;
   const value = Number(((cycleTotal.value * WEEK) / plan.cycle.length).toFixed(isAverage ? 2 : 8));

@@ -2,8 +2,8 @@ import { sumQuantities } from '../amounts/amount';
 import { type ShownMeasure, showTotal } from '../amounts/shownAmount';
 import type { Quantity, Schedule } from '../model';
 import { addDays, type Day, earlier, listDays, type Span } from '../time/day';
-import { findCoveringPeriod, hasOverlap, toPeriod, toSpan } from '../time/period';
-import { getScheduledQuantity, groupPlans } from './plan';
+import { hasOverlap, toPeriod, toSpan } from '../time/period';
+import { findScheduledQuantity, groupPlans } from './plan';
 import { WEEK } from './schedule';
 
 export type ComparedDay = { day: Day; previous: Quantity | null; next: Quantity | null };
@@ -17,11 +17,6 @@ export type Comparison = {
   nextTotal: ShownMeasure | null;
 };
 
-function findQuantity(schedules: readonly Schedule[], day: Day): Quantity | null {
-  const schedule = findCoveringPeriod(schedules, day);
-  return schedule ? getScheduledQuantity(schedule, day) : null;
-}
-
 function compareSpan(
   span: Span,
   previousSchedules: readonly Schedule[],
@@ -29,8 +24,8 @@ function compareSpan(
 ): Comparison {
   const days = listDays(span).map((day) => ({
     day,
-    previous: findQuantity(previousSchedules, day),
-    next: findQuantity(nextSchedules, day),
+    previous: findScheduledQuantity(previousSchedules, day),
+    next: findScheduledQuantity(nextSchedules, day),
   }));
   const [medicine] = nextSchedules;
   const previousQuantities = days.flatMap(({ previous }) => previous ?? []);

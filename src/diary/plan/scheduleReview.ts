@@ -22,7 +22,7 @@ import {
   toSpan,
 } from '../time/period';
 import { isDue } from './dose';
-import { getScheduledQuantity } from './plan';
+import { findScheduledQuantity } from './plan';
 import { isFollowedByEmptyDay } from './planEnd';
 import { findNextDueDose, resolveSpan } from './resolveDay';
 import { removePeriod, subtractFromSchedule } from './schedule';
@@ -101,9 +101,8 @@ function removeReplacedSchedules(
 /** Returns the dated records that take precedence over `schedules` and give another amount. */
 function listExceptions(schedules: readonly Schedule[], records: DayRecords) {
   function differsFromSchedule(record: DayOverride) {
-    const schedule = findCoveringPeriod(schedules, record.date);
-    if (!schedule) return false;
-    const scheduled = getScheduledQuantity(schedule, record.date);
+    const scheduled = findScheduledQuantity(schedules, record.date);
+    if (!scheduled) return false;
     return (
       record.amount === null || !isSameQuantity({ ...record, amount: record.amount }, scheduled)
     );

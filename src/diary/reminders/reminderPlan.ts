@@ -1,6 +1,7 @@
 import { memoize } from '../../memoize';
+import type { DeviceState } from '../deviceState';
 import { wasAheadOfClock } from '../intake/intakeTimes';
-import type { Appointment, DayRecords, DeviceState, Settings } from '../model';
+import type { Appointment, DayRecords, Settings } from '../model';
 import { isDue } from '../plan/dose';
 import { listPlanEndNoticeDays } from '../plan/planEnd';
 import { findNextDueDose, resolveSpan } from '../plan/resolveDay';

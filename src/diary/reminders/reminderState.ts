@@ -1,5 +1,6 @@
 import { isSameQuantity } from '../amounts/amount';
-import type { DeviceState, Dose, Settings } from '../model';
+import type { DeviceState } from '../deviceState';
+import type { Dose, Settings } from '../model';
 import { getPlannedQuantity, hasDose, isDue } from '../plan/dose';
 import { addDays, type Day, later, MIN_DAY } from '../time/day';
 import { epochOf, type Now, nowAt } from '../time/instant';

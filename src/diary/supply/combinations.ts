@@ -1,9 +1,10 @@
-import { AMOUNT_SCALE, getMedicine, QUARTER } from '../amounts/amount';
+import { AMOUNT_SCALE, QUARTER } from '../amounts/amount';
 import { MAX_AMOUNTS } from '../amounts/limits';
 import { showQuantity } from '../amounts/shownAmount';
 import { mergeChanges } from '../change';
 import type { Change, Combination, DayRecords, Profile, RuleContext } from '../model';
 import { getPlannedQuantity } from '../plan/dose';
+import { listCycleQuantities } from '../plan/schedule';
 import { addDays, type Day } from '../time/day';
 import { dayOfInstant } from '../time/instant';
 import { reachesDay } from '../time/period';
@@ -78,7 +79,7 @@ export function editCombination(
 export function listPlannedMgAmounts(records: DayRecords, profile: Profile, today: Day): number[] {
   const scheduled = records.schedules
     .filter((schedule) => reachesDay(schedule, today))
-    .flatMap((schedule) => schedule.cycle.map((amount) => ({ ...getMedicine(schedule), amount })));
+    .flatMap(listCycleQuantities);
   const entered = records.overrides
     .filter(({ date }) => date >= today)
     .flatMap((override) => getPlannedQuantity(override) ?? []);

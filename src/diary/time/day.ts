@@ -10,7 +10,7 @@ export type Span = { from: Day; to: Day };
 export const MIN_DAY = '1000-01-01' as Day;
 export const MAX_DAY = '9000-01-01' as Day;
 
-const DAY_MS = 86_400_000;
+export const DAY_MS = 86_400_000;
 
 // Plain arithmetic: these run once per row, where a luxon object costs 25 times more.
 export const dayNumber = (day: Day): number => Date.parse(day) / DAY_MS;

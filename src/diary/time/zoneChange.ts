@@ -1,6 +1,7 @@
 import { DateTime } from 'luxon';
 
-import type { DeviceState, Settings, ZoneChange } from '../model';
+import type { DeviceState, ZoneChange } from '../deviceState';
+import type { Settings } from '../model';
 import { addDays, type Day, daysBetween } from './day';
 import {
   dayOfInstant,
@@ -14,7 +15,7 @@ import {
   type WallTime,
 } from './instant';
 
-const NIGHT_END_TIME = '06:00';
+export const NIGHT_END_TIME = '06:00';
 const MAX_STORED_CHANGE_COUNT = 6;
 const LONG_SHIFT_MINUTES = 6 * 60;
 const PASSED_OVER_DURATION_MS = 24 * HOUR_MS;

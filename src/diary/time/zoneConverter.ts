@@ -1,9 +1,8 @@
 import { FixedOffsetZone, Info } from 'luxon';
 
 import { memoize } from '../../memoize';
-import { HOUR_MS, type Instant, instantAt, type WallTime } from './instant';
-
-const DAY_MS = 24 * HOUR_MS;
+import { DAY_MS } from './day';
+import { type Instant, instantAt, type WallTime } from './instant';
 
 /** Assumes that no zone changes its offset and changes it back within two such intervals. */
 const SAMPLE_INTERVAL_MS = 7 * DAY_MS;

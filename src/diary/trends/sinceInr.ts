@@ -2,7 +2,7 @@ import { getMedicine, isSameQuantity } from '../amounts/amount';
 import type { DayRecords, Dose, Note, Pause, Quantity, Reading } from '../model';
 import { mergeRepeatedNotes, type NoteContent } from '../notes/note';
 import { getActualQuantity, getDoseState, getPlannedQuantity, hasDose } from '../plan/dose';
-import { getScheduledQuantity, groupPlans, type Plan } from '../plan/plan';
+import { findScheduledQuantity, groupPlans, type Plan } from '../plan/plan';
 import { createDayResolver } from '../plan/resolveDay';
 import {
   addDays,
@@ -53,8 +53,7 @@ export function getSummarySpan(readingDate: Day | null, firstEntryDate: Day, las
 function getExpectedQuantity({ pauses, schedules }: DayRecords, day: Day): Quantity | null {
   const pause = findCoveringPeriod(pauses, day);
   if (pause) return { ...getMedicine(pause), amount: 0 };
-  const schedule = findCoveringPeriod(schedules, day);
-  return schedule ? getScheduledQuantity(schedule, day) : null;
+  return findScheduledQuantity(schedules, day);
 }
 
 function findDeviation(

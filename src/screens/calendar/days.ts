@@ -1,6 +1,6 @@
 import { useMemo } from 'react';
 
-import { showDose } from '../../diary/amounts/shownAmount';
+import { showDose, type ShownAmount } from '../../diary/amounts/shownAmount';
 import type { Dose, Note, Profile, Reading } from '../../diary/model';
 import { type DoseState, getDoseState } from '../../diary/plan/dose';
 import { type Day, indexByDate, listDays, type Span } from '../../diary/time/day';
@@ -47,6 +47,11 @@ function listEvents(day: Day, { notes, readings }: DayEntries, context: ViewCont
   return events;
 }
 
+function formatCellFigure(shown: ShownAmount, { t, f }: Localization): string {
+  if (shown.outdated) return '!';
+  return shown.value > 0 ? f.figure(shown) : t.states.skip;
+}
+
 function buildDayViews(span: Span, entries: DayEntries, context: ViewContext): DayView[] {
   const { profile, today } = context;
   const { t, f } = context.localization;
@@ -63,7 +68,7 @@ function buildDayViews(span: Span, entries: DayEntries, context: ViewContext): D
       dose,
       isToday: day === today,
       state: dose ? getDoseState(dose, today) : 'none',
-      figure: counted ? f.figure(counted) : !shown ? '' : shown.outdated ? '!' : t.states.skip,
+      figure: shown ? formatCellFigure(shown, context.localization) : '',
       unit,
       otherUnit: unit === units[profile.unit] ? null : unit,
       events,

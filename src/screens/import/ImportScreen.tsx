@@ -1,7 +1,7 @@
 import FileInput from 'lucide-react-native/icons/file-input';
 import { useEffect, useEffectEvent, useState } from 'react';
 
-import type { OnProgress } from '../../batches';
+import { type OnProgress, scaleProgress } from '../../batches';
 import { pickInputFile, readImportEntries, readTableFile } from '../../store/transfer/importFile';
 import { readBackupFile } from '../../store/transfer/restore';
 import type { ReadResult } from '../../transfer/import/entries/readEntries';
@@ -63,9 +63,10 @@ export function ImportScreen({ navigation, route }: RouteProps<'Import'>) {
         return;
       }
       await trackProgress(async (onProgress) => {
-        const tables = await readTableFile(file, (fraction) => onProgress(fraction / 2));
-        await pushStep({ tables, table: tables[0], answers: {} }, (fraction) =>
-          onProgress((1 + fraction) / 2),
+        const tables = await readTableFile(file, scaleProgress(onProgress, 0, 0.5));
+        await pushStep(
+          { tables, table: tables[0], answers: {} },
+          scaleProgress(onProgress, 0.5, 1),
         );
       });
     });

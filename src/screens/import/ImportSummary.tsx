@@ -1,7 +1,7 @@
 import { memo } from 'react';
 
 import { hasDose } from '../../diary/plan/dose';
-import { earlier, later } from '../../diary/time/day';
+import { getEnclosingSpan } from '../../diary/time/day';
 import type { ImportReview } from '../../transfer/import/change/reviewImport';
 import type { ImportEntries } from '../../transfer/import/types';
 import { useLocalization } from '../../ui/environment';
@@ -35,10 +35,7 @@ export const ImportSummary = memo(function ImportSummary({ sheetNames, entries, 
         <FactRow label={t.backup.readings} value={String(readings.length)} />
         {noteCount > 0 && <FactRow label={messages.notes} value={String(noteCount)} />}
         {dates.length > 0 && (
-          <FactRow
-            label={t.common.period}
-            value={f.span({ from: dates.reduce(earlier), to: dates.reduce(later) })}
-          />
+          <FactRow label={t.common.period} value={f.span(getEnclosingSpan(dates))} />
         )}
         {medicines.length > 0 && (
           <FactRow label={t.medicine.drug} value={joinFirstItems(medicines)} />

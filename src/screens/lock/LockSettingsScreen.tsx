@@ -1,4 +1,4 @@
-import type { DeviceState } from '../../diary/model';
+import type { DeviceState } from '../../diary/deviceState';
 import { enableLock, saveLock } from '../../store/lock';
 import { useDialogs } from '../../ui/dialogs';
 import { useLocalization } from '../../ui/environment';

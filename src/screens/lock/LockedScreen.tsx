@@ -3,7 +3,7 @@ import Lock from 'lucide-react-native/icons/lock';
 import { useEffect, useState } from 'react';
 import { BackHandler, Keyboard, Platform } from 'react-native';
 
-import { hasDeferredAction } from '../../store/lock';
+import { hasDeferredAction } from '../../store/reminders/deferredResponses';
 import { Button } from '../../ui/Button';
 import { EmptyState } from '../../ui/EmptyState';
 import { useLocalization } from '../../ui/environment';

@@ -1,7 +1,10 @@
 import { useEffect, useEffectEvent } from 'react';
 
-import { subscribeToResponses, type UnlockedResponse } from '../../store/lock';
 import { handleReminderResponse } from '../../store/reminders/actions';
+import {
+  subscribeToResponses,
+  type UnlockedResponse,
+} from '../../store/reminders/deferredResponses';
 import { useDialogs } from '../../ui/dialogs';
 import { useLocalization } from '../../ui/environment';
 import { useConfirming } from '../intake/useConfirming';

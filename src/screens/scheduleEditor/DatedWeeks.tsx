@@ -16,12 +16,11 @@ function DatedWeek({ cells, ...selection }: SelectionProps & { cells: Cell[] }) 
       .flatMap(({ id }) => form.amounts[id] ?? [])
       .map((amount) => ({ ...getMedicine(form), amount })),
   );
-  const dates = [...new Set([firstDay, lastDay])].map((day) => f.day(day, 'dayMonth'));
   return (
     <Column gap="xs">
       <Row wraps spread style={{ rowGap: 0 }}>
         <Text variant="strong" role="heading">
-          {dates.join(' – ')}
+          {f.formatSpanInStyle({ from: firstDay, to: lastDay }, 'dayMonth')}
         </Text>
         {total && <Hint>{t.common.labelled(t.scheduleEditor.total, f.measure(total))}</Hint>}
       </Row>

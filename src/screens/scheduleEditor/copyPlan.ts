@@ -1,8 +1,8 @@
-import { getMedicine, isUsableWith } from '../../diary/amounts/amount';
+import { isUsableWith } from '../../diary/amounts/amount';
 import { amountIn } from '../../diary/amounts/shownAmount';
 import type { Medicine, Schedule } from '../../diary/model';
 import type { Plan } from '../../diary/plan/plan';
-import { getCycleAmount, WEEK } from '../../diary/plan/schedule';
+import { getCycleAmount, listCycleQuantities, WEEK } from '../../diary/plan/schedule';
 import { addDays, type Day, daysBetween, later } from '../../diary/time/day';
 import { findCoveringPeriod, reachesDay } from '../../diary/time/period';
 import {
@@ -23,9 +23,7 @@ function getPatternKind(pattern: Schedule | undefined): PatternKind {
 function convertSegments(segments: readonly Schedule[], medicine: Medicine): readonly Schedule[] {
   const converted: Schedule[] = [];
   for (const segment of segments) {
-    const cycle = segment.cycle.map((amount) =>
-      amountIn({ ...getMedicine(segment), amount }, medicine),
-    );
+    const cycle = listCycleQuantities(segment).map((quantity) => amountIn(quantity, medicine));
     if (!cycle.every((amount) => amount !== null)) return segments;
     converted.push({ ...segment, unit: medicine.unit, cycle });
   }

@@ -3,6 +3,7 @@ import { useState } from 'react';
 import { getMedicine, isUsableWith } from '../../diary/amounts/amount';
 import { amountIn, showQuantity } from '../../diary/amounts/shownAmount';
 import type { Medicine } from '../../diary/model';
+import { listCycleQuantities } from '../../diary/plan/schedule';
 import type { Localization } from '../../i18n/localization';
 import type { Overview } from '../../store/overview';
 import { useEnvironment } from '../../ui/environment';
@@ -22,7 +23,7 @@ import { useChooseAmount } from './useChooseAmount';
 function listPlannedAmounts({ schedules, lastEnded }: Overview, medicine: Medicine): number[] {
   return [...schedules, ...(lastEnded ? [lastEnded] : [])]
     .filter((schedule) => isUsableWith(schedule, medicine))
-    .flatMap((schedule) => schedule.cycle.map((amount) => ({ ...getMedicine(schedule), amount })))
+    .flatMap(listCycleQuantities)
     .flatMap((quantity) => amountIn(quantity, medicine) ?? []);
 }
 

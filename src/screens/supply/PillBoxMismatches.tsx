@@ -15,9 +15,7 @@ type Props = { mismatches: PillBoxMismatch[] };
 
 function describeMismatches(mismatches: PillBoxMismatch[], { t, f }: Localization): string {
   const spans = groupConsecutiveDays(mismatches.map(({ planned }) => planned.date));
-  const spanTexts = spans.map(({ from, to }) =>
-    from === to ? f.day(from, 'short') : `${f.day(from, 'short')} – ${f.day(to, 'short')}`,
-  );
+  const spanTexts = spans.map((span) => f.formatSpanInStyle(span, 'short'));
   return t.pillBox.mismatch(spanTexts.join('; '));
 }
 

@@ -6,15 +6,15 @@ import { Choice } from '../../ui/chips';
 import { useLocalization } from '../../ui/environment';
 import { TextField } from '../../ui/TextField';
 
-type UnitProps = { label?: string; value: Unit | undefined; onChange: (unit: Unit) => void };
+type UnitProps = { value: Unit | undefined; onChange: (unit: Unit) => void };
 
-export function UnitChoice({ label, ...choice }: UnitProps) {
+export function UnitChoice(choice: UnitProps) {
   const words = useLocalization().t.medicine;
   const options = (['tablet', 'mg'] as const).map((value) => ({
     value,
     label: words.units[value],
   }));
-  return <Choice label={label ?? words.unit} options={options} {...choice} />;
+  return <Choice label={words.unit} options={options} {...choice} />;
 }
 
 /** The typed strength, null when left empty, or what is wrong with it. */

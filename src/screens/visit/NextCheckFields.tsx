@@ -1,3 +1,4 @@
+import { WEEK } from '../../diary/plan/schedule';
 import { addDays, type Day, getSupportedSpan } from '../../diary/time/day';
 import { Choice } from '../../ui/chips';
 import { useLocalization } from '../../ui/environment';
@@ -21,7 +22,7 @@ export function NextCheckFields({ after, onPickWeeks, ...field }: Props) {
   const { t } = useLocalization();
   const today = useToday();
   const options = WEEKS.map((weeks) => ({
-    value: addDays(after, weeks * 7),
+    value: addDays(after, weeks * WEEK),
     label: t.check.weeks(weeks),
   }));
   return (

@@ -8,7 +8,7 @@ import {
   listDoseQuestions,
   resolveEditedDays,
 } from '../../diary/plan/doseEdit';
-import { type Day, earlier, later, monthOf } from '../../diary/time/day';
+import { type Day, getEnclosingSpan, monthOf } from '../../diary/time/day';
 import { assertSupportedDay } from '../../diary/validation';
 import { type IntakeAnswers, writeIntakes } from '../intake/writeIntakes';
 import type { ActionContext, AppStore } from '../state';
@@ -32,7 +32,7 @@ export type MonthEntries = Awaited<ReturnType<typeof readMonth>>;
 
 function selectEditedRecords({ db, now }: ActionContext, { from, date }: DoseEdit) {
   if (from !== date) assertSupportedDay(date, now.day);
-  return selectDayRecords(db, { from: earlier(from ?? date, date), to: later(from ?? date, date) });
+  return selectDayRecords(db, getEnclosingSpan([from ?? date, date]));
 }
 
 /** Throws what saving would throw, so that no question is asked in vain. */

@@ -1,7 +1,7 @@
 import {
   selectAllPauses,
   selectDayRecords,
-  selectPlanRecords,
+  selectPauses,
   selectSkipOverrides,
 } from '../../db/dayQueries';
 import { setDoseOutcomes } from '../../diary/intake/confirming';
@@ -32,7 +32,7 @@ export const readPauses = (store: AppStore) =>
 
 export const readPauseByDate = (store: AppStore, day: Day) =>
   store.read(async ({ db }) => {
-    const { pauses } = await selectPlanRecords(db, { from: day, to: day });
+    const pauses = await selectPauses(db, { from: day, to: day });
     const pause = findCoveringPeriod(pauses, day);
     return pause && toPauseEntry(pause);
   });

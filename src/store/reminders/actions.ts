@@ -8,9 +8,9 @@ import { addSnooze } from '../../diary/reminders/reminderState';
 import { addDays, type Day } from '../../diary/time/day';
 import { nowAt } from '../../diary/time/instant';
 import { writeIntakes } from '../intake/writeIntakes';
-import type { UnlockedResponse } from '../lock';
 import type { AppStore } from '../state';
 import { queryTabletContext } from '../supply/combinations';
+import type { UnlockedResponse } from './deferredResponses';
 import { hasCurrentAmount } from './notifications';
 import { rejectOnTimeout } from './sync';
 

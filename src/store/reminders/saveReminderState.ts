@@ -1,6 +1,7 @@
 import { saveChange } from '../../db/saveChange';
 import type { Db } from '../../db/schema';
-import type { Change, DeviceState } from '../../diary/model';
+import type { DeviceState } from '../../diary/deviceState';
+import type { Change } from '../../diary/model';
 import { updateReminderState } from '../../diary/reminders/reminderState';
 import type { Now } from '../../diary/time/instant';
 import type { AppState } from '../state';

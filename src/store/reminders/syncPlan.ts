@@ -1,7 +1,8 @@
 import { selectDayRecordsFrom, selectDoseByDate } from '../../db/dayQueries';
 import type { DeliveredNotification, PendingNotification } from '../../device';
+import type { DeviceState } from '../../diary/deviceState';
 import { listFutureIntakeKeys } from '../../diary/intake/intakeTimes';
-import type { DayRecords, DeviceState } from '../../diary/model';
+import type { DayRecords } from '../../diary/model';
 import { hasDose, isDue, isManualSkip } from '../../diary/plan/dose';
 import { createDayResolver, resolveDay } from '../../diary/plan/resolveDay';
 import {
@@ -16,10 +17,10 @@ import { addSnooze, advanceRemindedThrough } from '../../diary/reminders/reminde
 import { isLowStock, listLastSupplyDays, type Stock } from '../../diary/supply/stock';
 import { addDays, type Day } from '../../diary/time/day';
 import { epochOf } from '../../diary/time/instant';
-import { listDeferredTakenDates } from '../lock';
 import type { ActionContext, AppState, SyncTrigger } from '../state';
 import { queryTabletContext } from '../supply/combinations';
 import { queryStocks } from '../supply/stock';
+import { listDeferredTakenDates } from './deferredResponses';
 import { buildNotification, hasCurrentAmount } from './notifications';
 
 export type SyncInput = {

@@ -2,7 +2,7 @@ import pLimit from 'p-limit';
 
 import type { BackupDirectories } from '../../device';
 import { isWeeklyCopyDue, listExpiredWeeklyCopies } from '../../diary/backups/rotation';
-import type { BackupDirectory } from '../../diary/model';
+import type { BackupDirectory } from '../../diary/deviceState';
 import type { Now } from '../../diary/time/instant';
 import { serializeBackup } from '../../transfer/backup/serializeBackup';
 import type { AppStore } from '../state';

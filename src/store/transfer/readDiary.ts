@@ -1,3 +1,4 @@
+import { yieldToEventLoop } from '../../batches';
 import { type RunQuery, selectIntakesInPages, selectPlanRecords } from '../../db/dayQueries';
 import * as query from '../../db/queries';
 import { selectSupplyRecords } from '../../db/supplyQueries';
@@ -24,8 +25,6 @@ async function readDiaryInPages(profile: Profile, runQuery: RunQuery): Promise<D
 
 export const readDiary = ({ db, profile }: ActionContext): Promise<Diary> =>
   readDiaryInPages(profile, (select) => select(db));
-
-const yieldToEventLoop = () => new Promise((resolve) => setTimeout(resolve, 0));
 
 /** Holds the store's queue for one query at a time. `text` is valid only while `isCurrent()` is true. */
 export async function serializeDiaryWhileIdle(store: AppStore, profile: Profile) {

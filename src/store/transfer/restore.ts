@@ -1,5 +1,6 @@
 import type { OnProgress } from '../../batches';
-import type { Change, DeviceState, RestoreStatus } from '../../diary/model';
+import type { DeviceState, RestoreStatus } from '../../diary/deviceState';
+import type { Change } from '../../diary/model';
 import { isDue } from '../../diary/plan/dose';
 import type { Day } from '../../diary/time/day';
 import { assertValid } from '../../diary/validation';

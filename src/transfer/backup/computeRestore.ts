@@ -1,6 +1,7 @@
 import { hasSameTablets } from '../../diary/amounts/amount';
 import { RECORD_LISTS } from '../../diary/change';
-import type { Diary, Profile, RecordContext, RestoreStatus } from '../../diary/model';
+import type { RestoreStatus } from '../../diary/deviceState';
+import type { Diary, Profile, RecordContext } from '../../diary/model';
 import { findNextDueDose } from '../../diary/plan/resolveDay';
 import { applyMedicineSwitch } from '../../diary/tablets/medicineChange';
 import { addDays, type Day, type Span } from '../../diary/time/day';

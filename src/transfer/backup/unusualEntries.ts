@@ -1,6 +1,6 @@
 // Values that pass the schema but may be damage. A real diary can hold them too, after a lowered
 // limit or a wrong clock, so the patient is asked and the file is not rejected.
-import { getMedicine, isComparable, milligrams } from '../../diary/amounts/amount';
+import { getMagnitude, getMedicine, isComparable } from '../../diary/amounts/amount';
 import { getLimits } from '../../diary/amounts/limits';
 import { applyChange, mergeChanges } from '../../diary/change';
 import type { DayOverride, Diary, Intake, Quantity, Schedule } from '../../diary/model';
@@ -42,9 +42,6 @@ function listUpcomingAmounts({ overrides, schedules }: Diary, today: Day): Upcom
     .filter(({ amount }) => amount > 0)
     .sort(compareByDate);
 }
-
-const getMagnitude = (quantity: Quantity) =>
-  milligrams(quantity.amount, quantity) ?? quantity.amount;
 
 /** True if `quantity` is far above the usual amount, and nothing as large was taken recently. */
 function isOutlier(quantity: Quantity, recentlyTaken: Quantity[], planned: Quantity[]): boolean {

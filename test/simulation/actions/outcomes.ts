@@ -12,8 +12,8 @@ import {
   undoDose,
   undoDoses,
 } from '../../../src/store/intake/intakes';
-import { subscribeToResponses } from '../../../src/store/lock';
 import { handleReminderResponse } from '../../../src/store/reminders/actions';
+import { subscribeToResponses } from '../../../src/store/reminders/deferredResponses';
 import { answerQuestions, confirmWithAnswers } from '../../support/intakeQuestions';
 import { amount, index, recentDayOffset, selectItem, time } from '../inputs';
 import { assertShowsDaysAmount, getDoseDate } from '../properties/reminders';

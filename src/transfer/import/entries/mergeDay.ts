@@ -1,8 +1,8 @@
 import { exactAmount, isSameQuantity, sumQuantities } from '../../../diary/amounts/amount';
 import { getLimits } from '../../../diary/amounts/limits';
+import { toTimeFields } from '../../../diary/intake/intakeTimes';
 import type { Quantity } from '../../../diary/model';
 import { hasDose } from '../../../diary/plan/dose';
-import { epochOf } from '../../../diary/time/instant';
 import type { ImportedDose, SkippedRow } from '../types';
 import type { RowContext } from './dateRows';
 import type { ParsedRow } from './parseRow';
@@ -64,9 +64,6 @@ function sumParts(
   const total = addQuantities(getQuantity(first), doses.map(getQuantity), nameCount === 1);
   if (!total) return 'conflictingDoses';
   if (total.amount > getLimits(total, profile).highest) return 'amountOverLimit';
-  const times = [...new Set(doses.flatMap(({ takenAt }) => takenAt ?? []))].sort(
-    (a, b) => epochOf(a) - epochOf(b),
-  );
   return {
     ...first,
     ...total,
@@ -74,8 +71,7 @@ function sumParts(
     outcome: doses.every(({ outcome }) => outcome === first.outcome)
       ? first.outcome
       : 'unconfirmed',
-    takenAt: times.at(-1) ?? null,
-    earlierTimes: times.length > 1 ? times.slice(0, -1) : null,
+    ...toTimeFields(doses.flatMap(({ takenAt }) => takenAt ?? [])),
     late: doses.some(({ late }) => late),
   };
 }

@@ -1,5 +1,6 @@
 import { addDays, type Day, getSupportedSpan, isWithin } from '../../../diary/time/day';
 import { epochOf, type Instant } from '../../../diary/time/instant';
+import { NIGHT_END_TIME } from '../../../diary/time/zoneChange';
 import { createZoneConverter } from '../../../diary/time/zoneConverter';
 import { CellError } from '../cells/parseCells';
 import {
@@ -17,7 +18,6 @@ const INSTANT_SUFFIX =
 
 const YEAR_FIRST = /^\d{4}/;
 const EVENING_START = '17:00';
-const NIGHT_END = '06:00';
 
 export type TimeParser = ReturnType<typeof createTimeParser>;
 
@@ -78,7 +78,7 @@ export function createTimeParser({ answers, now }: ImportContext) {
     const scheduled =
       fields.takenAt && (date.timeOfDay ?? (scheduledCell && parseTime(scheduledCell)));
     const taken = scheduled && scheduled.time >= EVENING_START && parseTime(fields.takenAt ?? '');
-    return taken && taken.time < NIGHT_END
+    return taken && taken.time < NIGHT_END_TIME
       ? createInstant(addDays(date.day, 1), taken)
       : parseInstant(fields.takenAt, fields, date);
   }
