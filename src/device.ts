@@ -55,7 +55,7 @@ export type DeliveredNotification = PendingNotification & { shownAtMs: number };
 
 export type NotificationResponse = DeliveredNotification & { action: NotificationAction | 'open' };
 
-/** What the system lets through, worst first. */
+/** The system settings that block or delay reminders, most severe first. */
 export type ReminderBlock = 'permission' | 'dosesMuted' | 'checksMuted' | 'inexact';
 
 export type Reminders = {
@@ -65,7 +65,7 @@ export type Reminders = {
   ) => Promise<void>;
   requestPermission: () => Promise<void>;
   listBlocks: () => Promise<ReminderBlock[]>;
-  /** Asks again where the system allows that, else opens the page that lifts the block. */
+  /** Requests the permission again if the system allows it, else opens the settings for `block`. */
   openSettings: (block: ReminderBlock | 'failed') => Promise<void>;
   schedule: (notification: Notification) => Promise<void>;
   listPending: () => Promise<PendingNotification[]>;
@@ -148,7 +148,7 @@ export type Picker =
   | { Wheel: ComponentType<PickerWheelProps> };
 
 export type Locale = {
-  /** BCP 47 tags, most wanted first. */
+  /** BCP 47 tags, in order of preference. */
   languageTags: string[];
   region: string | null;
   /** Null leaves it to the language and region. */
@@ -166,7 +166,7 @@ export type ScreenLock = {
   setPreviewHidden: (isHidden: boolean) => Promise<void>;
 };
 
-/** Everything that the app needs of the device it runs on. */
+/** Every platform service that the app uses. Each entry point passes in its own. */
 export type Device = {
   database: Database;
   clock: Clock;
@@ -181,14 +181,14 @@ export type Device = {
   /** Two taps within this time are one gesture. */
   doubleTapTimeoutMs: number;
   textScale: () => number;
-  /** The patient has come back to the app. */
+  /** Emits when the app returns to the foreground. */
   onForeground: (listener: () => void) => Unsubscribe;
-  /** The app has left the screen. On Android, so it has for a system picker or share sheet. */
+  /** On Android, it also emits when a system picker or share sheet opens. */
   onBackground: (listener: () => void) => Unsubscribe;
   isInBackground: () => boolean;
-  /** Shows a short message, and has a screen reader say it. */
+  /** Shows `message` briefly, and announces it. */
   toast: (message: string) => void;
-  /** Has a screen reader say something. */
+  /** Announces `message` through the screen reader. */
   announce: (message: string) => void;
   moveAccessibilityFocus: (view: HostInstance) => void;
   successHaptic: () => void;

@@ -4,7 +4,7 @@ import type { Instant, Now, Time } from './time/instant';
 
 export type Unit = 'tablet' | 'mg';
 
-/** What an amount is an amount of. Amounts and strengths are integers, in ten-thousandths. */
+/** The drug and unit of an amount. Amounts and strengths are integers, in ten-thousandths. */
 export type Medicine = {
   drug: string;
   unit: Unit;
@@ -265,7 +265,7 @@ export type Change = Partial<Diary> & {
   deviceState?: Partial<DeviceState>;
 };
 
-/** What rules need of the world in order to make a record. */
+/** The clock and id source that a rule needs to create a record. */
 export type RecordContext = { now: Now; newId: () => string };
 
 export type RuleContext = RecordContext & { profile: Profile };

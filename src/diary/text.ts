@@ -28,7 +28,7 @@ export const removeText = (text: string, phrase: string): string =>
     .join(';')
     .trim();
 
-/** Adds to a note or comment, unless it says so already. */
+/** Appends `addition` to `text`, unless `text` already contains it. */
 export function appendText(text: string | null, addition: string | null): string | null {
   const [first, second] = [textOrNull(text), textOrNull(addition)];
   if (first === null || second === null) return first ?? second;

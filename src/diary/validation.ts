@@ -53,7 +53,7 @@ export type ValidationReason =
   | 'undoExpired'
   | 'notSetUp';
 
-/** A rule's "no". The reason is worded by the catalogue, and nothing was saved. */
+/** Rejected input, of which nothing was saved. `t.validationErrors[reason]` is its message. */
 export class ValidationError extends Error {
   readonly reason: ValidationReason;
 
@@ -75,7 +75,7 @@ export function assertSupportedDay(day: Day, today: Day): void {
   assertValid(isWithin(day, getSupportedSpan(today)), 'dayOutOfReach');
 }
 
-/** What a parser read, or its problem as a refusal. */
+/** Returns `read`, or throws a `ValidationError` if it is a `ValidationReason`. */
 export function unwrapParsed<Value extends number | object | null>(
   read: Value | ValidationReason,
 ): Value {

@@ -68,7 +68,7 @@ const DEFAULT_LOCALE: Locale = {
 export const createEnglishLocalization = (locale = DEFAULT_LOCALE): Localization =>
   createLocalization('en', en, locale);
 
-/** Gives the current wording back when nothing has changed, so that no screen redraws. */
+/** Returns `current` if the language and `locale` are unchanged, so that no screen renders again. */
 export async function loadLocalization(
   chosen: Language | null,
   locale: Locale,

@@ -23,7 +23,7 @@ export type AppState = {
   setupLanguage: Language | null;
   overview: Overview;
   deviceState: DeviceState;
-  /** Goes up with every save, so that screens read again. */
+  /** Incremented by every save, so that screens query again. */
   revision: number;
   /** The diary could not be read again on a return to the app, or at midnight. */
   stale: boolean;
@@ -38,7 +38,7 @@ export type AppState = {
   testReminderAt: Instant | null;
 };
 
-/** One action's sole use of the database. Before setup, reading `profile` is refused. */
+/** An action's exclusive access to the database. Before setup, reading `profile` throws. */
 export type ActionContext = RuleContext & ClockContext & { db: Db; isSetUp: boolean };
 
 export type SyncTrigger = 'save' | 'foreground';

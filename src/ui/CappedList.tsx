@@ -9,7 +9,7 @@ const EACH_TIME = 100;
 
 type Props<Item> = { items: readonly Item[]; row: (item: Item, index: number) => ReactNode };
 
-/** A list that may run to thousands, shown a part at a time. */
+/** Renders `items` a page at a time, because there may be thousands. */
 export function CappedList<Item>({ items, row }: Props<Item>) {
   const { t } = useLocalization();
   const [shown, setShown] = useState(AT_FIRST);

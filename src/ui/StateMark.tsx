@@ -32,7 +32,7 @@ const COLOURS: Partial<Record<Mark, ColourName>> = {
 
 type Props = { state: Mark; size?: number };
 
-/** A shape for each state, so that none rests on colour. */
+/** A shape for each state, so that no state depends on colour alone. */
 export const StateMark = memo(function StateMark({ state, size = 18 }: Props) {
   const { colours, largeText } = useEnvironment();
   const side = largeText ? size * 1.35 : size;

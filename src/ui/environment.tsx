@@ -49,7 +49,7 @@ export const useLocalization = (): Localization => useEnvironment().localization
 
 type Styles = Parameters<typeof StyleSheet.create>[0];
 
-/** Makes a hook that gives these styles in the current colours. */
+/** Returns a hook that gives `styles` for the current colour scheme. */
 export function themed<const ThemedStyles extends Styles>(
   styles: (colours: Colours) => ThemedStyles,
 ) {

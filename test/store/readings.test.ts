@@ -21,7 +21,7 @@ test.each([
   expect(parseInr(typed)).toBe(result);
 });
 
-test('the refusal of a value above 10 mentions ">10"', () => {
+test('the error for a value above 10 mentions ">10"', () => {
   expect(en.validationErrors[parseInr('12')]).toContain('>10');
 });
 

@@ -10,12 +10,12 @@ import { completeSetup } from '../../src/store/profile';
 import { readDiary } from '../../src/store/transfer/readDiary';
 import { testDevice } from '../stubs/device';
 
-/** A plain number as it is stored. */
+/** Scales `value` to the ten-thousandths that amounts are stored in. */
 export const stored = (value) => (value === null ? null : Math.round(value * 10_000));
 
 export const expectedError = (reason) => ({ reason });
 
-/** The real store on real SQLite, with short ways to do and see things. It is noon on Thursday 4 March 2027. */
+/** Opens the real store on real SQLite. By default, the clock is at noon on Thursday 4 March 2027. */
 export async function openApp(options = {}) {
   const device = options.device ?? testDevice(options);
   const app = {
@@ -29,7 +29,7 @@ export async function openApp(options = {}) {
       app.store = createAppStore(device);
       await app.store.open();
     },
-    /** Time passes while the app is closed. */
+    /** Sets the clock and delivers due notifications, without refreshing the store. */
     async passTo(now, zone = device.time.zone) {
       await app.store.reminders.waitUntilIdle();
       Object.assign(device.time, { epochMs: Date.parse(now), zone });
@@ -102,7 +102,7 @@ export async function openApp(options = {}) {
     listDoses: async (to = addDays(app.state.now.day, 90)) =>
       resolveSpan(await app.diary(), { from: MIN_DAY, to }),
     diary: () => app.store.read(readDiary),
-    /** The amount as the screens word it. */
+    /** The amount of `day`, formatted as on screen. */
     async amountOn(day) {
       const { localization, profile, now } = app.state;
       return localization.f
@@ -117,7 +117,7 @@ export async function openApp(options = {}) {
   return app;
 }
 
-/** As above, set up with warfarin in 5 mg tablets unless told otherwise. */
+/** `openApp`, followed by setup. The default medicine is warfarin in 5 mg tablets. */
 export async function patient({
   drug = 'Warfarin',
   unit = 'tablet',
@@ -130,7 +130,7 @@ export async function patient({
   return app;
 }
 
-/** `patient(options)` plus an open-ended schedule of one tablet a day from today. */
+/** `patient` plus an open-ended schedule of one tablet a day from today. */
 export async function createPatientWithPlan(options) {
   const app = await patient(options);
   await app.plan([1]);

@@ -5,7 +5,7 @@ import { isSameSubstance } from '../tablets/drugs';
 export const AMOUNT_SCALE = 10_000;
 export const QUARTER = AMOUNT_SCALE / 4;
 
-/** A plain number with its unit, ready to be worded. */
+/** An unscaled number with its unit, for formatting. */
 export type Measure = { value: number; unit: Unit };
 
 export type AmountProblem = 'amountUnreadable' | 'amountAmbiguous' | 'amountInexact';
@@ -17,7 +17,7 @@ const DECIMAL = /^(\d{0,5})(?:[.,](\d+))?$/;
 const FRACTION = /^(?:(\d{1,3})?\s*([⅛¼⅜½⅝¾⅞])|(?:(\d{1,3})\s+)?([1357])\s*[/⁄]\s*([248]))$/;
 const THOUSANDS = /^[1-9]\d{0,2}[.,]\d\d0$/;
 
-/** Reads "5", "0,75", ".5", "1/2", "1 1/2" or "1½" exactly, or says why not. */
+/** Parses "5", "0,75", ".5", "1/2", "1 1/2" or "1½" without rounding. */
 export function parseAmount(typed: string): number | AmountProblem {
   const text = typed.trim();
   const decimal = text === '' ? null : DECIMAL.exec(text);
@@ -35,7 +35,7 @@ export function parseAmount(typed: string): number | AmountProblem {
     : 'amountUnreadable';
 }
 
-/** A plain number as a stored amount, or null where that would round it. */
+/** Scales `value` by `AMOUNT_SCALE`. Returns null if that would round it. */
 export function exactAmount(value: number): number | null {
   const amount = Math.round(value * AMOUNT_SCALE);
   return amount / AMOUNT_SCALE === value ? amount : null;
@@ -49,7 +49,7 @@ function fineMg(amount: number, { unit, strength }: Medicine): number | null {
   return strength === null ? null : amount * strength;
 }
 
-/** Plain milligrams, or null for tablets of unknown strength. */
+/** Returns unscaled milligrams, or null for tablets of unknown strength. */
 export function milligrams(amount: number, medicine: Medicine): number | null {
   const fine = fineMg(amount, medicine);
   return fine === null ? null : fine / FINE;

@@ -20,7 +20,7 @@ function getOwnMgLimit({ highestTablets, highestMg, strength }: OwnLimits): numb
   return Math.min(convertToMg(highestTablets, strength), highestMg ?? MAX_AMOUNTS.mg);
 }
 
-/** Feeds both the steppers and the checks. Stored and converted amounts are not held to it. */
+/** For both input controls and validation. It does not apply to stored or converted amounts. */
 export function getLimits({ drug, unit, strength }: Medicine, own: OwnLimits): Limits {
   const ownMgLimit = getOwnMgLimit(own);
   if (unit === 'mg') {
@@ -52,7 +52,7 @@ export function assertValidAmount(quantity: Quantity, own: OwnLimits): void {
   assertValid(quantity.amount <= getLimits(quantity, own).highest, 'amountOverLimit');
 }
 
-/** The next amount on the step, or null where there is none. An empty field steps down to Skip. */
+/** Returns the next multiple of `limits.step`, or null at a limit. A null `amount` steps down to 0. */
 export function stepped(amount: number | null, direction: 1 | -1, limits: Limits): number | null {
   const { highest, step } = limits;
   if (amount === null && direction < 0) return 0;

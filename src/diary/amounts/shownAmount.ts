@@ -12,10 +12,10 @@ import {
   sumQuantities,
 } from './amount';
 
-/** How a stored amount reads with today's drug, unit and strength. */
 /** `isFormerTablets` marks a count of tablets that the patient no longer has, and whose mg are unknown. */
 export type ShownMeasure = Measure & { isFormerTablets?: boolean };
 
+/** A stored amount, converted for display with the current drug, unit and strength. */
 export type ShownAmount = ShownMeasure & {
   /** Goes beneath a tablet count. */
   mg: number | null;
@@ -68,7 +68,7 @@ export function showTotal(quantities: readonly Quantity[], current: Medicine): S
 
 /**
  * For an amount that is still to be taken. A change of medicine clears those of the former one,
- * but an undo, an import or a date that goes back can bring one round again.
+ * but an undo, an import or a date that goes back can make one upcoming again.
  */
 export function showComing(quantity: Quantity, current: Medicine): ShownAmount {
   const shown = showQuantity(quantity, current);
@@ -83,13 +83,13 @@ export function showDose(dose: Dose, current: Medicine, today: Day): ShownAmount
   return quantity && (isComing(dose, today) ? showComing : showQuantity)(quantity, current);
 }
 
-/** A stored amount in another medicine's unit, or null where it does not read so. */
+/** Returns `quantity` as a stored amount in `medicine.unit`, or null if it has no exact one. */
 export function amountIn(quantity: Quantity, medicine: Medicine): number | null {
   const { value, unit } = measureOf(quantity, medicine);
   return value === 0 || unit === medicine.unit ? exactAmount(value) : null;
 }
 
-/** A day's planned amount in the terms that its editor shows and takes it in. */
+/** Returns the planned amount of `dose`, with the medicine and unit that its editor uses. */
 export function editedAs(dose: Dose | undefined, current: Medicine, today: Day) {
   const planned = dose && getPlannedQuantity(dose);
   const shown = dose && showDose(dose, current, today);

@@ -17,13 +17,13 @@ export function inrProblem(value: number): InrProblem | null {
   return value > 10 * INR_SCALE ? 'inrTooHigh' : null;
 }
 
-/** A plain number as a stored INR, or why it cannot be one. */
+/** Scales `plain` by `INR_SCALE`, without rounding. */
 export function exactInr(plain: number): number | InrProblem {
   const value = Math.round(plain * INR_SCALE);
   return value / INR_SCALE === plain ? (inrProblem(value) ?? value) : 'inrTooPrecise';
 }
 
-/** Reads "2,5", "2.5" or "3". The sign has its own control. */
+/** Parses "2,5", "2.5" or "3". The sign has its own control. */
 export function parseInr(typed: string): number | InrProblem {
   const text = typed.trim();
   return /^(\d+|\d*[.,]\d+)$/.test(text)

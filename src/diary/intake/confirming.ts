@@ -18,7 +18,7 @@ function assertHasAmount(dose: Dose | undefined): asserts dose is Dose {
   assertValid(dose.amount > 0, 'skipNotConfirmable');
 }
 
-/** Taken now, or at a stated time. Confirming twice changes nothing. */
+/** Marks `dose` as taken at `at`, by default now. It is idempotent. */
 export function confirm(dose: Dose | undefined, context: ClockContext, at?: StatedTime): Change {
   if (dose?.outcome === 'taken') return {};
   assertHasAmount(dose);
@@ -38,7 +38,7 @@ export function removeIntake({ intakes, overrides }: DayRecords, day: Day, today
   return { removedIntakes: [day], overrides: needsOverride ? [toOverride(intake)] : [] };
 }
 
-/** Marks days from memory, so with no time and no late flag. Days already answered stay. */
+/** Sets `outcome` on the unconfirmed ones of `doses`, with no time and no `late` flag. */
 export function setDoseOutcomes(
   doses: readonly Dose[],
   outcome: 'taken' | 'notTaken',
@@ -52,7 +52,7 @@ export function setDoseOutcomes(
   return { intakes: open.map((dose) => toIntake(updateDose(dose, { outcome }, now))) };
 }
 
-/** Within twelve hours, or at a time still to come, when another dose may be a double one. */
+/** True if `dose.takenAt` is less than 12 hours before `epochMs`, or after it. */
 export const takenRecently = (dose: Dose | Intake | undefined, epochMs: number): boolean =>
   !!dose?.takenAt && epochMs - epochOf(dose.takenAt) < RECENT_MS;
 

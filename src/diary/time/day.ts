@@ -73,7 +73,7 @@ export function monthOf(day: Day): Span {
   return { from, to: addDays(addMonths(from, 1), -1) };
 }
 
-/** The days an entry may have. Any other is taken for a mistyped year. */
+/** The valid dates of an entry. Any other is most likely a mistyped year. */
 export const getSupportedSpan = (today: Day): Span => ({
   from: '1940-01-01' as Day,
   to: addDays(today, 3653),

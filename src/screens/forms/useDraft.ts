@@ -1,6 +1,6 @@
 import { useState } from 'react';
 
-/** An editor's fields, and whether they differ from how it opened. */
+/** Holds a form's values, and reports whether they differ from `opening`. */
 export function useDraft<Draft extends object>(opening: Draft) {
   const [initial] = useState(opening);
   const [draft, setDraft] = useState(opening);

@@ -6,8 +6,8 @@ import { useLocalization } from '../../ui/environment';
 import { useRoutes } from '../routes';
 
 /**
- * Asks before unsaved changes are left, by any way back. With `stepBack`, going back does that
- * instead. Gives the function that leaves without asking, for after a save.
+ * While `unsaved` is true, every way back asks for confirmation. With `stepBack`, it calls
+ * that instead. Returns a function that leaves without asking, for use after a save.
  */
 export function useLeaveGuard(unsaved: boolean, stepBack?: (() => void) | null) {
   const navigation = useRoutes();

@@ -7,7 +7,7 @@ import { useDraft } from '../forms/useDraft';
 import { useLeaveGuard } from '../forms/useLeaveGuard';
 import { useAction } from '../state/useAction';
 
-/** A form that saves some settings and closes. `read` may refuse what was typed. */
+/** A form that saves settings and closes. `read` may throw a `ValidationError`. */
 export function useSettingsForm<Draft extends object>(
   opening: Draft,
   read: (draft: Draft) => Partial<Settings>,

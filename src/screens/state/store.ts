@@ -33,6 +33,6 @@ export const useToday = () => useAppState((state) => state.now.day);
 /** For the screens that exist only after setup. */
 export function useProfile(): Profile {
   const profile = useAppState((state) => state.profile);
-  if (!profile) throw new Error('This screen needs a profile');
+  if (!profile) throw new Error('useProfile was called while state.profile is null');
   return profile;
 }

@@ -17,7 +17,7 @@ export function UnitChoice(choice: UnitProps) {
   return <Choice label={words.unit} options={options} {...choice} />;
 }
 
-/** The typed strength, null when left empty, or what is wrong with it. */
+/** Returns null if `text` is blank. */
 export function readStrength(text: string): number | null | ValidationReason {
   if (text.trim() === '') return null;
   const strength = parseAmount(text);

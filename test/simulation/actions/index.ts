@@ -19,11 +19,11 @@ import { visitActions } from './visits';
  * - `input`: an arbitrary per field. `dayOffset` sets `day`, which is otherwise today.
  * - `prepare({ app, before, day, memory }, input)`, where `before` is a snapshot and `memory` is an
  *   object that lasts for the scenario. It returns null if there is nothing to act on, or else:
- *   - `run()`, which drives the store. A `ValidationError` counts as a refusal.
+ *   - `run()`, which drives the store. A `ValidationError` rejects the action.
  *   - `namedDays`: the days that the patient is told will change, as `includesDay` takes them.
  *   - `mayChangeAnswered`: set if the patient asked to change a dose that has an outcome.
  *   - `keepsRecords`: set if no record at all may change.
- *   - `check(step)`: asserts that the diary shows what was entered. Not called after a refusal.
+ *   - `check(step)`: asserts that the diary shows what was entered. Not called after a rejection.
  */
 export const ACTIONS = {
   ...deviceActions,

@@ -15,7 +15,7 @@ import {
 } from '../snapshot';
 
 export const recordProperties = {
-  'a refusal changes nothing': {
+  'a rejected action changes nothing': {
     check({ refusal, before, after }) {
       if (!refusal) return;
       assertSameRecords(after, before);
