@@ -118,7 +118,7 @@ export const basics = {
     severalStrengthsNeedMg: 'Bei mehreren Stärken wird die Dosis in mg angegeben.',
     combinationMismatch:
       'Diese Tabletten ergeben nicht die Dosis. Sehen Sie im Plan Ihrer Praxis nach.',
-    tabletCountInvalid: 'Geben Sie eine Anzahl bis 2000 ein, zum Beispiel 28 oder 13,5.',
+    tabletCountInvalid: 'Tragen Sie eine Anzahl bis 2000 ein, zum Beispiel 28 oder 13,5.',
     doseTimingUnanswered: 'Wählen Sie, ob Sie vor oder nach der heutigen Dosis gezählt haben.',
     stockNotCounted: 'Zählen Sie diese Tabletten zuerst.',
     limitInvalid:

@@ -84,7 +84,7 @@ export const fileImport = {
     answered: 'Tage, die die Datei beantwortet',
     answeredHint: 'Diese Tage sind im Tagebuch noch offen. Deshalb gilt, was in der Datei steht.',
     contradictions: 'Tage, die unverändert bleiben',
-    contradictionsHint: 'Ein Import entfernt nie eine genommene Dosis oder eine Pause.',
+    contradictionsHint: 'Ein Import löscht nie eine genommene Dosis oder eine Pause.',
     inDiary: 'Tagebuch',
     inFile: 'Datei',
     unchanged: 'Schon im Tagebuch',

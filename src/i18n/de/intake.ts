@@ -14,12 +14,12 @@ export const intake = {
     recordToo: (day: string) => `Möchten Sie auch die Dosis für ${day}, als genommen eintragen?`,
     nearbyDose: 'Der Abstand zur angegebenen Uhrzeit beträgt weniger als 12 Stunden.',
     nightDose: 'Das war in der Nacht und ist als heutige Dosis eingetragen.',
-    futureDose: 'Datum oder Uhrzeit des Telefons waren beim Eintragen falsch oder sind es jetzt.',
+    futureDose: 'Datum oder Uhrzeit des Handys waren beim Eintragen falsch oder sind es jetzt.',
     futureRecord: (when: string) =>
       `Eine Dosis ist für einen Zeitpunkt in der Zukunft eingetragen: ${when}.`,
     futureNotificationTitle: 'Bitte prüfen Sie Ihr Tagebuch',
     futureNotificationBody:
-      'Dieser Tag wurde eingetragen, als die Uhr des Telefons anders gestellt war.',
+      'Dieser Tag wurde eingetragen, als die Uhr des Handys anders gestellt war.',
     whichMoment: 'An welchem Tag war das?',
     previousZone: 'vorherige Zeitzone',
     wasYesterdays: 'Das war die Dosis von gestern',

@@ -15,13 +15,13 @@ export const supply = {
     moveMessage: (strength: string) =>
       `Bei zwei Stärken sagt die Zahl der Tabletten nicht mehr, wie viel Sie nehmen. Keine Menge ändert sich: Eine Ihrer Tabletten erscheint als ${strength}.`,
     move: 'Milligramm verwenden',
-    remove: 'Diese Stärke entfernen',
-    removeTitle: (strength: string) => `Tabletten zu ${strength} entfernen?`,
+    remove: 'Diese Stärke löschen',
+    removeTitle: (strength: string) => `Tabletten zu ${strength} löschen?`,
     planStays: 'Ihr Plan und seine Mengen bleiben.',
     lossTitle: 'Das ändert auch Ihren Vorrat',
-    removedStrengths: 'Ihre Liste der Stärken und Farben wird entfernt.',
-    removedStock: 'Die Zählung dieser Tabletten wird entfernt.',
-    removedCombinations: 'Diese Kombinationen werden entfernt:',
+    removedStrengths: 'Ihre Liste der Stärken und Farben wird gelöscht.',
+    removedStock: 'Die Zählung dieser Tabletten wird gelöscht.',
+    removedCombinations: 'Diese Kombinationen werden gelöscht:',
   },
   tabletColours: {
     white: 'Weiß',
@@ -37,7 +37,7 @@ export const supply = {
     brown: 'Braun',
   },
   combinations: {
-    title: 'Welche Tabletten nehmen',
+    title: 'Welche Tabletten Sie nehmen',
     hint: 'Tragen Sie die Tabletten ein, die Ihre Praxis oder Apotheke genannt hat. Das Tagebuch prüft nur die Summe.',
     none: 'Keine Tabletten eingetragen',
     editorTitle: (amount: string) => `Tabletten für ${amount}`,
@@ -45,7 +45,7 @@ export const supply = {
     quarters: 'In Vierteln zählen',
     total: 'Zusammen',
     plus: 'plus',
-    remove: 'Kombination entfernen',
+    remove: 'Kombination löschen',
     removeMessage:
       'Diese Menge wird dann nur in mg angezeigt. Vergangene Tage behalten ihre Tabletten.',
   },

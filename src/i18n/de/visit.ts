@@ -18,8 +18,8 @@ export const visit = {
       'Dieser Plan lässt sich nicht wiederholen. Tragen Sie ein, was Ihre Praxis für die Tage danach verordnet.',
   },
   appointment: {
-    time: 'Uhrzeit (optional)',
-    location: 'Ort (optional)',
+    time: 'Uhrzeit (freiwillig)',
+    location: 'Ort (freiwillig)',
     earlyReminder: 'Bei einem frühen Termin zwei Stunden vorher.',
     wasThatCheck: (day: string) => `War das die Kontrolle für ${day}?`,
     yesThatCheck: 'Ja, der Termin ist erledigt',

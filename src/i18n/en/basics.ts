@@ -52,7 +52,7 @@ export const basics = {
     tabletsOf: (tablets: string, strength: string) => `${tablets} of ${strength}`,
     drugWithStrength: (drug: string, strength: string) => `${drug}, ${strength} tablets`,
     outdated: 'Enter again',
-    outdatedWhy: 'This was planned for other tablets than you have now.',
+    outdatedWhy: 'This was planned for different tablets from the ones you have now.',
     amount: 'Amount',
     other: 'Other amount',
     typeIn: { tablet: 'Number of tablets', mg: 'Amount in mg' },

@@ -1,7 +1,7 @@
 export const dataSafety = {
   restoreCheck: {
     otherDiary:
-      'This backup is of another diary than the one on this phone. It may be someone else’s: check the name and the plan.',
+      'This backup is of a different diary from the one on this phone. It may be someone else’s: check the name and the plan.',
     otherDiaryQuestion: 'Replace your diary with another diary?',
     otherDiaryOwner: (name: string) => `The app will then show the doses of ${name}.`,
     otherDiaryUnnamed: 'This backup has no name. Continue only if you are sure that it is yours.',

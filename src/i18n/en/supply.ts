@@ -35,7 +35,7 @@ export const supply = {
     brown: 'Brown',
   },
   combinations: {
-    title: 'Which tablets to take',
+    title: 'Which tablets you take',
     hint: 'Enter the tablets that your clinic or pharmacy told you to take. The diary only checks that they add up.',
     none: 'No tablets entered',
     editorTitle: (amount: string) => `Tablets for ${amount}`,

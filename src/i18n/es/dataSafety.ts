@@ -18,7 +18,7 @@ export const dataSafety = {
     removeUnusual: 'No, dejarlos fuera',
     keepUnusual: 'Sí, conservarlos',
     removedAmountsHint:
-      'Esos días quedan sin dosis, y una pauta con esa cantidad se detiene. Anote después las dosis de su centro médico.',
+      'Esos días quedan sin dosis, y una pauta con esa cantidad se finaliza. Anote después las dosis de su centro médico.',
     missingEntries: (time: string) =>
       `Faltan las anotaciones posteriores al ${time}, incluida cualquier pauta o pausa nueva. Puede que ya haya tomado una dosis que no figura como tomada.`,
     understood: 'Entendido',

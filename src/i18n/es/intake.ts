@@ -6,11 +6,11 @@ export const intake = {
     bothTimes: (first: string, second: string) => `${first} y ${second}`,
     alreadyDue: (ago: string) => `Esta dosis ya tocaba ${ago}.`,
     whenDue: (ago: string) => `Cuando tocaba, ${ago}`,
-    mayBeRepeat: 'Puede que ya haya recibido este aviso.',
+    mayBeRepeat: 'Puede que ya haya recibido este recordatorio.',
     remindersOff:
       'Los recordatorios de dosis están desactivados, así que no se ha programado ninguno.',
     didYouTake: (day: string) => `¿Ha tomado la dosis del ${day}?`,
-    amountUnseen: 'Puede que el aviso mostrara otra cantidad.',
+    amountUnseen: 'Puede que el recordatorio mostrara otra cantidad.',
     dayNotBegun: 'Ese día ha empezado en su zona horaria anterior, pero aquí no.',
     recordToo: (day: string) => `¿Registrar también como tomada la dosis del ${day}?`,
     nearbyDose: 'Hay menos de 12 horas entre esa toma y la hora que ha indicado.',

@@ -10,7 +10,7 @@ export const rangeHistory = {
     until: (range: string, day: string) => `${range} hasta el ${day}`,
     formerTarget: (range: string) => `Rango de entonces: ${range}`,
     title: 'Sus rangos',
-    removeHint: 'Si anotó un rango por error, tóquelo para quitarlo.',
+    removeHint: 'Si anotó un rango por error, púlselo para quitarlo.',
     remove: 'Quitar este rango',
     removeMessage: (range: string) =>
       `Si quita este rango, sus días pasan a tener el rango ${range}. No se elimina ningún resultado.`,

@@ -38,7 +38,7 @@ export const scheduleEntry = {
   scheduleChanges: {
     next: 'Nueva',
     weekTotal: 'Por semana',
-    answeredDaysStay: 'Estos días ya están confirmados, así que no cambian:',
+    answeredDaysStay: 'Estos días ya están registrados, así que no cambian:',
     laterPlanRemoved: 'Se elimina esta pauta posterior:',
     filledDays: 'Estos días no tenían pauta y tendrán la nueva:',
     emptiedDays: 'Estos días se quedan sin pauta:',

@@ -35,7 +35,7 @@ export const supply = {
     brown: 'Marrón',
   },
   combinations: {
-    title: 'Qué comprimidos tomar',
+    title: 'Qué comprimidos toma',
     hint: 'Anote los comprimidos que le indicó su centro médico o su farmacia. El diario solo comprueba la suma.',
     none: 'Sin comprimidos anotados',
     editorTitle: (amount: string) => `Comprimidos para ${amount}`,
@@ -64,7 +64,7 @@ export const supply = {
     beforeDose: 'Antes de la dosis de hoy',
     afterDose: 'Después de la dosis de hoy',
     entries: 'Desde el último recuento',
-    entriesHint: 'Un día sin confirmar cuenta como tomado. Toque una anotación para eliminarla.',
+    entriesHint: 'Un día sin confirmar cuenta como gastado. Pulse una anotación para eliminarla.',
     deleteCountMessage:
       'El diario deja de llevar la cuenta de estos comprimidos hasta que los cuente de nuevo.',
   },

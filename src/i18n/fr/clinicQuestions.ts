@@ -33,7 +33,7 @@ export const clinicQuestions = {
   },
   readingDetails: {
     source: 'Mesuré par (facultatif)',
-    sources: { meter: 'Lecteur', lab: 'Laboratoire' },
+    sources: { meter: 'Appareil', lab: 'Laboratoire' },
     weekBefore: '7 jours précédents',
   },
   reportDetails: {

@@ -33,7 +33,7 @@ export const dataSafety = {
     postpone: 'Me le rappeler dans un mois',
   },
   weeklyBackup: {
-    title: 'Une copie chaque semaine',
+    title: 'Sauvegarder chaque semaine',
     hint: 'Choisissez une carte mémoire ou un dossier copié hors de ce téléphone. À son ouverture, l’application y fait une sauvegarde par semaine et garde les quatre dernières.',
     directory: 'Dossier',
     failed: (name: string) =>
@@ -53,6 +53,6 @@ export const dataSafety = {
     locked: 'Votre carnet est verrouillé',
     unlock: 'Ouvrir le carnet',
     noPhoneLock: 'Ce téléphone n’a pas de code',
-    noPhoneLockHint: 'Choisissez d’abord un code dans les réglages du téléphone, puis réessayez.',
+    noPhoneLockHint: 'Choisissez d’abord un code dans les paramètres du téléphone, puis réessayez.',
   },
 };

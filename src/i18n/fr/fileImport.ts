@@ -63,7 +63,7 @@ export const fileImport = {
       scheduledTime: 'Heure prévue',
       weekdayDose: 'Dose de ce jour de la semaine',
       weeklyTotal: 'Total de la semaine',
-      source: 'Lecteur ou laboratoire',
+      source: 'Appareil ou laboratoire',
       noteUntil: 'Dernier jour de la note',
       pauseReason: 'Motif de la pause',
       plannedDose: 'Dose prévue',
@@ -86,7 +86,7 @@ export const fileImport = {
     answeredHint:
       'Ces jours sont sans réponse dans votre carnet. Celle du fichier est donc reprise.',
     contradictions: 'Jours qui ne changent pas',
-    contradictionsHint: 'Une importation ne retire jamais une dose prise ni une pause.',
+    contradictionsHint: 'Une importation ne supprime jamais une dose prise ni une pause.',
     inDiary: 'Carnet',
     inFile: 'Fichier',
     unchanged: 'Déjà dans votre carnet',

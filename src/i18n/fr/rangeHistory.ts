@@ -11,7 +11,7 @@ export const rangeHistory = {
     until: (range: string, day: string) => `${range} jusqu’au ${day}`,
     formerTarget: (range: string) => `Zone cible à cette date\u00a0: ${range}`,
     title: 'Vos zones cibles',
-    removeHint: 'Touchez une zone saisie par erreur pour la supprimer.',
+    removeHint: 'Appuyez sur une zone saisie par erreur pour la supprimer.',
     remove: 'Supprimer cette zone',
     removeMessage: (range: string) =>
       `Si vous supprimez cette zone, ses jours prennent la zone ${range}. Aucun résultat n’est supprimé.`,

@@ -15,13 +15,13 @@ export const supply = {
     moveMessage: (strength: string) =>
       `Avec deux dosages, un nombre de comprimés ne dit plus combien prendre. Aucune quantité ne change\u00a0: un de vos comprimés s’affiche comme ${strength}.`,
     move: 'Passer aux mg',
-    remove: 'Retirer ce dosage',
-    removeTitle: (strength: string) => `Retirer les comprimés de ${strength}\u00a0?`,
+    remove: 'Supprimer ce dosage',
+    removeTitle: (strength: string) => `Supprimer les comprimés de ${strength}\u00a0?`,
     planStays: 'Votre schéma et ses quantités sont conservés.',
     lossTitle: 'Cela modifie aussi votre stock',
-    removedStrengths: 'Votre liste de dosages et de couleurs est retirée.',
-    removedStock: 'Le comptage de ces comprimés est retiré.',
-    removedCombinations: 'Ces combinaisons sont retirées\u00a0:',
+    removedStrengths: 'Votre liste de dosages et de couleurs est supprimée.',
+    removedStock: 'Le comptage de ces comprimés est supprimé.',
+    removedCombinations: 'Ces combinaisons sont supprimées\u00a0:',
   },
   tabletColours: {
     white: 'Blanc',
@@ -37,7 +37,7 @@ export const supply = {
     brown: 'Marron',
   },
   combinations: {
-    title: 'Quels comprimés prendre',
+    title: 'Les comprimés que vous prenez',
     hint: 'Saisissez les comprimés indiqués par votre médecin ou votre pharmacien. Le carnet vérifie seulement le total.',
     none: 'Aucun comprimé saisi',
     editorTitle: (amount: string) => `Comprimés pour ${amount}`,
@@ -45,7 +45,7 @@ export const supply = {
     quarters: 'Compter par quarts',
     total: 'Au total',
     plus: 'plus',
-    remove: 'Retirer la combinaison',
+    remove: 'Supprimer la combinaison',
     removeMessage:
       'Cette quantité sera affichée en mg seulement. Les jours passés gardent leurs comprimés.',
   },
@@ -66,7 +66,8 @@ export const supply = {
     beforeDose: 'Avant la dose du jour',
     afterDose: 'Après la dose du jour',
     entries: 'Depuis le dernier comptage',
-    entriesHint: 'Un jour non confirmé compte comme pris. Touchez une ligne pour la supprimer.',
+    entriesHint:
+      'Un jour non confirmé compte comme consommé. Appuyez sur une ligne pour la supprimer.',
     deleteCountMessage: 'Le carnet ne suit plus ces comprimés jusqu’au prochain comptage.',
   },
   stockChoices: {
@@ -101,13 +102,13 @@ export const supply = {
     noDoses: 'Aucune dose n’est prévue pour ces jours.',
     leaveEmpty: 'Laisser vide',
     alreadyFilled: 'Déjà rempli',
-    markFilled: 'Marquer comme rempli',
+    markFilled: 'Noter comme rempli',
     mismatch: (days: string) => `Votre pilulier ne correspond plus à votre schéma\u00a0: ${days}`,
     open: 'Vérifier le pilulier',
     inBox: 'Dans le pilulier',
     nothing: 'Rien',
     corrected: 'Je l’ai corrigé',
     emptied: 'J’ai vidé le pilulier',
-    emptiedMessage: 'Aucun jour ne reste marqué comme rempli.',
+    emptiedMessage: 'Aucun jour ne reste noté comme rempli.',
   },
 };

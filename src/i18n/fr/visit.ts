@@ -18,7 +18,7 @@ export const visit = {
       'Le carnet ne peut pas répéter ce schéma. Saisissez les doses prescrites pour les jours suivants.',
   },
   appointment: {
-    time: 'Heure (facultatif)',
+    time: 'Heure (facultative)',
     location: 'Lieu (facultatif)',
     earlyReminder: 'Si le contrôle a lieu tôt, deux heures avant.',
     wasThatCheck: (day: string) => `Était-ce le contrôle prévu le ${day}\u00a0?`,

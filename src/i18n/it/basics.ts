@@ -123,7 +123,7 @@ export const basics = {
     dayOutOfReach: 'Scelga una data dal 1940 in poi, non oltre dieci anni da oggi.',
     futureDay: 'Non si può confermare un giorno futuro.',
     futureTime: 'Quest’ora non è ancora arrivata.',
-    questionUnanswered: 'Prima serve la sua risposta. Riprovi.',
+    questionUnanswered: 'Prima serve la Sua risposta. Riprovi.',
     timeBeforeDose: 'Quest’ora precede il giorno della dose.',
     noDose: 'In questo giorno la dose non risulta più.',
     skipNotConfirmable: 'Questo è un giorno di «Pausa»: non c’è una dose da confermare.',
@@ -132,7 +132,7 @@ export const basics = {
       'La dose di quel giorno è già stata presa. Per correggerla, apra quel giorno in «Calendario».',
     cycleLength: 'Un ciclo dura da 1 a 28 giorni.',
     cycleIncomplete:
-      'Indichi una quantità per ogni giorno. Per un giorno senza dose, prema «Pausa».',
+      'Indichi una quantità per ogni giorno. Per un giorno senza dose, tocchi «Pausa».',
     endBeforeStart: 'L’ultimo giorno non può precedere il primo.',
     planNotApplied: 'Il nuovo schema non è stato applicato: tutti i giorni hanno già una dose.',
     noPlan: 'In quella data lo schema è già terminato.',

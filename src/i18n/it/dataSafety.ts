@@ -19,7 +19,7 @@ export const dataSafety = {
     removeUnusual: 'No, escludile',
     keepUnusual: 'Sì, mantienile',
     removedAmountsHint:
-      'Quei giorni restano senza dose e uno schema con quella quantità viene interrotto. Inserisca poi le dosi prescritte.',
+      'Quei giorni restano senza dose e uno schema con quella quantità viene terminato. Inserisca poi le dosi prescritte.',
     missingEntries: (time: string) =>
       `Mancano le voci inserite dopo il giorno ${time}, compresi eventuali nuovi schemi o pause. Potrebbe aver già preso una dose che non risulta presa.`,
     understood: 'Ho capito',

@@ -20,7 +20,7 @@ export const fileImport = {
       columns: 'Che cosa contiene ogni colonna? Indichi la data, e poi la dose o l’INR.',
       medicine: 'Quale di questi è il Suo anticoagulante?',
       medicineColumn: 'Questa colonna indica il farmaco di ogni riga?',
-      amountColumn: 'Queste sono le dosi del suo anticoagulante?',
+      amountColumn: 'Queste sono le dosi del Suo anticoagulante?',
       doseMeaning: 'Queste dosi non cadono in giorni consecutivi. Che cosa indica ciascuna?',
       dateOrder: 'In queste date viene prima il giorno o il mese?',
       unit: 'Queste dosi sono in compresse o in mg?',
@@ -105,7 +105,7 @@ export const fileImport = {
     timeInvalid: 'Non è un orario valido per quel giorno.',
     unitInvalid: 'L’unità deve essere «mg» o «compresse».',
     statusInvalid: 'Lo stato deve essere «presa», «non presa» o «prevista».',
-    otherMedicine: 'Non è il nome del suo anticoagulante.',
+    otherMedicine: 'Non è il nome del Suo anticoagulante.',
     doseMissing: 'Nella riga manca la quantità.',
     doseIncomplete:
       'Un’altra riga di questo giorno è stata ignorata, quindi la dose intera non è nota.',
@@ -125,7 +125,7 @@ export const fileImport = {
     unreadableWorkbook: () =>
       'Questa cartella di lavoro o questo file zip è danneggiato o ha una password. Lo salvi di nuovo senza password.',
     noSpreadsheetInZip: () =>
-      'Questo file non contiene un foglio di calcolo. Salvi il suo come .xlsx, .ods o CSV.',
+      'Questo file non contiene un foglio di calcolo. Salvi il Suo come .xlsx, .ods o CSV.',
     notUtf8: () =>
       'Questo non è un file CSV in UTF-8. Scelga direttamente la cartella di lavoro, oppure la salvi come «CSV UTF-8».',
     noRows: () => 'Nessuna riga da importare',

@@ -35,7 +35,7 @@ export const transfer = {
       'Non è stato possibile fare la copia di sicurezza settimanale. Verifichi che sul telefono ci sia spazio libero.',
     whichTablets: 'Quali compresse ha adesso?',
     lostPause: (period: string) =>
-      `La sua pausa (${period}) non è in questa copia. La inserisca di nuovo dopo.`,
+      `La Sua pausa (${period}) non è in questo backup. La inserisca di nuovo dopo.`,
     madeOn: 'Data del backup',
     takenDoses: 'Dosi prese',
     lastEntry: 'Ultima voce',

@@ -18,7 +18,7 @@ export const dataSafety = {
     removeUnusual: 'Nee, weglaten',
     keepUnusual: 'Ja, bewaren',
     removedAmountsHint:
-      'Die dagen krijgen geen dosis, en een schema met zo’n dosis wordt gestopt. Vul daarna de doses van uw arts in.',
+      'Die dagen krijgen geen dosis, en een schema met zo’n dosis wordt gestopt. Vul daarna de doses van de trombosedienst in.',
     missingEntries: (time: string) =>
       `Wat u na ${time} hebt ingevuld ontbreekt, ook een nieuw schema of een pauze. Misschien hebt u een dosis al ingenomen die hier nog niet is bevestigd.`,
     understood: 'Begrepen',

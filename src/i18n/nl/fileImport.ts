@@ -138,7 +138,7 @@ export const fileImport = {
     unclosedQuote: (line: string) =>
       `In rij ${line} staat een los aanhalings\u00adteken. Zet het tweede erbij of haal het eerste weg.`,
     secondHeader: (line: string) =>
-      `Op regel ${line} begint een tabel met andere kolommen. Sla elke tabel op als apart bestand.`,
+      `In rij ${line} begint een tabel met andere kolommen. Sla elke tabel op als apart bestand.`,
     notBackup: () => 'Het bestand is geen back-up van dit dagboek, of het is onvolledig.',
     unsupportedVersion: (version: string) =>
       `Deze app kan bestands\u00adversie ${version} niet lezen. Werk de app bij.`,

@@ -45,7 +45,7 @@ export const intake = {
     unusualStrength: (strength: string) =>
       `${strength} in één tablet is ongewoon. Vergelijk het met het doosje.`,
     unusualRange: (range: string) =>
-      `${range} is een ongewoon streefgebied. Vergelijk het met wat uw arts heeft opgegeven.`,
+      `${range} is een ongewoon streefgebied. Vergelijk het met wat de trombosedienst heeft opgegeven.`,
     unusualIsRight: 'Het klopt',
     hours: (figure: string) => `${figure} uur`,
     days: (count: number) => `${count} ${count === 1 ? 'dag' : 'dagen'}`,

@@ -18,8 +18,8 @@ export const visit = {
       'Dit schema kan niet worden herhaald. Vul de doses in die u voor de dagen erna krijgt.',
   },
   appointment: {
-    time: 'Tijd (optioneel)',
-    location: 'Plaats (optioneel)',
+    time: 'Tijd (niet verplicht)',
+    location: 'Plaats (niet verplicht)',
     earlyReminder: 'Bij een vroege controle twee uur van tevoren.',
     wasThatCheck: (day: string) => `Was dit de controle van ${day}?`,
     yesThatCheck: 'Ja, die controle is gedaan',

@@ -102,7 +102,7 @@ export const basics = {
     strengthInvalid: 'Escreva os mg de um comprimido, como indicado na caixa.',
     strengthListInvalid: 'Indique cada dosagem uma só vez, e no máximo 12.',
     currentStrengthMissing:
-      'Indique primeiro os mg dos comprimidos que já toma, em “Medicamento e comprimidos”.',
+      'Guarde primeiro os mg dos comprimidos que já toma, em “Medicamento e comprimidos”.',
     severalStrengthsNeedMg: 'Com várias dosagens, as doses são indicadas em mg.',
     combinationMismatch: 'A soma destes comprimidos não dá a dose. Confira a folha da sua clínica.',
     tabletCountInvalid: 'Escreva um número de comprimidos até 2000, como 28 ou 13,5.',

@@ -7,7 +7,7 @@ export const intake = {
     alreadyDue: (ago: string) => `A hora desta dose já foi ${ago}.`,
     whenDue: (ago: string) => `Na hora prevista, ${ago}`,
     mayBeRepeat: 'Pode já ter recebido este lembrete.',
-    remindersOff: 'Os lembretes de dose estão desligados, por isso nenhum foi agendado.',
+    remindersOff: 'Os lembretes de dose estão desativados, por isso nenhum foi agendado.',
     didYouTake: (day: string) => `Tomou a dose de ${day}?`,
     amountUnseen: 'O lembrete pode ter mostrado outra quantidade.',
     dayNotBegun: 'Esse dia já começou no seu fuso horário anterior, mas aqui não.',
@@ -42,7 +42,7 @@ export const intake = {
       `Há um INR com a data ${day}, que ainda não chegou. Não conta como o seu último INR.`,
     futureDate: 'Data futura',
     correctDate: 'Corrigir a data',
-    unusualTitle: 'Pode ser um erro de digitação?',
+    unusualTitle: 'Pode ser um engano ao escrever?',
     unusualStrength: (strength: string) =>
       `${strength} por comprimido é pouco comum. Compare com a caixa.`,
     unusualRange: (range: string) =>

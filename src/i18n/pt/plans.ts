@@ -9,7 +9,7 @@ export const plans = {
     total: 'Total',
     weeklyTotal: (total: string) => `${total} por semana`,
     averageWeeklyTotal: (total: string) => `${total} por semana, em média`,
-    noEndTitle: 'Guardar este esquema sem data de fim?',
+    noEndTitle: 'Guardar este esquema sem data final?',
     before: 'Antes',
     preview: 'Primeiros 14 dias',
     saved: 'Esquema guardado',

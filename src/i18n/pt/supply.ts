@@ -2,7 +2,7 @@ export const supply = {
   strengths: {
     title: 'Dosagens e cores',
     hint: 'Se tem comprimidos de várias dosagens, indique cada uma.',
-    saveFirst: 'Para juntar mais dosagens ou uma cor, confirme primeiro os dados acima com os mg.',
+    saveFirst: 'Para adicionar mais dosagens ou uma cor, guarde primeiro os dados acima com os mg.',
     add: 'Adicionar dosagem',
     field: 'Miligramas por comprimido',
     tablets: (strength: string) => `Comprimidos de ${strength}`,
@@ -35,7 +35,7 @@ export const supply = {
     brown: 'Castanho',
   },
   combinations: {
-    title: 'Que comprimidos tomar',
+    title: 'Que comprimidos toma',
     hint: 'Anote os comprimidos indicados pela clínica ou pela farmácia. O diário só confere a soma.',
     none: 'Sem comprimidos anotados',
     editorTitle: (amount: string) => `Comprimidos para ${amount}`,
@@ -64,7 +64,7 @@ export const supply = {
     beforeDose: 'Antes da dose de hoje',
     afterDose: 'Depois da dose de hoje',
     entries: 'Desde a última contagem',
-    entriesHint: 'Um dia não confirmado conta como tomado. Toque numa anotação para a apagar.',
+    entriesHint: 'Um dia não confirmado conta como gasto. Toque numa anotação para a apagar.',
     deleteCountMessage: 'O diário deixa de acompanhar estes comprimidos até à próxima contagem.',
   },
   stockChoices: {

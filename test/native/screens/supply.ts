@@ -84,7 +84,7 @@ test('Marcumar in quarters needs no combinations, also on a new phone', async ()
   await diary.plan([0.75, 0.5, 0.25]);
   await app.launch(diary);
   await openSupply();
-  app.dontSee('Which tablets to take');
+  app.dontSee('Which tablets you take');
   await countTablets('3 mg tablets', '10,25');
   await moveToNewPhone();
   await openSupply();
