@@ -55,6 +55,7 @@ test('every database column is in the backup round trip or is an explained exclu
     'deviceState.zone': 'Is where this phone is.',
     'deviceState.zoneChanges': 'Are where this phone has been.',
     'deviceState.remindedThrough': 'Describes notifications on this phone.',
+    'deviceState.futureIntakeKeys': 'Describes the clock of this phone.',
     'deviceState.confirmedNotifications': 'Names notifications on this phone.',
     'deviceState.undo': 'Names a file on this phone.',
   };
