@@ -128,15 +128,24 @@ describe('new tablets', () => {
 });
 
 describe('limits', () => {
-  test('six tablets are refused until the highest daily dose is raised, for those tablets only', async () => {
+  test('six tablets are refused, for one day or in a plan', async () => {
     const app = await patient({ strength: 1 });
     await expect(app.enter('2027-03-04', 6)).rejects.toMatchObject(
       expectedError('amountOverLimit'),
     );
     await expect(app.plan([1, 6])).rejects.toMatchObject(expectedError('amountOverLimit'));
+  });
+
+  test('six tablets are accepted once the highest daily dose is raised', async () => {
+    const app = await patient({ strength: 1 });
     await changeSettings(app.store, { highestTablets: stored(6) });
     await app.enter('2027-03-04', 6);
     expect(await app.amountOn('2027-03-04')).toBe('6 tablets');
+  });
+
+  test('a raised highest daily dose does not apply to new tablets', async () => {
+    const app = await patient({ strength: 1 });
+    await changeSettings(app.store, { highestTablets: stored(6) });
     await saveMedicineSwitch(app.store, tablets(5));
     await expect(app.enter('2027-03-04', 6)).rejects.toMatchObject(
       expectedError('amountOverLimit'),

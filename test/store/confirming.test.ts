@@ -21,27 +21,49 @@ test('Missed is derived: after the clock visits 2037, every day reads as before'
   expect((await app.listDoses()).slice(0, before.length)).toEqual(before);
 });
 
-test('a Skip cannot be confirmed, never becomes Missed, and is not an empty day', async () => {
-  const app = await patient();
-  await app.enter('2027-03-04', 0);
-  await expect(confirmDose(app.store, '2027-03-04')).rejects.toMatchObject(
-    expectedError('skipNotConfirmable'),
-  );
-  await app.returnAt('2027-03-09T12:00Z');
-  expect(await app.stateOn('2027-03-04')).toBe('Skip');
-  expect(await app.amountsFrom('2027-03-04', 2)).toEqual(['Skip', 'No dose']);
+describe('a Skip', () => {
+  let app;
+  beforeEach(async () => {
+    app = await patient();
+    await app.enter('2027-03-04', 0);
+  });
+
+  test('cannot be confirmed', async () => {
+    await expect(confirmDose(app.store, '2027-03-04')).rejects.toMatchObject(
+      expectedError('skipNotConfirmable'),
+    );
+  });
+
+  test('never becomes Missed', async () => {
+    await app.returnAt('2027-03-09T12:00Z');
+    expect(await app.stateOn('2027-03-04')).toBe('Skip');
+  });
+
+  test('is not an empty day', async () => {
+    await app.returnAt('2027-03-09T12:00Z');
+    expect(await app.amountsFrom('2027-03-04', 2)).toEqual(['Skip', 'No dose']);
+  });
 });
 
-test('nothing is confirmed in the future', async () => {
+test('a future day cannot be confirmed', async () => {
   const { store } = await createPatientWithPlan();
   await expect(confirmDose(store, '2027-03-05')).rejects.toMatchObject(expectedError('futureDay'));
   await expect(saveDoseOutcomes(store, ['2027-03-05'], 'taken')).rejects.toMatchObject(
     expectedError('futureDay'),
   );
+});
+
+test('a taken time cannot be changed to a future time', async () => {
+  const { store } = await createPatientWithPlan();
   await confirmDose(store, '2027-03-04');
   await expect(
     editTakenTime(store, '2027-03-04', { day: '2027-03-04', time: '12:01' }),
   ).rejects.toMatchObject(expectedError('futureTime'));
+});
+
+test('a taken dose cannot be moved to a future day', async () => {
+  const { store } = await createPatientWithPlan();
+  await confirmDose(store, '2027-03-04');
   await expect(
     saveDose(store, { from: '2027-03-04', date: '2027-03-05', planned: null, note: null }),
   ).rejects.toMatchObject(expectedError('futureDay'));

@@ -11,13 +11,23 @@ const formatLocalTimes = (notifications) => notifications.map(({ at }) => `${at.
 const formatUtcTimes = (notifications) =>
   notifications.map(({ at }) => new Date(at.epochMs).toISOString().slice(0, 16));
 
-test('thirty days are reminded, except those that are taken, skipped or empty', async () => {
+test('thirty days are reminded', async () => {
   const app = await createPatientWithPlan();
   expect(await app.listPending('dose')).toHaveLength(30);
+});
+
+test('a day that is taken, skipped or empty is not reminded', async () => {
+  const app = await createPatientWithPlan();
   await confirmDose(app.store, '2027-03-04');
   await app.enter('2027-03-05', 0);
   await deleteDose(app.store, '2027-03-06');
   expect(formatLocalTimes(await app.listPending())[0]).toBe('2027-03-07 18:00');
+});
+
+test('an undone dose is the next to be reminded', async () => {
+  const app = await createPatientWithPlan();
+  await confirmDose(app.store, '2027-03-04');
+  await app.store.reminders.waitUntilIdle();
   await undoDose(app.store, '2027-03-04');
   expect(formatLocalTimes(await app.listPending())[0]).toBe('2027-03-04 18:00');
   expect(selectNextReminder(app.state)).toMatchObject({ day: '2027-03-04', time: '18:00' });

@@ -25,19 +25,31 @@ test('a file with no headers is imported after its four questions', async () => 
   app.seeControl('Monday 1 March, three quarters of a tablet, Taken');
 });
 
-test('an overwriting import shows old and new values, and can be undone', async () => {
-  await app.install(THURSDAY_NOON, { sample: 'month' });
-  await pickCsv(app, 'date,inr\n2027-02-25,4.4');
-  app.see(/^INR 2\.\d, .* → INR 4\.4/);
-  await app.tap('Overwrite');
-  await app.tap('Import');
-  await app.tap('Today');
-  app.seeLabel(/^Last INR: 4\.4,/);
-  await app.tap('More');
-  await app.tap(/^Undo import/);
-  await app.tap('Undo import');
-  await app.tap('Today');
-  app.seeLabel(/^Last INR: 2\./);
+describe('an import over an existing result', () => {
+  beforeEach(async () => {
+    await app.install(THURSDAY_NOON, { sample: 'month' });
+    await pickCsv(app, 'date,inr\n2027-02-25,4.4');
+  });
+
+  test('shows the old and new values', () => {
+    app.see(/^INR 2\.\d, .* → INR 4\.4/);
+  });
+
+  test('overwrites it when asked to', async () => {
+    await app.tap('Overwrite');
+    await app.tap('Import');
+    await app.tap('Today');
+    app.seeLabel(/^Last INR: 4\.4,/);
+  });
+
+  test('can be undone', async () => {
+    await app.tap('Overwrite');
+    await app.tap('Import');
+    await app.tap(/^Undo import/);
+    await app.tap('Undo import');
+    await app.tap('Today');
+    app.seeLabel(/^Last INR: 2\./);
+  });
 });
 
 async function pickFile(bytes, options) {
