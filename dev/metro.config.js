@@ -1,3 +1,4 @@
+const { availableParallelism } = require('node:os');
 const path = require('node:path');
 
 const { getDefaultConfig } = require('expo/metro-config');
@@ -7,5 +8,7 @@ const config = getDefaultConfig(__dirname);
 // src/. `npm run dev` therefore sets EXPO_NO_METRO_LAZY, which keeps every import() in one bundle.
 config.watchFolders = [path.resolve(__dirname, '..')];
 config.resolver.assetExts.push('wasm');
+// Metro's default leaves one core idle, which is half of a small machine.
+config.maxWorkers = availableParallelism();
 
 module.exports = config;

@@ -1,10 +1,8 @@
 import { readFile } from 'node:fs/promises';
 
-import { expect as baseExpect, test as base } from '@playwright/test';
+import { expect, test as base } from '@playwright/test';
 
 import { printedPages } from './print';
-
-const expect = baseExpect.configure({ timeout: 15_000 });
 
 const ROLES = ['button', 'tab', 'radio', 'switch', 'checkbox'];
 

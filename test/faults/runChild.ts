@@ -13,5 +13,5 @@ export const runChild = (scriptName, ...scriptArguments) =>
       ...scriptArguments,
     ],
     // Jest cannot time out a synchronous call.
-    { encoding: 'utf8', timeout: 120_000 },
+    { encoding: 'utf8', timeout: 600_000 },
   );

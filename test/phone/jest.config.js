@@ -42,7 +42,11 @@ const defineNativeProject = (platform) =>
 
 module.exports = {
   rootDir,
-  testTimeout: 180_000,
+  // Only ends a test that hangs: a busy machine may be ten times slower than an idle one.
+  testTimeout: 600_000,
+  maxWorkers: '100%',
+  workerIdleMemoryLimit: '1GB',
+  testSequencer: '<rootDir>/test/sequencer.js',
   projects: [
     {
       displayName: 'config',

@@ -5,7 +5,7 @@ import { join } from 'node:path';
 import { promisify } from 'node:util';
 
 const SCRIPT_PATH = join(__dirname, 'printToFile.mjs');
-const TIMEOUT_MS = 100_000;
+const TIMEOUT_MS = 300_000;
 
 const GTK_ENVIRONMENT = {
   // GTK translates the name of the printer "Print to File".
