@@ -2,10 +2,14 @@ import AxeBuilder from '@axe-core/playwright';
 import { expect } from '@playwright/test';
 
 import { en } from '../../src/i18n/en';
+import { PALETTES } from '../../src/ui/theme';
 import { TOURS } from '../tour';
 import { test } from './app';
 import { findSmallTargets } from './layoutProblems';
 import { runBrowserTour } from './runBrowserTour';
+
+/** The axe rules that read colours, which are all that a theme changes. */
+const COLOUR_RULE_IDS = ['color-contrast', 'color-contrast-enhanced', 'link-in-text-block'];
 
 /**
  * These controls show symbols, such as "1½" and state marks, which their labels spell out. WCAG's
@@ -19,10 +23,14 @@ const isExempt = async (page, ruleId, selector) =>
   ruleId === 'label-content-name-mismatch' &&
   (await page.locator(selector).and(page.locator(SYMBOLIC_CONTROLS)).count()) > 0;
 
-async function findAxeViolations(page) {
-  const { violations } = await new AxeBuilder({ page })
+/** Runs the rules whose ids are in `runOnly`, or else all rules. */
+async function findAxeViolations(page, runOnly) {
+  // AxeBuilder evaluates `axeSource` for each analysis, which takes longer than the analysis.
+  const isAxeLoaded = await page.evaluate(() => 'axe' in window);
+  const { violations } = await new AxeBuilder({ page, axeSource: isAxeLoaded ? ';' : undefined })
     .setLegacyMode()
     .options({
+      runOnly,
       resultTypes: ['violations'],
       rules: { 'color-contrast-enhanced': { enabled: true } },
     })
@@ -36,20 +44,37 @@ async function findAxeViolations(page) {
   return messages;
 }
 
-for (const colorScheme of ['light', 'dark']) {
-  test.describe(`in the ${colorScheme} theme`, () => {
-    // Axe checks the contrast only of text that is not scrolled out of view.
-    test.use({ colorScheme, viewport: { width: 390, height: 1800 } });
+/** Resolves once the app has rendered in `colorScheme`. */
+async function setColorScheme(page, colorScheme) {
+  await page.emulateMedia({ colorScheme });
+  const groundChannels = Buffer.from(PALETTES[colorScheme].ground.slice(1), 'hex').join(', ');
+  await expect(page.locator('#root [style*=background-color]').first()).toHaveCSS(
+    'background-color',
+    `rgb(${groundChannels})`,
+  );
+}
 
-    for (const [tourName, tour] of Object.entries(TOURS)) {
-      test(`${tourName}: no axe violation and no target under 48 dp`, async ({ app, page }) => {
-        test.slow();
-        async function checkScreen(screenName) {
-          expect.soft(await findAxeViolations(page), screenName).toEqual([]);
-          expect.soft(await page.evaluate(findSmallTargets, 48), screenName).toEqual([]);
-        }
-        await runBrowserTour(tour, { app, t: en, onScreen: checkScreen });
-      });
+// Axe checks the contrast only of text that is not scrolled out of view.
+test.use({ viewport: { width: 390, height: 1800 } });
+
+for (const [tourName, tour] of Object.entries(TOURS)) {
+  test(`${tourName}: no axe violation in either theme and no target under 48 dp`, async ({
+    app,
+    page,
+  }) => {
+    const colorSchemes = ['light', 'dark'];
+
+    async function checkScreen(screenName) {
+      const [currentScheme, otherScheme] = colorSchemes;
+      expect.soft(await page.evaluate(findSmallTargets, 48), screenName).toEqual([]);
+      expect.soft(await findAxeViolations(page), `${screenName}, ${currentScheme}`).toEqual([]);
+      await setColorScheme(page, otherScheme);
+      const colourViolations = await findAxeViolations(page, COLOUR_RULE_IDS);
+      expect.soft(colourViolations, `${screenName}, ${otherScheme}`).toEqual([]);
+      // The next screen starts in the current theme, which saves one render of the whole app.
+      colorSchemes.reverse();
     }
+
+    await runBrowserTour(tour, { app, t: en, onScreen: checkScreen });
   });
 }

@@ -1,24 +1,14 @@
-import { readFileSync, writeFileSync } from 'node:fs';
+import { writeFileSync } from 'node:fs';
 
 import { test as base } from '@playwright/test';
 import { extractText, getDocumentProxy } from 'unpdf';
 
 import { printInWebKit } from '../webkit/printInWebKit';
-
-const CHINESE_FONT_PATH =
-  require.resolve('@fontsource/zcool-kuaile/files/zcool-kuaile-chinese-simplified-400-normal.woff2');
-
-/** Phones have a Chinese system font, but the test machine may not. */
-function embedChineseFont(html) {
-  if (!/\p{Script=Han}/u.test(html)) return html;
-  const source = `url(data:font/woff2;base64,${readFileSync(CHINESE_FONT_PATH, 'base64')})`;
-  const rule = `@font-face { font-family: Arial; src: ${source}; unicode-range: U+4E00-9FFF }`;
-  return html.replace('</head>', `<style>${rule}</style></head>`);
-}
+import { embedChineseFont, embedRobotoFont } from './embedFonts';
 
 async function printInChromium(context, html) {
   const page = await context.newPage();
-  await page.setContent(embedChineseFont(html));
+  await page.setContent(embedRobotoFont(embedChineseFont(html)));
   await page.evaluate(() => document.fonts.ready);
   const pdf = await page.pdf({ preferCSSPageSize: true, printBackground: true });
   await page.close();

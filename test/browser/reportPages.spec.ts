@@ -2,7 +2,9 @@ import { expect } from '@playwright/test';
 
 import { REPORT_SECTIONS } from '../../src/diary/model';
 import { addDays, listDays } from '../../src/diary/time/day';
-import { patient } from '../support/patient';
+import { sampleDiary } from '../../dev/sampleDiary';
+import { CATALOGUES_BY_LOCALE } from '../support/catalogues';
+import { openApp, patient } from '../support/patient';
 import { createReport } from '../support/report';
 import { importCsv } from '../support/transfer';
 import { listTextRuns, test } from './print';
@@ -68,6 +70,15 @@ for (const [paperName, locale] of Object.entries(LOCALES)) {
     const { app } = await createDenseDiary(366, locale);
     const sections = REPORT_SECTIONS.filter((section) => section !== 'chart');
     expectNumberedPages(await printPages(await createReport(app, { periodDays: 366, sections })));
+  });
+}
+
+for (const [tag, t] of Object.entries(CATALOGUES_BY_LOCALE)) {
+  test(`a year's report prints as many pages as it numbers in ${tag}`, async ({ printPages }) => {
+    const app = await openApp({ locale: { ...LOCALES.A4, languageTags: [tag] } });
+    await app.store.write(({ now }) => sampleDiary(400, now, 1));
+    const pages = await printPages(await createReport(app, { periodDays: 365 }));
+    expect(pages.at(-1)).toContain(t.report.page(pages.length, pages.length));
   });
 }
 
