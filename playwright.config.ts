@@ -1,6 +1,6 @@
 import { defineConfig } from '@playwright/test';
 
-import { chromiumOptions } from './dev/chromium';
+import { getChromiumOptions } from './dev/chromium';
 
 const port = Number(process.env.TEST_PORT ?? 8090);
 
@@ -21,7 +21,7 @@ export default defineConfig({
     timezoneId: 'Europe/London',
     contextOptions: { reducedMotion: 'reduce' },
     actionTimeout: 60_000,
-    launchOptions: chromiumOptions(),
+    launchOptions: getChromiumOptions(),
   },
   webServer: { command: `sirv dev/dist --port ${port} --quiet`, port },
 });

@@ -4,12 +4,12 @@ import { useStore } from 'zustand';
 
 import type { ReminderBlock } from '../src/device';
 import { DAY_MS } from '../src/diary/time/day';
-import { HOUR_MS, MINUTE_MS, nowAt } from '../src/diary/time/instant';
+import { createNow, HOUR_MS, MINUTE_MS } from '../src/diary/time/instant';
 import { clock, controls, setClock } from './browser/controls';
 import { notifications } from './browser/reminders';
 import { PanelLock } from './PanelLock';
 import { PanelMemoryCard } from './PanelMemoryCard';
-import { SAMPLE_DAYS } from './sampleDiary';
+import { SAMPLE_DAY_COUNTS } from './sampleDiary';
 
 const SHIFTS = {
   '−1 day': -DAY_MS,
@@ -36,7 +36,7 @@ async function eraseEverything() {
 export function Panel() {
   const { zone, textScale, blocks } = useStore(controls);
   const pending = useStore(notifications, (state) => state.pending);
-  const toggle = (block: ReminderBlock) =>
+  const toggleBlock = (block: ReminderBlock) =>
     controls.setState({
       blocks: blocks.includes(block) ? blocks.filter((each) => each !== block) : [...blocks, block],
     });
@@ -47,7 +47,7 @@ export function Panel() {
         <input
           type="datetime-local"
           aria-label="Set the clock"
-          value={nowAt(clock.epochMs(), clock.zone()).instant.slice(0, 16)}
+          value={createNow(clock.epochMs(), clock.zone()).instant.slice(0, 16)}
           onChange={({ target }) =>
             target.value &&
             setClock(DateTime.fromISO(target.value, { zone: clock.zone() }).toMillis())
@@ -72,7 +72,7 @@ export function Panel() {
       </fieldset>
       <fieldset>
         <legend>Diary</legend>
-        {[...SAMPLE_DAYS.keys()].map((name) => (
+        {[...SAMPLE_DAY_COUNTS.keys()].map((name) => (
           <button key={name} onClick={() => location.assign(`?sample=${name}`)}>
             Sample: {name}
           </button>
@@ -100,7 +100,7 @@ export function Panel() {
             <input
               type="checkbox"
               checked={blocks.includes(block)}
-              onChange={() => toggle(block)}
+              onChange={() => toggleBlock(block)}
             />
             {label}
           </label>

@@ -1,12 +1,16 @@
 import { useStore } from 'zustand';
 
 import { memoryCard, readCardFile } from './browser/backupDirectories';
-import { download } from './browser/files';
+import { downloadFile } from './browser/files';
 
 const getFileName = (uri: string) => uri.slice(uri.lastIndexOf('/') + 1);
 
 async function downloadCardFile(uri: string) {
-  download({ name: getFileName(uri), mimeType: 'application/json', text: await readCardFile(uri) });
+  downloadFile({
+    name: getFileName(uri),
+    mimeType: 'application/json',
+    text: await readCardFile(uri),
+  });
 }
 
 export function PanelMemoryCard() {

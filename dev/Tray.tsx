@@ -1,6 +1,6 @@
 import { useStore } from 'zustand';
 
-import { answer, notifications, reminders } from './browser/reminders';
+import { notifications, reminders, respondToNotification } from './browser/reminders';
 
 /** Notifications that have fallen due, with their actions. */
 export function Tray() {
@@ -10,12 +10,12 @@ export function Tray() {
     <section id="tray" aria-label="Notifications">
       {Object.values(delivered).map((shown) => (
         <article key={shown.id} data-testid="notification">
-          <button onClick={() => answer(shown, 'open')}>
+          <button onClick={() => respondToNotification(shown, 'open')}>
             <b>{shown.title}</b>
             {shown.body}
           </button>
           {shown.actions.map((action) => (
-            <button key={action} onClick={() => answer(shown, action)}>
+            <button key={action} onClick={() => respondToNotification(shown, action)}>
               <u>{names[action]}</u>
             </button>
           ))}

@@ -1,5 +1,5 @@
 import { en } from '../src/i18n/en';
-import { FileError } from '../src/transfer/fileText';
+import { FileError } from '../src/transfer/inputFile';
 import { detectDiaryFormat, inspectDiaryFile } from './inspect/diaryFile';
 import { parseOptions } from './inspect/options';
 import { inspectSpreadsheet } from './inspect/spreadsheet';

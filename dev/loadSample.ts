@@ -1,18 +1,18 @@
 import { createAppStore } from '../src/store/createStore';
 import { eraseDatabase, loadDatabase } from './browser/database';
 import { browserDevice } from './browser/device';
-import { SAMPLE_DAYS, sampleDiary } from './sampleDiary';
+import { generateSampleDiary, SAMPLE_DAY_COUNTS } from './sampleDiary';
 
 /** Replaces the diary when the address has ?sample=month, 5y, 10y or 50y. */
 export async function loadRequestedSample(): Promise<void> {
   const url = new URL(location.href);
-  const days = SAMPLE_DAYS.get(url.searchParams.get('sample') ?? '');
+  const days = SAMPLE_DAY_COUNTS.get(url.searchParams.get('sample') ?? '');
   if (days) {
     await eraseDatabase();
     const store = createAppStore(browserDevice);
     await store.open();
     await store.write(({ now }) =>
-      sampleDiary(days, now, Number(url.searchParams.get('seed') ?? 1)),
+      generateSampleDiary(days, now, Number(url.searchParams.get('seed') ?? 1)),
     );
     // So that a reload keeps what is done from here on.
     url.searchParams.delete('sample');

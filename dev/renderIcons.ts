@@ -3,7 +3,7 @@ import { readFile } from 'node:fs/promises';
 import { chromium } from '@playwright/test';
 
 import { PALETTES } from '../src/ui/theme';
-import { chromiumOptions } from './chromium';
+import { getChromiumOptions } from './chromium';
 
 const { light, dark } = PALETTES;
 
@@ -19,7 +19,7 @@ const IMAGES = [
 
 async function renderIcons() {
   const markSvg = await readFile('assets/mark.svg', 'utf8');
-  await using browser = await chromium.launch(chromiumOptions());
+  await using browser = await chromium.launch(getChromiumOptions());
   for (const { name, sizePx, scale, colour, background = 'transparent' } of IMAGES) {
     const page = await browser.newPage({ viewport: { width: sizePx, height: sizePx } });
     await page.setContent(`<!doctype html>

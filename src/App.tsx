@@ -15,7 +15,7 @@ import { createQueryClient } from './screens/state/queryClient';
 import { StoreContext } from './screens/state/store';
 import { createAppStore } from './store/createStore';
 import { watchClock } from './store/watchClock';
-import { DialogHost } from './ui/DialogHost';
+import { DialogHost } from './ui/dialogs/DialogHost';
 import { EnvironmentProvider } from './ui/environment';
 
 export function App({ device }: { device: Device }) {

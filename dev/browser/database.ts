@@ -7,23 +7,23 @@ import type { Database } from '../../src/device';
 const FILE = 'database';
 const ARCHIVED_FILE = 'archived database';
 
-let opened: Promise<SqlJsDatabase> | undefined;
-let changed = false;
+let databasePromise: Promise<SqlJsDatabase> | undefined;
+let isDirty = false;
 const pragmas = new Set<string>();
 
 export const loadDatabase = (): Promise<SqlJsDatabase> =>
-  (opened ??= initSqlJs({ locateFile: () => wasmUrl }).then(
+  (databasePromise ??= initSqlJs({ locateFile: () => wasmUrl }).then(
     async (sqlite) => new sqlite.Database(await get<Uint8Array>(FILE)),
   ));
 
 export async function eraseDatabase(): Promise<void> {
-  (await opened)?.close();
-  opened = undefined;
+  (await databasePromise)?.close();
+  databasePromise = undefined;
   await del(FILE);
 }
 
-async function save(db: SqlJsDatabase) {
-  changed = false;
+async function persistDatabase(db: SqlJsDatabase) {
+  isDirty = false;
   const bytes = db.export();
   // Exporting reopens the database.
   for (const pragma of pragmas) db.run(pragma);
@@ -41,8 +41,8 @@ export const database: Database = {
       statement.free();
     }
     if (/^pragma \w+ = (on|memory)/.test(sql)) pragmas.add(sql);
-    changed ||= /^\s*(insert|update|delete|create)/.test(sql);
-    if (sql === 'commit' && changed) await save(db);
+    isDirty ||= /^\s*(insert|update|delete|create)/.test(sql);
+    if (sql === 'commit' && isDirty) await persistDatabase(db);
     return rows;
   },
   async archiveFile() {

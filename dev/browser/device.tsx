@@ -18,7 +18,7 @@ const Wheel = ({ mode, label, value, min, max, onChange }: PickerWheelProps) => 
   />
 );
 
-const showIn = (id: string) => (textContent: string) => {
+const createMessageWriter = (id: string) => (textContent: string) => {
   const line = Object.assign(document.createElement('p'), { textContent });
   document.getElementById(id)?.replaceChildren(line);
   setTimeout(() => line.remove(), 2500);
@@ -37,12 +37,12 @@ export const browserDevice: Device = {
   ChartSurface: lazy(() => import('./ChartSurface')),
   newId: () => crypto.randomUUID(),
   locale() {
-    const wanted = new Intl.Locale(navigator.language);
+    const preferredLocale = new Intl.Locale(navigator.language);
     return {
       languageTags: [...navigator.languages],
-      region: wanted.region ?? null,
+      region: preferredLocale.region ?? null,
       uses24Hours: null,
-      firstWeekday: 'getWeekInfo' in wanted ? wanted.getWeekInfo().firstDay : 1,
+      firstWeekday: 'getWeekInfo' in preferredLocale ? preferredLocale.getWeekInfo().firstDay : 1,
     };
   },
   doubleTapTimeoutMs: controls.getState().doubleTapTimeoutMs,
@@ -59,8 +59,8 @@ export const browserDevice: Device = {
   onBackground: (listener) => onAppStateChange(() => isInBackground() && listener()),
   isInBackground,
   screenLock,
-  toast: showIn('toast'),
-  announce: showIn('announcement'),
+  toast: createMessageWriter('toast'),
+  announce: createMessageWriter('announcement'),
   moveAccessibilityFocus(view) {
     // A page has one focus, so moving it would take the keyboard from an auto-focused input.
     if (document.activeElement instanceof HTMLInputElement) return;
@@ -72,5 +72,5 @@ export const browserDevice: Device = {
   selectionHaptic: () => vibrateFor(5),
   logError: (error) => console.error(error),
   shareText: (text) => files.share({ name: 'shared-text.txt', mimeType: 'text/plain', text }),
-  dial: (phoneNumber) => Promise.resolve(showIn('toast')(`Calling ${phoneNumber}`)),
+  dial: (phoneNumber) => Promise.resolve(createMessageWriter('toast')(`Calling ${phoneNumber}`)),
 };

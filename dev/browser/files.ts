@@ -3,9 +3,9 @@ import { del, get, keys, set } from 'idb-keyval';
 import type { Files, PickedFile, TextFile } from '../../src/device';
 import { backupDirectories } from './backupDirectories';
 
-const COPIES = 'copies/';
+const SAFETY_COPY_PREFIX = 'copies/';
 
-export function download({ name, mimeType, text }: TextFile): Blob {
+export function downloadFile({ name, mimeType, text }: TextFile): Blob {
   const blob = new Blob([text], { type: mimeType });
   Object.assign(document.createElement('a'), {
     href: URL.createObjectURL(blob),
@@ -32,18 +32,18 @@ export const files: Files = {
       document.body.append(input);
       input.click();
     }),
-  saveToDirectory: (file) => download(file).bytes(),
-  share: (file) => Promise.resolve(void download(file)),
+  saveToDirectory: (file) => downloadFile(file).bytes(),
+  share: (file) => Promise.resolve(void downloadFile(file)),
   backupDirectories,
   // A browser keeps no copy of what was picked or downloaded.
   clearCache: () => Promise.resolve(),
   safetyCopies: {
     list: async () =>
       (await keys<string>())
-        .filter((key) => key.startsWith(COPIES))
-        .map((key) => key.slice(COPIES.length)),
-    read: async (name) => new TextEncoder().encode(await get<string>(COPIES + name)),
-    write: (name, text) => set(COPIES + name, text),
-    remove: (name) => del(COPIES + name),
+        .filter((key) => key.startsWith(SAFETY_COPY_PREFIX))
+        .map((key) => key.slice(SAFETY_COPY_PREFIX.length)),
+    read: async (name) => new TextEncoder().encode(await get<string>(SAFETY_COPY_PREFIX + name)),
+    write: (name, text) => set(SAFETY_COPY_PREFIX + name, text),
+    remove: (name) => del(SAFETY_COPY_PREFIX + name),
   },
 };

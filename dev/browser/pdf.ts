@@ -1,7 +1,7 @@
 import type { Pdf, Printable } from '../../src/device';
-import { download } from './files';
+import { downloadFile } from './files';
 
-function print(html: string) {
+function printHtml(html: string) {
   document.getElementById('printed')?.remove();
   const frame = Object.assign(document.createElement('iframe'), {
     id: 'printed',
@@ -15,7 +15,9 @@ function print(html: string) {
 /** A page cannot make a PDF by itself: the preview is the browser's print, and sharing saves the HTML. */
 export const makePdf = ({ name, html }: Printable): Promise<Pdf> =>
   Promise.resolve({
-    preview: () => Promise.resolve(print(html)),
+    preview: () => Promise.resolve(printHtml(html)),
     share: () =>
-      Promise.resolve(void download({ name: `${name}.html`, mimeType: 'text/html', text: html })),
+      Promise.resolve(
+        void downloadFile({ name: `${name}.html`, mimeType: 'text/html', text: html }),
+      ),
   });

@@ -6,20 +6,20 @@ import { clock, controls } from './controls';
 type ById = Record<string, Notification>;
 type Notifications = { pending: ById; delivered: ById; names: Record<string, string> };
 
-const KEY = 'notifications';
+const STORAGE_KEY = 'notifications';
 
 export const notifications = createStore<Notifications>(() => ({
   pending: {},
   delivered: {},
   names: {},
-  ...(JSON.parse(sessionStorage.getItem(KEY) ?? '{}') as Partial<Notifications>),
+  ...(JSON.parse(sessionStorage.getItem(STORAGE_KEY) ?? '{}') as Partial<Notifications>),
 }));
 
 addEventListener('pagehide', () =>
-  sessionStorage.setItem(KEY, JSON.stringify(notifications.getState())),
+  sessionStorage.setItem(STORAGE_KEY, JSON.stringify(notifications.getState())),
 );
 
-function put(list: 'pending' | 'delivered', id: string, notification?: Notification) {
+function setNotification(list: 'pending' | 'delivered', id: string, notification?: Notification) {
   const others = Object.entries(notifications.getState()[list]).filter(([key]) => key !== id);
   notifications.setState({
     [list]: { ...Object.fromEntries(others), ...(notification && { [id]: notification }) },
@@ -30,8 +30,8 @@ function put(list: 'pending' | 'delivered', id: string, notification?: Notificat
 function deliverDue() {
   for (const notification of Object.values(notifications.getState().pending)) {
     if (notification.at.epochMs > clock.epochMs()) continue;
-    void put('pending', notification.id);
-    void put('delivered', notification.id, notification);
+    void setNotification('pending', notification.id);
+    void setNotification('delivered', notification.id, notification);
   }
 }
 
@@ -42,11 +42,11 @@ setInterval(deliverDue, 500);
 
 const listeners = new Set<(answer: NotificationResponse) => void>();
 
-export function answer(
+export function respondToNotification(
   { id, data, at }: Notification,
   action: NotificationResponse['action'],
 ): void {
-  void put('delivered', id);
+  void setNotification('delivered', id);
   for (const listener of listeners) listener({ id, data, shownAtMs: at.epochMs, action });
 }
 
@@ -60,9 +60,9 @@ export const reminders: Reminders = {
     }
     return Promise.resolve();
   },
-  schedule: (notification) => put('pending', notification.id, notification),
+  schedule: (notification) => setNotification('pending', notification.id, notification),
   listPending: () => Promise.resolve(Object.values(notifications.getState().pending)),
-  cancel: (id) => put('pending', id),
+  cancel: (id) => setNotification('pending', id),
   listDelivered: () =>
     Promise.resolve(
       Object.values(notifications.getState().delivered).map((each) => ({
@@ -70,7 +70,7 @@ export const reminders: Reminders = {
         shownAtMs: each.at.epochMs,
       })),
     ),
-  dismiss: (id) => put('delivered', id),
+  dismiss: (id) => setNotification('delivered', id),
   onResponse(listener) {
     listeners.add(listener);
     return () => listeners.delete(listener);

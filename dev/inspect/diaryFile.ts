@@ -7,7 +7,7 @@ import { DatabaseSync } from 'node:sqlite';
 import { editRangeHistory } from '../../src/diary/inr/targetRange';
 import type { Diary } from '../../src/diary/model';
 import { resolveSpan } from '../../src/diary/plan/resolveDay';
-import { type Day, later, MIN_DAY } from '../../src/diary/time/day';
+import { type Day, getLaterDay, MIN_DAY } from '../../src/diary/time/day';
 import { createAppStore } from '../../src/store/createStore';
 import { changeSettings } from '../../src/store/profile';
 import type { AppStore } from '../../src/store/state';
@@ -37,7 +37,7 @@ function findLastEntryDay({ intakes, overrides, readings, pauses, notes }: Diary
     ...[...intakes, ...overrides, ...readings].map(({ date }) => date),
     ...pauses.map(({ endDate }) => endDate),
     ...notes.map(({ startDate }) => startDate),
-  ].reduce(later, today);
+  ].reduce(getLaterDay, today);
 }
 
 async function inspectStore(store: AppStore, options: InspectOptions) {

@@ -2,7 +2,7 @@ import { createReadStream } from 'node:fs';
 import { stat } from 'node:fs/promises';
 import { buffer as readStreamBytes } from 'node:stream/consumers';
 
-import type { InputFile } from '../../src/transfer/fileText';
+import type { InputFile } from '../../src/transfer/inputFile';
 
 export const readFileStart = (path: string, byteCount = Infinity) =>
   readStreamBytes(createReadStream(path, { end: byteCount - 1 }));

@@ -8,7 +8,7 @@ import type { Device } from '../../src/device';
 import type { TargetRange } from '../../src/diary/model';
 import { parseTargetRange } from '../../src/diary/profile';
 import { type Day, getSupportedSpan, isDay, isWithin } from '../../src/diary/time/day';
-import { nowAt } from '../../src/diary/time/instant';
+import { createNow } from '../../src/diary/time/instant';
 import { en } from '../../src/i18n/en';
 import { clock as systemClock } from '../../src/phone/clock';
 import { DOSE_MEANINGS, type Field } from '../../src/transfer/import/types';
@@ -64,7 +64,7 @@ function createClock(instantText: string | undefined): Device['clock'] {
 }
 
 function assertSupportedThrough(through: Day, clock: Device['clock']) {
-  const span = getSupportedSpan(nowAt(clock.epochMs(), clock.zone()).day);
+  const span = getSupportedSpan(createNow(clock.epochMs(), clock.zone()).day);
   if (!isWithin(through, span)) {
     throw new Error(`--through ${through} is not between ${span.from} and ${span.to}`);
   }

@@ -1,6 +1,6 @@
 import { writeFile } from 'node:fs/promises';
 
-import { AMOUNT_SCALE, milligrams } from '../../src/diary/amounts/amount';
+import { AMOUNT_SCALE, getMilligrams } from '../../src/diary/amounts/amount';
 import { INR_SCALE } from '../../src/diary/inr/reading';
 import { computeTimeInRange } from '../../src/diary/inr/timeInRange';
 import {
@@ -37,7 +37,7 @@ function formatDose(dose: Dose, today: Day) {
     date: dose.date,
     amount: amount / AMOUNT_SCALE,
     unit: dose.unit,
-    mg: milligrams(amount, dose),
+    mg: getMilligrams(amount, dose),
     status: STATUS_LABELS[getDoseState(dose, today)],
   };
 }

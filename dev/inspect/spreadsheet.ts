@@ -1,6 +1,6 @@
 import { getMedicine } from '../../src/diary/amounts/amount';
 import type { SetupAnswers } from '../../src/diary/profile';
-import { proposedUnit } from '../../src/diary/tablets/drugs';
+import { getDefaultUnit } from '../../src/diary/tablets/drugs';
 import { MAX_DAY } from '../../src/diary/time/day';
 import { en } from '../../src/i18n/en';
 import { getColumnName, prefixSheet } from '../../src/screens/import/tableTexts';
@@ -75,7 +75,7 @@ async function openEmptyDiary(answers: SetupAnswers, { clock }: InspectOptions) 
 /** Runs the app's importer on a CSV file, a workbook or a zip. */
 export async function inspectSpreadsheet(options: InspectOptions) {
   const { path, drug, range } = options;
-  const medicine = { drug, unit: options.unit ?? proposedUnit(drug), strength: null };
+  const medicine = { drug, unit: options.unit ?? getDefaultUnit(drug), strength: null };
   const store = await openEmptyDiary({ ...medicine, ...range }, options);
 
   const [table] = await readTableFile(await openInputFile(path));

@@ -7,7 +7,7 @@ import 'echarts/lib/component/gridSimple';
 import type { GridComponentOption } from 'echarts/components';
 import type { ComposeOption } from 'echarts/core';
 
-import { dayNumber } from '../diary/time/day';
+import { toDayIndex } from '../diary/time/day';
 import type { Trends } from '../diary/trends/trends';
 import type { Localization } from '../i18n/localization';
 import { listDateLabels } from './dayAxis';
@@ -94,7 +94,7 @@ export function buildChartOption(
       max: dayScale.max,
       containShape: false,
       axisLine: { show: true, onZero: false, lineStyle: { color: palette.dose } },
-      axisTick: { show: true, customValues: dateLabels.map(({ day }) => dayNumber(day)) },
+      axisTick: { show: true, customValues: dateLabels.map(({ day }) => toDayIndex(day)) },
       axisLabel: createLabelOption(
         dateLabels.map(({ x, text }) => [dayScale.getValue(x), text]),
         layout,

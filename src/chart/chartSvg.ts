@@ -3,7 +3,7 @@ import { SVGRenderer } from 'echarts/renderers';
 
 register(SVGRenderer);
 
-export function chartSvg(option: EChartsCoreOption, width: number, height: number): string {
+export function renderChartSvg(option: EChartsCoreOption, width: number, height: number): string {
   const chart = init(null, null, { renderer: 'svg', ssr: true, width, height });
   try {
     chart.setOption(option);

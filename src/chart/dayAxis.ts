@@ -1,11 +1,11 @@
 import {
   addDays,
   type Day,
-  dayFromNumber,
-  dayNumber,
-  earlier,
-  later,
+  fromDayIndex,
+  getEarlierDay,
+  getLaterDay,
   type Span,
+  toDayIndex,
 } from '../diary/time/day';
 import type { Trends } from '../diary/trends/trends';
 import { measureText } from '../graphics/textLayout';
@@ -20,9 +20,9 @@ export const BUCKET_DAYS = { day: 1, week: 7, month: 30 };
  */
 export function createDayScale({ span, bars, grouping }: Trends, left: number, right: number) {
   const [firstBar, lastBar] = [bars[0], bars.at(-1)];
-  const lastBarEnd = lastBar ? dayNumber(lastBar.start) + BUCKET_DAYS[grouping] - 1 : -Infinity;
-  const min = dayNumber(earlier(span.from, firstBar?.start ?? span.from)) - 0.5;
-  const max = Math.max(dayNumber(span.to), lastBarEnd) + 0.5;
+  const lastBarEnd = lastBar ? toDayIndex(lastBar.start) + BUCKET_DAYS[grouping] - 1 : -Infinity;
+  const min = toDayIndex(getEarlierDay(span.from, firstBar?.start ?? span.from)) - 0.5;
+  const max = Math.max(toDayIndex(span.to), lastBarEnd) + 0.5;
   const dayWidth = (right - left) / (max - min);
   const getValue = (x: number) => min + (x - left) / dayWidth;
   return {
@@ -30,9 +30,9 @@ export function createDayScale({ span, bars, grouping }: Trends, left: number, r
     max,
     dayWidth,
     getValue,
-    getX: (day: Day) => left + (dayNumber(day) - min) * dayWidth,
+    getX: (day: Day) => left + (toDayIndex(day) - min) * dayWidth,
     findDay: (x: number) =>
-      earlier(later(dayFromNumber(Math.round(getValue(x))), span.from), span.to),
+      getEarlierDay(getLaterDay(fromDayIndex(Math.round(getValue(x))), span.from), span.to),
   };
 }
 
@@ -81,8 +81,8 @@ export function listDateLabels(
   const isDaily = grouping === 'day';
 
   function formatTick(day: Day) {
-    if (isDaily) return f.day(day, 'dayMonth');
-    return day.endsWith('-01-01') ? day.slice(0, 4) : f.day(day, 'monthName');
+    if (isDaily) return f.formatDay(day, 'dayMonth');
+    return day.endsWith('-01-01') ? day.slice(0, 4) : f.formatDay(day, 'monthName');
   }
 
   function createLabel(day: Day): DateLabel {

@@ -8,7 +8,7 @@ import {
 } from '../diary/inr/targetRange';
 import { averageByDay, isInterpolated } from '../diary/inr/timeInRange';
 import type { Reading } from '../diary/model';
-import { dayNumber } from '../diary/time/day';
+import { toDayIndex } from '../diary/time/day';
 import type { Trends } from '../diary/trends/trends';
 import type { Localization } from '../i18n/localization';
 import type { ChartLayout } from './layout';
@@ -18,14 +18,14 @@ import { createMarkerSeries, type Series } from './series';
 import { getPlottedValue } from './valueAxes';
 
 const getPoint = (reading: Reading) => [
-  dayNumber(reading.date),
+  toDayIndex(reading.date),
   getPlottedValue(reading) / INR_SCALE,
 ];
 
 const getEdges = ({ from, to }: TargetRangePeriod, { dayScale }: ChartLayout) =>
   [
-    Math.max(dayNumber(from) - 0.5, dayScale.min),
-    Math.min(dayNumber(to) + 0.5, dayScale.max),
+    Math.max(toDayIndex(from) - 0.5, dayScale.min),
+    Math.min(toDayIndex(to) + 0.5, dayScale.max),
   ] as const;
 
 function createBandSeries(
@@ -128,7 +128,7 @@ export function createInrSeries(
   const markerSeries = (['in', 'high', 'low'] as const).map((position) => {
     const points = readings
       .filter(
-        ({ date }) => !isDense || position !== 'in' || isolatedDayIndexes.has(dayNumber(date)),
+        ({ date }) => !isDense || position !== 'in' || isolatedDayIndexes.has(toDayIndex(date)),
       )
       .filter((reading) => getReadingPosition(reading, range) === position)
       .map(getPoint);

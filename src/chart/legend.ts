@@ -1,7 +1,7 @@
 import { listRangePeriods } from '../diary/inr/targetRange';
 import type { Trends } from '../diary/trends/trends';
+import { formatRangePeriod } from '../i18n/formats/rangeFormats';
 import type { Localization } from '../i18n/localization';
-import { formatRangePeriod } from '../i18n/rangeFormats';
 
 export type ChartPalette = Record<
   'text' | 'grid' | 'band' | 'limit' | 'inr' | 'outOfRange' | 'outOfRangeText' | 'dose',
@@ -57,12 +57,12 @@ export function listLegendItems(trends: Trends, palette: ChartPalette, localizat
 /** Says what the axes and bars stand for, and which span has no bars. */
 export function formatChartCaption(trends: Trends, { t, f }: Localization): string {
   const { readings, bars, grouping, doseUnit, doseDrug, span, incomparableThrough } = trends;
-  const unit = f.unitWord({ value: 2, unit: doseUnit, isFormerTablets: trends.isFormerTablets });
+  const unit = f.formatUnit({ value: 2, unit: doseUnit, isFormerTablets: trends.isFormerTablets });
   const sentences = [
     readings.length > 0 && t.chart.line,
     bars.length > 0 && t.chart.bars[grouping](doseDrug ? `${unit} (${doseDrug})` : unit),
     incomparableThrough &&
-      t.chart.incomparable(f.span({ from: span.from, to: incomparableThrough })),
+      t.chart.incomparable(f.formatSpan({ from: span.from, to: incomparableThrough })),
   ];
   return sentences.filter(Boolean).join(' ');
 }

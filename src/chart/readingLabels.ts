@@ -2,7 +2,7 @@ import { INR_SCALE } from '../diary/inr/reading';
 import { getTargetRange } from '../diary/inr/targetRange';
 import { averageByDay } from '../diary/inr/timeInRange';
 import type { Reading } from '../diary/model';
-import { dayFromNumber } from '../diary/time/day';
+import { fromDayIndex } from '../diary/time/day';
 import type { Trends } from '../diary/trends/trends';
 import { measureText } from '../graphics/textLayout';
 import type { Localization } from '../i18n/localization';
@@ -65,7 +65,7 @@ export function positionReadingLabels(
   const markerSize = MARKER_EMS * fontSize;
   const linePoints = averageByDay(
     isSparse ? readings.map((reading) => ({ ...reading, value: getPlottedValue(reading) })) : [],
-  ).map(({ dayIndex, value }) => ({ x: dayScale.getX(dayFromNumber(dayIndex)), y: getY(value) }));
+  ).map(({ dayIndex, value }) => ({ x: dayScale.getX(fromDayIndex(dayIndex)), y: getY(value) }));
 
   function crossesLine(rect: Rect, { date }: Reading) {
     const { targetLow, targetHigh } = getTargetRange(range, date);
@@ -91,7 +91,7 @@ export function positionReadingLabels(
   }
 
   for (const { reading, x, y } of markers) {
-    const text = f.inr(reading);
+    const text = f.formatInr(reading);
     const [width, height] = [measureText(`${text} `) * fontSize, LABEL_HEIGHT_EMS * fontSize];
     const candidates = DIRECTIONS.map((direction) => {
       const offset = {

@@ -1,7 +1,7 @@
 import type { BarSeriesOption, LineSeriesOption, ScatterSeriesOption } from 'echarts/charts';
 
 import type { RangePosition } from '../diary/inr/reading';
-import { dayNumber } from '../diary/time/day';
+import { toDayIndex } from '../diary/time/day';
 import type { DoseBar, Trends } from '../diary/trends/trends';
 import { BUCKET_DAYS } from './dayAxis';
 import type { ChartLayout } from './layout';
@@ -42,7 +42,7 @@ export function createDoseSeries(
   const { bars, grouping } = trends;
   const halfWidth = (BUCKET_DAYS[grouping] * BAR_WIDTH_RATIO) / 2;
 
-  const getCentre = ({ start }: DoseBar) => dayNumber(start) + (BUCKET_DAYS[grouping] - 1) / 2;
+  const getCentre = ({ start }: DoseBar) => toDayIndex(start) + (BUCKET_DAYS[grouping] - 1) / 2;
 
   function traceOutline(bar: DoseBar): number[][] {
     const [left, right] = [getCentre(bar) - halfWidth, getCentre(bar) + halfWidth];
@@ -94,9 +94,9 @@ export function createNoteSeries(
     type: 'line',
     yAxisIndex: DOSE_AXIS_INDEX,
     data: trends.noteSpans.flatMap(({ from, to }) => [
-      [dayNumber(from) - 0.5, y],
-      [dayNumber(to) + 0.5, y],
-      [dayNumber(to) + 0.5, NaN],
+      [toDayIndex(from) - 0.5, y],
+      [toDayIndex(to) + 0.5, y],
+      [toDayIndex(to) + 0.5, NaN],
     ]),
     symbol: 'none',
     lineStyle: { color: palette[MARKERS.note.colour], width: thickness, cap: 'round' },

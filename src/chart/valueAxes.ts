@@ -72,8 +72,8 @@ export function computeInrAxis(trends: Trends, panel: Panel, { t, f }: Localizat
       panel.bottom - offset,
     );
     return [
-      { text: f.inrValue(targetLow), y: centre + offset, style: 'limit' },
-      { text: f.inrValue(targetHigh), y: centre - offset, style: 'limit' },
+      { text: f.formatInrValue(targetLow), y: centre + offset, style: 'limit' },
+      { text: f.formatInrValue(targetHigh), y: centre - offset, style: 'limit' },
     ];
   }
 
@@ -81,7 +81,7 @@ export function computeInrAxis(trends: Trends, panel: Panel, { t, f }: Localizat
   const ticks = [];
   for (let tick = max; tick >= min; tick -= step) ticks.push(tick);
   const tickLabels = ticks.map((tick): AxisLabel => ({
-    text: f.inrValue(tick * INR_SCALE),
+    text: f.formatInrValue(tick * INR_SCALE),
     y: scale.getY(tick),
     style: 'tick',
   }));
@@ -112,7 +112,7 @@ export function computeDoseAxis(trends: Trends, panel: Panel, { t, f }: Localiza
   const labels = [
     createTitle(doseUnit === 'tablet' ? t.amounts.tabletsShort : t.amounts.mg, panel),
     ...ticks.map((tick): AxisLabel => ({
-      text: f.number(tick),
+      text: f.formatNumber(tick),
       y: scale.getY(tick),
       style: 'tick',
     })),

@@ -28,9 +28,10 @@ function decodeRows(rows: Record<string, unknown>[]) {
 }
 
 /** Kysely queues the use of the one connection, so transactions never interleave. */
-export function connect(database: Database): Db {
-  const run = async (statement: string) => void (await database.execute(statement, []));
-  const nothing = () => Promise.resolve();
+export function createConnection(database: Database): Db {
+  const executeStatement = async (statement: string) =>
+    void (await database.execute(statement, []));
+  const resolveVoid = () => Promise.resolve();
   const connection: DatabaseConnection = {
     async executeQuery<Row>({ sql, parameters }: CompiledQuery) {
       const rows = await database.execute(sql, parameters as SqlValue[]);
@@ -41,23 +42,23 @@ export function connect(database: Database): Db {
     },
   };
   const driver: Driver = {
-    init: nothing,
-    destroy: nothing,
+    init: resolveVoid,
+    destroy: resolveVoid,
     acquireConnection: () => Promise.resolve(connection),
-    releaseConnection: nothing,
+    releaseConnection: resolveVoid,
     async beginTransaction() {
-      await run('pragma query_only = off');
-      await run('begin immediate');
+      await executeStatement('pragma query_only = off');
+      await executeStatement('begin immediate');
     },
     async commitTransaction() {
       // Set before the commit, so that no statement can fail after the change is saved.
-      await run('pragma query_only = on');
-      await run('commit');
+      await executeStatement('pragma query_only = on');
+      await executeStatement('commit');
     },
     // On a full disk SQLite has rolled back by itself, and that first error is the one to report.
     async rollbackTransaction() {
-      await run('rollback').catch(nothing);
-      await run('pragma query_only = on').catch(nothing);
+      await executeStatement('rollback').catch(resolveVoid);
+      await executeStatement('pragma query_only = on').catch(resolveVoid);
     },
   };
   return new Kysely({

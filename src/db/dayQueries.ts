@@ -102,7 +102,7 @@ export async function selectDoses(db: Db, span: Span) {
 /** Reads no intake between `days`, which may lie years apart. The doses have no notes. */
 export async function selectDosesOnDays(db: Db, days: readonly Day[]) {
   if (days.length === 0) return [];
-  const resolve = createDayResolver({
+  const resolveDose = createDayResolver({
     ...(await selectPlanRecords(db, getEnclosingSpan(days))),
     intakes: await db
       .selectFrom('intakes')
@@ -111,7 +111,7 @@ export async function selectDosesOnDays(db: Db, days: readonly Day[]) {
       .execute(),
     notes: [],
   });
-  return days.flatMap((day) => resolve(day) ?? []);
+  return days.flatMap((day) => resolveDose(day) ?? []);
 }
 
 export const selectDoseByDate = async (db: Db, day: Day) =>

@@ -9,12 +9,12 @@ import type { Db } from './schema';
 // SQLite uses an expression index only for a query that repeats the expression.
 const TIME_MEASURED = sql`julianday(measuredAt)`;
 // The plus keeps SQLite from scanning the whole table to spare itself a sort.
-const AS_ENTERED = sql`+rowid`;
+const INSERTION_ORDER = sql`+rowid`;
 
-const readings = (db: Db) => db.selectFrom('readings').selectAll();
+const buildReadingQuery = (db: Db) => db.selectFrom('readings').selectAll();
 // A reading with no time sorts first within its day. That is a listing order, not a time.
-const readingsInOrder = (db: Db) =>
-  readings(db).orderBy('date').orderBy(TIME_MEASURED).orderBy(AS_ENTERED);
+const buildOrderedReadingQuery = (db: Db) =>
+  buildReadingQuery(db).orderBy('date').orderBy(TIME_MEASURED).orderBy(INSERTION_ORDER);
 
 export const selectProfile = (db: Db) => db.selectFrom('profile').selectAll().executeTakeFirst();
 
@@ -22,10 +22,10 @@ export const selectDeviceState = (db: Db) =>
   db.selectFrom('deviceState').selectAll().executeTakeFirstOrThrow();
 
 export const selectReadingById = (db: Db, id: string) =>
-  readings(db).where('id', '=', id).executeTakeFirst();
+  buildReadingQuery(db).where('id', '=', id).executeTakeFirst();
 
 export async function selectReadingDateBefore(db: Db, day: Day): Promise<Day | null> {
-  const reading = await readings(db)
+  const reading = await buildReadingQuery(db)
     .where('date', '<', day)
     .orderBy('date', 'desc')
     .limit(1)
@@ -37,7 +37,7 @@ export const hasReadingBefore = async (db: Db, day: Day) =>
   (await selectReadingDateBefore(db, day)) !== null;
 
 export const selectReadings = (db: Db, span: Span) =>
-  readingsInOrder(db).where(isDateWithin(span)).execute();
+  buildOrderedReadingQuery(db).where(isDateWithin(span)).execute();
 
 /** Returns all readings of the day measured last, apart from dates still to come. */
 export async function selectLastReadings(db: Db, today: Day) {
@@ -47,7 +47,7 @@ export async function selectLastReadings(db: Db, today: Day) {
 }
 
 export const selectLatestReadings = (db: Db, limit: number) =>
-  readings(db)
+  buildReadingQuery(db)
     .orderBy('date', 'desc')
     .orderBy(TIME_MEASURED, 'desc')
     .orderBy(sql`rowid`, 'desc')
@@ -81,21 +81,21 @@ export const selectLastLocation = (db: Db) =>
     .executeTakeFirst();
 
 export const selectAwaitedReading = (db: Db) =>
-  readings(db)
+  buildReadingQuery(db)
     .where(
       sql<boolean>`id in (select awaited.value from deviceState, json_each(awaitedReadingIds) as awaited)`,
     )
-    .orderBy(AS_ENTERED, 'desc')
+    .orderBy(INSERTION_ORDER, 'desc')
     .limit(1)
     .executeTakeFirst();
 
 export const selectReportPresets = (db: Db) =>
-  db.selectFrom('presets').selectAll().orderBy(AS_ENTERED).execute();
+  db.selectFrom('presets').selectAll().orderBy(INSERTION_ORDER).execute();
 
 export const selectAllNotes = (db: Db) =>
-  db.selectFrom('notes').selectAll().orderBy('startDate').orderBy(AS_ENTERED).execute();
+  db.selectFrom('notes').selectAll().orderBy('startDate').orderBy(INSERTION_ORDER).execute();
 
-export const selectAllReadings = (db: Db) => readingsInOrder(db).execute();
+export const selectAllReadings = (db: Db) => buildOrderedReadingQuery(db).execute();
 
 export const selectAllAppointments = (db: Db) =>
-  db.selectFrom('appointments').selectAll().orderBy(AS_ENTERED).execute();
+  db.selectFrom('appointments').selectAll().orderBy(INSERTION_ORDER).execute();

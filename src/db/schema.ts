@@ -35,7 +35,8 @@ export type Tables = {
 
 export type Db = Kysely<Tables>;
 
-const fromJson = (text: unknown): unknown => (text === null ? null : JSON.parse(text as string));
+const parseJsonColumn = (text: unknown): unknown =>
+  text === null ? null : JSON.parse(text as string);
 
 /** The columns that SQLite has no type for. */
 export const DECODERS: Record<string, (stored: unknown) => unknown> = {
@@ -46,22 +47,22 @@ export const DECODERS: Record<string, (stored: unknown) => unknown> = {
   reminderShowsAmount: Boolean,
   checkReminderEnabled: Boolean,
   askIfPlanCurrent: Boolean,
-  earlierTimes: fromJson,
+  earlierTimes: parseJsonColumn,
   hasStartedNewDiary: Boolean,
-  backupDirectory: fromJson,
-  lock: fromJson,
-  deferredResponses: fromJson,
-  cycle: fromJson,
-  formerRanges: fromJson,
-  strengths: fromJson,
-  parts: fromJson,
-  sections: fromJson,
-  snoozes: fromJson,
-  awaitedReadingIds: fromJson,
-  zoneChanges: fromJson,
-  futureIntakeKeys: fromJson,
-  undo: fromJson,
-  confirmedNotifications: fromJson,
+  backupDirectory: parseJsonColumn,
+  lock: parseJsonColumn,
+  deferredResponses: parseJsonColumn,
+  cycle: parseJsonColumn,
+  formerRanges: parseJsonColumn,
+  strengths: parseJsonColumn,
+  parts: parseJsonColumn,
+  sections: parseJsonColumn,
+  snoozes: parseJsonColumn,
+  awaitedReadingIds: parseJsonColumn,
+  zoneChanges: parseJsonColumn,
+  futureIntakeKeys: parseJsonColumn,
+  undo: parseJsonColumn,
+  confirmedNotifications: parseJsonColumn,
 };
 
 /** The inverse of `DECODERS`. */

@@ -66,12 +66,12 @@ async function selectUnansweredDays(db: Db, span: Span): Promise<Day[]> {
 
 /** Returns the doses of `span` that have no intake, without reading the days that have one. */
 export async function selectUnansweredDoses(db: Db, span: Span) {
-  const resolve = createDayResolver({
+  const resolveDose = createDayResolver({
     ...(await selectPlanRecords(db, span)),
     intakes: [],
     notes: [],
   });
-  return mapInBatches(await selectUnansweredDays(db, span), resolve);
+  return mapInBatches(await selectUnansweredDays(db, span), resolveDose);
 }
 
 export async function selectDoseAggregates(db: Db, span: Span, options: AggregateOptions) {

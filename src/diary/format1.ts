@@ -16,7 +16,7 @@ import type {
 import { EMPTY_SUPPLY } from './model';
 import { type DoseFields, hasDose, hasImplicitOverride, toIntake, toOverride } from './plan/dose';
 import { getCycleAmount, subtractFromSchedule } from './plan/schedule';
-import { compareByDate, type Day, daysBetween, earlier, listDays, MIN_DAY } from './time/day';
+import { compareByDate, type Day, daysBetween, getEarlierDay, listDays, MIN_DAY } from './time/day';
 import {
   addToUnion,
   compareByStartDate,
@@ -83,7 +83,7 @@ function listDeletedDays(
   generatedThrough: Day,
   doseDates: Day[],
 ): DayOverride[] {
-  const to = earlier(toSpan(segment).to, generatedThrough);
+  const to = getEarlierDay(toSpan(segment).to, generatedThrough);
   const generatedDayCount = daysBetween(segment.startDate, to) + 1;
   if (doseDates[generatedDayCount - 1] === to) return [];
   const presentDates = new Set(doseDates);

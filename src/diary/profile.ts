@@ -1,6 +1,6 @@
 import { AMOUNT_SCALE } from './amounts/amount';
 import { MAX_AMOUNTS } from './amounts/limits';
-import { inrProblem, parseInr } from './inr/reading';
+import { findInrProblem, parseInr } from './inr/reading';
 import type { Medicine, Profile, Settings, TargetRange } from './model';
 import { MAX_STRENGTH_COUNT } from './supply/strengths';
 import type { Time } from './time/instant';
@@ -40,12 +40,12 @@ export const PROFILE_DEFAULTS = {
 const isAmountUpTo = (amount: number | null, maxAmount: number) =>
   amount === null || (Number.isInteger(amount) && amount > 0 && amount <= maxAmount);
 
-export const strengthProblem = (strength: number | null): ValidationReason | null =>
+export const findStrengthProblem = (strength: number | null): ValidationReason | null =>
   isAmountUpTo(strength, 500 * AMOUNT_SCALE) ? null : 'strengthInvalid';
 
 function findRangeProblem({ targetLow, targetHigh }: TargetRange): ValidationReason | null {
   const inverted = targetLow >= targetHigh ? 'rangeInverted' : null;
-  return inrProblem(targetLow) ?? inrProblem(targetHigh) ?? inverted;
+  return findInrProblem(targetLow) ?? findInrProblem(targetHigh) ?? inverted;
 }
 
 export type TypedRange = { low: string; high: string };
@@ -60,7 +60,7 @@ export function parseTargetRange({ low, high }: TypedRange): TargetRange | Valid
 function findStrengthsProblem({ strengths, strength, unit }: Profile): ValidationReason | null {
   if (strengths.length === 0) return null;
   const values = strengths.map((listed) => listed.strength);
-  if (values.some(strengthProblem)) return 'strengthInvalid';
+  if (values.some(findStrengthProblem)) return 'strengthInvalid';
   const isAscending = values.every((value, index) => value > (values[index - 1] ?? 0));
   const includesStrength = values.some((value) => value === strength);
   if (!isAscending || !includesStrength || values.length > MAX_STRENGTH_COUNT) {
@@ -75,7 +75,7 @@ export function findProfileProblem(profile: Profile): ValidationReason | null {
     isAmountUpTo(profile.highestTablets, MAX_AMOUNTS.tablet) &&
     isAmountUpTo(profile.highestMg, MAX_AMOUNTS.mg);
   return (
-    strengthProblem(profile.strength) ??
+    findStrengthProblem(profile.strength) ??
     findStrengthsProblem(profile) ??
     [profile, ...profile.formerRanges].map(findRangeProblem).find(Boolean) ??
     (hasValidLimits ? null : 'limitInvalid')
@@ -89,5 +89,5 @@ export function validateProfile(profile: Profile): Profile {
 
 export type SetupAnswers = Medicine & Partial<Settings>;
 
-export const newProfile = (answers: SetupAnswers, timezone: string): Profile =>
+export const createProfile = (answers: SetupAnswers, timezone: string): Profile =>
   validateProfile({ ...PROFILE_DEFAULTS, ...answers, timezone });

@@ -7,7 +7,7 @@ export const MAX_SAVED_TEXT_LENGTH = 10_000;
 /** SQLite's text functions and most spreadsheets end a text at its first NUL. */
 export const removeNulCharacters = (text: string): string => text.replaceAll('\0', '');
 
-export const textOrNull = (text: string | null): string | null =>
+export const trimToNull = (text: string | null): string | null =>
   (text && removeNulCharacters(text).trim()) || null;
 
 /** Searches `value` at any depth. */
@@ -30,7 +30,7 @@ export const removeText = (text: string, phrase: string): string =>
 
 /** Appends `addition` to `text`, unless `text` already contains it. */
 export function appendText(text: string | null, addition: string | null): string | null {
-  const [first, second] = [textOrNull(text), textOrNull(addition)];
+  const [first, second] = [trimToNull(text), trimToNull(addition)];
   if (first === null || second === null) return first ?? second;
   return first.includes(second) ? first : `${first}; ${second}`;
 }

@@ -75,10 +75,10 @@ export function assertSupportedDay(day: Day, today: Day): void {
   assertValid(isWithin(day, getSupportedSpan(today)), 'dayOutOfReach');
 }
 
-/** Returns `read`, or throws a `ValidationError` if it is a `ValidationReason`. */
+/** Returns `parsed`, or throws a `ValidationError` if it is a `ValidationReason`. */
 export function unwrapParsed<Value extends number | object | null>(
-  read: Value | ValidationReason,
+  parsed: Value | ValidationReason,
 ): Value {
-  if (typeof read === 'string') throw new ValidationError(read);
-  return read;
+  if (typeof parsed === 'string') throw new ValidationError(parsed);
+  return parsed;
 }

@@ -1,11 +1,11 @@
 import type { Locale } from '../device';
 import { type Language, LANGUAGES } from '../diary/model';
-import { amountFormats, getDecimalSeparator } from './amountFormats';
-import { dateFormats } from './dateFormats';
-import { doseFormats } from './doseFormats';
 import { type Catalogue, en } from './en';
-import { createPlanFormats } from './planFormats';
-import { createSupplyFormats } from './supplyFormats';
+import { createAmountFormats, getDecimalSeparator } from './formats/amountFormats';
+import { createDateFormats } from './formats/dateFormats';
+import { createDoseFormats } from './formats/doseFormats';
+import { createPlanFormats } from './formats/planFormats';
+import { createSupplyFormats } from './formats/supplyFormats';
 
 /** Only the language in use is evaluated. */
 const CATALOGUE_LOADERS: Record<Language, () => Promise<Catalogue>> = {
@@ -29,7 +29,7 @@ export const LANGUAGE_NAMES: Record<Language, string> = {
   nl: 'Nederlands',
 };
 
-const languageOf = (tag: string) => LANGUAGES.find((language) => language === tag.split('-')[0]);
+const findLanguage = (tag: string) => LANGUAGES.find((language) => language === tag.split('-')[0]);
 
 /** An iPhone's decimal keypad has only the region's separator, so examples must use that one. */
 function localizeExamples(catalogue: Catalogue, separator: string): Catalogue {
@@ -45,8 +45,8 @@ function createLocalization(language: Language, catalogue: Catalogue, locale: Lo
   const tag = locale.region ? `${language}-${locale.region}` : language;
   const separator = getDecimalSeparator(tag);
   const t = localizeExamples(catalogue, separator);
-  const formats = { ...dateFormats(tag, locale), ...amountFormats(separator, t) };
-  const recordFormats = { ...formats, ...doseFormats(t, formats) };
+  const formats = { ...createDateFormats(tag, locale), ...createAmountFormats(separator, t) };
+  const recordFormats = { ...formats, ...createDoseFormats(t, formats) };
   const f = {
     ...recordFormats,
     ...createPlanFormats(t, recordFormats),
@@ -74,7 +74,7 @@ export async function loadLocalization(
   locale: Locale,
   current?: Localization,
 ) {
-  const language = chosen ?? locale.languageTags.map(languageOf).find(Boolean) ?? 'en';
+  const language = chosen ?? locale.languageTags.map(findLanguage).find(Boolean) ?? 'en';
   if (current?.language === language && JSON.stringify(current.locale) === JSON.stringify(locale)) {
     return current;
   }

@@ -5,7 +5,7 @@ import { View } from 'react-native';
 
 import type { ChartSurfaceProps } from '../device';
 
-// The wrapper's SVGRenderer must stay unregistered: it replaces the painter that `chartSvg` uses.
+// The wrapper's SVGRenderer must stay unregistered: it replaces the painter that `renderChartSvg` uses.
 register(SkiaRenderer);
 
 export default function ChartSurface({ option, width, height }: ChartSurfaceProps) {

@@ -1,5 +1,5 @@
 import { measureText, wrapText } from '../graphics/textLayout';
-import type { AlertCardItem } from '../i18n/alertCardFormats';
+import type { AlertCardItem } from '../i18n/formats/alertCardFormats';
 
 // All lengths are in points.
 export const LINE_HEIGHT_RATIO = 1.15;

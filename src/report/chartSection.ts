@@ -1,7 +1,7 @@
 import { html, raw } from 'hono/html';
 
 import { buildChartOption } from '../chart/chartOption';
-import { chartSvg } from '../chart/chartSvg';
+import { renderChartSvg } from '../chart/chartSvg';
 import { type ChartPalette, formatChartCaption, listLegendItems } from '../chart/legend';
 import type { ReportData } from '../diary/trends/reportData';
 import type { Trends } from '../diary/trends/trends';
@@ -46,7 +46,11 @@ function renderPlot(trends: Trends, localization: Localization, width: number, h
   };
   // The option contains only numbers and dates, so the SVG contains no patient text.
   return raw(
-    chartSvg(buildChartOption(trends, size, GREYSCALE, localization), size.width, size.height),
+    renderChartSvg(
+      buildChartOption(trends, size, GREYSCALE, localization),
+      size.width,
+      size.height,
+    ),
   );
 }
 

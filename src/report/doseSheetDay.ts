@@ -1,6 +1,6 @@
 import { html } from 'hono/html';
 
-import { showComing, type ShownAmount } from '../diary/amounts/shownAmount';
+import { type ShownAmount, showUpcomingQuantity } from '../diary/amounts/shownAmount';
 import type { CombinationPart, Dose, Profile } from '../diary/model';
 import { getActualQuantity } from '../diary/plan/dose';
 import { findShownCombination, type TabletContext } from '../diary/supply/dayTablets';
@@ -67,7 +67,7 @@ function renderCombination(
   profile: Profile,
   { t, f }: Localization,
 ): Block {
-  const pieces = listLabelledPieces(parts, profile, f.number);
+  const pieces = listLabelledPieces(parts, profile, f.formatNumber);
   const lines = f.formatTablets(parts).split(' ');
   return {
     markup: html`<div class="tablets">
@@ -99,7 +99,7 @@ function renderTabletCount(
       </svg>`,
   );
   return {
-    markup: html`<p class="unit">${f.unitWord(shown)}</p>
+    markup: html`<p class="unit">${f.formatUnit(shown)}</p>
       <div class="tablets">${drawings}</div>`,
     height: LINE_HEIGHT + 24,
   };
@@ -123,9 +123,9 @@ export function renderDose(
   const quantity = dose && getActualQuantity(dose);
   if (!quantity) return renderMessage(t.report.legend.noEntry);
   if (dose.outcome === 'notTaken') return renderMessage(t.states.notTaken);
-  const shown = showComing(quantity, profile);
+  const shown = showUpcomingQuantity(quantity, profile);
   const isTaken = dose.outcome === 'taken';
-  if (shown.outdated) return renderMessage(isTaken ? t.states.taken : f.amount(shown));
+  if (shown.outdated) return renderMessage(isTaken ? t.states.taken : f.formatAmount(shown));
   if (shown.value === 0) return { markup: renderFigure(t.states.skip), height: FIGURE_SIZE };
 
   const isInMg = shown.unit === 'mg';
@@ -135,7 +135,7 @@ export function renderDose(
     : renderTabletCount(dose, shown, profile, localization);
   return {
     // A taken dose is printed ticked, so that the sheet never asks for it again.
-    markup: html`${renderFigure(f.figure(shown), isInMg ? `\u00a0${t.amounts.mg}` : '')}
+    markup: html`${renderFigure(f.formatFigure(shown), isInMg ? `\u00a0${t.amounts.mg}` : '')}
       ${tablets?.markup} <svg class="box" viewBox="0 0 24 24">${isTaken && CHECK_MARK}</svg>`,
     height: FIGURE_SIZE + (tablets?.height ?? 0) + TICK_BOX_SIZE + 4,
   };

@@ -3,7 +3,11 @@ import { html } from 'hono/html';
 import type { Printable } from '../device';
 import type { Day } from '../diary/time/day';
 import { measureText } from '../graphics/textLayout';
-import { type AlertCardData, type AlertCardItem, formatAlertCard } from '../i18n/alertCardFormats';
+import {
+  type AlertCardData,
+  type AlertCardItem,
+  formatAlertCard,
+} from '../i18n/formats/alertCardFormats';
 import type { Localization } from '../i18n/localization';
 import {
   ITEM_GAP,
@@ -61,7 +65,9 @@ export function renderAlertCard(
   const { heading } = t.alertCard;
   const { front, back } = formatAlertCard(data, localization);
   const headingFontSize = Math.min(MAX_HEADING_FONT_SIZE, TEXT_WIDTH / measureText(heading));
-  const body = html`<p>${t.alertCard.printHint} ${t.report.printedOn(f.day(today, 'date'))}</p>
+  const body = html`<p>
+      ${t.alertCard.printHint} ${t.report.printedOn(f.formatDay(today, 'date'))}
+    </p>
     <div class="card">
       <div class="side">
         <h1 style="font-size: ${headingFontSize}pt">${heading}</h1>

@@ -3,7 +3,7 @@ import { html } from 'hono/html';
 import type { Printable } from '../device';
 import type { Appointment, Dose, Note, Pause } from '../diary/model';
 import { mergeRepeatedNotes, type NoteContent } from '../diary/notes/note';
-import { WEEK } from '../diary/plan/schedule';
+import { DAYS_PER_WEEK } from '../diary/plan/schedule';
 import type { TabletContext } from '../diary/supply/dayTablets';
 import { indexByDate, listDays, type Span } from '../diary/time/day';
 import { compareByStartDate, coversDay } from '../diary/time/period';
@@ -75,7 +75,7 @@ function renderParagraphs(paragraphs: Paragraph[], width: number): Block {
 
 function listHeaderParagraphs({ profile, check }: DoseSheetData, { t, f }: Localization) {
   const paragraphs: Paragraph[] = [
-    ['heading', t.common.labelled(t.doseSheet.heading, f.medicine(profile))],
+    ['heading', t.common.labelled(t.doseSheet.heading, f.formatMedicine(profile))],
     [
       'heading',
       t.common.labelled(
@@ -108,15 +108,15 @@ function createWeekSection(
     const hasNote = notes.some((note) => coversDay(note, day));
     return {
       markup: html`<div class="day">
-        <b class="date">${f.shortWeekday(day)}${hasNote && NOTE_MARK}</b>
-        <p class="date">${f.day(day, 'dayMonth')}</p>
+        <b class="date">${f.formatShortWeekday(day)}${hasNote && NOTE_MARK}</b>
+        <p class="date">${f.formatDay(day, 'dayMonth')}</p>
         ${markup}
       </div>`,
       height: CELL_FRAME_HEIGHT + height,
     };
   });
-  const weeks = Array.from({ length: cells.length / WEEK }, (_, index): Block => {
-    const weekCells = cells.slice(index * WEEK, (index + 1) * WEEK);
+  const weeks = Array.from({ length: cells.length / DAYS_PER_WEEK }, (_, index): Block => {
+    const weekCells = cells.slice(index * DAYS_PER_WEEK, (index + 1) * DAYS_PER_WEEK);
     const height = Math.max(MIN_WEEK_HEIGHT, ...weekCells.map((cell) => cell.height));
     const days = weekCells.map((cell) => cell.markup);
     return {
@@ -138,7 +138,10 @@ function createNoteSection(notes: NoteContent[], width: number, { t, f }: Locali
   const { size, lineHeight } = FONTS.note;
   const lines = notes
     .flatMap((note) =>
-      wrapText(`${NOTE_MARK} ${t.common.labelled(f.notePeriod(note), note.text)}`, width / size),
+      wrapText(
+        `${NOTE_MARK} ${t.common.labelled(f.formatNotePeriod(note), note.text)}`,
+        width / size,
+      ),
     )
     .map((line) => line.trim())
     .filter(Boolean)
@@ -157,7 +160,7 @@ export function renderDoseSheet(data: DoseSheetData, localization: Localization)
   const paper = selectPaper(localization);
   const width = getContentWidth(paper);
   const header = renderParagraphs(listHeaderParagraphs(data, localization), width);
-  const printedOn = t.report.printedOn(f.day(data.today, 'date'));
+  const printedOn = t.report.printedOn(f.formatDay(data.today, 'date'));
   const footerText = `${printedOn} ${t.doseSheet.replaceHint} ${t.common.disclaimer}`;
   const footer = renderParagraphs([['small', footerText]], width);
   const reservedHeight =

@@ -7,15 +7,15 @@ import type { ReportData } from '../diary/trends/reportData';
 import type { Localization } from '../i18n/localization';
 import { CHART_CSS, createChartSection } from './chartSection';
 import { createPrintable, getContentWidth, selectPaper } from './document';
-import { createDoseTable } from './doseTable';
-import { createNoteTable } from './noteTable';
 import { measureSections, paginateSections } from './paginate';
-import { createPauseTable } from './pauseTable';
-import { createPlanSummaries } from './planTables';
-import { createReadingTable } from './readingTables';
 import { measureParagraph, type Section, SECTION_CSS } from './sections';
-import { createSinceInrTables } from './sinceInrTables';
-import { createReadingSummaries, createTreatmentSummary } from './summaryTables';
+import { createDoseTable } from './tables/doseTable';
+import { createNoteTable } from './tables/noteTable';
+import { createPauseTable } from './tables/pauseTable';
+import { createPlanSummaries } from './tables/planTables';
+import { createReadingTable } from './tables/readingTables';
+import { createSinceInrTables } from './tables/sinceInrTables';
+import { createReadingSummaries, createTreatmentSummary } from './tables/summaryTables';
 
 // All lengths are in points.
 const NAME_FONT = { size: 14, lineHeight: 18 };
@@ -71,9 +71,10 @@ async function createSections(
 function formatSubheading({ patient, trends }: ReportData, { t, f }: Localization): string {
   const messages = t.reportDetails;
   return [
-    patient.birthDate && t.common.labelled(messages.birthDate, f.day(patient.birthDate, 'date')),
+    patient.birthDate &&
+      t.common.labelled(messages.birthDate, f.formatDay(patient.birthDate, 'date')),
     patient.patientNumber && t.common.labelled(messages.patientNumber, patient.patientNumber),
-    t.common.labelled(t.common.period, f.span(trends.span)),
+    t.common.labelled(t.common.period, f.formatSpan(trends.span)),
   ]
     .filter(Boolean)
     .join(' · ');
@@ -95,8 +96,9 @@ export async function renderReport(
     : t.report.title;
   const subheading = formatSubheading(data, localization);
   const warning =
-    data.newerReadingDate && t.reportDetails.newerReadings(f.day(data.newerReadingDate, 'date'));
-  const footer = `${t.report.source} ${t.common.disclaimer} ${t.report.printedOn(f.day(data.today, 'date'))}`;
+    data.newerReadingDate &&
+    t.reportDetails.newerReadings(f.formatDay(data.newerReadingDate, 'date'));
+  const footer = `${t.report.source} ${t.common.disclaimer} ${t.report.printedOn(f.formatDay(data.today, 'date'))}`;
   const headerHeight =
     measureParagraph(heading, width, NAME_FONT) +
     measureParagraph(subheading, width - PAGE_LABEL_WIDTH) +

@@ -6,13 +6,13 @@ import { Notice } from '../ui/Notice';
 import { Screen } from '../ui/Screen';
 
 export function CrashScreen({ resetErrorBoundary }: FallbackProps) {
-  const words = useLocalization().t.failures;
+  const messages = useLocalization().t.failures;
   return (
     <Screen
-      title={words.crashTitle}
-      footer={<Button kind="main" label={words.crashWayBack} onPress={resetErrorBoundary} />}
+      title={messages.crashTitle}
+      footer={<Button kind="main" label={messages.crashWayBack} onPress={resetErrorBoundary} />}
     >
-      <Notice message={words.crash} />
+      <Notice message={messages.crash} />
     </Screen>
   );
 }

@@ -1,9 +1,9 @@
 import { useEffect, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { themed, useLocalization } from '../ui/environment';
+import { createStylesHook, useLocalization } from '../ui/environment';
+import { ProgressBar } from '../ui/indicators/ProgressBar';
 import { Box } from '../ui/layout';
-import { ProgressBar } from '../ui/ProgressBar';
 import { SPACE } from '../ui/theme';
 import { useAppState } from './state/store';
 
@@ -39,7 +39,7 @@ export function ProgressOverlay() {
   return progress !== null && <DelayedProgressBar fraction={progress} />;
 }
 
-const useStyles = themed((colours) => ({
+const useStyles = createStylesHook((colours) => ({
   overlay: {
     justifyContent: 'center',
     padding: SPACE.xl,

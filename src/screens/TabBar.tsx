@@ -7,7 +7,7 @@ import Pill from 'lucide-react-native/icons/pill';
 import { memo } from 'react';
 import { Platform, View } from 'react-native';
 
-import { themed, useLocalization } from '../ui/environment';
+import { createStylesHook, useLocalization } from '../ui/environment';
 import { Icon } from '../ui/Icon';
 import { Text } from '../ui/Text';
 import { CAPSULE_RADIUS, SPACE } from '../ui/theme';
@@ -63,7 +63,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
   );
 }
 
-const useStyles = themed((colours) => ({
+const useStyles = createStylesHook((colours) => ({
   bar: {
     flexDirection: 'row',
     borderTopWidth: 1,

@@ -1,7 +1,12 @@
 import pLimit from 'p-limit';
 import { createStore } from 'zustand/vanilla';
 
-import { connect, DamagedDatabaseError, isCorruptionError, isSchemaError } from '../db/connection';
+import {
+  createConnection,
+  DamagedDatabaseError,
+  isCorruptionError,
+  isSchemaError,
+} from '../db/connection';
 import { NewerDatabaseError } from '../db/migrations';
 import * as query from '../db/queries';
 import { saveChange } from '../db/saveChange';
@@ -9,7 +14,7 @@ import type { Db } from '../db/schema';
 import type { Device } from '../device';
 import { INITIAL_DEVICE_STATE } from '../diary/deviceState';
 import type { Change, Profile } from '../diary/model';
-import { type Now, nowAt } from '../diary/time/instant';
+import { createNow, type Now } from '../diary/time/instant';
 import { trackZoneChanges } from '../diary/time/zoneChange';
 import { assertValid } from '../diary/validation';
 import { createEnglishLocalization, loadLocalization } from '../i18n/localization';
@@ -45,14 +50,14 @@ function selectFailurePhase(error: unknown): AppState['phase'] {
 }
 
 export function createAppStore(device: Device): AppStore {
-  const connection = connect(device.database);
+  const connection = createConnection(device.database);
   const enqueue = pLimit(1);
   let pendingUpgrade: PendingUpgrade = null;
-  const readClock = () => nowAt(device.clock.epochMs(), device.clock.zone());
+  const readClock = () => createNow(device.clock.epochMs(), device.clock.zone());
   // `open` reads the zone, locale and text scale, because only it can show a failure.
   const state = createStore<AppState>(() => ({
     phase: 'opening',
-    now: nowAt(device.clock.epochMs(), 'UTC'),
+    now: createNow(device.clock.epochMs(), 'UTC'),
     localization: createEnglishLocalization(),
     textScale: 1,
     profile: null,

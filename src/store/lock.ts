@@ -2,7 +2,7 @@ import type { AuthenticationResult } from '../device';
 import type { DeviceState } from '../diary/deviceState';
 import type { AppStore } from './state';
 
-function authenticate({ device, state }: AppStore): Promise<AuthenticationResult> {
+function requestAuthentication({ device, state }: AppStore): Promise<AuthenticationResult> {
   const { t } = state.getState().localization;
   return device.screenLock.authenticate({ prompt: t.lock.unlock, cancel: t.common.cancel });
 }
@@ -12,14 +12,14 @@ export const saveLock = (store: AppStore, lock: DeviceState['lock']) =>
 
 /** Switches the lock on only once the patient has shown that they can open it. */
 export async function enableLock(store: AppStore): Promise<AuthenticationResult> {
-  const result = await authenticate(store);
+  const result = await requestAuthentication(store);
   if (result === 'granted') await saveLock(store, { showsAlertCard: false });
   return result;
 }
 
 /** A phone whose own lock was removed opens the diary, because the app has no secret to ask for. */
 export async function unlockDiary(store: AppStore): Promise<AuthenticationResult> {
-  const result = await authenticate(store);
+  const result = await requestAuthentication(store);
   if (result !== 'denied') store.state.setState({ isLocked: false });
   return result;
 }

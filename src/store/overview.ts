@@ -9,7 +9,7 @@ import * as query from '../db/queries';
 import type { Db } from '../db/schema';
 import { selectCombinationsFrom } from '../db/supplyQueries';
 import { isFutureReading } from '../diary/inr/appointment';
-import { findLastTaken, takenRecently } from '../diary/intake/confirming';
+import { findLastTaken, isRecentlyTaken } from '../diary/intake/confirming';
 import { isFutureIntake } from '../diary/intake/intakeTimes';
 import type {
   Appointment,
@@ -23,7 +23,7 @@ import type {
 import { getDoseState } from '../diary/plan/dose';
 import { findPlanEnd } from '../diary/plan/planEnd';
 import { resolveDay, resolveSpan } from '../diary/plan/resolveDay';
-import { WEEK } from '../diary/plan/schedule';
+import { DAYS_PER_WEEK } from '../diary/plan/schedule';
 import { addDays, type Day } from '../diary/time/day';
 import type { Now } from '../diary/time/instant';
 import { findCoveringPeriod, reachesDay } from '../diary/time/period';
@@ -73,8 +73,8 @@ export const EMPTY_OVERVIEW: Overview = {
 
 export async function readOverview(db: Db, now: Now): Promise<Overview> {
   const { day, instant, epochMs } = now;
-  const span = { from: addDays(day, -LOOKBACK_DAYS), to: addDays(day, WEEK) };
-  const weekAgo = addDays(day, -WEEK);
+  const span = { from: addDays(day, -LOOKBACK_DAYS), to: addDays(day, DAYS_PER_WEEK) };
+  const weekAgo = addDays(day, -DAYS_PER_WEEK);
   const records = await selectDayRecordsFrom(db, span.from);
   const doses = resolveSpan(records, span);
   const futureIntakes = records.intakes.filter((intake) => isFutureIntake(intake, now));
@@ -85,7 +85,7 @@ export async function readOverview(db: Db, now: Now): Promise<Overview> {
     epochMs,
   );
   const recentIntake = [lastPastIntake, ...futureIntakes].find((intake) =>
-    takenRecently(intake, epochMs),
+    isRecentlyTaken(intake, epochMs),
   );
   const lastTakenDate = (recentIntake ?? lastPastIntake)?.date;
   return {

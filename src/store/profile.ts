@@ -1,7 +1,7 @@
 import { hasDoses, selectDayRecordsFrom } from '../db/dayQueries';
 import { selectSupplyRecords } from '../db/supplyQueries';
 import type { Language, Medicine, Settings } from '../diary/model';
-import { newProfile, type SetupAnswers, validateProfile } from '../diary/profile';
+import { createProfile, type SetupAnswers, validateProfile } from '../diary/profile';
 import {
   correctMedicine,
   getCorrectionStart,
@@ -13,7 +13,7 @@ import type { ActionContext, AppStore } from './state';
 export function completeSetup(store: AppStore, answers: SetupAnswers) {
   const language = store.state.getState().setupLanguage;
   return store.write(({ now, newId }) => ({
-    profile: { ...newProfile({ language, ...answers }, now.zone), diaryId: newId() },
+    profile: { ...createProfile({ language, ...answers }, now.zone), diaryId: newId() },
   }));
 }
 

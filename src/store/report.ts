@@ -3,8 +3,8 @@ import { selectNotes } from '../db/noteQueries';
 import * as query from '../db/queries';
 import { NO_PATIENT_DETAILS, REPORT_SECTIONS } from '../diary/model';
 import { mergeRepeatedNotes } from '../diary/notes/note';
-import { WEEK } from '../diary/plan/schedule';
-import { addDays, earlier } from '../diary/time/day';
+import { DAYS_PER_WEEK } from '../diary/plan/schedule';
+import { addDays, getEarlierDay } from '../diary/time/day';
 import {
   ALL_TIME_DAYS,
   findNewerReadingDate,
@@ -52,7 +52,7 @@ export const readReportData = (store: AppStore, options: ReportOptions): Promise
     if (options.periodDays === ALL_TIME_DAYS) span.from = (await selectFirstDay(db)) ?? span.to;
 
     const trends = await queryTrends(context, span, localization.f.firstWeekday);
-    const doses = await selectDoses(db, { from: addDays(span.from, -WEEK), to: span.to });
+    const doses = await selectDoses(db, { from: addDays(span.from, -DAYS_PER_WEEK), to: span.to });
     assertValid(
       trends.readings.length > 0 ||
         trends.noteSpans.length > 0 ||
@@ -64,7 +64,9 @@ export const readReportData = (store: AppStore, options: ReportOptions): Promise
       sections: options.sections,
       patient: options,
       notes: mergeRepeatedNotes(await selectNotes(db, span)),
-      sinceInr: newerReadingDate ? null : await querySinceInr(context, earlier(span.to, now.day)),
+      sinceInr: newerReadingDate
+        ? null
+        : await querySinceInr(context, getEarlierDay(span.to, now.day)),
       newerReadingDate,
       profile,
       today: now.day,

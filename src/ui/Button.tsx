@@ -9,9 +9,14 @@ import { Text } from './Text';
 import { CAPSULE_RADIUS, SPACE } from './theme';
 import { Touchable } from './Touchable';
 
-const INK = { main: 'onAccent', tinted: 'accent', plain: 'accent', danger: 'danger' } as const;
+const LABEL_COLOURS = {
+  main: 'onAccent',
+  tinted: 'accent',
+  plain: 'accent',
+  danger: 'danger',
+} as const;
 
-export type ButtonKind = keyof typeof INK;
+export type ButtonKind = keyof typeof LABEL_COLOURS;
 
 type Props = {
   label: string;
@@ -35,15 +40,15 @@ export function Button({ kind = 'tinted', glyph, grows, ...rest }: Props & { gro
     <Touchable
       style={[
         styles.button,
-        styles.worded,
+        styles.labelled,
         largeText && styles.narrow,
         fillStyle,
         grows && styles.grows,
       ]}
       {...rest}
     >
-      {glyph && !largeText && <Icon glyph={glyph} colour={INK[kind]} size={22} />}
-      <Text variant="strong" colour={INK[kind]} centred>
+      {glyph && !largeText && <Icon glyph={glyph} colour={LABEL_COLOURS[kind]} size={22} />}
+      <Text variant="strong" colour={LABEL_COLOURS[kind]} centred>
         {rest.label}
       </Text>
     </Touchable>
@@ -54,7 +59,7 @@ export function IconButton({ kind = 'plain', glyph, ...rest }: Props & { glyph: 
   const fillStyle = useFillStyle(kind);
   return (
     <Touchable style={[styles.button, fillStyle]} {...rest}>
-      <Icon glyph={glyph} colour={INK[kind]} />
+      <Icon glyph={glyph} colour={LABEL_COLOURS[kind]} />
     </Touchable>
   );
 }
@@ -70,7 +75,7 @@ const styles = StyleSheet.create({
     gap: SPACE.s,
     borderRadius: CAPSULE_RADIUS,
   },
-  worded: { minHeight: 52, paddingHorizontal: SPACE.l, paddingVertical: SPACE.s },
+  labelled: { minHeight: 52, paddingHorizontal: SPACE.l, paddingVertical: SPACE.s },
   narrow: { paddingHorizontal: SPACE.m },
   grows: { flexGrow: 1 },
 });

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
-import { themed } from './environment';
+import { createStylesHook } from './environment';
 import { type Glyph, Icon } from './Icon';
 import { Column } from './layout';
 import { Text } from './Text';
@@ -31,7 +31,7 @@ export function EmptyState({ glyph, title, hint, children }: Props) {
   );
 }
 
-const useStyles = themed((colours) => ({
+const useStyles = createStylesHook((colours) => ({
   empty: { flexGrow: 1, justifyContent: 'center', paddingVertical: SPACE.l },
   disc: {
     alignSelf: 'center',

@@ -1,6 +1,6 @@
 import { View } from 'react-native';
 
-import { themed, useEnvironment } from './environment';
+import { createStylesHook, useEnvironment } from './environment';
 import { type Glyph, Icon } from './Icon';
 import { Box } from './layout';
 import { Hint, Text } from './Text';
@@ -25,7 +25,7 @@ export function Intro({ glyph, message, hint }: Props) {
   );
 }
 
-const useStyles = themed((colours) => ({
+const useStyles = createStylesHook((colours) => ({
   tile: {
     alignSelf: 'flex-start',
     marginBottom: SPACE.xs,

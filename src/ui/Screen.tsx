@@ -2,10 +2,10 @@ import { type ReactNode, use } from 'react';
 import { KeyboardAvoidingView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { ClosedDialogCountContext } from './DialogHost';
-import { themed, useEnvironment } from './environment';
-import { FormScrollView } from './FormScrollView';
+import { ClosedDialogCountContext } from './dialogs/DialogHost';
+import { createStylesHook, useEnvironment } from './environment';
 import { BackBar, LargeTitle } from './headers';
+import { FormScrollView } from './inputs/FormScrollView';
 import { Column } from './layout';
 import { SPACE } from './theme';
 import { useDoubleTapGuard } from './useDoubleTapGuard';
@@ -77,7 +77,7 @@ export function Screen(props: ScreenProps) {
   );
 }
 
-const useStyles = themed((colours) => ({
+const useStyles = createStylesHook((colours) => ({
   page: { flex: 1, backgroundColor: colours.ground },
   header: { paddingHorizontal: SPACE.l, paddingVertical: SPACE.s },
   content: { flexGrow: 1, gap: SPACE.l, padding: SPACE.l, paddingTop: SPACE.xs },

@@ -3,9 +3,9 @@ import { Text as NativeText, type TextProps } from 'react-native';
 
 import { measureText } from '../graphics/textLayout';
 import { useEnvironment } from './environment';
-import { type ColourName, SPACE, TYPE } from './theme';
+import { type ColourName, SPACE, TEXT_VARIANTS } from './theme';
 
-export type Variant = keyof typeof TYPE;
+export type Variant = keyof typeof TEXT_VARIANTS;
 
 type Props = Pick<TextProps, 'role' | 'aria-label' | 'aria-hidden' | 'aria-live'> & {
   children: string;
@@ -18,8 +18,8 @@ type Props = Pick<TextProps, 'role' | 'aria-label' | 'aria-hidden' | 'aria-live'
 
 const FRACTION = /([⅛¼⅜½⅝¾⅞])/;
 
-export function typeStyle(variant: Variant, textScale: number) {
-  const { size, line, weight, maxScale } = TYPE[variant];
+export function getTextStyle(variant: Variant, textScale: number) {
+  const { size, line, weight, maxScale } = TEXT_VARIANTS[variant];
   const fontSize = size * Math.min(Math.max(textScale, 1), maxScale);
   return { fontSize, lineHeight: Math.round(fontSize * line), fontWeight: weight };
 }
@@ -38,7 +38,7 @@ function computeFitRatio(text: string, lineEms: number) {
 }
 
 /** The digits of ¼, ½ and ¾ are tiny at the size of their neighbours. */
-function withLargerFractions(text: string, fontSize: number) {
+function enlargeFractions(text: string, fontSize: number) {
   if (!FRACTION.test(text)) return text;
   return text.split(FRACTION).map((part, index) =>
     index % 2 === 0 ? (
@@ -60,7 +60,7 @@ export const Text = memo(function Text({
   ...rest
 }: Props) {
   const { colours, textScale, width } = useEnvironment();
-  const type = typeStyle(variant, textScale);
+  const type = getTextStyle(variant, textScale);
   const emWidth = type.fontSize * (type.fontWeight === '400' ? REGULAR_WIDTH_RATIO : 1);
   const fitRatio = computeFitRatio(children, (width - TEXT_INSETS) / emWidth);
   const fontSize = type.fontSize * fitRatio;
@@ -81,7 +81,7 @@ export const Text = memo(function Text({
       }}
       {...rest}
     >
-      {variant === 'display' ? children : withLargerFractions(children, fontSize)}
+      {variant === 'display' ? children : enlargeFractions(children, fontSize)}
     </NativeText>
   );
 });

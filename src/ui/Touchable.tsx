@@ -7,8 +7,8 @@ import {
   type ViewProps,
 } from 'react-native';
 
-import { themed, useEnvironment } from './environment';
-import { TARGET } from './theme';
+import { createStylesHook, useEnvironment } from './environment';
+import { MIN_TARGET_SIZE } from './theme';
 
 export type TouchableProps = Omit<PressableProps, 'style' | 'children' | 'onPress'> & {
   label: string;
@@ -61,8 +61,8 @@ export function Touchable(props: TouchableProps) {
   );
 }
 
-const useStyles = themed((colours) => ({
-  target: { minHeight: TARGET, minWidth: TARGET, maxWidth: '100%' },
+const useStyles = createStylesHook((colours) => ({
+  target: { minHeight: MIN_TARGET_SIZE, minWidth: MIN_TARGET_SIZE, maxWidth: '100%' },
   dim: { opacity: 0.65 },
   highlight: { backgroundColor: colours.pressed },
   disabled: { opacity: 0.45 },

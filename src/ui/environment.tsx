@@ -3,12 +3,12 @@ import { Dimensions, StyleSheet, useColorScheme, View } from 'react-native';
 
 import type { Device } from '../device';
 import type { Localization } from '../i18n/localization';
-import { type Colours, LARGE_TEXT, PALETTES } from './theme';
+import { type Colours, LARGE_TEXT_SCALE, PALETTES } from './theme';
 import { useReducedMotion } from './useReducedMotion';
 
-type Given = { device: Device; localization: Localization; textScale: number };
+type EnvironmentInputs = { device: Device; localization: Localization; textScale: number };
 
-type Environment = Given & {
+type Environment = EnvironmentInputs & {
   scheme: keyof typeof PALETTES;
   colours: Colours;
   largeText: boolean;
@@ -19,13 +19,16 @@ type Environment = Given & {
 
 const Context = createContext<Environment | null>(null);
 
-export function EnvironmentProvider({ children, ...given }: Given & { children: ReactNode }) {
-  const { device, localization, textScale } = given;
+export function EnvironmentProvider({
+  children,
+  ...inputs
+}: EnvironmentInputs & { children: ReactNode }) {
+  const { device, localization, textScale } = inputs;
   const scheme = useColorScheme() === 'dark' ? 'dark' : 'light';
   const [width, setWidth] = useState(() => Dimensions.get('window').width);
   const reducesMotion = useReducedMotion();
   const environment = useMemo((): Environment => {
-    const largeText = textScale >= LARGE_TEXT;
+    const largeText = textScale >= LARGE_TEXT_SCALE;
     const colours = PALETTES[scheme];
     return { device, localization, textScale, scheme, colours, largeText, reducesMotion, width };
   }, [device, localization, textScale, scheme, reducesMotion, width]);
@@ -50,7 +53,7 @@ export const useLocalization = (): Localization => useEnvironment().localization
 type Styles = Parameters<typeof StyleSheet.create>[0];
 
 /** Returns a hook that gives `styles` for the current colour scheme. */
-export function themed<const ThemedStyles extends Styles>(
+export function createStylesHook<const ThemedStyles extends Styles>(
   styles: (colours: Colours) => ThemedStyles,
 ) {
   const sheets = {

@@ -4,10 +4,10 @@ import type { ReactNode } from 'react';
 import { Platform, View } from 'react-native';
 
 import { IconButton } from './Button';
-import { themed, useEnvironment, useLocalization } from './environment';
+import { createStylesHook, useEnvironment, useLocalization } from './environment';
 import { Row } from './layout';
 import { Text } from './Text';
-import { CAPSULE_RADIUS, SPACE, TARGET } from './theme';
+import { CAPSULE_RADIUS, MIN_TARGET_SIZE, SPACE } from './theme';
 
 type Titles = { title: string; subtitle?: string };
 
@@ -62,10 +62,10 @@ export function BackBar({ title, subtitle, onBack }: Partial<Titles> & { onBack:
   );
 }
 
-const useStyles = themed((colours) => ({
+const useStyles = createStylesHook((colours) => ({
   bar: { minHeight: 56, paddingHorizontal: SPACE.l, paddingVertical: SPACE.xs },
   androidBar: { paddingLeft: SPACE.xs },
   disc: { borderRadius: CAPSULE_RADIUS, backgroundColor: colours.box },
   titles: { flex: 1 },
-  centredTitles: { marginRight: TARGET + SPACE.s },
+  centredTitles: { marginRight: MIN_TARGET_SIZE + SPACE.s },
 }));

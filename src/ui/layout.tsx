@@ -1,7 +1,7 @@
 import { Children, type ReactNode } from 'react';
 import { StyleSheet, View, type ViewProps } from 'react-native';
 
-import { themed, useEnvironment } from './environment';
+import { createStylesHook, useEnvironment } from './environment';
 import { ICON_TILE_SIZE } from './IconTile';
 import { BackgroundContext, useFills, useSurfaceStyle } from './surface';
 import { Heading } from './Text';
@@ -23,9 +23,19 @@ export const Row = ({ wraps, spread, style, ...rest }: RowProps) => (
   <Column style={[rows.row, wraps && rows.wraps, spread && rows.spread, style]} {...rest} />
 );
 
-/** Equal columns, which stack when one would be narrower than `least` at this text size. */
-export function SideBySide({ least, children }: { least: number; children: ReactNode }) {
-  const column = { flexGrow: 1, flexShrink: 1, flexBasis: least * useEnvironment().textScale };
+/** Equal columns, which stack when one would be narrower than `minColumnWidth` at this text size. */
+export function SideBySide({
+  minColumnWidth,
+  children,
+}: {
+  minColumnWidth: number;
+  children: ReactNode;
+}) {
+  const column = {
+    flexGrow: 1,
+    flexShrink: 1,
+    flexBasis: minColumnWidth * useEnvironment().textScale,
+  };
   return (
     <Row wraps gap="m" style={{ alignItems: 'flex-start' }}>
       {Children.map(children, (child) => (
@@ -96,7 +106,7 @@ const rows = StyleSheet.create({
   spread: { justifyContent: 'space-between' },
 });
 
-const useStyles = themed((colours) => ({
+const useStyles = createStylesHook((colours) => ({
   surface: { borderRadius: SURFACE_RADIUS, overflow: 'hidden' },
   // It lies just above its row, so the surface clips the first one.
   separator: {

@@ -3,7 +3,7 @@ import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
-import { themed, useEnvironment, useLocalization } from './environment';
+import { createStylesHook, useEnvironment, useLocalization } from './environment';
 import { type Glyph, Icon } from './Icon';
 import { IconTile, type Tone } from './IconTile';
 import { Spoken } from './layout';
@@ -13,9 +13,9 @@ import { Touchable, type TouchableProps } from './Touchable';
 
 export const ROW_PADDING = { paddingHorizontal: SPACE.l, paddingVertical: 10 };
 
-type Words = { label: string; detail?: string | null };
+type RowLabels = { label: string; detail?: string | null };
 
-type ControlRowProps = Words &
+type ControlRowProps = RowLabels &
   Omit<TouchableProps, 'children'> & {
     before?: ReactNode;
     after?: ReactNode;
@@ -47,7 +47,7 @@ function ControlRow(props: ControlRowProps) {
 }
 
 /** `picture` is a decoration in place of `glyph`. */
-type LinkProps = Words & {
+type LinkProps = RowLabels & {
   glyph?: Glyph;
   picture?: ReactNode;
   tone?: Tone;
@@ -68,10 +68,10 @@ export function LinkRow({ glyph, picture, tone, ...rest }: LinkProps) {
   );
 }
 
-type ToggleProps = Words & { value: boolean; onChange: (value: boolean) => unknown };
+type ToggleProps = RowLabels & { value: boolean; onChange: (value: boolean) => unknown };
 
 /** The whole row is the switch, which makes a far larger target than the system's control. */
-export function SwitchRow({ value, onChange, ...words }: ToggleProps) {
+export function SwitchRow({ value, onChange, ...labels }: ToggleProps) {
   const styles = useStyles();
   const { largeText } = useEnvironment();
   const track = (
@@ -88,14 +88,14 @@ export function SwitchRow({ value, onChange, ...words }: ToggleProps) {
       aria-checked={value}
       onPress={onPress}
       after={track}
-      {...words}
+      {...labels}
     />
   );
 }
 
 /** With the role `radio`, it is one of several exclusive options. */
 export function CheckRow(props: ToggleProps & { role?: 'checkbox' | 'radio' }) {
-  const { value, onChange, role = 'checkbox', ...words } = props;
+  const { value, onChange, role = 'checkbox', ...labels } = props;
   const styles = useStyles();
   const mark = (
     <View style={[styles.mark, styles[role], value && styles.markOn]}>
@@ -110,7 +110,7 @@ export function CheckRow(props: ToggleProps & { role?: 'checkbox' | 'radio' }) {
       aria-checked={value}
       onPress={onPress}
       before={mark}
-      {...words}
+      {...labels}
     />
   );
 }
@@ -136,7 +136,7 @@ export const DetailRow = ({ label, detail }: { label: string; detail: string }) 
   </View>
 );
 
-const useStyles = themed((colours) => ({
+const useStyles = createStylesHook((colours) => ({
   row: {
     flexDirection: 'row',
     alignItems: 'center',

@@ -60,10 +60,10 @@ export const RADIUS = 14;
 export const SURFACE_RADIUS = 20;
 /** Makes a control with one line of text a capsule. */
 export const CAPSULE_RADIUS = 28;
-export const TARGET = 48;
+export const MIN_TARGET_SIZE = 48;
 
 /** Large type grows less than body text, as it does in the phones' own apps. */
-export const TYPE = {
+export const TEXT_VARIANTS = {
   display: { size: 68, line: 1.15, weight: '700', maxScale: 1.1 },
   figure: { size: 38, line: 1.15, weight: '700', maxScale: 1.4 },
   largeTitle: { size: 32, line: 1.2, weight: '700', maxScale: 1.2 },
@@ -79,6 +79,6 @@ export const TYPE = {
 } as const;
 
 /** From this text scale on, what stands side by side is stacked. */
-export const LARGE_TEXT = 1.3;
+export const LARGE_TEXT_SCALE = 1.3;
 
 export const MOTION_DURATION_MS = 220;

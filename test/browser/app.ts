@@ -2,7 +2,7 @@ import { readFile } from 'node:fs/promises';
 
 import { expect, test as base } from '@playwright/test';
 
-import { printedPages } from './print';
+import { readPrintedPages } from './print';
 
 const ROLES = ['button', 'tab', 'radio', 'switch', 'checkbox'];
 
@@ -16,11 +16,11 @@ async function openBlankPage(page) {
 
 /** The acceptance checks' driver in Chromium, and a little more for the browser's own tests. */
 export function createBrowserDriver(page) {
-  const control = (name) =>
+  const locateControl = (name) =>
     ROLES.map((role) => page.getByRole(role, { name, exact: true, disabled: false }))
       .reduce((all, one) => all.or(one))
       .and(page.locator('[role=dialog] *, body:not(:has([role=dialog])) :not(#tray *)'));
-  const text = (matcher) =>
+  const locateText = (matcher) =>
     page
       .getByText(matcher, { exact: true })
       .and(page.locator(':not([aria-hidden=true] *)'))
@@ -69,7 +69,7 @@ export function createBrowserDriver(page) {
       await page.evaluate(() => window.memoryCard.setState({ isMounted: false }));
       await app.setClock(now);
     },
-    tap: (label) => control(label).click(),
+    tap: (label) => locateControl(label).click(),
     /** Taps the row whose accessible name is `label`, a colon and any value. */
     tapRow: (label) => app.tap(new RegExp(`^${RegExp.escape(label)}\\s?: `)),
     type: (label, typed) => page.getByRole('textbox', { name: label, exact: true }).fill(typed),
@@ -80,16 +80,16 @@ export function createBrowserDriver(page) {
     },
     cancelPicker: () => page.getByRole('dialog').getByRole('button').last().click(),
     async swipeLeft(label, fraction) {
-      await control(label).hover();
-      const { x, y, width, height } = await control(label).boundingBox();
+      await locateControl(label).hover();
+      const { x, y, width, height } = await locateControl(label).boundingBox();
       await page.mouse.move(x + width - 5, y + height / 2);
       await page.mouse.down();
       await page.mouse.move(x + width * (1 - fraction), y + height / 2, { steps: 20 });
       await page.mouse.up();
     },
-    see: (matcher) => expect(text(matcher).first()).toBeVisible(),
-    dontSee: (matcher) => expect(text(matcher)).toHaveCount(0),
-    seeControl: (label) => expect(control(label).first()).toBeVisible(),
+    see: (matcher) => expect(locateText(matcher).first()).toBeVisible(),
+    dontSee: (matcher) => expect(locateText(matcher)).toHaveCount(0),
+    seeControl: (label) => expect(locateControl(label).first()).toBeVisible(),
     seeChart: () => page.locator('[role=img] svg').waitFor(),
     seeNotifications: (count) => expect(page.getByTestId('notification')).toHaveCount(count),
     async tapToOpenSettings(label) {
@@ -115,7 +115,9 @@ export function createBrowserDriver(page) {
     },
     async tapToReceive(label) {
       const { name, text } = await app.tapToDownload(label);
-      return name.endsWith('.html') ? (await printedPages(page.context(), text)).join(' ') : text;
+      return name.endsWith('.html')
+        ? (await readPrintedPages(page.context(), text)).join(' ')
+        : text;
     },
   };
   return app;

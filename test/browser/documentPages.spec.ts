@@ -4,7 +4,7 @@ import { renderAlertCard } from '../../src/report/renderAlertCard';
 import { renderDoseSheet } from '../../src/report/renderDoseSheet';
 import { readDoseSheetData } from '../../src/store/doseSheet';
 import { CATALOGUES_BY_LOCALE } from '../support/catalogues';
-import { patient } from '../support/patient';
+import { createPatient } from '../support/patient';
 import { listTextRuns, test } from './print';
 
 const POINTS_PER_MM = 72 / 25.4;
@@ -14,13 +14,13 @@ const CARD_DETAILS = { patientName: 'Иван Łukasz', clinicPhone: '020 7946 0
 
 async function createDoseSheet(languageTag, region) {
   const locale = { languageTags: [languageTag], region, uses24Hours: null, firstWeekday: 1 };
-  const app = await patient({ locale });
-  await app.plan([1.5]);
+  const app = await createPatient({ locale });
+  await app.savePlan([1.5]);
   return renderDoseSheet(await readDoseSheetData(app.store), app.state.localization);
 }
 
 async function createAlertCard() {
-  const app = await patient({ settings: CARD_DETAILS });
+  const app = await createPatient({ settings: CARD_DETAILS });
   const { profile, now, localization } = app.state;
   return renderAlertCard({ profile, lastReadings: [] }, now.day, localization);
 }

@@ -25,7 +25,7 @@ for (const languageTag of ['en-GB', 'en-US', 'de-DE']) {
 
 test('a Skip is as large as a dose', async ({ printPdf }) => {
   const app = await createPatient('de-DE');
-  await app.pause('2027-03-10', '2027-03-12');
+  await app.addPause('2027-03-10', '2027-03-12');
   const runs = await listTextRuns(await printPdf(await createSheet(app)));
   const getFontSize = (prefix) => runs.find(({ text }) => text.startsWith(prefix)).fontSize;
   expect(getFontSize('Pause')).toBeCloseTo(getFontSize('3,5'), 0);
@@ -42,7 +42,7 @@ test('large combinations and long notes continue on pages that each have the nam
   const app = await createPatient();
   await enterCombination(app, 4, { 5: 0.5, 1: 1, 0.5: 1 });
   await enterCombination(app, 3.5, { 3: 0.25, 1: 2.5, 0.5: 0.5 });
-  await app.pause('2027-03-10', '2027-03-12', 'Surgery');
+  await app.addPause('2027-03-10', '2027-03-12', 'Surgery');
   await app.addNote('Heparin <b>injections</b> '.repeat(150), '2027-03-11', '2027-03-14');
   const pages = await printPages(await createSheet(app));
   expect(pages.length).toBeGreaterThan(1);

@@ -39,7 +39,7 @@ export async function listTextRuns(pdf) {
 }
 
 /** The text of each page that Chromium prints, with single spaces. */
-export const printedPages = async (context, html) =>
+export const readPrintedPages = async (context, html) =>
   extractPages(await printInChromium(context, html));
 
 const PRINT_FIXTURES = {

@@ -1,10 +1,10 @@
 import { expect } from '@playwright/test';
 
+import { generateSampleDiary } from '../../dev/sampleDiary';
 import { REPORT_SECTIONS } from '../../src/diary/model';
 import { addDays, listDays } from '../../src/diary/time/day';
-import { sampleDiary } from '../../dev/sampleDiary';
 import { CATALOGUES_BY_LOCALE } from '../support/catalogues';
-import { openApp, patient } from '../support/patient';
+import { createPatient, openApp } from '../support/patient';
 import { createReport } from '../support/report';
 import { importCsv } from '../support/transfer';
 import { listTextRuns, test } from './print';
@@ -25,7 +25,7 @@ const LOCALES = {
 
 /** A time on every dose, a reading every two weeks, and an 80-character comment on every fifth. */
 async function createDenseDiary(dayCount, locale) {
-  const app = await patient({ locale });
+  const app = await createPatient({ locale });
   const days = listDays({ from: addDays('2027-03-04', 1 - dayCount), to: '2027-03-03' });
   const rows = days.map(
     (day, index) =>
@@ -35,7 +35,7 @@ async function createDenseDiary(dayCount, locale) {
     app,
     ['date;tablets;strength;taken_at;inr;comment;measured_at', ...rows].join('\n'),
   );
-  await app.plan([1, 1, 1, 1, 1, 1, 1.5]);
+  await app.savePlan([1, 1, 1, 1, 1, 1, 1.5]);
   return { app, doseCount: days.length, readingCount: Math.ceil(days.length / 14) };
 }
 
@@ -76,7 +76,7 @@ for (const [paperName, locale] of Object.entries(LOCALES)) {
 for (const [tag, t] of Object.entries(CATALOGUES_BY_LOCALE)) {
   test(`a year's report prints as many pages as it numbers in ${tag}`, async ({ printPages }) => {
     const app = await openApp({ locale: { ...LOCALES.A4, languageTags: [tag] } });
-    await app.store.write(({ now }) => sampleDiary(400, now, 1));
+    await app.store.write(({ now }) => generateSampleDiary(400, now, 1));
     const pages = await printPages(await createReport(app, { periodDays: 365 }));
     expect(pages.at(-1)).toContain(t.report.page(pages.length, pages.length));
   });
@@ -85,7 +85,7 @@ for (const [tag, t] of Object.entries(CATALOGUES_BY_LOCALE)) {
 for (const tag of ['es-US', 'fr-CA']) {
   test(`92 days with a full page 1 print on 2 Letter pages in ${tag}`, async ({ printPages }) => {
     const { app } = await createDenseDiary(92, { ...LOCALES.Letter, languageTags: [tag] });
-    await app.pause('2027-02-23', '2027-02-27', 'Dental treatment');
+    await app.addPause('2027-02-23', '2027-02-27', 'Dental treatment');
     await app.addNote('Antibiotic', '2027-02-13', '2027-02-19');
     await app.addNote('Heparin injections', '2027-02-23', '2027-02-27');
     await app.addNote('Nosebleed', '2027-03-02');
@@ -135,7 +135,7 @@ test.describe('a report of one year', () => {
 });
 
 test('markup in a comment prints as typed', async ({ printPages }) => {
-  const app = await patient();
+  const app = await createPatient();
   await app.addInr('2027-03-04', 1.8, { comment: 'INR <2 & <b>ill</b>' });
   const [text] = await printPages(await createReport(app));
   expect(text).toContain('INR <2 & <b>ill</b>');
@@ -150,7 +150,7 @@ for (const [name, unit, marker] of [
   test(`a comment of ${name} that is longer than a page is printed whole`, async ({
     printPages,
   }) => {
-    const app = await patient();
+    const app = await createPatient();
     await app.addInr('2027-03-04', 2.5, { comment: unit.repeat(400) });
     const pages = await printPages(await createReport(app));
     expectNumberedPages(pages);

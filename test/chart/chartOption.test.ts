@@ -1,12 +1,12 @@
 import { init } from 'echarts/core';
 
-import { SAMPLE_DAYS, sampleDiary } from '../../dev/sampleDiary';
+import { generateSampleDiary, SAMPLE_DAY_COUNTS } from '../../dev/sampleDiary';
 import { buildChartOption } from '../../src/chart/chartOption';
-import { chartSvg } from '../../src/chart/chartSvg';
+import { renderChartSvg } from '../../src/chart/chartSvg';
 import { computeChartLayout } from '../../src/chart/layout';
-import { dayNumber } from '../../src/diary/time/day';
+import { toDayIndex } from '../../src/diary/time/day';
 import { readTrends } from '../../src/store/trends';
-import { openApp, patient } from '../support/patient';
+import { createPatient, openApp } from '../support/patient';
 
 const SIZE = { width: 360, height: 250, fontSize: 14 };
 const PALETTE = {
@@ -24,14 +24,14 @@ async function buildAllTimeChart(app) {
   const trends = await readTrends(app.store, null);
   const option = buildChartOption(trends, SIZE, PALETTE, app.state.localization);
   const layout = computeChartLayout(trends, SIZE, app.state.localization);
-  return { layout, option, svg: chartSvg(option, SIZE.width, SIZE.height) };
+  return { layout, option, svg: renderChartSvg(option, SIZE.width, SIZE.height) };
 }
 
 describe('a chart with extreme readings and an unconfirmed dose', () => {
   let chart;
   beforeAll(async () => {
-    const app = await patient();
-    await app.plan([1], { from: '2027-02-20', pastTaken: true });
+    const app = await createPatient();
+    await app.savePlan([1], { from: '2027-02-20', pastTaken: true });
     await app.addInr('2027-02-20', 0.5);
     await app.addInr('2027-02-25', 2.5);
     await app.addInr('2027-03-04', 10);
@@ -58,7 +58,7 @@ describe('a chart with extreme readings and an unconfirmed dose', () => {
   test('maps a date to the x that the layout expects', () => {
     const instance = init(null, null, { renderer: 'svg', ssr: true, ...SIZE });
     instance.setOption(chart.option);
-    const x = instance.convertToPixel({ xAxisIndex: 0 }, dayNumber('2027-02-25'));
+    const x = instance.convertToPixel({ xAxisIndex: 0 }, toDayIndex('2027-02-25'));
     instance.dispose();
     expect(chart.layout.dayScale.getX('2027-02-25')).toBeCloseTo(x);
   });
@@ -69,13 +69,13 @@ describe('a chart of 50 years', () => {
   let chart;
   beforeAll(async () => {
     app = await openApp();
-    await app.store.write(({ now }) => sampleDiary(SAMPLE_DAYS.get('50y'), now, 1));
+    await app.store.write(({ now }) => generateSampleDiary(SAMPLE_DAY_COUNTS.get('50y'), now, 1));
     chart = await buildAllTimeChart(app);
   });
 
   test('has every reading on its line', async () => {
     const line = chart.option.series.find(({ id }) => id === 'inr');
-    expect(line.data).toHaveLength((await app.diary()).readings.length);
+    expect(line.data).toHaveLength((await app.readDiary()).readings.length);
   });
 
   test('is under 150 KB as SVG', () => {

@@ -1,9 +1,9 @@
 import { buildChartOption } from '../../src/chart/chartOption';
-import { chartSvg } from '../../src/chart/chartSvg';
-import { addDays, dayNumber } from '../../src/diary/time/day';
+import { renderChartSvg } from '../../src/chart/chartSvg';
+import { addDays, toDayIndex } from '../../src/diary/time/day';
 import { GREYSCALE } from '../../src/report/chartSection';
 import { readTrends } from '../../src/store/trends';
-import { patient } from '../support/patient';
+import { createPatient } from '../support/patient';
 
 const SIZE = { width: 720, height: 250, fontSize: 14 };
 
@@ -16,7 +16,7 @@ async function buildChart(app, monthCount = 3) {
 describe('a reading of >8', () => {
   let chart;
   beforeAll(async () => {
-    const app = await patient();
+    const app = await createPatient();
     await app.addInr('2027-03-01', 8, { sign: '>' });
     chart = await buildChart(app);
   });
@@ -28,7 +28,7 @@ describe('a reading of >8', () => {
   });
 
   test('is labelled with its sign', () => {
-    expect(chartSvg(chart.option, SIZE.width, SIZE.height)).toContain('&gt;8.0');
+    expect(renderChartSvg(chart.option, SIZE.width, SIZE.height)).toContain('&gt;8.0');
   });
 });
 
@@ -36,15 +36,15 @@ test.each([
   [56, [2, 3]],
   [57, [2, NaN, 3]],
 ])('readings %i days apart give the line %j', async (dayCount, expectedValues) => {
-  const app = await patient();
+  const app = await createPatient();
   await app.addInr(addDays('2027-03-01', -dayCount), 2);
   await app.addInr('2027-03-01', 3);
   expect((await buildChart(app)).getData('inr').map(([, y]) => y)).toEqual(expectedValues);
 });
 
 test('a note with no end is marked from its first day through today', async () => {
-  const app = await patient();
+  const app = await createPatient();
   await app.addNote('Antibiotic', '2027-03-01', null);
   const [[left], [right]] = (await buildChart(app, 1)).getData('notes');
-  expect([left, right]).toEqual([dayNumber('2027-03-01') - 0.5, dayNumber('2027-03-04') + 0.5]);
+  expect([left, right]).toEqual([toDayIndex('2027-03-01') - 0.5, toDayIndex('2027-03-04') + 0.5]);
 });

@@ -1,6 +1,6 @@
 import { init } from 'echarts/core';
 
-import { SAMPLE_DAYS, sampleDiary } from '../../dev/sampleDiary';
+import { generateSampleDiary, SAMPLE_DAY_COUNTS } from '../../dev/sampleDiary';
 import { buildChartOption } from '../../src/chart/chartOption';
 import { measureText } from '../../src/graphics/textLayout';
 import { GREYSCALE } from '../../src/report/chartSection';
@@ -8,7 +8,7 @@ import { computeChartSize } from '../../src/screens/chart/chartSize';
 import { saveTargetRange } from '../../src/store/inr/targetRange';
 import { readTrends } from '../../src/store/trends';
 import { CATALOGUES_BY_LOCALE } from '../support/catalogues';
-import { openApp, patient } from '../support/patient';
+import { createPatient, openApp } from '../support/patient';
 import { getWindowSize } from '../support/windowSizes';
 
 const SYSTEM_BARS_HEIGHT = 84;
@@ -68,8 +68,8 @@ function findLabelProblems(texts, { width, height }) {
 }
 
 async function createNewPatient(options) {
-  const app = await patient(options);
-  await app.plan([1, 1.5], { from: '2027-02-14', pastTaken: true });
+  const app = await createPatient(options);
+  await app.savePlan([1, 1.5], { from: '2027-02-14', pastTaken: true });
   await app.addInr('2027-02-14', 1.1);
   await app.addInr('2027-03-04', 2.3);
   return app;
@@ -78,7 +78,7 @@ async function createNewPatient(options) {
 /** Five years, then a change to a narrow range, and results at both ends of the scale. */
 async function createExtremePatient() {
   const app = await openApp();
-  await app.store.write(({ now }) => sampleDiary(SAMPLE_DAYS.get('5y'), now, 1));
+  await app.store.write(({ now }) => generateSampleDiary(SAMPLE_DAY_COUNTS.get('5y'), now, 1));
   await saveTargetRange(app.store, { targetLow: 150, targetHigh: 175, from: '2027-02-20' });
   await app.addInr('2027-02-05', 0.8, { sign: '<' });
   await app.addInr('2027-03-03', 10, { sign: '>' });
@@ -129,7 +129,7 @@ describe('in every range and size', () => {
     'no label collides or is clipped in %s',
     async (tag) => {
       const locale = { languageTags: [tag], region: null, uses24Hours: null, firstWeekday: 1 };
-      const { localization } = (await patient({ locale })).state;
+      const { localization } = (await createPatient({ locale })).state;
       const problems = trendsList.flatMap((trends) =>
         SIZES.flatMap((size) =>
           findLabelProblems(listDrawnTexts(trends, size, localization), size).map(

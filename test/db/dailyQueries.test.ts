@@ -1,4 +1,4 @@
-import { sampleDiary } from '../../dev/sampleDiary';
+import { generateSampleDiary } from '../../dev/sampleDiary';
 import { getMedicine } from '../../src/diary/amounts/amount';
 import { addDays } from '../../src/diary/time/day';
 import { readLastLocation, readLatestReadings, setNextCheck } from '../../src/store/inr/readings';
@@ -10,7 +10,7 @@ import { readDay, readMonth } from '../../src/store/plan/doses';
 import { readPlanOutlook } from '../../src/store/plan/outlook';
 import { readStockDetails } from '../../src/store/supply/stock';
 import { readSupplyAlerts, readSupplySummary } from '../../src/store/supply/summary';
-import { openApp, stored } from '../support/patient';
+import { openApp, toStoredAmount } from '../support/patient';
 import { countVisitedRows, listTableScans, recordStatements } from '../support/queryCosts';
 
 const TODAY = '2027-03-04';
@@ -26,24 +26,24 @@ function addRareRecords(diary, dayCount) {
     const metadata = { ...identity, updatedAt: identity.createdAt };
     const period = { startDate: date, endDate: addDays(date, 1) };
     const medicine = getMedicine(diary.profile);
-    const parts = [{ strength: stored(5), count: stored(1) }];
+    const parts = [{ strength: toStoredAmount(5), count: toStoredAmount(1) }];
     diary.pauses.push({ ...metadata, ...medicine, ...period, reason: null });
     diary.overrides.push({ ...metadata, ...medicine, date, amount: 0 });
     diary.notes.push({ ...metadata, ...period, text: 'A cold' });
-    diary.combinations.push({ ...identity, ...period, amount: stored(5), parts });
+    diary.combinations.push({ ...identity, ...period, amount: toStoredAmount(5), parts });
   }
 }
 
 /** Every table holds history, and the tablets were last counted on the first day. */
 async function openHistory(dayCount) {
   const app = await openApp();
-  const diary = sampleDiary(dayCount, app.state.now, 1);
+  const diary = generateSampleDiary(dayCount, app.state.now, 1);
   addRareRecords(diary, dayCount);
   diary.stockEntries.push({
     id: 'count',
     kind: 'count',
-    strength: stored(5),
-    tabletCount: stored(2000),
+    strength: toStoredAmount(5),
+    tabletCount: toStoredAmount(2000),
     doseTiming: 'beforeDose',
     createdAt: `${addDays(TODAY, -dayCount)}T09:00:00.000Z`,
   });
@@ -87,13 +87,13 @@ const DAILY_ACTIONS = {
   'the first unconfirmed days': ({ store }) => readMissed(store, 1),
   'the INR list': ({ store }) => readLatestReadings(store, 10),
   'the current plan': ({ store }) => readPlanOutlook(store),
-  'saving a plan': (app) => app.plan([1, 1.5]),
+  'saving a plan': (app) => app.savePlan([1, 1.5]),
   'saving an INR': (app) => app.addInr(TODAY, 2.5),
   'setting the next check': ({ store }) =>
     Promise.all([readLastLocation(store), setNextCheck(store, '2027-04-01')]),
   'the summary since the last INR': ({ store }) => readSinceInr(store),
   'the stock': ({ store }) =>
-    Promise.all([readSupplySummary(store), readStockDetails(store, stored(5))]),
+    Promise.all([readSupplySummary(store), readStockDetails(store, toStoredAmount(5))]),
 };
 
 describe.each(Object.entries(DAILY_ACTIONS))('%s', (_name, action) => {

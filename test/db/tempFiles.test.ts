@@ -1,7 +1,7 @@
 import { readdirSync, statSync } from 'node:fs';
 
 import { undoTransfer } from '../../src/store/transfer/restore';
-import { patient } from '../support/patient';
+import { createPatient } from '../support/patient';
 import { setUpTempDirectory } from '../support/tempDirectory';
 import { createBackupText, restoreText } from '../support/transfer';
 
@@ -22,8 +22,8 @@ async function createsTempFile(app, action) {
 }
 
 async function createPatientWithHistory() {
-  const app = await patient({ path: resolveTempPath('diary.sqlite') });
-  await app.plan([1], { from: '2025-03-01', pastTaken: true });
+  const app = await createPatient({ path: resolveTempPath('diary.sqlite') });
+  await app.savePlan([1], { from: '2025-03-01', pastTaken: true });
   return app;
 }
 

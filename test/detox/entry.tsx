@@ -5,7 +5,7 @@ import { App } from '../../src/App';
 import type { Device } from '../../src/device';
 import { phoneDevice } from '../../src/phone/device';
 import { printPdfFile } from '../../src/phone/pdf';
-import { fileOf } from '../stubs/files';
+import { createPickedFile } from '../stubs/files';
 import { createStubClient } from './stubClient';
 import { port } from './stubServerAddress.json';
 
@@ -29,12 +29,12 @@ const detoxDevice: Device = {
     ...phoneDevice.files,
     async pick() {
       const file = await callServer('pickFile');
-      return file && fileOf(file.text, file.name);
+      return file && createPickedFile(file.text, file.name);
     },
     share: (file) => callServer('receiveFile', file),
     async saveToDirectory(file) {
       await callServer('receiveFile', file);
-      return fileOf(file.text).bytes();
+      return createPickedFile(file.text).bytes();
     },
   },
   async makePdf(printable) {

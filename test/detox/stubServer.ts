@@ -2,12 +2,12 @@ import { once } from 'node:events';
 import { createServer } from 'node:http';
 import { json } from 'node:stream/consumers';
 
-import { recordingReminders } from '../stubs/reminders';
+import { createRecordingReminders } from '../stubs/reminders';
 
 function createState() {
   const state = {
     clockOffsetMs: 0,
-    reminders: recordingReminders({ epochMs: () => Date.now() + state.clockOffsetMs }),
+    reminders: createRecordingReminders({ epochMs: () => Date.now() + state.clockOffsetMs }),
     fileToPick: null,
     receivedFile: null,
   };

@@ -1,8 +1,8 @@
 import { parseAmount, sumQuantities } from '../../src/diary/amounts/amount';
-import { getLimits, stepped } from '../../src/diary/amounts/limits';
+import { getLimits, stepAmount } from '../../src/diary/amounts/limits';
 import { DEFAULT_SETTINGS } from '../../src/diary/profile';
 import { listPlainPieces } from '../../src/graphics/tabletShapes';
-import { stored } from '../support/patient';
+import { toStoredAmount } from '../support/patient';
 
 test.each([
   ['5', 5],
@@ -20,7 +20,7 @@ test.each([
   [' 0 ', 0],
   ['0.0001', 0.0001],
 ])('"%s" is read exactly as %s', (text, value) => {
-  expect(parseAmount(text)).toBe(stored(value));
+  expect(parseAmount(text)).toBe(toStoredAmount(value));
 });
 
 test.each([
@@ -46,8 +46,8 @@ test.each([
   ['Dindevan', 'mg', 300, 5],
 ])('%s in %s goes up to %s by %s', (drug, unit, highest, step) => {
   expect(getLimits({ drug, unit }, DEFAULT_SETTINGS)).toEqual({
-    highest: stored(highest),
-    step: stored(step),
+    highest: toStoredAmount(highest),
+    step: toStoredAmount(step),
   });
 });
 
@@ -60,32 +60,44 @@ test.each([
   [20, 1, null],
 ])('from %s mg, a step of %s gives %s', (from, direction, to) => {
   const limits = getLimits({ drug: 'Warfarin', unit: 'mg' }, DEFAULT_SETTINGS);
-  expect(stepped(stored(from), direction, limits)).toBe(stored(to));
+  expect(stepAmount(toStoredAmount(from), direction, limits)).toBe(toStoredAmount(to));
 });
 
 describe('a total', () => {
-  const of = (amount, unit, strength = null, drug = 'Warfarin') => ({
-    amount: stored(amount),
+  const createQuantity = (amount, unit, strength = null, drug = 'Warfarin') => ({
+    amount: toStoredAmount(amount),
     unit,
-    strength: stored(strength),
+    strength: toStoredAmount(strength),
     drug,
   });
 
   test.each([
-    ['is exact', [of(0.1, 'mg'), of(0.2, 'mg')], { value: 0.3, unit: 'mg' }],
-    ['converts known tablets', [of(0.75, 'tablet', 3), of(1, 'mg')], { value: 3.25, unit: 'mg' }],
+    [
+      'is exact',
+      [createQuantity(0.1, 'mg'), createQuantity(0.2, 'mg')],
+      { value: 0.3, unit: 'mg' },
+    ],
+    [
+      'converts known tablets',
+      [createQuantity(0.75, 'tablet', 3), createQuantity(1, 'mg')],
+      { value: 3.25, unit: 'mg' },
+    ],
     [
       'adds brands of one substance',
-      [of(1, 'mg'), of(2, 'mg', null, 'Coumadin')],
+      [createQuantity(1, 'mg'), createQuantity(2, 'mg', null, 'Coumadin')],
       { value: 3, unit: 'mg' },
     ],
     [
       'counts tablets of unknown strength',
-      [of(1, 'tablet'), of(0, 'mg'), of(0.5, 'tablet')],
+      [createQuantity(1, 'tablet'), createQuantity(0, 'mg'), createQuantity(0.5, 'tablet')],
       { value: 1.5, unit: 'tablet' },
     ],
-    ['never mixes those with mg', [of(1, 'tablet'), of(5, 'mg')], null],
-    ['never mixes drugs', [of(5, 'mg'), of(3, 'mg', null, 'Marcumar')], null],
+    ['never mixes those with mg', [createQuantity(1, 'tablet'), createQuantity(5, 'mg')], null],
+    [
+      'never mixes drugs',
+      [createQuantity(5, 'mg'), createQuantity(3, 'mg', null, 'Marcumar')],
+      null,
+    ],
   ])('%s', (_name, quantities, total) => {
     expect(sumQuantities(quantities)).toEqual(total);
   });

@@ -1,5 +1,5 @@
 import { LANGUAGES } from '../../src/diary/model';
-import { findNonAntagonist, proposedUnit, searchDrugs } from '../../src/diary/tablets/drugs';
+import { findNonAntagonist, getDefaultUnit, searchDrugs } from '../../src/diary/tablets/drugs';
 
 describe.each(LANGUAGES)('with nothing typed in %s, the picker', (language) => {
   const substances = searchDrugs('', language).map(({ substance }) => substance);
@@ -58,5 +58,5 @@ test.each([
   ['Marcumar', 'tablet'],
   ['Unlisted', 'mg'],
 ])('%s is proposed in %s', (drug, unit) => {
-  expect(proposedUnit(drug)).toBe(unit);
+  expect(getDefaultUnit(drug)).toBe(unit);
 });

@@ -1,7 +1,7 @@
 import { DateTime } from 'luxon';
 
-import { isDay, listDays, monthOf, weekOf } from '../../src/diary/time/day';
-import { correctedInstant, instantAt } from '../../src/diary/time/instant';
+import { getMonthSpan, getWeekSpan, isDay, listDays } from '../../src/diary/time/day';
+import { correctInstant, resolveInstant } from '../../src/diary/time/instant';
 
 test.each([
   ['2028-02-29', true],
@@ -28,20 +28,20 @@ test('a span that ends before it starts has no days', () => {
 });
 
 test('weeks and months have the right ends', () => {
-  expect(weekOf('2027-03-07', 1)).toEqual({ from: '2027-03-01', to: '2027-03-07' });
-  expect(weekOf('2027-03-07', 7)).toEqual({ from: '2027-03-07', to: '2027-03-13' });
-  expect(monthOf('2028-02-10')).toEqual({ from: '2028-02-01', to: '2028-02-29' });
+  expect(getWeekSpan('2027-03-07', 1)).toEqual({ from: '2027-03-01', to: '2027-03-07' });
+  expect(getWeekSpan('2027-03-07', 7)).toEqual({ from: '2027-03-07', to: '2027-03-13' });
+  expect(getMonthSpan('2028-02-10')).toEqual({ from: '2028-02-01', to: '2028-02-29' });
 });
 
 test.each([
   ['2027-03-28', '2027-03-28T01:30:00.000Z'],
   ['2027-10-31', '2027-10-31T01:30:00.000+01:00'],
 ])('01:30 in London on %s is one instant that still reads 01:30', (day, instant) => {
-  expect(instantAt({ day, time: '01:30' }, 'Europe/London')).toBe(instant);
+  expect(resolveInstant({ day, time: '01:30' }, 'Europe/London')).toBe(instant);
 });
 
 test('a time corrected after a journey keeps the offset it was recorded with', () => {
-  const corrected = correctedInstant(
+  const corrected = correctInstant(
     '2027-03-04T18:04:00.000+05:30',
     { day: '2027-03-04', time: '17:30' },
     'Europe/London',

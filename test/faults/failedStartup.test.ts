@@ -26,7 +26,7 @@ test('a first start that fails at any operation is completed by the next start',
 test('a return to the app that fails at any operation is reported, and the next one catches up', async () => {
   for (let failureIndex = 0; ; failureIndex++) {
     const app = await createPatientWithPlan();
-    await app.passTo('2027-07-01T12:00Z');
+    await app.advanceClockTo('2027-07-01T12:00Z');
     const { failedOperation } = await runWithFailure(app, { failureIndex }, app.store.refreshState);
     expect(app.state.stale || app.state.reminderProblem === 'failed').toBe(
       failedOperation !== null,
@@ -59,7 +59,7 @@ test('a restore from the recovery screen that fails at any operation never leave
 
 test("a full disk at start-up shows today's dose, not the recovery screen", async () => {
   const app = await createPatientWithPlan();
-  await app.passTo('2027-03-05T12:00Z');
+  await app.advanceClockTo('2027-03-05T12:00Z');
   app.device.database.before = (sql) => {
     if (/insert into/.test(sql)) throw new Error(INJECTED_MESSAGE);
   };

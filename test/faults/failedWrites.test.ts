@@ -28,7 +28,7 @@ import {
 import { saveBackup } from '../../src/store/transfer/exportFiles';
 import { readSafetyCopy, undoTransfer } from '../../src/store/transfer/restore';
 import { writeWeeklyCopyIfDue } from '../../src/store/transfer/safetyCopies';
-import { createPatientWithPlan, openApp, patient } from '../support/patient';
+import { createPatient, createPatientWithPlan, openApp } from '../support/patient';
 import * as supply from '../support/supply';
 import { createBackupText, CSV_HEADER, importCsv, restoreText } from '../support/transfer';
 import { dumpTables } from './dumpTables';
@@ -42,11 +42,11 @@ const CSV = `${CSV_HEADER}\n2027-02-01,5,mg,2.1,\n2027-03-03,3,mg,3.4,Cold\n${TO
 
 /** A diary with every kind of record, a delivered reminder and a restore that can be undone. */
 async function createFullDiary() {
-  const app = await patient({ settings: { reminderShowsAmount: true } });
-  await app.plan([1, 0.5], { from: '2027-03-01', to: '2027-03-12' });
+  const app = await createPatient({ settings: { reminderShowsAmount: true } });
+  await app.savePlan([1, 0.5], { from: '2027-03-01', to: '2027-03-12' });
   app.olderBackupText = await createBackupText(app);
   await intakes.confirmDose(app.store, TAKEN_DATE, { day: TAKEN_DATE, time: '18:00' });
-  await app.pause(PAUSE.from, PAUSE.to, PAUSE.reason);
+  await app.addPause(PAUSE.from, PAUSE.to, PAUSE.reason);
   await app.addNote('Antibiotic', TAKEN_DATE, null);
   await app.addInr('2027-03-03', 2.5, { nextCheck: TODAY });
   await clearAwaitedAnswer(app.store);
@@ -75,8 +75,8 @@ async function createRestoredDiary() {
 }
 
 async function createDiaryWithEndedPlan() {
-  const app = await patient();
-  await app.plan([1], { from: '2027-03-01', to: '2027-03-02' });
+  const app = await createPatient();
+  await app.savePlan([1], { from: '2027-03-01', to: '2027-03-02' });
   await app.store.reminders.waitUntilIdle();
   return app;
 }
@@ -93,7 +93,7 @@ async function createSupplyDiary() {
   await supply.countStock(app, 1, 60);
   await supply.fillPillBox(app);
   await app.returnAt('2027-04-20T12:00Z');
-  [app.stockEntry] = (await app.diary()).stockEntries;
+  [app.stockEntry] = (await app.readDiary()).stockEntries;
   return app;
 }
 
@@ -121,7 +121,7 @@ const defineDiary = (prepare) => async () => {
 };
 
 const createDiaryWithPastPause = defineDiary(async (app) => {
-  await app.pause(PAUSE.from, PAUSE.to);
+  await app.addPause(PAUSE.from, PAUSE.to);
   [app.pauseEntry] = await readPauses(app.store);
   await app.returnAt('2027-03-13T12:00Z');
 });
@@ -148,7 +148,7 @@ const WRITES = [
   [
     'recording a different amount with a note',
     (app) =>
-      intakes.saveTakenAmount(app.store, TODAY, app.quantity(2), {
+      intakes.saveTakenAmount(app.store, TODAY, app.createQuantity(2), {
         note: { date: TODAY, text: 'Twice' },
       }),
   ],
@@ -166,21 +166,24 @@ const WRITES = [
       await app.returnAt(`${TODAY}T13:00Z`);
     }),
   ],
-  ['entering a distant dose', (app) => app.enter('2027-08-01', 2), createPatientWithPlan],
-  ['moving a dose', (app) => app.enter('2027-02-20', 2, { from: TAKEN_DATE })],
+  ['entering a distant dose', (app) => app.enterDose('2027-08-01', 2), createPatientWithPlan],
+  ['moving a dose', (app) => app.enterDose('2027-02-20', 2, { from: TAKEN_DATE })],
   ['deleting a dose', ({ store }) => doses.deleteDose(store, TODAY)],
   [
     'recording a different amount',
-    (app) => intakes.saveTakenAmount(app.store, TODAY, app.quantity(2)),
+    (app) => intakes.saveTakenAmount(app.store, TODAY, app.createQuantity(2)),
   ],
-  ['replacing a plan', (app) => app.plan([2], { to: '2027-03-06' })],
-  ['adding to a plan', (app) => app.plan([2], { from: '2027-02-20', to: TODAY, existing: 'keep' })],
+  ['replacing a plan', (app) => app.savePlan([2], { to: '2027-03-06' })],
+  [
+    'adding to a plan',
+    (app) => app.savePlan([2], { from: '2027-02-20', to: TODAY, existing: 'keep' }),
+  ],
   [
     'a back-dated plan with first days',
     (app) =>
       saveSchedule(
         app.store,
-        { ...app.draft([2], '2027-03-02'), firstAmounts: [5000, 0] },
+        { ...app.createDraft([2], '2027-03-02'), firstAmounts: [5000, 0] },
         { existing: 'replace', pastTaken: true },
       ),
     createPatientWithPlan,
@@ -192,7 +195,7 @@ const WRITES = [
     ({ store, state }) => saveNote(store, { ...state.overview.notes[0], endDate: TODAY }),
   ],
   ['deleting a note', ({ store, state }) => deleteNote(store, state.overview.notes[0].id)],
-  ['pausing', (app) => app.pause(TODAY, '2027-03-06')],
+  ['pausing', (app) => app.addPause(TODAY, '2027-03-06')],
   ['removing a pause', (app) => app.removePause(PAUSE.from)],
   [
     'shortening a past pause whose doses were taken',
@@ -361,7 +364,7 @@ test('a write that SQLite has rolled back by itself rejects with the original er
 test('a response to a locked app that fails at any operation is either reported or kept', async () => {
   for (let failureIndex = 0; ; failureIndex++) {
     const app = await createPatientWithPlan();
-    await app.passTo(`${TODAY}T18:04Z`);
+    await app.advanceClockTo(`${TODAY}T18:04Z`);
     app.store.state.setState({ isLocked: true });
     const onError = jest.fn();
     subscribeToResponses(app.store, jest.fn(), onError);

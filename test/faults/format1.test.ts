@@ -2,7 +2,7 @@
 import { readFileSync } from 'node:fs';
 import { join } from 'node:path';
 
-import { testDevice } from '../stubs/device';
+import { createTestDevice } from '../stubs/device';
 import { openApp } from '../support/patient';
 import { restoreText } from '../support/transfer';
 
@@ -144,7 +144,7 @@ const EXPECTED_DEVICE_STATE = {
 const readFixture = (name) => readFileSync(join(__dirname, '../fixtures/format-1', name), 'utf8');
 
 function openDatabaseDump() {
-  const device = testDevice({ now: NOW });
+  const device = createTestDevice({ now: NOW });
   device.database.open().exec(readFixture('database.sql'));
   return openApp({ device });
 }
@@ -162,7 +162,7 @@ describe.each([
   test('opens with every record and field', async () => {
     const app = await openFixture();
     // Later formats may add fields.
-    expect(await app.diary()).toMatchObject(EXPECTED_DIARY);
+    expect(await app.readDiary()).toMatchObject(EXPECTED_DIARY);
   });
 
   test("keeps every day's amount, state, time and note", async () => {
@@ -177,7 +177,7 @@ describe.each([
 
   test('continues its plan without bringing back the deleted first day', async () => {
     const app = await openFixture();
-    expect(await app.amountsFrom('2027-07-01', 4)).toEqual([
+    expect(await app.readAmountTexts('2027-07-01', 4)).toEqual([
       'No dose',
       'Skip',
       '½ tablet',

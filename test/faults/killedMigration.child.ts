@@ -1,10 +1,10 @@
 // Usage: killedMigration.child.ts <databasePath> <killStatement>
-import { testDevice } from '../stubs/device';
+import { createTestDevice } from '../stubs/device';
 import { openApp } from '../support/patient';
 
 const [path, killStatement] = process.argv.slice(2);
 
-const device = testDevice({ path });
+const device = createTestDevice({ path });
 // A small cache makes SQLite write uncommitted pages into the database file.
 device.database.open().exec('pragma cache_size = 1');
 device.database.before = (sql) => {

@@ -2,7 +2,7 @@ import { readFileSync, writeFileSync } from 'node:fs';
 
 import { listDays } from '../../src/diary/time/day';
 import { confirmDose } from '../../src/store/intake/intakes';
-import { createPatientWithPlan, openApp, patient } from '../support/patient';
+import { createPatient, createPatientWithPlan, openApp } from '../support/patient';
 import { setUpTempDirectory } from '../support/tempDirectory';
 import { createBackupText, CSV_HEADER, importCsv, restoreText } from '../support/transfer';
 import { dumpTables } from './dumpTables';
@@ -16,8 +16,8 @@ const createLongCsv = () =>
   [CSV_HEADER, ...listDays(HISTORY).map((date) => `${date},5,mg,2.5,`)].join('\n');
 
 async function createLongBackup() {
-  const app = await patient({ drug: 'Sintrom', strength: 4 });
-  await app.plan([1, 0.5], { ...HISTORY, pastTaken: true });
+  const app = await createPatient({ drug: 'Sintrom', strength: 4 });
+  await app.savePlan([1, 0.5], { ...HISTORY, pastTaken: true });
   return createBackupText(app);
 }
 

@@ -2,12 +2,12 @@
 // Prints why the file or its first skipped row was rejected, or "accepted".
 import { readFileSync } from 'node:fs';
 
-import { FileError } from '../../src/transfer/fileText';
-import { patient } from '../support/patient';
+import { FileError } from '../../src/transfer/inputFile';
+import { createPatient } from '../support/patient';
 import { readCsv, restoreText } from '../support/transfer';
 
 async function readInput(fileKind, path) {
-  const app = await patient();
+  const app = await createPatient();
   try {
     if (fileKind === 'csv') {
       const { entries } = await readCsv(app, readFileSync(path));

@@ -1,5 +1,5 @@
+import { formatTimeInRange } from '../../src/i18n/formats/trendFormats';
 import { createEnglishLocalization, loadLocalization } from '../../src/i18n/localization';
-import { formatTimeInRange } from '../../src/i18n/trendFormats';
 
 const LOCALE = { languageTags: ['en-GB'], region: 'GB', uses24Hours: true, firstWeekday: 1 };
 

@@ -1,7 +1,7 @@
 import { loadLocalization } from '../../src/i18n/localization';
 import { changeSettings } from '../../src/store/profile';
 import { CATALOGUES_BY_LOCALE } from '../support/catalogues';
-import { createPatientWithPlan, patient } from '../support/patient';
+import { createPatient, createPatientWithPlan } from '../support/patient';
 import { createReport, extractText } from '../support/report';
 import { readCsv } from '../support/transfer';
 
@@ -26,7 +26,9 @@ test.each([
   ['nl-NL', ['½ tablet', '1 tablet', '1½ tablet', '2 tabletten']],
 ])('%s pluralises tablets as %j', async (tag, expected) => {
   const f = await loadFormats(tag);
-  expect([0.5, 1, 1.5, 2].map((value) => f.measure({ value, unit: 'tablet' }))).toEqual(expected);
+  expect([0.5, 1, 1.5, 2].map((value) => f.formatMeasure({ value, unit: 'tablet' }))).toEqual(
+    expected,
+  );
 });
 
 test.each([
@@ -34,7 +36,7 @@ test.each([
   ['de-DE', '2,25'],
   ['es-MX', '2.25'],
 ])('%s writes an INR as %s', async (tag, expected) => {
-  expect((await loadFormats(tag)).inrValue(225)).toBe(expected);
+  expect((await loadFormats(tag)).formatInrValue(225)).toBe(expected);
 });
 
 test.each([
@@ -42,7 +44,7 @@ test.each([
   ['en-US', true, /^18:04$/],
   ['de-DE', null, /^18:04$/],
 ])('%s with uses24Hours=%s writes a time as %s', async (tag, uses24Hours, expected) => {
-  expect((await loadFormats(tag, { uses24Hours })).time('18:04')).toMatch(expected);
+  expect((await loadFormats(tag, { uses24Hours })).formatTime('18:04')).toMatch(expected);
 });
 
 test.each([
@@ -77,7 +79,7 @@ describe.each(Object.entries(CATALOGUES_BY_LOCALE))('the %s catalogue', (_tag, t
       (state, index) => [`2027-03-0${index + 1}`, 2, t.amounts.tablets(2), state].join(';'),
     );
     const { entries } = await readCsv(
-      await patient(),
+      await createPatient(),
       [[date, dose, unit, 'status'].join(';'), ...rows].join('\n'),
       { strength: null },
     );

@@ -1,11 +1,11 @@
 import { readPlanOutlook } from '../../src/store/plan/outlook';
 import { saveSchedule } from '../../src/store/plan/schedules';
 import { changeSettings, saveMedicineSwitch } from '../../src/store/profile';
-import { patient, stored } from '../support/patient';
+import { createPatient, toStoredAmount } from '../support/patient';
 
 async function createPatientWithMgPlan(cycle, firstAmounts = []) {
-  const app = await patient({ unit: 'mg' });
-  const draft = { ...app.draft(cycle), firstAmounts: firstAmounts.map(stored) };
+  const app = await createPatient({ unit: 'mg' });
+  const draft = { ...app.createDraft(cycle), firstAmounts: firstAmounts.map(toStoredAmount) };
   await saveSchedule(app.store, draft, { existing: 'replace', pastTaken: false });
   return app;
 }
@@ -40,7 +40,7 @@ test.each([
 
 test('a first day that was changed by hand is named with its real amount', async () => {
   const app = await createPatientWithMgPlan([5], [2.5]);
-  await app.enter('2027-03-04', 1);
+  await app.enterDose('2027-03-04', 1);
   expect(await describePlans(app)).toEqual(['1 mg on Thu 4 Mar / Then 5 mg every day']);
 });
 
@@ -54,7 +54,11 @@ test('a plan in mg reads the same after a change of strength', async () => {
   const app = await createPatientWithMgPlan(WEEKLY_CYCLE);
   const expected = await describePlans(app);
   await app.returnAt('2027-03-06T12:00:00Z');
-  await saveMedicineSwitch(app.store, { drug: 'Warfarin', unit: 'mg', strength: stored(1) });
+  await saveMedicineSwitch(app.store, {
+    drug: 'Warfarin',
+    unit: 'mg',
+    strength: toStoredAmount(1),
+  });
   expect(await describePlans(app)).toEqual(expected);
 });
 

@@ -1,5 +1,5 @@
 import { undoDose } from '../../src/store/intake/intakes';
-import { createPatientWithPlan, openApp, patient } from '../support/patient';
+import { createPatient, createPatientWithPlan, openApp } from '../support/patient';
 import { createBackupText, restoreText } from '../support/transfer';
 
 const CREATED_AT = '2027-03-01T09:00:00Z';
@@ -71,7 +71,7 @@ describe('a format 1 diary', () => {
       const takenDose = createDose('2027-03-04', 1, { scheduleId: 'old', status: 'taken' });
       const app = await restoreOnNewPhone(createBackup(schedules, [takenDose]));
       await undoDose(app.store, '2027-03-04');
-      expect(await app.amountOn('2027-03-04')).toBe(expected);
+      expect(await app.readAmountText('2027-03-04')).toBe(expected);
     },
   );
 
@@ -79,7 +79,7 @@ describe('a format 1 diary', () => {
     const skips = [createDose('2027-03-05', 0), createDose('2027-03-06', 0)];
     const app = await restoreOnNewPhone(createBackup([newSchedule], skips));
     await app.removePause('2027-03-05');
-    expect(await app.amountsFrom('2027-03-05', 2)).toEqual(['2 tablets', '2 tablets']);
+    expect(await app.readAmountTexts('2027-03-05', 2)).toEqual(['2 tablets', '2 tablets']);
   });
 });
 
@@ -100,7 +100,7 @@ describe('in a backup with only the required fields', () => {
       createDose('2027-03-04', 1, { scheduleId: 'current' }),
     ];
     const app = await restoreOnNewPhone(createBackup(schedules, doses));
-    expect(await app.amountOn('2027-03-05')).toBe('1 tablet');
+    expect(await app.readAmountText('2027-03-05')).toBe('1 tablet');
   });
 
   test('a replaced plan does not resume, although the newest plan does not overlap it', async () => {
@@ -111,7 +111,7 @@ describe('in a backup with only the required fields', () => {
     ];
     const doses = [createDose('2027-03-01', 2, { scheduleId: 'replaced' })];
     const app = await restoreOnNewPhone(createBackup(schedules, doses));
-    expect(await app.amountOn('2027-03-05')).toBe('1 tablet');
+    expect(await app.readAmountText('2027-03-05')).toBe('1 tablet');
   });
 
   test('a plan that was replaced before its first dose gives no day an amount', async () => {
@@ -120,15 +120,15 @@ describe('in a backup with only the required fields', () => {
       createSchedule('current', [1], '2027-03-04', null, NEWER),
     ];
     const app = await restoreOnNewPhone(createBackup(schedules, []));
-    expect(await app.amountOn('2027-03-10')).toBe('1 tablet');
+    expect(await app.readAmountText('2027-03-10')).toBe('1 tablet');
   });
 });
 
 describe('a backup that was edited by hand', () => {
   async function createEditableBackup() {
-    const app = await patient();
-    await app.plan([1], { from: '2027-03-03', pastTaken: true });
-    await app.enter('2027-03-03', null, { note: 'Dentist' });
+    const app = await createPatient();
+    await app.savePlan([1], { from: '2027-03-03', pastTaken: true });
+    await app.enterDose('2027-03-03', null, { note: 'Dentist' });
     return JSON.parse(await createBackupText(app));
   }
 
@@ -149,15 +149,15 @@ describe('a backup that was edited by hand', () => {
   test("restores a taken dose's changed amount, which only `doses` holds", async () => {
     const backup = await createEditableBackup();
     backup.doses[0].amount = 2;
-    expect(await (await restoreOnNewPhone(backup)).amountOn('2027-03-03')).toBe('2 tablets');
+    expect(await (await restoreOnNewPhone(backup)).readAmountText('2027-03-03')).toBe('2 tablets');
   });
 
   test('restores lists in any order', async () => {
     const app = await createPatientWithPlan();
-    await app.plan([2], { from: '2027-03-06' });
+    await app.savePlan([2], { from: '2027-03-06' });
     const backup = JSON.parse(await createBackupText(app));
     backup.schedules.reverse();
     const restored = await restoreOnNewPhone(backup);
-    expect(await restored.amountsFrom('2027-03-05', 2)).toEqual(['1 tablet', '2 tablets']);
+    expect(await restored.readAmountTexts('2027-03-05', 2)).toEqual(['1 tablet', '2 tablets']);
   });
 });

@@ -3,7 +3,7 @@ import { readFileSync } from 'node:fs';
 import { join } from 'node:path';
 
 import { compareByDate } from '../../src/diary/time/day';
-import { testDevice } from '../stubs/device';
+import { createTestDevice } from '../stubs/device';
 
 export const DIARY_NAMES = ['paused-plan', 'ended-plan', 'changed-tablets'];
 
@@ -16,7 +16,7 @@ export const readDeviceFixture = (diaryName) => JSON.parse(readFixture(diaryName
 /** Returns the phone as the first release left it. */
 export function createFormat1Device(diaryName, path) {
   const { now, zone, pending, delivered } = readDeviceFixture(diaryName);
-  const device = testDevice({ now, zone, path });
+  const device = createTestDevice({ now, zone, path });
   device.database.open().exec(readFixture(diaryName, 'database.sql'));
   // The adapter lists a notification that was scheduled without data with empty data.
   for (const item of pending) device.reminders.pending.set(item.id, { ...item, data: {} });
@@ -34,7 +34,7 @@ export async function expectReleasedDiary(app, diaryName, fileName = 'expected.j
     dates.map((date) => ({ date, ...dose })),
   );
   expect(await app.listDoses(through)).toMatchObject(doses.sort(compareByDate));
-  const diary = await app.diary();
+  const diary = await app.readDiary();
   expect(diary.profile).toMatchObject(profile);
   expect(sortById(diary.readings)).toMatchObject(sortById(readings));
   expect(app.state.overview.appointment?.date ?? null).toBe(appointmentDate);

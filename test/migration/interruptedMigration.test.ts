@@ -4,7 +4,7 @@ import { createAppStore } from '../../src/store/createStore';
 import { dumpTables } from '../faults/dumpTables';
 import { runWithFailure } from '../faults/injectFailure';
 import { runChild } from '../faults/runChild';
-import { testDevice } from '../stubs/device';
+import { createTestDevice } from '../stubs/device';
 import { openApp } from '../support/patient';
 import { setUpTempDirectory } from '../support/tempDirectory';
 import { createFormat1Device, expectReleasedDiary, readDeviceFixture } from './fixtures';
@@ -109,7 +109,7 @@ describe('a process killed during the migration', () => {
       expect(readFileSync(path).equals(oldBytes)).toBe(false);
 
       const { now, zone } = readDeviceFixture(DIARY_NAME);
-      const device = testDevice({ now, zone, path });
+      const device = createTestDevice({ now, zone, path });
       expect(dumpFile(device)).toEqual(FORMAT_1_FILE);
       await expectReleasedDiary(await openApp({ device }), DIARY_NAME);
     },

@@ -66,7 +66,7 @@ describe("the first release's notifications", () => {
 
   test("are dismissed when today's amount changes", async () => {
     const app = await upgradeApp('changed-tablets');
-    await app.enter(app.state.now.day, 3.25);
+    await app.enterDose(app.state.now.day, 3.25);
     await app.store.reminders.waitUntilIdle();
     expect([...app.device.reminders.tray.keys()]).not.toContain(`dose_${app.state.now.day}`);
   });

@@ -2,11 +2,11 @@ import assert from 'node:assert/strict';
 
 import { fireEvent } from '@testing-library/react-native';
 
-import { SAMPLE_DAYS, sampleDiary } from '../../dev/sampleDiary';
+import { generateSampleDiary, SAMPLE_DAY_COUNTS } from '../../dev/sampleDiary';
 import { THURSDAY_NOON } from '../acceptance/steps';
-import { testDevice } from '../stubs/device';
-import { fileOf } from '../stubs/files';
-import { recordingReminders } from '../stubs/reminders';
+import { createTestDevice } from '../stubs/device';
+import { createPickedFile } from '../stubs/files';
+import { createRecordingReminders } from '../stubs/reminders';
 import { openApp } from '../support/patient';
 import { createAssertions } from './assertions';
 import { addScreenStubs, createLocale } from './device';
@@ -17,10 +17,13 @@ import { dispatchEvent, resizeWindow, runAction, startApp, waitUntilIdle } from 
 import { expectWarning } from './warnings';
 
 async function writeSample(device, sampleName) {
-  const dayCount = SAMPLE_DAYS.get(sampleName);
-  assert(dayCount, `sample is "${sampleName}", but must be one of: ${[...SAMPLE_DAYS.keys()]}`);
+  const dayCount = SAMPLE_DAY_COUNTS.get(sampleName);
+  assert(
+    dayCount,
+    `sample is "${sampleName}", but must be one of: ${[...SAMPLE_DAY_COUNTS.keys()]}`,
+  );
   const { store } = await openApp({ device });
-  await store.write(({ now }) => sampleDiary(dayCount, now, 1));
+  await store.write(({ now }) => generateSampleDiary(dayCount, now, 1));
   await store.reminders.waitUntilIdle();
 }
 
@@ -42,7 +45,7 @@ export const app = {
   /** Starts the app on a new device. `options` also takes those of `launch`. */
   async install(now = THURSDAY_NOON, options = {}) {
     const { sample, zone, locale = 'en-GB', denyNotifications } = options;
-    const device = testDevice({ now, zone, locale: createLocale(locale) });
+    const device = createTestDevice({ now, zone, locale: createLocale(locale) });
     if (denyNotifications) device.reminders.blocked = ['permission'];
     if (sample) await writeSample(device, sample);
     await app.launch({ device }, options);
@@ -124,7 +127,9 @@ export const app = {
 
   /** `file` is `{ name, text }`, `{ name, bytes }`, or null to cancel the file picker. */
   async tapToPick(label, file) {
-    const pickFile = jest.fn(async () => file && fileOf(file.bytes ?? file.text, file.name));
+    const pickFile = jest.fn(
+      async () => file && createPickedFile(file.bytes ?? file.text, file.name),
+    );
     app.device.files.pick = pickFile;
     await app.tap(label);
     expect(pickFile).toHaveBeenCalledTimes(1);
@@ -157,9 +162,9 @@ export const app = {
   getChartOption: () => queries.findByTestId('chart-surface').props.option,
   /** Reads the saved records through a second store, which leaves the app's reminders alone. */
   async readDiary() {
-    const device = { ...app.device, reminders: recordingReminders(app.device.clock) };
+    const device = { ...app.device, reminders: createRecordingReminders(app.device.clock) };
     const reader = await openApp({ device });
     await reader.store.reminders.waitUntilIdle();
-    return reader.diary();
+    return reader.readDiary();
   },
 };

@@ -24,7 +24,7 @@ export function createLocale(languageTag) {
   };
 }
 
-/** Adds the parts of `Device` that only screens use to `device`, which comes from `testDevice`. */
+/** Adds the parts of `Device` that only screens use to `device`, which comes from `createTestDevice`. */
 export function addScreenStubs(device, { textScale = 1, doubleTapTimeoutMs = 400 }) {
   const foregroundListeners = new Set();
   const backgroundListeners = new Set();

@@ -1,6 +1,6 @@
 import { writeFileSync } from 'node:fs';
 
-import { testDatabase } from '../stubs/database';
+import { createTestDatabase } from '../stubs/database';
 import { extractText } from '../support/report';
 import { createScreenError } from './queries';
 import { resolveTempPath } from './setup';
@@ -30,5 +30,5 @@ export async function captureOutputFile(device, action) {
 export function createCorruptDatabase() {
   const filePath = resolveTempPath('corrupt.sqlite');
   writeFileSync(filePath, new Uint8Array(4096).fill(1));
-  return testDatabase(filePath);
+  return createTestDatabase(filePath);
 }

@@ -3,7 +3,7 @@ import { readFileSync } from 'node:fs';
 import { Dimensions } from 'react-native';
 
 import { THURSDAY_NOON } from '../acceptance/steps';
-import { testDevice } from '../stubs/device';
+import { createTestDevice } from '../stubs/device';
 import { expectWarning } from './warnings';
 
 function throwInjectedFailure() {
@@ -25,7 +25,7 @@ export async function tourFailureScreens({ app, t, textScale, captureScreen }) {
   await captureScreen('start-failure', t.failures.startTitle);
   expectWarning(/Injected failure/);
 
-  const device = testDevice({ now: THURSDAY_NOON, locale: app.device.locale() });
+  const device = createTestDevice({ now: THURSDAY_NOON, locale: app.device.locale() });
   device.database.executeDirectly(readFileSync('test/fixtures/format-1/database.sql', 'utf8'));
   device.database.executeDirectly('update profile set language = null');
   device.files.safetyCopies.write = () => new Promise(() => {});

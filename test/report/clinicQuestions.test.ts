@@ -2,7 +2,7 @@ import { listDays } from '../../src/diary/time/day';
 import { readReportData, readReportOptions, saveReportOptions } from '../../src/store/report';
 import { readTrends } from '../../src/store/trends';
 import { createClinicStory } from '../support/clinicStory';
-import { createPatientWithPlan, patient } from '../support/patient';
+import { createPatient, createPatientWithPlan } from '../support/patient';
 import { createReport, extractText } from '../support/report';
 import { importCsv } from '../support/transfer';
 
@@ -37,7 +37,7 @@ test('a note that began before the period and lasts into it is printed', async (
 describe('after a switch from warfarin to Sintrom', () => {
   let text;
   beforeAll(async () => {
-    const app = await patient({ drug: 'Sintrom', unit: 'mg', strength: null });
+    const app = await createPatient({ drug: 'Sintrom', unit: 'mg', strength: null });
     const rows = listDays({ from: '2027-02-22', to: '2027-03-03' }).map(
       (day) => `${day},5,Warfarin`,
     );

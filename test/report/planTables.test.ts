@@ -11,16 +11,16 @@ beforeEach(async () => {
 const createReportText = async (options) => extractText((await createReport(app, options)).html);
 
 test('the large table gives each date its real amount', async () => {
-  await app.enter('2027-03-05', 0.5);
+  await app.enterDose('2027-03-05', 0.5);
   await deleteDose(app.store, '2027-03-06');
-  await app.pause('2027-03-08', '2027-03-09');
+  await app.addPause('2027-03-08', '2027-03-09');
   expect(await createReportText()).toContain(
     'Wed 10 Mar | 1 | ½ | No dose | 1 | Skip | Skip | 1 |',
   );
 });
 
 describe('with a new plan from tomorrow', () => {
-  beforeEach(() => app.plan([2], { from: '2027-03-05' }));
+  beforeEach(() => app.savePlan([2], { from: '2027-03-05' }));
 
   test('the large table shows the new plan', async () => {
     expect(await createReportText()).toMatch(
@@ -35,13 +35,13 @@ describe('with a new plan from tomorrow', () => {
 
 test('every coming pause is named', async () => {
   const days = ['2027-04-01', '2027-05-01', '2027-06-01', '2027-07-01', '2027-08-01'];
-  for (const day of days) await app.pause(day, day, 'Dentist');
+  for (const day of days) await app.addPause(day, day, 'Dentist');
   expect((await createReportText()).match(/Pause \(Dentist\)/g)).toHaveLength(days.length);
 });
 
 test('a plan that ends on the eve of a pause is followed by no dose', async () => {
   await app.stopPlan('2027-03-10');
-  await app.pause('2027-03-10', '2027-03-12');
+  await app.addPause('2027-03-10', '2027-03-12');
   expect(await createReportText()).toMatch(
     /\| Pause \| From Sat,? 13 Mar 2027 \| No dose is planned/,
   );
@@ -52,7 +52,7 @@ describe.each([
   ['ended', '2027-03-20T12:00Z'],
 ])('the reason of a pause that is %s', (_name, now) => {
   beforeEach(async () => {
-    await app.pause('2027-03-05', '2027-03-09', 'Surgery');
+    await app.addPause('2027-03-05', '2027-03-09', 'Surgery');
     await app.returnAt(now);
   });
 

@@ -1,6 +1,6 @@
 import { REPORT_SECTIONS } from '../../src/diary/model';
 import { readReportOptions, saveReportOptions } from '../../src/store/report';
-import { createPatientWithPlan, patient } from '../support/patient';
+import { createPatient, createPatientWithPlan } from '../support/patient';
 import { createReport, extractText } from '../support/report';
 import { importCsv } from '../support/transfer';
 
@@ -15,9 +15,9 @@ const HISTORY = `date,strength,dose (mg),status,taken_at,planned_dose,inr,commen
 
 let app;
 beforeAll(async () => {
-  app = await patient();
+  app = await createPatient();
   await importCsv(app, HISTORY);
-  await app.plan([1, 1, 1, 1, 1, 1, 0.5]);
+  await app.savePlan([1, 1, 1, 1, 1, 1, 0.5]);
 });
 
 const createReportText = async (options) => extractText((await createReport(app, options)).html);
@@ -78,7 +78,7 @@ test('an empty period is refused, even with entries in the week before it', asyn
 });
 
 test('a week with two drugs has a total for each', async () => {
-  const mixedApp = await patient({ unit: 'mg' });
+  const mixedApp = await createPatient({ unit: 'mg' });
   await importCsv(mixedApp, 'date,dose (mg),drug\n2027-03-01,2,Sintrom\n2027-03-02,5,Warfarin');
   expect(extractText((await createReport(mixedApp)).html)).toContain(
     '| 2 Sintrom | 5 Warfarin | – | – | | | | 2 mg Sintrom 5 mg Warfarin 2 of 7 days |',
@@ -94,18 +94,18 @@ test.each([
 });
 
 test('the last options are remembered as the only preset', async () => {
-  const presetApp = await patient();
+  const presetApp = await createPatient();
   const options = { periodDays: 365, periodEnd: null, sections: ['chart'], headerName: 'Иван' };
   await saveReportOptions(presetApp.store, { ...options, periodDays: 30 });
   await saveReportOptions(presetApp.store, options);
-  expect((await presetApp.diary()).presets).toEqual([await readReportOptions(presetApp.store)]);
+  expect((await presetApp.readDiary()).presets).toEqual([await readReportOptions(presetApp.store)]);
   expect(await readReportOptions(presetApp.store)).toMatchObject(options);
 });
 
 test('the current plan names an upcoming pause and a later plan', async () => {
   const plannedApp = await createPatientWithPlan();
-  await plannedApp.pause('2027-03-05', '2027-03-07');
-  await plannedApp.plan([2], { from: '2027-03-08' });
+  await plannedApp.addPause('2027-03-05', '2027-03-07');
+  await plannedApp.savePlan([2], { from: '2027-03-08' });
   expect(extractText((await createReport(plannedApp)).html)).toContain(
     '5 Mar 2027 – 7 Mar 2027 | Pause | From 8 Mar 2027, with no end | Later plan: 2 tablets every day · 70 mg a week',
   );

@@ -7,7 +7,7 @@ import { parseArgs } from 'node:util';
 import { chromium } from '@playwright/test';
 import sirv from 'sirv';
 
-import { chromiumOptions } from '../../dev/chromium';
+import { getChromiumOptions } from '../../dev/chromium';
 import { createBrowserDriver } from '../browser/app';
 import { runBrowserTour } from '../browser/runBrowserTour';
 import { CATALOGUES_BY_LOCALE } from '../support/catalogues';
@@ -75,7 +75,7 @@ async function captureTours() {
   const server = createServer(sirv('dev/dist')).listen(0, 'localhost');
   await once(server, 'listening');
   const baseURL = `http://localhost:${server.address().port}`;
-  const browser = await chromium.launch(chromiumOptions());
+  const browser = await chromium.launch(getChromiumOptions());
   try {
     const page = await browser.newPage({
       ...pageOptions,

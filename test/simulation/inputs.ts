@@ -1,6 +1,6 @@
 import * as fc from 'fast-check';
 
-import { stored } from '../support/patient';
+import { toStoredAmount } from '../support/patient';
 
 export const createRecord = (fields, constraints) =>
   fc.record(fields, { noNullPrototype: true, ...constraints });
@@ -51,7 +51,7 @@ export const amount = chooseWeighted(
 );
 
 export const unit = fc.constantFrom('tablet', 'mg');
-export const strength = fc.constantFrom(5, 1, 2, null).map(stored);
+export const strength = fc.constantFrom(5, 1, 2, null).map(toStoredAmount);
 export const medicine = createRecord({
   drug: fc.constantFrom('Warfarin', 'Warfarin', 'Warfarin', 'Coumadin', 'Sintrom'),
   unit,

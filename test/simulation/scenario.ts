@@ -2,7 +2,7 @@ import * as fc from 'fast-check';
 
 import { addDays } from '../../src/diary/time/day';
 import { ValidationError } from '../../src/diary/validation';
-import { patient } from '../support/patient';
+import { createPatient } from '../support/patient';
 import { ACTIONS } from './actions';
 import { chooseWeighted, createRecord, unit, zone } from './inputs';
 import { PROPERTIES } from './properties';
@@ -41,9 +41,9 @@ export const arbitraryScenario = fc.noBias(
 
 async function runAction(action) {
   try {
-    return { result: await action.run(), refusal: null };
+    return { result: await action.run(), rejectionReason: null };
   } catch (error) {
-    if (error instanceof ValidationError) return { refusal: error.reason };
+    if (error instanceof ValidationError) return { rejectionReason: error.reason };
     throw error;
   }
 }
@@ -66,14 +66,14 @@ export async function runSteps(app, steps, onAction = () => {}) {
     const action = await ACTIONS[kind].prepare({ app, before, day, memory }, input);
     if (!action) continue;
 
-    const { result, refusal } = await runAction(action);
+    const { result, rejectionReason } = await runAction(action);
     await app.store.reminders.waitUntilIdle();
     const after = await takeSnapshot(app, before);
     const changedDays = listChangedDays(before, after);
-    const step = { app, kind, action, result, refusal, before, after, changedDays, memory };
-    onAction(kind, refusal ? 'refused' : 'applied');
+    const step = { app, kind, action, result, rejectionReason, before, after, changedDays, memory };
+    onAction(kind, rejectionReason ? 'refused' : 'applied');
 
-    if (!refusal && action.check)
+    if (!rejectionReason && action.check)
       await runCheck('a save shows what was entered', action.check, step);
     // Counted from the end, so that a shrunk scenario still checks everything after its last step.
     const remainingCount = steps.length - 1 - stepIndex;
@@ -85,4 +85,4 @@ export async function runSteps(app, steps, onAction = () => {}) {
 }
 
 export const runScenario = async ({ setup, steps }, onAction) =>
-  runSteps(await patient(setup), steps, onAction);
+  runSteps(await createPatient(setup), steps, onAction);

@@ -40,7 +40,7 @@ export const formatDay = (dose) => `${formatDose(dose)}, note=${dose?.note ?? nu
 /** The app's state, its `diary` of records, and `days`: a map of every date that is not empty. */
 export async function takeSnapshot(app, previous) {
   const { now, profile, overview, deviceState } = app.state;
-  const diary = await app.diary();
+  const diary = await app.readDiary();
   const diaryJson = JSON.stringify(diary);
   const lastDay = addDays(now.day, HORIZON_DAYS);
   const days =

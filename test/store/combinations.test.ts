@@ -8,7 +8,13 @@ import {
 import { handleReminderResponse } from '../../src/store/reminders/actions';
 import { deleteStrength } from '../../src/store/supply/strengths';
 import { confirmWithAnswers } from '../support/intakeQuestions';
-import { createPatientWithPlan, expectedError, openApp, patient, stored } from '../support/patient';
+import {
+  createExpectedError,
+  createPatient,
+  createPatientWithPlan,
+  openApp,
+  toStoredAmount,
+} from '../support/patient';
 import {
   addStrength,
   countStock,
@@ -47,12 +53,12 @@ test.each([
   [{ 2: 2 }, 'medicineChanged'],
 ])('the tablets %j are refused for 4 mg with %s', async (counts, reason) => {
   const app = await createPatientWithStrengths();
-  await expect(enterCombination(app, 4, counts)).rejects.toMatchObject(expectedError(reason));
+  await expect(enterCombination(app, 4, counts)).rejects.toMatchObject(createExpectedError(reason));
 });
 
 test('no combination is proposed, even for an amount that equals a strength', async () => {
   const app = await createPatientWithStrengths();
-  await app.plan([5]);
+  await app.savePlan([5]);
   expect(getTodaysTablets(app)).toBeNull();
 });
 
@@ -74,44 +80,44 @@ test('a combination edited under a wrong clock holds once the clock is right', a
 describe('a second strength, for a plan of 1½ and ¾ of a 5 mg tablet,', () => {
   let app;
   beforeEach(async () => {
-    app = await patient({ settings: { highestTablets: stored(2) } });
-    await app.plan([1.5, 0.75]);
+    app = await createPatient({ settings: { highestTablets: toStoredAmount(2) } });
+    await app.savePlan([1.5, 0.75]);
     await addStrength(app, 1);
   });
 
   test('shows the same amounts in mg', async () => {
-    expect(await app.amountsFrom(TODAY, 2)).toEqual(['7.5 mg', '3.75 mg']);
+    expect(await app.readAmountTexts(TODAY, 2)).toEqual(['7.5 mg', '3.75 mg']);
   });
 
   test('records the next dose in mg, not as tablets of the first strength', async () => {
     await confirmWithAnswers(app, TODAY);
-    expect(await app.dose(TODAY)).toMatchObject({ amount: stored(7.5), unit: 'mg' });
+    expect(await app.readDose(TODAY)).toMatchObject({ amount: toStoredAmount(7.5), unit: 'mg' });
   });
 
   test('rules out counting in tablets', async () => {
     await expect(changeSettings(app.store, { unit: 'tablet' })).rejects.toMatchObject(
-      expectedError('severalStrengthsNeedMg'),
+      createExpectedError('severalStrengthsNeedMg'),
     );
   });
 
   test('keeps the plan when the first strength is removed', async () => {
-    await deleteStrength(app.store, stored(5));
-    expect(await app.amountsFrom(TODAY, 2)).toEqual(['7.5 mg', '3.75 mg']);
+    await deleteStrength(app.store, toStoredAmount(5));
+    expect(await app.readAmountTexts(TODAY, 2)).toEqual(['7.5 mg', '3.75 mg']);
   });
 
   test('keeps the highest daily dose when the first strength is removed', async () => {
-    await deleteStrength(app.store, stored(5));
+    await deleteStrength(app.store, toStoredAmount(5));
     const { profile } = app.state;
-    expect(getLimits(profile, profile).highest).toBe(stored(10));
+    expect(getLimits(profile, profile).highest).toBe(toStoredAmount(10));
   });
 });
 
 test('the move to mg rounds no amount', async () => {
-  const app = await patient({ strength: 2.5 });
-  await app.plan([0.3333]);
-  await app.enter('2027-03-05', 0.125);
+  const app = await createPatient({ strength: 2.5 });
+  await app.savePlan([0.3333]);
+  await app.enterDose('2027-03-05', 0.125);
   await addStrength(app, 1);
-  expect(await app.amountsFrom(TODAY, 2)).toEqual(['0.83325 mg', '0.3125 mg']);
+  expect(await app.readAmountTexts(TODAY, 2)).toEqual(['0.83325 mg', '0.3125 mg']);
 });
 
 test('a second strength removes a delivered reminder that says "1 tablet"', async () => {
@@ -123,27 +129,29 @@ test('a second strength removes a delivered reminder that says "1 tablet"', asyn
 });
 
 test('a strength cannot be listed twice', async () => {
-  await expect(addStrength(await patient(), 5)).rejects.toMatchObject(
-    expectedError('strengthListInvalid'),
+  await expect(addStrength(await createPatient(), 5)).rejects.toMatchObject(
+    createExpectedError('strengthListInvalid'),
   );
 });
 
 test('a strength cannot be listed beside a plan in tablets of unknown strength', async () => {
   const app = await createPatientWithPlan({ strength: null });
-  await expect(addStrength(app, 1)).rejects.toMatchObject(expectedError('currentStrengthMissing'));
+  await expect(addStrength(app, 1)).rejects.toMatchObject(
+    createExpectedError('currentStrengthMissing'),
+  );
 });
 
 test('removing a strength removes only the combinations that use it', async () => {
   const app = await createPatientWithCombinations();
-  await deleteStrength(app.store, stored(1));
-  expect(app.state.overview.combinations).toMatchObject([{ amount: stored(3.5) }]);
+  await deleteStrength(app.store, toStoredAmount(1));
+  expect(app.state.overview.combinations).toMatchObject([{ amount: toStoredAmount(3.5) }]);
 });
 
 test('a new drug removes the strengths, the combinations and the stock', async () => {
   const app = await createPatientWithCombinations();
   await countStock(app, 1, 28);
-  await saveMedicineSwitch(app.store, { drug: 'Sintrom', unit: 'mg', strength: stored(1) });
-  expect(await app.diary()).toMatchObject({
+  await saveMedicineSwitch(app.store, { drug: 'Sintrom', unit: 'mg', strength: toStoredAmount(1) });
+  expect(await app.readDiary()).toMatchObject({
     profile: { strengths: [] },
     combinations: [],
     stockEntries: [],
@@ -157,10 +165,10 @@ test('correcting the name of the drug keeps the plan and its combinations', asyn
 });
 
 test('correcting a strength removes a combination that no longer adds up', async () => {
-  const app = await patient({ unit: 'mg' });
-  await app.plan([7.5]);
+  const app = await createPatient({ unit: 'mg' });
+  await app.savePlan([7.5]);
   await enterCombination(app, 7.5, { 5: 1.5 });
-  await saveMedicineCorrection(app.store, { ...app.state.profile, strength: stored(3) });
+  await saveMedicineCorrection(app.store, { ...app.state.profile, strength: toStoredAmount(3) });
   expect(getTodaysTablets(app)).toBeNull();
 });
 
@@ -192,7 +200,7 @@ describe('a delivered reminder that shows amounts', () => {
   });
 
   test('is removed with one of its strengths', async () => {
-    await deleteStrength(app.store, stored(1));
+    await deleteStrength(app.store, toStoredAmount(1));
     expect(await countDelivered()).toBe(0);
   });
 
@@ -204,7 +212,7 @@ describe('a delivered reminder that shows amounts', () => {
   test('confirms nothing once its combination was edited', async () => {
     await enterCombination(app, 4, { 1: 4 });
     await handleReminderResponse(app.store, { ...notification, action: 'taken' });
-    expect(await app.stateOn(TODAY)).toBe('Planned');
+    expect(await app.readStateText(TODAY)).toBe('Planned');
   });
 });
 
@@ -226,6 +234,6 @@ test.each([
   const backup = JSON.parse(await createBackupText(app));
   damageBackup(backup);
   await expect(restoreText(await openApp(), JSON.stringify(backup))).rejects.toMatchObject(
-    expectedError('invalidField'),
+    createExpectedError('invalidField'),
   );
 });

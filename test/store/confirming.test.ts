@@ -1,4 +1,4 @@
-import { isDoubleTap, takenRecently } from '../../src/diary/intake/confirming';
+import { isDoubleTap, isRecentlyTaken } from '../../src/diary/intake/confirming';
 import { listDays } from '../../src/diary/time/day';
 import {
   confirmDose,
@@ -9,47 +9,49 @@ import {
 } from '../../src/store/intake/intakes';
 import { reviewDoseEdit, saveDose } from '../../src/store/plan/doses';
 import { watchClock } from '../../src/store/watchClock';
-import { createPatientWithPlan, expectedError, patient } from '../support/patient';
+import { createExpectedError, createPatient, createPatientWithPlan } from '../support/patient';
 
 test('Missed is derived: after the clock visits 2037, every day reads as before', async () => {
   const app = await createPatientWithPlan();
   const before = await app.listDoses();
   await app.returnAt('2037-01-01T12:00Z');
-  expect(await app.stateOn('2027-03-05')).toBe('Missed');
+  expect(await app.readStateText('2027-03-05')).toBe('Missed');
   await app.returnAt('2027-03-04T12:00Z');
-  expect(await app.stateOn('2027-03-05')).toBe('Planned');
+  expect(await app.readStateText('2027-03-05')).toBe('Planned');
   expect((await app.listDoses()).slice(0, before.length)).toEqual(before);
 });
 
 describe('a Skip', () => {
   let app;
   beforeEach(async () => {
-    app = await patient();
-    await app.enter('2027-03-04', 0);
+    app = await createPatient();
+    await app.enterDose('2027-03-04', 0);
   });
 
   test('cannot be confirmed', async () => {
     await expect(confirmDose(app.store, '2027-03-04')).rejects.toMatchObject(
-      expectedError('skipNotConfirmable'),
+      createExpectedError('skipNotConfirmable'),
     );
   });
 
   test('never becomes Missed', async () => {
     await app.returnAt('2027-03-09T12:00Z');
-    expect(await app.stateOn('2027-03-04')).toBe('Skip');
+    expect(await app.readStateText('2027-03-04')).toBe('Skip');
   });
 
   test('is not an empty day', async () => {
     await app.returnAt('2027-03-09T12:00Z');
-    expect(await app.amountsFrom('2027-03-04', 2)).toEqual(['Skip', 'No dose']);
+    expect(await app.readAmountTexts('2027-03-04', 2)).toEqual(['Skip', 'No dose']);
   });
 });
 
 test('a future day cannot be confirmed', async () => {
   const { store } = await createPatientWithPlan();
-  await expect(confirmDose(store, '2027-03-05')).rejects.toMatchObject(expectedError('futureDay'));
+  await expect(confirmDose(store, '2027-03-05')).rejects.toMatchObject(
+    createExpectedError('futureDay'),
+  );
   await expect(saveDoseOutcomes(store, ['2027-03-05'], 'taken')).rejects.toMatchObject(
-    expectedError('futureDay'),
+    createExpectedError('futureDay'),
   );
 });
 
@@ -58,7 +60,7 @@ test('a taken time cannot be changed to a future time', async () => {
   await confirmDose(store, '2027-03-04');
   await expect(
     editTakenTime(store, '2027-03-04', { day: '2027-03-04', time: '12:01' }),
-  ).rejects.toMatchObject(expectedError('futureTime'));
+  ).rejects.toMatchObject(createExpectedError('futureTime'));
 });
 
 test('a taken dose cannot be moved to a future day', async () => {
@@ -66,7 +68,7 @@ test('a taken dose cannot be moved to a future day', async () => {
   await confirmDose(store, '2027-03-04');
   await expect(
     saveDose(store, { from: '2027-03-04', date: '2027-03-05', planned: null, note: null }),
-  ).rejects.toMatchObject(expectedError('futureDay'));
+  ).rejects.toMatchObject(createExpectedError('futureDay'));
 });
 
 test('two taps within a second confirm once, at the time of the first', async () => {
@@ -74,7 +76,7 @@ test('two taps within a second confirm once, at the time of the first', async ()
   const first = confirmDose(app.store, '2027-03-04');
   app.device.time.epochMs += 600;
   await Promise.all([first, confirmDose(app.store, '2027-03-04')]);
-  expect(await app.stateOn('2027-03-04')).toBe('Taken at 18:04');
+  expect(await app.readStateText('2027-03-04')).toBe('Taken at 18:04');
   const { lastTaken } = app.state.overview;
   expect(isDoubleTap(lastTaken, app.device.time.epochMs)).toBe(true);
   expect(isDoubleTap(lastTaken, app.device.time.epochMs + 500)).toBe(false);
@@ -84,9 +86,9 @@ test('a time can be edited, and undo makes the dose Planned again', async () => 
   const app = await createPatientWithPlan();
   await confirmDose(app.store, '2027-03-04');
   await editTakenTime(app.store, '2027-03-04', { day: '2027-03-04', time: '08:15' });
-  expect(await app.stateOn('2027-03-04')).toBe('Taken at 08:15');
+  expect(await app.readStateText('2027-03-04')).toBe('Taken at 08:15');
   await undoDose(app.store, '2027-03-04');
-  expect(await app.stateOn('2027-03-04')).toBe('Planned');
+  expect(await app.readStateText('2027-03-04')).toBe('Planned');
 });
 
 test.each([
@@ -109,8 +111,8 @@ test.each([
   const app = await createPatientWithPlan();
   await app.returnAt('2027-03-05T09:00Z');
   await answer(app.store);
-  expect(await app.dose('2027-03-04')).toMatchObject(record);
-  expect(await app.stateOn('2027-03-05')).toBe('Planned');
+  expect(await app.readDose('2027-03-04')).toMatchObject(record);
+  expect(await app.readStateText('2027-03-05')).toBe('Planned');
 });
 
 test('the last dose taken goes by the time it was taken, and is recent for twelve hours', async () => {
@@ -121,8 +123,8 @@ test('the last dose taken goes by the time it was taken, and is recent for twelv
   await confirmDose(app.store, '2027-03-04');
   const { lastTaken } = app.state.overview;
   expect(lastTaken.date).toBe('2027-03-04');
-  expect(takenRecently(lastTaken, Date.parse('2027-03-06T20:59Z'))).toBe(true);
-  expect(takenRecently(lastTaken, Date.parse('2027-03-06T21:00Z'))).toBe(false);
+  expect(isRecentlyTaken(lastTaken, Date.parse('2027-03-06T20:59Z'))).toBe(true);
+  expect(isRecentlyTaken(lastTaken, Date.parse('2027-03-06T21:00Z'))).toBe(false);
 });
 
 test.each([
@@ -142,13 +144,13 @@ test.each([
 });
 
 test('past doses entered as taken get no time and no late flag', async () => {
-  const app = await patient();
-  await app.plan([1, 0], { from: '2027-03-02', pastTaken: true });
-  await app.enter('2027-02-01', 1, { wasTaken: true });
+  const app = await createPatient();
+  await app.savePlan([1, 0], { from: '2027-03-02', pastTaken: true });
+  await app.enterDose('2027-02-01', 1, { wasTaken: true });
   for (const day of ['2027-02-01', '2027-03-02']) {
-    expect(await app.dose(day)).toMatchObject({ outcome: 'taken', takenAt: null, late: false });
+    expect(await app.readDose(day)).toMatchObject({ outcome: 'taken', takenAt: null, late: false });
   }
-  expect([await app.stateOn('2027-03-03'), await app.stateOn('2027-03-04')]).toEqual([
+  expect([await app.readStateText('2027-03-03'), await app.readStateText('2027-03-04')]).toEqual([
     'Skip',
     'Planned',
   ]);
@@ -190,31 +192,31 @@ describe('editing a dose', () => {
   ])('%s', async (_name, from, date, amount, questions) => {
     const app = await createPatientWithPlan();
     await confirmDose(app.store, '2027-03-04');
-    const edit = { from, date, planned: amount && app.quantity(amount), note: 'A note' };
+    const edit = { from, date, planned: amount && app.createQuantity(amount), note: 'A note' };
     expect((await reviewDoseEdit(app.store, edit)).questions).toEqual(questions);
   });
 
   test('a move empties the first day and keeps the notes of both', async () => {
     const app = await createPatientWithPlan();
-    await app.enter('2027-03-06', 2, { note: 'Dentist' });
+    await app.enterDose('2027-03-06', 2, { note: 'Dentist' });
     await saveDose(app.store, {
       from: '2027-03-05',
       date: '2027-03-06',
       planned: null,
       note: 'Moved',
     });
-    expect(await app.amountsFrom('2027-03-05', 2)).toEqual(['No dose', '1 tablet']);
-    expect((await app.dose('2027-03-06')).note).toBe('Dentist; Moved');
+    expect(await app.readAmountTexts('2027-03-05', 2)).toEqual(['No dose', '1 tablet']);
+    expect((await app.readDose('2027-03-06')).note).toBe('Dentist; Moved');
   });
 
   test('a taken dose is never replaced by one still to take, nor turned into a Skip', async () => {
     const app = await createPatientWithPlan();
     await confirmDose(app.store, '2027-03-04');
-    await expect(app.enter('2027-03-04', 2, { from: null })).rejects.toMatchObject(
-      expectedError('dayAlreadyTaken'),
+    await expect(app.enterDose('2027-03-04', 2, { from: null })).rejects.toMatchObject(
+      createExpectedError('dayAlreadyTaken'),
     );
-    await expect(app.enter('2027-03-04', 0)).rejects.toMatchObject(
-      expectedError('takenCannotBeSkip'),
+    await expect(app.enterDose('2027-03-04', 0)).rejects.toMatchObject(
+      createExpectedError('takenCannotBeSkip'),
     );
   });
 });
@@ -227,7 +229,7 @@ test('flying from Sydney to Los Angeles: Missed is Planned again, and Taken keep
   await app.returnAt('2027-03-05T08:04+11:00');
   await confirmDose(app.store, '2027-03-05');
   await app.returnAt('2027-03-04T20:00-08:00', 'America/Los_Angeles');
-  expect(await app.stateOn('2027-03-04')).toBe('Planned');
-  expect(await app.stateOn('2027-03-05')).toBe('Taken at 08:04');
+  expect(await app.readStateText('2027-03-04')).toBe('Planned');
+  expect(await app.readStateText('2027-03-05')).toBe('Taken at 08:04');
   expect(app.state.overview.lastTaken.date).toBe('2027-03-05');
 });

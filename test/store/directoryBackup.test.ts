@@ -33,7 +33,7 @@ async function openDaily(dayCount) {
 test('choosing a directory writes a backup that restores the diary', async () => {
   const newPhone = await openApp();
   await restoreText(newPhone, ...directory.textsByUri.values());
-  expect(await newPhone.diary()).toEqual(await app.diary());
+  expect(await newPhone.readDiary()).toEqual(await app.readDiary());
 });
 
 test('daily use leaves the last four weekly files', async () => {
@@ -124,5 +124,5 @@ test('a dose can be confirmed while the directory is being written to', async ()
     return writeFile(uri, text);
   };
   await openOn('2027-03-11');
-  expect(await app.stateOn('2027-03-11')).toBe('Taken at 12:00');
+  expect(await app.readStateText('2027-03-11')).toBe('Taken at 12:00');
 });

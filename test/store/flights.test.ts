@@ -2,7 +2,7 @@ import { confirmDose } from '../../src/store/intake/intakes';
 import { changeSettings } from '../../src/store/profile';
 import { createCsvFile } from '../../src/store/transfer/exportFiles';
 import { confirmWithAnswers } from '../support/intakeQuestions';
-import { createPatientWithPlan, expectedError, patient } from '../support/patient';
+import { createExpectedError, createPatient, createPatientWithPlan } from '../support/patient';
 import { importCsv } from '../support/transfer';
 
 const THURSDAY = '2027-03-04';
@@ -17,7 +17,7 @@ describe('in Los Angeles, after an unanswered 23:30 reminder in Sydney', () => {
       now: `${THURSDAY}T12:00+11:00`,
       settings: { reminderTime: '23:30', reminderShowsAmount: true },
     });
-    await app.passTo(`${THURSDAY}T07:30-08:00`, LOS_ANGELES);
+    await app.advanceClockTo(`${THURSDAY}T07:30-08:00`, LOS_ANGELES);
     await app.restart();
   });
 
@@ -59,22 +59,24 @@ describe('in Los Angeles, with an 08:00 reminder that was scheduled in Berlin', 
   test('tomorrow cannot be confirmed if its reminder moved to local time before it fired', async () => {
     await app.returnAt(`${THURSDAY}T22:00-08:00`, LOS_ANGELES);
     await app.returnAt(`${THURSDAY}T23:01-08:00`);
-    await expect(confirmDose(app.store, FRIDAY)).rejects.toMatchObject(expectedError('futureDay'));
+    await expect(confirmDose(app.store, FRIDAY)).rejects.toMatchObject(
+      createExpectedError('futureDay'),
+    );
   });
 
   test("tomorrow's intake of this evening survives an export and import", async () => {
     await app.returnAt(`${THURSDAY}T23:01-08:00`, LOS_ANGELES);
     await confirmWithAnswers(app, FRIDAY);
-    const newPhone = await patient({ now: '2027-03-10T12:00Z' });
+    const newPhone = await createPatient({ now: '2027-03-10T12:00Z' });
     await importCsv(newPhone, (await createCsvFile(app.store)).text);
-    expect(await newPhone.stateOn(FRIDAY)).toBe('Taken on Thu 4 Mar, 23:01');
+    expect(await newPhone.readStateText(FRIDAY)).toBe('Taken on Thu 4 Mar, 23:01');
   });
 });
 
 test('a dose whose reminder time was skipped by a flight east is reminded 30 minutes later', async () => {
   const app = await createPatientWithPlan({ zone: 'America/New_York' });
   await app.returnAt(`${THURSDAY}T19:00Z`, 'Europe/London');
-  await app.passTo(`${FRIDAY}T06:00Z`);
+  await app.advanceClockTo(`${FRIDAY}T06:00Z`);
   expect(app.device.reminders.arrived).toMatchObject([{ at: { day: THURSDAY, time: '19:30' } }]);
 });
 

@@ -9,7 +9,13 @@ import {
 } from '../../src/store/intake/intakes';
 import { createCsvFile } from '../../src/store/transfer/exportFiles';
 import { confirmWithAnswers } from '../support/intakeQuestions';
-import { createPatientWithPlan, expectedError, openApp, patient, stored } from '../support/patient';
+import {
+  createExpectedError,
+  createPatient,
+  createPatientWithPlan,
+  openApp,
+  toStoredAmount,
+} from '../support/patient';
 import { createReport, extractText } from '../support/report';
 import { createBackupText, importCsv, restoreText } from '../support/transfer';
 
@@ -20,29 +26,29 @@ let app;
 
 describe("today's 2 tablets, chosen by mistake at 00:20 for yesterday's 1", () => {
   beforeEach(async () => {
-    app = await patient();
-    await app.plan([1, 2]);
+    app = await createPatient();
+    await app.savePlan([1, 2]);
     await app.returnAt(`${FRIDAY}T00:20Z`);
     await confirmWithAnswers(app, FRIDAY);
   });
 
   describe.each([
     ['as an intake', () => saveIntakeMove(app.store, { from: FRIDAY, to: THURSDAY })],
-    ["by the editor's date", () => app.enter(THURSDAY, null, { from: FRIDAY })],
+    ["by the editor's date", () => app.enterDose(THURSDAY, null, { from: FRIDAY })],
   ])('moved %s', (_route, move) => {
     beforeEach(move);
 
     test("keep their amount and time, beside yesterday's plan", async () => {
-      expect(await app.dose(THURSDAY)).toMatchObject({
-        amount: stored(1),
-        takenAmount: stored(2),
+      expect(await app.readDose(THURSDAY)).toMatchObject({
+        amount: toStoredAmount(1),
+        takenAmount: toStoredAmount(2),
         takenAt: `${FRIDAY}T00:20:00.000+00:00`,
         late: true,
       });
     });
 
     test('leave today with its dose and its reminder', async () => {
-      expect([await app.amountOn(FRIDAY), await app.stateOn(FRIDAY)]).toEqual([
+      expect([await app.readAmountText(FRIDAY), await app.readStateText(FRIDAY)]).toEqual([
         '2 tablets',
         'Planned',
       ]);
@@ -53,7 +59,7 @@ describe("today's 2 tablets, chosen by mistake at 00:20 for yesterday's 1", () =
   test('cannot be moved onto a day that is taken', async () => {
     await confirmWithAnswers(app, THURSDAY);
     await expect(saveIntakeMove(app.store, { from: FRIDAY, to: THURSDAY })).rejects.toMatchObject(
-      expectedError('dayAlreadyTaken'),
+      createExpectedError('dayAlreadyTaken'),
     );
   });
 });
@@ -65,7 +71,9 @@ describe('raising the amount of a taken day from 1 to 2', () => {
   });
 
   test('is refused until the patient says what is meant', async () => {
-    await expect(app.enter(THURSDAY, 2)).rejects.toMatchObject(expectedError('questionUnanswered'));
+    await expect(app.enterDose(THURSDAY, 2)).rejects.toMatchObject(
+      createExpectedError('questionUnanswered'),
+    );
   });
 
   test.each([
@@ -73,10 +81,10 @@ describe('raising the amount of a taken day from 1 to 2', () => {
     ['plan', 2, 1],
     ['both', 2, null],
   ])('meant as %s stores amount %s and takenAmount %s', async (amountMeaning, planned, taken) => {
-    await app.enter(THURSDAY, 2, { amountMeaning });
-    expect(await app.dose(THURSDAY)).toMatchObject({
-      amount: stored(planned),
-      takenAmount: stored(taken),
+    await app.enterDose(THURSDAY, 2, { amountMeaning });
+    expect(await app.readDose(THURSDAY)).toMatchObject({
+      amount: toStoredAmount(planned),
+      takenAmount: toStoredAmount(taken),
     });
   });
 });
@@ -88,11 +96,11 @@ describe('a dose confirmed at 18:05, with more recorded at 00:30', () => {
     app = await createPatientWithPlan({ now: `${THURSDAY}T18:05Z` });
     await confirmDose(app.store, THURSDAY);
     await app.returnAt(`${FRIDAY}T00:30Z`);
-    await saveTakenAmount(app.store, THURSDAY, app.quantity(2), { isJustTaken: true });
+    await saveTakenAmount(app.store, THURSDAY, app.createQuantity(2), { isJustTaken: true });
   });
 
   test('keeps both times', async () => {
-    expect(await app.stateOn(THURSDAY)).toBe(BOTH_TIMES);
+    expect(await app.readStateText(THURSDAY)).toBe(BOTH_TIMES);
   });
 
   test('has both times in the report', async () => {
@@ -102,29 +110,29 @@ describe('a dose confirmed at 18:05, with more recorded at 00:30', () => {
   test('has both times after a backup is restored', async () => {
     const newPhone = await openApp({ now: `${FRIDAY}T12:00Z` });
     await restoreText(newPhone, await createBackupText(app));
-    expect(await newPhone.stateOn(THURSDAY)).toBe(BOTH_TIMES);
+    expect(await newPhone.readStateText(THURSDAY)).toBe(BOTH_TIMES);
   });
 
   test('has both times after an export is imported', async () => {
-    const newPhone = await patient({ now: `${FRIDAY}T12:00Z` });
+    const newPhone = await createPatient({ now: `${FRIDAY}T12:00Z` });
     await importCsv(newPhone, (await createCsvFile(app.store)).text);
-    expect(await newPhone.stateOn(THURSDAY)).toBe(BOTH_TIMES);
+    expect(await newPhone.readStateText(THURSDAY)).toBe(BOTH_TIMES);
   });
 
   test('can have its first time corrected alone', async () => {
-    const [firstTime] = (await app.dose(THURSDAY)).earlierTimes;
+    const [firstTime] = (await app.readDose(THURSDAY)).earlierTimes;
     await editTakenTime(app.store, THURSDAY, { day: THURSDAY, time: '17:30' }, firstTime);
-    expect(await app.stateOn(THURSDAY)).toBe('Taken at 17:30 and Fri 5 Mar, 00:30');
+    expect(await app.readStateText(THURSDAY)).toBe('Taken at 17:30 and Fri 5 Mar, 00:30');
   });
 });
 
 test('undoing days that were marked together leaves the diary as it was', async () => {
   app = await createPatientWithPlan();
-  await app.enter(FRIDAY, 2);
+  await app.enterDose(FRIDAY, 2);
   await app.returnAt('2027-04-08T12:00Z');
-  const expected = await app.diary();
+  const expected = await app.readDiary();
   const days = (await readMissed(app.store)).map(({ date }) => date);
   await saveDoseOutcomes(app.store, days, 'notTaken');
   await undoDoses(app.store, days);
-  expect(await app.diary()).toEqual(expected);
+  expect(await app.readDiary()).toEqual(expected);
 });

@@ -61,8 +61,8 @@ describe('with a dose taken at 23:00', () => {
 
   test('a different amount for the next day is refused without an answer', async () => {
     await app.returnAt(`${FRIDAY}T08:00Z`);
-    await expectQuestion(saveTakenAmount(app.store, FRIDAY, app.quantity(2)), 'recentDose');
-    expect(await app.stateOn(FRIDAY)).toBe('Planned');
+    await expectQuestion(saveTakenAmount(app.store, FRIDAY, app.createQuantity(2)), 'recentDose');
+    expect(await app.readStateText(FRIDAY)).toBe('Planned');
   });
 
   test('a stated time within 12 hours of it is called near, not recent', async () => {
@@ -75,7 +75,7 @@ describe('with a dose taken at 23:00', () => {
   });
 
   test('an answer does not cover a dose that was saved while the question was open', async () => {
-    await app.enter('2027-03-03', 1);
+    await app.enterDose('2027-03-03', 1);
     await app.returnAt(`${FRIDAY}T08:00Z`);
     const { answerKey } = await confirmDose(app.store, FRIDAY).catch((error) => error);
     await confirmWithAnswers(app, '2027-03-03');
@@ -95,12 +95,12 @@ describe("with today's dose recorded at 00:20", () => {
   });
 
   test('entering a plan whose past days were taken asks', async () => {
-    await expectQuestion(app.plan([2], { from: THURSDAY, pastTaken: true }), 'nightDose');
+    await expectQuestion(app.savePlan([2], { from: THURSDAY, pastTaken: true }), 'nightDose');
   });
 
   test('entering yesterday as taken in the editor asks', async () => {
     await deleteDose(app.store, THURSDAY);
-    await expectQuestion(app.enter(THURSDAY, 1, { wasTaken: true }), 'nightDose');
+    await expectQuestion(app.enterDose(THURSDAY, 1, { wasTaken: true }), 'nightDose');
   });
 });
 

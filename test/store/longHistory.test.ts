@@ -1,16 +1,16 @@
-import { sampleDiary } from '../../dev/sampleDiary';
+import { generateSampleDiary } from '../../dev/sampleDiary';
 import { addDays } from '../../src/diary/time/day';
 import { confirmDose, readMissed, undoDoses } from '../../src/store/intake/intakes';
 import { saveMedicineCorrection } from '../../src/store/profile';
 import { createBackupFile, createCsvFile } from '../../src/store/transfer/exportFiles';
 import { writeWeeklyCopyIfDue } from '../../src/store/transfer/safetyCopies';
-import { createPatientWithPlan, openApp, patient, stored } from '../support/patient';
+import { createPatient, createPatientWithPlan, openApp, toStoredAmount } from '../support/patient';
 
 const TODAY = '2027-03-04';
 
 async function openLongDiary(intakeCount = 1100) {
   const app = await openApp();
-  const diary = sampleDiary(1200, app.state.now, 1);
+  const diary = generateSampleDiary(1200, app.state.now, 1);
   diary.intakes = diary.intakes.slice(-intakeCount);
   await app.store.write(() => diary);
   await app.store.reminders.waitUntilIdle();
@@ -29,13 +29,13 @@ afterEach(() => jest.restoreAllMocks());
 
 test.each([999, 1000, 1001])('all of %i intakes are read, a page at a time', async (count) => {
   const { app, diary } = await openLongDiary(count);
-  expect((await app.diary()).intakes).toEqual(diary.intakes);
+  expect((await app.readDiary()).intakes).toEqual(diary.intakes);
 });
 
 test('an unconfirmed day is found wherever it lies among confirmed ones', async () => {
-  const app = await patient();
-  await app.plan([1], { from: addDays(TODAY, -70), pastTaken: true });
-  const { intakes } = await app.diary();
+  const app = await createPatient();
+  await app.savePlan([1], { from: addDays(TODAY, -70), pastTaken: true });
+  const { intakes } = await app.readDiary();
   expect(intakes).toHaveLength(70);
   for (const intake of intakes) {
     await undoDoses(app.store, [intake.date]);
@@ -66,7 +66,11 @@ test.each([
   [
     'a correction of the medicine',
     (store) =>
-      saveMedicineCorrection(store, { drug: 'Warfarin', unit: 'tablet', strength: stored(3) }),
+      saveMedicineCorrection(store, {
+        drug: 'Warfarin',
+        unit: 'tablet',
+        strength: toStoredAmount(3),
+      }),
   ],
 ])('%s of a long diary publishes a rising progress, and then none', async (_name, runJob) => {
   const { app } = await openLongDiary();

@@ -11,20 +11,20 @@ beforeEach(async () => {
 
 test('a pause turns each of its days into a Skip', async () => {
   await savePause(app.store, PAUSE);
-  expect(await app.amountsFrom('2027-03-04', 4)).toEqual(['Skip', 'Skip', 'Skip', '1 tablet']);
+  expect(await app.readAmountTexts('2027-03-04', 4)).toEqual(['Skip', 'Skip', 'Skip', '1 tablet']);
 });
 
 test("a pause leaves a day's note unchanged", async () => {
-  await app.enter('2027-03-05', null, { note: 'Cold' });
+  await app.enterDose('2027-03-05', null, { note: 'Cold' });
   await savePause(app.store, PAUSE);
-  expect((await app.dose('2027-03-05')).note).toBe('Cold');
+  expect((await app.readDose('2027-03-05')).note).toBe('Cold');
 });
 
 test('a pause leaves a taken dose unchanged', async () => {
   await confirmDose(app.store, '2027-03-04');
-  const expected = await app.dose('2027-03-04');
+  const expected = await app.readDose('2027-03-04');
   await savePause(app.store, PAUSE);
-  expect(await app.dose('2027-03-04')).toEqual(expected);
+  expect(await app.readDose('2027-03-04')).toEqual(expected);
 });
 
 test('the preview of a distant pause shows the doses planned after it', async () => {
@@ -45,26 +45,26 @@ test.each([
 
 test('removing a pause gives its days the amounts of the current plan', async () => {
   await savePause(app.store, PAUSE);
-  await app.plan([2]);
+  await app.savePlan([2]);
   await app.removePause(PAUSE.from);
-  expect(await app.amountsFrom('2027-03-04', 2)).toEqual(['2 tablets', '2 tablets']);
+  expect(await app.readAmountTexts('2027-03-04', 2)).toEqual(['2 tablets', '2 tablets']);
 });
 
 test('shortening a pause gives the freed days their doses', async () => {
   await savePause(app.store, PAUSE);
   const [pause] = await readPauses(app.store);
   await savePause(app.store, { ...pause, to: '2027-03-04' });
-  expect(await app.amountsFrom('2027-03-04', 2)).toEqual(['Skip', '1 tablet']);
+  expect(await app.readAmountTexts('2027-03-04', 2)).toEqual(['Skip', '1 tablet']);
 });
 
 test('removing a pause does not revive a stopped plan', async () => {
   await savePause(app.store, PAUSE);
   await app.stopPlan('2027-03-05');
   await app.removePause(PAUSE.from);
-  expect(await app.amountsFrom('2027-03-04', 3)).toEqual(['1 tablet', 'No dose', 'No dose']);
+  expect(await app.readAmountTexts('2027-03-04', 3)).toEqual(['1 tablet', 'No dose', 'No dose']);
 });
 
 test('an amount for a paused day is refused, because it would not apply', async () => {
   await savePause(app.store, PAUSE);
-  await expect(app.enter('2027-03-05', 1)).rejects.toMatchObject({ reason: 'dayPaused' });
+  await expect(app.enterDose('2027-03-05', 1)).rejects.toMatchObject({ reason: 'dayPaused' });
 });

@@ -6,7 +6,7 @@ import {
 import { readPillBox } from '../../src/store/supply/pillBox';
 import { readSupplyAlerts } from '../../src/store/supply/summary';
 import { confirmWithAnswers } from '../support/intakeQuestions';
-import { createPatientWithPlan, patient, stored } from '../support/patient';
+import { createPatient, createPatientWithPlan, toStoredAmount } from '../support/patient';
 import {
   addStrength,
   createPatientWithCombinations,
@@ -25,20 +25,20 @@ async function listMismatchedDays(app) {
 }
 
 const correctStrength = (app, strengthMg) =>
-  saveMedicineCorrection(app.store, { ...app.state.profile, strength: stored(strengthMg) });
+  saveMedicineCorrection(app.store, { ...app.state.profile, strength: toStoredAmount(strengthMg) });
 
 async function switchToHalfStrength(app) {
-  await saveMedicineSwitch(app.store, { ...app.state.profile, strength: stored(2.5) });
-  await app.plan([2]);
+  await saveMedicineSwitch(app.store, { ...app.state.profile, strength: toStoredAmount(2.5) });
+  await app.savePlan([2]);
 }
 
 test.each([
-  ['a new plan', (app) => app.plan([1, 0.5], { from: '2027-03-07' }), [8, 10]],
-  ['a pause', (app) => app.pause('2027-03-09', '2027-03-12'), [9, 10]],
+  ['a new plan', (app) => app.savePlan([1, 0.5], { from: '2027-03-07' }), [8, 10]],
+  ['a pause', (app) => app.addPause('2027-03-09', '2027-03-12'), [9, 10]],
   ['stopping the plan', (app) => app.stopPlan('2027-03-10'), [10]],
   ['the same mg in other tablets', switchToHalfStrength, WHOLE_WEEK],
-  ['a change after its last day', (app) => app.enter('2027-03-11', 2), []],
-  ['the same plan entered again', (app) => app.plan([1]), []],
+  ['a change after its last day', (app) => app.enterDose('2027-03-11', 2), []],
+  ['the same plan entered again', (app) => app.savePlan([1]), []],
   ['a change of unit', (app) => changeSettings(app.store, { unit: 'mg' }), []],
   ['a second strength', (app) => addStrength(app, 1), []],
   ['a corrected strength', (app) => correctStrength(app, 3), []],
@@ -60,8 +60,8 @@ test('an edited combination no longer matches on its days', async () => {
 });
 
 test('tablets for a dose in mg no longer match once their strength is corrected', async () => {
-  const app = await patient({ unit: 'mg' });
-  await app.plan([5]);
+  const app = await createPatient({ unit: 'mg' });
+  await app.savePlan([5]);
   await enterCombination(app, 5, { 5: 1 });
   await fillPillBox(app);
   await correctStrength(app, 3);
@@ -70,7 +70,7 @@ test('tablets for a dose in mg no longer match once their strength is corrected'
 
 test('a day left empty for a pause no longer matches once the pause is removed', async () => {
   const app = await createPatientWithPlan();
-  await app.pause('2027-03-06', '2027-03-06');
+  await app.addPause('2027-03-06', '2027-03-06');
   await fillPillBox(app);
   await app.removePause('2027-03-06');
   expect(await listMismatchedDays(app)).toEqual([6]);
@@ -93,7 +93,7 @@ test('the next filling starts after the last filled day', async () => {
 test('a box filled after a backup is compared with the restored plan', async () => {
   const app = await createPatientWithPlan();
   const backupText = await createBackupText(app);
-  await app.plan([0.5], { from: '2027-03-09' });
+  await app.savePlan([0.5], { from: '2027-03-09' });
   await fillPillBox(app);
   await restoreText(app, backupText);
   expect(await listMismatchedDays(app)).toEqual([9, 10]);

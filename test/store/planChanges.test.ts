@@ -1,7 +1,7 @@
 import { confirmDose, undoDose } from '../../src/store/intake/intakes';
 import { reviewDoseEdit, saveDose } from '../../src/store/plan/doses';
 import { saveMedicineCorrection, saveMedicineSwitch } from '../../src/store/profile';
-import { createPatientWithPlan, stored } from '../support/patient';
+import { createPatientWithPlan, toStoredAmount } from '../support/patient';
 
 const TODAY = '2027-03-04';
 
@@ -13,14 +13,14 @@ beforeEach(async () => {
 const createTablets = (strengthMg) => ({
   drug: 'Warfarin',
   unit: 'tablet',
-  strength: stored(strengthMg),
+  strength: toStoredAmount(strengthMg),
 });
 
 test("undoing today's dose after a change of plan shows the new plan's amount", async () => {
   await confirmDose(app.store, TODAY);
-  await app.plan([0.5]);
+  await app.savePlan([0.5]);
   await undoDose(app.store, TODAY);
-  expect(await app.amountOn(TODAY)).toBe('½ tablet');
+  expect(await app.readAmountText(TODAY)).toBe('½ tablet');
 });
 
 test.each([
@@ -29,9 +29,9 @@ test.each([
 ])(
   'stopping a plan with removesManualDoses=%s leaves an edited day as %s',
   async (removesManualDoses, expected) => {
-    await app.enter('2027-03-08', 1.5);
+    await app.enterDose('2027-03-08', 1.5);
     await app.stopPlan(TODAY, { removesManualDoses });
-    expect(await app.amountOn('2027-03-08')).toBe(expected);
+    expect(await app.readAmountText('2027-03-08')).toBe(expected);
   },
 );
 
@@ -42,11 +42,11 @@ test('correcting a strength leaves an earlier period with that strength unchange
   ]) {
     await app.returnAt(`${day}T12:00Z`);
     await saveMedicineSwitch(app.store, createTablets(strengthMg));
-    await app.plan([1]);
+    await app.savePlan([1]);
   }
   await saveMedicineCorrection(app.store, createTablets(0.5));
-  const doses = [await app.dose(TODAY), await app.dose('2027-05-01')];
-  expect(doses.map(({ strength }) => strength)).toEqual([stored(5), stored(0.5)]);
+  const doses = [await app.readDose(TODAY), await app.readDose('2027-05-01')];
+  expect(doses.map(({ strength }) => strength)).toEqual([toStoredAmount(5), toStoredAmount(0.5)]);
 });
 
 const MOVE_EDIT = { from: TODAY, date: '2027-03-05', planned: null, note: null };

@@ -3,7 +3,7 @@ import { getRangePosition, parseInr } from '../../src/diary/inr/reading';
 import { en } from '../../src/i18n/en';
 import { deleteReading, setNextCheck } from '../../src/store/inr/readings';
 import { changeSettings } from '../../src/store/profile';
-import { expectedError, patient } from '../support/patient';
+import { createExpectedError, createPatient } from '../support/patient';
 
 test.each([
   ['2,5', 250],
@@ -38,46 +38,48 @@ test.each([
 });
 
 test('the last INR goes by the time measured, and two on one day are both kept', async () => {
-  const app = await patient();
+  const app = await createPatient();
   await app.addInr('2027-03-03', 8, { time: '15:00', sign: '>' });
   await app.addInr('2027-03-03', 2.4, { time: '09:00' });
   await app.addInr('2027-03-01', 2.2);
-  expect(app.state.localization.f.inr(app.state.overview.lastReadings.at(-1))).toBe('>8.0');
-  expect((await app.diary()).readings.map(({ value }) => value)).toEqual([220, 240, 800]);
+  expect(app.state.localization.f.formatInr(app.state.overview.lastReadings.at(-1))).toBe('>8.0');
+  expect((await app.readDiary()).readings.map(({ value }) => value)).toEqual([220, 240, 800]);
 });
 
 test("a reading's date and time read the same from another zone, also after an edit there", async () => {
-  const app = await patient({ zone: 'Australia/Sydney' });
+  const app = await createPatient({ zone: 'Australia/Sydney' });
   const [reading] = (await app.addInr('2027-03-04', 2.5, { time: '07:30' })).readings;
   await app.returnAt('2027-03-03T20:00-08:00', 'America/Los_Angeles');
   await app.addInr('2027-03-04', 2.6, { id: reading.id, time: '07:30' });
   expect(app.state.overview.lastReadings.at(-1)).toEqual({ ...reading, value: 260 });
-  expect(app.state.localization.f.measured(reading)).toBe('4 Mar 2027, 07:30');
+  expect(app.state.localization.f.formatReadingTime(reading)).toBe('4 Mar 2027, 07:30');
 });
 
 test('a future reading and an inverted range are refused', async () => {
-  const app = await patient();
+  const app = await createPatient();
   await expect(app.addInr('2027-03-04', 2.5, { time: '12:01' })).rejects.toMatchObject(
-    expectedError('futureTime'),
+    createExpectedError('futureTime'),
   );
-  await expect(app.addInr('2027-03-05', 2.5)).rejects.toMatchObject(expectedError('futureTime'));
+  await expect(app.addInr('2027-03-05', 2.5)).rejects.toMatchObject(
+    createExpectedError('futureTime'),
+  );
   await expect(changeSettings(app.store, { targetLow: 300 })).rejects.toMatchObject(
-    expectedError('rangeInverted'),
+    createExpectedError('rangeInverted'),
   );
 });
 
 describe('the check appointment', () => {
   test('is set, moved and cleared without an INR, one at a time', async () => {
-    const app = await patient();
+    const app = await createPatient();
     await setNextCheck(app.store, '2027-03-10');
     await setNextCheck(app.store, '2027-03-12');
-    expect((await app.diary()).appointments).toMatchObject([{ date: '2027-03-12' }]);
+    expect((await app.readDiary()).appointments).toMatchObject([{ date: '2027-03-12' }]);
     await setNextCheck(app.store, null);
-    expect((await app.diary()).appointments).toEqual([]);
+    expect((await app.readDiary()).appointments).toEqual([]);
   });
 
   test('is overdue until a reading on or after its date marks it done', async () => {
-    const app = await patient();
+    const app = await createPatient();
     await setNextCheck(app.store, '2027-03-10');
     await app.returnAt('2027-03-12T12:00Z');
     await app.addInr('2027-03-09', 2.5);
@@ -87,7 +89,7 @@ describe('the check appointment', () => {
   });
 
   test('is left alone when its reading is edited or deleted', async () => {
-    const app = await patient();
+    const app = await createPatient();
     const [{ id }] = (await app.addInr('2027-03-04', 2.5, { nextCheck: '2027-03-25' })).readings;
     await app.addInr('2027-03-03', 2.6, { id });
     await deleteReading(app.store, id);

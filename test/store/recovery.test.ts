@@ -4,7 +4,7 @@ import { saveLock } from '../../src/store/lock';
 import { eraseAllData, startNewDiary } from '../../src/store/maintenance';
 import { chooseBackupDirectory } from '../../src/store/transfer/directoryBackup';
 import { writeWeeklyCopyIfDue } from '../../src/store/transfer/safetyCopies';
-import { testDatabase } from '../stubs/database';
+import { createTestDatabase } from '../stubs/database';
 import { createPatientWithPlan } from '../support/patient';
 import { setUpTempDirectory } from '../support/tempDirectory';
 import { createBackupText, restoreText } from '../support/transfer';
@@ -18,16 +18,16 @@ const resolveTempPath = setUpTempDirectory();
 async function restartWithModifiedFile(modifyFile) {
   const path = resolveTempPath('diary.sqlite');
   const app = await createPatientWithPlan({ path });
-  await app.plan([2], { from: '2020-01-01', to: '2020-12-31', pastTaken: true });
+  await app.savePlan([2], { from: '2020-01-01', to: '2020-12-31', pastTaken: true });
   await writeWeeklyCopyIfDue(app.store);
-  const diary = await app.diary();
+  const diary = await app.readDiary();
   const backupText = await createBackupText(app);
   await app.store.reminders.waitUntilIdle();
   app.device.database.open().close();
 
   const modifiedBytes = modifyFile(readFileSync(path));
   writeFileSync(path, modifiedBytes);
-  app.device.database = testDatabase(path);
+  app.device.database = createTestDatabase(path);
   await app.restart();
   return { app, path, diary, backupText, modifiedBytes };
 }
@@ -51,7 +51,7 @@ describe.each([
     const { app, diary, backupText } = await restartWithModifiedFile(modifyFile);
     await restoreText(app, backupText);
     await app.restart();
-    expect(await app.diary()).toEqual(diary);
+    expect(await app.readDiary()).toEqual(diary);
   });
 
   test('leads to setup if the app is closed after "Start a new diary"', async () => {
@@ -80,7 +80,7 @@ test('corruption in a page that start-up does not read opens the recovery phase 
     return bytes.fill(0xff, pageStart, pageStart + PAGE_SIZE);
   });
   expect(app.state.phase).toBe('open');
-  await expect(app.diary()).rejects.toThrow('malformed');
+  await expect(app.readDiary()).rejects.toThrow('malformed');
   expect(app.state.phase).toBe('damaged');
 });
 

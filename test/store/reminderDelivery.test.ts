@@ -7,7 +7,7 @@ import {
 import { handleReminderResponse, sendTestReminder } from '../../src/store/reminders/actions';
 import { selectNextReminder } from '../../src/store/reminders/sync';
 import { undoTransfer } from '../../src/store/transfer/restore';
-import { createPatientWithPlan, patient } from '../support/patient';
+import { createPatient, createPatientWithPlan } from '../support/patient';
 import { addStrength } from '../support/supply';
 import { createBackupText, CSV_HEADER, importCsv, restoreText } from '../support/transfer';
 
@@ -24,7 +24,7 @@ async function listTrayIds() {
 }
 
 async function listArrivalTimes() {
-  await app.passTo(`${TODAY}T23:59Z`);
+  await app.advanceClockTo(`${TODAY}T23:59Z`);
   return app.device.reminders.arrived.map(({ at }) => at.time);
 }
 
@@ -44,10 +44,10 @@ describe('after the reminder came', () => {
   beforeEach(() => app.returnAt(`${TODAY}T18:05Z`));
 
   test.each([
-    ['saving a note', () => app.enter(TODAY, null, { note: 'Dentist' })],
+    ['saving a note', () => app.enterDose(TODAY, null, { note: 'Dentist' })],
     ['changing the language', () => changeSettings(app.store, { language: 'de' })],
     ['changing the unit', () => changeSettings(app.store, { unit: 'mg' })],
-    ['a new plan with the same amount today', () => app.plan([1, 2])],
+    ['a new plan with the same amount today', () => app.savePlan([1, 2])],
     [
       'undoing an import',
       async () => {
@@ -65,7 +65,7 @@ describe('after the reminder came', () => {
     ['a second strength', () => addStrength(app, 1)],
     [
       "correcting the drug's name",
-      () => saveMedicineCorrection(app.store, { ...app.quantity(1), drug: 'Coumadin' }),
+      () => saveMedicineCorrection(app.store, { ...app.createQuantity(1), drug: 'Coumadin' }),
     ],
   ])('%s', (_name, changeDiary) => {
     beforeEach(changeDiary);
@@ -100,7 +100,7 @@ describe('after the reminder came', () => {
   });
 
   test('a changed amount is reminded 30 minutes later', async () => {
-    await app.enter(TODAY, 2);
+    await app.enterDose(TODAY, 2);
     expect((await app.listPending())[0]).toMatchObject({
       title: 'Thursday 4 March: 2 tablets',
       at: { time: '18:35' },
@@ -108,18 +108,21 @@ describe('after the reminder came', () => {
   });
 
   test.each([
-    ['new tablets', () => saveMedicineSwitch(app.store, { ...app.quantity(1), strength: 10_000 })],
+    [
+      'new tablets',
+      () => saveMedicineSwitch(app.store, { ...app.createQuantity(1), strength: 10_000 }),
+    ],
     ['a stopped plan', () => app.stopPlan(TODAY)],
   ])('a plan that is entered straight after %s brings a reminder', async (_name, removeDose) => {
     await removeDose();
     await app.returnAt(`${TODAY}T18:10Z`);
     await app.store.reminders.waitUntilIdle();
-    await app.plan([4]);
+    await app.savePlan([4]);
     expect(await listArrivalTimes()).toEqual(['18:00', '18:35']);
   });
 
   test('a pause that is entered and removed again leaves a reminder', async () => {
-    await app.pause(TODAY, TODAY);
+    await app.addPause(TODAY, TODAY);
     await app.removePause(TODAY);
     expect(await listArrivalTimes()).toEqual(['18:00', '18:35']);
   });
@@ -134,11 +137,11 @@ describe('after the reminder came', () => {
 });
 
 test.each([
-  ['a first plan', () => app.plan([1])],
+  ['a first plan', () => app.savePlan([1])],
   ['a restored backup', (backupText) => restoreText(app, backupText)],
 ])("%s brings no reminder once today's time has passed", async (_name, addDoses) => {
   const backupText = await createBackupText(app);
-  app = await patient({ now: `${TODAY}T19:00Z` });
+  app = await createPatient({ now: `${TODAY}T19:00Z` });
   await addDoses(backupText);
   expect(await listArrivalTimes()).toEqual([]);
 });
@@ -152,7 +155,7 @@ describe('a reminder that Android still holds at 18:40', () => {
   });
 
   test('still comes, once, after the app is opened', async () => {
-    await app.enter(TODAY, null, { note: 'Dentist' });
+    await app.enterDose(TODAY, null, { note: 'Dentist' });
     expect(await listArrivalTimes()).toEqual(['18:41']);
   });
 

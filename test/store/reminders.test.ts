@@ -19,7 +19,7 @@ test('thirty days are reminded', async () => {
 test('a day that is taken, skipped or empty is not reminded', async () => {
   const app = await createPatientWithPlan();
   await confirmDose(app.store, '2027-03-04');
-  await app.enter('2027-03-05', 0);
+  await app.enterDose('2027-03-05', 0);
   await deleteDose(app.store, '2027-03-06');
   expect(formatLocalTimes(await app.listPending())[0]).toBe('2027-03-07 18:00');
 });
@@ -45,7 +45,7 @@ test('doses and checks always fit, and follow-ups fill up to 60, nearest first',
 
 test('an app left closed asks to be opened, before and after the reminders run out', async () => {
   const app = await createPatientWithPlan();
-  await app.passTo('2027-06-01T12:00Z');
+  await app.advanceClockTo('2027-06-01T12:00Z');
   const kinds = app.device.reminders.arrived.map(({ id }) => id.split('_')[0]);
   expect(kinds.slice(-6)).toEqual([
     'windowExpiring',
@@ -59,14 +59,14 @@ test('an app left closed asks to be opened, before and after the reminders run o
 
 test('the day after a plan ends gets a notice, unless another plan follows', async () => {
   const app = await createPatientWithPlan();
-  await app.plan([2], { from: '2027-03-06', to: '2027-03-07' });
+  await app.savePlan([2], { from: '2027-03-06', to: '2027-03-07' });
   expect(formatLocalTimes(await app.listPending('planEnded'))).toEqual(['2027-03-08 18:00']);
   expect(await app.listPending()).toHaveLength(5);
 });
 
 test.each([
   ['confirming', (app) => confirmDose(app.store, '2027-03-04')],
-  ['editing', (app) => app.enter('2027-03-04', 2)],
+  ['editing', (app) => app.enterDose('2027-03-04', 2)],
   ['deleting', (app) => deleteDose(app.store, '2027-03-04')],
 ])(
   '%s a dose clears its delivered notification, which opening the app does not',
@@ -99,7 +99,7 @@ test.each([
   const app = await createPatientWithPlan();
   if (taken) await confirmDose(app.store, '2027-03-04');
   await changeSettings(app.store, { reminderTime });
-  await app.passTo('2027-03-04T23:59Z');
+  await app.advanceClockTo('2027-03-04T23:59Z');
   expect(formatLocalTimes(app.device.reminders.arrived)).toEqual(arrived);
 });
 
@@ -186,7 +186,7 @@ test.each([
   await app.store.reminders.waitUntilIdle();
   app.device.reminders.forceStop();
   await reopenApp(app);
-  await app.passTo('2027-03-05T19:00Z');
+  await app.advanceClockTo('2027-03-05T19:00Z');
   expect(app.device.reminders.arrived).toHaveLength(2);
 });
 
@@ -219,9 +219,9 @@ test('a failed sync keeps the save, the other reminders and no wrong amount, and
   app.device.reminders.before = (name, notification) => {
     if (name === 'schedule' && notification.at.day === '2027-03-04') throw new Error('refused');
   };
-  await app.plan([2]);
+  await app.savePlan([2]);
   expect((await app.listPending())[0].title).toBe('Friday 5 March: 2 tablets');
-  expect(await app.amountOn('2027-03-04')).toBe('2 tablets');
+  expect(await app.readAmountText('2027-03-04')).toBe('2 tablets');
   expect(app.state.reminderProblem).toBe('failed');
 });
 
@@ -229,6 +229,6 @@ test('a test reminder is delivered even if a sync runs first', async () => {
   const app = await createPatientWithPlan();
   expect(await sendTestReminder(app.store)).toBe(true);
   await app.store.refreshState();
-  await app.passTo('2027-03-04T12:00:05Z');
+  await app.advanceClockTo('2027-03-04T12:00:05Z');
   expect(app.device.reminders.arrived).toMatchObject([{ title: 'Test reminder' }]);
 });

@@ -2,9 +2,9 @@ import { confirmDose } from '../../src/store/intake/intakes';
 import { readIsBackupOverdue } from '../../src/store/maintenance';
 import { readBackupFile, readSafetyCopy } from '../../src/store/transfer/restore';
 import { listSafetyCopies, writeWeeklyCopyIfDue } from '../../src/store/transfer/safetyCopies';
-import { fileOf } from '../stubs/files';
+import { createPickedFile } from '../stubs/files';
 import { createOwner } from '../support/couple';
-import { openApp, patient } from '../support/patient';
+import { createPatient, openApp } from '../support/patient';
 import {
   createBackupText,
   previewRestoreText,
@@ -17,22 +17,22 @@ const TOMORROW = '2027-03-05';
 const NOON = '2027-03-04T12:00:00.000+00:00';
 
 async function restoreWithoutUnusual(app, text) {
-  const backup = await readBackupFile(app.store, fileOf(text));
+  const backup = await readBackupFile(app.store, createPickedFile(text));
   await restoreBackup(app.store, backup, { keepRecentDoses: true, removeUnusual: true });
 }
 
 describe.each(['tablet', 'mg'])("a backup in %s with tomorrow's 1.5 damaged to 15", (unit) => {
   async function createDamagedBackup(enterDoses) {
-    const app = await patient({ unit });
+    const app = await createPatient({ unit });
     await enterDoses(app);
     const json = JSON.parse(await createBackupText(app));
     return { app, text: JSON.stringify(json, (_key, value) => (value === 1.5 ? 15 : value)) };
   }
   async function enterSingleDose(app) {
-    await app.plan([2], { from: '2027-03-01', pastTaken: true });
-    await app.enter(TOMORROW, 1.5);
+    await app.savePlan([2], { from: '2027-03-01', pastTaken: true });
+    await app.enterDose(TOMORROW, 1.5);
   }
-  const enterCycle = (app) => app.plan([2, 1.5]);
+  const enterCycle = (app) => app.savePlan([2, 1.5]);
 
   test.each([
     ['a single dose', enterSingleDose],
@@ -46,7 +46,7 @@ describe.each(['tablet', 'mg'])("a backup in %s with tomorrow's 1.5 damaged to 1
   test('in a single dose can be left out, and no amount takes its place', async () => {
     const { app, text } = await createDamagedBackup(enterSingleDose);
     await restoreWithoutUnusual(app, text);
-    expect(await app.amountOn(TOMORROW)).toBe('No dose');
+    expect(await app.readAmountText(TOMORROW)).toBe('No dose');
   });
 
   test('in a cycle can be left out, which stops that schedule', async () => {
@@ -57,8 +57,8 @@ describe.each(['tablet', 'mg'])("a backup in %s with tomorrow's 1.5 damaged to 1
 });
 
 test('an uneven plan that the patient has been taking is not unusual', async () => {
-  const app = await patient();
-  await app.plan([0.5, 0.5, 1.5], { from: '2027-02-20', pastTaken: true });
+  const app = await createPatient();
+  await app.savePlan([0.5, 0.5, 1.5], { from: '2027-02-20', pastTaken: true });
   const { unusual } = await previewRestoreText(app, await createBackupText(app));
   expect(unusual).toEqual({ amounts: [], futureIntakes: [] });
 });
@@ -95,7 +95,7 @@ describe('a backup with a Taken day in the future', () => {
 test('a changed plan counts as one lost entry', async () => {
   const app = await createOwner();
   const text = await createBackupText(app);
-  await app.plan([1]);
+  await app.savePlan([1]);
   expect((await previewRestoreText(app, text)).lostEntryCount).toBe(1);
 });
 

@@ -5,7 +5,7 @@ import { changeSettings } from '../../src/store/profile';
 import { saveBackup } from '../../src/store/transfer/exportFiles';
 import { readSafetyCopy, undoTransfer } from '../../src/store/transfer/restore';
 import { listSafetyCopies } from '../../src/store/transfer/safetyCopies';
-import { testDevice } from '../stubs/device';
+import { createTestDevice } from '../stubs/device';
 import { createOwner, createSpouse } from '../support/couple';
 import { openApp } from '../support/patient';
 import { addStrength, createPatientWithStrengths } from '../support/supply';
@@ -67,7 +67,7 @@ describe('telling diaries apart', () => {
   });
 
   test('a migrated database gets a diary id', async () => {
-    const device = testDevice();
+    const device = createTestDevice();
     device.database.open().exec(readFileSync('test/fixtures/format-1/database.sql', 'utf8'));
     expect((await openApp({ device })).state.profile.diaryId).toEqual(expect.any(String));
   });
@@ -80,7 +80,7 @@ describe("after restoring a spouse's backup", () => {
   let spouseText;
   beforeEach(async () => {
     app = await createOwner();
-    ownDiary = await app.diary();
+    ownDiary = await app.readDiary();
     ownText = await createBackupText(app);
     spouseText = await createBackupText(await createSpouse({ language: 'de' }));
     await restoreText(app, spouseText);
@@ -88,12 +88,12 @@ describe("after restoring a spouse's backup", () => {
 
   test("restoring the right file leaves only the patient's own diary", async () => {
     await restoreText(app, ownText);
-    expect(await app.diary()).toEqual(ownDiary);
+    expect(await app.readDiary()).toEqual(ownDiary);
   });
 
   test("restoring the safety copy leaves only the patient's own diary", async () => {
     await restoreBackup(app.store, await readOldestCopy(app), { keepRecentDoses: true });
-    expect(await app.diary()).toEqual(ownDiary);
+    expect(await app.readDiary()).toEqual(ownDiary);
   });
 
   test("restoring the right file brings back today's reminder", async () => {
@@ -112,7 +112,7 @@ describe("after restoring a spouse's backup", () => {
   test('a setting does not end the undo', async () => {
     await changeSettings(app.store, { language: 'en' });
     await undoTransfer(app.store);
-    expect(await app.diary()).toEqual(ownDiary);
+    expect(await app.readDiary()).toEqual(ownDiary);
   });
 
   test('an entry ends the undo', async () => {
@@ -125,7 +125,7 @@ describe("after restoring a spouse's backup", () => {
     for (let count = 0; count < 5; count++) await restoreText(app, spouseText);
     await app.restart();
     await undoTransfer(app.store);
-    expect(await app.diary()).toEqual(ownDiary);
+    expect(await app.readDiary()).toEqual(ownDiary);
   });
 
   test('the copy from before a run of restores outlives an entry and a second run', async () => {
@@ -137,7 +137,7 @@ describe("after restoring a spouse's backup", () => {
   test('a damaged undo copy does not block the next restore', async () => {
     app.device.files.kept.set(app.state.deviceState.undo.copy, '{');
     await restoreText(app, ownText);
-    expect(await app.diary()).toEqual(ownDiary);
+    expect(await app.readDiary()).toEqual(ownDiary);
   });
 });
 
@@ -147,7 +147,7 @@ test("a dose confirmed before restoring a spouse's backup is kept with an older 
   await confirmDose(app.store, TODAY);
   await restoreText(app, await createBackupText(await createSpouse()));
   await restoreText(app, ownText);
-  expect([await app.amountOn(TODAY), await app.stateOn(TODAY)]).toEqual([
+  expect([await app.readAmountText(TODAY), await app.readStateText(TODAY)]).toEqual([
     '½ tablet',
     'Taken at 12:00',
   ]);
@@ -168,7 +168,7 @@ test('undoing an import keeps a setting that was changed since', async () => {
   await importCsv(app, 'date,inr\n2027-03-01,2.5');
   await changeSettings(app.store, { reminderTime: '20:00' });
   await undoTransfer(app.store);
-  expect(await app.diary()).toMatchObject({ readings: [], profile: { reminderTime: '20:00' } });
+  expect(await app.readDiary()).toMatchObject({ readings: [], profile: { reminderTime: '20:00' } });
 });
 
 test('a tablet setting that changes no entry does not end the undo', async () => {
@@ -176,5 +176,5 @@ test('a tablet setting that changes no entry does not end the undo', async () =>
   await importCsv(app, 'date,inr\n2027-03-01,2.5');
   await addStrength(app, 2);
   await undoTransfer(app.store);
-  expect((await app.diary()).readings).toEqual([]);
+  expect((await app.readDiary()).readings).toEqual([]);
 });

@@ -15,7 +15,7 @@ test('a dose confirmed between the preview and the restore is kept', async () =>
   const { app, preview } = await previewOwnBackup();
   await confirmDose(app.store, TODAY);
   await saveRestore(app.store, preview);
-  expect(await app.dose(TODAY)).toMatchObject({ outcome: 'taken' });
+  expect(await app.readDose(TODAY)).toMatchObject({ outcome: 'taken' });
 });
 
 test('undo brings back an INR entered between the preview and the restore', async () => {
@@ -23,7 +23,7 @@ test('undo brings back an INR entered between the preview and the restore', asyn
   await app.addInr(TODAY, 2.5);
   await saveRestore(app.store, preview);
   await undoTransfer(app.store);
-  expect((await app.diary()).readings).toMatchObject([{ value: 250 }]);
+  expect((await app.readDiary()).readings).toMatchObject([{ value: 250 }]);
 });
 
 test('a restore does not read an unchanged diary again', async () => {

@@ -18,7 +18,7 @@ test('a weekly copy holds the whole diary in the backup format', async () => {
   const app = await createPatientWithPlan();
   await writeWeeklyCopyIfDue(app.store);
   const [{ name }] = await listSafetyCopies(app.device.files);
-  expect((await readSafetyCopy(app.store, name)).diary).toEqual(await app.diary());
+  expect((await readSafetyCopy(app.store, name)).diary).toEqual(await app.readDiary());
 });
 
 test('daily use leaves the last four weekly copies', async () => {

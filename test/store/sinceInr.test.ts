@@ -1,10 +1,10 @@
-import { formatSinceInrText } from '../../src/i18n/sinceInrFormats';
-import { formatWeekTotal } from '../../src/i18n/totalFormats';
+import { formatSinceInrText } from '../../src/i18n/formats/sinceInrFormats';
+import { formatWeekTotal } from '../../src/i18n/formats/totalFormats';
 import { readLatestReadings } from '../../src/store/inr/readings';
 import { readSinceInr } from '../../src/store/inr/sinceInr';
 import { confirmDose } from '../../src/store/intake/intakes';
 import { createClinicStory } from '../support/clinicStory';
-import { createPatientWithPlan, patient } from '../support/patient';
+import { createPatient, createPatientWithPlan } from '../support/patient';
 import { importCsv } from '../support/transfer';
 
 async function readSummaryText(app) {
@@ -15,8 +15,8 @@ async function readSummaryText(app) {
 
 /** One tablet a day, all taken, and a reading on 18 February. */
 async function createSteadyDiary() {
-  const app = await patient();
-  await app.plan([1], { from: '2027-01-01', pastTaken: true });
+  const app = await createPatient();
+  await app.savePlan([1], { from: '2027-01-01', pastTaken: true });
   await app.addInr('2027-02-18', 2.4);
   return app;
 }
@@ -59,8 +59,8 @@ test.each([
   [[], '2027-02-04'],
   [['1990-01-01'], '2026-09-02'],
 ])('on 4 March, with readings on %j, it starts on %s', async (dates, expectedStart) => {
-  const app = await patient();
-  await app.plan([1], { from: '2027-01-01' });
+  const app = await createPatient();
+  await app.savePlan([1], { from: '2027-01-01' });
   for (const date of dates) await app.addInr(date, 2.5);
   expect((await readSinceInr(app.store)).span).toEqual({ from: expectedStart, to: '2027-03-04' });
 });
@@ -96,12 +96,12 @@ test('an unconfirmed day is neither worded nor counted as taken', async () => {
 test.each([
   [
     'a day changed by hand',
-    (app) => app.enter('2027-03-04', 0),
+    (app) => app.enterDose('2027-03-04', 0),
     '4 Mar 2027: Changed for the day: no dose instead of 1 tablet',
   ],
   [
     'a new plan',
-    (app) => app.plan([1.5]),
+    (app) => app.savePlan([1.5]),
     '4 Mar 2027: New plan: 1½ tablets every day · 52.5 mg a week',
   ],
   [
@@ -137,7 +137,7 @@ test('it lists a doubled dose with both amounts', async () => {
 });
 
 test('many missed days share one line', async () => {
-  const app = await patient({ unit: 'mg', now: '2027-02-20T12:00Z' });
+  const app = await createPatient({ unit: 'mg', now: '2027-02-20T12:00Z' });
   const rows = Array.from(
     { length: 10 },
     (_, index) => `2027-02-1${index},5,${index % 2 ? 'not taken' : 'taken'}`,
@@ -150,13 +150,13 @@ test('many missed days share one line', async () => {
 
 test.each([
   ['a week of doses', () => {}, '35 mg'],
-  ['a week in a pause', (app) => app.pause('2027-02-20', '2027-03-03'), '0 mg'],
+  ['a week in a pause', (app) => app.addPause('2027-02-20', '2027-03-03'), '0 mg'],
 ])(
   'the total before a reading after %s leaves out its own day',
   async (_name, prepare, expectedTotal) => {
-    const app = await patient();
+    const app = await createPatient();
     await prepare(app);
-    await app.plan([1], { from: '2027-02-01', pastTaken: true });
+    await app.savePlan([1], { from: '2027-02-01', pastTaken: true });
     await app.addInr('2027-03-01', 2.5);
     const [{ weekTotal }] = await readLatestReadings(app.store, 1);
     const { profile, localization } = app.state;

@@ -6,7 +6,12 @@ import {
 } from '../../src/store/profile';
 import { deleteStrength } from '../../src/store/supply/strengths';
 import { answerQuestions, confirmWithAnswers } from '../support/intakeQuestions';
-import { createPatientWithPlan, expectedError, patient, stored } from '../support/patient';
+import {
+  createExpectedError,
+  createPatient,
+  createPatientWithPlan,
+  toStoredAmount,
+} from '../support/patient';
 import {
   addStrength,
   countStock,
@@ -21,11 +26,11 @@ import { createBackupText, restoreText } from '../support/transfer';
 const TODAY = '2027-03-04';
 
 const readBalance = async (app, strengthMg = 5) =>
-  (await readStock(app, strengthMg)).balance / stored(1);
+  (await readStock(app, strengthMg)).balance / toStoredAmount(1);
 
 const recordAmount = (app, day, amount, time = {}) =>
   answerQuestions((answers) =>
-    saveTakenAmount(app.store, day, app.quantity(amount), { ...time, ...answers }),
+    saveTakenAmount(app.store, day, app.createQuantity(amount), { ...time, ...answers }),
   );
 
 /** Takes one 5 mg tablet a day, and counted `tabletCount` before today's. */
@@ -50,7 +55,7 @@ describe('a count of 28 on 4 March, at one tablet a day,', () => {
 
   test('must say whether it was made before an unconfirmed dose', async () => {
     await expect(countStock(app, 5, 28, {})).rejects.toMatchObject(
-      expectedError('doseTimingUnanswered'),
+      createExpectedError('doseTimingUnanswered'),
     );
   });
 
@@ -112,14 +117,14 @@ test('a new count replaces the earlier count and its refills', async () => {
 });
 
 test('a refill needs a count', async () => {
-  await expect(refillStock(await patient(), 5, 28)).rejects.toMatchObject(
-    expectedError('stockNotCounted'),
+  await expect(refillStock(await createPatient(), 5, 28)).rejects.toMatchObject(
+    createExpectedError('stockNotCounted'),
   );
 });
 
 test.each([-1, 2.3, 2001])('a count of %d is refused', async (tabletCount) => {
-  await expect(countStock(await patient(), 5, tabletCount)).rejects.toMatchObject(
-    expectedError('tabletCountInvalid'),
+  await expect(countStock(await createPatient(), 5, tabletCount)).rejects.toMatchObject(
+    createExpectedError('tabletCountInvalid'),
   );
 });
 
@@ -142,14 +147,14 @@ test('a count of tablets of unknown strength carries over when their strength is
   const app = await createPatientWithPlan({ strength: null });
   await countStock(app, null, 28);
   await app.returnAt('2027-03-07T12:00Z');
-  await saveMedicineCorrection(app.store, { ...app.state.profile, strength: stored(3) });
+  await saveMedicineCorrection(app.store, { ...app.state.profile, strength: toStoredAmount(3) });
   expect(await describeStock(app, 3)).toBe('25 tablets left. Lasts until 31 March');
 });
 
 test('new tablets start without a count', async () => {
   const app = await createPatientWithStock();
-  await saveMedicineSwitch(app.store, { ...app.state.profile, strength: stored(3) });
-  expect((await app.diary()).stockEntries).toEqual([]);
+  await saveMedicineSwitch(app.store, { ...app.state.profile, strength: toStoredAmount(3) });
+  expect((await app.readDiary()).stockEntries).toEqual([]);
 });
 
 test('a combination after the move to mg leaves the tablets used before it', async () => {
@@ -174,7 +179,7 @@ describe('a week after counting 28 tablets of 3 mg, of which each day takes one,
   });
 
   test('removing another strength does not change past use', async () => {
-    await deleteStrength(app.store, stored(1));
+    await deleteStrength(app.store, toStoredAmount(1));
     expect(await readBalance(app, 3)).toBe(21);
   });
 
@@ -222,9 +227,9 @@ describe('a year after a count of 1000', () => {
 
   test.each([
     ['a dose not taken', () => saveDoseOutcomes(app.store, ['2027-06-01'], 'notTaken'), 365],
-    ['an edited day', () => app.enter('2027-06-30', 3), 368],
-    ['a pause', () => app.pause('2027-06-01', '2027-06-10'), 356],
-    ['another plan', () => app.plan([2], { from: '2027-06-01', to: '2027-06-10' }), 376],
+    ['an edited day', () => app.enterDose('2027-06-30', 3), 368],
+    ['a pause', () => app.addPause('2027-06-01', '2027-06-10'), 356],
+    ['another plan', () => app.savePlan([2], { from: '2027-06-01', to: '2027-06-10' }), 376],
   ])('%s many months back still changes the balance', async (_change, changeDiary, usedCount) => {
     await changeDiary();
     expect(await readBalance(app)).toBe(1000 - usedCount);

@@ -1,12 +1,12 @@
 import { buildChartOption } from '../../src/chart/chartOption';
 import { getReadingPosition, listRangePeriods } from '../../src/diary/inr/targetRange';
 import { computeTimeInRange } from '../../src/diary/inr/timeInRange';
-import { dayNumber } from '../../src/diary/time/day';
-import { formatRangeHistory } from '../../src/i18n/rangeFormats';
+import { toDayIndex } from '../../src/diary/time/day';
+import { formatRangeHistory } from '../../src/i18n/formats/rangeFormats';
 import { GREYSCALE } from '../../src/report/chartSection';
 import { deleteTargetRange, saveTargetRange } from '../../src/store/inr/targetRange';
 import { readTrends } from '../../src/store/trends';
-import { openApp, patient } from '../support/patient';
+import { createPatient, openApp } from '../support/patient';
 import { createReport, extractText } from '../support/report';
 import { createBackupText, restoreText } from '../support/transfer';
 
@@ -17,7 +17,7 @@ const describeRanges = (app) => formatRangeHistory(app.state.profile, app.state.
 
 let app;
 beforeEach(async () => {
-  app = await patient();
+  app = await createPatient();
   await app.addInr('2026-12-01', 2.1);
   await app.addInr('2026-12-21', 2.2);
   await app.addInr('2027-01-10', 2.3);
@@ -66,7 +66,7 @@ test("the chart's band steps up on the first day of the new range", async () => 
     GREYSCALE,
     app.state.localization,
   );
-  const stepX = dayNumber('2027-02-09') - 0.5;
+  const stepX = toDayIndex('2027-02-09') - 0.5;
   expect(series.filter(({ name }) => name === 'target')).toMatchObject([
     { areaStyle: { origin: 2 }, data: [expect.anything(), [stepX, 3]] },
     { areaStyle: { origin: 2.5 }, data: [[stepX, 3.5], expect.anything()] },

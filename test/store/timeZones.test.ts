@@ -1,5 +1,5 @@
 import { clock } from '../../src/phone/clock';
-import { testDevice } from '../stubs/device';
+import { createTestDevice } from '../stubs/device';
 import { createPatientWithPlan } from '../support/patient';
 
 const { DateTimeFormat } = Intl;
@@ -10,7 +10,7 @@ function createDeviceInZone(timeZone, dateOffsetMinutes) {
     .spyOn(DateTimeFormat.prototype, 'resolvedOptions')
     .mockReturnValue({ locale: 'en-GB', timeZone });
   jest.spyOn(Date.prototype, 'getTimezoneOffset').mockReturnValue(-dateOffsetMinutes);
-  const device = testDevice({ now: '2027-03-04T02:00Z' });
+  const device = createTestDevice({ now: '2027-03-04T02:00Z' });
   device.clock.zone = clock.zone;
   return device;
 }

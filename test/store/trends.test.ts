@@ -1,16 +1,16 @@
 import { readNearestDay, readTrends } from '../../src/store/trends';
-import { patient } from '../support/patient';
+import { createPatient } from '../support/patient';
 import { importCsv } from '../support/transfer';
 
 async function createPatientWithRows(...rows) {
-  const app = await patient();
+  const app = await createPatient();
   const csv = ['date,dose,status,drug,inr', ...rows].join('\n');
   await importCsv(app, csv, { answers: { strength: null }, includeUpcoming: true });
   return app;
 }
 
 test('an empty diary has no trends', async () => {
-  expect(await readTrends((await patient()).store, null)).toBeNull();
+  expect(await readTrends((await createPatient()).store, null)).toBeNull();
 });
 
 test.each([

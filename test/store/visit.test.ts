@@ -4,7 +4,7 @@ import {
   readPlanShortfall,
   savePlanContinuation,
 } from '../../src/store/inr/visit';
-import { createPatientWithPlan, expectedError, patient } from '../support/patient';
+import { createExpectedError, createPatient, createPatientWithPlan } from '../support/patient';
 
 const TODAY = '2027-03-04';
 
@@ -18,7 +18,7 @@ describe("the clinic's answer to a result saved at 10:00", () => {
   });
 
   test('is still awaited days later, after a restart', async () => {
-    await app.passTo('2027-03-09T12:00Z');
+    await app.advanceClockTo('2027-03-09T12:00Z');
     await app.restart();
     expect(app.state.overview.awaitedReading.value).toBe(460);
   });
@@ -43,14 +43,14 @@ describe("the clinic's answer to a result saved at 10:00", () => {
   });
 
   test('gives the reminder its amount back once it is entered', async () => {
-    await app.plan([0.5]);
+    await app.savePlan([0.5]);
     const [{ title, actions }] = await app.listPending(`dose_${TODAY}`);
     expect([title, actions]).toEqual(['Thursday 4 March: ½ tablet', ['taken', 'snooze']]);
   });
 
   test.each([
     ['a dismissal', () => clearAwaitedAnswer(app.store)],
-    ['a new plan', () => app.plan([0.5])],
+    ['a new plan', () => app.savePlan([0.5])],
     [
       'back-dating the result by a month',
       () => app.addInr('2027-02-04', 4.6, { id: app.state.overview.lastReadings[0].id }),
@@ -63,7 +63,7 @@ describe("the clinic's answer to a result saved at 10:00", () => {
   });
 
   test.each([
-    ['a plan for past days', () => app.plan([2], { from: '2027-02-01', to: '2027-02-10' })],
+    ['a plan for past days', () => app.savePlan([2], { from: '2027-02-01', to: '2027-02-10' })],
     ['an older result', () => app.addInr('2027-03-01', 2.5)],
     [
       'a second result that is deleted again',
@@ -85,7 +85,7 @@ describe('with a check on 10 March', () => {
   const CHECK_DATE = '2027-03-10';
   let app;
   beforeEach(async () => {
-    app = await patient();
+    app = await createPatient();
     await setNextCheck(app.store, CHECK_DATE);
   });
   const getOpenCheckDate = () => app.state.overview.appointment?.date;
@@ -139,26 +139,26 @@ describe('with a check on 10 March', () => {
 
   test('a back-dated result cannot replace it without an answer', async () => {
     await expect(app.addInr('2027-02-15', 2.5, { nextCheck: '2027-03-15' })).rejects.toMatchObject(
-      expectedError('appointmentUnanswered'),
+      createExpectedError('appointmentUnanswered'),
     );
   });
 
   test('it cannot be moved to a day that already has a result', async () => {
     await app.addInr(TODAY, 2.5);
     await expect(setNextCheck(app.store, TODAY)).rejects.toMatchObject(
-      expectedError('checkNotAfterReading'),
+      createExpectedError('checkNotAfterReading'),
     );
   });
 
   test('a plan that reaches it needs no continuation', async () => {
-    await app.plan([1], { to: CHECK_DATE });
+    await app.savePlan([1], { to: CHECK_DATE });
     expect(await readPlanShortfall(app.store)).toBeNull();
   });
 
   test('a continued plan stays in step and ends on that day', async () => {
-    await app.plan([1, 2], { to: '2027-03-08' });
+    await app.savePlan([1, 2], { to: '2027-03-08' });
     await savePlanContinuation(app.store);
-    expect(await app.amountsFrom('2027-03-08', 4)).toEqual([
+    expect(await app.readAmountTexts('2027-03-08', 4)).toEqual([
       '1 tablet',
       '2 tablets',
       '1 tablet',
@@ -167,9 +167,9 @@ describe('with a check on 10 March', () => {
   });
 
   test('continuing a plan that has ended leaves the past days empty', async () => {
-    await app.plan([1, 2], { from: '2027-02-25', to: '2027-03-01' });
+    await app.savePlan([1, 2], { from: '2027-02-25', to: '2027-03-01' });
     await savePlanContinuation(app.store);
-    expect(await app.amountsFrom('2027-03-02', 4)).toEqual([
+    expect(await app.readAmountTexts('2027-03-02', 4)).toEqual([
       'No dose',
       'No dose',
       '2 tablets',
@@ -178,10 +178,10 @@ describe('with a check on 10 March', () => {
   });
 
   test('a continued plan stops at a later plan and does not resume after it', async () => {
-    await app.plan([2], { to: '2027-03-05' });
-    await app.plan([0.5], { from: '2027-03-07', to: '2027-03-08' });
+    await app.savePlan([2], { to: '2027-03-05' });
+    await app.savePlan([0.5], { from: '2027-03-07', to: '2027-03-08' });
     await savePlanContinuation(app.store);
-    expect(await app.amountsFrom('2027-03-06', 4)).toEqual([
+    expect(await app.readAmountTexts('2027-03-06', 4)).toEqual([
       '2 tablets',
       '½ tablet',
       '½ tablet',
@@ -190,14 +190,16 @@ describe('with a check on 10 March', () => {
   });
 
   test('a continued plan leaves a pause in place', async () => {
-    await app.plan([1], { to: '2027-03-05' });
-    await app.pause('2027-03-06', '2027-03-07');
+    await app.savePlan([1], { to: '2027-03-05' });
+    await app.addPause('2027-03-06', '2027-03-07');
     await savePlanContinuation(app.store);
-    expect(await app.amountsFrom('2027-03-06', 3)).toEqual(['Skip', 'Skip', '1 tablet']);
+    expect(await app.readAmountTexts('2027-03-06', 3)).toEqual(['Skip', 'Skip', '1 tablet']);
   });
 
   test('a course that does not repeat cannot be continued', async () => {
-    await app.plan([2, 1, 0.5], { to: '2027-03-06' });
-    await expect(savePlanContinuation(app.store)).rejects.toMatchObject(expectedError('noPlan'));
+    await app.savePlan([2, 1, 0.5], { to: '2027-03-06' });
+    await expect(savePlanContinuation(app.store)).rejects.toMatchObject(
+      createExpectedError('noPlan'),
+    );
   });
 });

@@ -2,7 +2,7 @@ import { existsSync, renameSync, rmSync } from 'node:fs';
 import { DatabaseSync } from 'node:sqlite';
 
 /** Real SQLite. `before` sees each statement first, and may throw to make it fail. */
-export function testDatabase(path = ':memory:') {
+export function createTestDatabase(path = ':memory:') {
   let connection;
   const database = {
     before: (_sql) => {},

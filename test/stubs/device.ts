@@ -1,6 +1,6 @@
-import { testDatabase } from './database';
-import { memoryFiles } from './files';
-import { recordingReminders } from './reminders';
+import { createTestDatabase } from './database';
+import { createMemoryFiles } from './files';
+import { createRecordingReminders } from './reminders';
 
 const BRITISH = {
   languageTags: ['en-GB'],
@@ -10,7 +10,7 @@ const BRITISH = {
 };
 
 /** What the store needs of a device, with a clock that the test sets. */
-export function testDevice({
+export function createTestDevice({
   now = '2027-03-04T12:00Z',
   zone = 'Europe/London',
   locale = BRITISH,
@@ -23,9 +23,9 @@ export function testDevice({
   return {
     time,
     clock,
-    database: testDatabase(path),
-    reminders: recordingReminders(clock),
-    files: memoryFiles(),
+    database: createTestDatabase(path),
+    reminders: createRecordingReminders(clock),
+    files: createMemoryFiles(),
     // As in a UUID, the first characters differ: `deriveId` replaces the last eight.
     newId: () => `${++ids}-${now}`,
     locale: () => locale,

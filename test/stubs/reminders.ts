@@ -1,5 +1,5 @@
 /** Records the calls it receives, and keeps what a phone would: the pending and the delivered. */
-export function recordingReminders(clock) {
+export function createRecordingReminders(clock) {
   const listeners = new Set();
   const stub = {
     calls: [],

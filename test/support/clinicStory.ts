@@ -1,14 +1,14 @@
 import { saveDoseOutcomes, undoDose } from '../../src/store/intake/intakes';
-import { patient } from './patient';
+import { createPatient } from './patient';
 
 /**
  * After an INR of 2.4 on 11 February: a week of antibiotics, a dose not taken, a five-day pause with
  * injections, a nosebleed, and today a meter's 3.8 and the lab's 3.1.
  */
 export async function createClinicStory(options) {
-  const app = await patient(options);
-  await app.pause('2027-02-23', '2027-02-27', 'Dental treatment');
-  await app.plan([1, 1, 1, 1, 1, 1, 1.5], { from: '2026-12-01', pastTaken: true });
+  const app = await createPatient(options);
+  await app.addPause('2027-02-23', '2027-02-27', 'Dental treatment');
+  await app.savePlan([1, 1, 1, 1, 1, 1, 1.5], { from: '2026-12-01', pastTaken: true });
   await app.addInr('2026-12-17', 2.6);
   await app.addInr('2027-01-14', 2.2);
   await app.addInr('2027-02-11', 2.4);

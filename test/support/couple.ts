@@ -1,12 +1,15 @@
 import { randomUUID } from 'node:crypto';
 
 import { confirmDose } from '../../src/store/intake/intakes';
-import { testDevice } from '../stubs/device';
-import { patient } from './patient';
+import { createTestDevice } from '../stubs/device';
+import { createPatient } from './patient';
 
 async function createDiary(tabletCount, settings) {
-  const app = await patient({ device: { ...testDevice(), newId: randomUUID }, settings });
-  await app.plan([tabletCount], { from: '2027-03-01', pastTaken: true });
+  const app = await createPatient({
+    device: { ...createTestDevice(), newId: randomUUID },
+    settings,
+  });
+  await app.savePlan([tabletCount], { from: '2027-03-01', pastTaken: true });
   return app;
 }
 

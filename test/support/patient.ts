@@ -8,16 +8,16 @@ import { deletePause, readPauses, savePause } from '../../src/store/plan/pause';
 import { saveSchedule, stopPlan } from '../../src/store/plan/schedules';
 import { completeSetup } from '../../src/store/profile';
 import { readDiary } from '../../src/store/transfer/readDiary';
-import { testDevice } from '../stubs/device';
+import { createTestDevice } from '../stubs/device';
 
 /** Scales `value` to the ten-thousandths that amounts are stored in. */
-export const stored = (value) => (value === null ? null : Math.round(value * 10_000));
+export const toStoredAmount = (value) => (value === null ? null : Math.round(value * 10_000));
 
-export const expectedError = (reason) => ({ reason });
+export const createExpectedError = (reason) => ({ reason });
 
 /** Opens the real store on real SQLite. By default, the clock is at noon on Thursday 4 March 2027. */
 export async function openApp(options = {}) {
-  const device = options.device ?? testDevice(options);
+  const device = options.device ?? createTestDevice(options);
   const app = {
     device,
     store: createAppStore(device),
@@ -30,13 +30,13 @@ export async function openApp(options = {}) {
       await app.store.open();
     },
     /** Sets the clock and delivers due notifications, without refreshing the store. */
-    async passTo(now, zone = device.time.zone) {
+    async advanceClockTo(now, zone = device.time.zone) {
       await app.store.reminders.waitUntilIdle();
       Object.assign(device.time, { epochMs: Date.parse(now), zone });
       device.reminders.deliverDue();
     },
     async returnAt(now, zone) {
-      await app.passTo(now, zone);
+      await app.advanceClockTo(now, zone);
       await app.store.refreshState();
     },
     /** The pending notifications whose id starts with `idPrefix`, ordered by trigger time. */
@@ -46,21 +46,21 @@ export async function openApp(options = {}) {
         .filter(({ id }) => id.startsWith(idPrefix))
         .sort((a, b) => a.at.epochMs - b.at.epochMs);
     },
-    quantity(amount) {
+    createQuantity(amount) {
       const { drug, unit, strength } = app.state.profile;
-      return { drug, unit, strength, amount: stored(amount) };
+      return { drug, unit, strength, amount: toStoredAmount(amount) };
     },
-    draft: (cycle, startDate = app.state.now.day, endDate = null) => {
+    createDraft: (cycle, startDate = app.state.now.day, endDate = null) => {
       const { drug, unit, strength } = app.state.profile;
-      return { drug, unit, strength, startDate, endDate, cycle: cycle.map(stored) };
+      return { drug, unit, strength, startDate, endDate, cycle: cycle.map(toStoredAmount) };
     },
-    plan: (cycle, { from, to, ...answers } = {}) =>
-      saveSchedule(app.store, app.draft(cycle, from, to), {
+    savePlan: (cycle, { from, to, ...answers } = {}) =>
+      saveSchedule(app.store, app.createDraft(cycle, from, to), {
         existing: 'replace',
         pastTaken: false,
         ...answers,
       }),
-    pause: (from, to, reason = null) => savePause(app.store, { id: null, from, to, reason }),
+    addPause: (from, to, reason = null) => savePause(app.store, { id: null, from, to, reason }),
     async removePause(day) {
       const spans = await readPauses(app.store);
       return deletePause(
@@ -75,11 +75,11 @@ export async function openApp(options = {}) {
         removesManualDoses: false,
         ...options,
       }),
-    enter: (date, amount, more) =>
+    enterDose: (date, amount, more) =>
       saveDose(app.store, {
         from: date,
         date,
-        planned: amount === null ? null : app.quantity(amount),
+        planned: amount === null ? null : app.createQuantity(amount),
         note: null,
         ...more,
       }),
@@ -97,28 +97,29 @@ export async function openApp(options = {}) {
         nextCheck: null,
         ...more,
       }),
-    dose: async (day) => (await readDay(app.store, day)).dose,
+    readDose: async (day) => (await readDay(app.store, day)).dose,
     /** Every day with a dose or a note, through `to`. */
     listDoses: async (to = addDays(app.state.now.day, 90)) =>
-      resolveSpan(await app.diary(), { from: MIN_DAY, to }),
-    diary: () => app.store.read(readDiary),
+      resolveSpan(await app.readDiary(), { from: MIN_DAY, to }),
+    readDiary: () => app.store.read(readDiary),
     /** The amount of `day`, formatted as on screen. */
-    async amountOn(day) {
+    async readAmountText(day) {
       const { localization, profile, now } = app.state;
       return localization.f
-        .doseAmount(await app.dose(day), profile, now.day)
+        .formatDoseAmount(await app.readDose(day), profile, now.day)
         .replace('\u00a0', ' ');
     },
-    amountsFrom: (from, count) =>
-      Promise.all(listDays({ from, to: addDays(from, count - 1) }).map(app.amountOn)),
-    stateOn: async (day) => app.state.localization.f.state(await app.dose(day), app.state.now.day),
+    readAmountTexts: (from, count) =>
+      Promise.all(listDays({ from, to: addDays(from, count - 1) }).map(app.readAmountText)),
+    readStateText: async (day) =>
+      app.state.localization.f.formatDoseState(await app.readDose(day), app.state.now.day),
   };
   await app.store.open();
   return app;
 }
 
 /** `openApp`, followed by setup. The default medicine is warfarin in 5 mg tablets. */
-export async function patient({
+export async function createPatient({
   drug = 'Warfarin',
   unit = 'tablet',
   strength = 5,
@@ -126,13 +127,13 @@ export async function patient({
   ...options
 } = {}) {
   const app = await openApp(options);
-  await completeSetup(app.store, { drug, unit, strength: stored(strength), ...settings });
+  await completeSetup(app.store, { drug, unit, strength: toStoredAmount(strength), ...settings });
   return app;
 }
 
-/** `patient` plus an open-ended schedule of one tablet a day from today. */
+/** `createPatient` plus an open-ended schedule of one tablet a day from today. */
 export async function createPatientWithPlan(options) {
-  const app = await patient(options);
-  await app.plan([1]);
+  const app = await createPatient(options);
+  await app.savePlan([1]);
   return app;
 }

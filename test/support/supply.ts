@@ -3,36 +3,36 @@ import { readPillBox, savePillBoxDays } from '../../src/store/supply/pillBox';
 import { saveStockEntry } from '../../src/store/supply/stock';
 import { saveNewStrength } from '../../src/store/supply/strengths';
 import { readSupplySummary } from '../../src/store/supply/summary';
-import { patient, stored } from './patient';
+import { createPatient, toStoredAmount } from './patient';
 
 // These helpers take plain numbers of mg and tablets.
 
 export const addStrength = (app, strengthMg, colour = null) =>
-  saveNewStrength(app.store, { strength: stored(strengthMg), colour });
+  saveNewStrength(app.store, { strength: toStoredAmount(strengthMg), colour });
 
 /** `countsByStrength` is such as `{ 3: 1, 0.5: 2 }`. */
 export const enterCombination = (app, amountMg, countsByStrength) =>
   saveCombination(app.store, {
-    amount: stored(amountMg),
+    amount: toStoredAmount(amountMg),
     parts: Object.entries(countsByStrength).map(([strengthMg, count]) => ({
-      strength: stored(Number(strengthMg)),
-      count: stored(count),
+      strength: toStoredAmount(Number(strengthMg)),
+      count: toStoredAmount(count),
     })),
   });
 
 export const countStock = (app, strengthMg, tabletCount, timing = { isAfterDose: false }) =>
   saveStockEntry(app.store, {
     kind: 'count',
-    strength: stored(strengthMg),
-    tabletCount: stored(tabletCount),
+    strength: toStoredAmount(strengthMg),
+    tabletCount: toStoredAmount(tabletCount),
     ...timing,
   });
 
 export const refillStock = (app, strengthMg, tabletCount) =>
   saveStockEntry(app.store, {
     kind: 'refill',
-    strength: stored(strengthMg),
-    tabletCount: stored(tabletCount),
+    strength: toStoredAmount(strengthMg),
+    tabletCount: toStoredAmount(tabletCount),
   });
 
 export async function fillPillBox(app, dayCount = 7, firstDay = null) {
@@ -45,7 +45,7 @@ export async function fillPillBox(app, dayCount = 7, firstDay = null) {
 
 export async function readStock(app, strengthMg) {
   const { stocks } = await readSupplySummary(app.store);
-  return stocks.find(({ count }) => count.strength === stored(strengthMg));
+  return stocks.find(({ count }) => count.strength === toStoredAmount(strengthMg));
 }
 
 /** The stock as the screens word it. */
@@ -56,8 +56,8 @@ export async function describeStock(app, strengthMg) {
 
 /** Has 0.5, 1, 3 and 5 mg tablets, and takes 4 mg on Tuesday, Thursday and Saturday, else 3.5 mg. */
 export async function createPatientWithStrengths(options) {
-  const app = await patient({ unit: 'mg', strength: null, ...options });
-  await app.plan([4, 3.5, 4, 3.5, 3.5, 4, 3.5]);
+  const app = await createPatient({ unit: 'mg', strength: null, ...options });
+  await app.savePlan([4, 3.5, 4, 3.5, 3.5, 4, 3.5]);
   await addStrength(app, 0.5, 'white');
   await addStrength(app, 1, 'brown');
   await addStrength(app, 3, 'blue');

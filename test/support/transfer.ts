@@ -16,12 +16,12 @@ import {
 } from '../../src/store/transfer/restore';
 import { DEFAULT_IMPORT_OPTIONS } from '../../src/transfer/import/change/reviewImport';
 import { loadFflate, loadSheetJs } from '../../src/transfer/import/table/lazyLibraries';
-import { fileOf } from '../stubs/files';
+import { createPickedFile } from '../stubs/files';
 
 export const CSV_HEADER = 'date,dose,unit,inr,comment';
 
 export async function readCsv(app, content, answers = {}) {
-  const [table] = await readTableFile(fileOf(content));
+  const [table] = await readTableFile(createPickedFile(content));
   return readImportEntries(app.store, table, answers);
 }
 
@@ -45,7 +45,9 @@ export const restoreBackup = async (store, backup, options) =>
   saveRestore(store, await previewBackup(store, backup, options));
 
 export const restoreText = async (app, content, keepRecentDoses = true) =>
-  restoreBackup(app.store, await readBackupFile(app.store, fileOf(content)), { keepRecentDoses });
+  restoreBackup(app.store, await readBackupFile(app.store, createPickedFile(content)), {
+    keepRecentDoses,
+  });
 
 export const readImportFixture = (name) => readFileSync(`test/fixtures/import/${name}`);
 
@@ -78,6 +80,6 @@ export const describeDoses = ({ doses }) =>
     );
 
 export async function previewRestoreText({ store }, content) {
-  const backup = await readBackupFile(store, fileOf(content));
+  const backup = await readBackupFile(store, createPickedFile(content));
   return previewBackup(store, backup, { keepRecentDoses: true });
 }

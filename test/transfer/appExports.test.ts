@@ -1,9 +1,9 @@
-import { patient } from '../support/patient';
+import { createPatient } from '../support/patient';
 import { describeDoses, readCsv, readImportFixture } from '../support/transfer';
 
 let app;
 beforeAll(async () => {
-  app = await patient();
+  app = await createPatient();
 });
 
 const readLines = async (lines, answers) => (await readCsv(app, lines.join('\n'), answers)).entries;

@@ -1,12 +1,12 @@
 import { listDays } from '../../src/diary/time/day';
-import { instantAt } from '../../src/diary/time/instant';
+import { resolveInstant } from '../../src/diary/time/instant';
 import { createZoneConverter } from '../../src/diary/time/zoneConverter';
-import { patient, stored } from '../support/patient';
+import { createPatient, toStoredAmount } from '../support/patient';
 import { readCsv } from '../support/transfer';
 
 let app;
 beforeAll(async () => {
-  app = await patient();
+  app = await createPatient();
 });
 
 /** Reads a one-row file. `cells` overrides a valid 5 mg dose. */
@@ -36,7 +36,7 @@ test.each([
   ['2.5E+00', 2.5],
   ['0', 0],
 ])('the dose %s is read as %s', async (dose, expected) => {
-  expect((await readRow({ dose })).dose.amount).toBe(stored(expected));
+  expect((await readRow({ dose })).dose.amount).toBe(toStoredAmount(expected));
 });
 
 test.each([
@@ -141,7 +141,7 @@ test.each(['Europe/London', 'America/Santiago', 'Australia/Lord_Howe'])(
       ['00:30', '01:30', '23:30'].map((time) => ({ day, time })),
     );
     expect(wallTimes.map(createZoneConverter(zone)).map(Date.parse)).toEqual(
-      wallTimes.map((wallTime) => Date.parse(instantAt(wallTime, zone))),
+      wallTimes.map((wallTime) => Date.parse(resolveInstant(wallTime, zone))),
     );
   },
 );

@@ -1,10 +1,10 @@
 import { readTableFile } from '../../src/store/transfer/importFile';
-import { patient } from '../support/patient';
+import { createPatient } from '../support/patient';
 import { CSV_HEADER, readCsv } from '../support/transfer';
 
 let app;
 beforeAll(async () => {
-  app = await patient();
+  app = await createPatient();
 });
 
 const readValidCsv = async (content, answers) => (await readCsv(app, content, answers)).entries;

@@ -1,4 +1,4 @@
-import { patient } from '../support/patient';
+import { createPatient } from '../support/patient';
 import { importCsv, readImportFixture } from '../support/transfer';
 
 const mockLoadedLibraries = [];
@@ -12,7 +12,7 @@ jest.mock('fflate', () => mockRecordLoad('fflate'));
 jest.mock('@e965/xlsx', () => mockRecordLoad('@e965/xlsx'));
 
 test('each library is loaded by the first file that needs it', async () => {
-  const app = await patient();
+  const app = await createPatient();
   const loadedAfterEachFile = [];
   for (const name of ['mytherapy.csv', 'mytherapy.zip', 'workbook.xlsx']) {
     await importCsv(app, readImportFixture(name), { answers: { strength: null } });

@@ -7,9 +7,9 @@ import { addDays } from '../../src/diary/time/day';
 import { createCsvFile } from '../../src/store/transfer/exportFiles';
 import { readTableFile } from '../../src/store/transfer/importFile';
 import { readBackupFile } from '../../src/store/transfer/restore';
-import { fileOf } from '../stubs/files';
+import { createPickedFile } from '../stubs/files';
 import { arbitraryDiary } from '../support/arbitraries';
-import { openApp, patient, stored } from '../support/patient';
+import { createPatient, openApp, toStoredAmount } from '../support/patient';
 import { createBackupText, CSV_HEADER, importCsv, readCsv } from '../support/transfer';
 
 const MAX_FILE_BYTES = 20 * 1024 * 1024;
@@ -23,7 +23,8 @@ const OLDER_TEXTS = {
   '20,000 lines': `${'a,\n'.repeat(20_000)}a`,
 };
 
-const readOwnBackup = async (app) => readBackupFile(app.store, fileOf(await createBackupText(app)));
+const readOwnBackup = async (app) =>
+  readBackupFile(app.store, createPickedFile(await createBackupText(app)));
 
 /** Saves `diary` as a restore does, with `text` as its first note and first comment. */
 async function openWithText(diary, text) {
@@ -43,9 +44,9 @@ describe.each(Object.keys(OLDER_TEXTS))('a note with %s', (name) => {
   const text = OLDER_TEXTS[name];
   let app;
   beforeAll(async () => {
-    const source = await patient();
-    await source.enter('2027-03-04', 1, { note: 'short' });
-    app = await openWithText(await source.diary(), text);
+    const source = await createPatient();
+    await source.enterDose('2027-03-04', 1, { note: 'short' });
+    app = await openWithText(await source.readDiary(), text);
   });
 
   test('is read back whole from a backup', async () => {
@@ -54,9 +55,9 @@ describe.each(Object.keys(OLDER_TEXTS))('a note with %s', (name) => {
   });
 
   test('is read back from an export, less any NUL', async () => {
-    const target = await patient();
+    const target = await createPatient();
     await importCsv(target, (await createCsvFile(app.store)).text, { includeUpcoming: true });
-    expect((await target.dose('2027-03-04')).note === text.replace('\0', '')).toBe(true);
+    expect((await target.readDose('2027-03-04')).note === text.replace('\0', '')).toBe(true);
   });
 });
 
@@ -71,26 +72,26 @@ describe('after a legal 70,000-row import', () => {
         ? `${date},5,mg,2,Copied from the paper booklet`
         : `${date},,,2.${Math.floor(index / DOSE_COUNT)},`;
     });
-    app = await patient();
+    app = await createPatient();
     app.device.newId = randomUUID;
     await importCsv(app, [CSV_HEADER, ...rows].join('\n'));
     backupText = await createBackupText(app);
   }, 120_000);
 
   test('the backup is over the size limit, and is read back', async () => {
-    const file = fileOf(backupText);
+    const file = createPickedFile(backupText);
     expect(file.size).toBeGreaterThan(MAX_FILE_BYTES);
     const { diary } = await readBackupFile(app.store, file);
     expect([diary.intakes.length, diary.readings.length]).toEqual([DOSE_COUNT, 70_000]);
   });
 
   test('the export is over the row limit, and is read back', async () => {
-    const [table] = await readTableFile(fileOf((await createCsvFile(app.store)).text));
+    const [table] = await readTableFile(createPickedFile((await createCsvFile(app.store)).text));
     expect([table.rows.length, table.titleRows.length]).toEqual([DOSE_COUNT + 70_000, 0]);
   });
 
   test('the backup with one byte added is refused from its first bytes alone', async () => {
-    const file = fileOf(`${backupText} `);
+    const file = createPickedFile(`${backupText} `);
     const readBytes = jest.spyOn(file, 'bytes');
     await expect(readBackupFile(app.store, file)).rejects.toMatchObject({ reason: 'tooLarge' });
     expect(readBytes.mock.calls).toEqual([[expect.any(Number)]]);
@@ -107,23 +108,23 @@ test.each([
     'date,dose,taken_at,earlier_times\n2027-03-01,5 mg,08:00,11:00',
   ],
 ])('an import with %s gives a backup that is read back', async (_name, csv) => {
-  const app = await patient();
+  const app = await createPatient();
   await importCsv(app, csv);
-  expect((await readOwnBackup(app)).diary).toEqual(await app.diary());
+  expect((await readOwnBackup(app)).diary).toEqual(await app.readDiary());
 });
 
 test('a file that declares more than 100 MB is refused', async () => {
-  const file = { ...fileOf('{"fileSize":"000104857601",'), size: 104_857_601 };
-  await expect(readBackupFile((await patient()).store, file)).rejects.toMatchObject({
+  const file = { ...createPickedFile('{"fileSize":"000104857601",'), size: 104_857_601 };
+  await expect(readBackupFile((await createPatient()).store, file)).rejects.toMatchObject({
     reason: 'tooLarge',
   });
 });
 
 test('a plan since 1940 gives a backup that is read back with the clock in 2199', async () => {
-  const app = await patient();
-  await app.plan([1, 0.5], { from: '1940-01-01' });
+  const app = await createPatient();
+  await app.savePlan([1, 0.5], { from: '1940-01-01' });
   app.device.time.epochMs = Date.parse('2199-01-01');
-  expect((await readOwnBackup(app)).diary).toEqual(await app.diary());
+  expect((await readOwnBackup(app)).diary).toEqual(await app.readDiary());
 });
 
 const arbitraryCase = fc.record({
@@ -145,7 +146,7 @@ const checkProperty = (predicate) =>
 
 test('any diary, under any clock, gives a backup that is read back as that diary', () =>
   checkProperty(async (app) => {
-    expect((await readOwnBackup(app)).diary).toEqual(await app.diary());
+    expect((await readOwnBackup(app)).diary).toEqual(await app.readDiary());
   }));
 
 test('any diary, under any clock, gives an export whose every row is read back', () =>
@@ -153,7 +154,7 @@ test('any diary, under any clock, gives an export whose every row is read back',
     const { text } = await createCsvFile(app.store);
     // No import takes an entry in the future, or an upcoming dose over the limit.
     const now = `${Math.max(year, 2027)}-03-04T12:00Z`;
-    const target = await patient({ now, settings: { highestMg: stored(100) } });
+    const target = await createPatient({ now, settings: { highestMg: toStoredAmount(100) } });
     const { entries } = await readCsv(target, text);
     expect(entries.skippedRows).toEqual([]);
   }));

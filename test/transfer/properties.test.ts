@@ -6,10 +6,10 @@ import { getReadingKey } from '../../src/diary/inr/reading';
 import { hasDose } from '../../src/diary/plan/dose';
 import { createCsvFile } from '../../src/store/transfer/exportFiles';
 import { readBackupFile } from '../../src/store/transfer/restore';
-import { FileError } from '../../src/transfer/fileText';
-import { fileOf } from '../stubs/files';
+import { FileError } from '../../src/transfer/inputFile';
+import { createPickedFile } from '../stubs/files';
 import { arbitraryDiary } from '../support/arbitraries';
-import { createPatientWithPlan, openApp, patient } from '../support/patient';
+import { createPatient, createPatientWithPlan, openApp } from '../support/patient';
 import {
   createBackupText,
   importCsv,
@@ -32,7 +32,7 @@ test('backup then restore gives an identical diary', () =>
     const source = await openWithDiary(diary);
     const target = await openApp();
     await restoreText(target, await createBackupText(source));
-    expect(await target.diary()).toEqual(await source.diary());
+    expect(await target.readDiary()).toEqual(await source.readDiary());
   }));
 
 test('every database column is in the backup round trip or is an explained exclusion', async () => {
@@ -77,7 +77,7 @@ test('every database column is in the backup round trip or is an explained exclu
 });
 
 async function selectExportedContent(app) {
-  const { readings } = await app.diary();
+  const { readings } = await app.readDiary();
   const exportedDoses = await app.listDoses('2027-04-03');
   return {
     doses: exportedDoses.map(({ id, scheduleId, source, createdAt, updatedAt, ...content }) =>
@@ -91,7 +91,7 @@ test('export then import keeps every dose and reading', () =>
   checkProperty(arbitraryDiary, 60, async (diary) => {
     fc.pre(diary.intakes.length > 0);
     const source = await openWithDiary(diary);
-    const target = await patient();
+    const target = await createPatient();
     await importCsv(target, (await createCsvFile(source.store)).text, { includeUpcoming: true });
     expect(await selectExportedContent(target)).toEqual(await selectExportedContent(source));
   }));
@@ -100,12 +100,12 @@ test("importing a diary's own export with overwrite changes nothing", () =>
   checkProperty(arbitraryDiary, 40, async (diary) => {
     fc.pre(diary.intakes.length > 0);
     const app = await openWithDiary(diary);
-    const expected = await app.diary();
+    const expected = await app.readDiary();
     await importCsv(app, (await createCsvFile(app.store)).text, {
       includeUpcoming: true,
       overwriteDuplicates: true,
     });
-    expect(await app.diary()).toEqual(expected);
+    expect(await app.readDiary()).toEqual(expected);
   }));
 
 /** Random bytes, or one of `samples` with a few ranges replaced. */
@@ -141,28 +141,28 @@ const csvSamples = [
 const ALL_ANSWERS = { dateOrder: 'dmy', unit: 'mg', strength: null };
 
 async function createBackupSample() {
-  const app = await patient();
-  await app.plan([1, 0.5], { from: '2027-03-03', to: '2027-03-04', pastTaken: true });
+  const app = await createPatient();
+  await app.savePlan([1, 0.5], { from: '2027-03-03', to: '2027-03-04', pastTaken: true });
   await app.addInr('2027-03-04', 2.5, { time: '09:00', nextCheck: '2027-03-20' });
   return createBackupText(app);
 }
 
 test('no bytes make a reader throw anything but FileError, or change the diary', async () => {
   const app = await createPatientWithPlan();
-  const expected = await app.diary();
+  const expected = await app.readDiary();
   await checkProperty(
     createCorruptedBytes([...csvSamples, await createBackupSample()]),
     1500,
     async (bytes) => {
       await readCsv(app, bytes, ALL_ANSWERS).catch(ignoreFileError);
-      await readBackupFile(app.store, fileOf(bytes)).catch(ignoreFileError);
+      await readBackupFile(app.store, createPickedFile(bytes)).catch(ignoreFileError);
     },
   );
-  expect(await app.diary()).toEqual(expected);
+  expect(await app.readDiary()).toEqual(expected);
 });
 
 test('whatever the CSV reader accepts can be saved', async () => {
-  const app = await patient();
+  const app = await createPatient();
   await checkProperty(createCorruptedBytes(csvSamples), 150, async (bytes) => {
     const result = await readCsv(app, bytes, ALL_ANSWERS).catch(ignoreFileError);
     fc.pre(result?.entries !== undefined);
@@ -175,7 +175,7 @@ test('whatever the CSV reader accepts can be saved', async () => {
 test('whatever the backup reader accepts can be restored', async () =>
   checkProperty(createCorruptedBytes([await createBackupSample()]), 60, async (bytes) => {
     const app = await openApp();
-    const backup = await readBackupFile(app.store, fileOf(bytes)).catch(ignoreFileError);
+    const backup = await readBackupFile(app.store, createPickedFile(bytes)).catch(ignoreFileError);
     fc.pre(backup !== undefined);
     await restoreBackup(app.store, backup, { keepRecentDoses: true });
     expect(app.state.profile).toEqual({ ...backup.diary.profile, diaryId: expect.any(String) });

@@ -1,9 +1,9 @@
 import { createCsvFile } from '../../src/store/transfer/exportFiles';
-import { patient } from '../support/patient';
+import { createPatient } from '../support/patient';
 import { importCsv, readCsv } from '../support/transfer';
 
 const listNotes = async (app) =>
-  (await app.diary()).notes.map(({ text, startDate, endDate }) => [text, startDate, endDate]);
+  (await app.readDiary()).notes.map(({ text, startDate, endDate }) => [text, startDate, endDate]);
 
 test('export then import keeps the dates of every note', async () => {
   const notes = [
@@ -11,7 +11,7 @@ test('export then import keeps the dates of every note', async () => {
     ['=Antibiotic', '2027-02-01', '2027-02-07'],
     ['Heparin injections', '2027-03-01', null],
   ];
-  const [source, target] = [await patient(), await patient()];
+  const [source, target] = [await createPatient(), await createPatient()];
   for (const note of notes) await source.addNote(...note);
   await importCsv(target, (await createCsvFile(source.store)).text);
   expect(await listNotes(target)).toEqual(notes);
@@ -23,7 +23,7 @@ test.each([
 ])(
   'with overwriteDuplicates=%s, an ended note that the file has as ongoing ends %s',
   async (overwriteDuplicates, expectedEnd) => {
-    const app = await patient();
+    const app = await createPatient();
     await app.addNote('Antibiotic', '2027-03-01', '2027-03-03');
     await importCsv(app, 'date,inr,comment,note_until\n2027-03-01,,Antibiotic,ongoing', {
       overwriteDuplicates,
@@ -37,7 +37,7 @@ test.each([
   ['soon', 'dateInvalid'],
 ])('a note from 1 March until "%s" is skipped with %s', async (cell, reason) => {
   const { entries } = await readCsv(
-    await patient(),
+    await createPatient(),
     `date,inr,comment,note_until\n2027-03-01,,Antibiotic,${cell}`,
   );
   expect(entries.skippedRows).toMatchObject([{ line: 2, reason }]);

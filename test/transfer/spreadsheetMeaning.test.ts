@@ -1,10 +1,10 @@
 import { createCsvFile } from '../../src/store/transfer/exportFiles';
-import { patient } from '../support/patient';
+import { createPatient } from '../support/patient';
 import { describeDoses, importCsv, readCsv, readImportFixture } from '../support/transfer';
 
 let app;
 beforeAll(async () => {
-  app = await patient();
+  app = await createPatient();
 });
 
 const readLines = (lines, answers) => readCsv(app, lines.join('\n'), answers);
@@ -307,7 +307,7 @@ test('a cut-off row is skipped also with another row below it', async () => {
 });
 
 test("the app's own export, cut off at any character, gives no changed entry", async () => {
-  const source = await patient();
+  const source = await createPatient();
   await importCsv(
     source,
     'date,dose (mg),inr,comment,status\n2026-02-01,1.25,6.25,"a, b",not taken\n2026-02-02,12.5,,,missed',

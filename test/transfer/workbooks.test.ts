@@ -2,8 +2,8 @@ import { strFromU8, unzipSync } from 'fflate';
 
 import { readTableFile } from '../../src/store/transfer/importFile';
 import { loadFflate } from '../../src/transfer/import/table/lazyLibraries';
-import { fileOf } from '../stubs/files';
-import { patient } from '../support/patient';
+import { createPickedFile } from '../stubs/files';
+import { createPatient } from '../support/patient';
 import { createWorkbook, createZip, describeDoses, readCsv } from '../support/transfer';
 
 const HEADER = ['Date', 'Dose (mg)', 'INR'];
@@ -16,7 +16,7 @@ const createLog = (bookType) => createWorkbook({ Log: [HEADER, [DAY, 5]] }, { bo
 
 let app;
 beforeAll(async () => {
-  app = await patient();
+  app = await createPatient();
 });
 
 const readWorkbook = async (sheets, options) =>
@@ -109,7 +109,7 @@ describe('a workbook with several sheets', () => {
   });
 
   test('names the filled sheets that it leaves out', async () => {
-    const [table] = await readTableFile(fileOf(createWorkbook(sheets)));
+    const [table] = await readTableFile(createPickedFile(createWorkbook(sheets)));
     expect(table.leftOutSheetNames).toEqual(['Notes', 'Spending', 'Tablets']);
   });
 

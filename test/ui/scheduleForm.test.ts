@@ -9,11 +9,11 @@ import {
   setFirstDayCount,
   setStartDate,
 } from '../../src/screens/scheduleEditor/formState';
-import { stored } from '../support/patient';
+import { toStoredAmount } from '../support/patient';
 
 const THURSDAY = '2027-03-04';
 const FRIDAY = '2027-03-05';
-const SINTROM = { drug: 'Sintrom', unit: 'tablet', strength: stored(4) };
+const SINTROM = { drug: 'Sintrom', unit: 'tablet', strength: toStoredAmount(4) };
 
 /** Types `amounts` into the cells in display order, with weeks from Monday. */
 const fillPattern = (form, amounts) =>
@@ -32,7 +32,7 @@ function copySegments(segments, medicine = SINTROM) {
     planId: 'plan',
     endDate: null,
     ...segment,
-    cycle: segment.cycle.map(stored),
+    cycle: segment.cycle.map(toStoredAmount),
   }));
   return copyPlanToForm(groupPlans(schedules)[0], medicine, THURSDAY);
 }
@@ -75,12 +75,12 @@ describe('a copied plan', () => {
     ['2027-03-03', [2, 0.5, 1]],
   ])('keeps each amount on its dates when it starts on %s', (startDate, expected) => {
     const form = setStartDate(copySegments([runningCycle]), startDate);
-    expect(createDraft(form).cycle).toEqual(expected.map(stored));
+    expect(createDraft(form).cycle).toEqual(expected.map(toStoredAmount));
   });
 
   test('keeps each amount on its dates after a different first day', () => {
     const form = setFirstDayCount(copySegments([runningCycle]), 1);
-    expect(createDraft(form).cycle).toEqual([1, 2, 0.5].map(stored));
+    expect(createDraft(form).cycle).toEqual([1, 2, 0.5].map(toStoredAmount));
   });
 
   test('keeps its remaining first days on their dates when the start moves', () => {
@@ -89,14 +89,17 @@ describe('a copied plan', () => {
       { startDate: '2027-03-06', cycle: [1] },
     ]);
     expect(createDraft(setStartDate(form, FRIDAY))).toMatchObject({
-      firstAmounts: [stored(0.5)],
-      cycle: [stored(1)],
+      firstAmounts: [toStoredAmount(0.5)],
+      cycle: [toStoredAmount(1)],
     });
   });
 
   test('does not repeat if it was entered day by day', () => {
     const form = copySegments([{ startDate: '2027-03-03', endDate: FRIDAY, cycle: [2, 1, 0.5] }]);
-    expect(createDraft(form)).toMatchObject({ firstAmounts: [1, 0.5].map(stored), cycle: [] });
+    expect(createDraft(form)).toMatchObject({
+      firstAmounts: [1, 0.5].map(toStoredAmount),
+      cycle: [],
+    });
   });
 
   test('keeps the end date of a short course', () => {
@@ -106,10 +109,10 @@ describe('a copied plan', () => {
 
   test('is converted to the current unit', () => {
     const form = copySegments([runningCycle], { ...SINTROM, unit: 'mg' });
-    expect(createDraft(form)).toMatchObject({ unit: 'mg', cycle: [2, 4, 8].map(stored) });
+    expect(createDraft(form)).toMatchObject({ unit: 'mg', cycle: [2, 4, 8].map(toStoredAmount) });
   });
 
   test('is not offered for other tablets', () => {
-    expect(copySegments([runningCycle], { ...SINTROM, strength: stored(1) })).toBeNull();
+    expect(copySegments([runningCycle], { ...SINTROM, strength: toStoredAmount(1) })).toBeNull();
   });
 });

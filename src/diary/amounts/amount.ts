@@ -3,7 +3,7 @@ import { isSameSubstance } from '../tablets/drugs';
 
 /** One tablet or one milligram, in the ten-thousandths that amounts are stored in. */
 export const AMOUNT_SCALE = 10_000;
-export const QUARTER = AMOUNT_SCALE / 4;
+export const QUARTER_TABLET = AMOUNT_SCALE / 4;
 
 /** An unscaled number with its unit, for formatting. */
 export type Measure = { value: number; unit: Unit };
@@ -18,17 +18,17 @@ const FRACTION = /^(?:(\d{1,3})?\s*([⅛¼⅜½⅝¾⅞])|(?:(\d{1,3})\s+)?([135
 const THOUSANDS = /^[1-9]\d{0,2}[.,]\d\d0$/;
 
 /** Parses "5", "0,75", ".5", "1/2", "1 1/2" or "1½" without rounding. */
-export function parseAmount(typed: string): number | AmountProblem {
-  const text = typed.trim();
+export function parseAmount(input: string): number | AmountProblem {
+  const text = input.trim();
   const decimal = text === '' ? null : DECIMAL.exec(text);
   if (decimal) {
     if (THOUSANDS.test(text)) return 'amountAmbiguous';
-    return exactAmount(Number(`${decimal[1]}.${decimal[2] ?? 0}`)) ?? 'amountInexact';
+    return toExactAmount(Number(`${decimal[1]}.${decimal[2] ?? 0}`)) ?? 'amountInexact';
   }
   const fraction = FRACTION.exec(text);
   if (!fraction) return 'amountUnreadable';
-  const [, wholeBeforeGlyph, glyph, whole, above, below] = fraction;
-  const part = glyph ? FRACTION_GLYPHS.indexOf(glyph) / 8 : Number(above) / Number(below);
+  const [, wholeBeforeGlyph, glyph, whole, numerator, denominator] = fraction;
+  const part = glyph ? FRACTION_GLYPHS.indexOf(glyph) / 8 : Number(numerator) / Number(denominator);
   // "5/4" is more likely two alternating doses than a fraction.
   return part < 1
     ? (Number(wholeBeforeGlyph ?? whole ?? 0) + part) * AMOUNT_SCALE
@@ -36,46 +36,46 @@ export function parseAmount(typed: string): number | AmountProblem {
 }
 
 /** Scales `value` by `AMOUNT_SCALE`. Returns null if that would round it. */
-export function exactAmount(value: number): number | null {
+export function toExactAmount(value: number): number | null {
   const amount = Math.round(value * AMOUNT_SCALE);
   return amount / AMOUNT_SCALE === value ? amount : null;
 }
 
 // A product of two stored values is an integer at this scale, so sums stay exact.
-const FINE = AMOUNT_SCALE * AMOUNT_SCALE;
+const PRODUCT_SCALE = AMOUNT_SCALE * AMOUNT_SCALE;
 
-function fineMg(amount: number, { unit, strength }: Medicine): number | null {
+function getScaledMg(amount: number, { unit, strength }: Medicine): number | null {
   if (unit === 'mg') return amount * AMOUNT_SCALE;
   return strength === null ? null : amount * strength;
 }
 
 /** Returns unscaled milligrams, or null for tablets of unknown strength. */
-export function milligrams(amount: number, medicine: Medicine): number | null {
-  const fine = fineMg(amount, medicine);
-  return fine === null ? null : fine / FINE;
+export function getMilligrams(amount: number, medicine: Medicine): number | null {
+  const scaledMg = getScaledMg(amount, medicine);
+  return scaledMg === null ? null : scaledMg / PRODUCT_SCALE;
 }
 
 /** For ordering comparable quantities: mg where known, else the stored tablet count. */
 export const getMagnitude = (quantity: Quantity): number =>
-  milligrams(quantity.amount, quantity) ?? quantity.amount;
+  getMilligrams(quantity.amount, quantity) ?? quantity.amount;
 
 /** In mg where known, else in tablets. Null for different drugs, or a mix of the two. */
 export function sumQuantities(quantities: readonly Quantity[]): Measure | null {
   const first = quantities.find(({ amount }) => amount > 0) ?? quantities[0];
   if (!first) return null;
-  const inMg = fineMg(0, first) !== null;
+  const isInMg = getScaledMg(0, first) !== null;
   let sum = 0;
   for (const quantity of quantities) {
     if (quantity.amount === 0) continue;
     if (!isComparable(quantity, first)) return null;
-    sum += fineMg(quantity.amount, quantity) ?? quantity.amount * AMOUNT_SCALE;
+    sum += getScaledMg(quantity.amount, quantity) ?? quantity.amount * AMOUNT_SCALE;
   }
-  return { value: sum / FINE, unit: inMg ? 'mg' : 'tablet' };
+  return { value: sum / PRODUCT_SCALE, unit: isInMg ? 'mg' : 'tablet' };
 }
 
 /** True if amounts of `a` and `b` can be summed or drawn on one scale. */
 export const isComparable = (a: Medicine, b: Medicine): boolean =>
-  (fineMg(0, a) === null) === (fineMg(0, b) === null) && isSameSubstance(a.drug, b.drug);
+  (getScaledMg(0, a) === null) === (getScaledMg(0, b) === null) && isSameSubstance(a.drug, b.drug);
 
 export const getMedicine = ({ drug, unit, strength }: Medicine): Medicine => ({
   drug,
@@ -94,10 +94,10 @@ export const isUsableWith = (planned: Medicine, current: Medicine): boolean =>
 /** True also for one 5 mg tablet and 5 mg. */
 export function isSameQuantity(a: Quantity, b: Quantity): boolean {
   if (a.amount === 0 || b.amount === 0) return a.amount === b.amount;
-  const mg = fineMg(a.amount, a);
+  const mg = getScaledMg(a.amount, a);
   return (
     isSameSubstance(a.drug, b.drug) &&
-    mg === fineMg(b.amount, b) &&
+    mg === getScaledMg(b.amount, b) &&
     (mg !== null || a.amount === b.amount)
   );
 }

@@ -1,15 +1,15 @@
 import type { Dose, Medicine, Quantity } from '../model';
-import { getActualQuantity, getPlannedQuantity, isComing } from '../plan/dose';
+import { getActualQuantity, getPlannedQuantity, isUpcoming } from '../plan/dose';
 import { isSameSubstance } from '../tablets/drugs';
 import type { Day } from '../time/day';
 import {
   AMOUNT_SCALE,
-  exactAmount,
   getMedicine,
+  getMilligrams,
   hasSameTablets,
   type Measure,
-  milligrams,
   sumQuantities,
+  toExactAmount,
 } from './amount';
 
 /** `isFormerTablets` marks a count of tablets that the patient no longer has, and whose mg are unknown. */
@@ -27,9 +27,9 @@ export type ShownAmount = ShownMeasure & {
 };
 
 /** Only the tablets now in the patient's box are counted as tablets. Others read in mg. */
-function measureOf(quantity: Quantity, current: Medicine): Measure {
+function getMeasure(quantity: Quantity, current: Medicine): Measure {
   const { amount, unit, strength } = quantity;
-  const mg = milligrams(amount, quantity);
+  const mg = getMilligrams(amount, quantity);
   if (mg === null) return { value: amount / AMOUNT_SCALE, unit };
   if (current.unit === 'tablet' && strength !== null && hasSameTablets(quantity, current)) {
     if (unit === 'tablet') return { value: amount / AMOUNT_SCALE, unit };
@@ -40,12 +40,12 @@ function measureOf(quantity: Quantity, current: Medicine): Measure {
 
 export function showQuantity(quantity: Quantity, current: Medicine): ShownAmount {
   const { amount, strength, drug } = quantity;
-  const { value, unit } = measureOf(quantity, current);
+  const { value, unit } = getMeasure(quantity, current);
   const inFormerTablets = quantity.unit === 'tablet' && !hasSameTablets(quantity, current);
   return {
     value,
     unit,
-    mg: unit === 'tablet' ? milligrams(amount, quantity) : null,
+    mg: unit === 'tablet' ? getMilligrams(amount, quantity) : null,
     isFormerTablets: inFormerTablets && strength === null && amount > 0,
     formerTablets:
       inFormerTablets && strength !== null
@@ -70,7 +70,7 @@ export function showTotal(quantities: readonly Quantity[], current: Medicine): S
  * For an amount that is still to be taken. A change of medicine clears those of the former one,
  * but an undo, an import or a date that goes back can make one upcoming again.
  */
-export function showComing(quantity: Quantity, current: Medicine): ShownAmount {
+export function showUpcomingQuantity(quantity: Quantity, current: Medicine): ShownAmount {
   const shown = showQuantity(quantity, current);
   if (quantity.amount === 0 || hasSameTablets(quantity, current)) return shown;
   const outdated = shown.unit === 'tablet' || shown.formerDrug !== null;
@@ -80,17 +80,19 @@ export function showComing(quantity: Quantity, current: Medicine): ShownAmount {
 /** What was taken, else what is planned. Null for a note alone. */
 export function showDose(dose: Dose, current: Medicine, today: Day): ShownAmount | null {
   const quantity = getActualQuantity(dose);
-  return quantity && (isComing(dose, today) ? showComing : showQuantity)(quantity, current);
+  return (
+    quantity && (isUpcoming(dose, today) ? showUpcomingQuantity : showQuantity)(quantity, current)
+  );
 }
 
 /** Returns `quantity` as a stored amount in `medicine.unit`, or null if it has no exact one. */
-export function amountIn(quantity: Quantity, medicine: Medicine): number | null {
-  const { value, unit } = measureOf(quantity, medicine);
-  return value === 0 || unit === medicine.unit ? exactAmount(value) : null;
+export function convertAmount(quantity: Quantity, medicine: Medicine): number | null {
+  const { value, unit } = getMeasure(quantity, medicine);
+  return value === 0 || unit === medicine.unit ? toExactAmount(value) : null;
 }
 
 /** Returns the planned amount of `dose`, with the medicine and unit that its editor uses. */
-export function editedAs(dose: Dose | undefined, current: Medicine, today: Day) {
+export function getEditableAmount(dose: Dose | undefined, current: Medicine, today: Day) {
   const planned = dose && getPlannedQuantity(dose);
   const shown = dose && showDose(dose, current, today);
   const asStored = dose && { medicine: getMedicine(dose), amount: dose.amount };
@@ -99,7 +101,7 @@ export function editedAs(dose: Dose | undefined, current: Medicine, today: Day) 
   if (!asStored || !planned || !shown || shown.outdated || planned.amount === 0) {
     return { medicine: getMedicine(current), amount: planned?.amount === 0 ? 0 : null };
   }
-  const medicine = { ...getMedicine(isComing(dose, today) ? current : dose), unit: shown.unit };
-  const amount = amountIn(planned, medicine);
+  const medicine = { ...getMedicine(isUpcoming(dose, today) ? current : dose), unit: shown.unit };
+  const amount = convertAmount(planned, medicine);
   return amount === null ? asStored : { medicine, amount };
 }

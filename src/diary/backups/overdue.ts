@@ -1,6 +1,6 @@
 import type { DeviceState } from '../deviceState';
 import { addDays, type Day, isWithin } from '../time/day';
-import { dayOfInstant } from '../time/instant';
+import { getInstantDay } from '../time/instant';
 
 const BACKUP_INTERVAL_DAYS = 30;
 
@@ -13,7 +13,7 @@ export function isBackupOverdue(
   // Tomorrow is included, because the date goes back on a flight west.
   const recentDays = { from: addDays(today, 1 - BACKUP_INTERVAL_DAYS), to: addDays(today, 1) };
   if (firstDay === null || firstDay >= recentDays.from) return false;
-  return ![lastBackupAt && dayOfInstant(lastBackupAt), backupPostponedOn].some(
+  return ![lastBackupAt && getInstantDay(lastBackupAt), backupPostponedOn].some(
     (day) => day && isWithin(day, recentDays),
   );
 }

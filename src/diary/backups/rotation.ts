@@ -1,5 +1,5 @@
 // The clock can jump by years in either direction, so no rule here trusts the newest date.
-import { WEEK } from '../plan/schedule';
+import { DAYS_PER_WEEK } from '../plan/schedule';
 import { type Day, daysBetween } from '../time/day';
 
 const WEEKLY_COPY_COUNT = 4;
@@ -7,7 +7,7 @@ const WEEKLY_COPY_COUNT = 4;
 type DatedCopy = { day: Day };
 
 export const isWeeklyCopyDue = (copies: readonly DatedCopy[], today: Day): boolean =>
-  copies.every(({ day }) => Math.abs(daysBetween(day, today)) >= WEEK);
+  copies.every(({ day }) => Math.abs(daysBetween(day, today)) >= DAYS_PER_WEEK);
 
 /**
  * Keeps the copies nearest to `today`, counted separately on each side of it. A copy made while

@@ -1,6 +1,14 @@
 import type { Appointment, Change, RecordContext } from '../model';
-import { textOrNull } from '../text';
-import { addDays, type Day, daysBetween, earlier, later, MAX_DAY, MIN_DAY } from '../time/day';
+import { trimToNull } from '../text';
+import {
+  addDays,
+  type Day,
+  daysBetween,
+  getEarlierDay,
+  getLaterDay,
+  MAX_DAY,
+  MIN_DAY,
+} from '../time/day';
 import { assertSupportedDay, assertValid } from '../validation';
 
 const MAX_EARLY_DAYS = 7;
@@ -24,7 +32,7 @@ export const isOverdue = (appointment: Appointment, today: Day): boolean =>
 /** Derived, so that deleting or back-dating the reading reopens the appointment. */
 export const isAppointmentDone = (appointment: Appointment, lastReadingDate: Day): boolean =>
   appointment.isClosed ||
-  earlier(appointment.date, appointment.earlyResultDate ?? MAX_DAY) <= lastReadingDate;
+  getEarlierDay(appointment.date, appointment.earlyResultDate ?? MAX_DAY) <= lastReadingDate;
 
 /** Tomorrow's date can be true after a flight west. A later one was entered under a wrong clock. */
 export const getLatestCredibleDate = (today: Day): Day => addDays(today, 1);
@@ -35,7 +43,7 @@ export const isFutureReading = ({ date }: { date: Day }, today: Day): boolean =>
 export const getLastReadingDate = (readings: readonly { date: Day }[], through = MAX_DAY): Day =>
   readings
     .filter(({ date }) => date <= through)
-    .reduce((lastDate, { date }) => later(lastDate, date), MIN_DAY);
+    .reduce((lastDate, { date }) => getLaterDay(lastDate, date), MIN_DAY);
 
 /** True for a new latest reading up to a week before `appointment`, which may have been that check. */
 export const mayBeEarlyResult = (
@@ -74,7 +82,7 @@ export function replaceAppointment(
         id: newId(),
         date,
         time,
-        location: textOrNull(location),
+        location: trimToNull(location),
         sourceReadingId,
       },
     ],

@@ -1,8 +1,8 @@
 import { mergeChanges } from '../change';
 import type { Appointment, Change, Inr, Reading, RecordContext, TargetRange } from '../model';
-import { textOrNull } from '../text';
+import { trimToNull } from '../text';
 import type { Day } from '../time/day';
-import { correctedInstant, epochOf, type Time } from '../time/instant';
+import { correctInstant, getEpochMs, type Time } from '../time/instant';
 import { assertNoProblem, assertSupportedDay, assertValid } from '../validation';
 import { mayBeEarlyResult, replaceAppointment, replacesLaterAppointment } from './appointment';
 
@@ -11,28 +11,28 @@ export const INR_SCALE = 100;
 
 export type InrProblem = 'inrUnreadable' | 'inrTooPrecise' | 'inrTooLow' | 'inrTooHigh';
 
-export function inrProblem(value: number): InrProblem | null {
+export function findInrProblem(value: number): InrProblem | null {
   if (!Number.isInteger(value)) return 'inrTooPrecise';
   if (value < 0.5 * INR_SCALE) return 'inrTooLow';
   return value > 10 * INR_SCALE ? 'inrTooHigh' : null;
 }
 
-/** Scales `plain` by `INR_SCALE`, without rounding. */
-export function exactInr(plain: number): number | InrProblem {
-  const value = Math.round(plain * INR_SCALE);
-  return value / INR_SCALE === plain ? (inrProblem(value) ?? value) : 'inrTooPrecise';
+/** Scales `unscaledValue` by `INR_SCALE`, without rounding. */
+export function toExactInr(unscaledValue: number): number | InrProblem {
+  const value = Math.round(unscaledValue * INR_SCALE);
+  return value / INR_SCALE === unscaledValue ? (findInrProblem(value) ?? value) : 'inrTooPrecise';
 }
 
 /** Parses "2,5", "2.5" or "3". The sign has its own control. */
-export function parseInr(typed: string): number | InrProblem {
-  const text = typed.trim();
+export function parseInr(input: string): number | InrProblem {
+  const text = input.trim();
   return /^(\d+|\d*[.,]\d+)$/.test(text)
-    ? exactInr(Number(text.replace(',', '.')))
+    ? toExactInr(Number(text.replace(',', '.')))
     : 'inrUnreadable';
 }
 
 /** Formats a stored INR with one decimal, or two if the second is not 0. */
-export const formatInrValue = (value: number): string =>
+export const serializeInrValue = (value: number): string =>
   (value / INR_SCALE).toFixed(value % 10 ? 2 : 1);
 
 /** Equal for two readings whose patient-entered fields are equal. */
@@ -49,7 +49,9 @@ export const getReadingKey = ({
 /** Returns all readings of the day measured last. Without times, only the dates give an order. */
 export function findLastReadings(readings: readonly Reading[]): Reading[] {
   const isAfter = (a: Reading, b: Reading) =>
-    a.measuredAt && b.measuredAt ? epochOf(a.measuredAt) > epochOf(b.measuredAt) : a.date > b.date;
+    a.measuredAt && b.measuredAt
+      ? getEpochMs(a.measuredAt) > getEpochMs(b.measuredAt)
+      : a.date > b.date;
   const lastReading = readings.reduce<Reading | null>(
     (last, reading) => (last && !isAfter(reading, last) ? last : reading),
     null,
@@ -61,9 +63,9 @@ export type RangePosition = 'low' | 'in' | 'high';
 
 /** Both bounds are in range, but ">3.0" lies above 3.0. */
 export function getRangePosition({ value, sign }: Inr, range: TargetRange): RangePosition {
-  const nudged = value + (sign === '>' ? 0.5 : sign === '<' ? -0.5 : 0);
-  if (nudged < range.targetLow) return 'low';
-  return nudged > range.targetHigh ? 'high' : 'in';
+  const adjustedValue = value + (sign === '>' ? 0.5 : sign === '<' ? -0.5 : 0);
+  if (adjustedValue < range.targetLow) return 'low';
+  return adjustedValue > range.targetHigh ? 'high' : 'in';
 }
 
 export type ReadingEntry = Inr & {
@@ -127,12 +129,12 @@ export function enterReading(
   const { now } = context;
   const { date, time, value, sign } = entry;
   assertValid(entry.id === null || original, 'noReading');
-  assertNoProblem(inrProblem(value));
+  assertNoProblem(findInrProblem(value));
   const recorded = original?.measuredAt ?? null;
-  const measuredAt = time && correctedInstant(recorded, { day: date, time }, now.zone);
+  const measuredAt = time && correctInstant(recorded, { day: date, time }, now.zone);
   const isNewDay = original?.date !== date;
   if (isNewDay || measuredAt !== recorded) {
-    assertValid(measuredAt ? epochOf(measuredAt) <= now.epochMs : date <= now.day, 'futureTime');
+    assertValid(measuredAt ? getEpochMs(measuredAt) <= now.epochMs : date <= now.day, 'futureTime');
     assertSupportedDay(date, now.day);
   }
   const reading: Reading = {
@@ -142,7 +144,7 @@ export function enterReading(
     value,
     sign,
     source: entry.source,
-    comment: textOrNull(entry.comment),
+    comment: trimToNull(entry.comment),
     createdAt: original?.createdAt ?? now.instant,
   };
   return { readings: [reading], ...updateAppointments(entry, reading.id, checkRecords, context) };

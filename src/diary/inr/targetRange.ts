@@ -1,5 +1,5 @@
 import type { FormerTargetRange, Inr, TargetRange } from '../model';
-import { addDays, type Day, earlier, MAX_DAY, MIN_DAY, type Span } from '../time/day';
+import { addDays, type Day, getEarlierDay, MAX_DAY, MIN_DAY, type Span } from '../time/day';
 import { assertSupportedDay, assertValid } from '../validation';
 import { getRangePosition, type RangePosition } from './reading';
 
@@ -84,7 +84,7 @@ export function editRangeHistory(
   assertValid(from <= today, 'futureTime');
   const earlierPeriods = listRangePeriods(history)
     .filter((period) => period.from < from)
-    .map((period) => ({ ...period, to: earlier(period.to, addDays(from, -1)) }));
+    .map((period) => ({ ...period, to: getEarlierDay(period.to, addDays(from, -1)) }));
   return joinPeriods([...earlierPeriods, latestPeriod]);
 }
 

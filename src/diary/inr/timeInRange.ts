@@ -1,5 +1,5 @@
 import type { Reading } from '../model';
-import { dayNumber, groupByDate, type Span } from '../time/day';
+import { groupByDate, type Span, toDayIndex } from '../time/day';
 import type { RangePosition } from './reading';
 import { listRangePeriods, type TargetRangeHistory } from './targetRange';
 
@@ -18,7 +18,7 @@ export const isInterpolated = (start: Point, end: Point): boolean =>
 
 export function averageByDay(readings: readonly Pick<Reading, 'date' | 'value'>[]): Point[] {
   const points = [...groupByDate(readings)].map(([date, dayReadings]) => ({
-    dayIndex: dayNumber(date),
+    dayIndex: toDayIndex(date),
     value: dayReadings.reduce((sum, { value }) => sum + value, 0) / dayReadings.length,
   }));
   return points.sort((a, b) => a.dayIndex - b.dayIndex);
@@ -46,13 +46,13 @@ export function computeTimeInRange(
   rangeHistory: TargetRangeHistory,
   span?: Span,
 ): TimeInRange | null {
-  const firstIndex = span ? dayNumber(span.from) : -Infinity;
-  const lastIndex = span ? dayNumber(span.to) : Infinity;
+  const firstIndex = span ? toDayIndex(span.from) : -Infinity;
+  const lastIndex = span ? toDayIndex(span.to) : Infinity;
   // A change of range cuts an interval at the first day of the new range.
   const ranges = listRangePeriods(rangeHistory).map((period) => ({
     ...period,
-    startIndex: Math.max(dayNumber(period.from), firstIndex),
-    endIndex: Math.min(dayNumber(period.to) + 1, lastIndex),
+    startIndex: Math.max(toDayIndex(period.from), firstIndex),
+    endIndex: Math.min(toDayIndex(period.to) + 1, lastIndex),
   }));
   const points = averageByDay(readings);
   let [dayCount, daysBelow, daysAbove] = [0, 0, 0];

@@ -1,12 +1,12 @@
 import type { Change, DayRecords, Dose, Intake } from '../model';
 import { hasImplicitOverride, toIntake, toOverride, updateDose } from '../plan/dose';
 import type { Day } from '../time/day';
-import { dayOfInstant, epochOf, HOUR_MS, type Now } from '../time/instant';
+import { getEpochMs, getInstantDay, HOUR_MS, type Now } from '../time/instant';
 import { type ClockContext, findEarlierDueTime } from '../time/zoneChange';
 import { assertValid } from '../validation';
 import { resolveStatedTime, type StatedTime } from './intakeTimes';
 
-export const RECENT_MS = 12 * HOUR_MS;
+export const RECENT_DOSE_MS = 12 * HOUR_MS;
 const DOUBLE_TAP_MS = 1000;
 
 /** True also for a later date whose reminder fired before a flight west. */
@@ -19,7 +19,11 @@ function assertHasAmount(dose: Dose | undefined): asserts dose is Dose {
 }
 
 /** Marks `dose` as taken at `at`, by default now. It is idempotent. */
-export function confirm(dose: Dose | undefined, context: ClockContext, at?: StatedTime): Change {
+export function confirmIntake(
+  dose: Dose | undefined,
+  context: ClockContext,
+  at?: StatedTime,
+): Change {
   if (dose?.outcome === 'taken') return {};
   assertHasAmount(dose);
   assertValid(isConfirmableDay(dose.date, context), 'futureDay');
@@ -53,11 +57,11 @@ export function setDoseOutcomes(
 }
 
 /** True if `dose.takenAt` is less than 12 hours before `epochMs`, or after it. */
-export const takenRecently = (dose: Dose | Intake | undefined, epochMs: number): boolean =>
-  !!dose?.takenAt && epochMs - epochOf(dose.takenAt) < RECENT_MS;
+export const isRecentlyTaken = (dose: Dose | Intake | undefined, epochMs: number): boolean =>
+  !!dose?.takenAt && epochMs - getEpochMs(dose.takenAt) < RECENT_DOSE_MS;
 
 export const isDoubleTap = (dose: Dose | undefined, epochMs: number): boolean =>
-  !!dose?.takenAt && Math.abs(epochMs - epochOf(dose.takenAt)) < DOUBLE_TAP_MS;
+  !!dose?.takenAt && Math.abs(epochMs - getEpochMs(dose.takenAt)) < DOUBLE_TAP_MS;
 
 /**
  * Goes by the time taken, unless a later day was confirmed with no time. A time within twelve hours
@@ -69,6 +73,6 @@ export function findLastTaken(
   epochMs: number,
 ): Intake | undefined {
   if (!byTime?.takenAt) return byDay;
-  if (takenRecently(byTime, epochMs)) return byTime;
-  return byDay?.takenAt === null && byDay.date > dayOfInstant(byTime.takenAt) ? byDay : byTime;
+  if (isRecentlyTaken(byTime, epochMs)) return byTime;
+  return byDay?.takenAt === null && byDay.date > getInstantDay(byTime.takenAt) ? byDay : byTime;
 }

@@ -1,7 +1,7 @@
 import type { Dose, Intake } from '../model';
 import { isDue, listIntakeTimes } from '../plan/dose';
 import { addDays } from '../time/day';
-import { dayOfInstant, epochOf, type Instant, timeOfInstant } from '../time/instant';
+import { getEpochMs, getInstantDay, getInstantTime, type Instant } from '../time/instant';
 import {
   type ClockContext,
   findEarlierDueTime,
@@ -9,7 +9,7 @@ import {
   isYesterdayPassedOver,
 } from '../time/zoneChange';
 import { ValidationError } from '../validation';
-import { RECENT_MS } from './confirming';
+import { RECENT_DOSE_MS } from './confirming';
 
 export type IntakeQuestion =
   /** The notification that was answered did not show the present amount. */
@@ -67,23 +67,25 @@ function findOtherDoseQuestion(
     const otherTime = intakes
       .filter((intake) => intake.date === now.day)
       .flatMap(listIntakeTimes)
-      .find((at) => isBeforeMorningOf(now.day, { day: dayOfInstant(at), time: timeOfInstant(at) }));
+      .find((at) =>
+        isBeforeMorningOf(now.day, { day: getInstantDay(at), time: getInstantTime(at) }),
+      );
     return otherTime && { kind: 'nightDose', otherTime };
   }
 
-  const getDistanceMs = (time: Instant) => Math.abs(epochOf(time) - epochOf(takenAt));
+  const getDistanceMs = (time: Instant) => Math.abs(getEpochMs(time) - getEpochMs(takenAt));
   const otherTimes = intakes
     .filter((intake) => intake.date !== date)
     .flatMap(listIntakeTimes)
     .sort((a, b) => getDistanceMs(a) - getDistanceMs(b));
   if (takenAt !== now.instant) {
-    const otherTime = otherTimes.find((time) => getDistanceMs(time) < RECENT_MS);
+    const otherTime = otherTimes.find((time) => getDistanceMs(time) < RECENT_DOSE_MS);
     return otherTime && { kind: 'nearbyDose', otherTime };
   }
   // A time still to come was recorded under a wrong clock, possibly minutes ago.
-  const otherTime = otherTimes.find((time) => now.epochMs - epochOf(time) < RECENT_MS);
+  const otherTime = otherTimes.find((time) => now.epochMs - getEpochMs(time) < RECENT_DOSE_MS);
   if (!otherTime) return undefined;
-  return { kind: epochOf(otherTime) > now.epochMs ? 'futureDose' : 'recentDose', otherTime };
+  return { kind: getEpochMs(otherTime) > now.epochMs ? 'futureDose' : 'recentDose', otherTime };
 }
 
 /** The one rule for every route: returns what to ask, in order, before `intake` is saved. */

@@ -2,14 +2,14 @@ import type { Change, Dose, Intake } from '../model';
 import { listIntakeTimes, toIntake, updateDose } from '../plan/dose';
 import { addDays, type Day } from '../time/day';
 import {
-  correctedInstant,
-  dayOfInstant,
-  epochOf,
+  correctInstant,
+  createNow,
+  getEpochMs,
+  getInstantDay,
   type Instant,
-  instantAt,
   MINUTE_MS,
   type Now,
-  nowAt,
+  resolveInstant,
   type Time,
   type WallTime,
 } from '../time/instant';
@@ -27,7 +27,7 @@ type DatedIntake = Pick<Intake, 'date' | 'takenAt' | 'updatedAt'>;
 /** True if `intake` lies ahead of the clock, so the clock was wrong then or is wrong now. */
 export function isFutureIntake({ date, takenAt, updatedAt }: DatedIntake, now: Now): boolean {
   if (takenAt === null && date <= now.day) return false;
-  return epochOf(takenAt ?? updatedAt) > now.epochMs + CLOCK_TOLERANCE_MS;
+  return getEpochMs(takenAt ?? updatedAt) > now.epochMs + CLOCK_TOLERANCE_MS;
 }
 
 /** It changes when the patient corrects the time, or answers the day afresh. */
@@ -46,7 +46,7 @@ export const listFutureIntakeKeys = (intakes: readonly Intake[], context: ClockC
   intakes.filter((intake) => wasAheadOfClock(intake, context)).map(getIntakeKey);
 
 export function toTimeFields(times: readonly Instant[]): Pick<Intake, 'takenAt' | 'earlierTimes'> {
-  const sortedTimes = [...new Set(times)].sort((a, b) => epochOf(a) - epochOf(b));
+  const sortedTimes = [...new Set(times)].sort((a, b) => getEpochMs(a) - getEpochMs(b));
   const takenAt = sortedTimes.pop() ?? null;
   return { takenAt, earlierTimes: sortedTimes.length > 0 ? sortedTimes : null };
 }
@@ -55,8 +55,8 @@ const listFormerZones = (date: Day, { zoneChanges }: ClockContext) =>
   listChangesNear(date, zoneChanges).map(({ fromZone }) => fromZone);
 
 const hasDayBegunAt = (date: Day, at: Instant, context: ClockContext) =>
-  dayOfInstant(at) >= date ||
-  listFormerZones(date, context).some((zone) => nowAt(epochOf(at), zone).day >= date);
+  getInstantDay(at) >= date ||
+  listFormerZones(date, context).some((zone) => createNow(getEpochMs(at), zone).day >= date);
 
 /** Validates `at` as a time for the dose of `date`. `correctedTime` is the time that it replaces. */
 export function resolveStatedTime(
@@ -66,8 +66,8 @@ export function resolveStatedTime(
   correctedTime: Instant | null = null,
 ): Instant {
   const { now } = context;
-  const instant = typeof at === 'string' ? at : correctedInstant(correctedTime, at, now.zone);
-  assertValid(epochOf(instant) <= now.epochMs, 'futureTime');
+  const instant = typeof at === 'string' ? at : correctInstant(correctedTime, at, now.zone);
+  assertValid(getEpochMs(instant) <= now.epochMs, 'futureTime');
   assertValid(hasDayBegunAt(date, instant, context), 'timeBeforeDose');
   return instant;
 }
@@ -81,13 +81,13 @@ export function listTimeCandidates(date: Day, time: Time, context: ClockContext)
   const candidatesByEpoch = new Map<number, Instant>();
   for (const zone of [...listFormerZones(date, context), now.zone]) {
     for (const day of [addDays(date, -1), date, addDays(date, 1)]) {
-      const instant = instantAt({ day, time }, zone);
-      if (epochOf(instant) <= now.epochMs && hasDayBegunAt(date, instant, context)) {
-        candidatesByEpoch.set(epochOf(instant), instant);
+      const instant = resolveInstant({ day, time }, zone);
+      if (getEpochMs(instant) <= now.epochMs && hasDayBegunAt(date, instant, context)) {
+        candidatesByEpoch.set(getEpochMs(instant), instant);
       }
     }
   }
-  return [...candidatesByEpoch.values()].sort((a, b) => epochOf(b) - epochOf(a));
+  return [...candidatesByEpoch.values()].sort((a, b) => getEpochMs(b) - getEpochMs(a));
 }
 
 /** Replaces `oldTime`, by default the latest time of `dose`. A null `at` removes it. */

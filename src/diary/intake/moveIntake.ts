@@ -10,7 +10,13 @@ import {
 } from '../plan/dose';
 import { createDayResolver } from '../plan/resolveDay';
 import { addDays, type Day, daysBetween } from '../time/day';
-import { dayOfInstant, epochOf, type Instant, instantAt, timeOfInstant } from '../time/instant';
+import {
+  getEpochMs,
+  getInstantDay,
+  getInstantTime,
+  type Instant,
+  resolveInstant,
+} from '../time/instant';
 import type { ClockContext } from '../time/zoneChange';
 import { assertValid } from '../validation';
 import { removeIntake } from './confirming';
@@ -34,9 +40,9 @@ export function listMovedTimes(dose: Dose, to: Day, context: ClockContext): Inst
   if (!wasAheadOfClock(dose, context)) return times;
   const dayCount = daysBetween(dose.date, to);
   return times
-    .map((at) => ({ day: addDays(dayOfInstant(at), dayCount), time: timeOfInstant(at) }))
-    .map((wallTime) => instantAt(wallTime, now.zone))
-    .filter((at) => epochOf(at) <= now.epochMs);
+    .map((at) => ({ day: addDays(getInstantDay(at), dayCount), time: getInstantTime(at) }))
+    .map((wallTime) => resolveInstant(wallTime, now.zone))
+    .filter((at) => getEpochMs(at) <= now.epochMs);
 }
 
 /** Returns those of `doses` that the taken `dose` may have been meant for, latest first. */
@@ -58,17 +64,17 @@ export function moveIntake(
   context: RecordContext & ClockContext,
 ): Change {
   const { now } = context;
-  const resolve = createDayResolver(records);
-  const source = resolve(from);
+  const resolveDose = createDayResolver(records);
+  const source = resolveDose(from);
   const quantity = taken ?? (source && getActualQuantity(source));
   assertValid(source?.outcome === 'taken' && quantity, 'noDose');
   assertValid(quantity.amount > 0, 'takenCannotBeSkip');
   assertValid(to <= now.day, 'futureDay');
-  const target = resolve(to) ?? createDose(to, quantity, null, context);
+  const target = resolveDose(to) ?? createDose(to, quantity, null, context);
   assertValid(target.outcome !== 'taken', 'dayAlreadyTaken');
 
   const times = listMovedTimes(source, to, context);
-  const firstDay = times[0] ? dayOfInstant(times[0]) : to;
+  const firstDay = times[0] ? getInstantDay(times[0]) : to;
   assertValid(firstDay >= to, 'timeBeforeDose');
   const fields = { ...toTakenAmountFields(target, quantity), ...toTimeFields(times) };
   const intake = toIntake(updateDose(target, { ...fields, late: firstDay > to }, now));

@@ -1,6 +1,6 @@
 import { getMagnitude, getMedicine, isComparable } from '../amounts/amount';
 import { getLimits, type Limits, MAX_AMOUNTS, type OwnLimits } from '../amounts/limits';
-import { amountIn } from '../amounts/shownAmount';
+import { convertAmount } from '../amounts/shownAmount';
 import type { Change, Dose, Medicine, Quantity, RuleContext } from '../model';
 import { createDose, getActualQuantity, listIntakeTimes, toIntake, updateDose } from '../plan/dose';
 import { type Day, daysBetween } from '../time/day';
@@ -20,9 +20,9 @@ function convertToCommonUnit(dose: Dose, taken: Quantity) {
   if (!dose.amount)
     return { ...getMedicine(taken), amount: dose.amount, takenAmount: taken.amount };
   assertValid(isComparable(dose, taken), 'medicineChanged');
-  const takenAmount = amountIn(taken, dose);
+  const takenAmount = convertAmount(taken, dose);
   if (takenAmount !== null) return { ...getMedicine(dose), amount: dose.amount, takenAmount };
-  const amount = amountIn({ ...getMedicine(dose), amount: dose.amount }, taken);
+  const amount = convertAmount({ ...getMedicine(dose), amount: dose.amount }, taken);
   assertValid(amount !== null, 'medicineChanged');
   return { ...getMedicine(taken), amount, takenAmount: taken.amount };
 }

@@ -1,6 +1,6 @@
 import type { Change, Note, Period, RecordContext } from '../model';
-import { textOrNull } from '../text';
-import { addDays, later } from '../time/day';
+import { trimToNull } from '../text';
+import { addDays, getLaterDay } from '../time/day';
 import { reachesDay } from '../time/period';
 import { assertSupportedDay, assertValid } from '../validation';
 
@@ -14,7 +14,7 @@ export function editNote(
   original: Note | undefined,
   { now, newId }: RecordContext,
 ): Change {
-  const text = textOrNull(edit.text);
+  const text = trimToNull(edit.text);
   assertValid(id === null || original, 'noNote');
   assertValid(text !== null, 'noteMissing');
   assertValid(endDate === null || endDate >= startDate, 'endBeforeStart');
@@ -31,7 +31,7 @@ export function mergeRepeatedNotes(sortedNotes: readonly NoteContent[]): NoteCon
   for (const { startDate, endDate, text } of sortedNotes) {
     const previous = latestByText.get(text);
     if (previous && reachesDay(previous, addDays(startDate, -1))) {
-      previous.endDate = previous.endDate && endDate && later(previous.endDate, endDate);
+      previous.endDate = previous.endDate && endDate && getLaterDay(previous.endDate, endDate);
     } else {
       const note = { startDate, endDate, text };
       mergedNotes.push(note);

@@ -1,6 +1,6 @@
 import { isUsableWith } from '../amounts/amount';
 import type { Change, DayRecords, Medicine, RuleContext } from '../model';
-import { addDays, type Day, earlier, listDays, MAX_DAY } from '../time/day';
+import { addDays, type Day, getEarlierDay, listDays, MAX_DAY } from '../time/day';
 import { findCoveringPeriod, reachesDay, toPeriod } from '../time/period';
 import { assertValid } from '../validation';
 import { hasDose } from './dose';
@@ -24,9 +24,9 @@ export function findPlanShortfall(
   medicine: Medicine,
   today: Day,
 ): PlanShortfall | null {
-  const resolve = createDayResolver(records);
+  const resolveDose = createDayResolver(records);
   const emptyDay = listDays({ from: today, to: checkDate ?? addDays(today, 1) }).find(
-    (day) => !findCoveringPeriod(records.schedules, day) && !hasDose(resolve(day)),
+    (day) => !findCoveringPeriod(records.schedules, day) && !hasDose(resolveDose(day)),
   );
   if (!emptyDay) return null;
   const plans = groupPlans(records.schedules);
@@ -34,7 +34,10 @@ export function findPlanShortfall(
   if (!plan?.endDate) return null;
 
   const laterPlan = plans.find(({ startDate }) => startDate > emptyDay);
-  const to = earlier(checkDate ?? MAX_DAY, laterPlan ? addDays(laterPlan.startDate, -1) : MAX_DAY);
+  const to = getEarlierDay(
+    checkDate ?? MAX_DAY,
+    laterPlan ? addDays(laterPlan.startDate, -1) : MAX_DAY,
+  );
   return {
     plan,
     lastDay: plan.endDate,

@@ -24,18 +24,18 @@ export const isManualSkip = (dose: Dose | undefined): boolean =>
   dose?.amount === 0 && (dose.source === 'pause' || dose.source === 'override');
 
 /** Unconfirmed, from today on: the patient may yet act on its amount. */
-export const isComing = (dose: Dose, today: Day): boolean =>
+export const isUpcoming = (dose: Dose, today: Day): boolean =>
   dose.outcome === 'unconfirmed' && dose.date >= today;
 
-const quantity = ({ drug, unit, strength }: Medicine, amount: number | null): Quantity | null =>
+const toQuantity = ({ drug, unit, strength }: Medicine, amount: number | null): Quantity | null =>
   amount === null ? null : { drug, unit, strength, amount };
 
 export const getPlannedQuantity = (dose: Dose | DayOverride): Quantity | null =>
-  quantity(dose, dose.amount);
+  toQuantity(dose, dose.amount);
 
 /** What was taken where that differs, else what was planned. */
 export const getActualQuantity = (dose: Dose): Quantity | null =>
-  quantity(dose, dose.takenAmount ?? dose.amount);
+  toQuantity(dose, dose.takenAmount ?? dose.amount);
 
 /** Oldest first. */
 export const listIntakeTimes = ({

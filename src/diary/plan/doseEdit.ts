@@ -11,7 +11,7 @@ import type { Change, DayRecords, Dose, Quantity, RecordContext, RuleContext } f
 import { setDayNote } from '../notes/dayNote';
 import { appendText } from '../text';
 import type { Day } from '../time/day';
-import { dayOfInstant, type Now } from '../time/instant';
+import { getInstantDay, type Now } from '../time/instant';
 import { findCoveringPeriod } from '../time/period';
 import type { ClockContext } from '../time/zoneChange';
 import { assertValid } from '../validation';
@@ -19,8 +19,8 @@ import {
   createDose,
   getActualQuantity,
   hasDose,
-  isComing,
   isDue,
+  isUpcoming,
   toIntake,
   toOverride,
   UNCONFIRMED,
@@ -57,10 +57,10 @@ export type DoseQuestion =
 
 /** Returns the dose being edited, and any other that is on the chosen date. */
 export function resolveEditedDays({ from, date }: DoseEdit, records: DayRecords) {
-  const resolve = createDayResolver(records);
+  const resolveDose = createDayResolver(records);
   return {
-    original: from === null ? undefined : resolve(from),
-    targetDateDose: from === date ? undefined : resolve(date),
+    original: from === null ? undefined : resolveDose(from),
+    targetDateDose: from === date ? undefined : resolveDose(date),
   };
 }
 
@@ -108,7 +108,7 @@ export function listDoseQuestions(edit: DoseEdit, records: DayRecords, today: Da
 
 function setPlannedAmount(dose: Dose, planned: Quantity, { profile, now }: RuleContext): Dose {
   assertValidAmount(planned, profile);
-  assertValid(!isComing(dose, now.day) || hasSameTablets(planned, profile), 'medicineChanged');
+  assertValid(!isUpcoming(dose, now.day) || hasSameTablets(planned, profile), 'medicineChanged');
   const { amount } = planned;
   const changed = { ...dose, ...getMedicine(planned), amount };
   if (dose.takenAmount !== null) {
@@ -169,7 +169,7 @@ export function editDose(
 
   if (movesDose) {
     assertValid(original.outcome === 'unconfirmed' || date <= now.day, 'futureDay');
-    assertValid(!original.takenAt || dayOfInstant(original.takenAt) >= date, 'timeBeforeDose');
+    assertValid(!original.takenAt || getInstantDay(original.takenAt) >= date, 'timeBeforeDose');
     changes.push(removeDose(original, records, now));
   }
   // Replacing a Taken dose would invite taking that day's dose again.

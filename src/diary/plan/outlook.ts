@@ -1,6 +1,6 @@
 import { isSameQuantity } from '../amounts/amount';
 import type { DayRecords, Dose } from '../model';
-import { addDays, type Day, daysBetween, later, type Span } from '../time/day';
+import { addDays, type Day, daysBetween, getLaterDay, type Span } from '../time/day';
 import { findCoveringPeriod, reachesDay, toSpan } from '../time/period';
 import { getActualQuantity, getPlannedQuantity } from './dose';
 import {
@@ -13,7 +13,7 @@ import {
 } from './plan';
 import { createEmptyDayFinder } from './planEnd';
 import { createDayResolver, findNextDueDose } from './resolveDay';
-import { WEEK } from './schedule';
+import { DAYS_PER_WEEK } from './schedule';
 
 /** Days on which the plans alone do not say what to take. */
 export type PlanException =
@@ -98,7 +98,7 @@ export function buildPlanOutlook(records: DayRecords, today: Day): PlanOutlook {
 
 /** Whole weeks from the plan's next day, enough to hold its first days and one cycle. */
 export function getPlanPreviewSpan({ startDate, firstDays, pattern }: Plan, today: Day): Span {
-  const from = later(today, startDate);
-  const weekCount = Math.ceil((firstDays.length + (pattern?.cycle.length ?? 0)) / WEEK);
-  return { from, to: addDays(from, weekCount * WEEK - 1) };
+  const from = getLaterDay(today, startDate);
+  const weekCount = Math.ceil((firstDays.length + (pattern?.cycle.length ?? 0)) / DAYS_PER_WEEK);
+  return { from, to: addDays(from, weekCount * DAYS_PER_WEEK - 1) };
 }

@@ -1,6 +1,6 @@
 import { getMedicine } from '../amounts/amount';
 import type { Change, DayRecords, Pause, RuleContext } from '../model';
-import { textOrNull } from '../text';
+import { trimToNull } from '../text';
 import { type Day, daysBetween, groupConsecutiveDays, isWithin, type Span } from '../time/day';
 import { hasOverlap, toPeriod, toSpan } from '../time/period';
 import { assertSupportedDay, assertValid } from '../validation';
@@ -37,7 +37,7 @@ export function editPause(edit: PauseEdit, pauses: readonly Pause[], context: Ru
     ...(original ?? { ...getMedicine(profile), id: context.newId(), createdAt: now.instant }),
     startDate: edit.from,
     endDate: edit.to,
-    reason: textOrNull(edit.reason),
+    reason: trimToNull(edit.reason),
     updatedAt: now.instant,
   };
   return { pauses: [pause] };

@@ -3,7 +3,7 @@ import type { Change, DayRecords, Dose } from '../model';
 import { addDays, type Day, listDays, type Span } from '../time/day';
 import { hasDose, isDue, isManualSkip } from './dose';
 import { createDayResolver } from './resolveDay';
-import { WEEK } from './schedule';
+import { DAYS_PER_WEEK } from './schedule';
 
 type DayComparison = { day: Day; old: Dose | undefined; next: Dose | undefined };
 
@@ -51,9 +51,10 @@ export function reviewPauseChange(
     takenDoses: listDays(nextSpan)
       .flatMap((day) => resolveNext(day) ?? [])
       .filter(({ outcome }) => outcome === 'taken'),
-    daysAfter: listDays({ from: addDays(nextSpan.to, 1), to: addDays(nextSpan.to, WEEK) }).map(
-      compareDay,
-    ),
+    daysAfter: listDays({
+      from: addDays(nextSpan.to, 1),
+      to: addDays(nextSpan.to, DAYS_PER_WEEK),
+    }).map(compareDay),
     emptyRestartDay: hasDose(resolveNext(restartDay)) ? null : restartDay,
   };
 }

@@ -2,7 +2,7 @@ import { getMedicine, isSameQuantity } from '../amounts/amount';
 import type { Medicine, Period, Quantity, Schedule } from '../model';
 import { addDays, type Day, daysBetween, listDays, type Span } from '../time/day';
 import { findCoveringPeriod, toSpan } from '../time/period';
-import { computeWeeklyTotal, getCycleAmount, WEEK, type WeeklyTotal } from './schedule';
+import { computeWeeklyTotal, DAYS_PER_WEEK, getCycleAmount, type WeeklyTotal } from './schedule';
 
 /** A null `quantity` is a day with no dose. */
 export type DatedQuantity = { date: Day; quantity: Quantity | null };
@@ -34,9 +34,9 @@ const countDays = (period: Period) => daysBetween(period.startDate, toSpan(perio
 function createPlan(segments: Plan['segments']): Plan {
   const [firstSegment] = segments;
   const lastSegment = segments.at(-1) ?? firstSegment;
-  const isSingleWeek = segments.length === 1 && firstSegment.cycle.length === WEEK;
+  const isSingleWeek = segments.length === 1 && firstSegment.cycle.length === DAYS_PER_WEEK;
   const isPattern = (segment: Schedule) =>
-    countDays(segment) >= (isSingleWeek ? WEEK : segment.cycle.length + 1);
+    countDays(segment) >= (isSingleWeek ? DAYS_PER_WEEK : segment.cycle.length + 1);
   const patternIndex = segments.findIndex(isPattern);
   const datedSegments = patternIndex === -1 ? segments : segments.slice(0, patternIndex);
   return {
@@ -72,7 +72,7 @@ export function groupPlans(sortedSchedules: readonly Schedule[]): Plan[] {
 
 /** Returns null unless the plan has a pattern that lasts a week. */
 export const computePlanWeeklyTotal = ({ pattern }: Plan): WeeklyTotal | null =>
-  pattern && countDays(pattern) >= WEEK ? computeWeeklyTotal(pattern) : null;
+  pattern && countDays(pattern) >= DAYS_PER_WEEK ? computeWeeklyTotal(pattern) : null;
 
 export type QuantityRun = Span & Pick<DatedQuantity, 'quantity'>;
 

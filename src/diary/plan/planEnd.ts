@@ -1,6 +1,6 @@
 import type { DayRecords } from '../model';
 import { addDays, type Day, daysBetween } from '../time/day';
-import { dayOfInstant } from '../time/instant';
+import { getInstantDay } from '../time/instant';
 import { findCoveringPeriod } from '../time/period';
 import { hasDose, isManualSkip } from './dose';
 import { createDayResolver } from './resolveDay';
@@ -10,7 +10,7 @@ const WARNING_DAYS = 2;
 /** Doses entered ahead of their day, as by an import, run out like a schedule. Sorted by date. */
 function listLastDays({ schedules, overrides }: DayRecords): Day[] {
   const advanceDates = overrides
-    .filter(({ amount, date, createdAt }) => amount && dayOfInstant(createdAt) < date)
+    .filter(({ amount, date, createdAt }) => amount && getInstantDay(createdAt) < date)
     .map(({ date }) => date);
   return [...schedules.flatMap(({ endDate }) => endDate ?? []), ...advanceDates].sort();
 }
@@ -20,10 +20,10 @@ function listLastDays({ schedules, overrides }: DayRecords): Day[] {
  * if nothing is planned for it, else null.
  */
 export function createEmptyDayFinder(records: DayRecords): (from: Day) => Day | null {
-  const resolve = createDayResolver(records);
+  const resolveDose = createDayResolver(records);
   return (from) => {
     for (let day = from; !findCoveringPeriod(records.schedules, day); day = addDays(day, 1)) {
-      const dose = resolve(day);
+      const dose = resolveDose(day);
       if (!isManualSkip(dose)) return hasDose(dose) ? null : day;
     }
     return null;

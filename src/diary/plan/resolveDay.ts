@@ -4,9 +4,9 @@ import { indexDayNotes, isDayNote } from '../notes/dayNote';
 import {
   addDays,
   type Day,
-  earlier,
+  getEarlierDay,
+  getLaterDay,
   indexByDate,
-  later,
   listDays,
   MAX_DAY,
   type Span,
@@ -110,12 +110,12 @@ function getFirstRecordDate({ intakes, pauses, overrides, schedules, notes }: Da
     pauses[0]?.startDate,
     schedules[0]?.startDate,
     notes[0]?.startDate,
-  ].reduce<Day>((firstDate, date) => earlier(firstDate, date ?? MAX_DAY), MAX_DAY);
+  ].reduce<Day>((firstDate, date) => getEarlierDay(firstDate, date ?? MAX_DAY), MAX_DAY);
 }
 
 /** Returns the days of `span` from the first of `records` on. `span.from` may be `MIN_DAY`. */
 export const listRecordDays = (records: DayRecords, { from, to }: Span): Day[] =>
-  listDays({ from: later(from, getFirstRecordDate(records)), to });
+  listDays({ from: getLaterDay(from, getFirstRecordDate(records)), to });
 
 /** Returns the days of `span` that have a dose or a note. `span.from` may be `MIN_DAY`. */
 export function resolveSpan(records: DayRecords, span: Span): Dose[] {
@@ -126,17 +126,17 @@ export function resolveSpan(records: DayRecords, span: Span): Dose[] {
 
 /** `records` must hold everything after `afterDay`. */
 export function findNextDueDose(records: DayRecords, afterDay: Day): Dose | undefined {
-  const resolve = createDayResolverFrom(records, afterDay);
+  const resolveDose = createDayResolverFrom(records, afterDay);
   const lastBoundary = [
     ...[...records.schedules, ...records.pauses].map(
       (period) => period.endDate ?? period.startDate,
     ),
     ...[...records.intakes, ...records.overrides].map(({ date }) => date),
-  ].reduce(later, afterDay);
+  ].reduce(getLaterDay, afterDay);
   // Beyond the last boundary the days only repeat, so one more cycle settles it.
   const lastDay = addDays(lastBoundary, MAX_CYCLE_LENGTH);
   for (let day = addDays(afterDay, 1); day <= lastDay; day = addDays(day, 1)) {
-    const dose = resolve(day);
+    const dose = resolveDose(day);
     if (dose && isDue(dose)) return dose;
   }
   return undefined;

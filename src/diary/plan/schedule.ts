@@ -6,7 +6,7 @@ import { addDays, type Day, daysBetween } from '../time/day';
 import { hasOverlap, intersectPeriods, subtractPeriods } from '../time/period';
 
 export const MAX_CYCLE_LENGTH = 28;
-export const WEEK = 7;
+export const DAYS_PER_WEEK = 7;
 
 type Cycle = Pick<Schedule, 'startDate' | 'cycle'>;
 
@@ -29,8 +29,10 @@ export type WeeklyTotal = Measure & { isAverage: boolean };
 export function computeWeeklyTotal(plan: Medicine & Pick<Schedule, 'cycle'>): WeeklyTotal | null {
   const cycleTotal = sumQuantities(listCycleQuantities(plan));
   if (!cycleTotal) return null;
-  const isAverage = WEEK % plan.cycle.length !== 0;
-  const value = Number(((cycleTotal.value * WEEK) / plan.cycle.length).toFixed(isAverage ? 2 : 8));
+  const isAverage = DAYS_PER_WEEK % plan.cycle.length !== 0;
+  const value = Number(
+    ((cycleTotal.value * DAYS_PER_WEEK) / plan.cycle.length).toFixed(isAverage ? 2 : 8),
+  );
   return { value, unit: cycleTotal.unit, isAverage };
 }
 

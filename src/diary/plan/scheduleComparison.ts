@@ -1,10 +1,10 @@
 import { sumQuantities } from '../amounts/amount';
 import { type ShownMeasure, showTotal } from '../amounts/shownAmount';
 import type { Quantity, Schedule } from '../model';
-import { addDays, type Day, earlier, listDays, type Span } from '../time/day';
+import { addDays, type Day, getEarlierDay, listDays, type Span } from '../time/day';
 import { hasOverlap, toPeriod, toSpan } from '../time/period';
 import { findScheduledQuantity, groupPlans } from './plan';
-import { WEEK } from './schedule';
+import { DAYS_PER_WEEK } from './schedule';
 
 export type ComparedDay = { day: Day; previous: Quantity | null; next: Quantity | null };
 
@@ -40,8 +40,8 @@ function compareSpan(
 
 function comparePattern(pattern: Schedule, previousSchedules: readonly Schedule[]): Comparison {
   const from = pattern.startDate;
-  const lastDay = addDays(from, Math.max(pattern.cycle.length, WEEK) - 1);
-  const span = { from, to: earlier(lastDay, toSpan(pattern).to) };
+  const lastDay = addDays(from, Math.max(pattern.cycle.length, DAYS_PER_WEEK) - 1);
+  const span = { from, to: getEarlierDay(lastDay, toSpan(pattern).to) };
   const previousPatterns = groupPlans(previousSchedules).map((plan) => plan.pattern);
   const overlapped = previousSchedules.filter((schedule) => hasOverlap(schedule, toPeriod(span)));
   const compared = [...overlapped, pattern];
@@ -50,7 +50,7 @@ function comparePattern(pattern: Schedule, previousSchedules: readonly Schedule[
     overlapped.every(
       (schedule) => previousPatterns.includes(schedule) && schedule.startDate <= from,
     ) &&
-    compared.every(({ cycle }) => WEEK % cycle.length === 0);
+    compared.every(({ cycle }) => DAYS_PER_WEEK % cycle.length === 0);
   if (!areWeeksComparable) return compareSpan(span, overlapped, [pattern]);
 
   const isDaily = compared.every(({ cycle }) => new Set(cycle).size === 1);
@@ -68,8 +68,11 @@ export function compareSchedules(
   const { pattern, firstDays = [] } = groupPlans(segments)[0] ?? {};
   const datedDays = firstDays.map(({ date }) => date);
   const datedWeeks = datedDays
-    .filter((_, index) => index % WEEK === 0)
-    .map((from) => ({ from, to: earlier(addDays(from, WEEK - 1), datedDays.at(-1) ?? from) }))
+    .filter((_, index) => index % DAYS_PER_WEEK === 0)
+    .map((from) => ({
+      from,
+      to: getEarlierDay(addDays(from, DAYS_PER_WEEK - 1), datedDays.at(-1) ?? from),
+    }))
     .map((span) => compareSpan(span, previousSchedules, segments));
   return { datedWeeks, pattern: pattern && comparePattern(pattern, previousSchedules) };
 }

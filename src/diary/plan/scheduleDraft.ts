@@ -4,9 +4,9 @@ import { deriveId } from '../ids';
 import type { Medicine, Period, RuleContext, Schedule } from '../model';
 import { addDays } from '../time/day';
 import { assertSupportedDay, assertValid } from '../validation';
-import { MAX_CYCLE_LENGTH, WEEK } from './schedule';
+import { DAYS_PER_WEEK, MAX_CYCLE_LENGTH } from './schedule';
 
-export const MAX_FIRST_AMOUNT_COUNT = 12 * WEEK;
+export const MAX_FIRST_AMOUNT_COUNT = 12 * DAYS_PER_WEEK;
 
 /** A cell that was never filled in is null. */
 type DraftAmounts = readonly (number | null)[];

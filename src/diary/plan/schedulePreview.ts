@@ -14,11 +14,11 @@ type PreviewDay = {
 
 /** Resolves 14 days from `startDate`, without the empty days at their end. */
 export function listPreviewDays(records: DayRecords, startDate: Day): PreviewDay[] {
-  const resolve = createDayResolver(records);
+  const resolveDose = createDayResolver(records);
   const overridesByDate = indexByDate(records.overrides);
   const span = { from: startDate, to: addDays(startDate, PREVIEW_DAY_COUNT - 1) };
   const days = listDays(span).map((day): PreviewDay => {
-    const dose = resolve(day);
+    const dose = resolveDose(day);
     if (dose?.source === 'intake') return { day, dose, exception: null };
     if (dose?.source === 'pause') return { day, dose, exception: 'pause' };
     return { day, dose, exception: overridesByDate.has(day) ? 'override' : null };

@@ -12,7 +12,7 @@ import type {
   RuleContext,
   Schedule,
 } from '../model';
-import { addDays, type Day, earlier, indexByDate } from '../time/day';
+import { addDays, type Day, getEarlierDay, indexByDate } from '../time/day';
 import {
   compareByStartDate,
   findCoveringPeriod,
@@ -175,7 +175,10 @@ export function reviewSchedule(
   const change = mergeChanges([removal.change, { schedules: addedSchedules, removedOverrides }]);
 
   const addedIds = new Set<string | null>(addedSchedules.map(({ id }) => id));
-  const pastSpan = { from: draft.startDate, to: earlier(toSpan(period).to, addDays(now.day, -1)) };
+  const pastSpan = {
+    from: draft.startDate,
+    to: getEarlierDay(toSpan(period).to, addDays(now.day, -1)),
+  };
   const pastDoses = resolveSpan(applyChange(records, change), pastSpan).filter(
     (dose) => isDue(dose) && addedIds.has(dose.scheduleId),
   );

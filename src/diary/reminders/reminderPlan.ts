@@ -7,12 +7,12 @@ import { listPlanEndNoticeDays } from '../plan/planEnd';
 import { findNextDueDose, resolveSpan } from '../plan/resolveDay';
 import { addDays, type Day, isDay } from '../time/day';
 import {
-  epochOf,
+  createNow,
+  getEpochMs,
   HOUR_MS,
   type Instant,
   MINUTE_MS,
   type Now,
-  nowAt,
   type Time,
   type WallTime,
 } from '../time/instant';
@@ -85,11 +85,11 @@ export type ReminderPlanInput = {
 const getZoneConverter = memoize(createZoneConverter);
 
 function createWallTimeTrigger(day: Day, time: Time, zone: string): Trigger {
-  return { day, time, epochMs: epochOf(getZoneConverter(zone)({ day, time })) };
+  return { day, time, epochMs: getEpochMs(getZoneConverter(zone)({ day, time })) };
 }
 
 function createEpochTrigger(epochMs: number, zone: string): Trigger {
-  const { day, time } = nowAt(epochMs, zone);
+  const { day, time } = createNow(epochMs, zone);
   return { day, time, epochMs };
 }
 
@@ -147,10 +147,10 @@ function planRepeats({ date, at }: Reminder, input: ReminderPlanInput, now: Now)
   });
   const { followUpMinutes } = input.profile;
   const snooze = input.snoozes.find((candidate) => candidate.date === date);
-  const repeats = snooze ? [createRepeat('snooze', epochOf(snooze.until))] : [];
+  const repeats = snooze ? [createRepeat('snooze', getEpochMs(snooze.until))] : [];
   if (followUpMinutes) {
     const epochMs = at.epochMs + followUpMinutes * MINUTE_MS;
-    const isReplaced = snooze && epochMs < epochOf(snooze.until) + SNOOZE_MS;
+    const isReplaced = snooze && epochMs < getEpochMs(snooze.until) + SNOOZE_MS;
     if (!isReplaced) repeats.push(createRepeat('followUp', epochMs));
   }
   return repeats;
@@ -215,7 +215,7 @@ export function planReminders(input: ReminderPlanInput, now: Now): Reminder[] {
     ...planSupplyWarnings(input, now),
   ];
   if (input.testAt) {
-    const at = createEpochTrigger(epochOf(input.testAt), now.zone);
+    const at = createEpochTrigger(getEpochMs(input.testAt), now.zone);
     required.push({ kind: 'test', date: at.day, at });
   }
   const optional = daily

@@ -2,17 +2,17 @@ import { isSameQuantity } from '../amounts/amount';
 import type { DeviceState } from '../deviceState';
 import type { Dose, Settings } from '../model';
 import { getPlannedQuantity, hasDose, isDue } from '../plan/dose';
-import { addDays, type Day, later, MIN_DAY } from '../time/day';
-import { epochOf, type Now, nowAt } from '../time/instant';
+import { addDays, type Day, getLaterDay, MIN_DAY } from '../time/day';
+import { createNow, getEpochMs, type Now } from '../time/instant';
 import { getFormerDueTime, trackZoneChanges } from '../time/zoneChange';
 import { getLastDueDay, REMINDER_WINDOW_DAYS, SNOOZE_MS } from './reminderPlan';
 
 /** Returns `snoozes` with one for `date` that ends in 30 minutes. */
 export function addSnooze(snoozes: DeviceState['snoozes'], date: Day, now: Now) {
   const otherSnoozes = snoozes.filter(
-    (snooze) => snooze.date !== date && epochOf(snooze.until) > now.epochMs,
+    (snooze) => snooze.date !== date && getEpochMs(snooze.until) > now.epochMs,
   );
-  return [...otherSnoozes, { date, until: nowAt(now.epochMs + SNOOZE_MS, now.zone).instant }];
+  return [...otherSnoozes, { date, until: createNow(now.epochMs + SNOOZE_MS, now.zone).instant }];
 }
 
 /**
@@ -20,7 +20,7 @@ export function addSnooze(snoozes: DeviceState['snoozes'], date: Day, now: Now) 
  * which can have fired only the reminders of one window.
  */
 export function advanceRemindedThrough(remindedThrough: Day | null, dates: Day[], today: Day): Day {
-  const latestDate = dates.reduce(later, remindedThrough ?? MIN_DAY);
+  const latestDate = dates.reduce(getLaterDay, remindedThrough ?? MIN_DAY);
   const isFarAhead = latestDate > addDays(today, 2 * REMINDER_WINDOW_DAYS);
   return isFarAhead ? addDays(today, REMINDER_WINDOW_DAYS) : latestDate;
 }
@@ -63,7 +63,7 @@ export function updateReminderState(
   const lastDueDay = getLastDueDay(settings.reminderTime, now);
   const formerLastDueDay = getLastDueDay(
     (save.before.settings ?? settings).reminderTime,
-    nowAt(now.epochMs, deviceState.zone ?? now.zone),
+    createNow(now.epochMs, deviceState.zone ?? now.zone),
   );
   const dueDays = [lastDueDay, formerLastDueDay];
   const remindedThrough = advanceRemindedThrough(deviceState.remindedThrough, dueDays, now.day);
@@ -72,7 +72,7 @@ export function updateReminderState(
   if (!settings.reminderEnabled || lastDueDay !== now.day) return update;
   const zoneChange = update.zoneChanges?.at(-1);
   const formerDueAt = zoneChange && getFormerDueTime(zoneChange, now.day);
-  const wasTimeSkipped = !!formerDueAt && epochOf(formerDueAt) > now.epochMs;
+  const wasTimeSkipped = !!formerDueAt && getEpochMs(formerDueAt) > now.epochMs;
   // A snooze fires only if its day has a due dose by then.
   const needsSnooze =
     dose && isDue(dose) ? wasTimeSkipped || hasBecomeDueAgain(save) : removesDueDose(save);

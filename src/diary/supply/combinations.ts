@@ -1,4 +1,4 @@
-import { AMOUNT_SCALE, QUARTER } from '../amounts/amount';
+import { AMOUNT_SCALE, QUARTER_TABLET } from '../amounts/amount';
 import { MAX_AMOUNTS } from '../amounts/limits';
 import { showQuantity } from '../amounts/shownAmount';
 import { mergeChanges } from '../change';
@@ -6,7 +6,7 @@ import type { Change, Combination, DayRecords, Profile, RuleContext } from '../m
 import { getPlannedQuantity } from '../plan/dose';
 import { listCycleQuantities } from '../plan/schedule';
 import { addDays, type Day } from '../time/day';
-import { dayOfInstant } from '../time/instant';
+import { getInstantDay } from '../time/instant';
 import { reachesDay } from '../time/period';
 import { assertValid } from '../validation';
 import { getCombinationAmount, getPartsKey, sumPartsMg } from './dayTablets';
@@ -19,7 +19,7 @@ export const isCurrentCombination = ({ endDate }: Combination): boolean => endDa
 /** True if `parts` are quarter-tablet counts of distinct strengths that add up to `amount` exactly. */
 export function isValidCombination({ amount, parts }: CombinationEdit): boolean {
   const isValidCount = (count: number) =>
-    count > 0 && count <= MAX_AMOUNTS.tablet && count % QUARTER === 0;
+    count > 0 && count <= MAX_AMOUNTS.tablet && count % QUARTER_TABLET === 0;
   return (
     parts.length > 0 &&
     parts.every(({ count }) => isValidCount(count)) &&
@@ -36,7 +36,7 @@ export function endCombinations(
 ): Change {
   // One that was entered today, with no dose taken since, is a slip that is being corrected.
   const isUnused = ({ startDate, createdAt }: Combination) =>
-    startDate > firstDay || (startDate === firstDay && dayOfInstant(createdAt) >= today);
+    startDate > firstDay || (startDate === firstDay && getInstantDay(createdAt) >= today);
   const affected = combinations.filter((combination) => reachesDay(combination, firstDay));
   return {
     removedCombinations: affected.filter(isUnused).map(({ id }) => id),

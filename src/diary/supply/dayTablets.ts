@@ -1,10 +1,10 @@
-import { AMOUNT_SCALE, exactAmount, milligrams } from '../amounts/amount';
-import { amountIn, showDose } from '../amounts/shownAmount';
+import { AMOUNT_SCALE, getMilligrams, toExactAmount } from '../amounts/amount';
+import { convertAmount, showDose } from '../amounts/shownAmount';
 import type { Combination, CombinationPart, Dose, Profile, Quantity, TabletPart } from '../model';
-import { getActualQuantity, isComing } from '../plan/dose';
+import { getActualQuantity, isUpcoming } from '../plan/dose';
 import { isSameSubstance } from '../tablets/drugs';
 import type { Day } from '../time/day';
-import { dayOfInstant } from '../time/instant';
+import { getInstantDay } from '../time/instant';
 import { reachesDay } from '../time/period';
 import { hasStrength } from './strengths';
 
@@ -24,8 +24,8 @@ export const getPartsKey = (parts: readonly TabletPart[]): string =>
 /** The stored mg under which a combination for `quantity` is kept. Null if it can have none. */
 export function getCombinationAmount(quantity: Quantity | null, profile: Profile): number | null {
   if (!quantity?.amount || !isSameSubstance(quantity.drug, profile.drug)) return null;
-  const mg = milligrams(quantity.amount, quantity);
-  return mg === null ? null : exactAmount(mg);
+  const mg = getMilligrams(quantity.amount, quantity);
+  return mg === null ? null : toExactAmount(mg);
 }
 
 /** True if `dose` was entered as a count of tablets that the patient had on its day. */
@@ -33,15 +33,15 @@ function isInOwnTablets(dose: Dose, { profile, today }: TabletContext): boolean 
   if (dose.unit !== 'tablet' || !isSameSubstance(dose.drug, profile.drug)) return false;
   if (hasStrength(profile, dose.strength)) return true;
   const { medicineChangedAt } = profile;
-  if (medicineChangedAt === null || isComing(dose, today)) return false;
-  return dose.date <= dayOfInstant(medicineChangedAt);
+  if (medicineChangedAt === null || isUpcoming(dose, today)) return false;
+  return dose.date <= getInstantDay(medicineChangedAt);
 }
 
 function findCombination(dose: Dose, context: TabletContext): Combination | undefined {
   const amount = getCombinationAmount(getActualQuantity(dose), context.profile);
   const versions = context.combinations.filter((combination) => combination.amount === amount);
   // The dates are ignored here, so that a clock that goes back cannot revive a former combination.
-  if (isComing(dose, context.today)) return versions.find(({ endDate }) => endDate === null);
+  if (isUpcoming(dose, context.today)) return versions.find(({ endDate }) => endDate === null);
   const version = versions.find((combination) => reachesDay(combination, dose.date));
   // A combination also answers for the days before it that had no tablets of their own.
   return version && version.startDate > dose.date && isInOwnTablets(dose, context)
@@ -62,7 +62,7 @@ export function findAmountWithoutCombination(dose: Dose, context: TabletContext)
   if (showDose(dose, profile, today)?.unit !== 'mg' || findCombination(dose, context)) return null;
   const amount = getCombinationAmount(getActualQuantity(dose), profile);
   // A dose that was taken as a count of tablets keeps that count, whatever is entered now.
-  return isComing(dose, today) || !isInOwnTablets(dose, context) ? amount : null;
+  return isUpcoming(dose, today) || !isInOwnTablets(dose, context) ? amount : null;
 }
 
 /** The tablets that the screens name for `dose`: its combination or its count. Null for mg alone. */
@@ -73,7 +73,7 @@ export function findShownTablets(dose: Dose, context: TabletContext): TabletPart
   const combination = findCombination(dose, context);
   if (combination) return combination.parts;
   if (dose.strength !== profile.strength || !isSameSubstance(dose.drug, profile.drug)) return null;
-  const count = profile.unit === 'tablet' ? amountIn(quantity, profile) : null;
+  const count = profile.unit === 'tablet' ? convertAmount(quantity, profile) : null;
   return count === null ? null : [{ strength: dose.strength, count }];
 }
 

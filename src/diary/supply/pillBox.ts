@@ -1,4 +1,4 @@
-import { getMedicine, isSameQuantity, milligrams } from '../amounts/amount';
+import { getMedicine, getMilligrams, isSameQuantity } from '../amounts/amount';
 import type { Dose, PillBoxDay, TabletPart } from '../model';
 import { getPlannedQuantity } from '../plan/dose';
 import type { Day } from '../time/day';
@@ -38,7 +38,7 @@ function hasSameContents(filled: PillBoxDay, planned: PillBoxDay): boolean {
   if (filled.drug !== planned.drug) return false;
   if (!filled.parts) return true;
   if (planned.parts) return getPartsKey(filled.parts) === getPartsKey(planned.parts);
-  const plannedMg = milligrams(planned.amount, planned);
+  const plannedMg = getMilligrams(planned.amount, planned);
   return plannedMg === null || sumPartsMg(filled.parts) === plannedMg;
 }
 

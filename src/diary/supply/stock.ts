@@ -1,7 +1,7 @@
 import type { Dose, StockEntry } from '../model';
-import { isComing, isDue } from '../plan/dose';
+import { isDue, isUpcoming } from '../plan/dose';
 import { addDays, type Day } from '../time/day';
-import { dayOfInstant } from '../time/instant';
+import { getInstantDay } from '../time/instant';
 import type { TabletContext } from './dayTablets';
 import { addDayUse, computeDayUse, type CountWithCheckpoint, type StockUse } from './stockUse';
 
@@ -31,7 +31,7 @@ function forecastStock(
   context: TabletContext,
 ): StockForecast {
   if (balance < 0) return { kind: 'runOut' };
-  const dueDoses = doses.filter((dose) => isComing(dose, context.today) && isDue(dose));
+  const dueDoses = doses.filter((dose) => isUpcoming(dose, context.today) && isDue(dose));
   let remainingCount = balance;
   for (const dose of dueDoses) {
     const dayUse = computeDayUse(dose, count, context);
@@ -53,11 +53,11 @@ export function computeStock(
   context: TabletContext,
 ): Stock {
   // One day ahead can be the result of a flight west.
-  if (dayOfInstant(count.createdAt) > addDays(context.today, 1)) {
+  if (getInstantDay(count.createdAt) > addDays(context.today, 1)) {
     return { count, balance: null, forecast: { kind: 'futureCount' } };
   }
   const { usedCount, unknownDate } = window.doses
-    .filter((dose) => dose.date >= checkpoint.untilDate && !isComing(dose, context.today))
+    .filter((dose) => dose.date >= checkpoint.untilDate && !isUpcoming(dose, context.today))
     .reduce<StockUse>((use, dose) => addDayUse(use, dose, count, context), checkpoint);
   if (unknownDate) {
     return { count, balance: null, forecast: { kind: 'unknownTablets', date: unknownDate } };

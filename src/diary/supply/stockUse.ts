@@ -1,8 +1,8 @@
 import type { Dose, Profile, StockEntry } from '../model';
 import { listIntakeTimes } from '../plan/dose';
-import { WEEK } from '../plan/schedule';
-import { addDays, type Day, dayOfMonth } from '../time/day';
-import { dayOfInstant, epochOf } from '../time/instant';
+import { DAYS_PER_WEEK } from '../plan/schedule';
+import { addDays, type Day, getDayOfMonth } from '../time/day';
+import { getEpochMs, getInstantDay } from '../time/instant';
 import { findUsedTablets, type TabletContext } from './dayTablets';
 
 /** The tablets that some days used. From `unknownDate` on, `usedCount` is incomplete. */
@@ -23,8 +23,8 @@ export function getMedicineKey(profile: Profile): string {
 
 /** The first day of a month, at least a week ago, so that everyday edits come after it. */
 export function getCheckpointDate(today: Day): Day {
-  const weekAgo = addDays(today, -WEEK);
-  return addDays(weekAgo, 1 - dayOfMonth(weekAgo));
+  const weekAgo = addDays(today, -DAYS_PER_WEEK);
+  return addDays(weekAgo, 1 - getDayOfMonth(weekAgo));
 }
 
 function countTablets(dose: Dose, { strength }: StockEntry, context: TabletContext) {
@@ -36,7 +36,7 @@ function wasTakenBeforeCount(dose: Dose, { doseTiming, createdAt }: StockEntry):
   if (doseTiming !== 'afterConfirmation') return doseTiming === 'afterDose';
   // If that confirmation was undone, the dose was still among the counted tablets.
   const [firstTime = dose.createdAt] = listIntakeTimes(dose);
-  return dose.outcome === 'taken' && epochOf(firstTime) <= epochOf(createdAt);
+  return dose.outcome === 'taken' && getEpochMs(firstTime) <= getEpochMs(createdAt);
 }
 
 /** The tablets that `dose` takes from those of `count`. Null if that is not known. */
@@ -45,13 +45,13 @@ export function computeDayUse(
   count: StockEntry,
   context: TabletContext,
 ): number | null {
-  const countDay = dayOfInstant(count.createdAt);
+  const countDay = getInstantDay(count.createdAt);
   if (dose.outcome === 'notTaken' || dose.date < countDay) return 0;
   const totalCount = countTablets(dose, count, context);
   if (dose.date > countDay || !wasTakenBeforeCount(dose, count)) return totalCount;
 
   const [, ...laterTimes] = listIntakeTimes(dose);
-  if (!laterTimes.some((time) => epochOf(time) > epochOf(count.createdAt))) return 0;
+  if (!laterTimes.some((time) => getEpochMs(time) > getEpochMs(count.createdAt))) return 0;
   const plannedCount = countTablets({ ...dose, takenAmount: null }, count, context);
   if (totalCount === null || plannedCount === null) return null;
   return Math.max(0, totalCount - plannedCount);
@@ -79,7 +79,7 @@ export function buildCheckpoints(
   let use: StockUse = checkpoint;
   for (const dose of sortedDoses) {
     if (dose.date < checkpoint.untilDate || dose.date >= untilDate) continue;
-    if (dayOfMonth(dose.date) === 1) checkpoints.push({ ...use, untilDate: dose.date });
+    if (getDayOfMonth(dose.date) === 1) checkpoints.push({ ...use, untilDate: dose.date });
     use = addDayUse(use, dose, count, context);
   }
   return [...checkpoints, { ...use, untilDate }];

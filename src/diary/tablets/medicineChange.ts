@@ -18,9 +18,9 @@ import { clearDays } from '../plan/overrides';
 import { removePeriod, updateSchedulesFrom } from '../plan/schedule';
 import { validateProfile } from '../profile';
 import { correctSupply, switchSupply } from '../supply/strengthChange';
-import { type Day, earlier, later, MAX_DAY, MIN_DAY } from '../time/day';
-import { dayOfInstant, epochOf, type Instant } from '../time/instant';
-import { isSameSubstance, proposedUnit } from './drugs';
+import { type Day, getEarlierDay, getLaterDay, MAX_DAY, MIN_DAY } from '../time/day';
+import { getEpochMs, getInstantDay, type Instant } from '../time/instant';
+import { getDefaultUnit, isSameSubstance } from './drugs';
 
 function setProfileMedicine(
   profile: Profile,
@@ -117,7 +117,7 @@ function findLastDayOfOtherTablets(records: DayRecords, current: Medicine, today
     .filter((dose) => dose.amount && isOtherTablets(dose))
     .map(({ date }) => date);
   const endDates = records.schedules.filter(isOtherTablets).flatMap(({ endDate }) => endDate ?? []);
-  return [...doseDates, ...endDates].filter((date) => date < today).reduce(later, MIN_DAY);
+  return [...doseDates, ...endDates].filter((date) => date < today).reduce(getLaterDay, MIN_DAY);
 }
 
 /**
@@ -138,9 +138,9 @@ export function correctMedicine(
     if (record.drug !== profile.drug) return false;
     if (record.strength !== profile.strength && !ignoresStrength) return false;
     if (lastDay <= lastOtherDay) return false;
-    if (!medicineChangedAt || lastDay >= dayOfInstant(medicineChangedAt)) return true;
+    if (!medicineChangedAt || lastDay >= getInstantDay(medicineChangedAt)) return true;
     // A dose that was back-dated after the change was entered in the current tablets too.
-    return epochOf(record.createdAt) > epochOf(medicineChangedAt);
+    return getEpochMs(record.createdAt) > getEpochMs(medicineChangedAt);
   }
   const correctRecord = <Item extends Medicine>(record: Item): Item => ({
     ...record,
@@ -173,7 +173,10 @@ export function getCorrectionStart(
   today: Day,
 ): Day {
   const doseDates = [...intakes, ...overrides].map(({ date }) => date);
-  return [...doseDates, ...schedules.map(({ startDate }) => startDate)].reduce(earlier, today);
+  return [...doseDates, ...schedules.map(({ startDate }) => startDate)].reduce(
+    getEarlierDay,
+    today,
+  );
 }
 
 /**
@@ -182,6 +185,6 @@ export function getCorrectionStart(
  */
 export function getCorrectedMedicine(entered: Medicine, current: Medicine): Medicine {
   if (isSameSubstance(entered.drug, current.drug) || entered.strength !== null) return entered;
-  const unit = entered.unit === proposedUnit(entered.drug) ? current.unit : entered.unit;
+  const unit = entered.unit === getDefaultUnit(entered.drug) ? current.unit : entered.unit;
   return { drug: entered.drug, unit, strength: current.strength };
 }

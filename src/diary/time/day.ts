@@ -13,14 +13,14 @@ export const MAX_DAY = '9000-01-01' as Day;
 export const DAY_MS = 86_400_000;
 
 // Plain arithmetic: these run once per row, where a luxon object costs 25 times more.
-export const dayNumber = (day: Day): number => Date.parse(day) / DAY_MS;
+export const toDayIndex = (day: Day): number => Date.parse(day) / DAY_MS;
 
-export const dayFromNumber = (number: number): Day =>
+export const fromDayIndex = (number: number): Day =>
   new Date(number * DAY_MS).toISOString().slice(0, 10) as Day;
 
-export const addDays = (day: Day, count: number): Day => dayFromNumber(dayNumber(day) + count);
+export const addDays = (day: Day, count: number): Day => fromDayIndex(toDayIndex(day) + count);
 
-export const daysBetween = (from: Day, to: Day): number => dayNumber(to) - dayNumber(from);
+export const daysBetween = (from: Day, to: Day): number => toDayIndex(to) - toDayIndex(from);
 
 export function isDay(text: string): text is Day {
   if (!/^\d{4}-(0[1-9]|1[0-2])-(0[1-9]|[12]\d|3[01])$/.test(text)) return false;
@@ -29,13 +29,13 @@ export function isDay(text: string): text is Day {
   return dayText <= '28' || new Date(text).getUTCDate() === Number(dayText);
 }
 
-export const earlier = (a: Day, b: Day): Day => (a < b ? a : b);
+export const getEarlierDay = (a: Day, b: Day): Day => (a < b ? a : b);
 
-export const later = (a: Day, b: Day): Day => (a > b ? a : b);
+export const getLaterDay = (a: Day, b: Day): Day => (a > b ? a : b);
 
 export const getEnclosingSpan = (days: readonly Day[]): Span => ({
-  from: days.reduce(earlier, MAX_DAY),
-  to: days.reduce(later, MIN_DAY),
+  from: days.reduce(getEarlierDay, MAX_DAY),
+  to: days.reduce(getLaterDay, MIN_DAY),
 });
 
 /** Day 0 of the next month is the last day of this one. */
@@ -47,8 +47,8 @@ export function listDays({ from, to }: Span): Day[] {
   const days: Day[] = [];
   for (let firstDay = from; firstDay <= to; firstDay = addDays(from, days.length)) {
     const monthPrefix = firstDay.slice(0, 8);
-    const lastNumber = to.startsWith(monthPrefix) ? dayOfMonth(to) : countDaysInMonth(firstDay);
-    for (let number = dayOfMonth(firstDay); number <= lastNumber; number++) {
+    const lastNumber = to.startsWith(monthPrefix) ? getDayOfMonth(to) : countDaysInMonth(firstDay);
+    for (let number = getDayOfMonth(firstDay); number <= lastNumber; number++) {
       days.push(`${monthPrefix}${number < 10 ? '0' : ''}${number}` as Day);
     }
   }
@@ -56,19 +56,19 @@ export function listDays({ from, to }: Span): Day[] {
 }
 
 /** Monday is 1 and Sunday is 7. */
-export const weekdayOf = (day: Day): number => new Date(day).getUTCDay() || 7;
+export const getWeekday = (day: Day): number => new Date(day).getUTCDay() || 7;
 
-export function weekOf(day: Day, firstWeekday: number): Span {
-  const from = addDays(day, -((weekdayOf(day) - firstWeekday + 7) % 7));
+export function getWeekSpan(day: Day, firstWeekday: number): Span {
+  const from = addDays(day, -((getWeekday(day) - firstWeekday + 7) % 7));
   return { from, to: addDays(from, 6) };
 }
 
-export const dayOfMonth = (day: Day): number => Number(day.slice(8));
+export const getDayOfMonth = (day: Day): number => Number(day.slice(8));
 
 export const addMonths = (day: Day, months: number): Day =>
   DateTime.fromISO(day, { zone: 'utc' }).plus({ months }).toISODate() as Day;
 
-export function monthOf(day: Day): Span {
+export function getMonthSpan(day: Day): Span {
   const from = `${day.slice(0, 8)}01` as Day;
   return { from, to: addDays(addMonths(from, 1), -1) };
 }

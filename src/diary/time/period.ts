@@ -1,5 +1,5 @@
 import type { Period } from '../model';
-import { addDays, type Day, earlier, later, MAX_DAY, type Span } from './day';
+import { addDays, type Day, getEarlierDay, getLaterDay, MAX_DAY, type Span } from './day';
 
 export const toSpan = ({ startDate, endDate }: Period): Span => ({
   from: startDate,
@@ -25,7 +25,10 @@ export const compareByStartDate = (a: Period, b: Period): number =>
 
 /** `a` and `b` must overlap. */
 export const intersectPeriods = (a: Period, b: Period): Period =>
-  toPeriod({ from: later(a.startDate, b.startDate), to: earlier(toSpan(a).to, toSpan(b).to) });
+  toPeriod({
+    from: getLaterDay(a.startDate, b.startDate),
+    to: getEarlierDay(toSpan(a).to, toSpan(b).to),
+  });
 
 /** A binary search. `sortedPeriods` must be sorted by `startDate`. */
 function countPeriodsStartedBy(sortedPeriods: readonly Period[], day: Day): number {
@@ -55,8 +58,8 @@ export function addToUnion(union: Period[], period: Period): Period[] {
   const firstIndex = findCoveringPeriod(union, from) ? startedCount - 1 : startedCount;
   const overlapped = union.slice(firstIndex, countPeriodsStartedBy(union, to));
   const merged = toPeriod({
-    from: earlier(from, overlapped[0]?.startDate ?? from),
-    to: later(to, toSpan(overlapped.at(-1) ?? period).to),
+    from: getEarlierDay(from, overlapped[0]?.startDate ?? from),
+    to: getLaterDay(to, toSpan(overlapped.at(-1) ?? period).to),
   });
   union.splice(firstIndex, overlapped.length, merged);
   return overlapped;

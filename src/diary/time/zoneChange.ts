@@ -4,13 +4,13 @@ import type { DeviceState, ZoneChange } from '../deviceState';
 import type { Settings } from '../model';
 import { addDays, type Day, daysBetween } from './day';
 import {
-  dayOfInstant,
-  epochOf,
+  createNow,
+  getEpochMs,
+  getInstantDay,
   HOUR_MS,
   type Instant,
-  instantAt,
   type Now,
-  nowAt,
+  resolveInstant,
   type Time,
   type WallTime,
 } from './instant';
@@ -46,22 +46,22 @@ function getShiftMinutes({ at, fromZone }: ZoneChange): number {
 }
 
 const isNewerThan = ({ at }: ZoneChange, durationMs: number, now: Now) =>
-  Math.abs(now.epochMs - epochOf(at)) < durationMs;
+  Math.abs(now.epochMs - getEpochMs(at)) < durationMs;
 
 /** The reminder time of `date` in the zone that was left. Null if reminders were off. */
 export const getFormerDueTime = ({ fromZone, reminderTime }: ZoneChange, date: Day) =>
-  reminderTime && instantAt({ day: date, time: reminderTime }, fromZone);
+  reminderTime && resolveInstant({ day: date, time: reminderTime }, fromZone);
 
 /** Dates in two zones differ by two days at most. */
 export const listChangesNear = (date: Day, zoneChanges: ZoneChange[]): ZoneChange[] =>
-  zoneChanges.filter(({ at }) => Math.abs(daysBetween(dayOfInstant(at), date)) <= 2);
+  zoneChanges.filter(({ at }) => Math.abs(daysBetween(getInstantDay(at), date)) <= 2);
 
 /** Returns when the dose of `date` was due, if that was before the clock moved back. */
 export function findEarlierDueTime(date: Day, { now, zoneChanges }: ClockContext): Instant | null {
   for (const change of listChangesNear(date, zoneChanges)) {
     const dueAt = getFormerDueTime(change, date);
-    const cutoffMs = Math.min(epochOf(change.at), now.epochMs);
-    if (dueAt && epochOf(dueAt) <= cutoffMs && getShiftMinutes(change) < 0) return dueAt;
+    const cutoffMs = Math.min(getEpochMs(change.at), now.epochMs);
+    if (dueAt && getEpochMs(dueAt) <= cutoffMs && getShiftMinutes(change) < 0) return dueAt;
   }
   return null;
 }
@@ -71,7 +71,7 @@ export const isYesterdayPassedOver = ({ now, zoneChanges }: ClockContext): boole
   zoneChanges.some((change) => {
     if (!isNewerThan(change, PASSED_OVER_DURATION_MS, now)) return false;
     const shiftMinutes = getShiftMinutes(change);
-    const isFormerNight = isBeforeMorningOf(now.day, nowAt(now.epochMs, change.fromZone));
+    const isFormerNight = isBeforeMorningOf(now.day, createNow(now.epochMs, change.fromZone));
     return shiftMinutes >= LONG_SHIFT_MINUTES || (shiftMinutes > 0 && isFormerNight);
   });
 
@@ -94,17 +94,18 @@ export function summarizeZoneChange(
       isNewerThan(candidate, NOTICE_DURATION_MS, now) && getShiftMinutes(candidate) !== 0,
   );
   if (!change || change.isAcknowledged) return null;
-  const arrivalDay = dayOfInstant(change.at);
+  const arrivalDay = getInstantDay(change.at);
   const dueAt = getFormerDueTime(change, arrivalDay);
   return {
     shiftMinutes: getShiftMinutes(change),
     reminder: dueAt &&
       change.reminderTime && {
         formerTime: change.reminderTime,
-        localTime: nowAt(epochOf(dueAt), now.zone).time,
+        localTime: createNow(getEpochMs(dueAt), now.zone).time,
       },
     passedOverDay:
       isYesterdayMissed && isYesterdayPassedOver(context) ? addDays(now.day, -1) : null,
-    repeatedDay: nowAt(epochOf(change.at), change.fromZone).day > arrivalDay ? arrivalDay : null,
+    repeatedDay:
+      createNow(getEpochMs(change.at), change.fromZone).day > arrivalDay ? arrivalDay : null,
   };
 }

@@ -2,7 +2,7 @@ import { FixedOffsetZone, Info } from 'luxon';
 
 import { memoize } from '../../memoize';
 import { DAY_MS } from './day';
-import { type Instant, instantAt, type WallTime } from './instant';
+import { type Instant, resolveInstant, type WallTime } from './instant';
 
 /** Assumes that no zone changes its offset and changes it back within two such intervals. */
 const SAMPLE_INTERVAL_MS = 7 * DAY_MS;
@@ -10,7 +10,7 @@ const SAMPLE_INTERVAL_MS = 7 * DAY_MS;
 export const formatUtcOffset = (offsetMinutes: number): string =>
   FixedOffsetZone.instance(offsetMinutes).formatOffset(0, 'short');
 
-/** `instantAt` for bulk input: luxon runs per row only near an offset transition. */
+/** `resolveInstant` for bulk input: luxon runs per row only near an offset transition. */
 export function createZoneConverter(zoneName: string): (wallTime: WallTime) => Instant {
   const zone = Info.normalizeZone(zoneName);
   const sampleOffset = memoize((index: number) =>
@@ -23,6 +23,6 @@ export function createZoneConverter(zoneName: string): (wallTime: WallTime) => I
     const offsetAfter = sampleOffset(Math.ceil((approximateMs + DAY_MS) / SAMPLE_INTERVAL_MS));
     return offsetBefore === offsetAfter
       ? (`${localIso}${offsetBefore}` as Instant)
-      : instantAt(wallTime, zoneName);
+      : resolveInstant(wallTime, zoneName);
   };
 }

@@ -8,9 +8,9 @@ import {
   addDays,
   type Day,
   daysBetween,
-  earlier,
+  getEarlierDay,
+  getLaterDay,
   isWithin,
-  later,
   listDays,
   type Span,
 } from '../time/day';
@@ -46,8 +46,11 @@ export const isRecentReading = (readingDate: Day, lastDay: Day): boolean =>
 
 /** `readingDate` is null if there is no reading to start from. */
 export function getSummarySpan(readingDate: Day | null, firstEntryDate: Day, lastDay: Day): Span {
-  const from = readingDate ?? later(firstEntryDate, addDays(lastDay, -DAYS_WITHOUT_READING));
-  return { from: later(earlier(from, lastDay), addDays(lastDay, -MAX_SUMMARY_DAYS)), to: lastDay };
+  const from = readingDate ?? getLaterDay(firstEntryDate, addDays(lastDay, -DAYS_WITHOUT_READING));
+  return {
+    from: getLaterDay(getEarlierDay(from, lastDay), addDays(lastDay, -MAX_SUMMARY_DAYS)),
+    to: lastDay,
+  };
 }
 
 function getExpectedQuantity({ pauses, schedules }: DayRecords, day: Day): Quantity | null {

@@ -1,4 +1,4 @@
-import { AMOUNT_SCALE, hasSameTablets, isComparable, milligrams } from '../amounts/amount';
+import { AMOUNT_SCALE, getMilligrams, hasSameTablets, isComparable } from '../amounts/amount';
 import { getReadingPosition, type TargetRangeHistory } from '../inr/targetRange';
 import { computeTimeInRange, type TimeInRange } from '../inr/timeInRange';
 import type { Dose, Medicine, Period, Reading, Unit } from '../model';
@@ -8,11 +8,11 @@ import {
   addMonths,
   type Day,
   daysBetween,
-  earlier,
+  getEarlierDay,
+  getLaterDay,
+  getWeekSpan,
   isWithin,
-  later,
   type Span,
-  weekOf,
 } from '../time/day';
 import { addToUnion, intersectPeriods, toPeriod, toSpan } from '../time/period';
 
@@ -79,7 +79,9 @@ export type AggregateOptions = { grouping: Grouping; firstWeekday: number; today
 
 function getBucketStart(day: Day, { grouping, firstWeekday }: AggregateOptions): Day {
   if (grouping === 'day') return day;
-  return grouping === 'week' ? weekOf(day, firstWeekday).from : (`${day.slice(0, 8)}01` as Day);
+  return grouping === 'week'
+    ? getWeekSpan(day, firstWeekday).from
+    : (`${day.slice(0, 8)}01` as Day);
 }
 
 const createEmptyAggregate = (
@@ -126,7 +128,7 @@ export function aggregateUnansweredDoses(doses: readonly Dose[], options: Aggreg
 
 function findLatest(aggregates: readonly DoseAggregate[]): DoseAggregate | undefined {
   const dates = aggregates.flatMap(({ lastDoseDate }) => lastDoseDate ?? []);
-  const lastDate = dates.length > 0 && dates.reduce(later);
+  const lastDate = dates.length > 0 && dates.reduce(getLaterDay);
   return aggregates.find(({ lastDoseDate }) => lastDoseDate === lastDate);
 }
 
@@ -146,7 +148,7 @@ function buildBars(aggregates: readonly DoseAggregate[]): DoseBar[] {
   for (const aggregate of aggregates) {
     const start = aggregate.bucketStart;
     const computeAverage = (sum: number) =>
-      (milligrams(sum, aggregate) ?? sum / AMOUNT_SCALE) / (dayCounts.get(start) ?? 1);
+      (getMilligrams(sum, aggregate) ?? sum / AMOUNT_SCALE) / (dayCounts.get(start) ?? 1);
     const bar = bars.get(start) ?? { start, taken: 0, unconfirmed: 0, hasDifferentAmount: false };
     bar.taken += computeAverage(aggregate.takenSum);
     bar.unconfirmed += computeAverage(aggregate.unconfirmedSum);
@@ -180,10 +182,10 @@ export const getRecentMonthsSpan = (monthCount: number, today: Day): Span => ({
 
 /** Leaves out the time before `firstEntryDay`, so that a short history fills the chart. */
 export function getChartSpan(monthCount: number | null, firstEntryDay: Day, today: Day): Span {
-  const historyStart = earlier(firstEntryDay, addDays(today, 1 - MIN_CHART_DAY_COUNT));
+  const historyStart = getEarlierDay(firstEntryDay, addDays(today, 1 - MIN_CHART_DAY_COUNT));
   const rangeStart =
     monthCount === null ? historyStart : getRecentMonthsSpan(monthCount, today).from;
-  return { from: later(rangeStart, historyStart), to: today };
+  return { from: getLaterDay(rangeStart, historyStart), to: today };
 }
 
 type TrendsInput = Pick<Trends, 'span' | 'range' | 'grouping' | 'incomparableThrough'> & {
@@ -207,7 +209,7 @@ export function buildTrends({
   const { span, range } = input;
   const readings = nearbyReadings.filter(({ date }) => isWithin(date, span));
   const latest = findLatest(comparableAggregates);
-  const isInTablets = latest !== undefined && milligrams(0, latest) === null;
+  const isInTablets = latest !== undefined && getMilligrams(0, latest) === null;
   return {
     ...input,
     bars: buildBars(comparableAggregates),

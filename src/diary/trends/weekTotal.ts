@@ -1,11 +1,11 @@
 import { isComparable } from '../amounts/amount';
 import type { Dose, Quantity } from '../model';
 import { getActualQuantity, hasDose, isDue } from '../plan/dose';
-import { WEEK } from '../plan/schedule';
+import { DAYS_PER_WEEK } from '../plan/schedule';
 import { addDays, type Day, listDays } from '../time/day';
 
 export const listWeekBefore = (day: Day): Day[] =>
-  listDays({ from: addDays(day, -WEEK), to: addDays(day, -1) });
+  listDays({ from: addDays(day, -DAYS_PER_WEEK), to: addDays(day, -1) });
 
 type QuantityGroup = [Quantity, ...Quantity[]];
 
@@ -33,6 +33,6 @@ export function computeWeekTotal(doses: readonly (Dose | undefined)[]): WeekTota
     // A week of Skips has a total of 0, unlike a week with nothing confirmed.
     groups: groups.length === 0 && lastDose ? [[{ ...lastDose, amount: 0 }]] : groups,
     unconfirmedDayCount: recordedDoses.length - settledDoses.length,
-    emptyDayCount: WEEK - recordedDoses.length,
+    emptyDayCount: DAYS_PER_WEEK - recordedDoses.length,
   };
 }

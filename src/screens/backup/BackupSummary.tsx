@@ -1,7 +1,7 @@
 import { memo } from 'react';
 
 import { buildPlanOutlook } from '../../diary/plan/outlook';
-import { later } from '../../diary/time/day';
+import { getLaterDay } from '../../diary/time/day';
 import type { Backup } from '../../transfer/backup/parseBackup';
 import { useLocalization } from '../../ui/environment';
 import { ListBox, Section } from '../../ui/layout';
@@ -23,11 +23,16 @@ export const BackupSummary = memo(function BackupSummary({ backup }: { backup: B
           label={t.alertCard.fields.patientName}
           value={profile.patientName ?? t.common.notSet}
         />
-        <FactRow label={t.medicine.drug} value={f.medicine(profile)} />
-        <FactRow label={t.range.title} value={f.range(profile)} />
-        {exportedAt && <FactRow label={t.restore.madeOn} value={f.instant(exportedAt, 'date')} />}
+        <FactRow label={t.medicine.drug} value={f.formatMedicine(profile)} />
+        <FactRow label={t.range.title} value={f.formatRange(profile)} />
+        {exportedAt && (
+          <FactRow label={t.restore.madeOn} value={f.formatInstant(exportedAt, 'date')} />
+        )}
         {entryDates.length > 0 && (
-          <FactRow label={t.restore.lastEntry} value={f.day(entryDates.reduce(later), 'date')} />
+          <FactRow
+            label={t.restore.lastEntry}
+            value={f.formatDay(entryDates.reduce(getLaterDay), 'date')}
+          />
         )}
         <FactRow label={t.restore.takenDoses} value={String(takenDoses.length)} />
         <FactRow label={t.backup.readings} value={String(diary.readings.length)} />

@@ -26,17 +26,17 @@ export function ComingWeek({ days, restoredProfile }: Props) {
     const shown = dose && showDose(dose, owner, today);
     if (!dose || !shown) return t.states.none;
     const details = [
-      namesTablets && shown.value > 0 && f.medicine(dose),
+      namesTablets && shown.value > 0 && f.formatMedicine(dose),
       dose.outcome !== 'unconfirmed' && t.states[dose.outcome],
     ].filter(Boolean);
-    return f.amount(shown) + (details.length > 0 ? ` (${details.join(', ')})` : '');
+    return f.formatAmount(shown) + (details.length > 0 ? ` (${details.join(', ')})` : '');
   }
 
   return (
     <Section title={profile ? messages.weekChanges : messages.week}>
       <ListBox>
         {days.map(({ date, old, next, isChanged }) => {
-          const label = f.day(date, 'short');
+          const label = f.formatDay(date, 'short');
           const nextText = describeDay(next, restoredProfile);
           return profile && isChanged ? (
             <ChangeRow key={date} label={label} old={describeDay(old, profile)} next={nextText} />

@@ -1,6 +1,6 @@
 import { startNewDiary } from '../../store/maintenance';
 import { Button } from '../../ui/Button';
-import { useDialogs } from '../../ui/dialogs';
+import { useDialogs } from '../../ui/dialogs/dialogs';
 import { useLocalization } from '../../ui/environment';
 import { Notice } from '../../ui/Notice';
 import { Screen } from '../../ui/Screen';
@@ -11,14 +11,14 @@ import { useAction } from '../state/useAction';
 export function RecoveryScreen({ navigation }: RouteProps<'Recovery'>) {
   const { t } = useLocalization();
   const messages = t.recovery;
-  const { confirm } = useDialogs();
+  const { askConfirmation } = useDialogs();
   const runAction = useAction();
   const isNewer = useAppState(({ phase }) => phase === 'newer');
 
   const confirmNewDiary = () =>
     runAction(async (store) => {
       const question = { title: messages.startNew, message: messages.startNewMessage };
-      if (await confirm(question, t.common.continue)) await startNewDiary(store);
+      if (await askConfirmation(question, t.common.continue)) await startNewDiary(store);
     });
 
   const footer = (

@@ -3,12 +3,12 @@ import { useState } from 'react';
 import { previewRestore, type RestorePreview, saveRestore } from '../../store/transfer/restore';
 import type { RestoreOptions } from '../../transfer/backup/computeRestore';
 import { Button } from '../../ui/Button';
-import { Choice } from '../../ui/chips';
-import { useDialogs } from '../../ui/dialogs';
+import { useDialogs } from '../../ui/dialogs/dialogs';
 import { useLocalization } from '../../ui/environment';
+import { ProgressBar } from '../../ui/indicators/ProgressBar';
+import { Choice } from '../../ui/inputs/chips';
 import { ListBox } from '../../ui/layout';
 import { Notice } from '../../ui/Notice';
-import { ProgressBar } from '../../ui/ProgressBar';
 import { SwitchRow } from '../../ui/rows';
 import { Text } from '../../ui/Text';
 import { Page } from '../forms/Page';
@@ -28,7 +28,7 @@ export function RestoreConfirmation({ initialPreview, leaveScreen }: Props) {
   const store = useAppStore();
   const navigation = useRoutes();
   const runAction = useAction();
-  const { confirm } = useDialogs();
+  const { askConfirmation } = useDialogs();
   const { progress, trackProgress } = useProgress();
   const [preview, setPreview] = useState(initialPreview);
   const { backup, target, options } = preview.request;
@@ -55,7 +55,7 @@ export function RestoreConfirmation({ initialPreview, leaveScreen }: Props) {
 
   const confirmRestore = () =>
     runAction(async () => {
-      if (isOtherDiary && !(await confirm(otherDiaryQuestion, messages.confirmReplace)))
+      if (isOtherDiary && !(await askConfirmation(otherDiaryQuestion, messages.confirmReplace)))
         return null;
       await trackProgress((onProgress) => saveRestore(store, preview, onProgress));
       // Without a previous diary, the navigator is remounted on Today.
@@ -89,8 +89,8 @@ export function RestoreConfirmation({ initialPreview, leaveScreen }: Props) {
           isVertical
           label={messages.whichTablets}
           options={[
-            { value: true, label: f.medicine(otherMedicine) },
-            { value: false, label: f.medicine(backup.diary.profile) },
+            { value: true, label: f.formatMedicine(otherMedicine) },
+            { value: false, label: f.formatMedicine(backup.diary.profile) },
           ]}
           value={options.keepCurrentMedicine}
           onChange={(keepCurrentMedicine) => setOptions({ ...options, keepCurrentMedicine })}
@@ -100,7 +100,7 @@ export function RestoreConfirmation({ initialPreview, leaveScreen }: Props) {
         <Notice attention message={t.restoreCheck.changesDoses} />
       )}
       {lostPauses.length > 0 && (
-        <Notice attention message={messages.lostPause(lostPauses.map(f.span).join('; '))} />
+        <Notice attention message={messages.lostPause(lostPauses.map(f.formatSpan).join('; '))} />
       )}
       <BackupSummary backup={backup} />
       <ComingWeek days={preview.comingWeek} restoredProfile={preview.diary.profile} />
@@ -109,7 +109,7 @@ export function RestoreConfirmation({ initialPreview, leaveScreen }: Props) {
         <ListBox>
           <SwitchRow
             label={messages.keepRecentDoses}
-            detail={recentDoseDates.map((date) => f.day(date, 'short')).join(', ')}
+            detail={recentDoseDates.map((date) => f.formatDay(date, 'short')).join(', ')}
             value={options.keepRecentDoses}
             onChange={(keepRecentDoses) => setOptions({ ...options, keepRecentDoses })}
           />

@@ -67,7 +67,7 @@ export function RestoreScreen({ route }: RouteProps<'Restore'>) {
             {copies.map(({ name, day, time, reason }) => (
               <LinkRow
                 key={name}
-                label={`${f.day(day, 'date')}, ${f.time(time)}`}
+                label={`${f.formatDay(day, 'date')}, ${f.formatTime(time)}`}
                 detail={messages.copyReasons[reason]}
                 onPress={() => selectBackup((store) => readSafetyCopy(store, name))}
               />

@@ -1,8 +1,8 @@
 import { showQuantity } from '../../diary/amounts/shownAmount';
 import type { UnusualEntries } from '../../transfer/backup/unusualEntries';
 import { CappedList } from '../../ui/CappedList';
-import { Choice } from '../../ui/chips';
 import { useLocalization } from '../../ui/environment';
+import { Choice } from '../../ui/inputs/chips';
 import { Column } from '../../ui/layout';
 import { Notice } from '../../ui/Notice';
 import { FactRow } from '../../ui/rows';
@@ -27,8 +27,8 @@ export function UnusualEntriesQuestion({ unusual, removeUnusual, onChange }: Pro
             row={(quantity, index) => (
               <FactRow
                 key={index}
-                label={f.day(quantity.date, 'full')}
-                value={f.amount(showQuantity(quantity, quantity))}
+                label={f.formatDay(quantity.date, 'full')}
+                value={f.formatAmount(showQuantity(quantity, quantity))}
               />
             )}
           />
@@ -39,7 +39,7 @@ export function UnusualEntriesQuestion({ unusual, removeUnusual, onChange }: Pro
           <CappedList
             items={futureIntakes}
             row={({ date, outcome }) => (
-              <FactRow key={date} label={f.day(date, 'full')} value={t.states[outcome]} />
+              <FactRow key={date} label={f.formatDay(date, 'full')} value={t.states[outcome]} />
             )}
           />
         </Notice>

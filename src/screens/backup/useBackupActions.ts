@@ -1,6 +1,6 @@
 import type { AppStore } from '../../store/state';
 import { chooseBackupDirectory } from '../../store/transfer/directoryBackup';
-import { useDialogs } from '../../ui/dialogs';
+import { useDialogs } from '../../ui/dialogs/dialogs';
 import { useLocalization } from '../../ui/environment';
 
 /** Imported on demand, so that Today does not load the CSV writer. */
@@ -10,7 +10,7 @@ const loadExportFiles = () => import('../../store/transfer/exportFiles');
 export function useBackupActions() {
   const { t } = useLocalization();
   const messages = t.backup;
-  const { confirm } = useDialogs();
+  const { askConfirmation } = useDialogs();
 
   async function saveFile(store: AppStore) {
     const { saveBackup } = await loadExportFiles();
@@ -22,7 +22,8 @@ export function useBackupActions() {
     await store.device.files.share(await createBackupFile(store));
     // The share sheet resolves the same way when it is cancelled.
     const question = { title: messages.sharedQuestion, cancelLabel: messages.sharedNo };
-    if (await confirm(question, messages.sharedYes, 'tinted')) await recordBackupTime(store);
+    if (await askConfirmation(question, messages.sharedYes, 'tinted'))
+      await recordBackupTime(store);
   }
 
   const chooseDirectory = async (store: AppStore) =>

@@ -1,9 +1,9 @@
-import { dayOfInstant } from '../../diary/time/instant';
+import { getInstantDay } from '../../diary/time/instant';
 import { useLocalization } from '../../ui/environment';
 import { useAppState } from '../state/store';
 
 export function useLastBackupText(): string {
   const { t, f } = useLocalization();
   const lastBackupAt = useAppState(({ deviceState }) => deviceState.lastBackupAt);
-  return lastBackupAt ? f.day(dayOfInstant(lastBackupAt), 'date') : t.backup.never;
+  return lastBackupAt ? f.formatDay(getInstantDay(lastBackupAt), 'date') : t.backup.never;
 }

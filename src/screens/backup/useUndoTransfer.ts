@@ -1,4 +1,4 @@
-import { useDialogs } from '../../ui/dialogs';
+import { useDialogs } from '../../ui/dialogs/dialogs';
 import { useLocalization } from '../../ui/environment';
 import { useAppState } from '../state/store';
 import { useAction } from '../state/useAction';
@@ -6,7 +6,7 @@ import { useAction } from '../state/useAction';
 /** Returns the props of a control that undoes the last import or restore, or null if none can be. */
 export function useUndoTransfer() {
   const { t } = useLocalization();
-  const { confirm } = useDialogs();
+  const { askConfirmation } = useDialogs();
   const runAction = useAction();
   const undo = useAppState(({ deviceState }) => deviceState.undo);
   if (!undo) return null;
@@ -14,7 +14,8 @@ export function useUndoTransfer() {
   const label = t.undoTransfer[undo.of];
   const onPress = () =>
     runAction(async (store) => {
-      if (!(await confirm({ title: label, message: t.undoTransfer.message }, label))) return null;
+      if (!(await askConfirmation({ title: label, message: t.undoTransfer.message }, label)))
+        return null;
       // Imported on demand, so that Today and More do not load zod.
       const { undoTransfer } = await import('../../store/transfer/restore');
       await undoTransfer(store);

@@ -2,13 +2,13 @@ import { memo } from 'react';
 import { View } from 'react-native';
 
 import type { DoseState } from '../../diary/plan/dose';
-import { type Day, dayOfMonth } from '../../diary/time/day';
-import { themed, useEnvironment } from '../../ui/environment';
-import { StateBadge } from '../../ui/StateMark';
-import { Text, typeStyle } from '../../ui/Text';
+import { type Day, getDayOfMonth } from '../../diary/time/day';
+import { createStylesHook, useEnvironment } from '../../ui/environment';
+import { StateBadge } from '../../ui/indicators/StateMark';
+import { getTextStyle, Text } from '../../ui/Text';
 import type { ColourName } from '../../ui/theme';
 import { Touchable } from '../../ui/Touchable';
-import { type DayView, getDayMark } from './days';
+import { type DayView, getDayMark } from './dayViews';
 
 export const CELL_PADDING = 2;
 export const TILE_RADIUS = 10;
@@ -31,10 +31,10 @@ const FIGURE_COLOURS: Partial<Record<DoseState, ColourName>> = {
 
 /** The heights are explicit, because `WeekBars` is positioned over the cells. */
 export const computeCellHeights = (textScale: number) => ({
-  dateHeight: typeStyle('small', textScale).lineHeight + WEEK_PADDING,
+  dateHeight: getTextStyle('small', textScale).lineHeight + WEEK_PADDING,
   tileHeight:
-    typeStyle('heading', textScale).lineHeight +
-    typeStyle('unit', textScale).lineHeight +
+    getTextStyle('heading', textScale).lineHeight +
+    getTextStyle('unit', textScale).lineHeight +
     2 * (TILE_BORDER_WIDTH + TILE_PADDING),
 });
 
@@ -89,7 +89,7 @@ export function CalendarCell({ view, width, height, onOpen }: CellProps) {
     >
       <View style={[styles.date, isToday && styles.todayDate]}>
         <Text variant={isToday ? 'caption' : 'small'} colour={isToday ? 'onAccent' : 'soft'}>
-          {String(dayOfMonth(day))}
+          {String(getDayOfMonth(day))}
         </Text>
       </View>
       {state !== 'none' && dose?.source !== 'pause' && (
@@ -100,7 +100,7 @@ export function CalendarCell({ view, width, height, onOpen }: CellProps) {
   );
 }
 
-const useStyles = themed((colours) => ({
+const useStyles = createStylesHook((colours) => ({
   cell: { minWidth: 0, paddingHorizontal: CELL_PADDING, borderRadius: TILE_RADIUS },
   date: { alignSelf: 'center', marginTop: WEEK_PADDING - DATE_GAP, marginBottom: DATE_GAP },
   todayDate: {
@@ -112,7 +112,7 @@ const useStyles = themed((colours) => ({
   },
 }));
 
-export const useTileStyles = themed((colours) => ({
+export const useTileStyles = createStylesHook((colours) => ({
   tile: {
     alignItems: 'center',
     justifyContent: 'center',

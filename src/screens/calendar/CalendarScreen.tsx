@@ -18,7 +18,7 @@ import { useRoutes } from '../routes';
 import { useToday } from '../state/store';
 import { useQuery } from '../state/useQuery';
 import { NextCheckRow } from '../visit/NextCheckRow';
-import { type DayEntries, useDayViews } from './days';
+import { type DayEntries, useDayViews } from './dayViews';
 import { LegendButton } from './Legend';
 import { MonthGrid, useFitsGrid } from './MonthGrid';
 import { MonthList } from './MonthList';
@@ -37,7 +37,7 @@ function MonthHeader({ day, onMove }: { day: Day; onMove: (monthOffset: number) 
         onPress={() => onMove(-1)}
       />
       <Text variant="heading" role="heading" centred fills>
-        {f.day(day, largeText ? 'shortMonth' : 'month')}
+        {f.formatDay(day, largeText ? 'shortMonth' : 'month')}
       </Text>
       <IconButton
         kind="tinted"
@@ -98,7 +98,7 @@ export function CalendarScreen() {
     const day = addMonths(chosenDay ?? today, monthOffset);
     if (!isWithin(day, getSupportedSpan(today))) return;
     setChosenDay(day);
-    device.announce(f.day(day, 'month'));
+    device.announce(f.formatDay(day, 'month'));
   }
 
   return (

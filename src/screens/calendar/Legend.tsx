@@ -2,11 +2,11 @@ import Info from 'lucide-react-native/icons/info';
 import { View } from 'react-native';
 
 import { Button, IconButton } from '../../ui/Button';
-import { useShowDialog } from '../../ui/DialogHost';
-import { DialogBody } from '../../ui/dialogs';
+import { useShowDialog } from '../../ui/dialogs/DialogHost';
+import { DialogBody } from '../../ui/dialogs/dialogs';
 import { useEnvironment, useLocalization } from '../../ui/environment';
+import { StateBadge, StateMark } from '../../ui/indicators/StateMark';
 import { Column, Row } from '../../ui/layout';
-import { StateBadge, StateMark } from '../../ui/StateMark';
 import { Text } from '../../ui/Text';
 import { SPACE } from '../../ui/theme';
 import { useTileStyles } from './CalendarCell';

@@ -1,23 +1,23 @@
 import { memo } from 'react';
 import { View } from 'react-native';
 
-import { WEEK } from '../../diary/plan/schedule';
-import { daysBetween, listDays, weekOf } from '../../diary/time/day';
+import { DAYS_PER_WEEK } from '../../diary/plan/schedule';
+import { daysBetween, getWeekSpan, listDays } from '../../diary/time/day';
 import type { MonthEntries } from '../../store/plan/doses';
-import { themed, useEnvironment } from '../../ui/environment';
+import { createStylesHook, useEnvironment } from '../../ui/environment';
 import { Text } from '../../ui/Text';
 import { SPACE } from '../../ui/theme';
 import { useRoutes } from '../routes';
 import { CalendarCell, computeCellHeights, WEEK_PADDING } from './CalendarCell';
 import { type DayRun, groupByPause, groupByWeek } from './dayRuns';
-import type { DayView } from './days';
+import type { DayView } from './dayViews';
 import { computeLaneHeight, EventBar, listEventLanes, PauseBar } from './WeekBars';
 
 const GRID_PADDING = SPACE.xs;
 const DIGIT_WIDTH = 10;
 const MIN_DIGIT_COUNT = 4;
 
-const computeCellWidth = (screenWidth: number) => (screenWidth - 2 * GRID_PADDING) / WEEK;
+const computeCellWidth = (screenWidth: number) => (screenWidth - 2 * GRID_PADDING) / DAYS_PER_WEEK;
 
 export function useFitsGrid(days: readonly DayView[]): boolean {
   const { width, textScale } = useEnvironment();
@@ -33,7 +33,7 @@ function Week({ week, entries, cellWidth }: WeekProps) {
   const styles = useStyles();
   const { localization, textScale } = useEnvironment();
   const { navigate } = useRoutes();
-  const columns = { firstDay: weekOf(week.from, localization.f.firstWeekday).from, cellWidth };
+  const columns = { firstDay: getWeekSpan(week.from, localization.f.firstWeekday).from, cellWidth };
   const blankCellCount = daysBetween(columns.firstDay, week.from);
   const lanes = listEventLanes(week.days, entries, localization);
   const { dateHeight, tileHeight } = computeCellHeights(textScale);
@@ -83,9 +83,9 @@ export const MonthGrid = memo(function MonthGrid({ days, entries }: Props) {
     <>
       <View testID="month-grid" style={styles.grid}>
         <View aria-hidden style={styles.row}>
-          {listDays(weekOf(entries.month.from, f.firstWeekday)).map((day, columnIndex) => (
+          {listDays(getWeekSpan(entries.month.from, f.firstWeekday)).map((day, columnIndex) => (
             <Text key={columnIndex} variant="caption" colour="soft" centred fills>
-              {f.shortWeekday(day)}
+              {f.formatShortWeekday(day)}
             </Text>
           ))}
         </View>
@@ -104,7 +104,7 @@ export const MonthGrid = memo(function MonthGrid({ days, entries }: Props) {
   );
 });
 
-const useStyles = themed((colours) => ({
+const useStyles = createStylesHook((colours) => ({
   grid: {
     gap: SPACE.xs,
     marginHorizontal: -SPACE.l,

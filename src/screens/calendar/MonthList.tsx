@@ -4,16 +4,16 @@ import { View } from 'react-native';
 import { isWithin } from '../../diary/time/day';
 import type { MonthEntries } from '../../store/plan/doses';
 import { Button } from '../../ui/Button';
-import { themed, useLocalization } from '../../ui/environment';
+import { createStylesHook, useLocalization } from '../../ui/environment';
+import { StateMark } from '../../ui/indicators/StateMark';
 import { Column, ListBox, Row } from '../../ui/layout';
 import { ROW_PADDING } from '../../ui/rows';
-import { StateMark } from '../../ui/StateMark';
 import { Text } from '../../ui/Text';
 import { Touchable } from '../../ui/Touchable';
 import { useRoutes } from '../routes';
 import { useProfile, useToday } from '../state/store';
 import { groupByPause, groupByWeek } from './dayRuns';
-import { type DayView, getDayMark } from './days';
+import { type DayView, getDayMark } from './dayViews';
 
 function DayRow({ view }: { view: DayView }) {
   const styles = useStyles();
@@ -25,7 +25,7 @@ function DayRow({ view }: { view: DayView }) {
   const mark = getDayMark(view);
   const details =
     mark && dose && day <= today
-      ? [{ mark, label: f.state(dose, today) } as const, ...events]
+      ? [{ mark, label: f.formatDoseState(dose, today) } as const, ...events]
       : events;
   return (
     <Touchable
@@ -36,14 +36,14 @@ function DayRow({ view }: { view: DayView }) {
       style={[ROW_PADDING, state === 'taken' && styles.taken]}
     >
       <Text variant={isToday ? 'caption' : 'small'} colour={isToday ? 'accent' : 'soft'}>
-        {isToday ? `${t.tabs.Today}, ${f.day(day, 'dayMonth')}` : f.day(day, 'short')}
+        {isToday ? `${t.tabs.Today}, ${f.formatDay(day, 'dayMonth')}` : f.formatDay(day, 'short')}
       </Text>
       {dose?.source !== 'pause' && (
         <Text
           variant={state === 'none' ? 'small' : 'heading'}
           colour={state === 'none' ? 'soft' : 'text'}
         >
-          {f.doseAmount(dose, profile, today)}
+          {f.formatDoseAmount(dose, profile, today)}
         </Text>
       )}
       {details.map((detail) => (
@@ -116,7 +116,7 @@ export const MonthList = memo(function MonthList({ days, entries }: Props) {
   );
 });
 
-const useStyles = themed((colours) => ({
+const useStyles = createStylesHook((colours) => ({
   taken: { backgroundColor: colours.accentTint },
   pause: { backgroundColor: colours.attentionTint },
 }));

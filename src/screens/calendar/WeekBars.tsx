@@ -5,13 +5,13 @@ import { type Day, daysBetween, isWithin, type Span } from '../../diary/time/day
 import { coversDay } from '../../diary/time/period';
 import { measureText } from '../../graphics/textLayout';
 import type { Localization } from '../../i18n/localization';
-import { themed, useEnvironment } from '../../ui/environment';
-import { StateMark } from '../../ui/StateMark';
-import { Text, typeStyle, type Variant } from '../../ui/Text';
+import { createStylesHook, useEnvironment } from '../../ui/environment';
+import { StateMark } from '../../ui/indicators/StateMark';
+import { getTextStyle, Text, type Variant } from '../../ui/Text';
 import { SPACE } from '../../ui/theme';
 import { CELL_PADDING, computeCellHeights, TILE_RADIUS } from './CalendarCell';
 import { groupDayRuns } from './dayRuns';
-import type { DayEntries, DayView } from './days';
+import type { DayEntries, DayView } from './dayViews';
 
 const MARK_SIZE = 14;
 const MARK_GAP = 1;
@@ -26,10 +26,10 @@ const getHorizontalFrame = ({ from, to }: Span, { firstDay, cellWidth }: WeekCol
 });
 
 export const computeLaneHeight = (textScale: number) =>
-  typeStyle('small', textScale).lineHeight + LANE_GAP;
+  getTextStyle('small', textScale).lineHeight + LANE_GAP;
 
 const fitsOnLine = (text: string, variant: Variant, width: number, textScale: number) =>
-  !text.includes('\n') && measureText(text) * typeStyle(variant, textScale).fontSize <= width;
+  !text.includes('\n') && measureText(text) * getTextStyle(variant, textScale).fontSize <= width;
 
 type PauseBarProps = { pause: Pause; span: Span; columns: WeekColumns };
 
@@ -74,7 +74,7 @@ function listCheckEvents(days: DayView[], readings: Reading[], { t, f }: Localiz
     if (!mark) return [];
     // One of a day's several results could be mistaken for the only one.
     const [reading, ...otherReadings] = readings.filter(({ date }) => date === day);
-    const text = reading && otherReadings.length === 0 ? f.inr(reading) : t.inr.name;
+    const text = reading && otherReadings.length === 0 ? f.formatInr(reading) : t.inr.name;
     return [{ from: day, to: day, mark, text }];
   });
 }
@@ -134,7 +134,7 @@ export function EventBar({ event, top, columns }: EventBarProps) {
   );
 }
 
-const useStyles = themed((colours) => ({
+const useStyles = createStylesHook((colours) => ({
   bar: {
     position: 'absolute',
     alignItems: 'center',

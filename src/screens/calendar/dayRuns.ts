@@ -1,8 +1,8 @@
 import type { Pause } from '../../diary/model';
-import { WEEK } from '../../diary/plan/schedule';
-import { dayOfMonth, daysBetween, type Span, weekOf } from '../../diary/time/day';
+import { DAYS_PER_WEEK } from '../../diary/plan/schedule';
+import { daysBetween, getDayOfMonth, getWeekSpan, type Span } from '../../diary/time/day';
 import { findCoveringPeriod } from '../../diary/time/period';
-import type { DayView } from './days';
+import type { DayView } from './dayViews';
 
 export type DayRun<Key> = Span & { key: Key; days: DayView[] };
 
@@ -30,6 +30,8 @@ export const groupByPause = (days: readonly DayView[], pauses: readonly Pause[])
 
 /** `days` must lie within `month`. A run's key is its row in the month's grid. */
 export function groupByWeek(days: readonly DayView[], month: Span, firstWeekday: number) {
-  const blankCellCount = daysBetween(weekOf(month.from, firstWeekday).from, month.from);
-  return groupDayRuns(days, ({ day }) => Math.floor((blankCellCount + dayOfMonth(day) - 1) / WEEK));
+  const blankCellCount = daysBetween(getWeekSpan(month.from, firstWeekday).from, month.from);
+  return groupDayRuns(days, ({ day }) =>
+    Math.floor((blankCellCount + getDayOfMonth(day) - 1) / DAYS_PER_WEEK),
+  );
 }

@@ -3,8 +3,8 @@ import { View } from 'react-native';
 import { getDoseState } from '../../diary/plan/dose';
 import { measureText } from '../../graphics/textLayout';
 import type { DayDetails } from '../../store/trends';
-import { themed, useEnvironment, useLocalization } from '../../ui/environment';
-import { Text, typeStyle } from '../../ui/Text';
+import { createStylesHook, useEnvironment, useLocalization } from '../../ui/environment';
+import { getTextStyle, Text } from '../../ui/Text';
 import { SPACE } from '../../ui/theme';
 import { useProfile, useToday } from '../state/store';
 
@@ -21,16 +21,16 @@ function DayText({ details, maxEms }: { details: DayDetails; maxEms: number }) {
 
   function listDescriptions() {
     if (readings.length > 0) {
-      const values = `${t.inr.name} ${readings.map(f.inr).join(' · ')}`;
+      const values = `${t.inr.name} ${readings.map(f.formatInr).join(' · ')}`;
       return [[values, ...readings.flatMap(({ comment }) => comment ?? [])].join(' · '), values];
     }
-    const amount = f.doseAmount(dose, profile, today);
+    const amount = f.formatDoseAmount(dose, profile, today);
     const state = dose ? getDoseState(dose, today) : 'none';
     if (state === 'none' || state === 'skip') return [amount];
     return [`${amount} · ${t.states[state]}`, state === 'taken' ? amount : t.states[state]];
   }
 
-  const date = f.day(day, day.slice(0, 4) === today.slice(0, 4) ? 'dayMonth' : 'date');
+  const date = f.formatDay(day, day.slice(0, 4) === today.slice(0, 4) ? 'dayMonth' : 'date');
   const text = listDescriptions()
     .map((description) => t.common.labelled(date, description))
     .find((line) => !line.includes('\n') && measureText(line) <= maxEms);
@@ -42,7 +42,7 @@ type Props = { details: DayDetails | undefined; cursorX: number; chartWidth: num
 /** Answers a tap where the eye is, since the day's card may be scrolled out of view. */
 export function CursorLabel({ details, cursorX, chartWidth }: Props) {
   const styles = useStyles();
-  const { fontSize, lineHeight } = typeStyle('caption', useEnvironment().textScale);
+  const { fontSize, lineHeight } = getTextStyle('caption', useEnvironment().textScale);
   const maxEms = (chartWidth - 2 * (MARGIN + HORIZONTAL_PADDING)) / fontSize;
   return (
     <View style={[styles.row, { minHeight: lineHeight + 2 * VERTICAL_PADDING }]}>
@@ -58,7 +58,7 @@ export function CursorLabel({ details, cursorX, chartWidth }: Props) {
   );
 }
 
-const useStyles = themed((colours) => ({
+const useStyles = createStylesHook((colours) => ({
   row: {
     flexDirection: 'row',
     marginTop: 6,

@@ -8,8 +8,8 @@ import type { Day } from '../../diary/time/day';
 import type { DayDetails } from '../../store/trends';
 import { IconButton } from '../../ui/Button';
 import { useEnvironment, useLocalization } from '../../ui/environment';
+import { RangeBadge } from '../../ui/indicators/RangeBadge';
 import { Box, Column, Row, Spoken } from '../../ui/layout';
-import { RangeBadge } from '../../ui/RangeBadge';
 import { Hint, Text } from '../../ui/Text';
 import { FormerTargetLine } from '../inr/FormerTargetLine';
 import { useProfile, useToday } from '../state/store';
@@ -19,12 +19,12 @@ function DoseDetails({ day, dose }: { day: Day; dose: Dose | undefined }) {
   const profile = useProfile();
   const today = useToday();
   const hasState = dose && !['skip', 'none'].includes(getDoseState(dose, today));
-  const detail = dose && f.stateDetail(dose, profile, today);
+  const detail = dose && f.formatStateDetail(dose, profile, today);
   return (
-    <Spoken label={f.spokenDay(day, dose, profile, today)}>
+    <Spoken label={f.formatSpokenDay(day, dose, profile, today)}>
       <Row wraps spread>
-        <Text variant="strong">{f.doseAmount(dose, profile, today)}</Text>
-        {hasState && <Hint>{f.state(dose, today)}</Hint>}
+        <Text variant="strong">{f.formatDoseAmount(dose, profile, today)}</Text>
+        {hasState && <Hint>{f.formatDoseState(dose, today)}</Hint>}
       </Row>
       {detail ? <Hint>{detail}</Hint> : null}
     </Spoken>
@@ -41,7 +41,7 @@ export function DayCard({ day, dose, readings, previousDay, nextDay, onSelectDay
   function selectDay(target: Day | null) {
     if (!target) return;
     onSelectDay(target);
-    device.announce(f.day(target, 'long'));
+    device.announce(f.formatDay(target, 'long'));
   }
 
   return (
@@ -55,7 +55,7 @@ export function DayCard({ day, dose, readings, previousDay, nextDay, onSelectDay
           onPress={() => selectDay(previousDay)}
         />
         <Text variant="strong" role="heading" centred fills>
-          {f.day(day, 'full')}
+          {f.formatDay(day, 'full')}
         </Text>
         <IconButton
           kind="tinted"
@@ -68,7 +68,7 @@ export function DayCard({ day, dose, readings, previousDay, nextDay, onSelectDay
       {readings.map((reading) => (
         <Column key={reading.id} gap="xs">
           <Row wraps spread>
-            <Text variant="heading">{`${t.inr.name} ${f.inrWithSource(reading)}`}</Text>
+            <Text variant="heading">{`${t.inr.name} ${f.formatInrWithSource(reading)}`}</Text>
             <RangeBadge position={getReadingPosition(reading, profile)} />
           </Row>
           <FormerTargetLine day={day} />

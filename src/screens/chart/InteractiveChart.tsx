@@ -7,9 +7,9 @@ import type { ChartSize } from '../../chart/geometry';
 import { type ChartLayout, computeChartLayout } from '../../chart/layout';
 import type { Day } from '../../diary/time/day';
 import type { Trends } from '../../diary/trends/trends';
-import { formatChartSummary } from '../../i18n/trendFormats';
+import { formatChartSummary } from '../../i18n/formats/trendFormats';
 import type { DayDetails } from '../../store/trends';
-import { themed, useEnvironment } from '../../ui/environment';
+import { createStylesHook, useEnvironment } from '../../ui/environment';
 import { computeChartSize } from './chartSize';
 import { CursorLabel } from './CursorLabel';
 import { createPalette } from './palette';
@@ -75,7 +75,7 @@ export function InteractiveChart({ trends, details, onSelectDay }: Props) {
   );
 }
 
-const useStyles = themed((colours) => ({
+const useStyles = createStylesHook((colours) => ({
   // `locationX` is relative to the touched view, so no child may receive the touch.
   passive: { pointerEvents: 'none' },
   cursor: {

@@ -3,8 +3,8 @@ import { View } from 'react-native';
 
 import { MARKERS } from '../../chart/legend';
 import type { TimeInRange } from '../../diary/inr/timeInRange';
-import { formatRangeShares } from '../../i18n/trendFormats';
-import { themed, useEnvironment } from '../../ui/environment';
+import { formatRangeShares } from '../../i18n/formats/trendFormats';
+import { createStylesHook, useEnvironment } from '../../ui/environment';
 import { Row, Spoken } from '../../ui/layout';
 import { FactRow } from '../../ui/rows';
 import { Text } from '../../ui/Text';
@@ -73,7 +73,7 @@ export const TimeInRangeBar = memo(function TimeInRangeBar({
   );
 });
 
-const useStyles = themed((colours) => ({
+const useStyles = createStylesHook((colours) => ({
   summary: { gap: 6, paddingHorizontal: SPACE.l, paddingTop: SPACE.s, paddingBottom: SPACE.s },
   headline: { flexDirection: 'row', alignItems: 'center', gap: SPACE.m },
   labels: { flex: 1 },

@@ -1,7 +1,7 @@
 import { View } from 'react-native';
 
-import { type AlertCardData, formatAlertCard } from '../../i18n/alertCardFormats';
-import { themed, useLocalization } from '../../ui/environment';
+import { type AlertCardData, formatAlertCard } from '../../i18n/formats/alertCardFormats';
+import { createStylesHook, useLocalization } from '../../ui/environment';
 import { ListBox } from '../../ui/layout';
 import { ROW_PADDING } from '../../ui/rows';
 import { Hint, Text } from '../../ui/Text';
@@ -43,6 +43,6 @@ export function AlertCard() {
   );
 }
 
-const useStyles = themed((colours) => ({
+const useStyles = createStylesHook((colours) => ({
   banner: { marginBottom: 1, padding: SPACE.l, backgroundColor: colours.accent },
 }));

@@ -1,7 +1,7 @@
-import { textOrNull } from '../../diary/text';
+import { trimToNull } from '../../diary/text';
 import { useLocalization } from '../../ui/environment';
+import { TextField } from '../../ui/inputs/TextField';
 import { Hint } from '../../ui/Text';
-import { TextField } from '../../ui/TextField';
 import { Page } from '../forms/Page';
 import { useSettingsForm } from '../settings/useSettingsForm';
 import { useProfile } from '../state/store';
@@ -16,11 +16,11 @@ const FIELDS = [
 
 export function AlertCardEditorScreen() {
   const messages = useLocalization().t.alertCard;
-  const { draft, edit, save } = useSettingsForm(useProfile(), (values) =>
-    Object.fromEntries(FIELDS.map(({ name }) => [name, textOrNull(values[name])])),
+  const { draft, updateDraft, submitForm } = useSettingsForm(useProfile(), (values) =>
+    Object.fromEntries(FIELDS.map(({ name }) => [name, trimToNull(values[name])])),
   );
   return (
-    <Page title={messages.title} onSave={save}>
+    <Page title={messages.title} onSave={submitForm}>
       <Hint>{messages.allOptional}</Hint>
       {FIELDS.map(({ name, kind }) => (
         <TextField
@@ -28,7 +28,7 @@ export function AlertCardEditorScreen() {
           kind={kind}
           label={messages.fields[name]}
           value={draft[name] ?? ''}
-          onChange={(text) => edit({ [name]: text })}
+          onChange={(text) => updateDraft({ [name]: text })}
         />
       ))}
     </Page>

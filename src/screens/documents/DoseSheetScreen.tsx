@@ -1,17 +1,17 @@
 import Printer from 'lucide-react-native/icons/printer';
 import { useState } from 'react';
 
-import { textOrNull } from '../../diary/text';
-import { later } from '../../diary/time/day';
+import { trimToNull } from '../../diary/text';
+import { getLaterDay } from '../../diary/time/day';
 import { renderDoseSheet } from '../../report/renderDoseSheet';
 import { readDoseSheetData } from '../../store/doseSheet';
 import { changeSettings } from '../../store/profile';
 import { Button } from '../../ui/Button';
 import { useLocalization } from '../../ui/environment';
+import { DayField } from '../../ui/inputs/pickerFields';
+import { TextField } from '../../ui/inputs/TextField';
 import { Intro } from '../../ui/Intro';
 import { Notice } from '../../ui/Notice';
-import { DayField } from '../../ui/pickerFields';
-import { TextField } from '../../ui/TextField';
 import { Page } from '../forms/Page';
 import { useLeaveGuard } from '../forms/useLeaveGuard';
 import type { RouteProps } from '../routes';
@@ -28,8 +28,8 @@ export function DoseSheetScreen({ navigation }: RouteProps<'DoseSheet'>) {
   const [firstDay, setFirstDay] = useState(today);
   const { data, failure } = useQuery(readDoseSheetData, firstDay);
   const { isGenerating, generatePdf } = usePdfGenerator();
-  const patientName = textOrNull(nameText);
-  const isNameEdited = patientName !== textOrNull(savedName);
+  const patientName = trimToNull(nameText);
+  const isNameEdited = patientName !== trimToNull(savedName);
   useLeaveGuard(isNameEdited);
 
   const generateSheet = () =>
@@ -66,7 +66,7 @@ export function DoseSheetScreen({ navigation }: RouteProps<'DoseSheet'>) {
       <TextField label={t.alertCard.fields.patientName} value={nameText} onChange={setNameText} />
       <DayField
         label={t.common.firstDay}
-        value={later(firstDay, today)}
+        value={getLaterDay(firstDay, today)}
         within={{ from: today }}
         onChange={setFirstDay}
       />

@@ -5,10 +5,10 @@ import type { Pdf, Printable } from '../../device';
 import type { AppStore } from '../../store/state';
 import { trackProgress } from '../../store/trackProgress';
 import { Button } from '../../ui/Button';
-import { useShowDialog } from '../../ui/DialogHost';
-import { DialogBody } from '../../ui/dialogs';
+import { useShowDialog } from '../../ui/dialogs/DialogHost';
+import { DialogBody } from '../../ui/dialogs/dialogs';
 import { useEnvironment, useLocalization } from '../../ui/environment';
-import { ErrorText } from '../../ui/Field';
+import { ErrorText } from '../../ui/inputs/Field';
 import { useAction } from '../state/useAction';
 
 /** Stays open under the system's preview and share sheet, so that the patient can use both. */

@@ -9,9 +9,9 @@ import { DoseForm } from './DoseForm';
 export function DoseEditorScreen({ route }: RouteProps<'DoseEditor'>) {
   const { t } = useLocalization();
   const today = useToday();
-  const opened = route.params?.date;
-  const { data, failure } = useQuery(readDay, opened ?? today);
-  if (!opened) return <DoseForm isNewEntry day={today} dose={undefined} />;
+  const editedDate = route.params?.date;
+  const { data, failure } = useQuery(readDay, editedDate ?? today);
+  if (!editedDate) return <DoseForm isNewEntry day={today} dose={undefined} />;
   if (!data) return <Page title={t.doseEditor.title}>{failure}</Page>;
-  return <DoseForm day={opened} dose={data.dose} />;
+  return <DoseForm day={editedDate} dose={data.dose} />;
 }

@@ -1,21 +1,21 @@
 import EqualNot from 'lucide-react-native/icons/equal-not';
 
 import { getLimits } from '../../diary/amounts/limits';
-import { editedAs, showDose } from '../../diary/amounts/shownAmount';
+import { getEditableAmount, showDose } from '../../diary/amounts/shownAmount';
 import type { Dose, Quantity } from '../../diary/model';
 import { hasDose } from '../../diary/plan/dose';
-import { textOrNull } from '../../diary/text';
+import { trimToNull } from '../../diary/text';
 import { type Day, getSupportedSpan } from '../../diary/time/day';
-import { AmountStepper } from '../../ui/AmountStepper';
 import { Button } from '../../ui/Button';
-import { Suggestions } from '../../ui/chips';
 import { useLocalization } from '../../ui/environment';
-import { Field } from '../../ui/Field';
+import { AmountStepper } from '../../ui/inputs/AmountStepper';
+import { Suggestions } from '../../ui/inputs/chips';
+import { Field } from '../../ui/inputs/Field';
+import { DayField } from '../../ui/inputs/pickerFields';
+import { TextField } from '../../ui/inputs/TextField';
 import { Column, ListBox } from '../../ui/layout';
-import { DayField } from '../../ui/pickerFields';
 import { LinkRow } from '../../ui/rows';
 import { Text } from '../../ui/Text';
-import { TextField } from '../../ui/TextField';
 import { Page } from '../forms/Page';
 import { useDraft } from '../forms/useDraft';
 import { useLeaveGuard } from '../forms/useLeaveGuard';
@@ -38,19 +38,21 @@ export function DoseForm({ day, dose, isNewEntry }: Props) {
   const messages = t.doseEditor;
   const profile = useProfile();
   const today = useToday();
-  const { draft, edit } = useDraft<Draft>({
+  const { draft, updateDraft } = useDraft<Draft>({
     date: day,
     note: dose?.note ?? '',
     planned: null,
   });
   // Compared with the saved note, because "I took a different amount" saves it too.
-  const note = textOrNull(draft.note);
+  const note = trimToNull(draft.note);
   const unsavedNote =
-    note === textOrNull(dose?.note ?? null) ? undefined : { date: day, text: note };
+    note === trimToNull(dose?.note ?? null) ? undefined : { date: day, text: note };
   const isDoseEdited = draft.planned !== null || draft.date !== day;
-  const { save, remove } = useDoseSaving(useLeaveGuard(isDoseEdited || !!unsavedNote));
+  const { submitForm, confirmDeletion } = useDoseSaving(
+    useLeaveGuard(isDoseEdited || !!unsavedNote),
+  );
 
-  const { medicine, amount: stored } = editedAs(dose, profile, today);
+  const { medicine, amount: savedAmount } = getEditableAmount(dose, profile, today);
   const raiseLimit = useRaiseLimit(medicine);
   const shown = dose && showDose(dose, profile, today);
   const outdated = shown?.outdated;
@@ -62,18 +64,18 @@ export function DoseForm({ day, dose, isNewEntry }: Props) {
   const from = dose?.date ?? null;
   // The status buttons act on the saved dose, so they are hidden while the form differs from it.
   const showsSavedDose = !isNewEntry && !outdated && !isDoseEdited;
-  const setNote = (note: string) => edit({ note });
+  const setNote = (note: string) => updateDraft({ note });
 
   return (
-    <Page title={messages.title} onSave={() => save({ ...draft, from, note })}>
+    <Page title={messages.title} onSave={() => submitForm({ ...draft, from, note })}>
       {isPaused ? (
-        <Text variant="heading">{f.day(day, 'full')}</Text>
+        <Text variant="heading">{f.formatDay(day, 'full')}</Text>
       ) : (
         <DayField
           label={messages.date}
           value={draft.date}
           within={getSupportedSpan(today)}
-          onChange={(date) => edit({ date })}
+          onChange={(date) => updateDraft({ date })}
         />
       )}
       <PausedDayNotice day={draft.date} />
@@ -87,10 +89,10 @@ export function DoseForm({ day, dose, isNewEntry }: Props) {
             medicine={draft.planned ?? medicine}
             limits={getLimits(medicine, profile)}
             onRaiseLimit={raiseLimit}
-            amount={draft.planned?.amount ?? stored}
+            amount={draft.planned?.amount ?? savedAmount}
             onChange={(amount) =>
-              edit({
-                planned: amount === stored ? null : { ...(draft.planned ?? medicine), amount },
+              updateDraft({
+                planned: amount === savedAmount ? null : { ...(draft.planned ?? medicine), amount },
               })
             }
           />
@@ -112,7 +114,7 @@ export function DoseForm({ day, dose, isNewEntry }: Props) {
       </Column>
       <SpanningNotes day={draft.date} />
       {dose && !isPaused && (
-        <Button kind="danger" label={t.common.delete} onPress={() => remove(dose)} />
+        <Button kind="danger" label={t.common.delete} onPress={() => confirmDeletion(dose)} />
       )}
     </Page>
   );

@@ -4,7 +4,7 @@ import { hasDose } from '../../diary/plan/dose';
 import type { DoseEdit } from '../../diary/plan/doseEdit';
 import type { Day } from '../../diary/time/day';
 import { deleteDose, reviewDoseEdit, saveDose } from '../../store/plan/doses';
-import { useDialogs } from '../../ui/dialogs';
+import { useDialogs } from '../../ui/dialogs/dialogs';
 import { useLocalization } from '../../ui/environment';
 import { useAskIfTaken } from '../intake/useAskIfTaken';
 import { useAskIntakeMove } from '../intake/useAskIntakeMove';
@@ -13,21 +13,21 @@ import { useIntakeQuestions } from '../intake/useIntakeQuestions';
 import { useProfile, useToday } from '../state/store';
 import { useAction } from '../state/useAction';
 
-export function useDoseSaving(leave: () => void) {
+export function useDoseSaving(leaveScreen: () => void) {
   const { t, f } = useLocalization();
   const messages = t.doseEditor;
   const profile = useProfile();
   const today = useToday();
-  const { ask, confirm } = useDialogs();
+  const { askChoice, askConfirmation } = useDialogs();
   const askIntakeMove = useAskIntakeMove();
   const { askIfJustTaken } = useAskIntakeTime();
   const saveWithQuestions = useIntakeQuestions();
   const askIfTaken = useAskIfTaken();
-  const run = useAction();
-  const describe = (dose: Dose) =>
+  const runAction = useAction();
+  const describeDose = (dose: Dose) =>
     [
-      f.datedDose(dose, profile, today),
-      dose.outcome === 'taken' && f.state(dose, today),
+      f.formatDatedDose(dose, profile, today),
+      dose.outcome === 'taken' && f.formatDoseState(dose, today),
       dose.note && hasDose(dose) ? t.common.labelled(messages.noteStays, dose.note) : dose.note,
     ]
       .filter(Boolean)
@@ -35,25 +35,28 @@ export function useDoseSaving(leave: () => void) {
 
   /** Returns null if cancelled. */
   async function askAmountMeaning(dose: Dose, entered: Quantity) {
-    const amount = f.amount(showQuantity(entered, profile));
-    const amountMeaning = await ask({ title: t.intake.planOrIntake, message: describe(dose) }, [
-      { label: t.intake.tookAmount(amount), value: 'intake' },
-      { label: t.intake.planWas(amount), value: 'plan' },
-      { label: t.intake.planAndIntake, value: 'both' },
-    ]);
+    const amount = f.formatAmount(showQuantity(entered, profile));
+    const amountMeaning = await askChoice(
+      { title: t.intake.planOrIntake, message: describeDose(dose) },
+      [
+        { label: t.intake.tookAmount(amount), value: 'intake' },
+        { label: t.intake.planWas(amount), value: 'plan' },
+        { label: t.intake.planAndIntake, value: 'both' },
+      ],
+    );
     if (amountMeaning !== 'intake') return amountMeaning && { amountMeaning };
     const isJustTaken = await askIfJustTaken(dose.date, dose, entered);
     return isJustTaken === null ? null : { amountMeaning, isJustTaken };
   }
 
   const askIfNoteMoves = (from: Day, { date, note }: DoseEdit) =>
-    ask({ title: messages.noteDayTitle, message: note ?? '' }, [
-      { label: f.day(from, 'long'), value: false },
-      { label: f.day(date, 'long'), value: true },
+    askChoice({ title: messages.noteDayTitle, message: note ?? '' }, [
+      { label: f.formatDay(from, 'long'), value: false },
+      { label: f.formatDay(date, 'long'), value: true },
     ]);
 
-  const save = (edit: DoseEdit) =>
-    run(async (store) => {
+  const submitForm = (edit: DoseEdit) =>
+    runAction(async (store) => {
       const { questions, original, targetDateDose } = await reviewDoseEdit(store, edit);
       let answers: Partial<DoseEdit> | null = {};
       if (original && questions.includes('moveIntake')) {
@@ -65,18 +68,18 @@ export function useDoseSaving(leave: () => void) {
       }
       if (!answers) return null;
       if (edit.from && questions.includes('move')) {
-        const [from, to] = [f.day(edit.from, 'short'), f.day(edit.date, 'short')];
+        const [from, to] = [f.formatDay(edit.from, 'short'), f.formatDay(edit.date, 'short')];
         const message = `${from} → ${to}\n${t.common.labelled(from, t.states.none)}`;
-        if (!(await confirm({ title: messages.moveTitle, message }, t.common.continue)))
+        if (!(await askConfirmation({ title: messages.moveTitle, message }, t.common.continue)))
           return null;
       }
       if (questions.includes('changeTaken')) {
         const question = { title: messages.changeTakenTitle, message: messages.changeTakenMessage };
-        if (!(await confirm(question, messages.change))) return null;
+        if (!(await askConfirmation(question, messages.change))) return null;
       }
       if (targetDateDose && questions.includes('replaceTargetDose')) {
-        const question = { title: messages.occupiedTitle, message: describe(targetDateDose) };
-        if (!(await confirm(question, messages.replace))) return null;
+        const question = { title: messages.occupiedTitle, message: describeDose(targetDateDose) };
+        if (!(await askConfirmation(question, messages.replace))) return null;
       }
       const wasTaken = questions.includes('wasTaken') && (await askIfTaken([edit.date]));
       if (wasTaken === null) return null;
@@ -87,18 +90,18 @@ export function useDoseSaving(leave: () => void) {
         saveDose(store, { ...edit, ...answers, wasTaken, movesNote }, request),
       );
       if (!isSaved) return null;
-      leave();
+      leaveScreen();
       return messages.saved;
     });
 
-  const remove = (dose: Dose) =>
-    run(async (store) => {
-      const question = { title: messages.deleteTitle, message: describe(dose) };
-      if (!(await confirm(question, t.common.delete))) return null;
+  const confirmDeletion = (dose: Dose) =>
+    runAction(async (store) => {
+      const question = { title: messages.deleteTitle, message: describeDose(dose) };
+      if (!(await askConfirmation(question, t.common.delete))) return null;
       await deleteDose(store, dose.date);
-      leave();
+      leaveScreen();
       return messages.deleted;
     });
 
-  return { save, remove };
+  return { submitForm, confirmDeletion };
 }

@@ -1,6 +1,6 @@
-import { earlier, getSupportedSpan, later, type Span } from '../../diary/time/day';
+import { getEarlierDay, getLaterDay, getSupportedSpan, type Span } from '../../diary/time/day';
 import { useLocalization } from '../../ui/environment';
-import { DayField } from '../../ui/pickerFields';
+import { DayField } from '../../ui/inputs/pickerFields';
 import { useToday } from '../state/store';
 
 /** Moving one end past the other moves both, so `span` is never inverted. */
@@ -21,14 +21,14 @@ export function SpanFields({
         value={span?.from ?? null}
         opensAt={today}
         within={validDays}
-        onChange={(from) => onChange({ from, to: later(from, span?.to ?? from) })}
+        onChange={(from) => onChange({ from, to: getLaterDay(from, span?.to ?? from) })}
       />
       <DayField
         label={t.common.lastDay}
         value={span?.to ?? null}
         opensAt={today}
         within={validDays}
-        onChange={(to) => onChange({ from: earlier(span?.from ?? to, to), to })}
+        onChange={(to) => onChange({ from: getEarlierDay(span?.from ?? to, to), to })}
       />
     </>
   );

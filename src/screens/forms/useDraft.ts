@@ -1,9 +1,14 @@
 import { useState } from 'react';
 
-/** Holds a form's values, and reports whether they differ from `opening`. */
-export function useDraft<Draft extends object>(opening: Draft) {
-  const [initial] = useState(opening);
-  const [draft, setDraft] = useState(opening);
-  const edit = (fields: Partial<Draft>) => setDraft((current) => ({ ...current, ...fields }));
-  return { draft, edit, unsaved: JSON.stringify(draft) !== JSON.stringify(initial) };
+/** Holds a form's values, and reports whether they differ from `initialValues`. */
+export function useDraft<Draft extends object>(initialValues: Draft) {
+  const [initial] = useState(initialValues);
+  const [draft, setDraft] = useState(initialValues);
+  const updateDraft = (fields: Partial<Draft>) =>
+    setDraft((current) => ({ ...current, ...fields }));
+  return {
+    draft,
+    updateDraft,
+    hasUnsavedChanges: JSON.stringify(draft) !== JSON.stringify(initial),
+  };
 }

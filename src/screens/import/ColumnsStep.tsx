@@ -5,7 +5,7 @@ import { findWeekdayColumns } from '../../transfer/import/layouts/weekdayColumns
 import type { Columns, Field, ImportAnswers, Table } from '../../transfer/import/types';
 import { Button } from '../../ui/Button';
 import { CappedList } from '../../ui/CappedList';
-import { useDialogs } from '../../ui/dialogs';
+import { useDialogs } from '../../ui/dialogs/dialogs';
 import { useLocalization } from '../../ui/environment';
 import { LinkRow } from '../../ui/rows';
 import { Heading } from '../../ui/Text';
@@ -39,7 +39,7 @@ type Props = {
 export function ColumnsStep({ table, initialColumns, onAnswer, children }: Props) {
   const { t } = useLocalization();
   const messages = t.csvImport;
-  const { ask } = useDialogs();
+  const { askChoice } = useDialogs();
   const [columns, setColumns] = useState(initialColumns);
   const filledColumns = useMemo(
     () =>
@@ -56,7 +56,7 @@ export function ColumnsStep({ table, initialColumns, onAnswer, children }: Props
   async function chooseField({ index, name, samples }: (typeof filledColumns)[number]) {
     const isWeekday = findWeekdayColumns(table.header)?.includes(index);
     const fields: Field[] = isWeekday ? ['weekdayDose'] : SELECTABLE_FIELDS;
-    const choice = await ask<Field | 'none'>({ title: name, message: samples }, [
+    const choice = await askChoice<Field | 'none'>({ title: name, message: samples }, [
       ...fields.map((value) => ({ value, label: messages.fields[value] })),
       { value: 'none', label: messages.leftOut },
     ]);

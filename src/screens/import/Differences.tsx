@@ -4,8 +4,8 @@ import type {
   ImportReview,
 } from '../../transfer/import/change/reviewImport';
 import { CappedList } from '../../ui/CappedList';
-import { Choice } from '../../ui/chips';
 import { useLocalization } from '../../ui/environment';
+import { Choice } from '../../ui/inputs/chips';
 import { Section } from '../../ui/layout';
 import { DetailRow } from '../../ui/rows';
 import { Hint } from '../../ui/Text';
@@ -27,7 +27,7 @@ export function Differences({ review, overwriteOption }: Props) {
   const renderChange = ({ date, old, next }: Difference, index: number) => (
     <ChangeRow
       key={index}
-      label={f.day(date, 'date')}
+      label={f.formatDay(date, 'date')}
       old={describeAll(old)}
       next={describeAll(next)}
     />
@@ -38,7 +38,7 @@ export function Differences({ review, overwriteOption }: Props) {
       t.common.labelled(messages.inDiary, describeAll(old)),
       t.common.labelled(messages.inFile, describeAll(next)),
     ];
-    return <DetailRow key={date} label={f.day(date, 'date')} detail={lines.join('\n')} />;
+    return <DetailRow key={date} label={f.formatDay(date, 'date')} detail={lines.join('\n')} />;
   }
 
   return (

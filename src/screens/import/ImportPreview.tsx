@@ -9,11 +9,11 @@ import {
 } from '../../transfer/import/change/reviewImport';
 import type { ImportEntries, Table } from '../../transfer/import/types';
 import { Button } from '../../ui/Button';
-import { Choice } from '../../ui/chips';
 import { useLocalization } from '../../ui/environment';
+import { ProgressBar } from '../../ui/indicators/ProgressBar';
+import { Choice } from '../../ui/inputs/chips';
 import { ListBox, Section } from '../../ui/layout';
 import { Notice } from '../../ui/Notice';
-import { ProgressBar } from '../../ui/ProgressBar';
 import { SwitchRow } from '../../ui/rows';
 import { Page } from '../forms/Page';
 import { useAction } from '../state/useAction';
@@ -88,7 +88,7 @@ export function ImportPreview({ table, entries, onImported, children }: Props) {
     <Page title={messages.title} footer={footer} pinsFooter>
       {pauseSpans.length > 0 && (
         <Choice
-          label={messages.pauseQuestion(joinFirstItems(pauseSpans, f.span))}
+          label={messages.pauseQuestion(joinFirstItems(pauseSpans, f.formatSpan))}
           options={[
             { value: true, label: messages.yes },
             { value: false, label: messages.no },

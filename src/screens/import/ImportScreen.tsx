@@ -7,10 +7,10 @@ import { readBackupFile } from '../../store/transfer/restore';
 import type { ReadResult } from '../../transfer/import/entries/readEntries';
 import type { Columns, ImportAnswers, Table, Tables } from '../../transfer/import/types';
 import { Button } from '../../ui/Button';
-import { useDialogs } from '../../ui/dialogs';
+import { useDialogs } from '../../ui/dialogs/dialogs';
 import { useLocalization } from '../../ui/environment';
+import { ProgressBar } from '../../ui/indicators/ProgressBar';
 import { Intro } from '../../ui/Intro';
-import { ProgressBar } from '../../ui/ProgressBar';
 import { Page } from '../forms/Page';
 import { useLeaveGuard } from '../forms/useLeaveGuard';
 import type { RouteProps } from '../routes';
@@ -29,7 +29,7 @@ export function ImportScreen({ navigation, route }: RouteProps<'Import'>) {
   const messages = t.csvImport;
   const store = useAppStore();
   const runAction = useAction(messages.unreadable);
-  const { ask, confirm } = useDialogs();
+  const { askChoice, askConfirmation } = useDialogs();
   const { progress, trackProgress } = useProgress();
   const [steps, setSteps] = useState<Step[]>([]);
   const step = steps.at(-1);
@@ -58,7 +58,7 @@ export function ImportScreen({ navigation, route }: RouteProps<'Import'>) {
       if (file.isJson) {
         const backup = await readBackupFile(store, file);
         const offer = { title: messages.isBackup, message: t.restore.intro };
-        if (await confirm(offer, t.restore.title, 'main'))
+        if (await askConfirmation(offer, t.restore.title, 'main'))
           navigation.replace('Restore', { backup });
         return;
       }
@@ -93,7 +93,7 @@ export function ImportScreen({ navigation, route }: RouteProps<'Import'>) {
 
   async function chooseSheet() {
     const options = tables.map((value) => ({ value, label: value.sheetNames.join(', ') }));
-    const chosen = await ask(
+    const chosen = await askChoice(
       { title: messages.chooseSheet },
       options.filter(({ value }) => value !== table),
     );

@@ -27,7 +27,7 @@ export const ImportSummary = memo(function ImportSummary({ sheetNames, entries, 
       ({ drug, strength }, index, all) =>
         drug !== all[index - 1]?.drug || strength !== all[index - 1]?.strength,
     );
-  const medicines = [...new Set(firstDosesOfMedicine.map(f.medicine))];
+  const medicines = [...new Set(firstDosesOfMedicine.map(f.formatMedicine))];
   return (
     <Section title={messages.rowCounts(entries.validRowCount, entries.skippedRows.length)}>
       <ListBox>
@@ -35,7 +35,7 @@ export const ImportSummary = memo(function ImportSummary({ sheetNames, entries, 
         <FactRow label={t.backup.readings} value={String(readings.length)} />
         {noteCount > 0 && <FactRow label={messages.notes} value={String(noteCount)} />}
         {dates.length > 0 && (
-          <FactRow label={t.common.period} value={f.span(getEnclosingSpan(dates))} />
+          <FactRow label={t.common.period} value={f.formatSpan(getEnclosingSpan(dates))} />
         )}
         {medicines.length > 0 && (
           <FactRow label={t.medicine.drug} value={joinFirstItems(medicines)} />

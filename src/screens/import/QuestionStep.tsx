@@ -10,11 +10,11 @@ import {
 import { Button } from '../../ui/Button';
 import { CappedList } from '../../ui/CappedList';
 import { useLocalization } from '../../ui/environment';
+import { TextField } from '../../ui/inputs/TextField';
 import { LinkRow } from '../../ui/rows';
 import { Heading, Hint } from '../../ui/Text';
-import { TextField } from '../../ui/TextField';
 import { Page } from '../forms/Page';
-import { readStrength } from '../tablets/medicineFields';
+import { parseStrength } from '../tablets/medicineFields';
 import { formatColumnSamples, getColumnName, prefixSheet } from './tableTexts';
 
 type Props = {
@@ -102,7 +102,7 @@ export function QuestionStep(props: Props) {
   const subject = describeSubject(props, t);
 
   function submitStrength(medicineName: string) {
-    const strength = readStrength(strengthText);
+    const strength = parseStrength(strengthText);
     if (typeof strength === 'number') onAnswer(addStrength(answers, medicineName, strength));
     else setStrengthError(t.validationErrors.strengthInvalid);
   }

@@ -9,7 +9,7 @@ export function useDescribeRecord() {
   const profile = useProfile();
   const today = useToday();
   return (record: ImportRecord) => {
-    if ('text' in record) return `${record.text} (${f.notePeriod(record)})`;
+    if ('text' in record) return `${record.text} (${f.formatNotePeriod(record)})`;
     return 'value' in record ? f.describeReading(record) : f.describeDose(record, profile, today);
   };
 }
@@ -21,7 +21,11 @@ export function RecordList({ records }: { records: readonly ImportRecord[] }) {
     <CappedList
       items={records}
       row={(record, index) => (
-        <FactRow key={index} label={f.day(record.date, 'date')} value={describeRecord(record)} />
+        <FactRow
+          key={index}
+          label={f.formatDay(record.date, 'date')}
+          value={describeRecord(record)}
+        />
       )}
     />
   );

@@ -9,7 +9,7 @@ export function useFormerTargetText(day: Day): string | null {
   const { t, f } = useLocalization();
   const profile = useProfile();
   const range = getTargetRange(profile, day);
-  return isSameRange(range, profile) ? null : t.rangeHistory.formerTarget(f.range(range));
+  return isSameRange(range, profile) ? null : t.rangeHistory.formerTarget(f.formatRange(range));
 }
 
 export function FormerTargetLine({ day }: { day: Day }) {

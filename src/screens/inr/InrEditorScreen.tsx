@@ -3,18 +3,18 @@ import { useState } from 'react';
 import { parseInr, type ReadingEntry } from '../../diary/inr/reading';
 import { getReadingPosition, getTargetRange } from '../../diary/inr/targetRange';
 import { READING_SOURCES } from '../../diary/model';
-import { getSupportedSpan, later } from '../../diary/time/day';
-import { timeOfInstant } from '../../diary/time/instant';
+import { getLaterDay, getSupportedSpan } from '../../diary/time/day';
+import { getInstantTime } from '../../diary/time/instant';
 import { unwrapParsed } from '../../diary/validation';
 import { saveReading } from '../../store/inr/readings';
 import { Button } from '../../ui/Button';
-import { Choice } from '../../ui/chips';
 import { useLocalization } from '../../ui/environment';
+import { RangeBadge } from '../../ui/indicators/RangeBadge';
+import { Choice } from '../../ui/inputs/chips';
+import { DayField, TimeField } from '../../ui/inputs/pickerFields';
+import { TextField } from '../../ui/inputs/TextField';
 import { Column, Row } from '../../ui/layout';
-import { DayField, TimeField } from '../../ui/pickerFields';
-import { RangeBadge } from '../../ui/RangeBadge';
 import { Hint } from '../../ui/Text';
-import { TextField } from '../../ui/TextField';
 import { Page } from '../forms/Page';
 import { useDraft } from '../forms/useDraft';
 import { useLeaveGuard } from '../forms/useLeaveGuard';
@@ -29,9 +29,9 @@ import { SignField } from './SignField';
 import { useDeleteReading } from './useDeleteReading';
 
 type Draft = Omit<ReadingEntry, 'id' | 'value' | 'comment'> & {
-  typed: string;
+  valueText: string;
   comment: string;
-  timeStated: boolean;
+  isTimeStated: boolean;
 };
 
 export function InrEditorScreen({ route, navigation }: RouteProps<'InrEditor'>) {
@@ -41,29 +41,29 @@ export function InrEditorScreen({ route, navigation }: RouteProps<'InrEditor'>) 
   const profile = useProfile();
   const now = useAppState((state) => state.now);
   const check = useAppState(({ overview }) => overview.appointment);
-  const run = useAction();
+  const runAction = useAction();
   const { askIfEarlyResult, askToReplace } = useAppointmentQuestions();
-  const [checked, setChecked] = useState(false);
-  const { draft, edit, unsaved } = useDraft<Draft>({
-    typed: reading ? f.inrValue(reading.value) : '',
+  const [isSubmitted, setIsSubmitted] = useState(false);
+  const { draft, updateDraft, hasUnsavedChanges } = useDraft<Draft>({
+    valueText: reading ? f.formatInrValue(reading.value) : '',
     sign: reading?.sign ?? null,
     source: reading?.source ?? null,
     date: reading?.date ?? now.day,
-    time: reading ? reading.measuredAt && timeOfInstant(reading.measuredAt) : now.time,
+    time: reading ? reading.measuredAt && getInstantTime(reading.measuredAt) : now.time,
     comment: reading?.comment ?? '',
-    timeStated: reading !== undefined,
+    isTimeStated: reading !== undefined,
     nextCheck: null,
   });
-  const leave = useLeaveGuard(unsaved);
-  const remove = useDeleteReading(leave);
-  const value = parseInr(draft.typed);
+  const leaveScreen = useLeaveGuard(hasUnsavedChanges);
+  const confirmDeletion = useDeleteReading(leaveScreen);
+  const value = parseInr(draft.valueText);
   const position =
     typeof value === 'number' &&
     getReadingPosition({ value, sign: draft.sign, date: draft.date }, profile);
 
-  const save = () =>
-    run(async (store) => {
-      setChecked(true);
+  const submitForm = () =>
+    runAction(async (store) => {
+      setIsSubmitted(true);
       const entry = { ...draft, id: reading?.id ?? null, value: unwrapParsed(value) };
       const isEarlyResult = !reading && (await askIfEarlyResult(entry.date));
       if (isEarlyResult === null) return null;
@@ -80,54 +80,54 @@ export function InrEditorScreen({ route, navigation }: RouteProps<'InrEditor'>) 
       const { awaitedReading } = store.state.getState().overview;
       if (!reading && awaitedReading && awaitedReading.id === change.readings?.[0]?.id) {
         const visit = { reading: awaitedReading, hasNextCheck: entry.nextCheck !== null };
-        leave(() => navigation.replace('Visit', visit));
+        leaveScreen(() => navigation.replace('Visit', visit));
       } else {
-        leave();
+        leaveScreen();
       }
       return messages.saved;
     });
 
   return (
-    <Page title={messages.title} onSave={save}>
+    <Page title={messages.title} onSave={submitForm}>
       <Column>
         <TextField
           kind="figure"
           autoFocus={!reading}
           label={messages.value}
-          value={draft.typed}
-          error={checked && typeof value === 'string' ? t.validationErrors[value] : null}
-          onChange={(typed) => edit({ typed })}
+          value={draft.valueText}
+          error={isSubmitted && typeof value === 'string' ? t.validationErrors[value] : null}
+          onChange={(valueText) => updateDraft({ valueText })}
         />
         <Row wraps spread style={{ minHeight: 28 }}>
-          <Hint>{t.inr.target(f.range(getTargetRange(profile, draft.date)))}</Hint>
+          <Hint>{t.inr.target(f.formatRange(getTargetRange(profile, draft.date)))}</Hint>
           {position && <RangeBadge position={position} />}
         </Row>
       </Column>
       <DayField
         label={messages.date}
         value={draft.date}
-        within={{ from: getSupportedSpan(now.day).from, to: later(now.day, draft.date) }}
+        within={{ from: getSupportedSpan(now.day).from, to: getLaterDay(now.day, draft.date) }}
         // The clock's time stands for a result of today only.
         onChange={(date) =>
-          edit({ date, ...(!draft.timeStated && date !== now.day && { time: null }) })
+          updateDraft({ date, ...(!draft.isTimeStated && date !== now.day && { time: null }) })
         }
       />
       <TimeField
         label={messages.time}
         value={draft.time}
         opensAt={now.time}
-        onChange={(time) => edit({ time, timeStated: true })}
-        onClear={() => edit({ time: null })}
+        onChange={(time) => updateDraft({ time, isTimeStated: true })}
+        onClear={() => updateDraft({ time: null })}
       />
       <SignField
         value={draft.sign}
         isNeeded={value === 'inrTooHigh'}
-        onChange={(sign) => edit({ sign })}
+        onChange={(sign) => updateDraft({ sign })}
       />
       <CommentField
         highlighted={position === 'high' || position === 'low'}
         value={draft.comment}
-        onChange={(comment) => edit({ comment })}
+        onChange={(comment) => updateDraft({ comment })}
       />
       {reading && <CallClinicButton inr={reading} />}
       <Choice
@@ -138,17 +138,17 @@ export function InrEditorScreen({ route, navigation }: RouteProps<'InrEditor'>) 
         }))}
         value={draft.source ?? undefined}
         // The field is optional, so a second tap clears it.
-        onChange={(source) => edit({ source: source === draft.source ? null : source })}
+        onChange={(source) => updateDraft({ source: source === draft.source ? null : source })}
       />
       {reading ? (
-        <Button kind="danger" label={t.common.delete} onPress={() => remove(reading)} />
+        <Button kind="danger" label={t.common.delete} onPress={() => confirmDeletion(reading)} />
       ) : (
         <NextCheckFields
           after={draft.date}
           value={draft.nextCheck}
-          emptyText={check && check.date > draft.date ? f.day(check.date, 'full') : undefined}
-          onChange={(nextCheck) => edit({ nextCheck })}
-          onClear={() => edit({ nextCheck: null })}
+          emptyText={check && check.date > draft.date ? f.formatDay(check.date, 'full') : undefined}
+          onChange={(nextCheck) => updateDraft({ nextCheck })}
+          onClear={() => updateDraft({ nextCheck: null })}
         />
       )}
     </Page>

@@ -6,10 +6,10 @@ import { GestureHandlerRootView } from 'react-native-gesture-handler';
 
 import { getLatestRangePeriod, getReadingPosition } from '../../diary/inr/targetRange';
 import type { Reading } from '../../diary/model';
-import { WEEK } from '../../diary/plan/schedule';
+import { DAYS_PER_WEEK } from '../../diary/plan/schedule';
 import type { WeekTotal } from '../../diary/trends/weekTotal';
-import { formatRangePeriod } from '../../i18n/rangeFormats';
-import { formatWeekTotal } from '../../i18n/totalFormats';
+import { formatRangePeriod } from '../../i18n/formats/rangeFormats';
+import { formatWeekTotal } from '../../i18n/formats/totalFormats';
 import { readLatestReadings } from '../../store/inr/readings';
 import { Button } from '../../ui/Button';
 import { EmptyState } from '../../ui/EmptyState';
@@ -25,7 +25,7 @@ import { CallClinicButton } from '../visit/CallButtons';
 import { ReadingRow } from './ReadingRow';
 import { SinceInrLink } from './SinceInrLink';
 
-const PAGE = 40;
+const INITIAL_READING_COUNT = 40;
 
 const getYear = (reading?: Reading) => reading?.date.slice(0, 4) ?? '';
 
@@ -41,13 +41,13 @@ export function InrScreen() {
   const hasCallButton = (reading?: Reading) =>
     !!profile.clinicPhone && reading !== undefined && reading.id === outOfRangeReading?.id;
   const formatDoseText = (total: WeekTotal) =>
-    total.emptyDayCount < WEEK
+    total.emptyDayCount < DAYS_PER_WEEK
       ? t.common.labelled(
           t.readingDetails.weekBefore,
           formatWeekTotal(total, profile, localization),
         )
       : undefined;
-  const [limit, setLimit] = useState(PAGE);
+  const [limit, setLimit] = useState(INITIAL_READING_COUNT);
   const { data: readings, failure } = useQuery(readLatestReadings, limit);
   const add = (
     <Button kind="main" glyph={Plus} label={t.inr.add} onPress={() => navigate('InrEditor')} />

@@ -1,22 +1,22 @@
 import { parseTargetRange, type TypedRange } from '../../diary/profile';
 import { useLocalization } from '../../ui/environment';
-import { ErrorText } from '../../ui/Field';
+import { ErrorText } from '../../ui/inputs/Field';
+import { TextField } from '../../ui/inputs/TextField';
 import { Column, SideBySide } from '../../ui/layout';
 import { Hint } from '../../ui/Text';
-import { TextField } from '../../ui/TextField';
 
 type Props = {
   value: TypedRange;
   onChange: (typed: Partial<TypedRange>) => void;
-  checked: boolean;
+  isSubmitted: boolean;
 };
 
-export function RangeFields({ value, onChange, checked }: Props) {
+export function RangeFields({ value, onChange, isSubmitted }: Props) {
   const { t } = useLocalization();
   const range = parseTargetRange(value);
   return (
     <Column gap="xs">
-      <SideBySide least={120}>
+      <SideBySide minColumnWidth={120}>
         <TextField
           kind="number"
           label={t.range.low}
@@ -30,7 +30,9 @@ export function RangeFields({ value, onChange, checked }: Props) {
           onChange={(high) => onChange({ high })}
         />
       </SideBySide>
-      {checked && typeof range === 'string' && <ErrorText>{t.validationErrors[range]}</ErrorText>}
+      {isSubmitted && typeof range === 'string' && (
+        <ErrorText>{t.validationErrors[range]}</ErrorText>
+      )}
       <Hint>{t.range.hint}</Hint>
     </Column>
   );

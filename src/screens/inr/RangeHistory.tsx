@@ -3,10 +3,10 @@ import {
   listRangePeriods,
   type TargetRangePeriod,
 } from '../../diary/inr/targetRange';
-import { formatRangePeriod } from '../../i18n/rangeFormats';
+import { formatRangePeriod } from '../../i18n/formats/rangeFormats';
 import { deleteTargetRange } from '../../store/inr/targetRange';
 import { CappedList } from '../../ui/CappedList';
-import { useDialogs } from '../../ui/dialogs';
+import { useDialogs } from '../../ui/dialogs/dialogs';
 import { useLocalization } from '../../ui/environment';
 import { Section } from '../../ui/layout';
 import { LinkRow } from '../../ui/rows';
@@ -20,15 +20,15 @@ export function RangeHistory({ onRemoved }: { onRemoved: () => void }) {
   const { t, f } = localization;
   const messages = t.rangeHistory;
   const profile = useProfile();
-  const { confirm } = useDialogs();
+  const { askConfirmation } = useDialogs();
   const runAction = useAction();
   if (profile.formerRanges.length === 0) return null;
 
   const confirmRemoval = (period: TargetRangePeriod) =>
     runAction(async (store) => {
       const title = formatRangePeriod(period, localization);
-      const message = messages.removeMessage(f.range(findReplacementRange(profile, period)));
-      if (!(await confirm({ title, message }, messages.remove))) return null;
+      const message = messages.removeMessage(f.formatRange(findReplacementRange(profile, period)));
+      if (!(await askConfirmation({ title, message }, messages.remove))) return null;
       await deleteTargetRange(store, period);
       onRemoved();
       return messages.removed;

@@ -6,8 +6,8 @@ import { getReadingPosition } from '../../diary/inr/targetRange';
 import type { Reading } from '../../diary/model';
 import { useEnvironment } from '../../ui/environment';
 import { Icon } from '../../ui/Icon';
+import { RangeBadge } from '../../ui/indicators/RangeBadge';
 import { Box, Row } from '../../ui/layout';
-import { RangeBadge } from '../../ui/RangeBadge';
 import { Text } from '../../ui/Text';
 import { SPACE } from '../../ui/theme';
 import { useProfile, useToday } from '../state/store';
@@ -29,7 +29,7 @@ export function ReadingSummary({ reading, doseText, hasChevron }: Props) {
     <View style={!largeText && styles.summary}>
       <View style={width >= MIN_ALIGNED_SCREEN_WIDTH && styles.value}>
         <Text variant="figure" colour={position === 'in' ? 'text' : 'attention'}>
-          {f.inr(reading)}
+          {f.formatInr(reading)}
         </Text>
         {reading.source && (
           <Text variant="small" colour="soft">
@@ -44,7 +44,7 @@ export function ReadingSummary({ reading, doseText, hasChevron }: Props) {
           </View>
           {hasChevron && !largeText && <Icon glyph={ChevronRight} colour="outline" size={20} />}
         </Row>
-        <Text variant="label">{f.measured(reading)}</Text>
+        <Text variant="label">{f.formatReadingTime(reading)}</Text>
         {isFuture && (
           <Text variant="strong" colour="attention">
             {t.intake.futureDate}

@@ -5,7 +5,7 @@ import Swipeable from 'react-native-gesture-handler/ReanimatedSwipeable';
 import { getReadingPosition } from '../../diary/inr/targetRange';
 import type { Reading } from '../../diary/model';
 import { Button } from '../../ui/Button';
-import { themed, useLocalization } from '../../ui/environment';
+import { createStylesHook, useLocalization } from '../../ui/environment';
 import { SPACE, SURFACE_RADIUS } from '../../ui/theme';
 import { Touchable } from '../../ui/Touchable';
 import { useRoutes } from '../routes';
@@ -22,14 +22,14 @@ export const ReadingRow = memo(function ReadingRow({ reading, doseText, isFirst,
   const styles = useStyles();
   const { t, f } = useLocalization();
   const { navigate } = useRoutes();
-  const remove = useDeleteReading();
-  const [swiped, setSwiped] = useState(false);
+  const confirmDeletion = useDeleteReading();
+  const [isSwiped, setIsSwiped] = useState(false);
   const badge = t.inr.badge[getReadingPosition(reading, useProfile())];
   const formerTarget = useFormerTargetText(reading.date);
   const parts = [
-    `${t.inr.name} ${f.inrWithSource(reading)}`,
+    `${t.inr.name} ${f.formatInrWithSource(reading)}`,
     badge,
-    f.measured(reading),
+    f.formatReadingTime(reading),
     doseText,
     formerTarget,
     reading.comment,
@@ -37,15 +37,15 @@ export const ReadingRow = memo(function ReadingRow({ reading, doseText, isFirst,
   return (
     <Swipeable
       overshootRight={false}
-      onSwipeableOpenStartDrag={() => setSwiped(true)}
-      onSwipeableClose={() => setSwiped(false)}
+      onSwipeableOpenStartDrag={() => setIsSwiped(true)}
+      onSwipeableClose={() => setIsSwiped(false)}
       renderRightActions={(_progress, _translation, { close }) => (
-        <View aria-hidden={!swiped} style={styles.actions}>
+        <View aria-hidden={!isSwiped} style={styles.actions}>
           <Button
             kind="danger"
             label={t.common.delete}
-            disabled={!swiped}
-            onPress={() => remove(reading).then(close)}
+            disabled={!isSwiped}
+            onPress={() => confirmDeletion(reading).then(close)}
           />
         </View>
       )}
@@ -54,7 +54,7 @@ export const ReadingRow = memo(function ReadingRow({ reading, doseText, isFirst,
         label={parts.filter(Boolean).join(', ')}
         feedback="highlight"
         style={[styles.row, isFirst && styles.first, isLast && styles.last]}
-        onPress={() => !swiped && navigate('InrEditor', { reading })}
+        onPress={() => !isSwiped && navigate('InrEditor', { reading })}
       >
         {!isFirst && <View style={styles.separator} />}
         <ReadingSummary hasChevron reading={reading} doseText={doseText} />
@@ -63,7 +63,7 @@ export const ReadingRow = memo(function ReadingRow({ reading, doseText, isFirst,
   );
 });
 
-const useStyles = themed((colours) => ({
+const useStyles = createStylesHook((colours) => ({
   row: {
     gap: SPACE.s,
     paddingHorizontal: SPACE.l,

@@ -3,8 +3,8 @@ import { View } from 'react-native';
 
 import type { Sign } from '../../diary/model';
 import { Button } from '../../ui/Button';
-import { Choice } from '../../ui/chips';
 import { useLocalization } from '../../ui/environment';
+import { Choice } from '../../ui/inputs/chips';
 import { SPACE } from '../../ui/theme';
 
 const SIGNS = [null, '>', '<'] as const;

@@ -5,14 +5,18 @@ import type { Dose } from '../../diary/model';
 import { getDoseState } from '../../diary/plan/dose';
 import { MAX_DAY } from '../../diary/time/day';
 import type { SinceInr } from '../../diary/trends/sinceInr';
-import { formatSinceInr, formatSinceInrText, type SummaryRow } from '../../i18n/sinceInrFormats';
+import {
+  formatSinceInr,
+  formatSinceInrText,
+  type SummaryRow,
+} from '../../i18n/formats/sinceInrFormats';
 import { readSinceInr } from '../../store/inr/sinceInr';
 import { Button } from '../../ui/Button';
 import { CappedList } from '../../ui/CappedList';
 import { useEnvironment, useLocalization } from '../../ui/environment';
+import { StateMark } from '../../ui/indicators/StateMark';
 import { Box, ListBox, Row, Section, Spoken } from '../../ui/layout';
 import { DetailRow, FactRow, ROW_PADDING } from '../../ui/rows';
-import { StateMark } from '../../ui/StateMark';
 import { Hint, Text } from '../../ui/Text';
 import { SPACE } from '../../ui/theme';
 import { Page } from '../forms/Page';
@@ -93,7 +97,7 @@ export function SinceInrScreen({ route }: RouteProps<'SinceInr'>) {
   const { t, f } = useLocalization();
   const { data: summary, failure } = useQuery(readSinceInr, route.params.visitDate);
   return (
-    <Page title={t.sinceInr.title} subtitle={summary && f.span(summary.span)}>
+    <Page title={t.sinceInr.title} subtitle={summary && f.formatSpan(summary.span)}>
       {summary ? <Summary summary={summary} /> : failure}
     </Page>
   );

@@ -7,13 +7,13 @@ import {
 } from '../../diary/inr/targetRange';
 import type { TargetRange } from '../../diary/model';
 import { parseTargetRange } from '../../diary/profile';
-import { getSupportedSpan, later } from '../../diary/time/day';
+import { getLaterDay, getSupportedSpan } from '../../diary/time/day';
 import { unwrapParsed } from '../../diary/validation';
 import { needsRangeStartDate, saveTargetRange } from '../../store/inr/targetRange';
 import type { AppStore } from '../../store/state';
-import { useDialogs } from '../../ui/dialogs';
+import { useDialogs } from '../../ui/dialogs/dialogs';
 import { useLocalization } from '../../ui/environment';
-import { usePicker } from '../../ui/usePicker';
+import { usePicker } from '../../ui/inputs/usePicker';
 import { Page } from '../forms/Page';
 import { useConfirmUnusualValues } from '../forms/useConfirmUnusualValues';
 import { useDraft } from '../forms/useDraft';
@@ -29,23 +29,31 @@ function useAskRangeStart() {
   const messages = t.rangeHistory;
   const profile = useProfile();
   const today = useToday();
-  const { ask } = useDialogs();
+  const { askChoice } = useDialogs();
   const { pickDay } = usePicker();
 
   return async (range: TargetRange): Promise<TargetRangeEdit | null> => {
     const latestStart = getLatestRangePeriod(profile).from;
-    const message = `${f.range(profile)} → ${f.range(range)}\n${messages.explanation}`;
-    const answer = await ask<'new' | 'latest' | 'all'>({ title: messages.question, message }, [
-      { label: messages.isNew, value: 'new' },
-      ...(profile.formerRanges.length > 0
-        ? [{ label: messages.correctSince(f.day(latestStart, 'date')), value: 'latest' as const }]
-        : []),
-      { label: messages.correctAll, value: 'all' },
-    ]);
+    const message = `${f.formatRange(profile)} → ${f.formatRange(range)}\n${messages.explanation}`;
+    const answer = await askChoice<'new' | 'latest' | 'all'>(
+      { title: messages.question, message },
+      [
+        { label: messages.isNew, value: 'new' },
+        ...(profile.formerRanges.length > 0
+          ? [
+              {
+                label: messages.correctSince(f.formatDay(latestStart, 'date')),
+                value: 'latest' as const,
+              },
+            ]
+          : []),
+        { label: messages.correctAll, value: 'all' },
+      ],
+    );
     if (answer === null) return null;
     if (answer !== 'new') return { ...range, from: answer === 'latest' ? latestStart : null };
 
-    const validDays = { from: later(latestStart, getSupportedSpan(today).from), to: today };
+    const validDays = { from: getLaterDay(latestStart, getSupportedSpan(today).from), to: today };
     const from = await pickDay(messages.firstDay, today, validDays);
     return from && { ...range, from };
   };
@@ -58,11 +66,11 @@ export function TargetRangeScreen() {
   const askRangeStart = useAskRangeStart();
   const { confirmRange } = useConfirmUnusualValues();
   const [isSubmitted, setIsSubmitted] = useState(false);
-  const { draft, edit, unsaved } = useDraft({
-    low: f.inrValue(profile.targetLow),
-    high: f.inrValue(profile.targetHigh),
+  const { draft, updateDraft, hasUnsavedChanges } = useDraft({
+    low: f.formatInrValue(profile.targetLow),
+    high: f.formatInrValue(profile.targetHigh),
   });
-  const leaveScreen = useLeaveGuard(unsaved);
+  const leaveScreen = useLeaveGuard(hasUnsavedChanges);
 
   async function submitRange(store: AppStore) {
     setIsSubmitted(true);
@@ -81,7 +89,7 @@ export function TargetRangeScreen() {
 
   return (
     <Page title={t.range.title} onSave={() => runAction(submitRange)}>
-      <RangeFields value={draft} onChange={edit} checked={isSubmitted} />
+      <RangeFields value={draft} onChange={updateDraft} isSubmitted={isSubmitted} />
       <RangeHistory onRemoved={leaveScreen} />
     </Page>
   );

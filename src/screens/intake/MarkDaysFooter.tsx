@@ -2,7 +2,7 @@ import type { Intake } from '../../diary/model';
 import { type Day, getEnclosingSpan } from '../../diary/time/day';
 import { saveDoseOutcomes, undoDoses } from '../../store/intake/intakes';
 import { Button, ButtonRow } from '../../ui/Button';
-import { useDialogs } from '../../ui/dialogs';
+import { useDialogs } from '../../ui/dialogs/dialogs';
 import { useEnvironment } from '../../ui/environment';
 import { Row } from '../../ui/layout';
 import { Text } from '../../ui/Text';
@@ -23,7 +23,7 @@ type Props = {
 export function MarkDaysFooter({ selectedDays, marked, onChange }: Props) {
   const { localization, largeText } = useEnvironment();
   const { t, f } = localization;
-  const { ask } = useDialogs();
+  const { askChoice } = useDialogs();
   const saveWithQuestions = useIntakeQuestions();
   const runAction = useAction();
   const labels = { taken: t.confirming.markTaken, notTaken: t.unconfirmed.markNotTaken };
@@ -33,8 +33,8 @@ export function MarkDaysFooter({ selectedDays, marked, onChange }: Props) {
   const markDays = (outcomes: readonly Intake['outcome'][]) =>
     runAction(async (store) => {
       const span = getEnclosingSpan(selectedDays);
-      const outcome = await ask(
-        { title: countText, message: f.span(span) },
+      const outcome = await askChoice(
+        { title: countText, message: f.formatSpan(span) },
         outcomes.map((value) => ({ label: labels[value], value })),
       );
       if (!outcome) return null;

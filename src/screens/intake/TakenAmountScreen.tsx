@@ -1,12 +1,12 @@
-import { editedAs } from '../../diary/amounts/shownAmount';
+import { getEditableAmount } from '../../diary/amounts/shownAmount';
 import { getTakenAmountLimits } from '../../diary/intake/takenAmount';
 import type { Dose } from '../../diary/model';
 import { assertValid } from '../../diary/validation';
 import { saveTakenAmount } from '../../store/intake/intakes';
 import { readDay } from '../../store/plan/doses';
-import { AmountStepper } from '../../ui/AmountStepper';
 import { useLocalization } from '../../ui/environment';
-import { Field } from '../../ui/Field';
+import { AmountStepper } from '../../ui/inputs/AmountStepper';
+import { Field } from '../../ui/inputs/Field';
 import { ListBox } from '../../ui/layout';
 import { FactRow } from '../../ui/rows';
 import { Page } from '../forms/Page';
@@ -26,10 +26,10 @@ function TakenAmountForm({ date, note, dose }: Routes['TakenAmount'] & { dose: D
   const runAction = useAction();
   const { askIfJustTaken } = useAskIntakeTime();
   const saveWithQuestions = useIntakeQuestions();
-  const { medicine, amount: plannedAmount } = editedAs(dose, profile, today);
+  const { medicine, amount: plannedAmount } = getEditableAmount(dose, profile, today);
   const initialAmount = dose?.takenAmount ?? (plannedAmount || null);
-  const { draft, edit, unsaved } = useDraft({ amount: initialAmount });
-  const leaveScreen = useLeaveGuard(unsaved);
+  const { draft, updateDraft, hasUnsavedChanges } = useDraft({ amount: initialAmount });
+  const leaveScreen = useLeaveGuard(hasUnsavedChanges);
 
   const submitAmount = () =>
     runAction(async (store) => {
@@ -48,7 +48,7 @@ function TakenAmountForm({ date, note, dose }: Routes['TakenAmount'] & { dose: D
   return (
     <Page title={t.takenAmount.title} onSave={submitAmount}>
       <ListBox>
-        <FactRow label={t.doseEditor.date} value={f.day(date, 'full')} />
+        <FactRow label={t.doseEditor.date} value={f.formatDay(date, 'full')} />
         <FactRow label={t.states.planned} value={f.describePlannedAmount(dose, profile)} />
       </ListBox>
       <Field label={t.takenAmount.total} hint={f.describeDoseMedicine(medicine, profile)}>
@@ -57,7 +57,7 @@ function TakenAmountForm({ date, note, dose }: Routes['TakenAmount'] & { dose: D
           medicine={medicine}
           limits={getTakenAmountLimits(medicine, profile)}
           amount={draft.amount}
-          onChange={(amount) => edit({ amount: amount || null })}
+          onChange={(amount) => updateDraft({ amount: amount || null })}
         />
       </Field>
     </Page>

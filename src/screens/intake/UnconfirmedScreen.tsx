@@ -39,8 +39,8 @@ const DayRow = memo(function DayRow({ dose, isSelected, setSelectedDays }: DayRo
   const { date } = dose;
   return (
     <CheckRow
-      label={f.day(date, 'full')}
-      detail={f.doseAmount(dose, profile, today)}
+      label={f.formatDay(date, 'full')}
+      detail={f.formatDoseAmount(dose, profile, today)}
       value={isSelected}
       onChange={(isOn) =>
         setSelectedDays((days) => days.filter((day) => day !== date).concat(isOn ? date : []))

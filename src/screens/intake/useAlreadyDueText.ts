@@ -1,6 +1,6 @@
 import type { Dose } from '../../diary/model';
 import { getDoseState } from '../../diary/plan/dose';
-import { epochOf } from '../../diary/time/instant';
+import { getEpochMs } from '../../diary/time/instant';
 import { findEarlierDueTime } from '../../diary/time/zoneChange';
 import type { AppState } from '../../store/state';
 import { useLocalization } from '../../ui/environment';
@@ -16,6 +16,6 @@ export function useAlreadyDueText(dose: Dose | undefined): string | null {
   const { t, f } = useLocalization();
   return useAppState((state) => {
     const dueAt = selectEarlierDueTime(state, dose);
-    return dueAt && t.intake.alreadyDue(f.elapsed(state.now.epochMs - epochOf(dueAt)));
+    return dueAt && t.intake.alreadyDue(f.formatElapsedTime(state.now.epochMs - getEpochMs(dueAt)));
   });
 }

@@ -5,7 +5,7 @@ import type { Dose, Quantity } from '../../diary/model';
 import { getActualQuantity, getPlannedQuantity } from '../../diary/plan/dose';
 import type { Day } from '../../diary/time/day';
 import { assertValid } from '../../diary/validation';
-import { useDialogs } from '../../ui/dialogs';
+import { useDialogs } from '../../ui/dialogs/dialogs';
 import { useLocalization } from '../../ui/environment';
 import { getClockContext, useAppStore, useProfile } from '../state/store';
 
@@ -14,7 +14,7 @@ export function useAskIntakeMove() {
   const store = useAppStore();
   const profile = useProfile();
   const { t, f } = useLocalization();
-  const { ask } = useDialogs();
+  const { askChoice } = useDialogs();
 
   return (source: Dose, to: Day, target: Dose | undefined, entered?: Quantity | null) => {
     const recorded = entered ?? getActualQuantity(source);
@@ -24,14 +24,14 @@ export function useAskIntakeMove() {
     const lines = [
       t.common.labelled(t.states.planned, f.describePlannedAmount(target, profile)),
       ...listMovedTimes(source, to, getClockContext(store)).map((at) =>
-        t.states.takenOn(f.instant(at, 'short')),
+        t.states.takenOn(f.formatInstant(at, 'short')),
       ),
-      ...(source.amount ? [t.confirming.undoMessage(f.day(source.date, 'long'))] : []),
+      ...(source.amount ? [t.confirming.undoMessage(f.formatDay(source.date, 'long'))] : []),
     ];
-    return ask(
-      { title: t.intake.moveTitle(f.day(to, 'long')), message: lines.join('\n') },
+    return askChoice(
+      { title: t.intake.moveTitle(f.formatDay(to, 'long')), message: lines.join('\n') },
       (isDifferent ? [planned, recorded] : [recorded]).map((value) => ({
-        label: t.intake.tookAmount(f.amount(showQuantity(value, profile))),
+        label: t.intake.tookAmount(f.formatAmount(showQuantity(value, profile))),
         value,
       })),
     );

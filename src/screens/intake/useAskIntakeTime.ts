@@ -4,16 +4,16 @@ import type { Dose, Quantity } from '../../diary/model';
 import { listIntakeTimes } from '../../diary/plan/dose';
 import { addDays, type Day } from '../../diary/time/day';
 import {
-  dayOfInstant,
-  epochOf,
+  createNow,
+  getEpochMs,
+  getInstantDay,
+  getInstantTime,
   type Instant,
-  nowAt,
-  timeOfInstant,
 } from '../../diary/time/instant';
 import { assertValid } from '../../diary/validation';
-import { useDialogs } from '../../ui/dialogs';
+import { useDialogs } from '../../ui/dialogs/dialogs';
 import { useLocalization } from '../../ui/environment';
-import { usePicker } from '../../ui/usePicker';
+import { usePicker } from '../../ui/inputs/usePicker';
 import { getClockContext, useAppStore, useProfile } from '../state/store';
 
 /** The dialogs that ask when a dose was taken. Each returns null if cancelled. */
@@ -22,22 +22,25 @@ export function useAskIntakeTime() {
   const { reminderTime } = useProfile();
   const { t, f } = useLocalization();
   const messages = t.confirming;
-  const { ask } = useDialogs();
+  const { askChoice } = useDialogs();
   const { pickDay, pickTime } = usePicker();
 
   function formatCandidate(at: Instant) {
     const now = store.now();
-    const isLocal = nowAt(epochOf(at), now.zone).instant.startsWith(at.slice(0, 16));
-    const details = [f.elapsed(now.epochMs - epochOf(at)), !isLocal && t.intake.previousZone];
-    return `${f.instant(at, 'long')} (${details.filter(Boolean).join(', ')})`;
+    const isLocal = createNow(getEpochMs(at), now.zone).instant.startsWith(at.slice(0, 16));
+    const details = [
+      f.formatElapsedTime(now.epochMs - getEpochMs(at)),
+      !isLocal && t.intake.previousZone,
+    ];
+    return `${f.formatInstant(at, 'long')} (${details.filter(Boolean).join(', ')})`;
   }
 
   async function askTime(date: Day, oldTime?: Instant): Promise<StatedTime | null> {
     const today = store.now().day;
     const askWallTime = () =>
-      pickTime(messages.timeTaken, oldTime ? timeOfInstant(oldTime) : reminderTime);
+      pickTime(messages.timeTaken, oldTime ? getInstantTime(oldTime) : reminderTime);
     if (date < addDays(today, -1)) {
-      const initialDay = oldTime ? dayOfInstant(oldTime) : date;
+      const initialDay = oldTime ? getInstantDay(oldTime) : date;
       const day = await pickDay(messages.dayTaken, initialDay, { from: date, to: today });
       const time = day && (await askWallTime());
       return day && time && { day, time };
@@ -49,7 +52,7 @@ export function useAskIntakeTime() {
     const candidates = listTimeCandidates(date, time, getClockContext(store));
     assertValid(candidates[0], 'futureTime');
     if (candidates.length === 1) return candidates[0];
-    return ask(
+    return askChoice(
       { title: t.intake.whichMoment },
       candidates.map((value) => ({ label: formatCandidate(value), value })),
     );
@@ -60,12 +63,12 @@ export function useAskIntakeTime() {
     const times = listIntakeTimes(dose);
     const createAnswers = (label: string, isRemoval: boolean) =>
       times.map((oldTime) => ({
-        label: t.common.labelled(label, f.intakeTime(oldTime, dose.date)),
+        label: t.common.labelled(label, f.formatIntakeTime(oldTime, dose.date)),
         value: { oldTime, isRemoval },
       }));
     const choice =
       times.length > 1
-        ? await ask({ title: messages.timeTaken }, [
+        ? await askChoice({ title: messages.timeTaken }, [
             ...createAnswers(messages.editTime, false),
             ...createAnswers(t.common.delete, true),
           ])
@@ -80,7 +83,7 @@ export function useAskIntakeTime() {
     const today = store.now().day;
     if (!mayBeJustTaken(date, dose, taken, today))
       return date >= today && dose?.outcome !== 'taken';
-    return ask({ title: t.takenAmount.timeQuestion }, [
+    return askChoice({ title: t.takenAmount.timeQuestion }, [
       { label: messages.justNow, value: true },
       { label: t.takenAmount.earlier, value: false },
     ]);

@@ -11,7 +11,7 @@ import {
   saveIntakeMove,
   undoDose,
 } from '../../store/intake/intakes';
-import { useDialogs } from '../../ui/dialogs';
+import { useDialogs } from '../../ui/dialogs/dialogs';
 import { useLocalization } from '../../ui/environment';
 import { useRoutes } from '../routes';
 import { getClockContext, useAppStore } from '../state/store';
@@ -25,13 +25,13 @@ export function useConfirming() {
   const store = useAppStore();
   const { t, f } = useLocalization();
   const messages = t.confirming;
-  const { ask, confirm } = useDialogs();
+  const { askChoice, askConfirmation } = useDialogs();
   const { askTime, askTimeCorrection } = useAskIntakeTime();
   const askIntakeMove = useAskIntakeMove();
   const saveWithQuestions = useIntakeQuestions();
-  const run = useAction();
+  const runAction = useAction();
   const { navigate } = useRoutes();
-  const formatTitle = (dose: Dose) => messages.doseFor(f.day(dose.date, 'long'));
+  const formatTitle = (dose: Dose) => messages.doseFor(f.formatDay(dose.date, 'long'));
 
   async function recordIntake(request: { date: Day; at?: StatedTime; isAmountUnseen?: boolean }) {
     const isSaved = await saveWithQuestions(request, ({ date, at, ...answers }) =>
@@ -48,7 +48,7 @@ export function useConfirming() {
   }
 
   async function answerMissed(dose: Dose, isAmountUnseen?: boolean) {
-    const answer = await ask({ title: formatTitle(dose), message: messages.lateQuestion }, [
+    const answer = await askChoice({ title: formatTitle(dose), message: messages.lateQuestion }, [
       { label: messages.justNow, value: 'now' },
       { label: messages.anotherTime, value: 'earlier' },
       { label: t.states.notTaken, value: 'notTaken' },
@@ -59,9 +59,10 @@ export function useConfirming() {
     return at && recordIntake({ date: dose.date, at, isAmountUnseen });
   }
 
-  async function undo(dose: Dose) {
-    const message = messages.undoMessage(f.day(dose.date, 'long'));
-    if (!(await confirm({ title: messages.undoTitle, message }, t.common.undo))) return null;
+  async function undoIntake(dose: Dose) {
+    const message = messages.undoMessage(f.formatDay(dose.date, 'long'));
+    if (!(await askConfirmation({ title: messages.undoTitle, message }, t.common.undo)))
+      return null;
     await undoDose(store, dose.date);
     return messages.undone;
   }
@@ -80,7 +81,7 @@ export function useConfirming() {
       label:
         dose.date === context.now.day
           ? t.intake.wasYesterdays
-          : t.intake.moveTo(f.day(target.date, 'long')),
+          : t.intake.moveTo(f.formatDay(target.date, 'long')),
     }));
   }
 
@@ -92,10 +93,10 @@ export function useConfirming() {
 
   async function showDoseMenu(dose: Dose) {
     const editAmount = () => navigate('TakenAmount', { date: dose.date });
-    const choice = await ask<() => Promise<string | null> | void>(
-      { title: formatTitle(dose), message: f.state(dose, store.now().day) },
+    const choice = await askChoice<() => Promise<string | null> | void>(
+      { title: formatTitle(dose), message: f.formatDoseState(dose, store.now().day) },
       [
-        { label: t.common.undo, value: () => undo(dose) },
+        { label: t.common.undo, value: () => undoIntake(dose) },
         ...(dose.outcome === 'taken'
           ? [{ label: messages.editTime, value: () => editTime(dose) }]
           : []),
@@ -118,11 +119,12 @@ export function useConfirming() {
   }
 
   return {
-    tap: (dose: Dose, isAmountUnseen?: boolean) => run(() => handleTap(dose, isAmountUnseen)),
-    undo: (dose: Dose) => run(() => undo(dose)),
-    editTime: (dose: Dose) => run(() => editTime(dose)),
-    markNotTaken: (dose: Dose) => run(() => markNotTaken(dose)),
-    moveIntake: (dose: Dose, target: Dose) => run(() => moveIntake(dose, target)),
+    tapDose: (dose: Dose, isAmountUnseen?: boolean) =>
+      runAction(() => handleTap(dose, isAmountUnseen)),
+    undoIntake: (dose: Dose) => runAction(() => undoIntake(dose)),
+    editTime: (dose: Dose) => runAction(() => editTime(dose)),
+    markNotTaken: (dose: Dose) => runAction(() => markNotTaken(dose)),
+    moveIntake: (dose: Dose, target: Dose) => runAction(() => moveIntake(dose, target)),
     listMoves,
   };
 }

@@ -13,16 +13,16 @@ export function useDayAmountFormats() {
   /** "Yesterday, Thursday 4 March: 1 tablet". */
   function formatDayAmount(date: Day, dose: Dose | undefined) {
     const relativeDay = [t.tabs.Today, t.today.yesterday][daysBetween(date, store.now().day)];
-    const day = [relativeDay, f.day(date, 'long')].filter(Boolean).join(', ');
+    const day = [relativeDay, f.formatDay(date, 'long')].filter(Boolean).join(', ');
     // Formatted as on its own day, so that a dose still to take is never in former tablets.
-    return t.common.labelled(day, f.doseAmount(dose, profile, date));
+    return t.common.labelled(day, f.formatDoseAmount(dose, profile, date));
   }
 
   function formatWhichDayReason() {
     const now = store.now();
     return isBeforeMorningOf(now.day, now)
       ? t.confirming.whichDayMessage
-      : t.intake.passedOver(f.day(addDays(now.day, -1), 'long'));
+      : t.intake.passedOver(f.formatDay(addDays(now.day, -1), 'long'));
   }
 
   return { formatDayAmount, formatWhichDayReason };

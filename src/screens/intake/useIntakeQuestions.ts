@@ -2,9 +2,9 @@ import { IntakeQuestionError } from '../../diary/intake/intakeQuestions';
 import type { StatedTime } from '../../diary/intake/intakeTimes';
 import type { Intake } from '../../diary/model';
 import type { Day } from '../../diary/time/day';
-import { epochOf, type Instant, timeOfInstant } from '../../diary/time/instant';
+import { getEpochMs, getInstantTime, type Instant } from '../../diary/time/instant';
 import type { IntakeAnswers } from '../../store/intake/writeIntakes';
-import { useDialogs } from '../../ui/dialogs';
+import { useDialogs } from '../../ui/dialogs/dialogs';
 import { useLocalization } from '../../ui/environment';
 import { useAppStore } from '../state/store';
 import { useAskIntakeTime } from './useAskIntakeTime';
@@ -24,49 +24,55 @@ export function useIntakeQuestions() {
   const store = useAppStore();
   const { t, f } = useLocalization();
   const messages = t.confirming;
-  const { ask } = useDialogs();
+  const { askChoice } = useDialogs();
   const { askTime } = useAskIntakeTime();
   const { formatDayAmount, formatWhichDayReason } = useDayAmountFormats();
 
-  const formatElapsed = (at: Instant) => f.elapsed(store.now().epochMs - epochOf(at));
+  const formatElapsed = (at: Instant) => f.formatElapsedTime(store.now().epochMs - getEpochMs(at));
   const formatIntake = (intake: Intake) =>
     formatDayAmount(intake.date, { ...intake, source: 'intake', note: null });
 
   const askIfTaken = (intake: Intake, lines: string[]) =>
-    ask(
+    askChoice(
       {
-        title: t.intake.didYouTake(f.day(intake.date, 'long')),
+        title: t.intake.didYouTake(f.formatDay(intake.date, 'long')),
         message: [...lines, formatIntake(intake)].join('\n'),
       },
       [{ label: messages.pastYes, value: {} }],
     );
 
   const askIfTakenToo = (title: string, lines: string[]) =>
-    ask({ title, message: lines.join('\n') }, [{ label: messages.recordAnyway, value: {} }]);
+    askChoice({ title, message: lines.join('\n') }, [{ label: messages.recordAnyway, value: {} }]);
 
   async function askWhenTaken(date: Day, dueAt: Instant): Promise<Answer> {
     const ago = formatElapsed(dueAt);
-    const answer = await ask({ title: t.intake.alreadyDue(ago), message: messages.lateQuestion }, [
-      { label: t.intake.whenDue(ago), value: 'whenDue' },
-      { label: messages.justNow, value: 'now' },
-      { label: messages.anotherTime, value: 'other' },
-    ]);
+    const answer = await askChoice(
+      { title: t.intake.alreadyDue(ago), message: messages.lateQuestion },
+      [
+        { label: t.intake.whenDue(ago), value: 'whenDue' },
+        { label: messages.justNow, value: 'now' },
+        { label: messages.anotherTime, value: 'other' },
+      ],
+    );
     if (answer === 'now') return {};
     const at = answer && (answer === 'whenDue' ? dueAt : await askTime(date));
     return at && { at };
   }
 
   function askQuestion({ intake, question }: IntakeQuestionError): Promise<Answer> {
-    const day = f.day(intake.date, 'long');
+    const day = f.formatDay(intake.date, 'long');
     switch (question.kind) {
       case 'amount':
         return askIfTaken(intake, [t.intake.amountUnseen]);
       case 'whichDay': {
         const { date } = question.yesterdaysDose;
-        return ask<Answer>({ title: messages.whichDayTitle, message: formatWhichDayReason() }, [
-          { label: formatDayAmount(date, question.yesterdaysDose), value: { date } },
-          { label: formatIntake(intake), value: {} },
-        ]);
+        return askChoice<Answer>(
+          { title: messages.whichDayTitle, message: formatWhichDayReason() },
+          [
+            { label: formatDayAmount(date, question.yesterdaysDose), value: { date } },
+            { label: formatIntake(intake), value: {} },
+          ],
+        );
       }
       case 'untimedDay':
         return askIfTaken(intake, [
@@ -77,20 +83,20 @@ export function useIntakeQuestions() {
       case 'alreadyDue':
         return askWhenTaken(intake.date, question.dueAt);
       case 'futureDose':
-        return askIfTakenToo(t.intake.futureRecord(f.instant(question.otherTime, 'full')), [
+        return askIfTakenToo(t.intake.futureRecord(f.formatInstant(question.otherTime, 'full')), [
           t.intake.futureDose,
           t.intake.recordToo(day),
         ]);
       default: {
         const { kind, otherTime } = question;
         return askIfTakenToo(
-          messages.recordedAt(f.time(timeOfInstant(otherTime))),
+          messages.recordedAt(f.formatTime(getInstantTime(otherTime))),
           kind === 'recentDose'
             ? [
-                `${f.instant(otherTime, 'long')} (${formatElapsed(otherTime)})`,
+                `${f.formatInstant(otherTime, 'long')} (${formatElapsed(otherTime)})`,
                 messages.recentMessage(day),
               ]
-            : [f.instant(otherTime, 'long'), t.intake[kind], t.intake.recordToo(day)],
+            : [f.formatInstant(otherTime, 'long'), t.intake[kind], t.intake.recordToo(day)],
         );
       }
     }

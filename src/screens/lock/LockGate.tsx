@@ -2,7 +2,7 @@ import { type ReactNode, useEffect } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { startLockProtection } from '../../store/lock';
-import { DialogHost } from '../../ui/DialogHost';
+import { DialogHost } from '../../ui/dialogs/DialogHost';
 import { useLocalization } from '../../ui/environment';
 import { useAppState, useAppStore } from '../state/store';
 import { LockedScreen } from './LockedScreen';

@@ -1,6 +1,6 @@
 import type { DeviceState } from '../../diary/deviceState';
 import { enableLock, saveLock } from '../../store/lock';
-import { useDialogs } from '../../ui/dialogs';
+import { useDialogs } from '../../ui/dialogs/dialogs';
 import { useLocalization } from '../../ui/environment';
 import { Column, ListBox } from '../../ui/layout';
 import { SwitchRow } from '../../ui/rows';

@@ -27,7 +27,7 @@ export function MoreScreen() {
   const { t, f } = useLocalization();
   const { navigate } = useRoutes();
   const profile = useProfile();
-  const highest = f.measure({
+  const highest = f.formatMeasure({
     value: getLimits(profile, profile).highest / AMOUNT_SCALE,
     unit: profile.unit,
   });
@@ -40,7 +40,7 @@ export function MoreScreen() {
           <LinkRow
             glyph={Bell}
             label={t.reminders.title}
-            detail={profile.reminderEnabled ? f.time(profile.reminderTime) : t.reminders.off}
+            detail={profile.reminderEnabled ? f.formatTime(profile.reminderTime) : t.reminders.off}
             onPress={() => navigate('Reminders')}
           />
           <LinkRow
@@ -61,7 +61,7 @@ export function MoreScreen() {
           <LinkRow
             glyph={Target}
             label={t.range.title}
-            detail={f.range(profile)}
+            detail={f.formatRange(profile)}
             onPress={() => navigate('TargetRange')}
           />
         </ListBox>
@@ -71,7 +71,7 @@ export function MoreScreen() {
           <LinkRow
             glyph={Pill}
             label={t.medicine.title}
-            detail={f.medicine(profile)}
+            detail={f.formatMedicine(profile)}
             onPress={() => navigate('Medicine')}
           />
           <LinkRow glyph={Package} label={t.supply.title} onPress={() => navigate('Supply')} />

@@ -4,7 +4,7 @@ import Trash from 'lucide-react-native/icons/trash';
 
 import { LANGUAGE_NAMES } from '../../i18n/localization';
 import { eraseAllData } from '../../store/maintenance';
-import { useDialogs } from '../../ui/dialogs';
+import { useDialogs } from '../../ui/dialogs/dialogs';
 import { useLocalization } from '../../ui/environment';
 import { ListBox, Section } from '../../ui/layout';
 import { LinkRow } from '../../ui/rows';
@@ -15,13 +15,18 @@ import { useAction } from '../state/useAction';
 export function SettingsSection() {
   const { t, language } = useLocalization();
   const { navigate } = useRoutes();
-  const { confirm } = useDialogs();
+  const { askConfirmation } = useDialogs();
   const runAction = useAction();
   const hasLock = useAppState(({ deviceState }) => deviceState.lock !== null);
 
   const confirmErase = () =>
     runAction(async (store) => {
-      if (!(await confirm({ title: t.erase.question, message: t.erase.message }, t.erase.confirm)))
+      if (
+        !(await askConfirmation(
+          { title: t.erase.question, message: t.erase.message },
+          t.erase.confirm,
+        ))
+      )
         return null;
       await eraseAllData(store);
       return t.erase.complete;

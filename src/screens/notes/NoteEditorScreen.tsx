@@ -1,16 +1,16 @@
 import { useState } from 'react';
 
 import type { NoteEdit } from '../../diary/notes/note';
-import { textOrNull } from '../../diary/text';
+import { trimToNull } from '../../diary/text';
 import { coversDay } from '../../diary/time/period';
 import { deleteNote, saveNote } from '../../store/notes';
 import { Button } from '../../ui/Button';
-import { Suggestions } from '../../ui/chips';
-import { useDialogs } from '../../ui/dialogs';
+import { useDialogs } from '../../ui/dialogs/dialogs';
 import { useLocalization } from '../../ui/environment';
+import { Suggestions } from '../../ui/inputs/chips';
+import { TextField } from '../../ui/inputs/TextField';
 import { Column } from '../../ui/layout';
 import { Hint } from '../../ui/Text';
-import { TextField } from '../../ui/TextField';
 import { Page } from '../forms/Page';
 import { useDraft } from '../forms/useDraft';
 import { useLeaveGuard } from '../forms/useLeaveGuard';
@@ -23,17 +23,17 @@ export function NoteEditorScreen({ route: { params } }: RouteProps<'NoteEditor'>
   const { t, f } = useLocalization();
   const messages = t.notes;
   const today = useToday();
-  const { confirm } = useDialogs();
+  const { askConfirmation } = useDialogs();
   const runAction = useAction();
   const [isSubmitted, setIsSubmitted] = useState(false);
   const savedNote = 'note' in params ? params.note : undefined;
-  const { draft, edit, unsaved } = useDraft<NoteEdit>(
+  const { draft, updateDraft, hasUnsavedChanges } = useDraft<NoteEdit>(
     'note' in params ? params.note : { ...params.period, id: null, text: '' },
   );
-  const leaveScreen = useLeaveGuard(unsaved);
-  const isBlank = textOrNull(draft.text) === null;
+  const leaveScreen = useLeaveGuard(hasUnsavedChanges);
+  const isBlank = trimToNull(draft.text) === null;
   const canEndToday = savedNote && coversDay(draft, today) && draft.endDate !== today;
-  const setText = (text: string) => edit({ text });
+  const setText = (text: string) => updateDraft({ text });
 
   const submitNote = (noteEdit: NoteEdit) =>
     runAction(async (store) => {
@@ -46,8 +46,9 @@ export function NoteEditorScreen({ route: { params } }: RouteProps<'NoteEditor'>
   const confirmDeletion = () =>
     runAction(async (store) => {
       if (!savedNote) return null;
-      const message = `${savedNote.text}\n${f.notePeriod(savedNote)}`;
-      if (!(await confirm({ title: messages.deleteTitle, message }, t.common.delete))) return null;
+      const message = `${savedNote.text}\n${f.formatNotePeriod(savedNote)}`;
+      if (!(await askConfirmation({ title: messages.deleteTitle, message }, t.common.delete)))
+        return null;
       await deleteNote(store, savedNote.id);
       leaveScreen();
       return messages.deleted;
@@ -71,7 +72,7 @@ export function NoteEditorScreen({ route: { params } }: RouteProps<'NoteEditor'>
           />
         )}
       </Column>
-      <NotePeriodFields period={draft} onChange={edit} />
+      <NotePeriodFields period={draft} onChange={updateDraft} />
       {canEndToday && (
         <Button
           label={messages.endToday}

@@ -1,8 +1,8 @@
 import type { Period } from '../../diary/model';
-import { addDays, type Day, getSupportedSpan, later } from '../../diary/time/day';
-import { Choice } from '../../ui/chips';
+import { addDays, type Day, getLaterDay, getSupportedSpan } from '../../diary/time/day';
 import { useLocalization } from '../../ui/environment';
-import { DayField } from '../../ui/pickerFields';
+import { Choice } from '../../ui/inputs/chips';
+import { DayField } from '../../ui/inputs/pickerFields';
 import { useToday } from '../state/store';
 
 const DURATIONS = ['oneDay', 'severalDays', 'untilEnded'] as const;
@@ -23,7 +23,7 @@ export function NotePeriodFields({ period, onChange }: Props) {
   function changePeriod(startDate: Day, nextDuration: Duration) {
     const endDates = {
       oneDay: startDate,
-      severalDays: later(period.endDate ?? startDate, addDays(startDate, 1)),
+      severalDays: getLaterDay(period.endDate ?? startDate, addDays(startDate, 1)),
       untilEnded: null,
     };
     onChange({ startDate, endDate: endDates[nextDuration] });

@@ -12,7 +12,7 @@ export function NoteRow({ note }: { note: Note }) {
     <LinkRow
       glyph={StickyNote}
       label={note.text}
-      detail={f.notePeriod(note)}
+      detail={f.formatNotePeriod(note)}
       onPress={() => navigate('NoteEditor', { note })}
     />
   );

@@ -15,7 +15,7 @@ export function SpanningNotes({ day }: { day: Day }) {
   return (
     <ListBox>
       {notes.map((note) => (
-        <DetailRow key={note.id} label={note.text} detail={f.notePeriod(note)} />
+        <DetailRow key={note.id} label={note.text} detail={f.formatNotePeriod(note)} />
       ))}
     </ListBox>
   );

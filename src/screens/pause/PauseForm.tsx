@@ -1,18 +1,18 @@
 import { useMemo, useState } from 'react';
 
 import { isPauseTooLong, type PauseEdit, type PauseEntry } from '../../diary/plan/pause';
-import { addDays, earlier, later, type Span } from '../../diary/time/day';
+import { addDays, getEarlierDay, getLaterDay, type Span } from '../../diary/time/day';
 import { previewPause, savePause } from '../../store/plan/pause';
 import type { AppStore } from '../../store/state';
 import { Button } from '../../ui/Button';
-import { Suggestions } from '../../ui/chips';
 import { useLocalization } from '../../ui/environment';
-import { ErrorText } from '../../ui/Field';
+import { Suggestions } from '../../ui/inputs/chips';
+import { ErrorText } from '../../ui/inputs/Field';
+import { TextField } from '../../ui/inputs/TextField';
+import { usePicker } from '../../ui/inputs/usePicker';
 import { Column } from '../../ui/layout';
 import { Notice } from '../../ui/Notice';
 import { Hint } from '../../ui/Text';
-import { TextField } from '../../ui/TextField';
-import { usePicker } from '../../ui/usePicker';
 import { Page } from '../forms/Page';
 import { SpanFields } from '../forms/SpanFields';
 import { useDraft } from '../forms/useDraft';
@@ -42,13 +42,13 @@ export function PauseForm({ original }: { original?: PauseEntry }) {
   const runAction = useAction();
   const saveWithPastDays = useSaveWithPastDays();
   const { pickDay } = usePicker();
-  const { draft, edit, unsaved } = useDraft<Draft>({
+  const { draft, updateDraft, hasUnsavedChanges } = useDraft<Draft>({
     span: original ? { from: original.from, to: original.to } : null,
     reason: original?.reason ?? '',
   });
   const [step, setStep] = useState<Step>(null);
   const [isSaved, setIsSaved] = useState(false);
-  const leaveScreen = useLeaveGuard(unsaved, step && (() => setStep(null)));
+  const leaveScreen = useLeaveGuard(hasUnsavedChanges, step && (() => setStep(null)));
 
   const id = original?.id ?? null;
   const span = step?.name === 'earlyEnd' ? step.span : draft.span;
@@ -82,7 +82,7 @@ export function PauseForm({ original }: { original?: PauseEntry }) {
     const validDays = { from: addDays(from, 1), to };
     const restartDay = await pickDay(
       messages.restartDay,
-      earlier(later(today, validDays.from), to),
+      getEarlierDay(getLaterDay(today, validDays.from), to),
       validDays,
     );
     if (restartDay) setStep({ name: 'earlyEnd', span: { from, to: addDays(restartDay, -1) } });
@@ -95,7 +95,7 @@ export function PauseForm({ original }: { original?: PauseEntry }) {
     else replaceScreen();
   }
 
-  const setReason = (reason: string) => edit({ reason });
+  const setReason = (reason: string) => updateDraft({ reason });
   const saveButton = (
     <Button kind="main" label={t.common.save} disabled={!reviewSections} onPress={submitPause} />
   );
@@ -112,12 +112,12 @@ export function PauseForm({ original }: { original?: PauseEntry }) {
   return (
     <Page title={messages.title} footer={saveButton}>
       {!original && <Hint>{messages.intro}</Hint>}
-      <SpanFields span={draft.span} onChange={(nextSpan) => edit({ span: nextSpan })} />
+      <SpanFields span={draft.span} onChange={(nextSpan) => updateDraft({ span: nextSpan })} />
       {isTooLong && <ErrorText>{t.validationErrors.pauseTooLong}</ErrorText>}
       {overlappingPause && (
         <Notice attention message={t.validationErrors.pauseOverlaps}>
           <Button
-            label={t.common.labelled(messages.open, f.span(overlappingPause))}
+            label={t.common.labelled(messages.open, f.formatSpan(overlappingPause))}
             onPress={() => openOtherPause(overlappingPause)}
           />
         </Notice>
@@ -126,7 +126,7 @@ export function PauseForm({ original }: { original?: PauseEntry }) {
         <TextField label={messages.reason} value={draft.reason} onChange={setReason} />
         <Suggestions phrases={messages.suggestions} text={draft.reason} onChange={setReason} />
       </Column>
-      {original && !unsaved && (
+      {original && !hasUnsavedChanges && (
         <Column>
           {original.from < original.to && (
             <Button label={messages.endEarly} onPress={() => pickEarlyEnd(original)} />

@@ -40,7 +40,7 @@ export function PauseRemovalPage({
         <Button kind="danger" label={messages.remove} disabled={!review} onPress={submitRemoval} />
       }
     >
-      <Text variant="strong">{f.span(entry)}</Text>
+      <Text variant="strong">{f.formatSpan(entry)}</Text>
       <Hint>{entry.id === null ? messages.skipRun : messages.removeMessage}</Hint>
       {review ? <PauseReviewSections review={review} /> : failure}
     </Page>

@@ -16,7 +16,10 @@ export function PauseReviewSections({ review }: { review: PauseReview }) {
   return (
     <>
       {emptyRestartDay && (
-        <Notice attention message={messages.noDoseOnRestartDay(f.day(emptyRestartDay, 'long'))} />
+        <Notice
+          attention
+          message={messages.noDoseOnRestartDay(f.formatDay(emptyRestartDay, 'long'))}
+        />
       )}
       {takenDoses.length > 0 && (
         <Section title={messages.takenDosesStay}>
@@ -33,9 +36,9 @@ export function PauseReviewSections({ review }: { review: PauseReview }) {
             row={({ day, old, next }) => (
               <ChangeRow
                 key={day}
-                label={f.day(day, 'short')}
-                old={f.doseAmount(old, profile, today)}
-                next={f.doseAmount(next, profile, today)}
+                label={f.formatDay(day, 'short')}
+                old={f.formatDoseAmount(old, profile, today)}
+                next={f.formatDoseAmount(next, profile, today)}
               />
             )}
           />

@@ -26,7 +26,7 @@ function PauseSection({ title, entries }: { title: string; entries: PauseEntry[]
         row={(entry) => (
           <LinkRow
             key={entry.id ?? entry.from}
-            label={f.span(entry)}
+            label={f.formatSpan(entry)}
             detail={entry.id === null ? t.pause.skipRun : entry.reason}
             onPress={() => navigate('PauseEditor', { entry })}
           />

@@ -17,7 +17,7 @@ export function PausedDayNotice({ day }: { day: Day }) {
   return (
     <Notice
       glyph={CirclePause}
-      message={t.common.labelled(f.describePause(entry.reason), f.span(entry))}
+      message={t.common.labelled(f.describePause(entry.reason), f.formatSpan(entry))}
     >
       <Button label={t.pause.open} onPress={() => navigate('PauseEditor', { entry })} />
     </Notice>

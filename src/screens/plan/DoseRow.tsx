@@ -12,15 +12,15 @@ export function DoseRow({ day, dose, remark }: Props) {
   const { t, f } = useLocalization();
   const profile = useProfile();
   const today = useToday();
-  const label = f.day(day, 'short') + (remark ? ` (${remark})` : '');
+  const label = f.formatDay(day, 'short') + (remark ? ` (${remark})` : '');
   const shown = dose && showDose(dose, profile, today);
   if (!shown) return <FactRow label={label} value={t.states.none} />;
   const suffix = dose.outcome === 'unconfirmed' ? '' : `, ${t.states[dose.outcome]}`;
   return (
     <FactRow
       label={label}
-      value={f.amount(shown) + suffix}
-      spoken={f.spokenAmount(shown) + suffix}
+      value={f.formatAmount(shown) + suffix}
+      spoken={f.formatSpokenAmount(shown) + suffix}
     />
   );
 }

@@ -44,7 +44,7 @@ function LaterPlan({ plan, outlook }: PlanProps) {
   const { t, f } = useLocalization();
   const { navigate } = useRoutes();
   const stopPlan = useStopPlan();
-  const firstDay = f.day(plan.startDate, 'short');
+  const firstDay = f.formatDay(plan.startDate, 'short');
   return (
     <Section title={t.plan.later}>
       <PlanSummary plan={plan} />

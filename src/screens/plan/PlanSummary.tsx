@@ -41,7 +41,7 @@ export function PlanSummary({ plan, label, medicine }: Props) {
         </Text>
       ))}
       <Column gap="xs">
-        <PlanFact glyph={CalendarDays} text={f.planPeriod(plan)} />
+        <PlanFact glyph={CalendarDays} text={f.formatPlanPeriod(plan)} />
         <PlanFact glyph={Pill} text={f.describeDoseMedicine(plan, medicine ?? profile ?? plan)} />
         {total && <PlanFact glyph={Equal} text={f.describeWeeklyTotal(total)} />}
       </Column>

@@ -1,11 +1,11 @@
 import type { DayOverride, Schedule } from '../../diary/model';
 import { groupPlans, type Plan } from '../../diary/plan/plan';
-import { addDays, type Day, later } from '../../diary/time/day';
+import { addDays, type Day, getLaterDay } from '../../diary/time/day';
 import { hasOverlap } from '../../diary/time/period';
 import { previewStop, stopPlan } from '../../store/plan/schedules';
-import { useDialogs } from '../../ui/dialogs';
+import { useDialogs } from '../../ui/dialogs/dialogs';
 import { useLocalization } from '../../ui/environment';
-import { usePicker } from '../../ui/usePicker';
+import { usePicker } from '../../ui/inputs/usePicker';
 import { useAppState, useProfile, useToday } from '../state/store';
 import { useAction } from '../state/useAction';
 
@@ -16,12 +16,12 @@ export function useStopPlan() {
   const today = useToday();
   const schedules = useAppState(({ overview }) => overview.schedules);
   const { pickDay } = usePicker();
-  const { ask, confirm } = useDialogs();
+  const { askChoice, askConfirmation } = useDialogs();
   const runAction = useAction();
 
   function askToRemoveDoses(doses: DayOverride[]) {
     const message = doses.map((dose) => f.describeOverride(dose, profile)).join('\n');
-    return ask({ title: messages.remainingDoses, message }, [
+    return askChoice({ title: messages.remainingDoses, message }, [
       { label: messages.removeRemaining, value: true },
       { label: messages.keepRemaining, value: false },
     ]);
@@ -31,19 +31,19 @@ export function useStopPlan() {
     const otherPlans = groupPlans(schedules).filter((other) => !hasOverlap(other, plan));
     return otherPlans.flatMap((other) => {
       if (other.endDate === addDays(stopDay, -1))
-        return t.planWording.earlierPlanEnds(f.day(other.endDate, 'long'));
+        return t.planWording.earlierPlanEnds(f.formatDay(other.endDate, 'long'));
       if (other.startDate < stopDay) return [];
       const isStopped = stoppedSchedules.some((schedule) => hasOverlap(schedule, other));
       return t.common.labelled(
         isStopped ? messages.alsoStops : t.planWording.laterPlanStays,
-        f.planPeriod(other),
+        f.formatPlanPeriod(other),
       );
     });
   }
 
   return (plan: Plan) =>
     runAction(async (store) => {
-      const from = later(today, plan.startDate);
+      const from = getLaterDay(today, plan.startDate);
       const day = await pickDay(messages.stopFrom, from, { from, to: plan.endDate ?? undefined });
       if (!day) return null;
 
@@ -54,7 +54,10 @@ export function useStopPlan() {
         ...describeOtherPlans(plan, day, stoppedSchedules),
       ].join('\n');
       if (
-        !(await confirm({ title: messages.stopTitle(f.day(day, 'long')), message }, messages.stop))
+        !(await askConfirmation(
+          { title: messages.stopTitle(f.formatDay(day, 'long')), message },
+          messages.stop,
+        ))
       )
         return null;
       const removesManualDoses = manualDoses.length > 0 && (await askToRemoveDoses(manualDoses));

@@ -8,7 +8,7 @@ import { useAction } from '../state/useAction';
 
 export function ReminderBanner() {
   const { t } = useLocalization();
-  const run = useAction();
+  const runAction = useAction();
   const problem = useAppState((state) => state.reminderProblem);
   if (!problem) return null;
   return (
@@ -16,12 +16,12 @@ export function ReminderBanner() {
       {problem === 'failed' && (
         <Button
           label={t.common.tryAgain}
-          onPress={() => run(({ refreshState }) => refreshState())}
+          onPress={() => runAction(({ refreshState }) => refreshState())}
         />
       )}
       <Button
         label={t.reminders.openSettings}
-        onPress={() => run(({ device }) => device.reminders.openSettings(problem))}
+        onPress={() => runAction(({ device }) => device.reminders.openSettings(problem))}
       />
     </Notice>
   );

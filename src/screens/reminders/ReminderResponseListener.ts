@@ -5,7 +5,7 @@ import {
   subscribeToResponses,
   type UnlockedResponse,
 } from '../../store/reminders/deferredResponses';
-import { useDialogs } from '../../ui/dialogs';
+import { useDialogs } from '../../ui/dialogs/dialogs';
 import { useLocalization } from '../../ui/environment';
 import { useConfirming } from '../intake/useConfirming';
 import { useRoutes } from '../routes';
@@ -17,7 +17,7 @@ export function ReminderResponseListener(): null {
   const store = useAppStore();
   const navigation = useRoutes();
   const { t } = useLocalization();
-  const { tap } = useConfirming();
+  const { tapDose } = useConfirming();
   const { showAlert } = useDialogs();
   const reportFailure = useReportFailure();
 
@@ -33,7 +33,7 @@ export function ReminderResponseListener(): null {
     if (result.areRemindersOff) {
       await showAlert({ title: t.reminders.title, message: t.intake.remindersOff });
     }
-    if (doseToPrompt) await tap(doseToPrompt, result.isAmountUnseen);
+    if (doseToPrompt) await tapDose(doseToPrompt, result.isAmountUnseen);
   }
 
   const onResponse = useEffectEvent(

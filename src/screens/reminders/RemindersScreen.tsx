@@ -4,11 +4,11 @@ import { changeSettings } from '../../store/profile';
 import { requestReminderPermission, sendTestReminder } from '../../store/reminders/actions';
 import { selectNextReminder } from '../../store/reminders/sync';
 import { Button } from '../../ui/Button';
-import { Choice } from '../../ui/chips';
-import { useDialogs } from '../../ui/dialogs';
+import { useDialogs } from '../../ui/dialogs/dialogs';
 import { useLocalization } from '../../ui/environment';
+import { Choice } from '../../ui/inputs/chips';
+import { TimeRow } from '../../ui/inputs/pickerFields';
 import { ListBox, Section } from '../../ui/layout';
-import { TimeRow } from '../../ui/pickerFields';
 import { FactRow, SwitchRow } from '../../ui/rows';
 import { Page } from '../forms/Page';
 import { useAppState, useProfile } from '../state/store';
@@ -21,19 +21,19 @@ export function RemindersScreen() {
   const profile = useProfile();
   const next = useAppState(selectNextReminder);
   const { showAlert } = useDialogs();
-  const run = useAction();
+  const runAction = useAction();
 
   const bindSetting = <Key extends keyof Settings>(key: Key) => ({
     value: profile[key],
     onChange: (value: Settings[Key]) =>
-      run(async (store) => {
+      runAction(async (store) => {
         await changeSettings(store, { [key]: value });
         if (key === 'reminderEnabled' && value) void requestReminderPermission(store);
       }),
   });
 
   const sendTest = () =>
-    run(async (store) => {
+    runAction(async (store) => {
       const problem = (await sendTestReminder(store))
         ? store.state.getState().reminderProblem
         : 'failed';
@@ -47,7 +47,11 @@ export function RemindersScreen() {
       <ListBox>
         <FactRow
           label={messages.next}
-          value={next ? `${f.day(next.day, 'short')}, ${f.time(next.time)}` : messages.noneDue}
+          value={
+            next
+              ? `${f.formatDay(next.day, 'short')}, ${f.formatTime(next.time)}`
+              : messages.noneDue
+          }
         />
       </ListBox>
       <Section title={t.notifications.names.doses}>
@@ -79,7 +83,7 @@ export function RemindersScreen() {
         <ListBox>
           <SwitchRow
             label={messages.check}
-            detail={`${messages.checkHint(f.time(CHECK_DAY_TIME))} ${t.appointment.earlyReminder}`}
+            detail={`${messages.checkHint(f.formatTime(CHECK_DAY_TIME))} ${t.appointment.earlyReminder}`}
             {...bindSetting('checkReminderEnabled')}
           />
           {profile.checkReminderEnabled && (

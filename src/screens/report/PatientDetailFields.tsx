@@ -1,8 +1,8 @@
 import type { PatientDetails } from '../../diary/model';
 import type { Day } from '../../diary/time/day';
 import { useLocalization } from '../../ui/environment';
-import { DayField } from '../../ui/pickerFields';
-import { TextField } from '../../ui/TextField';
+import { DayField } from '../../ui/inputs/pickerFields';
+import { TextField } from '../../ui/inputs/TextField';
 import { useToday } from '../state/store';
 
 const MIN_BIRTH_DATE = '1900-01-01' as Day;

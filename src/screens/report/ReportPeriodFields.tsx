@@ -1,4 +1,4 @@
-import { getSupportedSpan, later } from '../../diary/time/day';
+import { getLaterDay, getSupportedSpan } from '../../diary/time/day';
 import {
   ALL_TIME_DAYS,
   createReportPeriod,
@@ -7,8 +7,8 @@ import {
   MONTH_COUNTS,
   type ReportPeriod,
 } from '../../diary/trends/reportData';
-import { Choice } from '../../ui/chips';
 import { useLocalization } from '../../ui/environment';
+import { Choice } from '../../ui/inputs/chips';
 import { Notice } from '../../ui/Notice';
 import { SpanFields } from '../forms/SpanFields';
 import { useAppState, useToday } from '../state/store';
@@ -19,7 +19,7 @@ export function ReportPeriodFields({ period, onChange }: Props) {
   const { t, f } = useLocalization();
   const today = useToday();
   const { from, to } = getReportSpan(period, today);
-  const span = { from: later(from, getSupportedSpan(today).from), to };
+  const span = { from: getLaterDay(from, getSupportedSpan(today).from), to };
   const newerReadingDate = useAppState(({ overview }) =>
     findNewerReadingDate(overview.lastReadings, span),
   );
@@ -47,7 +47,7 @@ export function ReportPeriodFields({ period, onChange }: Props) {
       {newerReadingDate && (
         <Notice
           attention
-          message={t.reportDetails.newerReadings(f.day(newerReadingDate, 'date'))}
+          message={t.reportDetails.newerReadings(f.formatDay(newerReadingDate, 'date'))}
         />
       )}
     </>

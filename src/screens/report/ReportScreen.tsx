@@ -1,13 +1,13 @@
 import { useState } from 'react';
 
 import { REPORT_SECTIONS, type ReportSection } from '../../diary/model';
-import { textOrNull } from '../../diary/text';
+import { trimToNull } from '../../diary/text';
 import type { ReportOptions } from '../../diary/trends/reportData';
 import { renderReport } from '../../report/renderReport';
 import { readReportData, readReportOptions, saveReportOptions } from '../../store/report';
 import { Button } from '../../ui/Button';
 import { useLocalization } from '../../ui/environment';
-import { Field } from '../../ui/Field';
+import { Field } from '../../ui/inputs/Field';
 import { ListBox } from '../../ui/layout';
 import { CheckRow } from '../../ui/rows';
 import { usePdfGenerator } from '../documents/usePdfGenerator';
@@ -39,9 +39,9 @@ function ReportForm({ initialOptions }: { initialOptions: ReportOptions }) {
     generatePdf(async (store, onProgress) => {
       const trimmedOptions = {
         ...options,
-        headerName: textOrNull(options.headerName),
-        patientNumber: textOrNull(options.patientNumber),
-        treatmentReason: textOrNull(options.treatmentReason),
+        headerName: trimToNull(options.headerName),
+        patientNumber: trimToNull(options.patientNumber),
+        treatmentReason: trimToNull(options.treatmentReason),
       };
       const data = await readReportData(store, trimmedOptions);
       // The report is still made if its options cannot be saved, as on a full disk.

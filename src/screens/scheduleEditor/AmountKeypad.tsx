@@ -5,7 +5,7 @@ import { getLimits } from '../../diary/amounts/limits';
 import type { Medicine } from '../../diary/model';
 import { useEnvironment } from '../../ui/environment';
 import { Icon } from '../../ui/Icon';
-import { Key, KEY_GAP } from '../../ui/Keypad';
+import { Key, KEY_GAP } from '../../ui/inputs/Keypad';
 import { Column, Row } from '../../ui/layout';
 import { Hint, Text } from '../../ui/Text';
 import { useProfile } from '../state/store';

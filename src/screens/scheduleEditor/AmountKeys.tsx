@@ -1,8 +1,8 @@
 import { AMOUNT_SCALE } from '../../diary/amounts/amount';
 import type { Unit } from '../../diary/model';
 import { useEnvironment } from '../../ui/environment';
-import { Key, KeyGrid } from '../../ui/Keypad';
-import { Text, typeStyle } from '../../ui/Text';
+import { Key, KeyGrid } from '../../ui/inputs/Keypad';
+import { getTextStyle, Text } from '../../ui/Text';
 import { SPACE } from '../../ui/theme';
 
 const DIGIT_WIDTH_EM = 0.52;
@@ -33,8 +33,8 @@ export function AmountKeys({ amounts, usedAmounts, unit, maxColumnCount, onPress
   const { localization, textScale, width } = useEnvironment();
   const { f } = localization;
   const toMeasure = (amount: number) => ({ value: amount / AMOUNT_SCALE, unit });
-  const figures = amounts.map((amount) => f.figure(toMeasure(amount)));
-  const textWidth = estimateMaxWidthEm(figures) * typeStyle('title', textScale).fontSize;
+  const figures = amounts.map((amount) => f.formatFigure(toMeasure(amount)));
+  const textWidth = estimateMaxWidthEm(figures) * getTextStyle('title', textScale).fontSize;
   const fittingCount = Math.floor((width - 2 * SPACE.l) / (textWidth + SPACE.l));
   return (
     <KeyGrid columnCount={Math.min(fittingCount, maxColumnCount)}>
@@ -42,11 +42,11 @@ export function AmountKeys({ amounts, usedAmounts, unit, maxColumnCount, onPress
         <Key
           key={amount}
           testID="amount-value"
-          label={f.spokenAmount(toMeasure(amount))}
+          label={f.formatSpokenAmount(toMeasure(amount))}
           isTinted={usedAmounts.includes(amount)}
           onPress={() => onPress(amount)}
         >
-          <Text variant="title">{f.figure(toMeasure(amount))}</Text>
+          <Text variant="title">{f.formatFigure(toMeasure(amount))}</Text>
         </Key>
       ))}
     </KeyGrid>

@@ -6,7 +6,7 @@ import { getSupportedSpan } from '../../diary/time/day';
 import { previewDraft } from '../../store/plan/schedules';
 import { Button } from '../../ui/Button';
 import { useEnvironment } from '../../ui/environment';
-import { DayField } from '../../ui/pickerFields';
+import { DayField } from '../../ui/inputs/pickerFields';
 import { Hint } from '../../ui/Text';
 import { Page } from '../forms/Page';
 import { useProfile, useToday } from '../state/store';

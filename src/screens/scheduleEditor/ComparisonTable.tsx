@@ -3,12 +3,12 @@ import { View } from 'react-native';
 import { isSameQuantity } from '../../diary/amounts/amount';
 import { type ShownMeasure, showQuantity } from '../../diary/amounts/shownAmount';
 import type { Medicine, Quantity } from '../../diary/model';
-import { WEEK } from '../../diary/plan/schedule';
+import { DAYS_PER_WEEK } from '../../diary/plan/schedule';
 import type { ComparedDay, Comparison } from '../../diary/plan/scheduleComparison';
 import type { ScheduleReview } from '../../diary/plan/scheduleReview';
-import { weekdayOf } from '../../diary/time/day';
+import { getWeekday } from '../../diary/time/day';
 import type { Localization } from '../../i18n/localization';
-import { themed, useEnvironment } from '../../ui/environment';
+import { createStylesHook, useEnvironment } from '../../ui/environment';
 import { ListBox, Spoken } from '../../ui/layout';
 import { Hint, Text } from '../../ui/Text';
 import { SPACE } from '../../ui/theme';
@@ -32,19 +32,20 @@ function listDayRows({ kind, days }: Comparison, medicine: Medicine, { t, f }: L
     next: toMeasure(next),
     isChanged: !previous || !next || !isSameQuantity(previous, next),
   });
-  if (kind === 'dated') return days.map((row) => createRow(row, f.day(row.day, 'short')));
+  if (kind === 'dated') return days.map((row) => createRow(row, f.formatDay(row.day, 'short')));
   if (kind === 'daily') {
     return days.slice(0, 1).map((row) => createRow(row, t.scheduleEntry.everyDay));
   }
-  const getColumn = ({ day }: ComparedDay) => (weekdayOf(day) - f.firstWeekday + WEEK) % WEEK;
+  const getColumn = ({ day }: ComparedDay) =>
+    (getWeekday(day) - f.firstWeekday + DAYS_PER_WEEK) % DAYS_PER_WEEK;
   return [...days]
     .sort((a, b) => getColumn(a) - getColumn(b))
-    .map((row) => createRow(row, f.day(row.day, 'weekday')));
+    .map((row) => createRow(row, f.formatDay(row.day, 'weekday')));
 }
 
 function createTotalRow(comparison: Comparison, { t, f }: Localization): TableRow {
   const { kind, span, previousTotal, nextTotal } = comparison;
-  const dates = `${f.day(span.from, 'dayMonth')} – ${f.day(span.to, 'dayMonth')}`;
+  const dates = `${f.formatDay(span.from, 'dayMonth')} – ${f.formatDay(span.to, 'dayMonth')}`;
   const label =
     kind === 'dated' ? `${t.scheduleEditor.total}\n${dates}` : t.scheduleChanges.weekTotal;
   return { label, previous: previousTotal, next: nextTotal, isTotal: true };
@@ -73,12 +74,14 @@ function ComparisonRow({ label, previous, next, isChanged, isTotal }: TableRow) 
   const { t, f } = localization;
   function formatAmount(amount: TableAmount) {
     if (!amount) return isTotal ? '–' : t.states.none;
-    if (isTotal) return f.measure(amount);
-    return amount.formerDrug ? `${f.amount(amount)} (${amount.formerDrug})` : f.amount(amount);
+    if (isTotal) return f.formatMeasure(amount);
+    return amount.formerDrug
+      ? `${f.formatAmount(amount)} (${amount.formerDrug})`
+      : f.formatAmount(amount);
   }
   const formatShortAmount = (amount: TableAmount) =>
     amount?.unit === 'tablet' && amount.value > 0 && !amount.isFormerTablets
-      ? `${f.figure(amount)} ${t.amounts.tabletsShort}`
+      ? `${f.formatFigure(amount)} ${t.amounts.tabletsShort}`
       : formatAmount(amount);
   const [previousText, nextText] = [formatAmount(previous), formatAmount(next)];
   const isDifferent = isChanged ?? previousText !== nextText;
@@ -141,7 +144,7 @@ export function ComparisonTable({ comparison }: Pick<ScheduleReview, 'comparison
   );
 }
 
-const useStyles = themed((colours) => ({
+const useStyles = createStylesHook((colours) => ({
   row: { paddingHorizontal: SPACE.l, paddingVertical: SPACE.s },
   columns: { flexDirection: 'row', alignItems: 'center', gap: SPACE.xs },
   labelColumn: { width: '38%' },

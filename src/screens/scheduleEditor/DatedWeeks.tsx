@@ -1,5 +1,5 @@
 import { getMedicine, sumQuantities } from '../../diary/amounts/amount';
-import { daysBetween, isWithin, later, weekOf } from '../../diary/time/day';
+import { daysBetween, getLaterDay, getWeekSpan, isWithin } from '../../diary/time/day';
 import { useLocalization } from '../../ui/environment';
 import { Column, Row } from '../../ui/layout';
 import { Hint, Text } from '../../ui/Text';
@@ -22,11 +22,11 @@ function DatedWeek({ cells, ...selection }: SelectionProps & { cells: Cell[] }) 
         <Text variant="strong" role="heading">
           {f.formatSpanInStyle({ from: firstDay, to: lastDay }, 'dayMonth')}
         </Text>
-        {total && <Hint>{t.common.labelled(t.scheduleEditor.total, f.measure(total))}</Hint>}
+        {total && <Hint>{t.common.labelled(t.scheduleEditor.total, f.formatMeasure(total))}</Hint>}
       </Row>
       <CellGroup
         cells={cells}
-        firstColumn={daysBetween(weekOf(firstDay, f.firstWeekday).from, firstDay)}
+        firstColumn={daysBetween(getWeekSpan(firstDay, f.firstWeekday).from, firstDay)}
         {...selection}
       />
     </Column>
@@ -42,10 +42,10 @@ export function DatedWeeks(selection: SelectionProps) {
   const lastShownDay = cells
     .filter(({ id }, index) => index <= plannedCount || id === selectedId)
     .map(({ day }) => day)
-    .reduce(later);
+    .reduce(getLaterDay);
   const weeks = cells
     .filter(({ day }) => day <= lastShownDay)
-    .map(({ day }) => weekOf(day, f.firstWeekday))
+    .map(({ day }) => getWeekSpan(day, f.firstWeekday))
     .filter((week, index, all) => week.from !== all[index - 1]?.from);
   return weeks.map((week) => (
     <DatedWeek

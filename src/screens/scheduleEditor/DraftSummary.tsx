@@ -23,7 +23,9 @@ export function DraftSummary({ plan, previousPlan }: Props) {
         <Row wraps spread accessible style={{ rowGap: 0 }}>
           <Text>{f.describeWeeklyTotal(total)}</Text>
           {previousTotal && (
-            <Hint>{t.common.labelled(t.scheduleEditor.before, f.measure(previousTotal))}</Hint>
+            <Hint>
+              {t.common.labelled(t.scheduleEditor.before, f.formatMeasure(previousTotal))}
+            </Hint>
           )}
         </Row>
       )}

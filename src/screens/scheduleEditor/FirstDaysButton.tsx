@@ -1,14 +1,14 @@
-import { WEEK } from '../../diary/plan/schedule';
+import { DAYS_PER_WEEK } from '../../diary/plan/schedule';
 import type { Day } from '../../diary/time/day';
 import { Button } from '../../ui/Button';
-import { useShowDialog } from '../../ui/DialogHost';
-import { DialogBody } from '../../ui/dialogs';
+import { useShowDialog } from '../../ui/dialogs/DialogHost';
+import { DialogBody } from '../../ui/dialogs/dialogs';
 import { useLocalization } from '../../ui/environment';
-import { Key, KeyGrid } from '../../ui/Keypad';
+import { Key, KeyGrid } from '../../ui/inputs/Keypad';
 import { Text } from '../../ui/Text';
 
 /** A longer run of dated amounts is entered day by day. */
-const DAY_COUNTS = Array.from({ length: WEEK }, (_, index) => index + 1);
+const DAY_COUNTS = Array.from({ length: DAYS_PER_WEEK }, (_, index) => index + 1);
 
 type Props = { startDate: Day; dayCount: number; onChange: (dayCount: number) => void };
 
@@ -25,7 +25,7 @@ export function FirstDaysButton({ startDate, dayCount, onChange }: Props) {
         onCancel={() => close(null)}
         buttons={<Button label={messages.none} onPress={() => close(0)} />}
       >
-        <Text>{t.common.labelled(t.common.firstDay, f.day(startDate, 'long'))}</Text>
+        <Text>{t.common.labelled(t.common.firstDay, f.formatDay(startDate, 'long'))}</Text>
         <KeyGrid columnCount={4}>
           {DAY_COUNTS.map((count) => (
             <Key key={count} label={String(count)} onPress={() => close(count)}>

@@ -1,8 +1,8 @@
 import { MAX_CYCLE_LENGTH } from '../../diary/plan/schedule';
 import { useLocalization } from '../../ui/environment';
-import { Field } from '../../ui/Field';
+import { Field } from '../../ui/inputs/Field';
+import { Stepper } from '../../ui/inputs/Stepper';
 import { Box, Column } from '../../ui/layout';
-import { Stepper } from '../../ui/Stepper';
 import { Hint, Text } from '../../ui/Text';
 import { SPACE } from '../../ui/theme';
 import { CellGroup, CellRow, type SelectionProps } from './cells';
@@ -58,13 +58,15 @@ export function PatternFields({ onChange, ...selection }: Props) {
       {hasFirstDays && (
         <Field label={messages.firstDays.title}>
           {listDatedCells(form).map(({ id, day }) => (
-            <CellRow key={id} id={id} label={f.day(day, 'short')} {...selection} />
+            <CellRow key={id} id={id} label={f.formatDay(day, 'short')} {...selection} />
           ))}
         </Field>
       )}
       <Column>
         {hasFirstDays && (
-          <Text variant="strong">{messages.thenFrom(f.day(getPatternStart(form), 'short'))}</Text>
+          <Text variant="strong">
+            {messages.thenFrom(f.formatDay(getPatternStart(form), 'short'))}
+          </Text>
         )}
         {form.kind === 'daily' && (
           <>

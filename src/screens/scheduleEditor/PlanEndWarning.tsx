@@ -11,14 +11,14 @@ export function PlanEndWarning({ end }: Pick<ScheduleReview, 'end'>) {
   const today = useToday();
   if (!end) return null;
   const { nextDose, followingPause, isFollowedByEmptyDay } = end;
-  const lastDay = f.day(end.lastDay, 'date');
+  const lastDay = f.formatDay(end.lastDay, 'date');
   const lines = [
     nextDose
-      ? t.scheduleReview.follows(lastDay, f.datedDose(nextDose, profile, today))
+      ? t.scheduleReview.follows(lastDay, f.formatDatedDose(nextDose, profile, today))
       : t.scheduleReview.nothingFollows(lastDay),
   ];
   if (followingPause && isFollowedByEmptyDay) {
-    lines.push(t.scheduleChanges.noDoseAfterPause(f.span(toSpan(followingPause))));
+    lines.push(t.scheduleChanges.noDoseAfterPause(f.formatSpan(toSpan(followingPause))));
   }
   return <Notice attention={isFollowedByEmptyDay} message={lines.join('\n')} />;
 }

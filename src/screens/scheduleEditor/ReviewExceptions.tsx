@@ -27,7 +27,7 @@ export function ReviewExceptions({ review }: { review: ScheduleReview }) {
   ];
   const intakeLines =
     keptIntakes.length > MAX_LISTED_INTAKE_COUNT
-      ? groupConsecutiveDays(keptIntakes.map(({ date }) => date)).map(f.span)
+      ? groupConsecutiveDays(keptIntakes.map(({ date }) => date)).map(f.formatSpan)
       : keptIntakes.map((intake) => f.describeOverride(intake, profile));
   // `PlanEndWarning` covers the days after the new plan.
   const earlierEmptiedPeriods = emptiedPeriods.filter(
@@ -37,17 +37,26 @@ export function ReviewExceptions({ review }: { review: ScheduleReview }) {
     <>
       <ListNotice title={messages.answeredDaysStay} lines={intakeLines} />
       {skipSpans.length > 0 && (
-        <Notice attention message={t.scheduleReview.skipsStay(skipSpans.map(f.span).join('; '))} />
+        <Notice
+          attention
+          message={t.scheduleReview.skipsStay(skipSpans.map(f.formatSpan).join('; '))}
+        />
       )}
       {groupPlans(review.replacedLaterSchedules).map((plan) => (
         <ListNotice
           key={plan.startDate}
           title={messages.laterPlanRemoved}
-          lines={[f.planPeriod(plan), ...f.describePlan(plan, profile)]}
+          lines={[f.formatPlanPeriod(plan), ...f.describePlan(plan, profile)]}
         />
       ))}
-      <ListNotice title={messages.filledDays} lines={review.filledPeriods.map(f.planPeriod)} />
-      <ListNotice title={messages.emptiedDays} lines={earlierEmptiedPeriods.map(f.planPeriod)} />
+      <ListNotice
+        title={messages.filledDays}
+        lines={review.filledPeriods.map(f.formatPlanPeriod)}
+      />
+      <ListNotice
+        title={messages.emptiedDays}
+        lines={earlierEmptiedPeriods.map(f.formatPlanPeriod)}
+      />
       <PlanEndWarning end={end} />
     </>
   );

@@ -3,11 +3,11 @@ import { useState } from 'react';
 import { groupPlans } from '../../diary/plan/plan';
 import type { ScheduleDraft } from '../../diary/plan/scheduleDraft';
 import { needsReview, replacesDoses, type ScheduleAnswers } from '../../diary/plan/scheduleReview';
-import { later } from '../../diary/time/day';
+import { getLaterDay } from '../../diary/time/day';
 import { assertValid } from '../../diary/validation';
 import { previewSchedule, saveSchedule } from '../../store/plan/schedules';
 import type { AppStore } from '../../store/state';
-import { useDialogs } from '../../ui/dialogs';
+import { useDialogs } from '../../ui/dialogs/dialogs';
 import { useLocalization } from '../../ui/environment';
 import { useLeaveGuard } from '../forms/useLeaveGuard';
 import { useSaveWithPastDays } from '../intake/useSaveWithPastDays';
@@ -25,7 +25,7 @@ import { type Reviews, ScheduleReviewPage } from './ScheduleReviewPage';
 export function ScheduleEditorScreen({ route }: RouteProps<'ScheduleEditor'>) {
   const { basedOn, visit } = route.params ?? {};
   const { t, f } = useLocalization();
-  const { confirm } = useDialogs();
+  const { askConfirmation } = useDialogs();
   const runAction = useAction();
   const saveWithPastDays = useSaveWithPastDays();
   const finishVisit = useFinishVisit();
@@ -56,7 +56,7 @@ export function ScheduleEditorScreen({ route }: RouteProps<'ScheduleEditor'>) {
 
   function getInitialForm(chosenMethod: EntryMethod) {
     if (chosenMethod === 'copy') return copiedForm;
-    const startDate = later(today, basedOn?.startDate ?? today);
+    const startDate = getLaterDay(today, basedOn?.startDate ?? today);
     return { ...createEmptyForm(chosenMethod, profile, startDate), editedPlanId: basedOn?.planId };
   }
 
@@ -80,9 +80,9 @@ export function ScheduleEditorScreen({ route }: RouteProps<'ScheduleEditor'>) {
     if (method === 'copy' && basePlan?.endDate && !review.end) {
       const question = {
         title: t.scheduleEditor.noEndTitle,
-        message: t.common.labelled(t.scheduleEditor.before, f.planPeriod(basePlan)),
+        message: t.common.labelled(t.scheduleEditor.before, f.formatPlanPeriod(basePlan)),
       };
-      if (!(await confirm(question, t.common.continue, 'tinted'))) return null;
+      if (!(await askConfirmation(question, t.common.continue, 'tinted'))) return null;
     }
     if (!needsReview(review)) return saveDraft(store, draft, { existing: 'replace' });
     // With `basedOn` or `visit`, the patient has already said that the plan changed.

@@ -7,9 +7,9 @@ import {
   type ScheduleReview,
 } from '../../diary/plan/scheduleReview';
 import { Button } from '../../ui/Button';
-import { Choice } from '../../ui/chips';
-import { useDialogs } from '../../ui/dialogs';
+import { useDialogs } from '../../ui/dialogs/dialogs';
 import { useLocalization } from '../../ui/environment';
+import { Choice } from '../../ui/inputs/chips';
 import { Column, Section } from '../../ui/layout';
 import { Notice } from '../../ui/Notice';
 import { Heading, Text } from '../../ui/Text';
@@ -33,7 +33,7 @@ function KeepOutcome({ review }: { review: ScheduleReview }) {
   const editedPeriods = editedDays.map(({ date }) => ({ startDate: date, endDate: date }));
   const unapplied = [...unappliedPeriods, ...editedPeriods];
   const formatPeriods = (title: string, periods: Period[]) =>
-    [title, ...periods.map(f.planPeriod)].join('\n');
+    [title, ...periods.map(f.formatPlanPeriod)].join('\n');
   return (
     <Section title={messages.ifKept}>
       {filledPeriods.length === 0 ? (
@@ -52,7 +52,7 @@ export function ScheduleReviewPage({ reviews: { replace: review, keep }, onAnswe
   const { t, f } = useLocalization();
   const messages = t.scheduleReview;
   const profile = useProfile();
-  const { ask } = useDialogs();
+  const { askChoice } = useDialogs();
   const [keepsEditedDays, setKeepsEditedDays] = useState<boolean>();
   const { addedSchedules, editedDays } = review;
   const editedDaysText = editedDays.map((day) => f.describeOverride(day, profile)).join('\n');
@@ -65,7 +65,7 @@ export function ScheduleReviewPage({ reviews: { replace: review, keep }, onAnswe
     if (editedDays.length === 0) return onAnswer({ existing: 'replace' });
     // The question on the page may be scrolled out of view, so a dialog repeats it.
     const question = { title: messages.editedDaysQuestion, message: editedDaysText };
-    const answer = keepsEditedDays ?? (await ask(question, editedDaysOptions));
+    const answer = keepsEditedDays ?? (await askChoice(question, editedDaysOptions));
     return answer !== null && onAnswer({ existing: 'replace', keepsEditedDays: answer });
   }
 
@@ -74,7 +74,7 @@ export function ScheduleReviewPage({ reviews: { replace: review, keep }, onAnswe
       {keep && <Text>{messages.question}</Text>}
       {keep && <Heading>{messages.ifReplaced}</Heading>}
       {addedSchedules[0] && review.endsOlderPlan && (
-        <Text>{messages.olderPlanEnds(f.day(addedSchedules[0].startDate, 'date'))}</Text>
+        <Text>{messages.olderPlanEnds(f.formatDay(addedSchedules[0].startDate, 'date'))}</Text>
       )}
       <ComparisonTable comparison={review.comparison} />
       {editedDays.length > 0 && (

@@ -2,12 +2,12 @@ import { type ReactNode, use } from 'react';
 import { View, type ViewProps } from 'react-native';
 
 import { AMOUNT_SCALE, type Measure } from '../../diary/amounts/amount';
-import { WEEK } from '../../diary/plan/schedule';
-import { dayOfMonth } from '../../diary/time/day';
-import { themed, useEnvironment, useLocalization } from '../../ui/environment';
-import { FocusedInputContext } from '../../ui/FormScrollView';
+import { DAYS_PER_WEEK } from '../../diary/plan/schedule';
+import { getDayOfMonth } from '../../diary/time/day';
+import { createStylesHook, useEnvironment, useLocalization } from '../../ui/environment';
+import { FocusedInputContext } from '../../ui/inputs/FormScrollView';
 import { Column } from '../../ui/layout';
-import { Text, typeStyle } from '../../ui/Text';
+import { getTextStyle, Text } from '../../ui/Text';
 import { RADIUS, SPACE } from '../../ui/theme';
 import { Touchable } from '../../ui/Touchable';
 import { estimateMaxWidthEm } from './AmountKeys';
@@ -47,7 +47,7 @@ function CellControl(props: CellProps & { style: ViewProps['style']; children: R
         role="radio"
         hasHaptic
         aria-checked={id === selectedId}
-        label={t.common.labelled(label, measure ? f.spokenAmount(measure) : t.common.notSet)}
+        label={t.common.labelled(label, measure ? f.formatSpokenAmount(measure) : t.common.notSet)}
         onPress={() => onSelect(id)}
         {...rest}
       />
@@ -77,7 +77,7 @@ export function CellRow(props: CellProps) {
       </Text>
       <Text variant={measure ? 'title' : 'body'} colour={colour}>
         {measure
-          ? f.amount(measure)
+          ? f.formatAmount(measure)
           : `? ${form.unit === 'mg' ? t.amounts.mg : t.amounts.tabletsShort}`}
       </Text>
     </CellControl>
@@ -92,11 +92,11 @@ function GridCell({ day, ...props }: CellProps & Cell) {
   const isSelected = id === selectedId;
   const isSkip = measure?.value === 0;
   const emptyText = isSelected ? '?' : '';
-  const heading = f.shortWeekday(day);
+  const heading = f.formatShortWeekday(day);
   return (
     <CellControl {...props} style={styles.gridControl}>
       <Text variant="small" colour="soft" centred>
-        {id.startsWith('weekly') ? heading : `${heading}\n${dayOfMonth(day)}`}
+        {id.startsWith('weekly') ? heading : `${heading}\n${getDayOfMonth(day)}`}
       </Text>
       <View
         style={[
@@ -106,7 +106,7 @@ function GridCell({ day, ...props }: CellProps & Cell) {
         ]}
       >
         <Text variant={isSkip ? 'tab' : 'heading'} colour={isSelected ? 'onAccent' : 'text'}>
-          {isSkip ? t.states.skip : measure ? f.figure(measure) : emptyText}
+          {isSkip ? t.states.skip : measure ? f.formatFigure(measure) : emptyText}
         </Text>
       </View>
     </CellControl>
@@ -122,14 +122,15 @@ export function CellGroup({ cells, firstColumn = 0, ...selection }: CellGroupPro
   const { f } = localization;
   const { amounts, unit } = selection.form;
   const figures = Object.values(amounts).map((amount = 0) =>
-    f.figure({ value: amount / AMOUNT_SCALE, unit }),
+    f.formatFigure({ value: amount / AMOUNT_SCALE, unit }),
   );
-  const { fontSize } = typeStyle('heading', textScale);
+  const { fontSize } = getTextStyle('heading', textScale);
   // A common figure is always counted, so that the layout does not change as it is entered.
   const minCellWidth = estimateMaxWidthEm(['1½', ...figures]) * fontSize + SPACE.s;
-  const getLabel = ({ id, day }: Cell) => f.day(day, id.startsWith('weekly') ? 'weekday' : 'short');
+  const getLabel = ({ id, day }: Cell) =>
+    f.formatDay(day, id.startsWith('weekly') ? 'weekday' : 'short');
 
-  if (largeText || minCellWidth * WEEK > width - 2 * SPACE.xs) {
+  if (largeText || minCellWidth * DAYS_PER_WEEK > width - 2 * SPACE.xs) {
     return (
       <Column gap="xs">
         {cells.map((cell) => (
@@ -152,7 +153,7 @@ export function CellGroup({ cells, firstColumn = 0, ...selection }: CellGroupPro
   );
 }
 
-const useStyles = themed((colours) => ({
+const useStyles = createStylesHook((colours) => ({
   grid: { flexDirection: 'row', flexWrap: 'wrap', rowGap: SPACE.s, marginHorizontal: -2 },
   wideGrid: { marginHorizontal: -SPACE.m },
   // Just under a seventh, so that rounding never wraps the last cell.

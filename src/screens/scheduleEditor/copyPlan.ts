@@ -1,9 +1,9 @@
 import { isUsableWith } from '../../diary/amounts/amount';
-import { amountIn } from '../../diary/amounts/shownAmount';
+import { convertAmount } from '../../diary/amounts/shownAmount';
 import type { Medicine, Schedule } from '../../diary/model';
 import type { Plan } from '../../diary/plan/plan';
-import { getCycleAmount, listCycleQuantities, WEEK } from '../../diary/plan/schedule';
-import { addDays, type Day, daysBetween, later } from '../../diary/time/day';
+import { DAYS_PER_WEEK, getCycleAmount, listCycleQuantities } from '../../diary/plan/schedule';
+import { addDays, type Day, daysBetween, getLaterDay } from '../../diary/time/day';
 import { findCoveringPeriod, reachesDay } from '../../diary/time/period';
 import {
   createEmptyForm,
@@ -16,14 +16,14 @@ import {
 function getPatternKind(pattern: Schedule | undefined): PatternKind {
   if (!pattern) return 'dated';
   if (pattern.cycle.length === 1) return 'daily';
-  return pattern.cycle.length === WEEK ? 'weekly' : 'cycle';
+  return pattern.cycle.length === DAYS_PER_WEEK ? 'weekly' : 'cycle';
 }
 
 /** Returns `segments` in the unit of `medicine`, or unchanged if an amount has no exact value in it. */
 function convertSegments(segments: readonly Schedule[], medicine: Medicine): readonly Schedule[] {
   const converted: Schedule[] = [];
   for (const segment of segments) {
-    const cycle = listCycleQuantities(segment).map((quantity) => amountIn(quantity, medicine));
+    const cycle = listCycleQuantities(segment).map((quantity) => convertAmount(quantity, medicine));
     if (!cycle.every((amount) => amount !== null)) return segments;
     converted.push({ ...segment, unit: medicine.unit, cycle });
   }
@@ -43,7 +43,7 @@ export function copyPlanToForm(
   const segments = convertSegments(plan.segments, medicine);
   const pattern = segments.find(({ id }) => id === plan.pattern?.id);
   const patternStart = addDays(plan.startDate, plan.firstDays.length);
-  const startDate = later(today, plan.startDate);
+  const startDate = getLaterDay(today, plan.startDate);
   const hasBegun = plan.startDate <= today;
   const form: ScheduleFormState = {
     ...createEmptyForm(getPatternKind(pattern), medicine, startDate),

@@ -1,8 +1,15 @@
 import { getMedicine } from '../../diary/amounts/amount';
 import type { Medicine, Period } from '../../diary/model';
-import { WEEK } from '../../diary/plan/schedule';
+import { DAYS_PER_WEEK } from '../../diary/plan/schedule';
 import { MAX_FIRST_AMOUNT_COUNT, type ScheduleDraft } from '../../diary/plan/scheduleDraft';
-import { addDays, type Day, daysBetween, listDays, weekdayOf, weekOf } from '../../diary/time/day';
+import {
+  addDays,
+  type Day,
+  daysBetween,
+  getWeekday,
+  getWeekSpan,
+  listDays,
+} from '../../diary/time/day';
 import { reachesDay } from '../../diary/time/period';
 
 /** 'dated' has an amount for each date, and does not repeat. */
@@ -66,8 +73,8 @@ export function listPatternCells(form: ScheduleFormState, firstWeekday?: number)
     const days = listDaysFrom(patternStart, form.cycleLength);
     return days.map((day, index) => ({ id: `cycle ${index}`, day }));
   }
-  const week = weekOf(patternStart, firstWeekday ?? weekdayOf(patternStart));
-  return listDays(week).map((day) => ({ id: `weekly ${weekdayOf(day)}`, day }));
+  const week = getWeekSpan(patternStart, firstWeekday ?? getWeekday(patternStart));
+  return listDays(week).map((day) => ({ id: `weekly ${getWeekday(day)}`, day }));
 }
 
 /** A weekday with no amount of its own has that of the 'daily' cell. */
@@ -122,7 +129,7 @@ export const setCellAmount = (
  */
 function alignCycle(previous: ScheduleFormState, next: ScheduleFormState): ScheduleFormState {
   const { kind, cycleLength, isCycleAnchored } = previous;
-  if (kind !== 'cycle' || !(isCycleAnchored || cycleLength === WEEK)) return next;
+  if (kind !== 'cycle' || !(isCycleAnchored || cycleLength === DAYS_PER_WEEK)) return next;
   const cycle = listPatternCells(previous).map(({ id }) => previous.amounts[id]);
   const amounts = { ...next.amounts };
   for (const { id, day } of listPatternCells(next)) {

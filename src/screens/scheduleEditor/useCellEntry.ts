@@ -1,7 +1,7 @@
 import { useState } from 'react';
 
 import { getMedicine, isUsableWith } from '../../diary/amounts/amount';
-import { amountIn, showQuantity } from '../../diary/amounts/shownAmount';
+import { convertAmount, showQuantity } from '../../diary/amounts/shownAmount';
 import type { Medicine } from '../../diary/model';
 import { listCycleQuantities } from '../../diary/plan/schedule';
 import type { Localization } from '../../i18n/localization';
@@ -24,7 +24,7 @@ function listPlannedAmounts({ schedules, lastEnded }: Overview, medicine: Medici
   return [...schedules, ...(lastEnded ? [lastEnded] : [])]
     .filter((schedule) => isUsableWith(schedule, medicine))
     .flatMap(listCycleQuantities)
-    .flatMap((quantity) => amountIn(quantity, medicine) ?? []);
+    .flatMap((quantity) => convertAmount(quantity, medicine) ?? []);
 }
 
 const listEnteredAmounts = ({ amounts }: ScheduleFormState) =>
@@ -33,7 +33,7 @@ const listEnteredAmounts = ({ amounts }: ScheduleFormState) =>
 export function getCellLabel(form: ScheduleFormState, cellId: CellId, { t, f }: Localization) {
   const patternCells = listPatternCells(form);
   const cell = [...listDatedCells(form), ...patternCells].find(({ id }) => id === cellId);
-  if (cell) return f.day(cell.day, cellId.startsWith('weekly') ? 'weekday' : 'short');
+  if (cell) return f.formatDay(cell.day, cellId.startsWith('weekly') ? 'weekday' : 'short');
   const hasExceptions = patternCells.some(({ id }) => isWeekdayException(form, id));
   return hasExceptions ? t.scheduleEntry.otherDays : t.scheduleEntry.everyDay;
 }
@@ -59,7 +59,7 @@ export function useCellEntry(form: ScheduleFormState, onChange: (form: ScheduleF
     selectCell(nextId);
     const entryText = t.common.labelled(
       getCellLabel(nextForm, selectedId, localization),
-      f.spokenAmount(showQuantity({ ...getMedicine(form), amount }, form)),
+      f.formatSpokenAmount(showQuantity({ ...getMedicine(form), amount }, form)),
     );
     device.announce(
       nextId ? `${entryText}. ${getCellLabel(nextForm, nextId, localization)}` : entryText,

@@ -1,8 +1,8 @@
 import { type Language, LANGUAGES } from '../../diary/model';
 import { LANGUAGE_NAMES } from '../../i18n/localization';
 import { changeLanguage } from '../../store/profile';
-import { Choice } from '../../ui/chips';
 import { useLocalization } from '../../ui/environment';
+import { Choice } from '../../ui/inputs/chips';
 import { Page } from '../forms/Page';
 import { useAppState } from '../state/store';
 import { useAction } from '../state/useAction';

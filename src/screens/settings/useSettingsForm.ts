@@ -7,22 +7,22 @@ import { useDraft } from '../forms/useDraft';
 import { useLeaveGuard } from '../forms/useLeaveGuard';
 import { useAction } from '../state/useAction';
 
-/** A form that saves settings and closes. `read` may throw a `ValidationError`. */
+/** A form that saves settings and closes. `parseDraft` may throw a `ValidationError`. */
 export function useSettingsForm<Draft extends object>(
-  opening: Draft,
-  read: (draft: Draft) => Partial<Settings>,
+  initialValues: Draft,
+  parseDraft: (draft: Draft) => Partial<Settings>,
 ) {
   const { t } = useLocalization();
-  const run = useAction();
-  const [checked, setChecked] = useState(false);
-  const { draft, edit, unsaved } = useDraft(opening);
-  const leave = useLeaveGuard(unsaved);
-  const save = () =>
-    run(async (store) => {
-      setChecked(true);
-      await changeSettings(store, read(draft));
-      leave();
+  const runAction = useAction();
+  const [isSubmitted, setIsSubmitted] = useState(false);
+  const { draft, updateDraft, hasUnsavedChanges } = useDraft(initialValues);
+  const leaveScreen = useLeaveGuard(hasUnsavedChanges);
+  const submitForm = () =>
+    runAction(async (store) => {
+      setIsSubmitted(true);
+      await changeSettings(store, parseDraft(draft));
+      leaveScreen();
       return t.common.saved;
     });
-  return { draft, edit, checked, save };
+  return { draft, updateDraft, isSubmitted, submitForm };
 }

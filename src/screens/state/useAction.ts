@@ -5,8 +5,8 @@ import { ValidationError } from '../../diary/validation';
 import type { Localization } from '../../i18n/localization';
 import { isStorageFullError } from '../../store/errors';
 import type { AppStore } from '../../store/state';
-import { FileError } from '../../transfer/fileText';
-import { useDialogs } from '../../ui/dialogs';
+import { FileError } from '../../transfer/inputFile';
+import { useDialogs } from '../../ui/dialogs/dialogs';
 import { useLocalization } from '../../ui/environment';
 import { useAppStore } from './store';
 
@@ -14,7 +14,7 @@ function formatFileError({ reason, detail }: FileError, { t, f }: Localization):
   if (!isDay(detail)) return t.fileErrors[reason](detail);
   const formatMessage =
     reason === 'invalidField' ? t.restoreCheck.damagedEntry : t.fileErrors[reason];
-  return formatMessage(f.day(detail, 'date'));
+  return formatMessage(f.formatDay(detail, 'date'));
 }
 
 /** Returns null for an error that the patient's input does not explain. */

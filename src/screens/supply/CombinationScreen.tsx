@@ -1,7 +1,7 @@
 import { useState } from 'react';
 
-import { AMOUNT_SCALE, QUARTER } from '../../diary/amounts/amount';
-import { MAX_AMOUNTS, stepped } from '../../diary/amounts/limits';
+import { AMOUNT_SCALE, QUARTER_TABLET } from '../../diary/amounts/amount';
+import { MAX_AMOUNTS, stepAmount } from '../../diary/amounts/limits';
 import type { CombinationPart } from '../../diary/model';
 import { isCurrentCombination, isValidCombination } from '../../diary/supply/combinations';
 import { sumPartsMg } from '../../diary/supply/dayTablets';
@@ -9,12 +9,12 @@ import { listStrengths } from '../../diary/supply/strengths';
 import type { AppStore } from '../../store/state';
 import { deleteCombination, saveCombination } from '../../store/supply/combinations';
 import { Button } from '../../ui/Button';
-import { useDialogs } from '../../ui/dialogs';
+import { useDialogs } from '../../ui/dialogs/dialogs';
 import { useLocalization } from '../../ui/environment';
-import { ErrorText } from '../../ui/Field';
+import { ErrorText } from '../../ui/inputs/Field';
+import { Stepper } from '../../ui/inputs/Stepper';
 import { Box, Column, ListBox, Row, SideBySide, Spoken } from '../../ui/layout';
 import { SwitchRow } from '../../ui/rows';
-import { Stepper } from '../../ui/Stepper';
 import { Hint, Text } from '../../ui/Text';
 import { Page } from '../forms/Page';
 import { useDraft } from '../forms/useDraft';
@@ -24,7 +24,7 @@ import { useAction } from '../state/useAction';
 import { CombinationView, StrengthIcon } from './LabelledTablets';
 import { useTabletContext } from './useTabletContext';
 
-const HALF = AMOUNT_SCALE / 2;
+const HALF_TABLET = AMOUNT_SCALE / 2;
 
 type PartProps = { part: CombinationPart; step: number; onChange: (count: number) => void };
 
@@ -32,19 +32,19 @@ function PartStepper({ part: { strength, count }, step, onChange }: PartProps) {
   const { f } = useLocalization();
   return (
     <Box>
-      <SideBySide least={150}>
+      <SideBySide minColumnWidth={150}>
         <Row gap="m">
           <StrengthIcon strength={strength} />
           <Text variant="heading">{f.formatStoredMg(strength)}</Text>
         </Row>
         <Stepper
           label={f.describeStrength(strength)}
-          next={(direction) => stepped(count, direction, { step, highest: MAX_AMOUNTS.tablet })}
+          next={(direction) => stepAmount(count, direction, { step, highest: MAX_AMOUNTS.tablet })}
           spoken={f.formatTabletCount}
           onChange={onChange}
         >
           <Text variant="title" centred aria-label={f.formatTabletCount(count)}>
-            {f.figure({ value: count / AMOUNT_SCALE, unit: 'tablet' })}
+            {f.formatFigure({ value: count / AMOUNT_SCALE, unit: 'tablet' })}
           </Text>
         </Stepper>
       </SideBySide>
@@ -55,12 +55,12 @@ function PartStepper({ part: { strength, count }, step, onChange }: PartProps) {
 export function CombinationScreen({ route }: RouteProps<'Combination'>) {
   const { amount } = route.params;
   const { t, f } = useLocalization();
-  const { confirm } = useDialogs();
-  const run = useAction();
+  const { askConfirmation } = useDialogs();
+  const runAction = useAction();
   const { profile, combinations } = useTabletContext();
   const savedParts =
     combinations.filter(isCurrentCombination).find((saved) => saved.amount === amount)?.parts ?? [];
-  const { draft, edit, unsaved } = useDraft({
+  const { draft, updateDraft, hasUnsavedChanges } = useDraft({
     parts: listStrengths(profile)
       .map(
         ({ strength }) =>
@@ -68,42 +68,42 @@ export function CombinationScreen({ route }: RouteProps<'Combination'>) {
       )
       .reverse(),
   });
-  const leave = useLeaveGuard(unsaved);
+  const leaveScreen = useLeaveGuard(hasUnsavedChanges);
   const [usesQuarters, setUsesQuarters] = useState(
-    savedParts.some(({ count }) => count % HALF > 0),
+    savedParts.some(({ count }) => count % HALF_TABLET > 0),
   );
   const [showsMismatch, setShowsMismatch] = useState(false);
   const parts = draft.parts.filter(({ count }) => count > 0);
 
   function setCount(strength: number, count: number) {
-    edit({
+    updateDraft({
       parts: draft.parts.map((part) => (part.strength === strength ? { strength, count } : part)),
     });
     setShowsMismatch(false);
   }
 
-  async function save(store: AppStore) {
+  async function submitForm(store: AppStore) {
     if (!isValidCombination({ amount, parts })) return setShowsMismatch(true);
     await saveCombination(store, { amount, parts });
-    leave();
+    leaveScreen();
     return t.common.saved;
   }
 
-  async function remove(store: AppStore) {
+  async function confirmDeletion(store: AppStore) {
     const question = { title: f.formatTablets(savedParts), message: t.combinations.removeMessage };
-    if (!(await confirm(question, t.combinations.remove))) return null;
+    if (!(await askConfirmation(question, t.combinations.remove))) return null;
     await deleteCombination(store, amount);
-    leave();
+    leaveScreen();
     return t.common.saved;
   }
 
   const footer = (
     <Column>
       <Text variant="heading" aria-live="polite">
-        {t.common.labelled(t.combinations.total, f.mg(sumPartsMg(parts)))}
+        {t.common.labelled(t.combinations.total, f.formatMg(sumPartsMg(parts)))}
       </Text>
       {showsMismatch && <ErrorText>{t.validationErrors.combinationMismatch}</ErrorText>}
-      <Button kind="main" label={t.common.save} onPress={() => run(save)} />
+      <Button kind="main" label={t.common.save} onPress={() => runAction(submitForm)} />
     </Column>
   );
   return (
@@ -114,7 +114,7 @@ export function CombinationScreen({ route }: RouteProps<'Combination'>) {
           <PartStepper
             key={part.strength}
             part={part}
-            step={usesQuarters ? QUARTER : HALF}
+            step={usesQuarters ? QUARTER_TABLET : HALF_TABLET}
             onChange={(count) => setCount(part.strength, count)}
           />
         ))}
@@ -132,7 +132,11 @@ export function CombinationScreen({ route }: RouteProps<'Combination'>) {
         />
       </ListBox>
       {savedParts.length > 0 && (
-        <Button kind="danger" label={t.combinations.remove} onPress={() => run(remove)} />
+        <Button
+          kind="danger"
+          label={t.combinations.remove}
+          onPress={() => runAction(confirmDeletion)}
+        />
       )}
     </Page>
   );

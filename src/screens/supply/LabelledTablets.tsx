@@ -42,7 +42,7 @@ type Props = { parts: readonly CombinationPart[]; size?: number };
 /** Hidden from screen readers, so the text beside it must name the tablets. */
 function LabelledTablets({ parts, size = 60 }: Props) {
   const { textScale, localization } = useEnvironment();
-  const pieces = listLabelledPieces(parts, useProfile(), localization.f.number);
+  const pieces = listLabelledPieces(parts, useProfile(), localization.f.formatNumber);
   const zoom = Math.min(Math.max(textScale, 1), MAX_ZOOM);
   return (
     <Row wraps aria-hidden>

@@ -1,10 +1,10 @@
 import { AMOUNT_SCALE } from '../../diary/amounts/amount';
-import { showComing } from '../../diary/amounts/shownAmount';
+import { showUpcomingQuantity } from '../../diary/amounts/shownAmount';
 import type { CombinationPart, PillBoxDay, TabletPart } from '../../diary/model';
 import type { Day } from '../../diary/time/day';
 import { useLocalization } from '../../ui/environment';
+import { Tablets } from '../../ui/indicators/Tablets';
 import { Box, Row, Spoken } from '../../ui/layout';
-import { Tablets } from '../../ui/Tablets';
 import { Text } from '../../ui/Text';
 import { useProfile } from '../state/store';
 import { CombinationView } from './LabelledTablets';
@@ -24,11 +24,11 @@ type Props = { date: Day; contents: PillBoxDay | null; remark: string | null };
 export function PillBoxDayCard({ date, contents, remark }: Props) {
   const { t, f } = useLocalization();
   const profile = useProfile();
-  const shown = contents?.amount ? showComing(contents, profile) : null;
+  const shown = contents?.amount ? showUpcomingQuantity(contents, profile) : null;
   const parts = contents?.parts ?? [];
   const spokenTexts = [
-    f.day(date, 'long'),
-    shown ? f.spokenAmount(shown) : t.pillBox.leaveEmpty,
+    f.formatDay(date, 'long'),
+    shown ? f.formatSpokenAmount(shown) : t.pillBox.leaveEmpty,
     shown?.unit === 'mg' && f.formatSpokenTablets(parts),
     remark,
   ];
@@ -36,8 +36,8 @@ export function PillBoxDayCard({ date, contents, remark }: Props) {
     <Spoken label={spokenTexts.filter(Boolean).join(', ')}>
       <Box>
         <Row wraps spread style={{ rowGap: 0 }}>
-          <Text variant="heading">{f.day(date, 'long')}</Text>
-          <Text variant="title">{shown ? f.amount(shown) : t.pillBox.leaveEmpty}</Text>
+          <Text variant="heading">{f.formatDay(date, 'long')}</Text>
+          <Text variant="title">{shown ? f.formatAmount(shown) : t.pillBox.leaveEmpty}</Text>
         </Row>
         <DayTablets parts={parts} />
         {remark && <Text colour="attention">{remark}</Text>}

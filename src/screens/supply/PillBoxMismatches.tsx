@@ -41,7 +41,7 @@ export function PillBoxMismatchList({ mismatches }: Props) {
     if (filled.amount === 0) return t.pillBox.nothing;
     const tablets = filled.parts
       ? f.formatTablets(filled.parts)
-      : f.amount(showQuantity(filled, profile));
+      : f.formatAmount(showQuantity(filled, profile));
     return filled.drug === profile.drug ? tablets : `${filled.drug}, ${tablets}`;
   }
 

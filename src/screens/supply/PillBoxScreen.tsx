@@ -11,12 +11,12 @@ import {
   savePillBoxDays,
 } from '../../store/supply/pillBox';
 import { Button } from '../../ui/Button';
-import { Choice } from '../../ui/chips';
-import { useDialogs } from '../../ui/dialogs';
+import { useDialogs } from '../../ui/dialogs/dialogs';
 import { useEnvironment, useLocalization } from '../../ui/environment';
+import { Choice } from '../../ui/inputs/chips';
+import { DayField } from '../../ui/inputs/pickerFields';
 import { Box, Column, Row, Section, Spoken } from '../../ui/layout';
 import { Notice } from '../../ui/Notice';
-import { DayField } from '../../ui/pickerFields';
 import { Text } from '../../ui/Text';
 import { Page } from '../forms/Page';
 import type { RouteProps } from '../routes';
@@ -64,7 +64,7 @@ function Days({ days }: Pick<PillBox, 'days'>) {
 
   function getRemark({ dose, contents, isFilled }: PillBox['days'][number]) {
     if (contents?.amount) return isFilled ? t.pillBox.alreadyFilled : null;
-    return dose ? f.state(dose, today) : t.states.none;
+    return dose ? f.formatDoseState(dose, today) : t.states.none;
   }
 
   return (
@@ -83,28 +83,29 @@ function Days({ days }: Pick<PillBox, 'days'>) {
 
 function EmptyBoxButton() {
   const { t } = useLocalization();
-  const { confirm } = useDialogs();
-  const run = useAction();
+  const { askConfirmation } = useDialogs();
+  const runAction = useAction();
 
   async function clearBox(store: AppStore) {
-    if (!(await confirm({ title: t.pillBox.emptiedMessage }, t.pillBox.emptied))) return null;
+    if (!(await askConfirmation({ title: t.pillBox.emptiedMessage }, t.pillBox.emptied)))
+      return null;
     await clearPillBox(store);
     return t.common.saved;
   }
 
-  return <Button label={t.pillBox.emptied} onPress={() => run(clearBox)} />;
+  return <Button label={t.pillBox.emptied} onPress={() => runAction(clearBox)} />;
 }
 
 export function PillBoxScreen({ navigation }: RouteProps<'PillBox'>) {
   const { t, f } = useLocalization();
   const today = useToday();
-  const run = useAction();
+  const runAction = useAction();
   const [options, setOptions] = useState<PillBoxOptions>({ firstDay: null, dayCount: 7 });
   const { data, failure } = useQuery(readPillBox, options);
   if (!data) return <Page title={t.pillBox.title}>{failure}</Page>;
 
   const saveDays = (days: PillBoxDay[]) =>
-    run(async (store) => {
+    runAction(async (store) => {
       await savePillBoxDays(store, days);
       if (navigation.isFocused()) navigation.goBack();
       return t.common.saved;
@@ -131,7 +132,7 @@ export function PillBoxScreen({ navigation }: RouteProps<'PillBox'>) {
   return (
     <Page title={t.pillBox.title} footer={footer}>
       {lastDay && (
-        <Notice message={t.pillBox.filledUntil(f.day(lastDay, 'long'))}>
+        <Notice message={t.pillBox.filledUntil(f.formatDay(lastDay, 'long'))}>
           <EmptyBoxButton />
         </Notice>
       )}

@@ -1,7 +1,7 @@
 import type { StockEntry } from '../../diary/model';
 import { deleteStockEntry } from '../../store/supply/stock';
 import { CappedList } from '../../ui/CappedList';
-import { useDialogs } from '../../ui/dialogs';
+import { useDialogs } from '../../ui/dialogs/dialogs';
 import { useLocalization } from '../../ui/environment';
 import { Section } from '../../ui/layout';
 import { LinkRow } from '../../ui/rows';
@@ -11,17 +11,20 @@ import { useAction } from '../state/useAction';
 /** `entries` are in the order in which they were made. */
 export function StockEntries({ entries }: { entries: StockEntry[] }) {
   const { t, f } = useLocalization();
-  const { confirm } = useDialogs();
-  const run = useAction();
+  const { askConfirmation } = useDialogs();
+  const runAction = useAction();
 
   const describeEntry = ({ kind, tabletCount }: StockEntry) =>
     t.common.labelled(t.stockEntries[kind], f.formatTabletCount(tabletCount));
 
   const deleteEntry = (entry: StockEntry) =>
-    run(async (store) => {
+    runAction(async (store) => {
       const message =
-        entry.kind === 'count' ? t.supply.deleteCountMessage : f.instant(entry.createdAt, 'date');
-      if (!(await confirm({ title: describeEntry(entry), message }, t.common.delete))) return null;
+        entry.kind === 'count'
+          ? t.supply.deleteCountMessage
+          : f.formatInstant(entry.createdAt, 'date');
+      if (!(await askConfirmation({ title: describeEntry(entry), message }, t.common.delete)))
+        return null;
       await deleteStockEntry(store, entry);
       return t.common.saved;
     });
@@ -34,7 +37,7 @@ export function StockEntries({ entries }: { entries: StockEntry[] }) {
           <LinkRow
             key={entry.id}
             label={describeEntry(entry)}
-            detail={f.instant(entry.createdAt, 'date')}
+            detail={f.formatInstant(entry.createdAt, 'date')}
             onPress={() => deleteEntry(entry)}
           />
         )}

@@ -4,11 +4,11 @@ import type { StockEntry } from '../../diary/model';
 import { parseTabletCount } from '../../diary/supply/stockEntries';
 import { unwrapParsed } from '../../diary/validation';
 import { readStockDetails, saveStockEntry, type StockDetails } from '../../store/supply/stock';
-import { Choice } from '../../ui/chips';
 import { useEnvironment, useLocalization } from '../../ui/environment';
+import { Choice } from '../../ui/inputs/chips';
+import { TextField } from '../../ui/inputs/TextField';
 import { Box, Column, Row } from '../../ui/layout';
 import { Text } from '../../ui/Text';
-import { TextField } from '../../ui/TextField';
 import { Page } from '../forms/Page';
 import { useLeaveGuard } from '../forms/useLeaveGuard';
 import type { RouteProps } from '../routes';
@@ -46,13 +46,13 @@ function StockStatus({ details: { stock, blockingAmount } }: { details: StockDet
 export function StockScreen({ route }: RouteProps<'Stock'>) {
   const { strength } = route.params;
   const { t, f } = useLocalization();
-  const run = useAction();
+  const runAction = useAction();
   const { data: details, failure } = useQuery(readStockDetails, strength);
   const [chosenKind, setChosenKind] = useState<StockEntry['kind']>();
   const [countText, setCountText] = useState('');
   const [isAfterDose, setIsAfterDose] = useState<boolean>();
-  const [isChecked, setIsChecked] = useState(false);
-  const leave = useLeaveGuard(countText !== '');
+  const [isSubmitted, setIsSubmitted] = useState(false);
+  const leaveScreen = useLeaveGuard(countText !== '');
   const title = f.describeStrength(strength);
   if (!details) return <Page title={title}>{failure}</Page>;
 
@@ -60,11 +60,11 @@ export function StockScreen({ route }: RouteProps<'Stock'>) {
   const parsedCount = parseTabletCount(countText, kind ?? 'count');
 
   const saveEntry = (kind: StockEntry['kind']) =>
-    run(async (store) => {
-      setIsChecked(true);
+    runAction(async (store) => {
+      setIsSubmitted(true);
       const tabletCount = unwrapParsed(parsedCount);
       await saveStockEntry(store, { kind, strength, tabletCount, isAfterDose });
-      leave();
+      leaveScreen();
       return t.common.saved;
     });
 
@@ -85,7 +85,7 @@ export function StockScreen({ route }: RouteProps<'Stock'>) {
           label={t.stockFields[kind]}
           hint={kind === 'count' ? t.supply.countHint : undefined}
           error={
-            isChecked && typeof parsedCount === 'string' ? t.validationErrors[parsedCount] : null
+            isSubmitted && typeof parsedCount === 'string' ? t.validationErrors[parsedCount] : null
           }
           value={countText}
           onChange={setCountText}

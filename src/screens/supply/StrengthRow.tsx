@@ -1,7 +1,7 @@
 import { getTabletColour } from '../../diary/supply/strengths';
 import { useLocalization } from '../../ui/environment';
+import { Tablets } from '../../ui/indicators/Tablets';
 import { LinkRow } from '../../ui/rows';
-import { Tablets } from '../../ui/Tablets';
 import { useProfile } from '../state/store';
 
 type Props = { strength: number | null; detail: string; onPress: () => unknown };

@@ -6,11 +6,11 @@ import { changeSettings } from '../../store/profile';
 import { readSupplySummary, type SupplySummary } from '../../store/supply/summary';
 import { Button } from '../../ui/Button';
 import { useLocalization } from '../../ui/environment';
-import { Field } from '../../ui/Field';
+import { Field } from '../../ui/inputs/Field';
+import { Stepper } from '../../ui/inputs/Stepper';
 import { Box, ListBox, Section } from '../../ui/layout';
 import { Notice } from '../../ui/Notice';
 import { LinkRow } from '../../ui/rows';
-import { Stepper } from '../../ui/Stepper';
 import { Text } from '../../ui/Text';
 import { SPACE } from '../../ui/theme';
 import { Page } from '../forms/Page';
@@ -44,7 +44,7 @@ function CombinationSection({ combinations }: Pick<SupplySummary, 'combinations'
 
 function WarningDaysField() {
   const { t } = useLocalization();
-  const run = useAction();
+  const runAction = useAction();
   const dayCount = useProfile().supplyWarningDays;
 
   function getNextDayCount(direction: 1 | -1) {
@@ -53,7 +53,7 @@ function WarningDaysField() {
   }
 
   const saveDayCount = (supplyWarningDays: number) =>
-    run(async (store) => void (await changeSettings(store, { supplyWarningDays })));
+    runAction(async (store) => void (await changeSettings(store, { supplyWarningDays })));
 
   return (
     <Field label={t.supply.warning}>
@@ -115,7 +115,7 @@ function PillBoxRow({ pillBox: { lastDay } }: Pick<SupplySummary, 'pillBox'>) {
       <LinkRow
         glyph={Grid3x2}
         label={t.pillBox.title}
-        detail={lastDay && t.pillBox.filledUntil(f.day(lastDay, 'long'))}
+        detail={lastDay && t.pillBox.filledUntil(f.formatDay(lastDay, 'long'))}
         onPress={() => navigate('PillBox')}
       />
     </ListBox>

@@ -9,21 +9,21 @@ import {
 } from '../../diary/tablets/drugs';
 import { Button } from '../../ui/Button';
 import { useLocalization } from '../../ui/environment';
+import { TextField } from '../../ui/inputs/TextField';
 import { ListBox, Section } from '../../ui/layout';
 import { LinkRow } from '../../ui/rows';
-import { TextField } from '../../ui/TextField';
 import { Page } from '../forms/Page';
 
 const SHOWN_BRAND_COUNT = 3;
 
 export function DrugPicker({ onPick }: { onPick: (drug: string) => void }) {
   const { t, language } = useLocalization();
-  const words = t.drugPicker;
-  const [typed, setTyped] = useState('');
-  const [unlisted, setUnlisted] = useState(false);
-  const matches = searchDrugs(typed, language);
-  const unsuited = findNonAntagonist(typed);
-  const name = typed.trim();
+  const messages = t.drugPicker;
+  const [searchText, setSearchText] = useState('');
+  const [isUnlisted, setIsUnlisted] = useState(false);
+  const matches = searchDrugs(searchText, language);
+  const nonAntagonist = findNonAntagonist(searchText);
+  const name = searchText.trim();
   const historicalDrugs = name ? [] : matches.filter(({ substance }) => substance.isHistorical);
 
   function renderDrugRow({ name, substance }: DrugName) {
@@ -39,36 +39,36 @@ export function DrugPicker({ onPick }: { onPick: (drug: string) => void }) {
     );
   }
 
-  const proceed = (
+  const continueButton = (
     <Button
       kind="main"
       label={t.common.continue}
-      disabled={!name || !!unsuited}
+      disabled={!name || !!nonAntagonist}
       onPress={() => onPick(name)}
     />
   );
   return (
-    <Page title={t.setup.drugTitle} footer={unlisted && proceed}>
+    <Page title={t.setup.drugTitle} footer={isUnlisted && continueButton}>
       <TextField
-        label={unlisted ? words.otherName : words.search}
-        autoFocus={unlisted}
-        value={typed}
-        onChange={setTyped}
-        error={unsuited && words.notAntagonist(unsuited)}
-        hint={unlisted || unsuited || matches.length > 0 ? undefined : words.noMatch}
+        label={isUnlisted ? messages.otherName : messages.search}
+        autoFocus={isUnlisted}
+        value={searchText}
+        onChange={setSearchText}
+        error={nonAntagonist && messages.notAntagonist(nonAntagonist)}
+        hint={isUnlisted || nonAntagonist || matches.length > 0 ? undefined : messages.noMatch}
       />
-      {!unlisted && !unsuited && (
+      {!isUnlisted && !nonAntagonist && (
         <>
           <ListBox>
             {matches.filter((drug) => !historicalDrugs.includes(drug)).map(renderDrugRow)}
             <LinkRow
-              label={words.other}
-              detail={words.otherHint}
-              onPress={() => setUnlisted(true)}
+              label={messages.other}
+              detail={messages.otherHint}
+              onPress={() => setIsUnlisted(true)}
             />
           </ListBox>
           {historicalDrugs.length > 0 && (
-            <Section title={words.historical}>
+            <Section title={messages.historical}>
               <ListBox>{historicalDrugs.map(renderDrugRow)}</ListBox>
             </Section>
           )}

@@ -4,7 +4,7 @@ import { useState } from 'react';
 import { AMOUNT_SCALE } from '../../diary/amounts/amount';
 import type { Medicine } from '../../diary/model';
 import { hasSeveralStrengths } from '../../diary/supply/strengths';
-import { isSameSubstance, proposedUnit } from '../../diary/tablets/drugs';
+import { getDefaultUnit, isSameSubstance } from '../../diary/tablets/drugs';
 import { getCorrectedMedicine, type MedicineSwitch } from '../../diary/tablets/medicineChange';
 import { unwrapParsed } from '../../diary/validation';
 import {
@@ -24,7 +24,7 @@ import type { RouteProps, Routes } from '../routes';
 import { useProfile } from '../state/store';
 import { useAction } from '../state/useAction';
 import { DrugPicker } from './DrugPicker';
-import { readStrength, StrengthField, UnitChoice } from './medicineFields';
+import { parseStrength, StrengthField, UnitChoice } from './medicineFields';
 import { ObsoleteDoses } from './ObsoleteDoses';
 import { StrengthList } from './StrengthList';
 import { useConfirmSupplyLosses } from './supplyLosses';
@@ -36,27 +36,27 @@ export function MedicineScreen({ navigation }: RouteProps<'Medicine'>) {
   const { t, f } = useLocalization();
   const profile = useProfile();
   const { drug, unit, strength } = profile;
-  const run = useAction();
+  const runAction = useAction();
   const askKindOfChange = useAskKindOfChange();
   const { confirmStrength } = useConfirmUnusualValues();
   const confirmSupplyLosses = useConfirmSupplyLosses();
-  const [checked, setChecked] = useState(false);
+  const [isSubmitted, setIsSubmitted] = useState(false);
   const [step, setStep] = useState<Step>(null);
   const saved = {
     drug,
     unit,
-    strength: strength === null ? '' : f.number(strength / AMOUNT_SCALE),
+    strength: strength === null ? '' : f.formatNumber(strength / AMOUNT_SCALE),
   };
   // Only the edits are kept, because listing a strength changes the profile while this form is open.
   const [edits, setEdits] = useState<Partial<typeof saved>>({});
-  const edit = (fields: typeof edits) => setEdits((current) => ({ ...current, ...fields }));
+  const updateDraft = (fields: typeof edits) => setEdits((current) => ({ ...current, ...fields }));
   const draft = { ...saved, ...edits };
-  const unsaved = JSON.stringify(draft) !== JSON.stringify(saved);
-  const leave = useLeaveGuard(unsaved, step && (() => setStep(null)));
+  const hasUnsavedChanges = JSON.stringify(draft) !== JSON.stringify(saved);
+  const leaveScreen = useLeaveGuard(hasUnsavedChanges, step && (() => setStep(null)));
 
-  async function save(store: AppStore) {
-    setChecked(true);
-    const next = { ...draft, strength: unwrapParsed(readStrength(draft.strength)) };
+  async function submitForm(store: AppStore) {
+    setIsSubmitted(true);
+    const next = { ...draft, strength: unwrapParsed(parseStrength(draft.strength)) };
     if (next.strength !== strength && !(await confirmStrength(next.drug, next.strength)))
       return null;
     const preview = await previewMedicineSwitch(store, next);
@@ -69,7 +69,7 @@ export function MedicineScreen({ navigation }: RouteProps<'Medicine'>) {
     if (kind === 'unit') await changeSettings(store, { unit: next.unit });
     else if (kind === 'switch') await saveMedicineSwitch(store, next);
     else await saveMedicineCorrection(store, medicine);
-    leave();
+    leaveScreen();
     return t.common.saved;
   }
 
@@ -77,8 +77,8 @@ export function MedicineScreen({ navigation }: RouteProps<'Medicine'>) {
     // Another substance's strength is never carried over.
     const fields = isSameSubstance(picked, drug)
       ? saved
-      : { unit: proposedUnit(picked), strength: '' };
-    edit({ ...fields, drug: picked });
+      : { unit: getDefaultUnit(picked), strength: '' };
+    updateDraft({ ...fields, drug: picked });
     setStep(null);
   }
 
@@ -89,15 +89,15 @@ export function MedicineScreen({ navigation }: RouteProps<'Medicine'>) {
 
   if (step === 'drug') return <DrugPicker onPick={selectDrug} />;
   if (step) {
-    const proceed = async (store: AppStore) => {
+    const submitSwitch = async (store: AppStore) => {
       await saveMedicineSwitch(store, step.next);
-      leave(() => navigation.replace('ScheduleEditor'));
+      leaveScreen(() => navigation.replace('ScheduleEditor'));
       return t.common.saved;
     };
-    return <ObsoleteDoses preview={step.preview} onConfirm={() => run(proceed)} />;
+    return <ObsoleteDoses preview={step.preview} onConfirm={() => runAction(submitSwitch)} />;
   }
   return (
-    <Page title={t.medicine.title} onSave={() => run(save)}>
+    <Page title={t.medicine.title} onSave={() => runAction(submitForm)}>
       <ListBox>
         <LinkRow
           glyph={Pill}
@@ -108,15 +108,15 @@ export function MedicineScreen({ navigation }: RouteProps<'Medicine'>) {
       </ListBox>
       {(!hasSeveralStrengths(profile) || draft.drug !== drug) && (
         <>
-          <UnitChoice value={draft.unit} onChange={(unit) => edit({ unit })} />
+          <UnitChoice value={draft.unit} onChange={(unit) => updateDraft({ unit })} />
           <StrengthField
             value={draft.strength}
-            onChange={(strength) => edit({ strength })}
-            checked={checked}
+            onChange={(strength) => updateDraft({ strength })}
+            isSubmitted={isSubmitted}
           />
         </>
       )}
-      <StrengthList hasUnsavedEdits={unsaved} onOpen={openStrength} />
+      <StrengthList hasUnsavedEdits={hasUnsavedChanges} onOpen={openStrength} />
     </Page>
   );
 }

@@ -31,7 +31,7 @@ export function ObsoleteDoses({ preview, onConfirm }: Props) {
           row={(dose) => (
             <FactRow
               key={dose.date}
-              label={f.day(dose.date, 'short')}
+              label={f.formatDay(dose.date, 'short')}
               value={f.describePlannedAmount(dose, profile)}
             />
           )}

@@ -13,11 +13,11 @@ import {
   saveTabletColour,
 } from '../../store/supply/strengths';
 import { Button } from '../../ui/Button';
-import { Choice } from '../../ui/chips';
-import { useDialogs } from '../../ui/dialogs';
-import { themed, useLocalization } from '../../ui/environment';
+import { useDialogs } from '../../ui/dialogs/dialogs';
+import { createStylesHook, useLocalization } from '../../ui/environment';
+import { Choice } from '../../ui/inputs/chips';
+import { TextField } from '../../ui/inputs/TextField';
 import { Hint } from '../../ui/Text';
-import { TextField } from '../../ui/TextField';
 import { Page } from '../forms/Page';
 import { useConfirmUnusualValues } from '../forms/useConfirmUnusualValues';
 import { useDraft } from '../forms/useDraft';
@@ -25,7 +25,7 @@ import { useLeaveGuard } from '../forms/useLeaveGuard';
 import type { RouteProps } from '../routes';
 import { useProfile } from '../state/store';
 import { useAction } from '../state/useAction';
-import { readStrength } from './medicineFields';
+import { parseStrength } from './medicineFields';
 import { describeSupplyLosses } from './supplyLosses';
 
 type ColourProps = {
@@ -55,51 +55,55 @@ export function StrengthScreen({ route: { params: original } }: RouteProps<'Stre
   const localization = useLocalization();
   const { t, f } = localization;
   const profile = useProfile();
-  const { confirm } = useDialogs();
+  const { askConfirmation } = useDialogs();
   const { confirmStrength } = useConfirmUnusualValues();
-  const run = useAction();
-  const [isChecked, setIsChecked] = useState(false);
-  const { draft, edit, unsaved } = useDraft({ text: '', colour: original?.colour });
-  const leave = useLeaveGuard(unsaved);
-  const typedStrength = readStrength(draft.text) ?? 'strengthInvalid';
+  const runAction = useAction();
+  const [isSubmitted, setIsSubmitted] = useState(false);
+  const { draft, updateDraft, hasUnsavedChanges } = useDraft({
+    text: '',
+    colour: original?.colour,
+  });
+  const leaveScreen = useLeaveGuard(hasUnsavedChanges);
+  const typedStrength = parseStrength(draft.text) ?? 'strengthInvalid';
 
   async function confirmMoveToMg(): Promise<boolean> {
     if (profile.unit === 'mg' || profile.strength === null) return true;
     const message = t.strengths.moveMessage(f.formatStoredMg(profile.strength));
-    return confirm({ title: t.strengths.moveTitle, message }, t.strengths.move, 'main');
+    return askConfirmation({ title: t.strengths.moveTitle, message }, t.strengths.move, 'main');
   }
 
-  async function save(store: AppStore) {
+  async function submitForm(store: AppStore) {
     const colour = draft.colour ?? null;
     if (original) {
       await saveTabletColour(store, { strength: original.strength, colour });
     } else {
-      setIsChecked(true);
+      setIsSubmitted(true);
       const strength = unwrapParsed(typedStrength);
       assertValid(!hasStrength(profile, strength), 'strengthListInvalid');
       if (!(await confirmStrength(profile.drug, strength))) return null;
       if (!(await confirmMoveToMg())) return null;
       await saveNewStrength(store, { strength, colour });
     }
-    leave();
+    leaveScreen();
     return t.common.saved;
   }
 
   const removeStrength = (strength: number) =>
-    run(async (store) => {
+    runAction(async (store) => {
       const losses = await previewStrengthRemoval(store, strength);
       const title = t.strengths.removeTitle(f.formatStoredMg(strength));
       const lines = [t.strengths.planStays, ...describeSupplyLosses(losses, localization)];
-      if (!(await confirm({ title, message: lines.join('\n') }, t.strengths.remove))) return null;
+      if (!(await askConfirmation({ title, message: lines.join('\n') }, t.strengths.remove)))
+        return null;
       await deleteStrength(store, strength);
-      leave();
+      leaveScreen();
       return t.common.saved;
     });
 
   return (
     <Page
       title={original ? f.describeStrength(original.strength) : t.strengths.add}
-      onSave={() => run(save)}
+      onSave={() => runAction(submitForm)}
     >
       {!original && (
         <TextField
@@ -107,15 +111,15 @@ export function StrengthScreen({ route: { params: original } }: RouteProps<'Stre
           label={t.strengths.field}
           hint={t.medicine.strengthHint}
           error={
-            isChecked && typeof typedStrength === 'string'
+            isSubmitted && typeof typedStrength === 'string'
               ? t.validationErrors[typedStrength]
               : null
           }
           value={draft.text}
-          onChange={(text) => edit({ text })}
+          onChange={(text) => updateDraft({ text })}
         />
       )}
-      <ColourChoice value={draft.colour} onChange={(colour) => edit({ colour })} />
+      <ColourChoice value={draft.colour} onChange={(colour) => updateDraft({ colour })} />
       <Hint>{t.strengths.colourHint}</Hint>
       {original && profile.strengths.length > 1 && (
         <Button
@@ -128,7 +132,7 @@ export function StrengthScreen({ route: { params: original } }: RouteProps<'Stre
   );
 }
 
-const useStyles = themed((colours) => ({
+const useStyles = createStylesHook((colours) => ({
   swatch: {
     width: 28,
     height: 28,

@@ -2,7 +2,7 @@ import type { Medicine } from '../../diary/model';
 import type { SupplyLosses } from '../../diary/supply/strengthChange';
 import type { Localization } from '../../i18n/localization';
 import { previewSupplyLosses } from '../../store/supply/strengths';
-import { useDialogs } from '../../ui/dialogs';
+import { useDialogs } from '../../ui/dialogs/dialogs';
 import { useLocalization } from '../../ui/environment';
 import { useAppStore } from '../state/store';
 
@@ -24,12 +24,15 @@ export function useConfirmSupplyLosses() {
   const localization = useLocalization();
   const { strengths: messages, common } = localization.t;
   const store = useAppStore();
-  const { confirm } = useDialogs();
+  const { askConfirmation } = useDialogs();
   return async (next: Medicine, kind: 'switch' | 'correction'): Promise<boolean> => {
     const losses = await previewSupplyLosses(store, next, kind);
     const lines = describeSupplyLosses(losses, localization);
     if (losses.removesStrengths) lines.unshift(messages.removedStrengths);
     if (lines.length === 0) return true;
-    return confirm({ title: messages.lossTitle, message: lines.join('\n') }, common.continue);
+    return askConfirmation(
+      { title: messages.lossTitle, message: lines.join('\n') },
+      common.continue,
+    );
   };
 }

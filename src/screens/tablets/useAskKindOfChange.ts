@@ -2,7 +2,7 @@ import { AMOUNT_SCALE } from '../../diary/amounts/amount';
 import type { Medicine } from '../../diary/model';
 import { getCorrectedMedicine } from '../../diary/tablets/medicineChange';
 import { readCorrectionStart } from '../../store/profile';
-import { useDialogs } from '../../ui/dialogs';
+import { useDialogs } from '../../ui/dialogs/dialogs';
 import { useLocalization } from '../../ui/environment';
 import { useAppStore, useProfile } from '../state/store';
 
@@ -14,24 +14,27 @@ export function useAskKindOfChange() {
   const messages = t.medicine;
   const store = useAppStore();
   const profile = useProfile();
-  const { ask, confirm } = useDialogs();
+  const { askChoice, askConfirmation } = useDialogs();
 
   return async (next: Medicine): Promise<Kind | null> => {
     const sameDrug = next.drug === profile.drug;
     if (sameDrug && next.strength === profile.strength) {
       if (next.strength !== null || next.unit === profile.unit) return 'unit';
       const warning = { title: messages.unitWarningTitle, message: messages.unitWarning };
-      return (await confirm(warning, messages.changeUnit, 'main')) ? 'unit' : null;
+      return (await askConfirmation(warning, messages.changeUnit, 'main')) ? 'unit' : null;
     }
     if (sameDrug && profile.strength === null && next.strength !== null) {
-      return ask({ title: messages.firstStrengthTitle(f.mg(next.strength / AMOUNT_SCALE)) }, [
-        { label: messages.firstStrengthYes, value: 'correction' },
-        { label: messages.firstStrengthNo, value: 'switch' },
-      ]);
+      return askChoice(
+        { title: messages.firstStrengthTitle(f.formatMg(next.strength / AMOUNT_SCALE)) },
+        [
+          { label: messages.firstStrengthYes, value: 'correction' },
+          { label: messages.firstStrengthNo, value: 'switch' },
+        ],
+      );
     }
-    const oldName = f.medicine(profile);
-    const kind = await ask(
-      { title: messages.whyTitle, message: `${oldName} → ${f.medicine(next)}` },
+    const oldName = f.formatMedicine(profile);
+    const kind = await askChoice(
+      { title: messages.whyTitle, message: `${oldName} → ${f.formatMedicine(next)}` },
       [
         { label: messages.switched, value: 'switch' },
         { label: messages.mistaken, value: 'correction' },
@@ -39,11 +42,11 @@ export function useAskKindOfChange() {
     );
     if (kind !== 'correction') return kind;
     const corrected = getCorrectedMedicine(next, profile);
-    const firstDay = f.day(await readCorrectionStart(store, corrected), 'date');
+    const firstDay = f.formatDay(await readCorrectionStart(store, corrected), 'date');
     const strengths = corrected.strength === profile.strength ? profile.strengths : [];
-    const newName = f.medicine({ ...corrected, strengths });
+    const newName = f.formatMedicine({ ...corrected, strengths });
     const message = messages.correctMessage(oldName, newName, firstDay);
-    return (await confirm({ title: messages.correctTitle, message }, messages.correct))
+    return (await askConfirmation({ title: messages.correctTitle, message }, messages.correct))
       ? kind
       : null;
   };

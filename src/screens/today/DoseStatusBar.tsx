@@ -5,11 +5,11 @@ import { Animated, View } from 'react-native';
 
 import type { Dose } from '../../diary/model';
 import { getDoseState } from '../../diary/plan/dose';
-import { epochOf, MINUTE_MS } from '../../diary/time/instant';
-import { themed, useEnvironment, useLocalization } from '../../ui/environment';
+import { getEpochMs, MINUTE_MS } from '../../diary/time/instant';
+import { createStylesHook, useEnvironment, useLocalization } from '../../ui/environment';
 import { Icon } from '../../ui/Icon';
+import { StateMark } from '../../ui/indicators/StateMark';
 import { Row } from '../../ui/layout';
-import { StateMark } from '../../ui/StateMark';
 import { Text } from '../../ui/Text';
 import { RADIUS, SPACE } from '../../ui/theme';
 import { useEntrance } from '../../ui/useEntrance';
@@ -88,7 +88,9 @@ export function ConfirmBar({ hasWarning }: { hasWarning: boolean }) {
 
 function TakenMark({ takenAt }: Pick<Dose, 'takenAt'>) {
   const styles = useStyles();
-  const isNew = useAppState(({ now }) => !!takenAt && now.epochMs - epochOf(takenAt) < MINUTE_MS);
+  const isNew = useAppState(
+    ({ now }) => !!takenAt && now.epochMs - getEpochMs(takenAt) < MINUTE_MS,
+  );
   const scale = useEntrance(isNew);
   return (
     <Animated.View
@@ -124,7 +126,7 @@ export function StateBar({ dose, title }: { dose: Dose; title: string }) {
   );
 }
 
-const useStyles = themed((colours) => ({
+const useStyles = createStylesHook((colours) => ({
   bar: {
     minHeight: 68,
     marginTop: SPACE.s,

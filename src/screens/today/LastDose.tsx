@@ -1,7 +1,7 @@
 import Clock from 'lucide-react-native/icons/clock';
 
 import { daysBetween } from '../../diary/time/day';
-import { dayOfInstant, timeOfInstant } from '../../diary/time/instant';
+import { getInstantDay, getInstantTime } from '../../diary/time/instant';
 import type { AppState } from '../../store/state';
 import { Notice } from '../../ui/Notice';
 import { useAppState } from '../state/store';
@@ -12,11 +12,12 @@ export function selectLastDoseText(state: AppState): string {
   const { t, f } = state.localization;
   const dose = state.overview.lastTaken;
   if (!dose) return '';
-  if (!dose.takenAt) return t.common.labelled(t.today.lastDose, f.day(dose.date, 'full'));
-  const daysAgo = daysBetween(dayOfInstant(dose.takenAt), state.now.day);
+  if (!dose.takenAt) return t.common.labelled(t.today.lastDose, f.formatDay(dose.date, 'full'));
+  const daysAgo = daysBetween(getInstantDay(dose.takenAt), state.now.day);
   const formatNearDay = [t.today.todayAt, t.today.yesterdayAt][daysAgo];
   const time =
-    formatNearDay?.(f.time(timeOfInstant(dose.takenAt))) ?? f.instant(dose.takenAt, 'full');
+    formatNearDay?.(f.formatTime(getInstantTime(dose.takenAt))) ??
+    f.formatInstant(dose.takenAt, 'full');
   const elapsedText = selectElapsedText(state)?.replaceAll(' ', '\u00a0');
   return t.common.labelled(t.today.lastDose, elapsedText ? `${time} (${elapsedText})` : time);
 }

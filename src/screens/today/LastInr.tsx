@@ -3,12 +3,12 @@ import { View } from 'react-native';
 
 import { getReadingPosition, getTargetRange } from '../../diary/inr/targetRange';
 import type { Reading } from '../../diary/model';
-import { timeOfInstant } from '../../diary/time/instant';
+import { getInstantTime } from '../../diary/time/instant';
 import { IconButton } from '../../ui/Button';
 import { useLocalization } from '../../ui/environment';
+import { RangeBadge } from '../../ui/indicators/RangeBadge';
+import { RangeScale } from '../../ui/indicators/RangeScale';
 import { Box, Row, Spoken } from '../../ui/layout';
-import { RangeBadge } from '../../ui/RangeBadge';
-import { RangeScale } from '../../ui/RangeScale';
 import { Hint, Text } from '../../ui/Text';
 import { SPACE } from '../../ui/theme';
 import { useRoutes } from '../routes';
@@ -19,15 +19,15 @@ function Result({ reading, showsTime }: { reading: Reading; showsTime: boolean }
   const position = getReadingPosition(reading, useProfile());
   const detail = [
     reading.source && t.readingDetails.sources[reading.source],
-    showsTime && reading.measuredAt && f.time(timeOfInstant(reading.measuredAt)),
+    showsTime && reading.measuredAt && f.formatTime(getInstantTime(reading.measuredAt)),
   ]
     .filter(Boolean)
     .join(', ');
-  const spokenValue = t.common.labelled(t.today.lastInr, f.inrWithSource(reading));
+  const spokenValue = t.common.labelled(t.today.lastInr, f.formatInrWithSource(reading));
   return (
-    <Spoken label={[spokenValue, t.inr.badge[position], f.measured(reading)].join(', ')}>
+    <Spoken label={[spokenValue, t.inr.badge[position], f.formatReadingTime(reading)].join(', ')}>
       <Row wraps gap="m" style={{ rowGap: 0 }}>
-        <Text variant="figure">{f.inr(reading)}</Text>
+        <Text variant="figure">{f.formatInr(reading)}</Text>
         <RangeBadge position={position} />
         {detail ? <Hint>{detail}</Hint> : null}
       </Row>
@@ -47,7 +47,7 @@ export function LastInr() {
       <Row>
         <View style={{ flex: 1 }}>
           <Text variant="label">{t.today.lastInr}</Text>
-          <Hint>{date ? f.day(date, 'date') : t.today.noneYet}</Hint>
+          <Hint>{date ? f.formatDay(date, 'date') : t.today.noneYet}</Hint>
         </View>
         <IconButton
           kind="tinted"

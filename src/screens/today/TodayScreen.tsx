@@ -5,10 +5,10 @@ import { Screen } from '../../ui/Screen';
 import { useToday } from '../state/store';
 import { NextCheckRow } from '../visit/NextCheckRow';
 import { LastInr } from './LastInr';
-import { TodayNotices } from './TodayNotices';
+import { TodayNotices } from './notices/TodayNotices';
+import { useTodayNotices } from './notices/useTodayNotices';
 import { TodaysDose } from './TodaysDose';
 import { TodaysNotes } from './TodaysNotes';
-import { useTodayNotices } from './useTodayNotices';
 import { WeekStrip } from './WeekStrip';
 
 /** Nothing goes above the dose, so no notice can move it under a finger or out of view. */
@@ -39,7 +39,7 @@ export function TodayScreen() {
   const { t, f } = localization;
   const today = useToday();
   return (
-    <Screen inTabs title={t.tabs.Today} subtitle={f.day(today, largeText ? 'short' : 'long')}>
+    <Screen inTabs title={t.tabs.Today} subtitle={f.formatDay(today, largeText ? 'short' : 'long')}>
       <Column gap="m">
         <DoseAndNotices />
         <WeekStrip />

@@ -9,8 +9,8 @@ import { getTabletColour } from '../../diary/supply/strengths';
 import { getDrawnTabletCount } from '../../graphics/tabletShapes';
 import { Button } from '../../ui/Button';
 import { useEnvironment, useLocalization } from '../../ui/environment';
+import { Tablets } from '../../ui/indicators/Tablets';
 import { Column, Row } from '../../ui/layout';
-import { Tablets } from '../../ui/Tablets';
 import { Hint, Text } from '../../ui/Text';
 import { SPACE } from '../../ui/theme';
 import { Touchable } from '../../ui/Touchable';
@@ -49,11 +49,11 @@ function LargeAmount({ dose, shown }: DoseProps) {
   const { f } = useLocalization();
   const { width, largeText } = useEnvironment();
   const colour = getTabletColour(useProfile(), dose.strength);
-  const detail = f.amountDetail(shown);
+  const detail = f.formatAmountDetail(shown);
   if (shown.outdated || shown.value === 0) {
     return (
       <>
-        <Text variant={shown.outdated ? 'title' : 'display'}>{f.amount(shown)}</Text>
+        <Text variant={shown.outdated ? 'title' : 'display'}>{f.formatAmount(shown)}</Text>
         {detail ? <Hint>{detail}</Hint> : null}
       </>
     );
@@ -65,8 +65,8 @@ function LargeAmount({ dose, shown }: DoseProps) {
       zoom={width < 360 && !largeText ? 0.75 : 1}
     />
   );
-  const figure = f.figure(shown);
-  const unitWord = f.unitWord(shown);
+  const figure = f.formatFigure(shown);
+  const unitWord = f.formatUnit(shown);
   // After a long unit such as "comprimidos", the drawing would take a line of its own.
   const drawsBesideFigure = !largeText && unitWord.length <= MAX_SHORT_UNIT_LENGTH;
   return (
@@ -94,13 +94,14 @@ function DoseButton({ dose, shown, hasWarning }: DoseProps & { hasWarning: boole
   const { localization, largeText } = useEnvironment();
   const { t, f } = localization;
   const { navigate } = useRoutes();
-  const { tap } = useConfirming();
+  const { tapDose } = useConfirming();
   const profile = useProfile();
   const { date } = dose;
   const state = getDoseState(dose, date);
   const isConfirmable = state !== 'skip' && !shown.outdated;
   const isPending = isConfirmable && state === 'planned';
-  const stateText = state === 'skip' ? f.describeSkipDay(profile.drug) : f.state(dose, date);
+  const stateText =
+    state === 'skip' ? f.describeSkipDay(profile.drug) : f.formatDoseState(dose, date);
   const combination = findShownCombination(dose, useTabletContext());
   const tablets = combination && <CombinationView parts={combination} />;
   const showsTabletsLast = largeText && !isPending;
@@ -109,14 +110,14 @@ function DoseButton({ dose, shown, hasWarning }: DoseProps & { hasWarning: boole
     <Hint>{t.common.labelled(t.states.planned, f.describePlannedAmount(dose, profile))}</Hint>
   );
   const skipReason = state === 'skip' && dose.note;
-  const medicineLine = <Hint>{shown.unit === 'tablet' ? f.medicine(dose) : dose.drug}</Hint>;
+  const medicineLine = <Hint>{shown.unit === 'tablet' ? f.formatMedicine(dose) : dose.drug}</Hint>;
   const spokenParts = [
     dose.drug,
-    f.spokenAmount(shown),
+    f.formatSpokenAmount(shown),
     combination && f.formatSpokenTablets(combination),
-    f.amountDetail(shown),
+    f.formatAmountDetail(shown),
     stateText,
-    f.stateDetail(dose, profile, date),
+    f.formatStateDetail(dose, profile, date),
     skipReason,
     isPending && hasWarning && t.today.warningBelow,
   ];
@@ -125,7 +126,7 @@ function DoseButton({ dose, shown, hasWarning }: DoseProps & { hasWarning: boole
       testID="today-dose"
       label={spokenParts.filter(Boolean).join(', ')}
       accessibilityHint={isPending ? t.today.tapToConfirm : undefined}
-      onPress={() => (isConfirmable ? tap(dose) : navigate('DoseEditor', { date }))}
+      onPress={() => (isConfirmable ? tapDose(dose) : navigate('DoseEditor', { date }))}
       style={{ gap: 2, padding: SPACE.l }}
     >
       {!largeText && medicineLine}

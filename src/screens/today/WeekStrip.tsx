@@ -2,14 +2,14 @@ import { memo } from 'react';
 import { View } from 'react-native';
 
 import { addDays, daysBetween } from '../../diary/time/day';
-import { themed, useEnvironment, useLocalization } from '../../ui/environment';
+import { createStylesHook, useEnvironment, useLocalization } from '../../ui/environment';
+import { StateMark } from '../../ui/indicators/StateMark';
 import { ListBox } from '../../ui/layout';
 import { ROW_PADDING } from '../../ui/rows';
-import { StateMark } from '../../ui/StateMark';
 import { Hint, Text } from '../../ui/Text';
-import { RADIUS, SPACE, TARGET } from '../../ui/theme';
+import { MIN_TARGET_SIZE, RADIUS, SPACE } from '../../ui/theme';
 import { Touchable } from '../../ui/Touchable';
-import { type DayView, useDayViews } from '../calendar/days';
+import { type DayView, useDayViews } from '../calendar/dayViews';
 import { useRoutes } from '../routes';
 import { useAppState, useToday } from '../state/store';
 import { selectLastDoseText } from './LastDose';
@@ -38,7 +38,7 @@ const DayCell = memo(function DayCell(props: CellProps) {
     >
       <View style={[styles.weekday, isToday && styles.today]}>
         <Text variant={isToday ? 'caption' : 'small'} colour={isToday ? 'onAccent' : 'soft'}>
-          {f.shortWeekday(day)}
+          {f.formatShortWeekday(day)}
         </Text>
       </View>
       <View
@@ -71,7 +71,8 @@ function useVisibleDays(): DayView[] {
   const figureWidths = days.map(({ state, figure }) =>
     state === 'skip' ? 0 : figure.length * DIGIT_WIDTH + SPACE.s,
   );
-  const cellWidth = Math.max(TARGET, ...figureWidths) * Math.min(Math.max(textScale, 1), 2);
+  const cellWidth =
+    Math.max(MIN_TARGET_SIZE, ...figureWidths) * Math.min(Math.max(textScale, 1), 2);
   const otherDayCount = Math.max(Math.floor((width - 2 * SPACE.l) / cellWidth) - 1, 0);
   return days.filter(({ day }) => {
     const offset = daysBetween(today, day);
@@ -109,7 +110,7 @@ export function WeekStrip() {
   );
 }
 
-const useStyles = themed((colours) => ({
+const useStyles = createStylesHook((colours) => ({
   strip: { flexDirection: 'row', justifyContent: 'center', padding: SPACE.s },
   cell: { flex: 1, gap: SPACE.xs, padding: 2, borderRadius: RADIUS },
   weekday: { alignItems: 'center', paddingVertical: 2, borderRadius: RADIUS },

@@ -1,10 +1,10 @@
-import { takenRecently } from '../../diary/intake/confirming';
+import { isRecentlyTaken } from '../../diary/intake/confirming';
 import { isDayAmbiguous } from '../../diary/intake/intakeQuestions';
 import { wasAheadOfClock } from '../../diary/intake/intakeTimes';
 import { isDue } from '../../diary/plan/dose';
 import { findAmountWithoutCombination } from '../../diary/supply/dayTablets';
 import { addDays } from '../../diary/time/day';
-import { epochOf, HOUR_MS } from '../../diary/time/instant';
+import { getEpochMs, HOUR_MS } from '../../diary/time/instant';
 import { summarizeZoneChange } from '../../diary/time/zoneChange';
 import type { AppState } from '../../store/state';
 import { selectClockContext } from '../state/store';
@@ -34,13 +34,15 @@ export function selectUnconfirmedPair(state: AppState) {
 export function selectLastDosePlacement({ overview: { lastTaken }, now }: AppState) {
   if (!lastTaken) return null;
   if (lastTaken.date === now.day) return 'dose';
-  return takenRecently(lastTaken, now.epochMs) ? 'warning' : 'week';
+  return isRecentlyTaken(lastTaken, now.epochMs) ? 'warning' : 'week';
 }
 
 /** After a flight, the day and time of the last dose alone do not tell how long ago it was. */
 export function selectElapsedText({ overview: { lastTaken }, now, localization }: AppState) {
-  const elapsedMs = lastTaken?.takenAt ? now.epochMs - epochOf(lastTaken.takenAt) : Infinity;
-  return elapsedMs >= 0 && elapsedMs <= MAX_ELAPSED_MS ? localization.f.elapsed(elapsedMs) : null;
+  const elapsedMs = lastTaken?.takenAt ? now.epochMs - getEpochMs(lastTaken.takenAt) : Infinity;
+  return elapsedMs >= 0 && elapsedMs <= MAX_ELAPSED_MS
+    ? localization.f.formatElapsedTime(elapsedMs)
+    : null;
 }
 
 /** Null for a patient who has listed no strengths. */

@@ -3,7 +3,7 @@ import Phone from 'lucide-react-native/icons/phone';
 import { getReadingPosition } from '../../diary/inr/targetRange';
 import type { Reading } from '../../diary/model';
 import { Button } from '../../ui/Button';
-import { useDialogs } from '../../ui/dialogs';
+import { useDialogs } from '../../ui/dialogs/dialogs';
 import { useEnvironment, useLocalization } from '../../ui/environment';
 import { useProfile } from '../state/store';
 

@@ -1,11 +1,11 @@
-import { WEEK } from '../../diary/plan/schedule';
+import { DAYS_PER_WEEK } from '../../diary/plan/schedule';
 import { addDays, type Day, getSupportedSpan } from '../../diary/time/day';
-import { Choice } from '../../ui/chips';
 import { useLocalization } from '../../ui/environment';
-import { DayField } from '../../ui/pickerFields';
+import { Choice } from '../../ui/inputs/chips';
+import { DayField } from '../../ui/inputs/pickerFields';
 import { useToday } from '../state/store';
 
-const WEEKS = [1, 2, 3, 4, 5, 6, 7, 8];
+const WEEK_COUNTS = [1, 2, 3, 4, 5, 6, 7, 8];
 
 type Props = {
   /** The day that the weeks are counted from. */
@@ -21,8 +21,8 @@ type Props = {
 export function NextCheckFields({ after, onPickWeeks, ...field }: Props) {
   const { t } = useLocalization();
   const today = useToday();
-  const options = WEEKS.map((weeks) => ({
-    value: addDays(after, weeks * WEEK),
+  const options = WEEK_COUNTS.map((weeks) => ({
+    value: addDays(after, weeks * DAYS_PER_WEEK),
     label: t.check.weeks(weeks),
   }));
   return (

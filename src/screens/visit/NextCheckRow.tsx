@@ -12,14 +12,14 @@ export function NextCheckRow() {
   const { navigate } = useRoutes();
   const today = useToday();
   const check = useAppState(({ overview }) => overview.appointment);
-  const wait =
+  const dueText =
     check &&
     (isOverdue(check, today) ? t.check.overdue : t.check.inDays(daysBetween(today, check.date)));
   return (
     <LinkRow
       glyph={CalendarClock}
       label={t.check.title}
-      detail={check ? `${f.describeAppointment(check, 'short')} · ${wait}` : t.common.notSet}
+      detail={check ? `${f.describeAppointment(check, 'short')} · ${dueText}` : t.common.notSet}
       onPress={() => navigate('NextCheck')}
     />
   );

@@ -4,13 +4,13 @@ import type { Day } from '../../diary/time/day';
 import { readLastLocation, setNextCheck } from '../../store/inr/readings';
 import type { AppStore } from '../../store/state';
 import { Button } from '../../ui/Button';
-import { Suggestions } from '../../ui/chips';
-import { useDialogs } from '../../ui/dialogs';
+import { useDialogs } from '../../ui/dialogs/dialogs';
 import { useLocalization } from '../../ui/environment';
+import { Suggestions } from '../../ui/inputs/chips';
+import { TimeField } from '../../ui/inputs/pickerFields';
+import { TextField } from '../../ui/inputs/TextField';
 import { Column } from '../../ui/layout';
-import { TimeField } from '../../ui/pickerFields';
 import { Hint } from '../../ui/Text';
-import { TextField } from '../../ui/TextField';
 import { Page } from '../forms/Page';
 import { useDraft } from '../forms/useDraft';
 import { useLeaveGuard } from '../forms/useLeaveGuard';
@@ -30,37 +30,37 @@ export function NextCheckScreen({ route }: RouteProps<'NextCheck'>) {
   const today = useToday();
   const appointment = useAppState(({ overview }) => overview.appointment);
   const { data: lastLocation } = useQuery(readLastLocation, undefined);
-  const { confirm } = useDialogs();
+  const { askConfirmation } = useDialogs();
   const { askToReplace } = useAppointmentQuestions();
   const offerContinuation = useOfferContinuation();
   const runAction = useAction();
-  const { draft, edit, unsaved } = useDraft<Draft>({
+  const { draft, updateDraft, hasUnsavedChanges } = useDraft<Draft>({
     date: appointment?.date ?? null,
     time: appointment?.time ?? null,
     location: appointment?.location ?? '',
   });
-  const leaveScreen = useLeaveGuard(unsaved);
-  const setLocation = (location: string) => edit({ location });
+  const leaveScreen = useLeaveGuard(hasUnsavedChanges);
+  const setLocation = (location: string) => updateDraft({ location });
 
   async function saveAppointment(store: AppStore, pickedDate?: Day) {
     const { date, ...details } = { ...draft, date: pickedDate ?? draft.date };
-    const isChanged = unsaved || date !== draft.date;
+    const isChanged = hasUnsavedChanges || date !== draft.date;
     const isAccepted = isChanged && (!reading || (await askToReplace(reading.date, date)));
     if (isAccepted === null) return null;
     if (isAccepted) await setNextCheck(store, date, { ...details, sourceReadingId: reading?.id });
     if (keepsPlan) await offerContinuation(store);
     leaveScreen();
-    return isAccepted && date ? t.common.labelled(t.check.saved, f.day(date, 'short')) : null;
+    return isAccepted && date ? t.common.labelled(t.check.saved, f.formatDay(date, 'short')) : null;
   }
 
   /** "In four weeks" is a whole answer, so it ends a visit, unless a time or place needs checking. */
   function pickWeeks(date: Day) {
-    if (!reading || draft.time || draft.location) return edit({ date });
+    if (!reading || draft.time || draft.location) return updateDraft({ date });
     return runAction((store) => saveAppointment(store, date));
   }
 
   async function removeAppointment(store: AppStore) {
-    if (!(await confirm({ title: t.check.removeTitle }, t.check.remove))) return null;
+    if (!(await askConfirmation({ title: t.check.removeTitle }, t.check.remove))) return null;
     await setNextCheck(store, null);
     leaveScreen();
     return t.check.removed;
@@ -69,7 +69,7 @@ export function NextCheckScreen({ route }: RouteProps<'NextCheck'>) {
   const footer = (
     <Button
       kind="main"
-      label={unsaved ? t.common.save : t.common.done}
+      label={hasUnsavedChanges ? t.common.save : t.common.done}
       onPress={() => runAction(saveAppointment)}
     />
   );
@@ -79,7 +79,7 @@ export function NextCheckScreen({ route }: RouteProps<'NextCheck'>) {
       <NextCheckFields
         after={reading?.date ?? today}
         value={draft.date}
-        onChange={(date) => edit({ date })}
+        onChange={(date) => updateDraft({ date })}
         onPickWeeks={pickWeeks}
       />
       {draft.date && (
@@ -88,8 +88,8 @@ export function NextCheckScreen({ route }: RouteProps<'NextCheck'>) {
             label={t.appointment.time}
             value={draft.time}
             opensAt={CHECK_DAY_TIME}
-            onChange={(time) => edit({ time })}
-            onClear={() => edit({ time: null })}
+            onChange={(time) => updateDraft({ time })}
+            onClear={() => updateDraft({ time: null })}
           />
           <Column>
             <TextField

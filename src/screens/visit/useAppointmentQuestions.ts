@@ -1,6 +1,6 @@
 import { mayBeEarlyResult, replacesLaterAppointment } from '../../diary/inr/appointment';
 import { type Day, MIN_DAY } from '../../diary/time/day';
-import { useDialogs } from '../../ui/dialogs';
+import { useDialogs } from '../../ui/dialogs/dialogs';
 import { useLocalization } from '../../ui/environment';
 import { useAppState, useToday } from '../state/store';
 
@@ -8,14 +8,14 @@ import { useAppState, useToday } from '../state/store';
 export function useAppointmentQuestions() {
   const { t, f } = useLocalization();
   const messages = t.appointment;
-  const { ask } = useDialogs();
+  const { askChoice } = useDialogs();
   const today = useToday();
   const { appointment, lastReadings } = useAppState((state) => state.overview);
 
   async function askIfEarlyResult(readingDate: Day) {
     const lastReadingDate = lastReadings[0]?.date ?? MIN_DAY;
     if (!appointment || !mayBeEarlyResult(readingDate, lastReadingDate, appointment)) return false;
-    return ask({ title: messages.wasThatCheck(f.day(appointment.date, 'long')) }, [
+    return askChoice({ title: messages.wasThatCheck(f.formatDay(appointment.date, 'long')) }, [
       { label: messages.yesThatCheck, value: true },
       { label: messages.noOtherCheck, value: false },
     ]);
@@ -25,9 +25,9 @@ export function useAppointmentQuestions() {
   async function askToReplace(readingDate: Day, nextCheck: Day | null) {
     if (!appointment || !nextCheck) return true;
     if (!replacesLaterAppointment(readingDate, nextCheck, appointment, today)) return true;
-    return ask({ title: messages.whichDate }, [
-      { label: messages.keepDate(f.day(appointment.date, 'short')), value: false },
-      { label: messages.changeDate(f.day(nextCheck, 'short')), value: true },
+    return askChoice({ title: messages.whichDate }, [
+      { label: messages.keepDate(f.formatDay(appointment.date, 'short')), value: false },
+      { label: messages.changeDate(f.formatDay(nextCheck, 'short')), value: true },
     ]);
   }
 

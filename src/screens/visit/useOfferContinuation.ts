@@ -1,6 +1,6 @@
 import { readPlanShortfall, savePlanContinuation } from '../../store/inr/visit';
 import type { AppStore } from '../../store/state';
-import { useDialogs } from '../../ui/dialogs';
+import { useDialogs } from '../../ui/dialogs/dialogs';
 import { useLocalization } from '../../ui/environment';
 import { useProfile, useToday } from '../state/store';
 
@@ -8,7 +8,7 @@ import { useProfile, useToday } from '../state/store';
 export function useOfferContinuation() {
   const { t, f } = useLocalization();
   const messages = t.continuePlan;
-  const { confirm, showAlert } = useDialogs();
+  const { askConfirmation, showAlert } = useDialogs();
   const profile = useProfile();
   const today = useToday();
 
@@ -17,10 +17,12 @@ export function useOfferContinuation() {
     if (!shortfall) return;
     const { plan, lastDay, canContinue, continuedEndDate } = shortfall;
     const { appointment } = store.state.getState().overview;
-    const title = (lastDay < today ? t.today.planEnded : t.today.planEnds)(f.day(lastDay, 'long'));
+    const title = (lastDay < today ? t.today.planEnded : t.today.planEnds)(
+      f.formatDay(lastDay, 'long'),
+    );
     const checkLine = t.common.labelled(
       t.check.title,
-      appointment ? f.day(appointment.date, 'long') : t.common.notSet,
+      appointment ? f.formatDay(appointment.date, 'long') : t.common.notSet,
     );
     if (!canContinue) {
       await showAlert({ title, message: `${checkLine}\n\n${messages.needsNewPlan}` });
@@ -28,9 +30,9 @@ export function useOfferContinuation() {
     }
     const message = [checkLine, '', ...f.describePlan(plan, profile)].join('\n');
     const label = continuedEndDate
-      ? messages.until(f.day(continuedEndDate, 'short'))
+      ? messages.until(f.formatDay(continuedEndDate, 'short'))
       : messages.withNoEnd;
-    if (await confirm({ title, message, cancelLabel: messages.decline }, label, 'tinted')) {
+    if (await askConfirmation({ title, message, cancelLabel: messages.decline }, label, 'tinted')) {
       await savePlanContinuation(store);
     }
   };

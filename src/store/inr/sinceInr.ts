@@ -1,7 +1,7 @@
 import { selectDayRecords, selectFirstDay } from '../../db/dayQueries';
 import { selectNotes } from '../../db/noteQueries';
 import { selectReadingDateBefore, selectReadings } from '../../db/queries';
-import { MAX_CYCLE_LENGTH, WEEK } from '../../diary/plan/schedule';
+import { DAYS_PER_WEEK, MAX_CYCLE_LENGTH } from '../../diary/plan/schedule';
 import { addDays, type Day } from '../../diary/time/day';
 import {
   buildSinceInr,
@@ -32,7 +32,10 @@ export async function querySinceInr(
     lastDay,
   );
   // The later days hold the pattern of a plan that is still in its first days.
-  const recordSpan = { from: addDays(span.from, -WEEK), to: addDays(span.to, MAX_CYCLE_LENGTH) };
+  const recordSpan = {
+    from: addDays(span.from, -DAYS_PER_WEEK),
+    to: addDays(span.to, MAX_CYCLE_LENGTH),
+  };
   const records = await selectDayRecords(db, recordSpan);
   const notes = await selectNotes(db, span);
   const readings = await selectReadings(db, span);

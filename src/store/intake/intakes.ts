@@ -6,7 +6,7 @@ import {
 } from '../../db/dayQueries';
 import { selectUnansweredDoses } from '../../db/trendQueries';
 import { mergeChanges } from '../../diary/change';
-import { confirm, removeIntake, setDoseOutcomes } from '../../diary/intake/confirming';
+import { confirmIntake, removeIntake, setDoseOutcomes } from '../../diary/intake/confirming';
 import { correctTime, getIntakeKey, type StatedTime } from '../../diary/intake/intakeTimes';
 import { type IntakeMove, moveIntake } from '../../diary/intake/moveIntake';
 import { recordTakenAmount, type TakenTime } from '../../diary/intake/takenAmount';
@@ -14,7 +14,7 @@ import type { Dose, Quantity } from '../../diary/model';
 import { setDayNote } from '../../diary/notes/dayNote';
 import { isDue } from '../../diary/plan/dose';
 import { resolveDay } from '../../diary/plan/resolveDay';
-import { addDays, type Day, getEnclosingSpan, later } from '../../diary/time/day';
+import { addDays, type Day, getEnclosingSpan, getLaterDay } from '../../diary/time/day';
 import type { Instant } from '../../diary/time/instant';
 import type { AppStore } from '../state';
 import { type IntakeAnswers, writeIntakes } from './writeIntakes';
@@ -32,7 +32,7 @@ export const readMissed = (store: AppStore, minCount = Infinity) =>
     let to = addDays(now.day, -1);
     let dayCount = FIRST_WINDOW_DAY_COUNT;
     while (to >= firstDay && missedDoses.length < minCount) {
-      const from = later(firstDay, addDays(to, 1 - dayCount));
+      const from = getLaterDay(firstDay, addDays(to, 1 - dayCount));
       const doses = await selectUnansweredDoses(db, { from, to });
       missedDoses = missedDoses.concat(doses.filter(isDue).reverse());
       to = addDays(from, -1);
@@ -48,7 +48,7 @@ export const confirmDose = (
   answers: IntakeAnswers = {},
 ) =>
   writeIntakes(store, answers, async (context) =>
-    confirm(await selectDoseByDate(context.db, day), context, at),
+    confirmIntake(await selectDoseByDate(context.db, day), context, at),
   );
 
 /** Replaces `oldTime`, by default the day's latest time. A null `at` removes it. */

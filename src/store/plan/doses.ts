@@ -8,7 +8,7 @@ import {
   listDoseQuestions,
   resolveEditedDays,
 } from '../../diary/plan/doseEdit';
-import { type Day, getEnclosingSpan, monthOf } from '../../diary/time/day';
+import { type Day, getEnclosingSpan, getMonthSpan } from '../../diary/time/day';
 import { assertSupportedDay } from '../../diary/validation';
 import { type IntakeAnswers, writeIntakes } from '../intake/writeIntakes';
 import type { ActionContext, AppStore } from '../state';
@@ -18,7 +18,7 @@ export const readDay = (store: AppStore, day: Day) =>
 
 export const readMonth = (store: AppStore, day: Day) =>
   store.read(async ({ db }) => {
-    const month = monthOf(day);
+    const month = getMonthSpan(day);
     return {
       month,
       doses: await selectDoses(db, month),

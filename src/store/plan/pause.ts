@@ -20,7 +20,7 @@ import {
   type PauseReview,
   reviewPauseChange,
 } from '../../diary/plan/pauseReview';
-import { addDays, type Day, earlier, later, type Span } from '../../diary/time/day';
+import { addDays, type Day, getEarlierDay, getLaterDay, type Span } from '../../diary/time/day';
 import { findCoveringPeriod, hasOverlap, toPeriod, toSpan } from '../../diary/time/period';
 import { type IntakeAnswers, writeIntakes } from '../intake/writeIntakes';
 import type { ActionContext, AppStore } from '../state';
@@ -45,9 +45,9 @@ export async function queryEndedPauses({ db, now }: ActionContext, span: Span) {
 async function queryPauseReview({ db, now }: ActionContext, pauseChange: PauseChange) {
   const spans = [pauseChange.oldSpan, pauseChange.nextSpan].filter((span) => span !== null);
   const records = await selectDayRecords(db, {
-    from: spans.map(({ from }) => from).reduce(earlier),
+    from: spans.map(({ from }) => from).reduce(getEarlierDay),
     // Another pause may follow at once, and the review looks beyond it.
-    to: addDays(spans.map(({ to }) => to).reduce(later), MAX_PAUSE_DAYS + 1),
+    to: addDays(spans.map(({ to }) => to).reduce(getLaterDay), MAX_PAUSE_DAYS + 1),
   });
   return reviewPauseChange(pauseChange, records, now.day);
 }

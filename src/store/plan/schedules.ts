@@ -3,7 +3,7 @@ import { NO_AWAITED_ANSWER } from '../../diary/inr/clinicAnswer';
 import type { ScheduleDraft } from '../../diary/plan/scheduleDraft';
 import { reviewSchedule, type ScheduleAnswers } from '../../diary/plan/scheduleReview';
 import { reviewStop, type StopRequest } from '../../diary/plan/stopPlan';
-import { earlier } from '../../diary/time/day';
+import { getEarlierDay } from '../../diary/time/day';
 import { reachesDay } from '../../diary/time/period';
 import { assertValid, ValidationError } from '../../diary/validation';
 import { type IntakeAnswers, writeIntakes } from '../intake/writeIntakes';
@@ -14,7 +14,10 @@ async function buildScheduleReview(
   draft: ScheduleDraft,
   answers: ScheduleAnswers,
 ) {
-  const records = await selectDayRecordsFrom(context.db, earlier(draft.startDate, context.now.day));
+  const records = await selectDayRecordsFrom(
+    context.db,
+    getEarlierDay(draft.startDate, context.now.day),
+  );
   return reviewSchedule(draft, answers, records, context);
 }
 

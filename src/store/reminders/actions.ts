@@ -1,12 +1,12 @@
 import { selectDoseByDate } from '../../db/dayQueries';
-import { confirm } from '../../diary/intake/confirming';
+import { confirmIntake } from '../../diary/intake/confirming';
 import { IntakeQuestionError } from '../../diary/intake/intakeQuestions';
 import type { Dose } from '../../diary/model';
 import { isDue } from '../../diary/plan/dose';
 import { formatReminderId, isDoseKind, parseReminderId } from '../../diary/reminders/reminderPlan';
 import { addSnooze } from '../../diary/reminders/reminderState';
 import { addDays, type Day } from '../../diary/time/day';
-import { nowAt } from '../../diary/time/instant';
+import { createNow } from '../../diary/time/instant';
 import { writeIntakes } from '../intake/writeIntakes';
 import type { AppStore } from '../state';
 import { queryTabletContext } from '../supply/combinations';
@@ -65,7 +65,7 @@ async function handleTaken(store: AppStore, date: Day, response: UnlockedRespons
         // The time of the response says nothing about when a missed dose was taken.
         if (result.isAmountUnseen || date < context.now.day) return {};
         const confirmedNotifications = [...keys, notificationKey].slice(-MAX_STORED_KEY_COUNT);
-        return { ...confirm(dose, context), deviceState: { confirmedNotifications } };
+        return { ...confirmIntake(dose, context), deviceState: { confirmedNotifications } };
       },
     );
     if (change.intakes) return { day: date, appliedAction: 'confirmed' } satisfies ResponseResult;
@@ -104,7 +104,7 @@ export async function requestReminderPermission(store: AppStore): Promise<void> 
 /** Uses the same sync as real reminders. Returns whether the notification is pending. */
 export async function sendTestReminder(store: AppStore): Promise<boolean> {
   const { epochMs, zone } = store.now();
-  const { instant, day } = nowAt(epochMs + TEST_DELAY_MS, zone);
+  const { instant, day } = createNow(epochMs + TEST_DELAY_MS, zone);
   store.state.setState({ testReminderAt: instant });
   await store.reminders.sync('save');
   const pending = await rejectOnTimeout(store.device.reminders.listPending());

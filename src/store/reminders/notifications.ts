@@ -1,7 +1,7 @@
 import type { DeliveredNotification, Notification } from '../../device';
-import { milligrams } from '../../diary/amounts/amount';
+import { getMilligrams } from '../../diary/amounts/amount';
 import { showDose } from '../../diary/amounts/shownAmount';
-import { takenRecently } from '../../diary/intake/confirming';
+import { isRecentlyTaken } from '../../diary/intake/confirming';
 import type { Appointment, Dose, Profile, Reading, Unit } from '../../diary/model';
 import { formatReminderId, isDoseKind, type Reminder } from '../../diary/reminders/reminderPlan';
 import {
@@ -12,7 +12,7 @@ import {
 import { hasSeveralStrengths } from '../../diary/supply/strengths';
 import { isSameSubstance } from '../../diary/tablets/drugs';
 import type { Day } from '../../diary/time/day';
-import { epochOf, timeOfInstant } from '../../diary/time/instant';
+import { getEpochMs, getInstantTime } from '../../diary/time/instant';
 import { type ClockContext, findEarlierDueTime } from '../../diary/time/zoneChange';
 import type { Localization } from '../../i18n/localization';
 
@@ -35,7 +35,7 @@ function getNotifiedAmount(dose: Dose, profile: Profile) {
 
 /** Equal for one 5 mg tablet and 5 mg. */
 function getAmountKey(dose: Dose): string {
-  const mg = milligrams(dose.amount ?? 0, dose);
+  const mg = getMilligrams(dose.amount ?? 0, dose);
   return `${dose.drug} ${mg === null ? `${dose.amount} tablet` : `${mg} mg`}`;
 }
 
@@ -65,10 +65,10 @@ export function hasCurrentAmount(
 /** The line that keeps a notification from reading as a new dose to take. */
 function formatRecentDoseLine({ at }: Reminder, { lastTaken, localization }: NotificationContext) {
   const { t, f } = localization;
-  if (!lastTaken?.takenAt || !takenRecently(lastTaken, at.epochMs)) return null;
-  return epochOf(lastTaken.takenAt) > at.epochMs
-    ? t.intake.futureRecord(f.instant(lastTaken.takenAt, 'full'))
-    : t.confirming.recordedAt(f.time(timeOfInstant(lastTaken.takenAt)));
+  if (!lastTaken?.takenAt || !isRecentlyTaken(lastTaken, at.epochMs)) return null;
+  return getEpochMs(lastTaken.takenAt) > at.epochMs
+    ? t.intake.futureRecord(f.formatInstant(lastTaken.takenAt, 'full'))
+    : t.confirming.recordedAt(f.formatTime(getInstantTime(lastTaken.takenAt)));
 }
 
 /** The line of a reminder that must not offer the dose before the diary is opened. Else null. */
@@ -81,9 +81,9 @@ function formatOpenDiaryLine({ date }: Reminder, context: NotificationContext) {
 function buildDoseContent(reminder: Reminder, dose: Dose, context: NotificationContext) {
   const { kind, date, at } = reminder;
   const { t, f } = context.localization;
-  const day = f.day(date, 'long');
+  const day = f.formatDay(date, 'long');
   const earlierDueAt = findEarlierDueTime(date, context);
-  const dueAtMs = earlierDueAt ? epochOf(earlierDueAt) : reminder.dueAtMs;
+  const dueAtMs = earlierDueAt ? getEpochMs(earlierDueAt) : reminder.dueAtMs;
   const isOverdue = dueAtMs !== undefined && dueAtMs < at.epochMs;
   const mayBeRepeat = !isOverdue && date <= context.remindedThrough;
   const openDiaryLine = formatOpenDiaryLine(reminder, context);
@@ -95,7 +95,7 @@ function buildDoseContent(reminder: Reminder, dose: Dose, context: NotificationC
   const combination = amount && findShownCombination(dose, context);
   const lines = [
     formatRecentDoseLine(reminder, context),
-    isOverdue && t.intake.alreadyDue(f.elapsed(at.epochMs - dueAtMs)),
+    isOverdue && t.intake.alreadyDue(f.formatElapsedTime(at.epochMs - dueAtMs)),
     mayBeRepeat && t.intake.mayBeRepeat,
     combination && f.formatTablets(combination),
     openDiaryLine ?? doseLine,
@@ -103,7 +103,7 @@ function buildDoseContent(reminder: Reminder, dose: Dose, context: NotificationC
   const actions: Notification['actions'] = amount ? ['taken', 'snooze'] : ['snooze'];
   return {
     // Both titles name the day, because a notification can stay in the tray past midnight.
-    title: amount ? t.common.labelled(day, f.amount(amount)) : t.confirming.doseFor(day),
+    title: amount ? t.common.labelled(day, f.formatAmount(amount)) : t.confirming.doseFor(day),
     body: lines.filter(Boolean).join('\n'),
     actions,
     amountKeys: {
@@ -126,7 +126,9 @@ export function buildNotification(
   if (kind === 'check' || kind === 'checkTomorrow') {
     // The location is left out, because the lock screen shows this.
     const time = context.appointment?.time;
-    const title = messages.checkTitle(f.day(date, 'long') + (time ? `, ${f.time(time)}` : ''));
+    const title = messages.checkTitle(
+      f.formatDay(date, 'long') + (time ? `, ${f.formatTime(time)}` : ''),
+    );
     return { ...base, channel: 'checks', title, body: messages.checkBody };
   }
   if (kind === 'supply') {

@@ -16,7 +16,7 @@ import {
 import { addSnooze, advanceRemindedThrough } from '../../diary/reminders/reminderState';
 import { isLowStock, listLastSupplyDays, type Stock } from '../../diary/supply/stock';
 import { addDays, type Day } from '../../diary/time/day';
-import { epochOf } from '../../diary/time/instant';
+import { getEpochMs } from '../../diary/time/instant';
 import type { ActionContext, AppState, SyncTrigger } from '../state';
 import { queryTabletContext } from '../supply/combinations';
 import { queryStocks } from '../supply/stock';
@@ -92,7 +92,7 @@ function losesTodaysReminder(
     todaysNotifications.every(({ id }) => staleIds.includes(id)) &&
     getLastDueDay(profile.reminderTime, now) === now.day &&
     !state.deviceState.snoozes.some(
-      ({ date, until }) => date === now.day && epochOf(until) > now.epochMs,
+      ({ date, until }) => date === now.day && getEpochMs(until) > now.epochMs,
     )
   );
 }
@@ -157,7 +157,7 @@ export async function readSyncPlan(context: ActionContext, input: SyncInput) {
     remindedThrough > getLastDueDay(profile.reminderTime, now);
 
   if (hasFiredEarly) update.remindedThrough = remindedThrough;
-  const resolve = createDayResolver(records);
+  const resolveDose = createDayResolver(records);
   const facts = {
     now,
     zoneChanges,
@@ -174,7 +174,7 @@ export async function readSyncPlan(context: ActionContext, input: SyncInput) {
   };
   return {
     expected: reminders.map((reminder) =>
-      buildNotification(reminder, resolve(reminder.date), facts),
+      buildNotification(reminder, resolveDose(reminder.date), facts),
     ),
     staleIds,
     // On an ordinary day nothing is written.

@@ -4,7 +4,7 @@ import type { PillBoxDay } from '../../diary/model';
 import { createDayResolver } from '../../diary/plan/resolveDay';
 import { findAmountWithoutCombination } from '../../diary/supply/dayTablets';
 import { buildPillBoxDay, listPillBoxMismatches } from '../../diary/supply/pillBox';
-import { addDays, type Day, later, listDays, MIN_DAY } from '../../diary/time/day';
+import { addDays, type Day, getLaterDay, listDays, MIN_DAY } from '../../diary/time/day';
 import type { AppStore } from '../state';
 import { queryFirstUntakenDay, queryTabletContext, type SupplyContext } from './combinations';
 
@@ -27,7 +27,7 @@ export const readPillBox = (store: AppStore, { firstDay, dayCount }: PillBoxOpti
     const status = await queryPillBoxStatus(context);
     const dayAfterFilled = status.lastDay && addDays(status.lastDay, 1);
     const defaultDay = dayAfterFilled ?? (await queryFirstUntakenDay(context));
-    const from = later(firstDay ?? defaultDay, context.now.day);
+    const from = getLaterDay(firstDay ?? defaultDay, context.now.day);
     const span = { from, to: addDays(from, dayCount - 1) };
     const resolveDay = createDayResolver(await selectDayRecords(context.db, span));
     const tabletContext = await queryTabletContext(context);

@@ -21,12 +21,12 @@ import {
   getCheckpointDate,
   getMedicineKey,
 } from '../../diary/supply/stockUse';
-import { addDays, type Day, earlier } from '../../diary/time/day';
+import { addDays, type Day, getEarlierDay } from '../../diary/time/day';
 import type { AppStore } from '../state';
 import { queryTabletContext, type SupplyContext } from './combinations';
 
 const getFirstUncachedDay = (counts: readonly CountWithCheckpoint[], today: Day) =>
-  counts.map(({ checkpoint }) => checkpoint.untilDate).reduce(earlier, today);
+  counts.map(({ checkpoint }) => checkpoint.untilDate).reduce(getEarlierDay, today);
 
 /**
  * Runs in the transaction of every save. It keeps a checkpoint within the last six weeks for each

@@ -1,6 +1,6 @@
 // Apart from exportFiles.ts, so that the weekly backup does not load the CSV writer at start-up.
 import type { TextFile } from '../../device';
-import { decodeUtf8, FileError } from '../../transfer/fileText';
+import { decodeUtf8, FileError } from '../../transfer/inputFile';
 
 export const BACKUP_MIME_TYPE = 'application/json';
 

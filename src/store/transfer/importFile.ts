@@ -5,7 +5,6 @@ import type { Measure } from '../../diary/amounts/amount';
 import { compareByDate, type Day, type Span } from '../../diary/time/day';
 import { assertValid } from '../../diary/validation';
 import { detectFileKind } from '../../transfer/fileKind';
-import { FileError, type InputFile, readFileBytes } from '../../transfer/fileText';
 import {
   type ImportOptions,
   type ImportReview,
@@ -14,6 +13,7 @@ import {
 import { readEntries } from '../../transfer/import/entries/readEntries';
 import { readTables } from '../../transfer/import/table/readTables';
 import type { ImportAnswers, ImportEntries, Table, Tables } from '../../transfer/import/types';
+import { FileError, type InputFile, readFileBytes } from '../../transfer/inputFile';
 import type { ActionContext, AppStore } from '../state';
 import { readDiary } from './readDiary';
 import { writeSafetyCopy } from './safetyCopies';
@@ -56,7 +56,7 @@ export function readImportEntries(
   assertValid(profile, 'notSetUp');
   const { t, f } = localization;
   const formatWeeklyTotal = (cell: string, measure: Measure | null) =>
-    t.common.labelled(t.csvImport.fields.weeklyTotal, measure ? f.measure(measure) : cell);
+    t.common.labelled(t.csvImport.fields.weeklyTotal, measure ? f.formatMeasure(measure) : cell);
   return readEntries(table, { answers, profile, now: store.now(), formatWeeklyTotal }, onProgress);
 }
 

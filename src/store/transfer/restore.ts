@@ -18,7 +18,7 @@ import {
   getMaxRowCount,
   type InputFile,
   readFileBytes,
-} from '../../transfer/fileText';
+} from '../../transfer/inputFile';
 import { requestReminderPermission } from '../reminders/actions';
 import type { ActionContext, AppStore } from '../state';
 import { trackProgress } from '../trackProgress';

@@ -6,8 +6,8 @@ import { isDayNote } from '../../diary/notes/dayNote';
 import { getActualQuantity, hasSameContent, isManualSkip } from '../../diary/plan/dose';
 import { listUpcomingPauses } from '../../diary/plan/pause';
 import { createDayResolver, createDayResolverFrom } from '../../diary/plan/resolveDay';
-import { WEEK } from '../../diary/plan/schedule';
-import { addDays, type Day, later, listDays, type Span } from '../../diary/time/day';
+import { DAYS_PER_WEEK } from '../../diary/plan/schedule';
+import { addDays, type Day, getLaterDay, listDays, type Span } from '../../diary/time/day';
 import { findCoveringPeriod } from '../../diary/time/period';
 
 /** Every other list counts one entry for each record. A preset is a setting, not an entry. */
@@ -89,7 +89,7 @@ export async function countLostEntries(current: Diary, restored: Diary): Promise
 export function listLostPauses(current: Diary, restored: Diary, today: Day): Span[] {
   const resolveRestored = createDayResolverFrom(restored, today);
   return listUpcomingPauses(current, today).filter(({ from, to }) =>
-    listDays({ from: later(from, today), to }).some(
+    listDays({ from: getLaterDay(from, today), to }).some(
       (day) => !isManualSkip(resolveRestored(day)) && !findCoveringPeriod(restored.pauses, day),
     ),
   );
@@ -107,8 +107,15 @@ function hasSameAmountAndOutcome(a: Dose | undefined, b: Dose | undefined): bool
 export function compareComingWeek(current: Diary | null, restored: Diary, today: Day) {
   const resolveCurrent = current && createDayResolverFrom(current, today);
   const resolveRestored = createDayResolverFrom(restored, today);
-  return listDays({ from: today, to: addDays(today, WEEK - 1) }).map((date): DayComparison => {
-    const [old, next] = [resolveCurrent?.(date), resolveRestored(date)];
-    return { date, old, next, isChanged: current !== null && !hasSameAmountAndOutcome(old, next) };
-  });
+  return listDays({ from: today, to: addDays(today, DAYS_PER_WEEK - 1) }).map(
+    (date): DayComparison => {
+      const [old, next] = [resolveCurrent?.(date), resolveRestored(date)];
+      return {
+        date,
+        old,
+        next,
+        isChanged: current !== null && !hasSameAmountAndOutcome(old, next),
+      };
+    },
+  );
 }

@@ -5,7 +5,7 @@ import type { Diary, Profile, RecordContext } from '../../diary/model';
 import { findNextDueDose } from '../../diary/plan/resolveDay';
 import { applyMedicineSwitch } from '../../diary/tablets/medicineChange';
 import { addDays, type Day, type Span } from '../../diary/time/day';
-import { epochOf, type Instant, type Now } from '../../diary/time/instant';
+import { getEpochMs, type Instant, type Now } from '../../diary/time/instant';
 import {
   compareComingWeek,
   countLostEntries,
@@ -100,16 +100,16 @@ export async function computeRestore(
 function findLatestPastInstant(instants: (Instant | null)[], now: Now): Instant | null {
   return instants
     .filter((instant) => instant !== null)
-    .filter((instant) => epochOf(instant) <= now.epochMs)
+    .filter((instant) => getEpochMs(instant) <= now.epochMs)
     .reduce<Instant | null>(
-      (latest, instant) => (latest && epochOf(latest) > epochOf(instant) ? latest : instant),
+      (latest, instant) => (latest && getEpochMs(latest) > getEpochMs(instant) ? latest : instant),
       null,
     );
 }
 
 /** For a file with no usable date, this is the time of its newest record. */
 function findBackupTime({ diary, exportedAt }: Backup, now: Now): Instant | null {
-  if (exportedAt && epochOf(exportedAt) <= now.epochMs) return exportedAt;
+  if (exportedAt && getEpochMs(exportedAt) <= now.epochMs) return exportedAt;
   const creationTimes = RECORD_LISTS.flatMap(({ name }) =>
     diary[name].map((record) => ('createdAt' in record ? record.createdAt : null)),
   );

@@ -6,9 +6,9 @@ import { type Diary, NO_PATIENT_DETAILS } from '../../diary/model';
 import { type DoseFields, hasDose, hasSameContent, toIntake } from '../../diary/plan/dose';
 import { createDayResolver, listRecordDays } from '../../diary/plan/resolveDay';
 import { type Day, indexByDate, MIN_DAY } from '../../diary/time/day';
-import { dayOfInstant } from '../../diary/time/instant';
+import { getInstantDay } from '../../diary/time/instant';
 import { compareByStartDate } from '../../diary/time/period';
-import { FileError } from '../fileText';
+import { FileError } from '../inputFile';
 import {
   decodeDose,
   decodeFormat1Schedules,
@@ -44,11 +44,11 @@ const compiledReadingSchema = z.compile(readingSchema);
 
 /** Unanswered days and notes are in the file twice. If the two differ, neither can be trusted. */
 async function assertDosesMatchRecords(doses: readonly DoseFields[], diary: Diary): Promise<void> {
-  const resolve = createDayResolver(diary);
+  const resolveDose = createDayResolver(diary);
   const noteDates = new Set(diary.notes.map(({ startDate }) => startDate));
   await visitInBatches(doses, (dose) => {
     if (dose.outcome !== 'unconfirmed' && dose.note === null && !noteDates.has(dose.date)) return;
-    const resolved = resolve(dose.date);
+    const resolved = resolveDose(dose.date);
     const isMatch =
       resolved &&
       (hasDose(dose) || hasDose(resolved)
@@ -64,10 +64,10 @@ async function assertNoDayIsOmitted(
   diary: Diary,
   exportDay: Day,
 ): Promise<void> {
-  const resolve = createDayResolver({ ...diary, intakes: [] });
+  const resolveDose = createDayResolver({ ...diary, intakes: [] });
   const dosesByDate = indexByDate(doses);
   await visitInBatches(listRecordDays(diary, { from: MIN_DAY, to: exportDay }), (day) => {
-    if (!dosesByDate.has(day) && resolve(day)) throw new FileError('invalidField', day);
+    if (!dosesByDate.has(day) && resolveDose(day)) throw new FileError('invalidField', day);
   });
 }
 
@@ -124,6 +124,6 @@ export async function decodeDiary(
     ...(await decodeSupply(file, profile)),
   };
   await assertDosesMatchRecords(doses, diary);
-  if (file.exportedAt) await assertNoDayIsOmitted(doses, diary, dayOfInstant(file.exportedAt));
+  if (file.exportedAt) await assertNoDayIsOmitted(doses, diary, getInstantDay(file.exportedAt));
   return diary;
 }

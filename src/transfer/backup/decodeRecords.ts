@@ -12,9 +12,9 @@ import type {
 import type { DoseFields } from '../../diary/plan/dose';
 import { findProfileProblem, PROFILE_DEFAULTS } from '../../diary/profile';
 import { addDays, type Day, isDay } from '../../diary/time/day';
-import { dayOfInstant, epochOf } from '../../diary/time/instant';
+import { getEpochMs, getInstantDay } from '../../diary/time/instant';
 import { addToUnion, reachesDay } from '../../diary/time/period';
-import { FileError } from '../fileText';
+import { FileError } from '../inputFile';
 import type {
   BackupDose,
   BackupOverride,
@@ -64,7 +64,8 @@ export function decodeProfile({ drugName, tabletStrengthMg, ...settings }: Backu
 
 function isConsistent(dose: DoseFields): boolean {
   const { amount, outcome, takenAt, earlierTimes, takenAmount, late, note } = dose;
-  if (earlierTimes?.some((time) => !takenAt || epochOf(time) > epochOf(takenAt))) return false;
+  if (earlierTimes?.some((time) => !takenAt || getEpochMs(time) > getEpochMs(takenAt)))
+    return false;
   if (outcome === 'taken') return !!(takenAmount ?? amount);
   if (takenAt !== null || takenAmount !== null || late) return false;
   return outcome === 'notTaken' ? !!amount : amount !== null || note !== null;
@@ -130,7 +131,7 @@ export function decodeReading({
   const isDateOnly = isDay(measuredAt);
   return {
     id,
-    date: isDateOnly ? measuredAt : dayOfInstant(measuredAt),
+    date: isDateOnly ? measuredAt : getInstantDay(measuredAt),
     measuredAt: isDateOnly ? null : measuredAt,
     value: decodeInr(value),
     sign: sign ?? null,
@@ -171,7 +172,9 @@ export function decodeFormat1Schedules(
   });
 
   const newerPeriods: Period[] = [];
-  const oldestFirst = [...schedules].sort((a, b) => epochOf(a.createdAt) - epochOf(b.createdAt));
+  const oldestFirst = [...schedules].sort(
+    (a, b) => getEpochMs(a.createdAt) - getEpochMs(b.createdAt),
+  );
   for (const schedule of oldestFirst.reverse()) {
     const newerOverlaps = addToUnion(newerPeriods, schedule);
     if (!incompleteIds.has(schedule.id)) continue;

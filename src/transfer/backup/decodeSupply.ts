@@ -4,7 +4,7 @@ import { isValidTabletCount } from '../../diary/supply/stockEntries';
 import { hasStrength } from '../../diary/supply/strengths';
 import { addDays } from '../../diary/time/day';
 import { compareByStartDate, reachesDay } from '../../diary/time/period';
-import { FileError } from '../fileText';
+import { FileError } from '../inputFile';
 import { decodeAmount, decodeMedicine, scaleAmount } from './decodeRecords';
 import { type BackupFile, combinationSchema, pillBoxDaySchema, stockEntrySchema } from './schema';
 import { sortUniqueDates, validateList, validateValue } from './validateRecords';

@@ -4,7 +4,7 @@ import type { OnProgress } from '../../batches';
 import type { Diary } from '../../diary/model';
 import type { Day } from '../../diary/time/day';
 import type { Instant } from '../../diary/time/instant';
-import { FileError } from '../fileText';
+import { FileError } from '../inputFile';
 import { decodeDiary } from './decodeDiary';
 import { backupSchema } from './schema';
 import { validateValue } from './validateRecords';

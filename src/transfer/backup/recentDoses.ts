@@ -4,13 +4,13 @@ import { isDayNote } from '../../diary/notes/dayNote';
 import { hasSameContent } from '../../diary/plan/dose';
 import { createDayResolverFrom } from '../../diary/plan/resolveDay';
 import { addDays, DAY_MS, daysBetween } from '../../diary/time/day';
-import { epochOf, type Now } from '../../diary/time/instant';
+import { getEpochMs, type Now } from '../../diary/time/instant';
 
 const RECENT_DOSE_DAYS = 2;
 
 function wasTakenRecently({ outcome, takenAt, date }: Intake, now: Now): boolean {
   const ageInDays = takenAt
-    ? (now.epochMs - epochOf(takenAt)) / DAY_MS
+    ? (now.epochMs - getEpochMs(takenAt)) / DAY_MS
     : daysBetween(date, now.day);
   return outcome === 'taken' && Math.abs(ageInDays) <= RECENT_DOSE_DAYS;
 }

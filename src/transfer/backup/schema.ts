@@ -1,8 +1,8 @@
 import * as z from 'zod/mini';
 
-import { AMOUNT_SCALE, exactAmount } from '../../diary/amounts/amount';
+import { AMOUNT_SCALE, toExactAmount } from '../../diary/amounts/amount';
 import { MAX_AMOUNTS } from '../../diary/amounts/limits';
-import { exactInr } from '../../diary/inr/reading';
+import { toExactInr } from '../../diary/inr/reading';
 import {
   DOSE_TIMINGS,
   FOLLOW_UP_MINUTES,
@@ -29,11 +29,11 @@ const instant = castString<Instant>(z.iso.datetime({ offset: true }).check(plaus
 const time = castString<Time>(z.iso.time({ precision: -1 }));
 
 const isStorableAmount = (value: number) =>
-  value >= 0 && value * AMOUNT_SCALE <= MAX_AMOUNTS.mg && exactAmount(value) !== null;
+  value >= 0 && value * AMOUNT_SCALE <= MAX_AMOUNTS.mg && toExactAmount(value) !== null;
 
 const amount = z.number().check(z.refine(isStorableAmount));
 const positiveAmount = amount.check(z.positive());
-const inr = z.number().check(z.refine((value) => typeof exactInr(value) === 'number'));
+const inr = z.number().check(z.refine((value) => typeof toExactInr(value) === 'number'));
 const unit = z.enum(['tablet', 'mg']);
 const nonBlankText = z.string().check(z.regex(/\S/));
 const optionalText = z.nullish(z.string());

@@ -23,7 +23,7 @@ import { createDayResolver, listRecordDays } from '../../diary/plan/resolveDay';
 import { type Day, MIN_DAY } from '../../diary/time/day';
 import type { Now } from '../../diary/time/instant';
 import { declareFileSize } from '../declaredSize';
-import { MAX_FILE_BYTES } from '../fileText';
+import { MAX_FILE_BYTES } from '../inputFile';
 import type {
   BackupDose,
   BackupOverride,
@@ -144,9 +144,9 @@ async function encodeCommonFields(diary: Diary | Format1Diary, doses: BackupDose
 function encodeDays(diary: Diary, today: Day, onProgress?: OnProgress): Promise<BackupDose[]> {
   const futureDays = diary.intakes.filter(({ date }) => date > today).map(({ date }) => date);
   const days = listRecordDays(diary, { from: MIN_DAY, to: today }).concat(futureDays);
-  const resolve = createDayResolver(diary);
+  const resolveDose = createDayResolver(diary);
   function encodeDay(day: Day) {
-    const dose = resolve(day);
+    const dose = resolveDose(day);
     return dose && encodeDose(dose, diary.profile, today);
   }
   return mapInBatches(days, encodeDay, onProgress);

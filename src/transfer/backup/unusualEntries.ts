@@ -6,8 +6,8 @@ import { applyChange, mergeChanges } from '../../diary/change';
 import type { DayOverride, Diary, Intake, Quantity, Schedule } from '../../diary/model';
 import { clearDays } from '../../diary/plan/overrides';
 import { removePeriod, rotateCycle } from '../../diary/plan/schedule';
-import { addDays, compareByDate, type Day, later } from '../../diary/time/day';
-import { dayOfInstant, type Now } from '../../diary/time/instant';
+import { addDays, compareByDate, type Day, getLaterDay } from '../../diary/time/day';
+import { getInstantDay, type Now } from '../../diary/time/instant';
 import { reachesDay } from '../../diary/time/period';
 import type { Backup } from './parseBackup';
 
@@ -28,7 +28,7 @@ function listUpcomingAmounts({ overrides, schedules }: Diary, today: Day): Upcom
   const scheduleAmounts = schedules
     .filter((schedule) => reachesDay(schedule, today))
     .flatMap((schedule) => {
-      const firstDay = later(schedule.startDate, today);
+      const firstDay = getLaterDay(schedule.startDate, today);
       return rotateCycle(schedule, firstDay)
         .map((amount, index) => ({
           ...getMedicine(schedule),
@@ -65,7 +65,7 @@ export function findUnusualEntries({ diary, exportedAt }: Backup, today: Day): U
   const upcoming = listUpcomingAmounts(diary, today);
   const planned = upcoming.slice(0, RECENT_INTAKE_COUNT);
   // A backup from an earlier day cannot know that today's dose was taken.
-  const isFromEarlierDay = exportedAt !== null && dayOfInstant(exportedAt) < today;
+  const isFromEarlierDay = exportedAt !== null && getInstantDay(exportedAt) < today;
   const firstFutureDay = isFromEarlierDay ? today : addDays(today, 1);
   return {
     amounts: upcoming.filter(

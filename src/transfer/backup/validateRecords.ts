@@ -4,7 +4,7 @@ import { mapInBatches } from '../../batches';
 import type { Period } from '../../diary/model';
 import { compareByDate, type Day, isDay } from '../../diary/time/day';
 import { compareByStartDate, reachesDay } from '../../diary/time/period';
-import { FileError } from '../fileText';
+import { FileError } from '../inputFile';
 
 function findRecordDate(record: unknown): Day | undefined {
   const { date, startDate, measuredAt } = (record ?? {}) as Record<string, unknown>;

@@ -2,7 +2,7 @@ import Papa from 'papaparse';
 
 import { mapInBatches, type OnProgress } from '../../batches';
 import { AMOUNT_SCALE } from '../../diary/amounts/amount';
-import { formatInrValue } from '../../diary/inr/reading';
+import { serializeInrValue } from '../../diary/inr/reading';
 import type { Diary, Dose, Note, Reading } from '../../diary/model';
 import { isDayNote } from '../../diary/notes/dayNote';
 import { getDoseState, isManualSkip } from '../../diary/plan/dose';
@@ -11,7 +11,7 @@ import { MAX_SAVED_TEXT_LENGTH } from '../../diary/text';
 import { addDays, compareByDate, type Day, MIN_DAY } from '../../diary/time/day';
 import { findCoveringPeriod } from '../../diary/time/period';
 import { declareFileSize } from '../declaredSize';
-import { MAX_FILE_BYTES, MAX_ROW_COUNT } from '../fileText';
+import { MAX_FILE_BYTES, MAX_ROW_COUNT } from '../inputFile';
 import {
   EXPORT_HEADER,
   FORMULA_PATTERN,
@@ -57,7 +57,7 @@ function createDoseRow(dose: Dose, { pauses }: Diary, today: Day): ExportRow {
 function createReadingRow({ date, sign, value, comment, measuredAt, source }: Reading): ExportRow {
   return {
     date,
-    inr: `${sign ?? ''}${formatInrValue(value)}`,
+    inr: `${sign ?? ''}${serializeInrValue(value)}`,
     comment,
     measured_at: measuredAt,
     source,

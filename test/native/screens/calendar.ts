@@ -1,6 +1,6 @@
 import { en } from '../../../src/i18n/en';
 import { PALETTES } from '../../../src/ui/theme';
-import { patient } from '../../support/patient';
+import { createPatient } from '../../support/patient';
 import { app } from '../app';
 import { findLayoutProblems } from '../layout/findLayoutProblems';
 import {
@@ -13,10 +13,10 @@ import {
 
 /** March 2027 starts on a Monday, and today is Thursday the 4th. */
 async function openCalendar(options) {
-  const diary = await patient({ unit: 'mg', strength: null });
-  await diary.plan([3], { from: '2027-03-01', pastTaken: true });
-  await diary.pause('2027-03-09', '2027-03-12', 'Surgery');
-  await diary.pause('2027-03-27', '2027-03-30');
+  const diary = await createPatient({ unit: 'mg', strength: null });
+  await diary.savePlan([3], { from: '2027-03-01', pastTaken: true });
+  await diary.addPause('2027-03-09', '2027-03-12', 'Surgery');
+  await diary.addPause('2027-03-27', '2027-03-30');
   await diary.addNote('Antibiotic', '2027-03-01', '2027-03-05');
   await diary.addInr('2027-03-02', 2.4);
   await app.launch(diary, options);

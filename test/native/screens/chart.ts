@@ -1,6 +1,6 @@
 import { setUp, THURSDAY_NOON } from '../../acceptance/steps';
 import { CATALOGUES_BY_LOCALE } from '../../support/catalogues';
-import { patient } from '../../support/patient';
+import { createPatient } from '../../support/patient';
 import { getSafeAreaInsets } from '../../support/windowSizes';
 import { app } from '../app';
 import { findBoxes, getBottom, measureSpaceBelow } from '../layout/viewport';
@@ -56,8 +56,8 @@ describe('with a month of history', () => {
 });
 
 test('a long range says that it groups doses', async () => {
-  const diary = await patient();
-  await diary.plan([1], { from: '2026-10-01', pastTaken: true });
+  const diary = await createPatient();
+  await diary.savePlan([1], { from: '2026-10-01', pastTaken: true });
   await app.launch(diary);
   await app.tap('Chart');
   await app.tap('1 year');
@@ -95,7 +95,7 @@ describe.each([
 
 describe('after an even rise from 1.5 to 4.0', () => {
   beforeEach(async () => {
-    const diary = await patient();
+    const diary = await createPatient();
     await diary.addInr('2027-02-01', 1.5);
     await diary.addInr('2027-02-26', 4);
     await app.launch(diary);

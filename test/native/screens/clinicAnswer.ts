@@ -1,6 +1,6 @@
 import { setNextCheck } from '../../../src/store/inr/readings';
 import { tapTodaysDose } from '../../acceptance/steps';
-import { createPatientWithPlan, patient } from '../../support/patient';
+import { createPatient, createPatientWithPlan } from '../../support/patient';
 import { addStrength } from '../../support/supply';
 import { app } from '../app';
 import { expectSavedAmounts } from '../savedAmounts';
@@ -82,8 +82,8 @@ describe('while the answer is awaited', () => {
 
 test("the visit shows the plan with each exception's real amount", async () => {
   const diary = await createPatientWithPlan();
-  await diary.enter('2027-03-06', 0.5);
-  await diary.pause('2027-03-08', '2027-03-09', 'Surgery');
+  await diary.enterDose('2027-03-06', 0.5);
+  await diary.addPause('2027-03-08', '2027-03-09', 'Surgery');
   await saveInr(diary);
   app.see('1 tablet every day');
   app.see(/Sat, 6 Mar 2027/);
@@ -94,8 +94,8 @@ test("the visit shows the plan with each exception's real amount", async () => {
 describe('"Same as before"', () => {
   test('on the eve of a reduced plan changes no schedule', async () => {
     const diary = await createPatientWithPlan();
-    await diary.plan([0.5], { from: '2027-03-05' });
-    const { schedules } = await diary.diary();
+    await diary.savePlan([0.5], { from: '2027-03-05' });
+    const { schedules } = await diary.readDiary();
     await saveInr(diary);
     await app.tap('Same as before');
     await app.tap('4 weeks');
@@ -107,8 +107,8 @@ describe('"Same as before"', () => {
     ['Continue it until Thu 11 Mar', '1 tablet'],
     ['Leave it as it is', 'No dose'],
   ])('with a plan that ends before the check takes 5 taps with "%s"', async (answer, amount) => {
-    const diary = await patient();
-    await diary.plan([1], { to: '2027-03-09' });
+    const diary = await createPatient();
+    await diary.savePlan([1], { to: '2027-03-09' });
     await saveInr(diary);
     await app.tap('Same as before');
     await app.tap('1 week');
@@ -185,8 +185,8 @@ test('Calendar leads to the pauses', async () => {
 });
 
 test('an unchanged visit with an early result and a plan that ends takes 6 taps', async () => {
-  const diary = await patient();
-  await diary.plan([1], { to: '2027-03-08' });
+  const diary = await createPatient();
+  await diary.savePlan([1], { to: '2027-03-08' });
   await setNextCheck(diary.store, '2027-03-08');
   await saveInr(diary);
   for (const label of ['Yes, that check is done', 'Same as before', '1 week']) await app.tap(label);
@@ -197,8 +197,8 @@ test('an unchanged visit with an early result and a plan that ends takes 6 taps'
 
 describe('a plan in mg from before the strengths were listed', () => {
   beforeEach(async () => {
-    const diary = await patient({ unit: 'mg', strength: null });
-    await diary.plan([7.5], { to: '2027-03-08' });
+    const diary = await createPatient({ unit: 'mg', strength: null });
+    await diary.savePlan([7.5], { to: '2027-03-08' });
     await addStrength(diary, 1);
     await addStrength(diary, 3);
     await saveInr(diary);

@@ -1,5 +1,5 @@
 import { createClinicStory } from '../../support/clinicStory';
-import { createPatientWithPlan, patient } from '../../support/patient';
+import { createPatient, createPatientWithPlan } from '../../support/patient';
 import { app } from '../app';
 
 describe('after antibiotics, a missed day, a pause, a nosebleed and two results', () => {
@@ -104,7 +104,7 @@ test('a note for earlier days is added from Calendar', async () => {
 });
 
 test('deleting a note asks first', async () => {
-  const diary = await patient();
+  const diary = await createPatient();
   await diary.addNote('Cold', '2027-03-04');
   await app.launch(diary);
   await app.tapRow('Cold');
@@ -115,7 +115,7 @@ test('deleting a note asks first', async () => {
 });
 
 test("yesterday's re-test with no time is shown beside the result that has one", async () => {
-  const diary = await patient();
+  const diary = await createPatient();
   await diary.addInr('2027-03-03', 7.9, { time: '14:00' });
   await app.launch(diary);
   await app.tap('Add INR');

@@ -13,7 +13,7 @@ beforeEach(async () => {
 });
 
 test.each([
-  ['pausing', () => diary.pause(TODAY, '2027-03-08'), /^Thursday 4 March, Skip/],
+  ['pausing', () => diary.addPause(TODAY, '2027-03-08'), /^Thursday 4 March, Skip/],
   ['stopping the plan', () => diary.stopPlan(TODAY), /^Thursday 4 March, No dose/],
 ])(
   'undoing a dose after %s from today leaves nothing to take',

@@ -1,4 +1,4 @@
-import { createPatientWithPlan, patient } from '../../support/patient';
+import { createPatient, createPatientWithPlan } from '../../support/patient';
 import { app } from '../app';
 
 async function openDoseSheet(diary) {
@@ -13,7 +13,7 @@ async function generateSheet() {
 }
 
 test('with no plan it says so and offers no PDF', async () => {
-  await openDoseSheet(await patient());
+  await openDoseSheet(await createPatient());
   app.see(/^You have no plan for these four weeks/);
   app.dontSeeControl('Generate PDF');
 });

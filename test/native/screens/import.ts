@@ -1,7 +1,7 @@
 import { hasDose } from '../../../src/diary/plan/dose';
 import { resolveSpan } from '../../../src/diary/plan/resolveDay';
 import { pickCsv, setUp, THURSDAY_NOON } from '../../acceptance/steps';
-import { createPatientWithPlan, patient } from '../../support/patient';
+import { createPatient, createPatientWithPlan } from '../../support/patient';
 import { createBackupText, createWorkbook, readImportFixture } from '../../support/transfer';
 import { app } from '../app';
 import { computeLayout } from '../layout/computeLayout';
@@ -53,7 +53,7 @@ describe('an import over an existing result', () => {
 });
 
 async function pickFile(bytes, options) {
-  await app.launch(await patient(), options);
+  await app.launch(await createPatient(), options);
   await app.tap('More');
   await app.tap('Import');
   await app.tapToPick('Choose a file', { name: 'file', bytes });
@@ -157,7 +157,7 @@ test('a backup picked under Import is offered to Restore', async () => {
 });
 
 test('a workbook picked under Restore is offered to Import', async () => {
-  await app.launch(await patient());
+  await app.launch(await createPatient());
   await app.tap('More');
   await app.tap('Restore backup');
   await app.tapToPick('Choose a file', { name: 'file', bytes: readImportFixture('workbook.xlsx') });

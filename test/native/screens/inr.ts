@@ -1,8 +1,8 @@
-import { patient } from '../../support/patient';
+import { createPatient } from '../../support/patient';
 import { app } from '../app';
 
 test('a reading can be deleted without a swipe', async () => {
-  const diary = await patient();
+  const diary = await createPatient();
   await diary.addInr('2027-02-18', 3);
   await diary.addInr('2027-02-25', 2.2);
   await app.launch(diary);
@@ -17,7 +17,7 @@ test('a reading can be deleted without a swipe', async () => {
 
 describe('the editor of a new result', () => {
   beforeEach(async () => {
-    await app.launch(await patient());
+    await app.launch(await createPatient());
     await app.tap('INR');
     await app.tap('Add');
   });
@@ -54,7 +54,7 @@ describe('the editor of a new result', () => {
 });
 
 test('the editor shows the sign of a saved result', async () => {
-  const diary = await patient();
+  const diary = await createPatient();
   await diary.addInr('2027-02-18', 8, { sign: '>' });
   await app.launch(diary);
   await app.tap('INR');

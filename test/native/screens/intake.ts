@@ -1,15 +1,15 @@
 import { confirmDose, saveTakenAmount } from '../../../src/store/intake/intakes';
 import { stepUp, tapTodaysDose } from '../../acceptance/steps';
-import { createPatientWithPlan, patient } from '../../support/patient';
+import { createPatient, createPatientWithPlan } from '../../support/patient';
 import { app } from '../app';
 
 describe("at 00:20, with yesterday's 1 tablet unconfirmed and 2 planned for today", () => {
   beforeEach(async () => {
-    const diary = await patient();
-    await diary.plan([1, 2]);
-    await diary.enter('2027-03-03', 1);
+    const diary = await createPatient();
+    await diary.savePlan([1, 2]);
+    await diary.enterDose('2027-03-03', 1);
     await confirmDose(diary.store, '2027-03-03', { day: '2027-03-03', time: '18:00' });
-    await diary.passTo('2027-03-05T00:20Z');
+    await diary.advanceClockTo('2027-03-05T00:20Z');
     await app.launch(diary);
   });
 
@@ -54,7 +54,7 @@ describe('the editor of a taken day', () => {
   beforeEach(async () => {
     const diary = await createPatientWithPlan();
     await confirmDose(diary.store, '2027-03-04');
-    await diary.passTo('2027-03-04T20:00Z');
+    await diary.advanceClockTo('2027-03-04T20:00Z');
     await app.launch(diary);
     await app.tap('Calendar');
     await app.tap(/^Thursday 4 March/);
@@ -102,9 +102,9 @@ describe('the editor of a taken day', () => {
 test('a second time that was recorded by mistake can be deleted', async () => {
   const diary = await createPatientWithPlan();
   await confirmDose(diary.store, '2027-03-04');
-  await diary.passTo('2027-03-04T20:00Z');
-  await saveTakenAmount(diary.store, '2027-03-04', diary.quantity(2), { isJustTaken: true });
-  await diary.passTo('2027-03-04T20:05Z');
+  await diary.advanceClockTo('2027-03-04T20:00Z');
+  await saveTakenAmount(diary.store, '2027-03-04', diary.createQuantity(2), { isJustTaken: true });
+  await diary.advanceClockTo('2027-03-04T20:05Z');
   await app.launch(diary);
   await tapTodaysDose(app);
   await app.tap('Edit time');
@@ -115,7 +115,7 @@ test('a second time that was recorded by mistake can be deleted', async () => {
 describe('with 288 unconfirmed days', () => {
   async function selectAllDays(options) {
     const diary = await createPatientWithPlan();
-    await diary.passTo('2027-12-17T12:00Z');
+    await diary.advanceClockTo('2027-12-17T12:00Z');
     await app.launch(diary, options);
     await app.tap('Review unconfirmed days');
     await app.tap('Select all');

@@ -1,5 +1,5 @@
 import { saveMedicineSwitch } from '../../../src/store/profile';
-import { createPatientWithPlan, patient, stored } from '../../support/patient';
+import { createPatient, createPatientWithPlan, toStoredAmount } from '../../support/patient';
 import { createReport, extractText } from '../../support/report';
 import { app } from '../app';
 
@@ -47,7 +47,7 @@ test.each(['Warfarin', 'Cumadin by mistake'])(
     await app.tapRow('Coumadin');
     await saveAsCorrection();
     await app.tap('Correct history');
-    const expected = { drug: 'Coumadin', unit: 'tablet', strength: stored(5) };
+    const expected = { drug: 'Coumadin', unit: 'tablet', strength: toStoredAmount(5) };
     expect(await app.readDiary()).toMatchObject({ profile: expected, schedules: [expected] });
   },
 );
@@ -61,8 +61,8 @@ test('choosing another substance clears the strength', async () => {
 
 describe('correcting the last strength after 5, 3 and 5 mg tablets', () => {
   beforeEach(async () => {
-    const diary = await patient();
-    await diary.enter('2027-03-04', 1);
+    const diary = await createPatient();
+    await diary.enterDose('2027-03-04', 1);
     for (const [day, strengthMg] of [
       ['2027-03-05', 3],
       ['2027-03-06', 5],
@@ -71,9 +71,9 @@ describe('correcting the last strength after 5, 3 and 5 mg tablets', () => {
       await saveMedicineSwitch(diary.store, {
         drug: 'Warfarin',
         unit: 'tablet',
-        strength: stored(strengthMg),
+        strength: toStoredAmount(strengthMg),
       });
-      await diary.enter(day, 1);
+      await diary.enterDose(day, 1);
     }
     await diary.returnAt('2027-03-08T12:00Z');
     await openMedicineForm(diary);
@@ -90,15 +90,15 @@ describe('correcting the last strength after 5, 3 and 5 mg tablets', () => {
   test('leaves the first two periods', async () => {
     await app.tap('Correct history');
     const { overrides } = await app.readDiary();
-    expect(overrides.map(({ strength }) => strength)).toEqual([5, 3, 2].map(stored));
+    expect(overrides.map(({ strength }) => strength)).toEqual([5, 3, 2].map(toStoredAmount));
   });
 });
 
 describe('a dose from before the first strength, which is of new tablets,', () => {
   let diary;
   beforeEach(async () => {
-    diary = await patient({ strength: null });
-    await diary.enter('2027-03-03', 1.5, { wasTaken: true });
+    diary = await createPatient({ strength: null });
+    await diary.enterDose('2027-03-03', 1.5, { wasTaken: true });
     await openMedicineForm(diary);
     await app.type('Tablet strength in mg (optional)', '2');
     await app.tap('Save');

@@ -1,6 +1,6 @@
 import { confirmDose } from '../../../src/store/intake/intakes';
 import { deleteDose } from '../../../src/store/plan/doses';
-import { createPatientWithPlan, patient } from '../../support/patient';
+import { createPatient, createPatientWithPlan } from '../../support/patient';
 import { app } from '../app';
 
 const SURGERY_ROW = '10 Mar 2027 – 12 Mar 2027: Surgery';
@@ -45,16 +45,16 @@ test('a new pause says so when no dose follows it', async () => {
 });
 
 test('a run of Skips is listed and can be removed', async () => {
-  await diary.enter('2027-03-10', 0);
-  await diary.enter('2027-03-11', 0);
+  await diary.enterDose('2027-03-10', 0);
+  await diary.enterDose('2027-03-11', 0);
   await openPauses();
   await app.tapRow('10 Mar 2027 – 11 Mar 2027');
   await app.tap('Remove this pause');
-  expect(await diary.amountsFrom('2027-03-10', 2)).toEqual(['1 tablet', '1 tablet']);
+  expect(await diary.readAmountTexts('2027-03-10', 2)).toEqual(['1 tablet', '1 tablet']);
 });
 
 describe('a pause from 10 to 12 March', () => {
-  beforeEach(() => diary.pause('2027-03-10', '2027-03-12', 'Surgery'));
+  beforeEach(() => diary.addPause('2027-03-10', '2027-03-12', 'Surgery'));
 
   test('can be moved, with a preview of only the days that change', async () => {
     await openPauses();
@@ -84,7 +84,7 @@ describe('a pause from 10 to 12 March', () => {
     await app.pick('2027-03-12');
     expect(listChanges()).toEqual(['Skip → 1 tablet']);
     await app.tap('Save');
-    expect(await diary.amountsFrom('2027-03-10', 3)).toEqual(['Skip', 'Skip', '1 tablet']);
+    expect(await diary.readAmountTexts('2027-03-10', 3)).toEqual(['Skip', 'Skip', '1 tablet']);
   });
 
   test.each([
@@ -101,7 +101,7 @@ describe('a pause from 10 to 12 March', () => {
       await app.tap('Remove this pause');
       app.see('Were these 3 doses taken?');
       await app.tap(answer);
-      expect(await diary.stateOn('2027-03-11')).toBe(expected);
+      expect(await diary.readStateText('2027-03-11')).toBe(expected);
     },
   );
 
@@ -113,7 +113,9 @@ describe('a pause from 10 to 12 March', () => {
     await app.pick('2027-03-11');
     await app.tap('Save');
     await app.tap('Yes, taken');
-    const states = await Promise.all(['2027-03-10', '2027-03-11', '2027-03-12'].map(diary.stateOn));
+    const states = await Promise.all(
+      ['2027-03-10', '2027-03-11', '2027-03-12'].map(diary.readStateText),
+    );
     expect(states).toEqual(['Skip', 'Taken', 'Planned']);
   });
 
@@ -138,16 +140,16 @@ describe('a pause from 10 to 12 March', () => {
 });
 
 test('removing a pause restores a deleted day and an edited one, and leaves the Skip before it', async () => {
-  await diary.enter('2027-03-09', 0);
+  await diary.enterDose('2027-03-09', 0);
   await deleteDose(diary.store, '2027-03-10');
-  await diary.enter('2027-03-11', 0.5);
-  await diary.pause('2027-03-10', '2027-03-12', 'Surgery');
+  await diary.enterDose('2027-03-11', 0.5);
+  await diary.addPause('2027-03-10', '2027-03-12', 'Surgery');
   await openPauses();
   await app.tap(SURGERY_ROW);
   await app.tap('Remove this pause');
   expect(listChanges()).toEqual(['Skip → No dose', 'Skip → ½ tablet', 'Skip → 1 tablet']);
   await app.tap('Remove this pause');
-  expect(await diary.amountsFrom('2027-03-09', 4)).toEqual([
+  expect(await diary.readAmountTexts('2027-03-09', 4)).toEqual([
     'Skip',
     'No dose',
     '½ tablet',
@@ -161,9 +163,9 @@ test.each([
 ])(
   'on %s, Today says that no dose follows a plan that %s on the eve of a pause',
   async (today, verb) => {
-    diary = await patient();
-    await diary.plan([1], { to: '2027-03-09' });
-    await diary.pause('2027-03-10', '2027-03-12');
+    diary = await createPatient();
+    await diary.savePlan([1], { to: '2027-03-09' });
+    await diary.addPause('2027-03-10', '2027-03-12');
     await diary.returnAt(`${today}T12:00Z`);
     await app.launch(diary);
     app.see(

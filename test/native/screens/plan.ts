@@ -1,5 +1,5 @@
 import { deleteDose } from '../../../src/store/plan/doses';
-import { createPatientWithPlan, patient } from '../../support/patient';
+import { createPatient, createPatientWithPlan } from '../../support/patient';
 import { app } from '../app';
 
 async function openCurrentPlan(diary) {
@@ -11,10 +11,10 @@ async function openCurrentPlan(diary) {
 describe('a plan with an edited day, a deleted day and a pause', () => {
   beforeEach(async () => {
     const diary = await createPatientWithPlan();
-    await diary.enter('2027-03-05', 0.5);
+    await diary.enterDose('2027-03-05', 0.5);
     await deleteDose(diary.store, '2027-03-06');
-    await diary.pause('2027-03-08', '2027-03-09', 'Dentist');
-    await diary.enter('2027-12-01', 2);
+    await diary.addPause('2027-03-08', '2027-03-09', 'Dentist');
+    await diary.enterDose('2027-12-01', 2);
     await openCurrentPlan(diary);
   });
 
@@ -34,9 +34,9 @@ describe('a plan with an edited day, a deleted day and a pause', () => {
 });
 
 test('a plan that ends on the eve of a pause says that no dose follows', async () => {
-  const diary = await patient();
-  await diary.plan([1], { to: '2027-03-09' });
-  await diary.pause('2027-03-10', '2027-03-12');
+  const diary = await createPatient();
+  await diary.savePlan([1], { to: '2027-03-09' });
+  await diary.addPause('2027-03-10', '2027-03-12');
   await openCurrentPlan(diary);
   app.seeLabel(/^From Sat,? 13 Mar 2027: No dose is planned$/);
 });
@@ -44,9 +44,9 @@ test('a plan that ends on the eve of a pause says that no dose follows', async (
 describe('a plan from the 11th that keeps an existing one until the 20th', () => {
   let diary;
   beforeEach(async () => {
-    diary = await patient();
-    await diary.plan([1], { to: '2027-03-20' });
-    await diary.plan([2], { from: '2027-03-11', existing: 'keep' });
+    diary = await createPatient();
+    await diary.savePlan([1], { to: '2027-03-20' });
+    await diary.savePlan([2], { from: '2027-03-11', existing: 'keep' });
     await openCurrentPlan(diary);
   });
 
@@ -62,7 +62,7 @@ describe('a plan from the 11th that keeps an existing one until the 20th', () =>
     await app.tap('half a tablet');
     await app.tap('Save');
     await app.tap('Replace unconfirmed');
-    expect(await diary.amountsFrom('2027-03-20', 2)).toEqual(['1 tablet', '½ tablet']);
+    expect(await diary.readAmountTexts('2027-03-20', 2)).toEqual(['1 tablet', '½ tablet']);
   });
 
   test('is named when the current plan is stopped', async () => {
@@ -76,7 +76,7 @@ describe('a plan from the 11th that keeps an existing one until the 20th', () =>
     await app.pick();
     app.see(/The plan before it still ends on Saturday 20 March\./);
     await app.tap('Stop plan');
-    expect(await diary.amountsFrom('2027-03-20', 2)).toEqual(['1 tablet', 'No dose']);
+    expect(await diary.readAmountTexts('2027-03-20', 2)).toEqual(['1 tablet', 'No dose']);
   });
 });
 

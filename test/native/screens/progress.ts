@@ -1,7 +1,7 @@
 import { readFileSync } from 'node:fs';
 
 import { THURSDAY_NOON } from '../../acceptance/steps';
-import { testDevice } from '../../stubs/device';
+import { createTestDevice } from '../../stubs/device';
 import { app } from '../app';
 
 /** Makes `owner[name]` take one second. */
@@ -35,7 +35,7 @@ describe('a slow report', () => {
 });
 
 test("a slow migration shows a progress bar in the diary's language", async () => {
-  const device = testDevice({ now: THURSDAY_NOON });
+  const device = createTestDevice({ now: THURSDAY_NOON });
   device.database.executeDirectly(readFileSync('test/fixtures/format-1/database.sql', 'utf8'));
   device.database.executeDirectly(`update profile set language = 'de'`);
   delayMethod(device.files.safetyCopies, 'write');

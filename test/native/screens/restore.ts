@@ -1,6 +1,6 @@
 import { confirmDose } from '../../../src/store/intake/intakes';
 import { createOwner, createSpouse } from '../../support/couple';
-import { patient } from '../../support/patient';
+import { createPatient } from '../../support/patient';
 import { createBackupText } from '../../support/transfer';
 import { app } from '../app';
 
@@ -43,10 +43,10 @@ describe("a spouse's backup of the same tablets", () => {
 });
 
 test('an older backup that raises today shows the coming week, old beside new', async () => {
-  const diary = await patient();
-  await diary.plan([1.5], { from: '2027-03-01', pastTaken: true });
+  const diary = await createPatient();
+  await diary.savePlan([1.5], { from: '2027-03-01', pastTaken: true });
   const text = await createBackupText(diary);
-  await diary.plan([0.5]);
+  await diary.savePlan([0.5]);
   await launchAndPick(diary, text);
   app.seeLabel('Thu 4 Mar: ½ tablet becomes 1½ tablets');
   app.seeLabel('Wed 10 Mar: ½ tablet becomes 1½ tablets');
@@ -65,7 +65,7 @@ test("switching off the recent doses shows that today's is no longer taken", asy
 describe("a backup with tomorrow's 1.5 damaged", () => {
   async function pickDamagedBackup(damagedJson) {
     const diary = await createOwner();
-    await diary.enter('2027-03-05', 1.5);
+    await diary.enterDose('2027-03-05', 1.5);
     const text = await createBackupText(diary);
     await launchAndPick(diary, text.replace('"amount":1.5', `"amount":${damagedJson}`));
   }

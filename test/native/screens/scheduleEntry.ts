@@ -1,4 +1,4 @@
-import { patient } from '../../support/patient';
+import { createPatient } from '../../support/patient';
 import { app } from '../app';
 import { expectSavedAmounts } from '../savedAmounts';
 
@@ -23,7 +23,7 @@ async function pressKeys(...amounts) {
 }
 
 async function openEmptyEditor(options, launchOptions) {
-  await app.launch(await patient(options), launchOptions);
+  await app.launch(await createPatient(options), launchOptions);
   await app.tap('Add schedule');
   app.tapCount = 0;
 }
@@ -37,8 +37,8 @@ async function pickDate(fieldLabel, day) {
 // that is replaced has none of the new amounts, so no key is there from earlier use.
 describe("the clinic's instruction", () => {
   async function openEditorOverPlan(options, previousAmount) {
-    const diary = await patient(options);
-    await diary.plan([previousAmount]);
+    const diary = await createPatient(options);
+    await diary.savePlan([previousAmount]);
     await app.launch(diary, { doubleTapTimeoutMs: 400 });
     await app.tap('Calendar');
     await app.tap('Add schedule');
@@ -199,8 +199,8 @@ describe('the keys', () => {
       .map(({ label }) => parseFloat(label));
 
   beforeEach(async () => {
-    const diary = await patient({ unit: 'mg' });
-    await diary.plan([7.5, 6]);
+    const diary = await createPatient({ unit: 'mg' });
+    await diary.savePlan([7.5, 6]);
     await app.launch(diary);
     await app.tap('Calendar');
     await app.tap('Add schedule');
@@ -238,7 +238,7 @@ describe('going back', () => {
 });
 
 test('an empty Today offers a schedule before a single dose', async () => {
-  await app.launch(await patient());
+  await app.launch(await createPatient());
   const labels = app.listControls().map(({ label }) => label);
   expect(labels.slice(0, 2)).toEqual(['Add schedule', 'Add dose']);
 });

@@ -1,6 +1,6 @@
 import { deleteDose } from '../../../src/store/plan/doses';
 import { tapTodaysDose } from '../../acceptance/steps';
-import { createPatientWithPlan, patient } from '../../support/patient';
+import { createPatient, createPatientWithPlan } from '../../support/patient';
 import { app } from '../app';
 import { expectSavedAmounts } from '../savedAmounts';
 
@@ -59,8 +59,8 @@ describe('the review of a changed weekday', () => {
 
 describe('a plan that ends on the eve of a pause', () => {
   beforeEach(async () => {
-    const diary = await patient();
-    await diary.pause('2027-03-07', '2027-03-10');
+    const diary = await createPatient();
+    await diary.addPause('2027-03-07', '2027-03-10');
     await addDailySchedule(diary, '1 tablet');
     await pickDate('End date', '2027-03-06');
     await app.tap('Save');
@@ -81,8 +81,8 @@ describe('with one day deleted, one changed and one paused', () => {
   beforeEach(async () => {
     const diary = await createPatientWithPlan();
     await deleteDose(diary.store, '2027-03-05');
-    await diary.enter('2027-03-06', 0.5);
-    await diary.pause('2027-03-07', '2027-03-07');
+    await diary.enterDose('2027-03-06', 0.5);
+    await diary.addPause('2027-03-07', '2027-03-07');
     await copyCurrentPlan(diary);
     await changeCell('Every day', '2 tablets');
   });
@@ -123,9 +123,9 @@ describe('with one day deleted, one changed and one paused', () => {
 });
 
 test('an open-ended plan names the later plan and the single dose that it would replace', async () => {
-  const diary = await patient();
-  await diary.plan([0.5], { from: '2027-06-01' });
-  await diary.enter('2027-05-20', 1.5);
+  const diary = await createPatient();
+  await diary.savePlan([0.5], { from: '2027-06-01' });
+  await diary.enterDose('2027-05-20', 1.5);
   await addDailySchedule(diary, '1 tablet');
   await app.tap('Save');
   app.see('This later plan is removed: From 1 Jun 2027, with no end ½ tablet every day');
@@ -134,8 +134,8 @@ test('an open-ended plan names the later plan and the single dose that it would 
 });
 
 test("moving a future plan's start three days later leaves those days with no dose", async () => {
-  const diary = await patient();
-  await diary.plan([1, 2], { from: '2027-03-10' });
+  const diary = await createPatient();
+  await diary.savePlan([1, 2], { from: '2027-03-10' });
   await copyCurrentPlan(diary);
   await pickDate('Start date', '2027-03-13');
   await app.tap('Save');
@@ -145,8 +145,8 @@ test("moving a future plan's start three days later leaves those days with no do
 });
 
 test('"Keep existing" says which days it fills and where the plan will not apply', async () => {
-  const diary = await patient();
-  await diary.plan([1], { to: '2027-03-20' });
+  const diary = await createPatient();
+  await diary.savePlan([1], { to: '2027-03-20' });
   await addDailySchedule(diary, '2 tablets');
   await pickDate('Start date', '2027-03-11');
   await app.tap('Save');

@@ -1,4 +1,4 @@
-import { createPatientWithPlan, openApp, patient } from '../../support/patient';
+import { createPatient, createPatientWithPlan, openApp } from '../../support/patient';
 import {
   countStock,
   createPatientWithCombinations,
@@ -53,8 +53,8 @@ async function moveToNewPhone() {
 }
 
 test('four strengths and two combinations are shown on Today, also on a new phone', async () => {
-  const diary = await patient({ unit: 'mg', strength: null });
-  await diary.plan([4, 3.5, 4, 3.5, 3.5, 4, 3.5]);
+  const diary = await createPatient({ unit: 'mg', strength: null });
+  await diary.savePlan([4, 3.5, 4, 3.5, 3.5, 4, 3.5]);
   await app.launch(diary);
   await openMedicineForm();
   await addStrength('0.5', 'White');
@@ -80,8 +80,8 @@ test('four strengths and two combinations are shown on Today, also on a new phon
 });
 
 test('Marcumar in quarters needs no combinations, also on a new phone', async () => {
-  const diary = await patient({ drug: 'Marcumar', strength: 3 });
-  await diary.plan([0.75, 0.5, 0.25]);
+  const diary = await createPatient({ drug: 'Marcumar', strength: 3 });
+  await diary.savePlan([0.75, 0.5, 0.25]);
   await app.launch(diary);
   await openSupply();
   app.dontSee('Which tablets you take');
@@ -219,7 +219,7 @@ test.each([
 test('Today says when a new amount stops the count, and leads to its tablets', async () => {
   const diary = await createPatientWithCombinations();
   await countStock(diary, 3, 28);
-  await diary.enter('2027-03-08', 6);
+  await diary.enterDose('2027-03-08', 6);
   await app.launch(diary);
   await app.tap(/no tablets are entered for the dose of 8 March$/);
   app.seeControl('Add tablets for 6 mg');
@@ -239,7 +239,7 @@ test('a refill that was entered by mistake can be deleted', async () => {
 
 test('a pill box of 14 days from a chosen day has the total of each strength', async () => {
   const diary = await createPatientWithCombinations();
-  await diary.pause('2027-03-20', '2027-03-25');
+  await diary.addPause('2027-03-20', '2027-03-25');
   await app.launch(diary);
   await openSupply();
   await app.tap('Fill a pill box');
@@ -261,7 +261,7 @@ describe('a pause within a filled pill box', () => {
   beforeEach(async () => {
     const diary = await createPatientWithCombinations();
     await fillPillBox(diary);
-    await diary.pause('2027-03-06', '2027-03-07');
+    await diary.addPause('2027-03-06', '2027-03-07');
     await app.launch(diary);
   });
 

@@ -1,9 +1,9 @@
 import { setRange } from '../../acceptance/steps';
-import { patient } from '../../support/patient';
+import { createPatient } from '../../support/patient';
 import { app } from '../app';
 
 beforeEach(async () => {
-  const diary = await patient();
+  const diary = await createPatient();
   await diary.addInr('2027-01-30', 2.4);
   await diary.addInr('2027-03-01', 2.3);
   await app.launch(diary);

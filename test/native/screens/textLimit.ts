@@ -6,7 +6,7 @@ const NOTE = 'Note (optional)';
 
 async function openDoseWithNote(note) {
   const diary = await createPatientWithPlan();
-  await diary.enter('2027-03-05', 1, { note });
+  await diary.enterDose('2027-03-05', 1, { note });
   await app.launch(diary);
   await app.tap('Calendar');
   await app.tap(/^Friday 5 March/);

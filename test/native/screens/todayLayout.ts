@@ -13,7 +13,7 @@ async function launchBusyDay() {
   const diary = await createPatientWithCombinations();
   await countStock(diary, 3, 5);
   await fillPillBox(diary);
-  await diary.enter('2027-03-08', 4);
+  await diary.enterDose('2027-03-08', 4);
   await diary.addNote('Antibiotic', '2027-03-04', null);
   await diary.returnAt(AFTER_MIDNIGHT);
   await diary.addInr('2027-03-05', 4.6);

@@ -85,7 +85,7 @@ describe("when Berlin's 08:00 reminder fires at 23:00 the day before in Los Ange
     const settings = { reminderTime: '08:00', reminderShowsAmount: true };
     const diary = await createPatientWithPlan({ zone: 'Europe/Berlin', settings });
     await confirmDose(diary.store, '2027-03-04');
-    await diary.passTo('2027-03-04T23:01-08:00', LOS_ANGELES);
+    await diary.advanceClockTo('2027-03-04T23:01-08:00', LOS_ANGELES);
     await app.launch(diary);
   });
 

@@ -1,7 +1,7 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { DeviceEventEmitter, StyleSheet } from 'react-native';
 
-import { AmountStepper } from '../../../src/ui/AmountStepper';
+import { AmountStepper } from '../../../src/ui/inputs/AmountStepper';
 import { renderWithProviders } from './renderWithProviders';
 
 const MEDICINE = { drug: 'Warfarin', unit: 'tablet', strength: null };

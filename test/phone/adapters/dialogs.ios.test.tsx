@@ -1,7 +1,7 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
 import { Button } from '../../../src/ui/Button';
-import { useDialogs } from '../../../src/ui/dialogs';
+import { useDialogs } from '../../../src/ui/dialogs/dialogs';
 import { device, renderWithProviders } from './renderWithProviders';
 
 const opener = { isConnected: true };

@@ -1,8 +1,8 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import { ScrollView, TextInput } from 'react-native';
 
+import { TextField } from '../../../src/ui/inputs/TextField';
 import { Screen } from '../../../src/ui/Screen';
-import { TextField } from '../../../src/ui/TextField';
 import { renderWithProviders } from './renderWithProviders';
 
 // This renderer does no layout, so the tests supply what the native views would measure.

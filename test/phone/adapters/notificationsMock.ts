@@ -1,4 +1,4 @@
-import { epochOf, instantAt } from '../../../src/diary/time/instant';
+import { getEpochMs, resolveInstant } from '../../../src/diary/time/instant';
 
 const GRANTED = { status: 'granted', granted: true, canAskAgain: true };
 
@@ -21,7 +21,7 @@ export const createNotificationsMock = () => ({
 export const buildLondonTrigger = (day, time) => ({
   day,
   time,
-  epochMs: epochOf(instantAt({ day, time }, 'Europe/London')),
+  epochMs: getEpochMs(resolveInstant({ day, time }, 'Europe/London')),
 });
 
 export const DOSE_NOTIFICATION = {

@@ -2,7 +2,7 @@ import { render } from '@testing-library/react-native';
 import { SafeAreaInsetsContext } from 'react-native-safe-area-context';
 
 import { createEnglishLocalization } from '../../../src/i18n/localization';
-import { DialogHost } from '../../../src/ui/DialogHost';
+import { DialogHost } from '../../../src/ui/dialogs/DialogHost';
 import { EnvironmentProvider } from '../../../src/ui/environment';
 
 export const device = { doubleTapTimeoutMs: 0, moveAccessibilityFocus: jest.fn() };

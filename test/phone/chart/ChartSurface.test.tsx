@@ -1,6 +1,6 @@
 import { render } from '@testing-library/react-native';
 
-import { chartSvg } from '../../../src/chart/chartSvg';
+import { renderChartSvg } from '../../../src/chart/chartSvg';
 import ChartSurface from '../../../src/phone/ChartSurface';
 import { installFontProvider, rasteriseCanvas } from './rasterise';
 import { buildSampleOption, CHART_SIZE, PALETTE } from './sampleChart';
@@ -80,7 +80,7 @@ test('a new option replaces the painted series', async () => {
 });
 
 test('chartSvg returns SVG after the Skia renderer is registered', () => {
-  const svg = chartSvg(buildSampleOption(), CHART_SIZE.width, CHART_SIZE.height);
+  const svg = renderChartSvg(buildSampleOption(), CHART_SIZE.width, CHART_SIZE.height);
   expect(svg).toMatch(/^<svg /);
   expect(svg).toContain(`fill="${PALETTE.outOfRange}"`);
 });

@@ -1,7 +1,7 @@
 import * as fc from 'fast-check';
 
 import { addDays } from '../../../src/diary/time/day';
-import { epochOf, HOUR_MS, instantAt, MINUTE_MS } from '../../../src/diary/time/instant';
+import { getEpochMs, HOUR_MS, MINUTE_MS, resolveInstant } from '../../../src/diary/time/instant';
 import { readMissed } from '../../../src/store/intake/intakes';
 import { readMonth } from '../../../src/store/plan/doses';
 import { readTrends } from '../../../src/store/trends';
@@ -20,7 +20,7 @@ const defineEvent = (weight, input, runEvent) => ({
 /** The clock moves by whole minutes while the app is closed, and then the patient opens it. */
 async function returnAfter(app, durationMs, isColdStart) {
   const epochMs = app.device.time.epochMs + Math.ceil(durationMs / MINUTE_MS) * MINUTE_MS;
-  await app.passTo(new Date(epochMs).toISOString());
+  await app.advanceClockTo(new Date(epochMs).toISOString());
   await (isColdStart ? app.restart() : app.store.refreshState());
 }
 
@@ -44,7 +44,7 @@ export const deviceActions = {
   passDays: defineClockChange(5, { days: createCount(3), time }, (input, app) => {
     const now = app.store.now();
     const wallTime = { day: addDays(now.day, input.days), time: input.time };
-    return epochOf(instantAt(wallTime, now.zone)) - now.epochMs;
+    return getEpochMs(resolveInstant(wallTime, now.zone)) - now.epochMs;
   }),
   passWeeks: defineClockChange(
     1,

@@ -2,17 +2,20 @@ import assert from 'node:assert/strict';
 
 import * as fc from 'fast-check';
 
-import { editedAs } from '../../../src/diary/amounts/shownAmount';
+import { getEditableAmount } from '../../../src/diary/amounts/shownAmount';
 import { addDays } from '../../../src/diary/time/day';
 import { deleteDose, reviewDoseEdit, saveDose } from '../../../src/store/plan/doses';
 import { answerQuestions } from '../../support/intakeQuestions';
-import { stored } from '../../support/patient';
+import { toStoredAmount } from '../../support/patient';
 import { amount, dayOffset, makeOptional, note } from '../inputs';
 import { assertEqual, formatActual, formatPlanned, includesDay, isAnswered } from '../snapshot';
 
 /** Returns `plainAmount` in the medicine that the editor of `day` takes amounts in. */
 export function createEditorQuantity({ days, profile, today }, day, plainAmount) {
-  return { ...editedAs(days.get(day), profile, today).medicine, amount: stored(plainAmount) };
+  return {
+    ...getEditableAmount(days.get(day), profile, today).medicine,
+    amount: toStoredAmount(plainAmount),
+  };
 }
 
 /** Asserts that `to` has the quantity `expectedTaken` beside its own plan, and `from` no outcome. */

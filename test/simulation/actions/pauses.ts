@@ -67,7 +67,7 @@ export const pauseActions = {
       keepsRecords: true,
       async run() {
         const to = addDays(day, input.duration);
-        const { pauses } = await app.pause(day, to, input.reason);
+        const { pauses } = await app.addPause(day, to, input.reason);
         await deletePause(app.store, { id: pauses[0].id, from: day, to, reason: input.reason });
       },
     }),

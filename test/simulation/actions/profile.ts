@@ -8,15 +8,15 @@ import {
   saveMedicineCorrection,
   saveMedicineSwitch,
 } from '../../../src/store/profile';
-import { stored } from '../../support/patient';
+import { toStoredAmount } from '../../support/patient';
 import { createRecord, medicine, time, unit } from '../inputs';
 import { ALL_DAYS, assertEqual, isDue, listChangedDays } from '../snapshot';
 
 const settings = createRecord(
   {
     unit,
-    highestTablets: fc.constantFrom(null, stored(6)),
-    highestMg: fc.constantFrom(null, stored(30)),
+    highestTablets: fc.constantFrom(null, toStoredAmount(6)),
+    highestMg: fc.constantFrom(null, toStoredAmount(30)),
     reminderEnabled: fc.constantFrom(true, true, true, false),
     reminderTime: time,
     followUpMinutes: fc.constantFrom(null, 30, 120),

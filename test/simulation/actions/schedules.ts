@@ -2,9 +2,9 @@ import assert from 'node:assert/strict';
 
 import * as fc from 'fast-check';
 
-import { addDays, earlier, later, listDays } from '../../../src/diary/time/day';
+import { addDays, getEarlierDay, getLaterDay, listDays } from '../../../src/diary/time/day';
 import { previewSchedule, previewStop, saveSchedule } from '../../../src/store/plan/schedules';
-import { stored } from '../../support/patient';
+import { toStoredAmount } from '../../support/patient';
 import { amount, dayOffset, duration, index, makeOptional, selectItem } from '../inputs';
 import {
   ALL_DAYS,
@@ -88,8 +88,8 @@ function assertOldPlansEnded(draft, { before, after }) {
 function prepareSchedule({ app, day }, input, existing, editedPlanId) {
   const endDate = input.duration === null ? null : addDays(day, input.duration);
   const draft = {
-    ...app.draft(input.cycle, day, endDate),
-    firstAmounts: input.firstAmounts?.map(stored) ?? [],
+    ...app.createDraft(input.cycle, day, endDate),
+    firstAmounts: input.firstAmounts?.map(toStoredAmount) ?? [],
     editedPlanId,
   };
   const answers = { existing, keepsEditedDays: input.keepsEditedDays, pastTaken: input.pastTaken };
@@ -135,8 +135,8 @@ export const scheduleActions = {
       const schedule = selectItem(before.overview.schedules, input.index);
       if (!schedule) return null;
       const lastDay = schedule.endDate ?? before.lastDay;
-      const firstDay = later(before.today, schedule.startDate);
-      const from = earlier(addDays(firstDay, input.delayDays), lastDay);
+      const firstDay = getLaterDay(before.today, schedule.startDate);
+      const from = getEarlierDay(addDays(firstDay, input.delayDays), lastDay);
       const review = await previewStop(app.store, { scheduleId: schedule.id, from });
       return {
         namedDays: [...review.stoppedSchedules, ...(removesManualDoses ? review.manualDoses : [])],

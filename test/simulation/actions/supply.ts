@@ -6,7 +6,7 @@ import { clearPillBox } from '../../../src/store/supply/pillBox';
 import { deleteStockEntry, saveStockEntry } from '../../../src/store/supply/stock';
 import { deleteStrength, saveTabletColour } from '../../../src/store/supply/strengths';
 import { readSupplySummary } from '../../../src/store/supply/summary';
-import { stored } from '../../support/patient';
+import { toStoredAmount } from '../../support/patient';
 import { addStrength, fillPillBox } from '../../support/supply';
 import { index, recentDayOffset, selectItem } from '../inputs';
 import { assertEqual, convertToMg, formatPlanned, listChangedDays } from '../snapshot';
@@ -18,7 +18,7 @@ function fillGreedily(amount, strengths) {
     const step = strengthIndex === strengths.length - 1 ? 0.25 : 1;
     const count = Math.floor(remainingMg / strength / step) * step;
     remainingMg -= count * strength;
-    return { strength, count: stored(count) };
+    return { strength, count: toStoredAmount(count) };
   });
 }
 
@@ -118,7 +118,7 @@ export const supplyActions = {
           saveStockEntry(app.store, {
             kind,
             strength,
-            tabletCount: stored(tabletCount),
+            tabletCount: toStoredAmount(tabletCount),
             isAfterDose,
           }),
       };

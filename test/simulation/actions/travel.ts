@@ -1,15 +1,15 @@
 import * as fc from 'fast-check';
 
-import { epochOf, HOUR_MS, instantAt } from '../../../src/diary/time/instant';
+import { getEpochMs, HOUR_MS, resolveInstant } from '../../../src/diary/time/instant';
 import { chooseWeighted, zone } from '../inputs';
 
 const passHours = (app, hours, newZone) =>
-  app.passTo(new Date(app.device.time.epochMs + hours * HOUR_MS).toISOString(), newZone);
+  app.advanceClockTo(new Date(app.device.time.epochMs + hours * HOUR_MS).toISOString(), newZone);
 
 /** As on iOS, each trigger follows local time, and one whose time was skipped never fires. */
 function moveTriggersToLocalTime({ reminders: { pending }, time }) {
   for (const [id, notification] of pending) {
-    const epochMs = epochOf(instantAt(notification.at, time.zone));
+    const epochMs = getEpochMs(resolveInstant(notification.at, time.zone));
     if (epochMs <= time.epochMs) pending.delete(id);
     else pending.set(id, { ...notification, at: { ...notification.at, epochMs } });
   }

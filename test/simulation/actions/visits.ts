@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
 
-import { addDays, later, MAX_DAY } from '../../../src/diary/time/day';
+import { addDays, getLaterDay, MAX_DAY } from '../../../src/diary/time/day';
 import {
   clearAwaitedAnswer,
   readPlanShortfall,
@@ -21,7 +21,7 @@ export const visitActions = {
     async prepare({ app }) {
       const shortfall = await readPlanShortfall(app.store);
       if (!shortfall?.canContinue) return null;
-      const from = later(addDays(shortfall.lastDay, 1), app.store.now().day);
+      const from = getLaterDay(addDays(shortfall.lastDay, 1), app.store.now().day);
       return {
         namedDays: [{ from, to: shortfall.continuedEndDate ?? MAX_DAY }],
         run: () => savePlanContinuation(app.store),

@@ -5,7 +5,7 @@ import { readDoseSheetData } from '../../../src/store/doseSheet';
 import { readMonth } from '../../../src/store/plan/doses';
 import { readReportData } from '../../../src/store/report';
 import { createCsvFile } from '../../../src/store/transfer/exportFiles';
-import { stored } from '../../support/patient';
+import { toStoredAmount } from '../../support/patient';
 import { createBackupText } from '../../support/transfer';
 import { assertEqual, formatActual, formatDose, isDue } from '../snapshot';
 
@@ -40,7 +40,7 @@ export const agreementProperties = {
     async check({ app, after, changedDays: [day = after.today] }) {
       const { month, doses } = await readMonth(app.store, day);
       assertSameDoses(doses, month, after);
-      assertEqual(formatDose(await app.dose(day)), formatDose(after.days.get(day)), day);
+      assertEqual(formatDose(await app.readDose(day)), formatDose(after.days.get(day)), day);
     },
   },
   'the dose sheet agrees on every day': {
@@ -72,8 +72,8 @@ export const agreementProperties = {
         .filter((row) => row.dose)
         .map((row) => ({
           ...row,
-          amount: stored(row.dose),
-          strength: stored(row.strength_mg || null),
+          amount: toStoredAmount(row.dose),
+          strength: toStoredAmount(row.strength_mg || null),
           outcome: row.status.replace(' late', ''),
         }));
       assertFileDoses(doses, addDays(after.today, 30), after);
@@ -84,10 +84,10 @@ export const agreementProperties = {
     async check({ app, after }) {
       const doses = JSON.parse(await createBackupText(app)).doses.map((record) => ({
         date: record.date,
-        amount: stored(record.takenAmount ?? record.amount),
+        amount: toStoredAmount(record.takenAmount ?? record.amount),
         drug: record.drugName,
         unit: record.unit,
-        strength: stored(record.tabletStrengthMg),
+        strength: toStoredAmount(record.tabletStrengthMg),
         outcome: record.status,
       }));
       assertFileDoses(doses, after.today, after);

@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 
 import { parseAmount } from '../../../src/diary/amounts/amount';
-import { addDays, listDays, weekOf } from '../../../src/diary/time/day';
+import { addDays, getWeekSpan, listDays } from '../../../src/diary/time/day';
 import { createReport } from '../../support/report';
 import { convertToMg, isDue } from '../snapshot';
 
@@ -39,7 +39,7 @@ export const amountTextProperties = {
       const { t, f } = app.state.localization;
       for (const date of listDays({ from: addDays(today, -3), to: addDays(today, 3) })) {
         const dose = days.get(date);
-        const text = f.doseAmount(dose, profile, today);
+        const text = f.formatDoseAmount(dose, profile, today);
         if (text === t.amounts.outdated) assert.ok(isDue(dose) && date >= today, date);
         else assertReadsAsDose(text, dose, profile);
       }
@@ -49,10 +49,10 @@ export const amountTextProperties = {
     interval: 20,
     async check({ app, after: { days, profile, today } }) {
       const { f } = app.state.localization;
-      const dates = listDays({ from: weekOf(today, f.firstWeekday).from, to: today });
+      const dates = listDays({ from: getWeekSpan(today, f.firstWeekday).from, to: today });
       if (!dates.some((date) => days.get(date)?.amount)) return;
       const { html } = await createReport(app, { periodDays: dates.length, sections: ['doses'] });
-      const weekLabel = f.day(dates[0], 'date');
+      const weekLabel = f.formatDay(dates[0], 'date');
       const [, ...cells] = parseTableRows(html).find(
         (row) => row.length > 7 && row[0].replace(/\s+/g, ' ').startsWith(weekLabel),
       );

@@ -2,7 +2,7 @@ import assert from 'node:assert/strict';
 
 import { createCsvFile } from '../../../src/store/transfer/exportFiles';
 import { readBackupFile } from '../../../src/store/transfer/restore';
-import { fileOf } from '../../stubs/files';
+import { createPickedFile } from '../../stubs/files';
 import { createBackupText, readCsv } from '../../support/transfer';
 
 /** No import takes an entry in the future, or an upcoming dose over the limit. */
@@ -12,7 +12,10 @@ export const fileProperties = {
   'the backup reads back as the same diary': {
     interval: 10,
     async check({ app, after }) {
-      const { diary } = await readBackupFile(app.store, fileOf(await createBackupText(app)));
+      const { diary } = await readBackupFile(
+        app.store,
+        createPickedFile(await createBackupText(app)),
+      );
       assert.deepEqual(JSON.parse(JSON.stringify(diary)), JSON.parse(after.diaryJson));
     },
   },

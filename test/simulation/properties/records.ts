@@ -16,8 +16,8 @@ import {
 
 export const recordProperties = {
   'a rejected action changes nothing': {
-    check({ refusal, before, after }) {
-      if (!refusal) return;
+    check({ rejectionReason, before, after }) {
+      if (!rejectionReason) return;
       assertSameRecords(after, before);
       assert.deepEqual(after.deviceState.undo, before.deviceState.undo);
     },

@@ -20,7 +20,7 @@ export function assertShowsDaysAmount(notification, { app, after: { days, profil
   const isDelivered = notification.shownAtMs !== undefined;
   const shownUnit = shownAmount?.endsWith('mg') ? 'mg' : 'tablet';
   const medicine = isDelivered ? { ...profile, unit: shownUnit } : profile;
-  const expected = app.state.localization.f.doseAmount(days.get(date), medicine, date);
+  const expected = app.state.localization.f.formatDoseAmount(days.get(date), medicine, date);
   assertEqual(shownAmount, expected, notification.id);
 }
 

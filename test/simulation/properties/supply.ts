@@ -8,7 +8,7 @@ import { readDoseSheetData } from '../../../src/store/doseSheet';
 import { readPillBox } from '../../../src/store/supply/pillBox';
 import { queryStocks } from '../../../src/store/supply/stock';
 import { readSupplyAlerts } from '../../../src/store/supply/summary';
-import { stored } from '../../support/patient';
+import { toStoredAmount } from '../../support/patient';
 import { assertEqual, convertToMg, formatPlanned, isAnswered, isDue } from '../snapshot';
 import { getDoseDate } from './reminders';
 
@@ -19,7 +19,8 @@ function assertTabletsAddUp(text, date, { days, profile }) {
   );
   if (parts.length === 0) return;
   const dose = days.get(date);
-  const totalMg = parts.reduce((sum, [count, strength]) => sum + count * strength, 0) / stored(1);
+  const totalMg =
+    parts.reduce((sum, [count, strength]) => sum + count * strength, 0) / toStoredAmount(1);
   assertEqual(totalMg, convertToMg(dose.takenAmount ?? dose.amount, dose), `${text} on ${date}`);
   if (!isDue(dose)) return;
   const ownStrengths = [profile, ...profile.strengths].map(({ strength }) => strength);

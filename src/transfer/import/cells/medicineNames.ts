@@ -1,6 +1,6 @@
-import { exactAmount, parseAmount } from '../../../diary/amounts/amount';
+import { parseAmount, toExactAmount } from '../../../diary/amounts/amount';
 import type { Medicine } from '../../../diary/model';
-import { strengthProblem } from '../../../diary/profile';
+import { findStrengthProblem } from '../../../diary/profile';
 import { findDrug } from '../../../diary/tablets/drugs';
 import { normalizeTerm, splitTerms, splitWords, UNITS } from './vocabulary';
 
@@ -19,8 +19,8 @@ const ERRAND_WORDS = new Set(
 /** Finds a strength such as "5 mg" or "500 mcg" in `text`. `rest` is the text without it. */
 export function extractStrength(text: string): { strength: number | null; rest: string } {
   const [, figure = '', microgramUnit] = STRENGTH.exec(text) ?? [];
-  const amount = microgramUnit ? exactAmount(Number(figure) / 1000) : parseAmount(figure);
-  const strength = typeof amount === 'number' && !strengthProblem(amount) ? amount : null;
+  const amount = microgramUnit ? toExactAmount(Number(figure) / 1000) : parseAmount(figure);
+  const strength = typeof amount === 'number' && !findStrengthProblem(amount) ? amount : null;
   return { strength, rest: text.replace(STRENGTH, '') };
 }
 

@@ -1,7 +1,7 @@
 import { parseAmount } from '../../../diary/amounts/amount';
 import { parseInr } from '../../../diary/inr/reading';
 import type { Inr, Unit } from '../../../diary/model';
-import { strengthProblem } from '../../../diary/profile';
+import { findStrengthProblem } from '../../../diary/profile';
 import type { CellExcerpt, RowLocation, SkippedRow } from '../types';
 import { DAILY_WORDS, DOSE_WORDS, normalizeTerm, splitWords, STATUSES, UNITS } from './vocabulary';
 
@@ -77,7 +77,7 @@ export const parseDoseWord = (cell: string) => DOSE_WORDS.get(normalizeTerm(cell
 
 export function parseStrengthCell(cell: string): number {
   const strength = parseAmount(cell.replace(/mg$/i, ''));
-  if (typeof strength === 'string' || strengthProblem(strength)) {
+  if (typeof strength === 'string' || findStrengthProblem(strength)) {
     throw new CellError('strengthInvalid', cell);
   }
   return strength;

@@ -1,5 +1,5 @@
 import { normalizeSearchText } from '../../../diary/tablets/drugs';
-import { type Day, isDay, weekdayOf } from '../../../diary/time/day';
+import { type Day, getWeekday, isDay } from '../../../diary/time/day';
 import { isTime, type Time } from '../../../diary/time/instant';
 import type { DateOrder } from '../types';
 import { findMonthNumber, findWeekdayNumbers } from './vocabulary';
@@ -116,7 +116,7 @@ export function parseDateTime(cell: string, options: DateOptions): DateTimeResul
   const dateTime = weekdays.length > 0 ? matchDateTime(rest, options) : null;
   if (!dateTime || dateTime === 'dateOrderRequired') return dateTime;
   // A contradicting weekday means a typing error or the wrong day and month order.
-  return weekdays.includes(weekdayOf(dateTime.day)) ? dateTime : null;
+  return weekdays.includes(getWeekday(dateTime.day)) ? dateTime : null;
 }
 
 /** True if `cell` has the form of a date, in any day and month order. */

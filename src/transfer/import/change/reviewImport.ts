@@ -1,6 +1,6 @@
 import { type OnProgress, visitInBatches } from '../../../batches';
 import type { Change, DayRecords, Dose, Reading, RecordContext } from '../../../diary/model';
-import { hasDose, isComing, isDue } from '../../../diary/plan/dose';
+import { hasDose, isDue, isUpcoming } from '../../../diary/plan/dose';
 import { createDayResolver } from '../../../diary/plan/resolveDay';
 import { compareByDate, type Day, groupByDate } from '../../../diary/time/day';
 import { findCoveringPeriod } from '../../../diary/time/period';
@@ -109,7 +109,7 @@ async function reviewDoses(
   context: RecordContext,
   onProgress?: OnProgress,
 ) {
-  const resolve = createDayResolver(existing);
+  const resolveDose = createDayResolver(existing);
   const doseContext = { now: context.now, newId: createIdSequence(context.newId()) };
   const savedDays: SavedDay[] = [];
   const upcomingDoses: Dose[] = [];
@@ -123,7 +123,7 @@ async function reviewDoses(
 
   function reviewDose(fileDose: ImportedDose): void {
     const { date } = fileDose;
-    const old = resolve(date);
+    const old = resolveDose(date);
     const imported = markImplicitPause(fileDose, old, context.now.day);
     const incoming = createIncomingDose(imported, options.markPastTaken, doseContext);
     const { kind, next }: DayComparison = old
@@ -133,7 +133,7 @@ async function reviewDoses(
       unchangedCount++;
       return;
     }
-    if (kind !== 'contradicts' && isComing(next, context.now.day) && hasDose(next)) {
+    if (kind !== 'contradicts' && isUpcoming(next, context.now.day) && hasDose(next)) {
       if (imported.pause) upcomingPauseDates.push(date);
       else upcomingDoses.push(next);
       if (imported.pause ? options.includePauses === false : !options.includeUpcoming) return;

@@ -1,5 +1,5 @@
 import { type OnProgress, visitInBatches } from '../../../batches';
-import { FileError, MAX_ROW_COUNT } from '../../fileText';
+import { FileError, MAX_ROW_COUNT } from '../../inputFile';
 import type { NamedMedicine } from '../cells/medicineNames';
 import { CellError, createExcerpt, createSkippedRow } from '../cells/parseCells';
 import { isDateCell, type ParsedDateTime } from '../cells/parseDateTime';

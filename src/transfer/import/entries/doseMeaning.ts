@@ -1,5 +1,5 @@
-import { addDays, type Day, dayNumber, daysBetween, listDays } from '../../../diary/time/day';
-import { FileError, MAX_ROW_COUNT } from '../../fileText';
+import { addDays, type Day, daysBetween, listDays, toDayIndex } from '../../../diary/time/day';
+import { FileError, MAX_ROW_COUNT } from '../../inputFile';
 import { createExcerpt } from '../cells/parseCells';
 import type { ImportQuestion } from '../types';
 import type { DatedRow } from './dateRows';
@@ -13,7 +13,7 @@ export function findDoseMeaningQuestion(datedRows: readonly DatedRow[]): ImportQ
   let firstRow;
   for (const datedRow of datedRows) {
     if (!datedRow.fields.dose) continue;
-    const number = dayNumber(datedRow.date.day);
+    const number = toDayIndex(datedRow.date.day);
     if (dayNumbers.has(number - 1) || dayNumbers.has(number + 1)) return null;
     dayNumbers.add(number);
     firstRow ??= datedRow;

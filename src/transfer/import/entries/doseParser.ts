@@ -1,7 +1,7 @@
 import { getLimits, MAX_AMOUNTS } from '../../../diary/amounts/limits';
 import type { Medicine } from '../../../diary/model';
 import type { Day } from '../../../diary/time/day';
-import { dayOfInstant } from '../../../diary/time/instant';
+import { getInstantDay } from '../../../diary/time/instant';
 import { memoize } from '../../../memoize';
 import { UNPLANNED } from '../../export/exportFormat';
 import type { NamedMedicine } from '../cells/medicineNames';
@@ -177,7 +177,7 @@ export function createDoseParser({ layout, answers, profile, now, timeParser }: 
     if (dose.takenAt && fields.earlierTimes)
       dose.earlierTimes = timeParser.parseEarlierTimes(fields, date, dose.takenAt);
     const wasTakenLater =
-      !isOwnExport && dose.takenAt !== null && dayOfInstant(dose.takenAt) > date.day;
+      !isOwnExport && dose.takenAt !== null && getInstantDay(dose.takenAt) > date.day;
     dose.late = dose.outcome !== 'notTaken' && (status === 'takenLate' || wasTakenLater);
     return dose;
   };

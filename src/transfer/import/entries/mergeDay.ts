@@ -1,4 +1,4 @@
-import { exactAmount, isSameQuantity, sumQuantities } from '../../../diary/amounts/amount';
+import { isSameQuantity, sumQuantities, toExactAmount } from '../../../diary/amounts/amount';
 import { getLimits } from '../../../diary/amounts/limits';
 import { toTimeFields } from '../../../diary/intake/intakeTimes';
 import type { Quantity } from '../../../diary/model';
@@ -47,7 +47,7 @@ function addQuantities(
   if (!total || (total.unit === 'tablet' && !isOneName)) return null;
   if (quantities.every(({ unit, strength }) => unit === first.unit && strength === first.strength))
     return { ...first, amount: quantities.reduce((sum, { amount }) => sum + amount, 0) };
-  const amount = exactAmount(total.value);
+  const amount = toExactAmount(total.value);
   return amount === null ? null : { ...first, unit: 'mg', strength: null, amount };
 }
 

@@ -1,8 +1,8 @@
 import { AMOUNT_SCALE, parseAmount } from '../../../diary/amounts/amount';
 import type { NoteContent } from '../../../diary/notes/note';
 import { appendText } from '../../../diary/text';
-import { addDays, weekdayOf } from '../../../diary/time/day';
-import { dayOfInstant } from '../../../diary/time/instant';
+import { addDays, getWeekday } from '../../../diary/time/day';
+import { getInstantDay } from '../../../diary/time/instant';
 import { ONGOING } from '../../export/exportFormat';
 import { CellError, parseInrCell, parseUnitCell } from '../cells/parseCells';
 import { parseSource } from '../cells/parseHeader';
@@ -25,7 +25,7 @@ function splitWeek(datedRow: DatedRow, weekdayDoses: string[]): DatedRow[] {
   const { unit, drug, strength, status } = datedRow.fields;
   return weekdayDoses.flatMap((_, dayOffset) => {
     const day = addDays(datedRow.date.day, dayOffset);
-    const dose = weekdayDoses[weekdayOf(day) - 1];
+    const dose = weekdayDoses[getWeekday(day) - 1];
     if (!dose) return [];
     const fields = { ...BLANK_FIELDS, dose, unit, drug, strength, status };
     return { ...datedRow, fields, date: { day, timeOfDay: null } };
@@ -52,7 +52,7 @@ export function createRowParser(
     const inrs = fields.inrs.map(({ text, source }) => ({ ...parseInrCell(text), source }));
     const measuredAt = timeParser.parseInstant(fields.measuredAt, fields, date);
     if (!measuredAt && date.day > context.now.day) throw new CellError('futureTime', date.day);
-    if (measuredAt && dayOfInstant(measuredAt) !== date.day)
+    if (measuredAt && getInstantDay(measuredAt) !== date.day)
       throw new CellError('timeInvalid', measuredAt);
     const rowSource = fields.source ? parseSource(fields.source) : null;
     return inrs.map(({ value, sign, source }) => ({

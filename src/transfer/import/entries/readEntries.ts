@@ -1,6 +1,6 @@
 import { type OnProgress, scaleProgress, visitInBatches } from '../../../batches';
 import { unescapeFormula } from '../../export/exportFormat';
-import { FileError } from '../../fileText';
+import { FileError } from '../../inputFile';
 import { selectAnticoagulants } from '../cells/medicineNames';
 import { createExcerpt, isFilled } from '../cells/parseCells';
 import { isColumnFilled } from '../layouts/columnCells';

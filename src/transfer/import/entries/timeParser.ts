@@ -1,5 +1,5 @@
 import { addDays, type Day, getSupportedSpan, isWithin } from '../../../diary/time/day';
-import { epochOf, type Instant } from '../../../diary/time/instant';
+import { getEpochMs, type Instant } from '../../../diary/time/instant';
 import { NIGHT_END_TIME } from '../../../diary/time/zoneChange';
 import { createZoneConverter } from '../../../diary/time/zoneConverter';
 import { CellError } from '../cells/parseCells';
@@ -43,7 +43,7 @@ export function createTimeParser({ answers, now }: ImportContext) {
     const instant = isoSuffix
       ? (`${day}T${time}${isoSuffix}` as Instant)
       : convertWallTime({ day, time });
-    if (day >= firstRecentDay && epochOf(instant) > now.epochMs)
+    if (day >= firstRecentDay && getEpochMs(instant) > now.epochMs)
       throw new CellError('futureTime', `${day} ${time}`);
     return instant;
   }
@@ -90,7 +90,8 @@ export function createTimeParser({ answers, now }: ImportContext) {
   ): Instant[] =>
     fields.earlierTimes.split(/\s+/).map((cell) => {
       const instant = parseInstant(cell, fields, date);
-      if (!instant || epochOf(instant) > epochOf(takenAt)) throw new CellError('timeInvalid', cell);
+      if (!instant || getEpochMs(instant) > getEpochMs(takenAt))
+        throw new CellError('timeInvalid', cell);
       return instant;
     });
 

@@ -1,4 +1,4 @@
-import { FileError } from '../../fileText';
+import { FileError } from '../../inputFile';
 import { CellError, getText } from '../cells/parseCells';
 import { parseHeader } from '../cells/parseHeader';
 import type { Field, Row, Table } from '../types';

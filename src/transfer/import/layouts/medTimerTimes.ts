@@ -1,4 +1,4 @@
-import { MINUTE_MS, nowAt } from '../../../diary/time/instant';
+import { createNow, MINUTE_MS } from '../../../diary/time/instant';
 import { formatUtcOffset } from '../../../diary/time/zoneConverter';
 import { isDateCell, parseDateTime } from '../cells/parseDateTime';
 import { createLookup, normalizeTerm, splitTerms, splitWords } from '../cells/vocabulary';
@@ -106,7 +106,7 @@ export function resolveTimestamp(localCell: string, utcCell: string, zone: strin
   );
   const local = parseLocalTimestamp(localCell);
   const offset = local ? findOffset(local, epochMs) : undefined;
-  if (offset === undefined) return nowAt(epochMs, zone).instant;
+  if (offset === undefined) return createNow(epochMs, zone).instant;
   const localIso = new Date(epochMs + offset * MINUTE_MS).toISOString().slice(0, 16);
   return localIso + formatUtcOffset(offset);
 }

@@ -1,5 +1,5 @@
 import { isExportHeader, unescapeFormula } from '../../export/exportFormat';
-import { FileError } from '../../fileText';
+import { FileError } from '../../inputFile';
 import { getText, getValue, parseDoseWord, parseStatus } from '../cells/parseCells';
 import { isDateCell } from '../cells/parseDateTime';
 import { isNegatedStatusHeader, parseHeader } from '../cells/parseHeader';

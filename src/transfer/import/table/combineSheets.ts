@@ -1,4 +1,4 @@
-import { FileError, MAX_SHEET_COUNT } from '../../fileText';
+import { FileError, MAX_SHEET_COUNT } from '../../inputFile';
 import { namesOtherMedicine } from '../cells/medicineNames';
 import { parseHeader } from '../cells/parseHeader';
 import { normalizeTerm } from '../cells/vocabulary';

@@ -3,7 +3,7 @@ import Papa from 'papaparse';
 import { type OnProgress, yieldIfDue } from '../../../batches';
 import { hasDeclaredSize } from '../../declaredSize';
 import { isExportHeader } from '../../export/exportFormat';
-import { decodeUtf8, FileError, getLimitFactor, MAX_ROW_COUNT } from '../../fileText';
+import { decodeUtf8, FileError, getLimitFactor, MAX_ROW_COUNT } from '../../inputFile';
 import { isFilled } from '../cells/parseCells';
 import { isMedTimerTable } from '../layouts/medTimer';
 import type { Row } from '../types';

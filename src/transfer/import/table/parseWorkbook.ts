@@ -1,7 +1,7 @@
 import type { CellObject, WorkBook } from '@e965/xlsx';
 
 import { type OnProgress, visitInBatches } from '../../../batches';
-import { FileError, MAX_FILE_BYTES } from '../../fileText';
+import { FileError, MAX_FILE_BYTES } from '../../inputFile';
 import { isFilled } from '../cells/parseCells';
 import type { Row } from '../types';
 import { loadSheetJs } from './lazyLibraries';

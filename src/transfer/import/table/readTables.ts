@@ -1,6 +1,6 @@
 import { type OnProgress, yieldIfDue } from '../../../batches';
 import { detectFileKind } from '../../fileKind';
-import { FileError, type FileErrorReason, getMaxRowCount, MAX_ROW_COUNT } from '../../fileText';
+import { FileError, type FileErrorReason, getMaxRowCount, MAX_ROW_COUNT } from '../../inputFile';
 import type { Tables } from '../types';
 import { combineSheets } from './combineSheets';
 import { parseCsv } from './parseCsv';

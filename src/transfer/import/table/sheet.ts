@@ -1,5 +1,5 @@
 import { isExportHeader } from '../../export/exportFormat';
-import type { FileError } from '../../fileText';
+import type { FileError } from '../../inputFile';
 import { isFilled } from '../cells/parseCells';
 import { isDateCell } from '../cells/parseDateTime';
 import { parseHeader } from '../cells/parseHeader';

@@ -1,5 +1,5 @@
 // SheetJS misreads a few forms of cell, and allocates every cell that a range or repeat count stands for.
-import { decodeUtf8, FileError, MAX_FILE_BYTES, MAX_ROW_COUNT } from '../../fileText';
+import { decodeUtf8, FileError, MAX_FILE_BYTES, MAX_ROW_COUNT } from '../../inputFile';
 
 const MAX_ODS_CELL_COUNT = 10 * MAX_ROW_COUNT;
 const MAX_WIDE_ROW_CELL_COUNT = 50 * MAX_ROW_COUNT;

@@ -1,6 +1,6 @@
 import type { UnzipFileInfo } from 'fflate';
 
-import { FileError, MAX_FILE_BYTES, MAX_SHEET_COUNT } from '../../fileText';
+import { FileError, MAX_FILE_BYTES, MAX_SHEET_COUNT } from '../../inputFile';
 import { loadFflate } from './lazyLibraries';
 import { prepareWorkbookPart } from './workbookXml';
 import { hasValidChecksums } from './zipChecksums';
