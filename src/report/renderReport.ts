@@ -110,7 +110,12 @@ export async function renderReport(
   const sections = await createSections(data, localization, contentSize, onProgress);
   const pages = paginateSections(sections, contentHeight);
 
+  // A web view lays the document out for the screen before and after it prints.
+  // `content-visibility` limits those passes to the first pages.
   const css = `${SECTION_CSS}${CHART_CSS}
+    @media screen {
+      section + section { content-visibility: auto; contain-intrinsic-height: ${pageHeight}pt }
+    }
     section + section { break-before: page }
     h1 { font-size: ${NAME_FONT.size}pt; line-height: ${NAME_FONT.lineHeight}pt }
     header { min-height: ${headerHeight}pt }

@@ -26,7 +26,7 @@ const getDetailFont = (font: Font): Font => (font.size > FONTS.small.size ? FONT
 
 const createTableCss = ([name, font]: [string, Font]) => `
   .${name} tbody tr > * { padding: ${font.padding}pt ${CELL_PADDING_X}pt; line-height: ${getDetailFont(font).lineHeight}pt }
-  .${name} td b { display: block; font-size: ${font.size}pt; line-height: ${font.lineHeight}pt }`;
+  .${name} td b { font-size: ${font.size}pt; line-height: ${font.lineHeight}pt }`;
 
 export const SECTION_CSS = `
   body { font-size: ${FONTS.small.size}pt; line-height: ${FONTS.small.lineHeight}pt }
@@ -41,6 +41,7 @@ export const SECTION_CSS = `
   th { background: #e8e8e8 }
   thead th { vertical-align: bottom }
   ${Object.entries(FONTS).map(createTableCss).join('')}
+  .medium td b, .large td b { display: block }
   .medium tbody tr > * { vertical-align: baseline }
   .caption { padding-bottom: ${FOOTNOTE_PADDING}pt }
   .footnote { padding-top: ${FOOTNOTE_PADDING}pt; white-space: pre-line }`;
@@ -116,7 +117,9 @@ function splitFirstLine(text: string): [string, string] {
 function renderCell(text: string, { isBold, isHeading }: Column): Markup {
   if (!isBold) return renderElement(isHeading ? 'th' : 'td', text);
   const [firstLine, detail] = splitFirstLine(text);
-  return renderElement('td', [renderElement('b', firstLine), detail]);
+  // In the long tables `b` is inline, because a block would add two layout boxes to every cell.
+  const boldText = firstLine && detail ? `${firstLine}\n` : firstLine;
+  return renderElement('td', [renderElement('b', boldText), detail]);
 }
 
 type TableLayout = Frame & { columns: Column[]; fontName?: keyof typeof FONTS };
