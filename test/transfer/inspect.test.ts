@@ -3,18 +3,29 @@ import { readFileSync, writeFileSync } from 'node:fs';
 import { resolve } from 'node:path';
 import { promisify } from 'node:util';
 
+import { parseOptions } from '../../dev/inspect/options';
+import { inspectSpreadsheet } from '../../dev/inspect/spreadsheet';
 import cases from '../fixtures/import/expected.json';
 import { setUpTempDirectory } from '../support/tempDirectory';
 
+const NOW = '2027-03-04T12:00Z';
+
+const createArguments = (fileName, options) => [
+  resolve('test/fixtures/import', fileName),
+  `--now=${NOW}`,
+  ...(options?.split(' ') ?? []),
+];
+
 function runInspect(fileName, { options, zone = 'UTC' }) {
-  const args = [
-    '--import',
-    'tsx',
-    'dev/inspect.ts',
-    resolve('test/fixtures/import', fileName),
-    ...(options?.split(' ') ?? []),
-  ];
+  const args = ['--import', 'tsx', 'dev/inspect.ts', ...createArguments(fileName, options)];
   return promisify(execFile)(process.execPath, args, { env: { ...process.env, TZ: zone } });
+}
+
+/** Starts a process only for a case with a `zone`, because a Jest test cannot set `TZ` for itself. */
+async function readOutputJson(fileName, { options, zone }) {
+  if (zone) return (await runInspect(fileName, { options, zone })).stdout;
+  const { output } = await inspectSpreadsheet(parseOptions(createArguments(fileName, options)));
+  return JSON.stringify(output);
 }
 
 const acceptedCases = Object.entries(cases).filter(
@@ -28,7 +39,7 @@ test.concurrent.each(acceptedCases)(
   'inspect prints the entries of %s',
   async (fileName, expected) => {
     const { doses, readings, notes, skipped } = JSON.parse(
-      (await runInspect(fileName, expected)).stdout,
+      await readOutputJson(fileName, expected),
     );
     expect({
       doses: expected.doses && doses.map(({ date, amount, unit }) => [date, amount, unit]),
