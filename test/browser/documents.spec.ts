@@ -26,7 +26,7 @@ test.describe('the dose sheet', () => {
   });
 
   test('draws a whole and a half tablet for 1½', async ({ page }) => {
-    await expect(page.locator('.day:first-child .tablets svg')).toHaveCount(2);
+    await expect(page.locator('.day').first().locator('.tablets svg')).toHaveCount(2);
   });
 });
 
