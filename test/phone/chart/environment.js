@@ -1,7 +1,6 @@
 const initCanvasKit = require('canvaskit-wasm/bin/full/canvaskit');
-const { testEnvironment } = require('jest-expo/jest-preset');
-
-const NativeEnvironment = require(testEnvironment);
+// Not read from the preset: Jest transforms what this file requires, and the transformer needs the preset.
+const NativeEnvironment = require('jest-expo/src/preset/nativeEnvironment');
 
 /** jest-expo's environment, plus the WebAssembly build of Skia that Skia's jest setup expects. */
 module.exports = class SkiaEnvironment extends NativeEnvironment {
