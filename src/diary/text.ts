@@ -30,7 +30,8 @@ export const removeText = (text: string, phrase: string): string =>
 
 /** Appends `addition` to `text`, unless `text` already contains it. */
 export function appendText(text: string | null, addition: string | null): string | null {
-  const [first, second] = [trimToNull(text), trimToNull(addition)];
+  const first = trimToNull(text);
+  const second = trimToNull(addition);
   if (first === null || second === null) return first ?? second;
   return first.includes(second) ? first : `${first}; ${second}`;
 }

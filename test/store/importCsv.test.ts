@@ -110,6 +110,15 @@ test('a dose confirmed after the preview stays taken', async () => {
   expect(await app.readStateText('2027-03-04')).toBe('Taken at 12:00');
 });
 
+test('undoing an import keeps a dose confirmed between its preview and its save', async () => {
+  const app = await createPatientWithPlan();
+  const preview = await previewCsv(app, createCsv('2027-02-01,5,mg,,,'));
+  await confirmDose(app.store, '2027-03-04');
+  await saveImport(app.store, preview);
+  await undoTransfer(app.store);
+  expect(await app.readStateText('2027-03-04')).toBe('Taken at 12:00');
+});
+
 test('an imported reading completes the check that was due', async () => {
   const app = await createPatient();
   await setNextCheck(app.store, '2027-03-04');

@@ -1,8 +1,6 @@
 import type { OnProgress } from '../../batches';
-import { selectDayRecords } from '../../db/dayQueries';
-import * as query from '../../db/queries';
 import type { Measure } from '../../diary/amounts/amount';
-import { compareByDate, type Day, type Span } from '../../diary/time/day';
+import type { Diary } from '../../diary/model';
 import { assertValid } from '../../diary/validation';
 import { detectFileKind } from '../../transfer/fileKind';
 import {
@@ -14,7 +12,7 @@ import { readEntries } from '../../transfer/import/entries/readEntries';
 import { readTables } from '../../transfer/import/table/readTables';
 import type { ImportAnswers, ImportEntries, Table, Tables } from '../../transfer/import/types';
 import { FileError, type InputFile, readFileBytes } from '../../transfer/inputFile';
-import type { ActionContext, AppStore } from '../state';
+import type { AppStore } from '../state';
 import { readDiary } from './readDiary';
 import { writeSafetyCopy } from './safetyCopies';
 
@@ -62,23 +60,8 @@ export function readImportEntries(
 
 export type ImportRequest = { entries: ImportEntries; options: ImportOptions };
 
-function getDateSpan(sortedRecords: readonly { date: Day }[]): Span | undefined {
-  const [first, last] = [sortedRecords[0], sortedRecords.at(-1)];
-  return first && last && { from: first.date, to: last.date };
-}
-
-async function selectExistingRecords({ db, now }: ActionContext, entries: ImportEntries) {
-  const noteStarts = entries.spanningNotes.map(({ startDate }) => ({ date: startDate }));
-  const boundaries = [...entries.doses.slice(0, 1), ...entries.doses.slice(-1), ...noteStarts];
-  const doseSpan = getDateSpan(boundaries.sort(compareByDate)) ?? { from: now.day, to: now.day };
-  const readingSpan = getDateSpan(entries.readings);
-  return {
-    ...(await selectDayRecords(db, doseSpan)),
-    readings: readingSpan ? await query.selectReadings(db, readingSpan) : [],
-  };
-}
-
-type ImportPreview = ImportReview & { request: ImportRequest; revision: number };
+/** `diary` is the diary at `revision`, which the file was compared with. */
+type ImportPreview = ImportReview & { request: ImportRequest; diary: Diary; revision: number };
 
 export async function previewImport(
   store: AppStore,
@@ -86,32 +69,23 @@ export async function previewImport(
   onProgress?: OnProgress,
 ): Promise<ImportPreview> {
   const { entries, options } = request;
-  // Only the query holds the store's queue, so a long comparison delays no other action.
-  const { context, revision, existing } = await store.read(async (context) => ({
+  // Only the queries hold the store's queue, so a long comparison delays no other action.
+  const { context, revision, diary } = await store.read(async (context) => ({
     context,
     revision: store.state.getState().revision,
-    existing: await selectExistingRecords(context, entries),
+    diary: await readDiary(context),
   }));
-  return {
-    ...(await reviewImport(entries, existing, options, context, onProgress)),
-    request,
-    revision,
-  };
+  const review = await reviewImport(entries, diary, options, context, onProgress);
+  return { ...review, request, diary, revision };
 }
 
 /** Saves the previewed change, or computes it again if the diary has been written to since. */
 export const saveImport = (store: AppStore, preview: ImportPreview, onProgress?: OnProgress) =>
   store.write(async (context) => {
     const { entries, options } = preview.request;
-    const { change } =
-      preview.revision === store.state.getState().revision
-        ? preview
-        : await reviewImport(
-            entries,
-            await selectExistingRecords(context, entries),
-            options,
-            context,
-          );
-    const copy = await writeSafetyCopy(store, await readDiary(context), 'import', context.now);
+    const isCurrent = preview.revision === store.state.getState().revision;
+    const diary = isCurrent ? preview.diary : await readDiary(context);
+    const { change } = isCurrent ? preview : await reviewImport(entries, diary, options, context);
+    const copy = await writeSafetyCopy(store, diary, 'import', context.now);
     return { ...change, deviceState: { undo: { of: 'import', copy } } };
   }, onProgress);

@@ -25,8 +25,7 @@ export const DEFAULT_IMPORT_OPTIONS: ImportOptions = {
   overwriteDuplicates: false,
 };
 
-/** The diary's records within the file's date range. */
-export type ExistingRecords = DayRecords & { readings: Reading[] };
+type ExistingRecords = DayRecords & { readings: Reading[] };
 
 export type ImportRecord = Dose | Reading | DatedNote;
 

@@ -8,11 +8,14 @@ export function listColumnValues(
   maxCount = Infinity,
   readCell = getValue,
 ): string[] {
+  if (columnIndex < 0) return [];
   const values = new Set<string>();
   let previousCell;
-  for (const { cells } of columnIndex < 0 ? [] : rows) {
-    if (cells[columnIndex] === previousCell) continue;
-    previousCell = cells[columnIndex];
+  for (let index = 0; index < rows.length; index++) {
+    const { cells } = rows[index] as Row;
+    const cell = cells[columnIndex];
+    if (!cell || cell === previousCell) continue;
+    previousCell = cell;
     const value = readCell(cells, columnIndex);
     if (value) values.add(value);
     if (values.size === maxCount) break;
