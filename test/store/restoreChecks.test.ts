@@ -7,6 +7,8 @@ import { createOwner } from '../support/couple';
 import { createPatient, openApp } from '../support/patient';
 import {
   createBackupText,
+  CSV_HEADER,
+  importCsv,
   previewRestoreText,
   restoreBackup,
   restoreText,
@@ -97,6 +99,27 @@ test('a changed plan counts as one lost entry', async () => {
   const text = await createBackupText(app);
   await app.savePlan([1]);
   expect((await previewRestoreText(app, text)).lostEntryCount).toBe(1);
+});
+
+describe('a backup with a taken dose', () => {
+  let app;
+  let text;
+  const importDose = (milligrams) =>
+    importCsv(app, `${CSV_HEADER}\n2027-02-01,${milligrams},mg,,`, { overwriteDuplicates: true });
+  beforeEach(async () => {
+    app = await createOwner();
+    await importDose(5);
+    text = await createBackupText(app);
+  });
+
+  test('loses no entry if the dose is unchanged', async () => {
+    expect((await previewRestoreText(app, text)).lostEntryCount).toBe(0);
+  });
+
+  test('loses one entry if the amount was corrected since', async () => {
+    await importDose(4);
+    expect((await previewRestoreText(app, text)).lostEntryCount).toBe(1);
+  });
 });
 
 describe('the time from which entries are missing', () => {

@@ -47,8 +47,10 @@ export const listIntakeTimes = ({
 /** A dose as a file or a format 1 database holds it. */
 export type DoseFields = Omit<Dose, 'source'>;
 
+type DoseContent = Omit<DoseFields, 'note'> & Partial<Pick<Dose, 'note'>>;
+
 /** Compares the fields that the patient sees, ignoring ids and record timestamps. */
-export const hasSameContent = (a: DoseFields, b: DoseFields): boolean =>
+export const hasSameContent = (a: DoseContent, b: DoseContent): boolean =>
   a.amount === b.amount &&
   a.drug === b.drug &&
   a.unit === b.unit &&

@@ -91,8 +91,8 @@ export function createDayResolver(records: DayRecords): (day: Day) => Dose | und
 
 /** `createDayResolver` for the days from `firstDay` on. It does not index the intakes before that. */
 export function createDayResolverFrom(records: DayRecords, firstDay: Day) {
-  const intakes = records.intakes.filter(({ date }) => date >= firstDay);
-  return createDayResolver({ ...records, intakes });
+  const startIndex = records.intakes.findLastIndex(({ date }) => date < firstDay) + 1;
+  return createDayResolver({ ...records, intakes: records.intakes.slice(startIndex) });
 }
 
 /**
@@ -131,7 +131,7 @@ export function findNextDueDose(records: DayRecords, afterDay: Day): Dose | unde
     ...[...records.schedules, ...records.pauses].map(
       (period) => period.endDate ?? period.startDate,
     ),
-    ...[...records.intakes, ...records.overrides].map(({ date }) => date),
+    ...[...records.intakes.slice(-1), ...records.overrides.slice(-1)].map(({ date }) => date),
   ].reduce(getLaterDay, afterDay);
   // Beyond the last boundary the days only repeat, so one more cycle settles it.
   const lastDay = addDays(lastBoundary, MAX_CYCLE_LENGTH);

@@ -1,13 +1,20 @@
-import { filterInBatches, mapInBatches, visitInBatches } from '../../batches';
+import { filterInBatches, mapInBatches } from '../../batches';
 import { isSameQuantity } from '../../diary/amounts/amount';
 import { RECORD_LISTS } from '../../diary/change';
 import type { Diary, Dose } from '../../diary/model';
-import { isDayNote } from '../../diary/notes/dayNote';
+import { indexDayNotes, isDayNote } from '../../diary/notes/dayNote';
 import { getActualQuantity, hasSameContent, isManualSkip } from '../../diary/plan/dose';
 import { listUpcomingPauses } from '../../diary/plan/pause';
 import { createDayResolver, createDayResolverFrom } from '../../diary/plan/resolveDay';
 import { DAYS_PER_WEEK } from '../../diary/plan/schedule';
-import { addDays, type Day, getLaterDay, listDays, type Span } from '../../diary/time/day';
+import {
+  addDays,
+  type Day,
+  getLaterDay,
+  indexByDate,
+  listDays,
+  type Span,
+} from '../../diary/time/day';
 import { findCoveringPeriod } from '../../diary/time/period';
 
 /** Every other list counts one entry for each record. A preset is a setting, not an entry. */
@@ -39,26 +46,32 @@ async function listMissingRecords<Item extends object>(
   return filterInBatches(records, (record) => !restoredKeys.has(getContentKey(record)));
 }
 
+/** Returns the dates with an entry in `current`, except those with only an intake that `restored` has too. */
+async function listDatesToCompare(current: Diary, restored: Diary): Promise<Set<Day>> {
+  const restoredIntakes = indexByDate(restored.intakes);
+  const restoredNotes = indexDayNotes(restored.notes);
+  const changedIntakes = await filterInBatches(current.intakes, (intake) => {
+    const restoredIntake = restoredIntakes.get(intake.date);
+    return (
+      !restoredIntake || !hasSameContent(intake, restoredIntake) || restoredNotes.has(intake.date)
+    );
+  });
+  const doseDates = [...changedIntakes, ...current.overrides].map(({ date }) => date);
+  return new Set([...doseDates, ...indexDayNotes(current.notes).keys()]);
+}
+
 /** A day's intake, override and note are one entry to the patient. */
 async function countLostDays(current: Diary, restored: Diary): Promise<number> {
-  const [resolveCurrent, resolveRestored] = [
-    createDayResolver(current),
-    createDayResolver(restored),
-  ];
-  const lostDates = new Set<Day>();
-  function addIfLost({ date }: { date: Day }) {
+  const dates = await listDatesToCompare(current, restored);
+  const createResolver = (diary: Diary) =>
+    createDayResolver({ ...diary, intakes: diary.intakes.filter(({ date }) => dates.has(date)) });
+  const [resolveCurrent, resolveRestored] = [createResolver(current), createResolver(restored)];
+  function isLost(date: Day): boolean {
     const dose = resolveCurrent(date);
     const restoredDose = resolveRestored(date);
-    const isKept =
-      dose && restoredDose ? hasSameContent(dose, restoredDose) : dose === restoredDose;
-    if (!isKept) lostDates.add(date);
+    return dose && restoredDose ? !hasSameContent(dose, restoredDose) : dose !== restoredDose;
   }
-  await visitInBatches(current.intakes, addIfLost);
-  await visitInBatches(current.overrides, addIfLost);
-  await visitInBatches(current.notes.filter(isDayNote), (note) =>
-    addIfLost({ date: note.startDate }),
-  );
-  return lostDates.size;
+  return (await filterInBatches([...dates], isLost)).length;
 }
 
 /** A new plan also shortens the one before it, which is no second entry. A stopped plan is one. */

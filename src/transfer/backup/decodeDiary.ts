@@ -1,11 +1,11 @@
 import * as z from 'zod/mini';
 
-import { mapInBatches, type OnProgress, visitInBatches } from '../../batches';
+import { filterInBatches, mapInBatches, type OnProgress, visitInBatches } from '../../batches';
 import { convertAppointments, convertFormat1 } from '../../diary/format1';
 import { type Diary, NO_PATIENT_DETAILS } from '../../diary/model';
 import { type DoseFields, hasDose, hasSameContent, toIntake } from '../../diary/plan/dose';
 import { createDayResolver, listRecordDays } from '../../diary/plan/resolveDay';
-import { type Day, indexByDate, MIN_DAY } from '../../diary/time/day';
+import { type Day, MIN_DAY } from '../../diary/time/day';
 import { getInstantDay } from '../../diary/time/instant';
 import { compareByStartDate } from '../../diary/time/period';
 import { FileError } from '../inputFile';
@@ -41,13 +41,20 @@ import {
 // Compiling pays off for the long lists.
 const compiledDoseSchema = z.compile(doseSchema);
 const compiledReadingSchema = z.compile(readingSchema);
+const compiledAppointmentSchema = z.compile(appointmentSchema);
+
+const listIntakes = (doses: readonly DoseFields[]) =>
+  mapInBatches(doses, (dose) => (dose.outcome === 'unconfirmed' ? undefined : toIntake(dose)));
 
 /** Unanswered days and notes are in the file twice. If the two differ, neither can be trusted. */
 async function assertDosesMatchRecords(doses: readonly DoseFields[], diary: Diary): Promise<void> {
-  const resolveDose = createDayResolver(diary);
   const noteDates = new Set(diary.notes.map(({ startDate }) => startDate));
-  await visitInBatches(doses, (dose) => {
-    if (dose.outcome !== 'unconfirmed' && dose.note === null && !noteDates.has(dose.date)) return;
+  const repeatedDoses = await filterInBatches(
+    doses,
+    ({ outcome, note, date }) => outcome === 'unconfirmed' || note !== null || noteDates.has(date),
+  );
+  const resolveDose = createDayResolver({ ...diary, intakes: await listIntakes(repeatedDoses) });
+  await visitInBatches(repeatedDoses, (dose) => {
     const resolved = resolveDose(dose.date);
     const isMatch =
       resolved &&
@@ -65,9 +72,10 @@ async function assertNoDayIsOmitted(
   exportDay: Day,
 ): Promise<void> {
   const resolveDose = createDayResolver({ ...diary, intakes: [] });
-  const dosesByDate = indexByDate(doses);
+  const doseDates = new Set<Day>();
+  await visitInBatches(doses, ({ date }) => void doseDates.add(date));
   await visitInBatches(listRecordDays(diary, { from: MIN_DAY, to: exportDay }), (day) => {
-    if (!dosesByDate.has(day) && resolveDose(day)) throw new FileError('invalidField', day);
+    if (!doseDates.has(day) && resolveDose(day)) throw new FileError('invalidField', day);
   });
 }
 
@@ -91,7 +99,7 @@ export async function decodeDiary(
     decodeReading,
   );
   const appointments = (
-    await validateList(appointmentSchema, file.appointments, 'appointments')
+    await validateList(compiledAppointmentSchema, file.appointments, 'appointments')
   ).map((appointment) => ({ sourceReadingId: null, ...appointment }));
   const presets = (await validateList(presetSchema, file.reportPresets ?? [], 'reportPresets')).map(
     (preset) => ({ periodEnd: null, ...NO_PATIENT_DETAILS, ...preset }),
@@ -103,9 +111,7 @@ export async function decodeDiary(
 
   const diary: Diary = {
     profile,
-    intakes: await mapInBatches(doses, (dose) =>
-      dose.outcome === 'unconfirmed' ? undefined : toIntake(dose),
-    ),
+    intakes: await listIntakes(doses),
     pauses: sortDisjointPeriods(
       (await validatePeriods(pauseSchema, file.pauses ?? [], 'pauses')).map(decodeMedicine),
     ),

@@ -24,8 +24,9 @@ function parseJson(text: string): unknown {
 
 /** True if `text` opens `maxCount` arrays and objects or more. Brackets in a note do not count. */
 function reachesBracketLimit(text: string, maxCount: number): boolean {
+  if (text.length < maxCount) return false;
   // The native split is much faster than the loop, and settles every ordinary file.
-  if (text.length < maxCount || text.split(/[[{]/, maxCount).length < maxCount) return false;
+  if (text.split('{', maxCount).length + text.split('[', maxCount).length < maxCount) return false;
   let count = 0;
   let isInString = false;
   for (const [token] of text.matchAll(/\\.|["[{]/g)) {
