@@ -23,7 +23,7 @@ describe("a spouse's backup of the same tablets", () => {
   });
 
   test('warns that it is another diary', () => {
-    app.see(/^This backup is of another diary/);
+    app.see(/^This backup is of a different diary/);
   });
 
   test('replaces nothing unless a second question is answered', async () => {
