@@ -27,7 +27,7 @@ import {
 } from '../../src/store/transfer/directoryBackup';
 import { saveBackup } from '../../src/store/transfer/exportFiles';
 import { readSafetyCopy, undoTransfer } from '../../src/store/transfer/restore';
-import { writeWeeklyCopyIfDue } from '../../src/store/transfer/safetyCopies';
+import { listSafetyCopies, writeWeeklyCopyIfDue } from '../../src/store/transfer/safetyCopies';
 import { createPatient, createPatientWithPlan, openApp } from '../support/patient';
 import * as supply from '../support/supply';
 import { createBackupText, CSV_HEADER, importCsv, restoreText } from '../support/transfer';
@@ -299,19 +299,31 @@ const getDiaryState = ({ state: { phase, profile, overview, deviceState } }) => 
   deviceState,
 });
 
-async function expectStoredState(app, expectedTables, failedOperation) {
-  const expected = { failedOperation, ...expectedTables };
-  expect({ failedOperation, ...dumpTables(app.device) }).toEqual(expected);
-  const restarted = await openApp({ device: app.device });
+/** Returns the state after a restart, which must change no table and find every safety copy readable. */
+async function readRestartedState({ device }, expectedTables) {
+  const restarted = await openApp({ device });
   await restarted.store.reminders.waitUntilIdle();
-  expect({ failedOperation, ...dumpTables(app.device) }).toEqual(expected);
-  expect(getDiaryState(app)).toEqual(getDiaryState(restarted));
+  expect(dumpTables(device)).toEqual(expectedTables);
+  for (const { name } of await listSafetyCopies(device.files)) {
+    await expect(readSafetyCopy(restarted.store, name)).resolves.toHaveProperty('diary');
+  }
+  return getDiaryState(restarted);
 }
 
-async function expectReadableSafetyCopies({ store, device }) {
-  for (const name of device.files.kept.keys()) {
-    await expect(readSafetyCopy(store, name)).resolves.toHaveProperty('diary');
-  }
+/** A restart reads only the tables and files, so it runs once for each different content. */
+function createStoredStateCheck() {
+  const statesByContent = new Map();
+  return async function expectStoredState(app, expectedTables, failedOperation) {
+    expect({ failedOperation, ...dumpTables(app.device) }).toEqual({
+      failedOperation,
+      ...expectedTables,
+    });
+    const content = JSON.stringify([expectedTables, [...app.device.files.kept]]);
+    if (!statesByContent.has(content)) {
+      statesByContent.set(content, await readRestartedState(app, expectedTables));
+    }
+    expect(getDiaryState(app)).toEqual(statesByContent.get(content));
+  };
 }
 
 /** Fails each operation of `write` in turn. A rejected write is retried on the same store. */
@@ -330,6 +342,7 @@ async function expectAtomicWrite(write, { createApp = createFullDiary, rollsBack
   expect(newTables).not.toEqual(oldTables);
 
   let app = await prepareApp();
+  const expectStoredState = createStoredStateCheck();
   let rejectionCount = 0;
   for (let failureIndex = 0; ; failureIndex++) {
     resetIds(app.device);
@@ -338,13 +351,14 @@ async function expectAtomicWrite(write, { createApp = createFullDiary, rollsBack
       write(app),
     );
     await expectStoredState(app, error ? oldTables : newTables, failedOperation);
-    await expectReadableSafetyCopies(app);
     if (error) {
       expect(error.message).toBe(INJECTED_MESSAGE);
       rejectionCount++;
     } else if (failedOperation) {
-      // Only the reminder sync runs after the commit, and its failure is shown as a banner.
-      expect(app.state.reminderProblem).toBe(app.state.profile && 'failed');
+      // After the commit, a failed protections file is logged and a failed sync sets the banner.
+      if (failedOperation.includes('protections.json'))
+        expect(app.device.loggedErrors).not.toEqual([]);
+      else expect(app.state.reminderProblem).toBe(app.state.profile && 'failed');
       app = await prepareApp();
     } else {
       break;
