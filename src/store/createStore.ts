@@ -132,6 +132,9 @@ export function createAppStore(device: Device): AppStore {
         const overview = await readOverview(db, now);
         const deviceState = await saveReminderState(db, before, { change, profile, overview }, now);
         const localization = await loadProfileLocalization(profile);
+        if (!hasSameProtections(before.deviceState, deviceState)) {
+          await writeProtections(device, deviceState);
+        }
         return { change, profile, overview, deviceState, localization };
       });
       const revision = before.revision + 1;
@@ -143,16 +146,11 @@ export function createAppStore(device: Device): AppStore {
   const reminders = createReminderSync({ device, state, read, save });
 
   const write: AppStore['write'] = async (decide, onProgress) => {
-    const { localization, deviceState } = state.getState();
+    const { localization } = state.getState();
     const change = await save(decide, onProgress);
     void reminders.sync('save');
     // The channels and action buttons are named in the app's language.
     if (state.getState().localization !== localization) void reminders.sync('foreground');
-    if (!hasSameProtections(deviceState, state.getState().deviceState)) {
-      await enqueue(() => writeProtections(device, state.getState().deviceState)).catch(
-        device.logError,
-      );
-    }
     return change;
   };
 

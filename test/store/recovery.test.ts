@@ -95,6 +95,14 @@ test.each([
   expect(app.state.phase).toBe('damaged');
 });
 
+test('the lock is not switched on if the file that keeps it through a recovery cannot be written', async () => {
+  const app = await createPatientWithPlan();
+  const error = new Error('No space left on device');
+  jest.spyOn(app.device.files.safetyCopies, 'write').mockRejectedValue(error);
+  await expect(saveLock(app.store, { showsAlertCard: false })).rejects.toBe(error);
+  expect(app.state.deviceState.lock).toBeNull();
+});
+
 describe('with the lock and the weekly backup on', () => {
   let app;
   beforeEach(async () => {
