@@ -1,8 +1,8 @@
-import { selectDayRecordsFrom, selectDoseByDate } from '../../db/dayQueries';
+import { selectDayRecordsFrom, selectDosesOnDays } from '../../db/dayQueries';
 import type { DeliveredNotification, PendingNotification } from '../../device';
 import type { DeviceState } from '../../diary/deviceState';
 import { listFutureIntakeKeys } from '../../diary/intake/intakeTimes';
-import type { DayRecords } from '../../diary/model';
+import type { DayRecords, Dose } from '../../diary/model';
 import { hasDose, isDue, isManualSkip } from '../../diary/plan/dose';
 import { createDayResolver, resolveDay } from '../../diary/plan/resolveDay';
 import {
@@ -14,8 +14,9 @@ import {
   REMINDER_WINDOW_DAYS,
 } from '../../diary/reminders/reminderPlan';
 import { addSnooze, advanceRemindedThrough } from '../../diary/reminders/reminderState';
+import type { TabletContext } from '../../diary/supply/dayTablets';
 import { isLowStock, listLastSupplyDays, type Stock } from '../../diary/supply/stock';
-import { addDays, type Day } from '../../diary/time/day';
+import { addDays, type Day, getEnclosingSpan, indexByDate } from '../../diary/time/day';
 import { getEpochMs } from '../../diary/time/instant';
 import type { ActionContext, AppState, SyncTrigger } from '../state';
 import { queryTabletContext } from '../supply/combinations';
@@ -30,12 +31,15 @@ export type SyncInput = {
   delivered: DeliveredNotification[];
 };
 
-async function isStale(
+/** What the diary says now about the days of the delivered notifications. */
+type DeliveredFacts = { stocks: Stock[]; dosesByDate: Map<Day, Dose>; tablets: TabletContext };
+
+function isStale(
   delivered: DeliveredNotification,
-  context: ActionContext,
-  { trigger, state: { overview }, stocks }: SyncInput & { stocks: Stock[] },
+  { now, profile }: ActionContext,
+  { trigger, state: { overview } }: SyncInput,
+  { stocks, dosesByDate, tablets }: DeliveredFacts,
 ) {
-  const { db, now, profile } = context;
   const reminder = parseReminderId(delivered.id);
   if (!reminder) return true;
   const { kind, date } = reminder;
@@ -44,7 +48,7 @@ async function isStale(
     return !stocks.some((stock) => isLowStock(stock, profile.supplyWarningDays, now.day));
   }
   if (kind === 'check' || kind === 'checkTomorrow') return overview.appointment?.date !== date;
-  const dose = await selectDoseByDate(db, date);
+  const dose = dosesByDate.get(date);
   if (kind === 'planEnded') return hasDose(dose) && !isManualSkip(dose);
   if (!isDoseKind(kind) || !dose || !isDue(dose)) return true;
 
@@ -56,7 +60,20 @@ async function isStale(
   // One from the first release has no data, so it is trusted only until the next save.
   if (delivered.data.amountKey === undefined) return trigger === 'save';
   if (overview.awaitedReading && delivered.data.shownUnitKey) return true;
-  return !hasCurrentAmount(delivered, dose, await queryTabletContext(context, date));
+  return !hasCurrentAmount(delivered, dose, tablets);
+}
+
+async function queryStaleIds(context: ActionContext, input: SyncInput, stocks: Stock[]) {
+  if (input.delivered.length === 0) return [];
+  const dates = input.delivered.flatMap(({ id }) => parseReminderId(id)?.date ?? []);
+  const facts = {
+    stocks,
+    dosesByDate: indexByDate(await selectDosesOnDays(context.db, dates)),
+    tablets: await queryTabletContext(context, getEnclosingSpan(dates).from),
+  };
+  return input.delivered
+    .filter((notification) => isStale(notification, context, input, facts))
+    .map(({ id }) => id);
 }
 
 const listDoseDates = (notifications: { id: string }[]): Day[] =>
@@ -122,10 +139,7 @@ function computeDeviceStateUpdate(
 export async function readSyncPlan(context: ActionContext, input: SyncInput) {
   if (!context.isSetUp) return { expected: [], staleIds: input.delivered.map(({ id }) => id) };
   const stocks = await queryStocks(context);
-  const staleIds = [];
-  for (const notification of input.delivered) {
-    if (await isStale(notification, context, { ...input, stocks })) staleIds.push(notification.id);
-  }
+  const staleIds = await queryStaleIds(context, input, stocks);
 
   const { db, now, profile, zoneChanges } = context;
   const { overview, localization, testReminderAt: testAt } = input.state;
