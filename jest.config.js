@@ -1,3 +1,4 @@
+const { INJECTED_GLOBALS } = require('./test/injectedGlobals');
 const phoneConfig = require('./test/phone/jest.config');
 
 const nodeProject = {
@@ -9,8 +10,7 @@ const nodeProject = {
   transformIgnorePatterns: [
     '/node_modules/(?!(kysely|p-limit|yocto-queue|echarts|zrender|hono|fast-check)/)',
   ],
-  // Looking up a global is slow in Jest's sandbox, and Kysely does it for every query node.
-  sandboxInjectedGlobals: ['Array', 'Math', 'Number', 'Object', 'String'],
+  sandboxInjectedGlobals: INJECTED_GLOBALS,
 };
 
 module.exports = { ...phoneConfig, projects: [nodeProject, ...phoneConfig.projects] };

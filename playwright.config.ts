@@ -16,6 +16,8 @@ export default defineConfig({
   expect: { timeout: 60_000 },
   use: {
     baseURL: `http://localhost:${port}`,
+    // A new context opens a window and compiles the bundle again. `app.install` resets the storage.
+    reuseContext: true,
     viewport: { width: 390, height: 844 },
     locale: 'en-GB',
     timezoneId: 'Europe/London',

@@ -1,18 +1,21 @@
 const { default: DefaultSequencer } = require('@jest/test-sequencer');
 
-/** The tours come last, because they reuse the modules that the screen tests have transformed. */
-const SLOW_TEST_FILES = [
-  'screens.test.ts',
-  'largeFiles.test.ts',
-  'simulation.test.ts',
-  'failedWrites.test.ts',
-  'prebuild.test.ts',
-  'tour.test.ts',
+/**
+ * The first file fills Babel's cache, which all native projects share. The Node files occupy the
+ * other workers meanwhile, so that no module is transformed twice.
+ */
+const SLOW_TESTS = [
+  /^native-ios .*screens\.test/,
+  /^(node|config) .*(failedWrites|failedStartup|largeFiles|simulation|properties|ownFiles|prebuild|lintRules)\.test/,
+  /screens\.test/,
+  /tour\.test|ChartSurface\.test|startup\.test/,
 ];
 
-function getStartIndex({ path }) {
-  const index = SLOW_TEST_FILES.findIndex((fileName) => path.endsWith(fileName));
-  return index === -1 ? SLOW_TEST_FILES.length : index;
+function getStartIndex({ context, path }) {
+  const index = SLOW_TESTS.findIndex((pattern) =>
+    pattern.test(`${context.config.displayName.name} ${path}`),
+  );
+  return index === -1 ? SLOW_TESTS.length : index;
 }
 
 /**

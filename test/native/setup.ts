@@ -13,6 +13,12 @@ jest.mock(
   () => jest.requireActual('react-native-safe-area-context/jest/mock').default,
 );
 
+// As on a phone, a native component is only its name. The preset's own mock creates six mock
+// functions for each instance, which would be a quarter of the time of mounting a screen.
+jest.mock('react-native/Libraries/NativeComponent/NativeComponentRegistry', () => ({
+  get: (name) => name,
+}));
+
 console.warn = recordWarning;
 console.error = recordWarning;
 afterEach(assertNoWarnings);

@@ -1,5 +1,7 @@
 const path = require('node:path');
 
+const { INJECTED_GLOBALS } = require('../injectedGlobals');
+
 const rootDir = path.resolve(__dirname, '../..');
 
 /** These packages publish only ES modules or untranspiled source. */
@@ -10,8 +12,6 @@ function defineExpoProject(displayName, platform, options) {
   const transformer = [require.resolve('./transformer'), { platform }];
   return {
     displayName,
-    // Names the transform cache. The default is derived from the checkout's path.
-    id: `dose-diary-${displayName}`,
     rootDir,
     preset: `jest-expo/${platform}`,
     roots: ['<rootDir>/test/phone'],
@@ -35,9 +35,12 @@ const defineNativeProject = (platform) =>
     resolver: 'react-native-reanimated/jest/resolver',
     setupFiles: ['react-native-gesture-handler/jestSetup.js'],
     setupFilesAfterEnv: ['<rootDir>/test/native/setup.ts'],
-    fakeTimers: { enableGlobally: true, doNotFake: ['nextTick', 'queueMicrotask', 'setImmediate'] },
-    // Looking up a global is slow in Jest's sandbox, and React does it for every element.
-    sandboxInjectedGlobals: ['Array', 'Math', 'Object', 'Symbol'],
+    fakeTimers: {
+      enableGlobally: true,
+      doNotFake: ['nextTick', 'queueMicrotask', 'setImmediate', 'Intl'],
+    },
+    globals: { __DEV__: true },
+    sandboxInjectedGlobals: [...INJECTED_GLOBALS, '__DEV__'],
   });
 
 module.exports = {

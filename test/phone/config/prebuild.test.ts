@@ -3,10 +3,12 @@ import { globSync } from 'node:fs';
 
 import { XML } from 'expo/config-plugins';
 
-import { runPrebuild } from './runPrebuild';
+import { setUpPrebuild } from './runPrebuild';
 
 const LIBRARY_MANIFESTS =
   'node_modules/{*,@*/*}/{android,ReactAndroid}/src/main/AndroidManifest.xml';
+
+const runPrebuild = setUpPrebuild();
 
 /** Applies `tools:node="remove"` to the npm libraries' permissions, as Gradle's merger does. */
 async function listMergedPermissions(appManifest) {
