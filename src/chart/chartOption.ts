@@ -11,9 +11,8 @@ import { toDayIndex } from '../diary/time/day';
 import type { Trends } from '../diary/trends/trends';
 import type { Localization } from '../i18n/localization';
 import { listDateLabels } from './dayAxis';
-import type { ChartSize } from './geometry';
 import { createInrSeries } from './inrSeries';
-import { type ChartLayout, computeChartLayout, LABEL_MARGIN_EMS } from './layout';
+import { type ChartLayout, LABEL_MARGIN_EMS } from './layout';
 import type { ChartPalette } from './legend';
 import { createDoseSeries, createNoteSeries, type Series } from './series';
 
@@ -66,12 +65,11 @@ function createValueAxisOption(
 /** Used for both the screen and the report. */
 export function buildChartOption(
   trends: Trends,
-  size: ChartSize,
+  layout: ChartLayout,
   palette: ChartPalette,
   localization: Localization,
 ): ComposeOption<Series | GridComponentOption> {
-  const layout = computeChartLayout(trends, size, localization);
-  const { plot, dayScale } = layout;
+  const { size, plot, dayScale } = layout;
   const dateLabels = listDateLabels(trends, dayScale, size, localization);
   const series = [
     ...(trends.readings.length > 0 ? createInrSeries(trends, layout, palette, localization) : []),

@@ -14,7 +14,7 @@ import type { Localization } from '../i18n/localization';
 import type { ChartLayout } from './layout';
 import { type ChartPalette, hasDenseReadings } from './legend';
 import { positionReadingLabels } from './readingLabels';
-import { createMarkerSeries, type Series } from './series';
+import { createMarkerSeries, PLAIN_LINE, type Series } from './series';
 import { getPlottedValue } from './valueAxes';
 
 const getPoint = (reading: Reading) => [
@@ -34,13 +34,11 @@ function createBandSeries(
   palette: ChartPalette,
 ): LineSeriesOption {
   return {
+    ...PLAIN_LINE,
     name: 'target',
-    type: 'line',
     data: getEdges(period, layout).map((x) => [x, period.targetHigh / INR_SCALE]),
-    symbol: 'none',
     lineStyle: { width: 0 },
     areaStyle: { color: palette.band, opacity: 1, origin: period.targetLow / INR_SCALE },
-    clip: false,
     z: -1,
   };
 }
@@ -60,12 +58,10 @@ function createLimitSeries(
     ]);
   });
   return {
+    ...PLAIN_LINE,
     id: 'limits',
-    type: 'line',
     data,
-    symbol: 'none',
     lineStyle: { color: palette.limit, width: layout.size.fontSize / 10 },
-    clip: false,
     z: 1,
   };
 }
@@ -139,16 +135,14 @@ export function createInrSeries(
     ...periods.map((period) => createBandSeries(period, layout, palette)),
     createLimitSeries(periods, layout, palette),
     {
+      ...PLAIN_LINE,
       id: 'inr',
-      type: 'line',
       data,
-      symbol: 'none',
       lineStyle: {
         color: palette.inr,
         width: size.fontSize * (isDense ? 0.07 : 0.16),
         join: 'round',
       },
-      clip: false,
     },
     ...markerSeries,
     createLabelSeries(trends, layout, palette, localization),

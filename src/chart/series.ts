@@ -15,6 +15,9 @@ const BAR_WIDTH_RATIO = 0.62;
 /** `large` draws a series as one path instead of one per point. It supports built-in symbols only. */
 const SINGLE_PATH = { large: true, largeThreshold: 0, progressive: 0 };
 
+/** Without `showSymbol`, echarts still visits every point to decide that it has no symbol. */
+export const PLAIN_LINE = { type: 'line', symbol: 'none', showSymbol: false, clip: false } as const;
+
 export function createMarkerSeries(
   marker: RangePosition | 'differentAmount',
   data: number[][],
@@ -64,16 +67,15 @@ export function createDoseSeries(
       ...SINGLE_PATH,
       id: 'taken',
       type: 'bar',
-      data: bars.map((bar) => [getCentre(bar), bar.taken]),
+      data: bars.filter((bar) => bar.taken > 0).map((bar) => [getCentre(bar), bar.taken]),
       barWidth: 2 * halfWidth * dayScale.dayWidth,
       itemStyle: { color: palette.dose },
     },
     // A `large` bar series cannot be stroked, so the hollow bars are one line with gaps.
     {
+      ...PLAIN_LINE,
       id: 'unconfirmed',
-      type: 'line',
       data: bars.filter((bar) => bar.unconfirmed > 0).flatMap(traceOutline),
-      symbol: 'none',
       lineStyle: { color: palette.dose, width: 1 },
     },
     createMarkerSeries('differentAmount', differentAmounts, 0.55 * size.fontSize, palette),
@@ -90,16 +92,14 @@ export function createNoteSeries(
   const thickness = 0.28 * size.fontSize;
   const y = rightAxis.scale.getValue(noteY);
   return {
+    ...PLAIN_LINE,
     id: 'notes',
-    type: 'line',
     yAxisIndex: DOSE_AXIS_INDEX,
     data: trends.noteSpans.flatMap(({ from, to }) => [
       [toDayIndex(from) - 0.5, y],
       [toDayIndex(to) + 0.5, y],
       [toDayIndex(to) + 0.5, NaN],
     ]),
-    symbol: 'none',
     lineStyle: { color: palette[MARKERS.note.colour], width: thickness, cap: 'round' },
-    clip: false,
   };
 }

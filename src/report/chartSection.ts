@@ -2,6 +2,7 @@ import { html, raw } from 'hono/html';
 
 import { buildChartOption } from '../chart/chartOption';
 import { renderChartSvg } from '../chart/chartSvg';
+import { computeChartLayout } from '../chart/layout';
 import { type ChartPalette, formatChartCaption, listLegendItems } from '../chart/legend';
 import type { ReportData } from '../diary/trends/reportData';
 import type { Trends } from '../diary/trends/trends';
@@ -47,7 +48,12 @@ function renderPlot(trends: Trends, localization: Localization, width: number, h
   // The option contains only numbers and dates, so the SVG contains no patient text.
   return raw(
     renderChartSvg(
-      buildChartOption(trends, size, GREYSCALE, localization),
+      buildChartOption(
+        trends,
+        computeChartLayout(trends, size, localization),
+        GREYSCALE,
+        localization,
+      ),
       size.width,
       size.height,
     ),

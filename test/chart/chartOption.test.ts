@@ -22,8 +22,8 @@ const PALETTE = {
 
 async function buildAllTimeChart(app) {
   const trends = await readTrends(app.store, null);
-  const option = buildChartOption(trends, SIZE, PALETTE, app.state.localization);
   const layout = computeChartLayout(trends, SIZE, app.state.localization);
+  const option = buildChartOption(trends, layout, PALETTE, app.state.localization);
   return { layout, option, svg: renderChartSvg(option, SIZE.width, SIZE.height) };
 }
 

@@ -1,5 +1,6 @@
 import { buildChartOption } from '../../src/chart/chartOption';
 import { renderChartSvg } from '../../src/chart/chartSvg';
+import { computeChartLayout } from '../../src/chart/layout';
 import { addDays, toDayIndex } from '../../src/diary/time/day';
 import { GREYSCALE } from '../../src/report/chartSection';
 import { readTrends } from '../../src/store/trends';
@@ -9,7 +10,8 @@ const SIZE = { width: 720, height: 250, fontSize: 14 };
 
 async function buildChart(app, monthCount = 3) {
   const trends = await readTrends(app.store, monthCount);
-  const option = buildChartOption(trends, SIZE, GREYSCALE, app.state.localization);
+  const layout = computeChartLayout(trends, SIZE, app.state.localization);
+  const option = buildChartOption(trends, layout, GREYSCALE, app.state.localization);
   return { option, getData: (seriesId) => option.series.find(({ id }) => id === seriesId).data };
 }
 

@@ -2,6 +2,7 @@ import { init } from 'echarts/core';
 
 import { generateSampleDiary, SAMPLE_DAY_COUNTS } from '../../dev/sampleDiary';
 import { buildChartOption } from '../../src/chart/chartOption';
+import { computeChartLayout } from '../../src/chart/layout';
 import { measureText } from '../../src/graphics/textLayout';
 import { GREYSCALE } from '../../src/report/chartSection';
 import { computeChartSize } from '../../src/screens/chart/chartSize';
@@ -27,7 +28,8 @@ const ALIGNMENT_RATIOS = { left: 0, center: 0.5, right: 1 };
 /** Returns each text where echarts draws it, with an upper bound for its width. */
 function listDrawnTexts(trends, size, localization) {
   const chart = init(null, null, { renderer: 'svg', ssr: true, ...size });
-  chart.setOption(buildChartOption(trends, size, GREYSCALE, localization));
+  const layout = computeChartLayout(trends, size, localization);
+  chart.setOption(buildChartOption(trends, layout, GREYSCALE, localization));
   const spans = chart
     .getZr()
     .storage.getDisplayList(true)

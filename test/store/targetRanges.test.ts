@@ -1,4 +1,5 @@
 import { buildChartOption } from '../../src/chart/chartOption';
+import { computeChartLayout } from '../../src/chart/layout';
 import { getReadingPosition, listRangePeriods } from '../../src/diary/inr/targetRange';
 import { computeTimeInRange } from '../../src/diary/inr/timeInRange';
 import { toDayIndex } from '../../src/diary/time/day';
@@ -60,12 +61,10 @@ test('a change of range cuts an interval at the first day of the new range', () 
 
 test("the chart's band steps up on the first day of the new range", async () => {
   const size = { width: 400, height: 300, fontSize: 12 };
-  const { series } = buildChartOption(
-    await readTrends(app.store, 3),
-    size,
-    GREYSCALE,
-    app.state.localization,
-  );
+  const { localization } = app.state;
+  const trends = await readTrends(app.store, 3);
+  const layout = computeChartLayout(trends, size, localization);
+  const { series } = buildChartOption(trends, layout, GREYSCALE, localization);
   const stepX = toDayIndex('2027-02-09') - 0.5;
   expect(series.filter(({ name }) => name === 'target')).toMatchObject([
     { areaStyle: { origin: 2 }, data: [expect.anything(), [stepX, 3]] },

@@ -3,7 +3,6 @@ import { useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { buildChartOption } from '../../chart/chartOption';
-import type { ChartSize } from '../../chart/geometry';
 import { type ChartLayout, computeChartLayout } from '../../chart/layout';
 import type { Day } from '../../diary/time/day';
 import type { Trends } from '../../diary/trends/trends';
@@ -25,9 +24,10 @@ function findTappedDay(x: number, { readings }: Trends, { dayScale }: ChartLayou
   return nearest && nearest.distance <= SNAP_DISTANCE ? nearest.date : dayScale.findDay(x);
 }
 
-const Plot = memo(function Plot({ trends, size }: { trends: Trends; size: ChartSize }) {
+const Plot = memo(function Plot({ trends, layout }: { trends: Trends; layout: ChartLayout }) {
   const { device, colours, localization } = useEnvironment();
-  const option = buildChartOption(trends, size, createPalette(colours), localization);
+  const { size } = layout;
+  const option = buildChartOption(trends, layout, createPalette(colours), localization);
   return (
     <View aria-hidden style={{ pointerEvents: 'none', height: size.height }}>
       <Suspense>
@@ -68,7 +68,7 @@ export function InteractiveChart({ trends, details, onSelectDay }: Props) {
     >
       <CursorLabel details={details} cursorX={cursorX} chartWidth={size.width} />
       <View style={styles.passive}>
-        <Plot trends={trends} size={size} />
+        <Plot trends={trends} layout={layout} />
         {details && <View style={[styles.cursor, { left: cursorX, height: plot.bottom }]} />}
       </View>
     </View>

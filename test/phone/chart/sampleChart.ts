@@ -1,4 +1,5 @@
 import { buildChartOption } from '../../../src/chart/chartOption';
+import { computeChartLayout } from '../../../src/chart/layout';
 import { createEnglishLocalization } from '../../../src/i18n/localization';
 
 /** The plot spans x = 59–434 px and y = 12–220 px. Day `n` of March is at x = 40.5 + 37.5n. */
@@ -35,5 +36,7 @@ const TRENDS = {
 
 export function buildSampleOption(trendOverrides = {}) {
   const localization = createEnglishLocalization({ region: 'GB' });
-  return buildChartOption({ ...TRENDS, ...trendOverrides }, CHART_SIZE, PALETTE, localization);
+  const trends = { ...TRENDS, ...trendOverrides };
+  const layout = computeChartLayout(trends, CHART_SIZE, localization);
+  return buildChartOption(trends, layout, PALETTE, localization);
 }
