@@ -24,17 +24,18 @@ export async function visitInBatches<Item, Result = void>(
   visit: (item: Item, index: number) => Result | undefined,
   onProgress?: OnProgress,
 ): Promise<Result | undefined> {
+  // The work around a long list is usually long too, so it also yields before and after.
+  const isLong = items.length > BATCH_SIZE;
   for (let startIndex = 0; startIndex < items.length; startIndex += BATCH_SIZE) {
-    if (startIndex > 0) {
-      onProgress?.(startIndex / items.length);
-      await yieldIfDue();
-    }
+    if (startIndex > 0) onProgress?.(startIndex / items.length);
+    if (isLong) await yieldIfDue();
     const endIndex = Math.min(startIndex + BATCH_SIZE, items.length);
     for (let index = startIndex; index < endIndex; index++) {
       const result = visit(items[index] as Item, index);
       if (result !== undefined) return result;
     }
   }
+  if (isLong) await yieldIfDue();
   return undefined;
 }
 
@@ -51,6 +52,17 @@ export async function mapInBatches<Item, Result>(
   }
   await visitInBatches(items, addResult, onProgress);
   return results;
+}
+
+/** For a library call that takes a whole list. Returns one result for each batch of `items`. */
+export function mapBatches<Item, Result>(
+  items: readonly Item[],
+  transformBatch: (batch: Item[]) => Result,
+  onProgress?: OnProgress,
+): Promise<Result[]> {
+  const transformFrom = (_item: Item, index: number) =>
+    index % BATCH_SIZE === 0 ? transformBatch(items.slice(index, index + BATCH_SIZE)) : undefined;
+  return mapInBatches(items, transformFrom, onProgress);
 }
 
 export const filterInBatches = <Item>(

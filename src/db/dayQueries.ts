@@ -99,18 +99,22 @@ export async function selectDoses(db: Db, span: Span) {
   return mapInBatches(listRecordDays(records, span), createDayResolver(records));
 }
 
-/** Reads no intake between `days`, which may lie years apart. The doses have no notes. */
+/** Reads no note, and no intake between `days`, which may lie years apart. */
+export const selectRecordsOnDays = async (db: Db, days: readonly Day[]): Promise<DayRecords> => ({
+  ...(await selectPlanRecords(db, getEnclosingSpan(days))),
+  intakes: await db
+    .selectFrom('intakes')
+    .selectAll()
+    .where(sql<SqlBool>`date in (select value from json_each(${JSON.stringify(days)}))`)
+    .orderBy('date')
+    .execute(),
+  notes: [],
+});
+
+/** The doses have no notes. */
 export async function selectDosesOnDays(db: Db, days: readonly Day[]) {
   if (days.length === 0) return [];
-  const resolveDose = createDayResolver({
-    ...(await selectPlanRecords(db, getEnclosingSpan(days))),
-    intakes: await db
-      .selectFrom('intakes')
-      .selectAll()
-      .where(sql<SqlBool>`date in (select value from json_each(${JSON.stringify(days)}))`)
-      .execute(),
-    notes: [],
-  });
+  const resolveDose = createDayResolver(await selectRecordsOnDays(db, days));
   return days.flatMap((day) => resolveDose(day) ?? []);
 }
 

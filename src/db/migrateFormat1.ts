@@ -1,6 +1,6 @@
 import { sql } from 'kysely';
 
-import { type OnProgress, scaleProgress } from '../batches';
+import { mapInBatches, type OnProgress, scaleProgress } from '../batches';
 import { type DeviceState, INITIAL_DEVICE_STATE } from '../diary/deviceState';
 import {
   convertFormat1,
@@ -57,7 +57,7 @@ async function selectFormat1Diary(db: Db, context: MigrationContext): Promise<Fo
   const readings = await selectRows<Omit<Reading, 'source'>>(db, 'readings');
   return {
     profile: { ...PROFILE_DEFAULTS, ...profile },
-    doses: doses.map((dose) => ({ ...dose, earlierTimes: null })),
+    doses: await mapInBatches(doses, (dose) => ({ ...dose, earlierTimes: null })),
     schedules: await selectRows<Format1Schedule>(db, 'schedules'),
     readings: readings.map((reading) => ({ ...reading, source: null })),
     appointments: await selectRows<Format1Appointment>(db, 'checks'),

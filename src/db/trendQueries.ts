@@ -1,6 +1,8 @@
 import { sql } from 'kysely';
 
-import { mapInBatches } from '../batches';
+import { mapBatches } from '../batches';
+import type { Dose } from '../diary/model';
+import { isDue } from '../diary/plan/dose';
 import { createDayResolver } from '../diary/plan/resolveDay';
 import { addDays, type Day, listDays, type Span } from '../diary/time/day';
 import {
@@ -59,26 +61,39 @@ async function selectUnansweredDays(db: Db, span: Span): Promise<Day[]> {
   `.execute(db);
   const days: Day[] = [];
   for (const { answeredDates, ...block } of rows) {
-    days.push(...listDays(block).filter((day) => !answeredDates?.includes(day)));
+    const blockDays = listDays(block);
+    days.push(
+      ...(answeredDates ? blockDays.filter((day) => !answeredDates.includes(day)) : blockDays),
+    );
   }
   return days;
 }
 
-/** Returns the doses of `span` that have no intake, without reading the days that have one. */
-export async function selectUnansweredDoses(db: Db, span: Span) {
+/** Passes the doses of `span` that have no intake to `transform`, a batch at a time. */
+async function mapUnansweredDoses<Result>(
+  db: Db,
+  span: Span,
+  transform: (doses: Dose[]) => Result[],
+): Promise<Result[]> {
   const resolveDose = createDayResolver({
     ...(await selectPlanRecords(db, span)),
     intakes: [],
     notes: [],
   });
-  return mapInBatches(await selectUnansweredDays(db, span), resolveDose);
+  const results = await mapBatches(await selectUnansweredDays(db, span), (days) =>
+    transform(days.map(resolveDose).filter((dose) => dose !== undefined)),
+  );
+  return results.flat();
 }
 
+/** Reads none of the days that have an intake. */
+export const selectDueDoses = (db: Db, span: Span) =>
+  mapUnansweredDoses(db, span, (doses) => doses.filter(isDue));
+
 export async function selectDoseAggregates(db: Db, span: Span, options: AggregateOptions) {
-  const unansweredDoses = await selectUnansweredDoses(db, span);
   return [
     ...(await selectIntakeAggregates(db, span, options)),
-    ...aggregateUnansweredDoses(unansweredDoses, options),
+    ...(await mapUnansweredDoses(db, span, (doses) => aggregateUnansweredDoses(doses, options))),
   ];
 }
 

@@ -1,6 +1,6 @@
 import { html } from 'hono/html';
 
-import type { OnProgress } from '../batches';
+import { type OnProgress, yieldIfDue } from '../batches';
 import type { Printable } from '../device';
 import type { ReportSection } from '../diary/model';
 import type { ReportData } from '../diary/trends/reportData';
@@ -109,6 +109,7 @@ export async function renderReport(
   const contentSize = { width, height: contentHeight };
   const sections = await createSections(data, localization, contentSize, onProgress);
   const pages = paginateSections(sections, contentHeight);
+  await yieldIfDue();
 
   // A web view lays the document out for the screen before and after it prints.
   // `content-visibility` limits those passes to the first pages.

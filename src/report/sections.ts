@@ -122,6 +122,9 @@ function renderCell(text: string, { isBold, isHeading }: Column): Markup {
   return renderElement('td', [renderElement('b', boldText), detail]);
 }
 
+const hasSameStyle = (a: Column, b: Column) =>
+  a.weight === b.weight && a.isBold === b.isBold && a.isHeading === b.isHeading;
+
 type TableLayout = Frame & { columns: Column[]; fontName?: keyof typeof FONTS };
 
 /** Takes one row at a time, so that a table that grows with the history can be built in batches. */
@@ -136,11 +139,15 @@ export function createTableBuilder({ columns, fontName = 'small', ...frame }: Ta
     return boldHeight + detailHeight + 2 * font.padding + BORDER_WIDTH;
   }
 
-  const cellFactories = columns.map((column) =>
+  const getCellFactory = memoize((column: Column) =>
     memoize((text: string) => ({
       height: measureCell(text, column),
       markup: renderCell(text, column),
     })),
+  );
+  // Columns of one style, such as the days of a week, share their measured cells.
+  const cellFactories = columns.map((column) =>
+    getCellFactory(columns.find((other) => hasSameStyle(other, column)) ?? column),
   );
   const widths = columns.map(
     ({ weight }) => html`<col style="width:${(100 * weight) / totalWeight}%" />`,

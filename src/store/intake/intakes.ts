@@ -1,10 +1,11 @@
 import {
   selectDayRecords,
   selectDoseByDate,
-  selectDoses,
+  selectDosesOnDays,
   selectFirstDay,
+  selectRecordsOnDays,
 } from '../../db/dayQueries';
-import { selectUnansweredDoses } from '../../db/trendQueries';
+import { selectDueDoses } from '../../db/trendQueries';
 import { mergeChanges } from '../../diary/change';
 import { confirmIntake, removeIntake, setDoseOutcomes } from '../../diary/intake/confirming';
 import { correctTime, getIntakeKey, type StatedTime } from '../../diary/intake/intakeTimes';
@@ -12,7 +13,6 @@ import { type IntakeMove, moveIntake } from '../../diary/intake/moveIntake';
 import { recordTakenAmount, type TakenTime } from '../../diary/intake/takenAmount';
 import type { Dose, Quantity } from '../../diary/model';
 import { setDayNote } from '../../diary/notes/dayNote';
-import { isDue } from '../../diary/plan/dose';
 import { resolveDay } from '../../diary/plan/resolveDay';
 import { addDays, type Day, getEnclosingSpan, getLaterDay } from '../../diary/time/day';
 import type { Instant } from '../../diary/time/instant';
@@ -33,8 +33,8 @@ export const readMissed = (store: AppStore, minCount = Infinity) =>
     let dayCount = FIRST_WINDOW_DAY_COUNT;
     while (to >= firstDay && missedDoses.length < minCount) {
       const from = getLaterDay(firstDay, addDays(to, 1 - dayCount));
-      const doses = await selectUnansweredDoses(db, { from, to });
-      missedDoses = missedDoses.concat(doses.filter(isDue).reverse());
+      const doses = await selectDueDoses(db, { from, to });
+      missedDoses = missedDoses.concat(doses.reverse());
       to = addDays(from, -1);
       dayCount *= 2;
     }
@@ -64,7 +64,7 @@ export const editTakenTime = (
 
 export const undoDoses = (store: AppStore, days: Day[]) =>
   store.write(async ({ db, now }) => {
-    const records = await selectDayRecords(db, getEnclosingSpan(days));
+    const records = await selectRecordsOnDays(db, days);
     return mergeChanges(days.map((day) => removeIntake(records, day, now.day)));
   });
 
@@ -76,15 +76,9 @@ export const saveDoseOutcomes = (
   outcome: 'taken' | 'notTaken',
   answers: IntakeAnswers = {},
 ) =>
-  writeIntakes(store, answers, async ({ db, now }) => {
-    const chosenDays = new Set(days);
-    const doses = await selectDoses(db, getEnclosingSpan(days));
-    return setDoseOutcomes(
-      doses.filter(({ date }) => chosenDays.has(date)),
-      outcome,
-      now,
-    );
-  });
+  writeIntakes(store, answers, async ({ db, now }) =>
+    setDoseOutcomes(await selectDosesOnDays(db, [...days].sort()), outcome, now),
+  );
 
 export const saveIntakeMove = (store: AppStore, move: IntakeMove) =>
   store.write(async (context) => {

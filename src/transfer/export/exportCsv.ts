@@ -1,6 +1,6 @@
 import Papa from 'papaparse';
 
-import { mapInBatches, type OnProgress } from '../../batches';
+import { mapBatches, mapInBatches, type OnProgress } from '../../batches';
 import { AMOUNT_SCALE } from '../../diary/amounts/amount';
 import { serializeInrValue } from '../../diary/inr/reading';
 import type { Diary, Dose, Note, Reading } from '../../diary/model';
@@ -64,11 +64,13 @@ function createReadingRow({ date, sign, value, comment, measuredAt, source }: Re
   };
 }
 
+const isLongText = (text?: string | null) => !!text && text.length > MAX_SAVED_TEXT_LENGTH;
+
 function mayExceedImportLimits(rows: ExportRow[], csv: string): boolean {
   const maxByteCount = 3 * (BYTE_ORDER_MARK.length + csv.length);
   // The reader bounds the separators in a row, and a long text can hold any number of them.
-  const hasLongText = rows.some(({ comment, pause_reason, drug }) =>
-    [comment, pause_reason, drug].some((text) => text && text.length > MAX_SAVED_TEXT_LENGTH),
+  const hasLongText = rows.some(
+    (row) => isLongText(row.comment) || isLongText(row.pause_reason) || isLongText(row.drug),
   );
   return rows.length > MAX_ROW_COUNT || maxByteCount > MAX_FILE_BYTES || hasLongText;
 }
@@ -78,6 +80,12 @@ const createSpanningNoteRow = ({ startDate, endDate, text }: Note): ExportRow =>
   comment: text,
   note_until: endDate ?? ONGOING,
 });
+
+const serializeRows = (data: ExportRow[]) =>
+  Papa.unparse(
+    { fields: [...EXPORT_HEADER], data },
+    { header: false, escapeFormulae: FORMULA_PATTERN },
+  );
 
 /** Writes one row per record, so that a dose's note and a reading's comment never share a cell. */
 export async function serializeCsv(
@@ -89,14 +97,11 @@ export async function serializeCsv(
   const doses = await mapInBatches(days, createDayResolver(diary));
   const data = [
     ...diary.readings.map(createReadingRow),
-    ...(await mapInBatches(doses, (dose) => createDoseRow(dose, diary, today), onProgress)),
+    ...(await mapInBatches(doses, (dose) => createDoseRow(dose, diary, today))),
     ...diary.notes.filter((note) => !isDayNote(note)).map(createSpanningNoteRow),
   ].sort(compareByDate);
-  const csv = Papa.unparse(
-    { fields: [...EXPORT_HEADER], data },
-    { escapeFormulae: FORMULA_PATTERN },
-  );
-  const body = `${csv}\r\n`;
+  const blocks = await mapBatches(data, serializeRows, onProgress);
+  const body = [EXPORT_HEADER.join(), ...blocks, ''].join('\r\n');
   if (!mayExceedImportLimits(data, body)) return BYTE_ORDER_MARK + body;
   return declareFileSize((digits) => `${BYTE_ORDER_MARK}fileSize: ${digits}\r\n`, body);
 }
