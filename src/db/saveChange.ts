@@ -3,14 +3,34 @@ import { CompiledQuery, sql } from 'kysely';
 import type { OnProgress } from '../batches';
 import { RECORD_LISTS } from '../diary/change';
 import type { Change } from '../diary/model';
-import { type Db, encodeValue } from './schema';
+import { getEarlierDay } from '../diary/time/day';
+import { type Db, DECODERS, encodeValue } from './schema';
 
 /** SQLite allows 32,766 parameters per statement. */
 const ROWS_PER_STATEMENT = 1000;
 
-function hasSeveralValues(records: readonly Record<string, unknown>[], column: string): boolean {
+type Fields = Record<string, unknown>;
+
+// These two run for every value of a bulk save, where a callback would cost more than its body.
+function hasSeveralValues(records: readonly Fields[], column: string): boolean {
   const firstValue = records[0]?.[column];
-  return records.some((record) => record[column] !== firstValue);
+  for (let index = records.length - 1; index > 0; index--) {
+    if ((records[index] as Fields)[column] !== firstValue) return true;
+  }
+  return false;
+}
+
+function listValuesByRow(records: readonly Fields[], columns: string[]): unknown[] {
+  const [rowCount, columnCount] = [records.length, columns.length];
+  const values = new Array<unknown>(rowCount * columnCount);
+  columns.forEach((column, columnIndex) => {
+    const isEncoded = column in DECODERS;
+    for (let rowIndex = 0; rowIndex < rowCount; rowIndex++) {
+      const value = (records[rowIndex] as Fields)[column];
+      values[rowIndex * columnCount + columnIndex] = isEncoded ? encodeValue(value) : value;
+    }
+  });
+  return values;
 }
 
 /**
@@ -21,7 +41,7 @@ export async function upsertRecords(
   db: Db,
   table: string,
   key: string,
-  records: readonly Record<string, unknown>[],
+  records: readonly Fields[],
 ) {
   const firstRecord = records[0] ?? {};
   const columns = Object.keys(firstRecord);
@@ -30,10 +50,9 @@ export async function upsertRecords(
     (column, index) => index === 0 || hasSeveralValues(records, column),
   );
   const batchColumns = columns.filter((column) => !rowColumns.includes(column));
-  const parameters = batchColumns.map((column) => encodeValue(firstRecord[column]));
-  records.forEach((record) => {
-    rowColumns.forEach((column) => parameters.push(encodeValue(record[column])));
-  });
+  const parameters = batchColumns
+    .map((column) => encodeValue(firstRecord[column]))
+    .concat(listValuesByRow(records, rowColumns));
   const rowPlaceholders = `(${rowColumns.map(() => '?').join()})`;
   const statement = `insert into "${table}" (${[...batchColumns, ...rowColumns].join()})
     select ${'?, '.repeat(batchColumns.length)}* from (values ${records.map(() => rowPlaceholders).join()}) where true
@@ -41,11 +60,21 @@ export async function upsertRecords(
   await db.executeQuery(CompiledQuery.raw(statement, parameters));
 }
 
+/** Other tables do this in a trigger, which for intakes would run for each day of a history. */
+async function invalidateStockCheckpoints(db: Db, { intakes = [], removedIntakes = [] }: Change) {
+  const dates = intakes.map(({ date }) => date).concat(removedIntakes);
+  if (dates.length === 0) return;
+  await sql`delete from stockCheckpoints where untilDate > ${dates.reduce(getEarlierDay)}`.execute(
+    db,
+  );
+}
+
 /** Call it inside a transaction. */
 export async function saveChange(db: Db, change: Change, onProgress?: OnProgress): Promise<void> {
   const { removeAll, profile, deviceState } = change;
   if (removeAll || profile) await db.deleteFrom('profile').execute();
   if (profile) await upsertRecords(db, 'profile', 'rowid', [profile]);
+  await invalidateStockCheckpoints(db, change);
 
   const total = RECORD_LISTS.reduce((sum, { name }) => sum + (change[name]?.length ?? 0), 0);
   let saved = 0;

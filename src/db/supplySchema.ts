@@ -40,7 +40,7 @@ export const SUPPLY_STATEMENTS = [
     parts text
   ) strict, without rowid`,
 
-  // A cache of the use since each count. The triggers below keep it from ever being out of date.
+  // A cache of the use since each count. `saveChange` and the triggers below keep it current.
   `create table stockCheckpoints (
     untilDate text not null,
     countId text not null,
@@ -49,7 +49,6 @@ export const SUPPLY_STATEMENTS = [
     unknownDate text,
     primary key (untilDate, countId)
   ) strict, without rowid`,
-  ...createInvalidationTriggers('intakes', 'date'),
   ...createInvalidationTriggers('overrides', 'date'),
   ...createInvalidationTriggers('pauses', 'startDate'),
   ...createInvalidationTriggers('schedules', 'startDate'),
