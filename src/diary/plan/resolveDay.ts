@@ -12,7 +12,7 @@ import {
   type Span,
 } from '../time/day';
 import { findCoveringPeriod } from '../time/period';
-import { isDue, toIntake } from './dose';
+import { isDue } from './dose';
 import { getCycleAmount, MAX_CYCLE_LENGTH } from './schedule';
 
 /** A day with only a note has no amount, so nothing reads its medicine. */
@@ -48,12 +48,24 @@ function createUnconfirmedDose(
 }
 
 /** Spreading `intake` would cost several times more, and this runs for each day of a history. */
-function createAnsweredDose(intake: Intake, note: string | null): Dose {
-  const dose = toIntake(intake) as Dose;
-  dose.source = 'intake';
-  dose.note = note;
-  return dose;
-}
+const createAnsweredDose = (intake: Intake, note: string | null): Dose => ({
+  id: intake.id,
+  date: intake.date,
+  amount: intake.amount,
+  drug: intake.drug,
+  unit: intake.unit,
+  strength: intake.strength,
+  scheduleId: intake.scheduleId,
+  outcome: intake.outcome,
+  takenAt: intake.takenAt,
+  earlierTimes: intake.earlierTimes,
+  takenAmount: intake.takenAmount,
+  late: intake.late,
+  createdAt: intake.createdAt,
+  updatedAt: intake.updatedAt,
+  source: 'intake',
+  note,
+});
 
 /** Returns `resolveDay` for `records`, indexed once for many days. */
 export function createDayResolver(records: DayRecords): (day: Day) => Dose | undefined {

@@ -22,12 +22,13 @@ export const addDays = (day: Day, count: number): Day => fromDayIndex(toDayIndex
 
 export const daysBetween = (from: Day, to: Day): number => toDayIndex(to) - toDayIndex(from);
 
-export function isDay(text: string): text is Day {
-  if (!/^\d{4}-(0[1-9]|1[0-2])-(0[1-9]|[12]\d|3[01])$/.test(text)) return false;
-  const dayText = text.slice(8);
+const DAY_IN_ANY_MONTH = /^\d{4}-(?:0[1-9]|1[0-2])-(?:0[1-9]|1\d|2[0-8])$/;
+const DAY_AT_MONTH_END = /^\d{4}-(?:0[1-9]|1[0-2])-(?:29|30|31)$/;
+
+export const isDay = (text: string): text is Day =>
+  DAY_IN_ANY_MONTH.test(text) ||
   // Date parses 30 February as a day in March.
-  return dayText <= '28' || new Date(text).getUTCDate() === Number(dayText);
-}
+  (DAY_AT_MONTH_END.test(text) && new Date(text).getUTCDate() === Number(text.slice(8)));
 
 export const getEarlierDay = (a: Day, b: Day): Day => (a < b ? a : b);
 

@@ -47,6 +47,7 @@ export function findCoveringPeriod<Item extends Period>(
   sortedPeriods: readonly Item[],
   day: Day,
 ): Item | undefined {
+  if (sortedPeriods.length === 0) return undefined;
   const period = sortedPeriods[countPeriodsStartedBy(sortedPeriods, day) - 1];
   return period && reachesDay(period, day) ? period : undefined;
 }

@@ -15,7 +15,7 @@ export type ParsedTime = {
 export type ParsedDateTime = { day: Day; timeOfDay: ParsedTime | null };
 
 const TIME =
-  /^(\d{1,2})(?:[:.h](\d\d)(?::([0-5]\d)(?:[.,](\d{1,9}))?)?)?\s?(?:([ap])\.?\s?m\.?|(uhr|uur|h))?\s?(z|utc|[+-](?:0\d|1[0-4])(?::?[0-5]\d)?)?$/;
+  /^(\d{1,2})(?:[:.h]([0-5]\d)(?::([0-5]\d)(?:[.,](\d{1,9}))?)?)?\s?(?:([ap])\.?\s?m\.?|(uhr|uur|h))?\s?(z|utc|[+-](?:0\d|1[0-4])(?::?[0-5]\d)?)?$/;
 
 function formatOffset(offset: string): string {
   if (offset === 'z' || offset === 'utc') return 'Z';
@@ -24,22 +24,26 @@ function formatOffset(offset: string): string {
 
 /** Longer than any date with its weekday and time. It bounds the work on one cell. */
 const MAX_CELL_LENGTH = 80;
+const ISO_DAY_LENGTH = 'YYYY-MM-DD'.length;
 
 /** Parses "18:04", "18.04", "18h04", "6:04 PM", "6 pm" or "18:04:30+01:00". */
 export function parseTime(text: string): ParsedTime | null {
   const match = TIME.exec(text.toLowerCase());
   if (!match) return null;
-  const [, hourText, minute, second = '00', fraction = '', meridiem, hourWord, offset] = match;
+  // Array destructuring would run an iterator, which costs more than the match.
+  const { 1: hourText, 2: minute, 3: second = '00', 4: fraction, 5: meridiem } = match;
+  const { 6: hourWord, 7: offset } = match;
   if (!minute && !meridiem && !hourWord) return null;
   let hour = Number(hourText);
   if (meridiem) {
     if (hour < 1 || hour > 12) return null;
     hour = (hour % 12) + (meridiem === 'p' ? 12 : 0);
   }
-  const time = `${String(hour).padStart(2, '0')}:${minute ?? '00'}`;
-  if (!isTime(time)) return null;
-  const milliseconds = fraction.padEnd(3, '0').slice(0, 3);
-  return { time, isoSuffix: offset ? `:${second}.${milliseconds}${formatOffset(offset)}` : null };
+  if (hour > 23) return null;
+  const time = `${hour < 10 ? '0' : ''}${hour}:${minute ?? '00'}` as Time;
+  if (!offset) return { time, isoSuffix: null };
+  const milliseconds = fraction ? fraction.padEnd(3, '0').slice(0, 3) : '000';
+  return { time, isoSuffix: `:${second}.${milliseconds}${formatOffset(offset)}` };
 }
 
 const YEAR = String.raw`(\d{4}|\d\d)`;
@@ -101,10 +105,21 @@ function matchDateTime(text: string, { dateOrder, currentYear }: DateOptions): D
   return null;
 }
 
+/** The form that programs write needs no search through `DATE_FORMATS`. */
+function parseIsoDateTime(cell: string): ParsedDateTime | null {
+  const day = cell.slice(0, ISO_DAY_LENGTH);
+  if (!isDay(day)) return null;
+  if (day === cell) return { day, timeOfDay: null };
+  const separator = cell[ISO_DAY_LENGTH];
+  const hasTime = separator === 'T' || separator === ' ';
+  const timeOfDay = hasTime ? parseTime(cell.slice(ISO_DAY_LENGTH + 1)) : null;
+  return timeOfDay && { day, timeOfDay };
+}
+
 /** Parses a date with an optional weekday before it and time after it. Null if it is invalid. */
 export function parseDateTime(cell: string, options: DateOptions): DateTimeResult {
-  // The commonest form needs no pattern search.
-  if (isDay(cell)) return { day: cell, timeOfDay: null };
+  const isoDateTime = parseIsoDateTime(cell);
+  if (isoDateTime) return isoDateTime;
   if (cell.length > MAX_CELL_LENGTH || !/[\d０-９]/.test(cell)) return null;
   const text = normalizeSearchText(cell);
   if (text.length > MAX_CELL_LENGTH) return null;

@@ -54,13 +54,13 @@ export type ImportReview = {
   hasPastWithoutStatus: boolean;
 };
 
-const ID_COUNTER_START = 0x100000;
+const ID_COUNTER_START = 100_000;
 
 /** Replaces the last six digits of one UUID with a counter, which saves a native call per dose. */
 function createIdSequence(uuid: string): () => string {
   const prefix = uuid.slice(0, -6);
   let counter = ID_COUNTER_START;
-  return () => prefix + (counter++).toString(16);
+  return () => prefix + counter++;
 }
 
 function createIncomingDose(

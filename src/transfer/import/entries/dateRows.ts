@@ -6,7 +6,7 @@ import { isDateCell, type ParsedDateTime } from '../cells/parseDateTime';
 import { parseHeader } from '../cells/parseHeader';
 import type { Layout, RowFields } from '../layouts/layout';
 import type { CellExcerpt, ImportContext, ImportQuestion, Row, SkippedRow } from '../types';
-import type { TimeParser } from './timeParser';
+import { AmbiguousDateError, type TimeParser } from './timeParser';
 
 export type RowContext = ImportContext & {
   layout: Layout;
@@ -51,20 +51,18 @@ export async function dateRows(
   const result: DatedRows = { datedRows: [], skippedRows: [], leftOutCells: [] };
   let extraRecordCount = 0;
 
-  function addRow(row: Row): ImportQuestion | undefined {
+  function addRow(row: Row): void {
     const fields = layout.readRow(row);
     const medicine = fields.drug ? (anticoagulants.get(fields.drug) ?? null) : defaultMedicine;
     if (!medicine && layout.origin !== 'appLog' && hasAmount(fields))
       throw new CellError('otherMedicine', fields.drug);
-    if (!medicine && fields.inrs.length === 0) return undefined;
+    if (!medicine && fields.inrs.length === 0) return;
     if (!hasContent(fields)) {
       // A heading or remark typed into the date column.
       if (fields.date && !isDateCell(fields.date))
         result.leftOutCells.push(createExcerpt(row, fields.date));
-      return undefined;
+      return;
     }
-    const ambiguousDate = timeParser.findAmbiguousDate(fields);
-    if (ambiguousDate) return { kind: 'dateOrder', ...createExcerpt(row, ambiguousDate) };
     result.datedRows.push({
       row,
       fields,
@@ -72,16 +70,17 @@ export async function dateRows(
       medicine,
       undatedRowCount: result.skippedRows.length,
     });
+    if (!fields.weekdayDoses && fields.inrs.length <= 1) return;
     // Weekday columns and further INR columns multiply the records that a row gives.
     extraRecordCount += (fields.weekdayDoses?.length ?? 0) + Math.max(fields.inrs.length - 1, 0);
     if (extraRecordCount > MAX_ROW_COUNT) throw new FileError('tooManyRows');
-    return undefined;
   }
 
   function addOrSkipRow(row: Row): ImportQuestion | undefined {
     try {
-      return addRow(row);
+      addRow(row);
     } catch (error) {
+      if (error instanceof AmbiguousDateError) return error.toQuestion(row);
       const skippedRow = createSkippedRow(row, error);
       // The rows below another header may have other units or columns.
       if (
@@ -91,8 +90,8 @@ export async function dateRows(
       )
         throw new FileError('secondHeader', row.line);
       result.skippedRows.push(skippedRow);
-      return undefined;
     }
+    return undefined;
   }
 
   return (await visitInBatches(layout.rows, addOrSkipRow, onProgress)) ?? result;

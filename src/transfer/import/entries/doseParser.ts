@@ -62,21 +62,17 @@ export function createDoseParser({ layout, answers, profile, now, timeParser }: 
   const readStatus = memoize(parseStatus);
   const readStrength = memoize(parseStrengthCell);
 
-  function findUnit(fields: RowFields, amountCell: string) {
-    const inlineUnit = readAmount(amountCell).unit;
-    const rowUnit = fields.unit ? readUnit(fields.unit) : inlineUnit;
-    if (inlineUnit && inlineUnit !== rowUnit)
-      throw new CellError('unitInvalid', `${amountCell} ${fields.unit}`);
-    return rowUnit ?? layout.headerUnit ?? answers.unit;
-  }
-
   function parseMedicine(
     { row, fields }: DatedRow,
     named: NamedMedicine,
     amountCell: string,
   ): Medicine | ImportQuestion {
-    const isSkip = readAmount(amountCell).amount === 0;
-    const unit = findUnit(fields, amountCell) ?? (isSkip ? profile.unit : null);
+    const { amount, unit: inlineUnit } = readAmount(amountCell);
+    const rowUnit = fields.unit ? readUnit(fields.unit) : inlineUnit;
+    if (inlineUnit && inlineUnit !== rowUnit)
+      throw new CellError('unitInvalid', `${amountCell} ${fields.unit}`);
+    const isSkip = amount === 0;
+    const unit = rowUnit ?? layout.headerUnit ?? answers.unit ?? (isSkip ? profile.unit : null);
     if (!unit) return { kind: 'unit', ...createExcerpt(row, amountCell) };
     const strength = fields.strength
       ? readStrength(fields.strength)

@@ -1,5 +1,6 @@
 import { visitInBatches } from '../../../batches';
 import { getReadingKey } from '../../../diary/inr/reading';
+import type { NoteContent } from '../../../diary/notes/note';
 import { compareByDate, type Day } from '../../../diary/time/day';
 import type { ImportedDose, ImportedReading, RowLocation, SkippedRow } from '../types';
 import type { RowContext } from './dateRows';
@@ -18,26 +19,37 @@ function createCopyDetector() {
   };
 }
 
+/** Returns the entries of `parsedRows`, with doses and readings sorted by date. */
 async function collectEntries(parsedRows: readonly ParsedRow[]) {
-  const dosesByDate = new Map<Day, ImportedDose>();
-  const repeatedDates = new Set<Day>();
+  const doses: ImportedDose[] = [];
   const readings: ImportedReading[] = [];
-  function addDose(dose: ImportedDose) {
-    if (dosesByDate.has(dose.date)) repeatedDates.add(dose.date);
-    else dosesByDate.set(dose.date, dose);
-  }
+  const spanningNotes: NoteContent[] = [];
   const isCopiedReading = createCopyDetector();
+  function addReadings({ datedRow, readings: rowReadings }: ParsedRow) {
+    readings.push(...rowReadings.filter((reading) => !isCopiedReading(reading, datedRow.row)));
+  }
   await visitInBatches(parsedRows, (parsedRow) => {
-    for (const reading of parsedRow.readings)
-      if (!isCopiedReading(reading, parsedRow.datedRow.row)) readings.push(reading);
-    parsedRow.doses.forEach(addDose);
+    doses.push(...parsedRow.doses);
+    if (parsedRow.readings.length > 0) addReadings(parsedRow);
+    if (parsedRow.spanningNote) spanningNotes.push(parsedRow.spanningNote);
   });
-  return { dosesByDate, repeatedDates, readings };
+  return {
+    doses: doses.sort(compareByDate),
+    readings: readings.sort(compareByDate),
+    spanningNotes,
+  };
 }
+
+const findRepeatedDates = (sortedDoses: ImportedDose[]) =>
+  new Set(
+    sortedDoses
+      .filter(({ date }, index) => date === sortedDoses[index + 1]?.date)
+      .map(({ date }) => date),
+  );
 
 async function groupParts(parsedRows: readonly ParsedRow[], dates: Set<Day>) {
   const partsByDate = new Map<Day, [DayPart, ...DayPart[]]>();
-  await visitInBatches(dates.size > 0 ? parsedRows : [], (parsedRow) => {
+  await visitInBatches(parsedRows, (parsedRow) => {
     for (const dose of parsedRow.doses) {
       const parts = partsByDate.get(dose.date);
       if (parts) parts.push({ parsedRow, dose });
@@ -50,9 +62,13 @@ async function groupParts(parsedRows: readonly ParsedRow[], dates: Set<Day>) {
 type Conflict = { dates: Day[]; reason: SkippedRow['reason'] };
 
 async function mergeOnce(parsedRows: readonly ParsedRow[], context: RowContext) {
-  const { dosesByDate, repeatedDates, readings } = await collectEntries(parsedRows);
+  const entries = await collectEntries(parsedRows);
+  const repeatedDates = findRepeatedDates(entries.doses);
   const summedDates: Day[] = [];
   const conflicts = new Map<ParsedRow, Conflict>();
+  if (repeatedDates.size === 0) return { ...entries, summedDates, conflicts };
+
+  const doses = entries.doses.filter(({ date }) => !repeatedDates.has(date));
   await visitInBatches(await groupParts(parsedRows, repeatedDates), ([date, parts]) => {
     const merged = mergeDay(parts, context);
     if (typeof merged === 'string') {
@@ -62,11 +78,10 @@ async function mergeOnce(parsedRows: readonly ParsedRow[], context: RowContext) 
       }
       return;
     }
-    dosesByDate.set(date, merged.dose);
+    doses.push(merged.dose);
     if (merged.isSum) summedDates.push(date);
   });
-  const doses = [...dosesByDate.values()].sort(compareByDate);
-  return { doses, readings: readings.sort(compareByDate), summedDates, conflicts };
+  return { ...entries, doses: doses.sort(compareByDate), summedDates, conflicts };
 }
 
 const isWeekRow = ({ datedRow }: ParsedRow) => datedRow.fields.weekdayDoses !== null;
@@ -104,8 +119,7 @@ export async function mergeRows(parsedRows: readonly ParsedRow[], context: RowCo
   }
 
   const validRows = merged.conflicts.size === 0 ? parsedRows : parsedRows.flatMap(resolveConflict);
-  const { doses, readings, summedDates } =
+  const { doses, readings, spanningNotes, summedDates } =
     validRows === parsedRows ? merged : await mergeOnce(validRows, context);
-  const spanningNotes = validRows.flatMap(({ spanningNote }) => spanningNote ?? []);
   return { doses, readings, spanningNotes, summedDates, skippedWeekdays, conflictingRows };
 }

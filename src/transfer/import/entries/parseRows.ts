@@ -6,6 +6,7 @@ import { BLANK_FIELDS } from '../layouts/layout';
 import type { CellExcerpt, ImportQuestion, SkippedRow } from '../types';
 import type { DatedRow, RowContext } from './dateRows';
 import { createRowParser, type ParsedRow } from './parseRow';
+import { AmbiguousDateError } from './timeParser';
 
 type ParsedRows = {
   parsedRows: ParsedRow[];
@@ -56,6 +57,7 @@ export async function parseRows(
         parsedRows.push(parsed);
       if (parsed.leftOutCell) leftOutCells.push(createExcerpt(datedRow.row, parsed.leftOutCell));
     } catch (error) {
+      if (error instanceof AmbiguousDateError) return error.toQuestion(datedRow.row);
       skippedRows.push(createSkippedRow(datedRow.row, error));
       if (isAppLog && datedRow.fields.drug) incompleteDays.add(datedRow.date.day);
     }

@@ -1,4 +1,4 @@
-import { type OnProgress, scaleProgress, visitInBatches } from '../../../batches';
+import { type OnProgress, scaleProgress, visitInBatches, yieldIfDue } from '../../../batches';
 import { unescapeFormula } from '../../export/exportFormat';
 import { FileError } from '../../inputFile';
 import { selectAnticoagulants } from '../cells/medicineNames';
@@ -63,6 +63,7 @@ export async function readEntries(
   importContext: ImportContext,
   onProgress?: OnProgress,
 ): Promise<ReadResult> {
+  await yieldIfDue();
   const context = createRowContext(table, importContext);
   if ('kind' in context) return { question: context };
   const { layout, answers } = context;

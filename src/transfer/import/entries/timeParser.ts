@@ -2,7 +2,7 @@ import { addDays, type Day, getSupportedSpan, isWithin } from '../../../diary/ti
 import { getEpochMs, type Instant } from '../../../diary/time/instant';
 import { NIGHT_END_TIME } from '../../../diary/time/zoneChange';
 import { createZoneConverter } from '../../../diary/time/zoneConverter';
-import { CellError } from '../cells/parseCells';
+import { CellError, createExcerpt } from '../cells/parseCells';
 import {
   parseDateTime,
   type ParsedDateTime,
@@ -10,18 +10,31 @@ import {
   parseTime,
 } from '../cells/parseDateTime';
 import type { RowFields } from '../layouts/layout';
-import type { ImportContext } from '../types';
+import type { ImportContext, ImportQuestion, RowLocation } from '../types';
 
 /** What follows the day in a stored instant, which the app's own export writes unchanged. */
 const INSTANT_SUFFIX =
   /^T(?:[01]\d|2[0-3]):[0-5]\d:[0-5]\d\.\d{3}(?:Z|[+-](?:0\d|1[0-4]):[0-5]\d)$/;
 
-const YEAR_FIRST = /^\d{4}/;
 const EVENING_START = '17:00';
+
+/** `cell` cannot be read without `answers.dateOrder`. */
+export class AmbiguousDateError extends Error {
+  readonly cell: string;
+
+  constructor(cell: string) {
+    super('answers.dateOrder is required');
+    this.cell = cell;
+  }
+
+  toQuestion(row: RowLocation): ImportQuestion {
+    return { kind: 'dateOrder', ...createExcerpt(row, this.cell) };
+  }
+}
 
 export type TimeParser = ReturnType<typeof createTimeParser>;
 
-/** The returned parsers throw `CellError`. */
+/** The returned parsers throw `CellError` or `AmbiguousDateError`. */
 export function createTimeParser({ answers, now }: ImportContext) {
   const dateOptions = { dateOrder: answers.dateOrder, currentYear: Number(now.day.slice(0, 4)) };
   const validDays = getSupportedSpan(now.day);
@@ -29,12 +42,10 @@ export function createTimeParser({ answers, now }: ImportContext) {
   const firstRecentDay = addDays(now.day, -2);
   const convertWallTime = createZoneConverter(now.zone);
 
-  const needsDateOrder = (cell: string) =>
-    !YEAR_FIRST.test(cell) && parseDateTime(cell, dateOptions) === 'dateOrderRequired';
-
   function parseDate(cell: string, invalidReason: 'dateInvalid' | 'timeInvalid'): ParsedDateTime {
     const parsed = parseDateTime(cell, dateOptions);
-    if (!parsed || parsed === 'dateOrderRequired') throw new CellError(invalidReason, cell);
+    if (parsed === 'dateOrderRequired') throw new AmbiguousDateError(cell);
+    if (!parsed) throw new CellError(invalidReason, cell);
     if (!isWithin(parsed.day, validDays)) throw new CellError('dayOutOfReach', cell);
     return parsed;
   }
@@ -95,14 +106,5 @@ export function createTimeParser({ answers, now }: ImportContext) {
       return instant;
     });
 
-  /** Returns the first cell of `fields` that cannot be read without `answers.dateOrder`. */
-  function findAmbiguousDate({ date, takenAt, measuredAt, time }: RowFields): string | null {
-    if (answers.dateOrder) return null;
-    if (needsDateOrder(date)) return date;
-    if (takenAt && needsDateOrder(takenAt)) return takenAt;
-    if (measuredAt && needsDateOrder(measuredAt)) return measuredAt;
-    return time && needsDateOrder(time) ? time : null;
-  }
-
-  return { findAmbiguousDate, parseDate, parseInstant, parseTakenAt, parseEarlierTimes };
+  return { parseDate, parseInstant, parseTakenAt, parseEarlierTimes };
 }

@@ -1,3 +1,4 @@
+import { memoize } from '../../../memoize';
 import { FileError } from '../../inputFile';
 import { CellError, getText } from '../cells/parseCells';
 import { parseHeader } from '../cells/parseHeader';
@@ -94,6 +95,8 @@ export function readMedTimer(table: Table, zone: string): Layout {
   const hasNotes = utcIndex > NOTE_INDEX;
   const rows = hasNotes ? joinSplitRows(table.rows, utcIndex) : table.rows;
 
+  const readName = memoize(removeCycleSuffix);
+
   function readRow({ cells, line, isCutOff }: Row): RowFields {
     if (isCutOff || cells.length <= Math.max(utcIndex, DOSAGE_INDEX))
       throw new CellError('cutOff', cells.join(';'));
@@ -113,7 +116,7 @@ export function readMedTimer(table: Table, zone: string): Layout {
       ...BLANK_FIELDS,
       date: resolveTimestamp(getText(cells, REMINDED_INDEX), getUtcCell(0), zone),
       takenAt: hasTakenTime ? resolveTimestamp(takenCell, getUtcCell(1), zone) : '',
-      drug: removeCycleSuffix(getText(cells, NAME_INDEX)),
+      drug: readName(getText(cells, NAME_INDEX)),
       dose: convertDigits(dosage),
       // An empty time means skipped or unanswered, so "not taken" would be a guess.
       status: takenCell ? 'taken' : 'not confirmed',

@@ -42,6 +42,12 @@ type LocalTimestamp = {
   minutes: number | null;
 };
 
+const readDayPeriodTerm = (text: string) =>
+  text &&
+  splitWords(text)
+    .filter((word) => !FILLER_WORDS.has(word))
+    .join('');
+
 export function parseLocalTimestamp(cell: string): LocalTimestamp | null {
   if (cell.length > MAX_CELL_LENGTH) return null;
   // Right-to-left locales put direction marks between the numbers.
@@ -51,10 +57,8 @@ export function parseLocalTimestamp(cell: string): LocalTimestamp | null {
       .trim(),
   );
   if (!match) return null;
-  const [, first = '', second = '', third = '', textBefore, hour, minute, textAfter] = match;
-  const term = splitWords(`${textBefore} ${textAfter}`)
-    .filter((word) => !FILLER_WORDS.has(word))
-    .join('');
+  const { 1: first = '', 2: second = '', 3: third = '', 5: hour, 6: minute } = match;
+  const term = readDayPeriodTerm(`${match[4]} ${match[7]}`.trim());
   const dayPeriod = DAY_PERIODS.get(term);
   const hours = dayPeriod ? (Number(hour) % 12) + (dayPeriod === 'pm' ? 12 : 0) : Number(hour);
   const minutes = term && !dayPeriod ? null : hours * 60 + Number(minute);

@@ -24,10 +24,11 @@ export function readMyTherapy(table: Table): Layout {
   const nameIndex = terms.indexOf('name');
   const noteIndex = terms.findIndex((term) => HEADER_FIELDS.get(term) === 'comment');
   const validateShape = createShapeValidator(table, [terms.indexOf('value')], noteIndex);
+  const typeIndex = terms.indexOf('type');
   const getCell = ({ cells }: Row, term: string) => getValue(cells, terms.indexOf(term));
   const isDrugType = memoize((type: string) => normalizeTerm(type) === 'drug');
   const isInr = memoize(isInrName);
-  const isDrugRow = (row: Row) => isDrugType(getCell(row, 'type'));
+  const isDrugRow = (row: Row) => isDrugType(row.cells[typeIndex] ?? '');
   // An INR may have the type "measurement" or "lab value". A row with no name is malformed.
   const isOtherRecord = (row: Row) =>
     !row.isCutOff && !isDrugRow(row) && getCell(row, 'name') !== '' && !isInr(getCell(row, 'name'));

@@ -1,4 +1,4 @@
-import { CellError, getText, isFilled } from '../cells/parseCells';
+import { CellError, isFilled } from '../cells/parseCells';
 import { isDateCell } from '../cells/parseDateTime';
 import type { Row, Table } from '../types';
 
@@ -25,7 +25,7 @@ export function createShapeValidator(
     if (extraCell) throw new CellError('extraCell', extraCell.trim());
 
     // An unquoted "2,8" in a comma-delimited file would otherwise be read as 2.
-    if (!isTooLong && !getText(cells, commentIndex)) return;
+    if (!isTooLong && (commentIndex < 0 || !cells[commentIndex])) return;
     for (const index of splittableIndexes) {
       const nextCell = cells[index + 1];
       if (!nextCell || !(isTooLong || index + 1 === commentIndex)) continue;

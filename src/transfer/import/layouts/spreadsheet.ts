@@ -6,7 +6,7 @@ import { isNegatedStatusHeader, parseHeader } from '../cells/parseHeader';
 import type { Columns, Field, Row, Table } from '../types';
 import { isColumnFilled, listColumnValues } from './columnCells';
 import { AMOUNT_FIELDS, findDateIndex } from './detectColumns';
-import type { InrCell, Layout, RowFields } from './layout';
+import { BLANK_FIELDS, type Layout, type RowFields } from './layout';
 import { createShapeValidator } from './rowShape';
 import { findWeekdayColumns } from './weekdayColumns';
 
@@ -20,6 +20,9 @@ function hasEmbeddedRow(comment: string, { delimiter, header }: Table, dateIndex
     .some((cells) => cells.length > header.length / 2 && isDateCell(cells[dateIndex] ?? ''));
 }
 
+const readWeekdayDoses = (cells: string[], indexes: number[]) =>
+  indexes.map((index) => getValue(cells, index));
+
 /** Reads a table in which each column holds one field: a patient's sheet, or the app's own export. */
 export function readSpreadsheet(table: Table, columns: Columns): Layout {
   const { header, rows } = table;
@@ -31,23 +34,10 @@ export function readSpreadsheet(table: Table, columns: Columns): Layout {
   const timeIndex = columns.indexOf('time');
   const scheduledIndex = columns.indexOf('scheduledTime');
   const takenAtIndex = columns.indexOf('takenAt');
-  const measuredAtIndex = columns.indexOf('measuredAt');
-  const earlierTimesIndex = columns.indexOf('earlierTimes');
-  const doseIndex = columns.indexOf('dose');
-  const plannedDoseIndex = columns.indexOf('plannedDose');
-  const weeklyTotalIndex = columns.indexOf('weeklyTotal');
-  const unitIndex = columns.indexOf('unit');
   const statusIndex = columns.indexOf('status');
   const drugIndex = columns.indexOf('drug');
-  const strengthIndex = columns.indexOf('strength');
-  const sourceIndex = columns.indexOf('source');
-  const noteUntilIndex = columns.indexOf('noteUntil');
   const pauseReasonIndex = columns.indexOf('pauseReason');
-  const commentIndexes = listIndexes('comment');
-  const inrColumns = listIndexes('inr').map((index) => ({
-    index,
-    source: parseHeaderAt(index).source ?? null,
-  }));
+  const hasInrColumn = columns.includes('inr');
   const weekdayIndexes = columns.includes('weekdayDose')
     ? findWeekdayColumns(header)?.map((index) => (columns[index] === 'weekdayDose' ? index : -1))
     : undefined;
@@ -62,73 +52,59 @@ export function readSpreadsheet(table: Table, columns: Columns): Layout {
     takenAtIndex >= 0 &&
     (scheduledIndex >= 0 ||
       parseHeaderAt(takenAtIndex).field === 'status' ||
-      (timeIndex >= 0 && inrColumns.length === 0));
+      (timeIndex >= 0 && !hasInrColumn));
   const validateShape = createShapeValidator(
     table,
     listIndexes('inr', ...AMOUNT_FIELDS),
     columns.indexOf('comment'),
   );
 
-  function readTakenAt(cells: string[]): string | null {
-    if (takenAtIndex >= 0) return getValue(cells, takenAtIndex);
-    // The scheduled time is never recorded as the time taken.
-    return dayIndex === scheduledIndex
-      ? getValue(cells, timeIndex) || getValue(cells, dateIndex)
-      : null;
-  }
+  const sources = header.map((label) => parseHeader(label).source ?? null);
+  const blankFields = {
+    ...BLANK_FIELDS,
+    takenAt: takenAtIndex < 0 ? null : '',
+    measuredAt: columns.includes('measuredAt') ? '' : null,
+  };
 
-  function readStatus(cells: string[]): string {
-    const cell = getValue(cells, statusIndex);
-    const status = isStatusNegated && parseStatus(cell);
+  function negateStatus(cell: string): string {
+    const status = parseStatus(cell);
     if (!status) return cell;
     return status === 'taken' || parseDoseWord(cell) === 'forgotten' ? 'not taken' : '';
   }
 
-  function readInrs(cells: string[]): InrCell[] {
-    const inrs = [];
-    for (const { index, source } of inrColumns) {
-      const text = getValue(cells, index);
-      if (text) inrs.push({ text, source });
-    }
-    return inrs;
+  function addInr(fields: RowFields, { cells }: Row, index: number): void {
+    const text = getValue(cells, index);
+    if (text) fields.inrs = [...fields.inrs, { text, source: sources[index] ?? null }];
   }
 
-  function readComment({ cells, line }: Row): string {
-    let comment = '';
-    for (const index of commentIndexes) {
-      const text = cells[index] && unescapeFormula(getText(cells, index));
-      if (text) comment = comment ? `${comment}; ${text}` : text;
-    }
-    if (comment && !isOwnExport && hasEmbeddedRow(comment, table, dayIndex))
+  function addComment(fields: RowFields, { cells, line }: Row, index: number): void {
+    const text = unescapeFormula(getText(cells, index));
+    if (!isOwnExport && hasEmbeddedRow(text, table, dayIndex))
       throw new FileError('unclosedQuote', line);
-    return comment;
+    fields.comment = [fields.comment, text].filter(Boolean).join('; ');
   }
 
   function readRow(row: Row): RowFields {
     validateShape(row);
     const { cells } = row;
-    const takenAt = readTakenAt(cells);
-    return {
-      date: getText(cells, dayIndex) || getText(cells, dateIndex) || (takenAt ?? ''),
-      time: getValue(cells, timeIndex),
-      scheduledTime: getValue(cells, scheduledIndex),
-      takenAt,
-      measuredAt: measuredAtIndex < 0 ? null : getValue(cells, measuredAtIndex),
-      earlierTimes: getValue(cells, earlierTimesIndex),
-      dose: getValue(cells, doseIndex),
-      plannedDose: getValue(cells, plannedDoseIndex),
-      weekdayDoses: weekdayIndexes?.map((index) => getValue(cells, index)) ?? null,
-      weeklyTotal: getValue(cells, weeklyTotalIndex),
-      unit: getValue(cells, unitIndex),
-      status: isTimeStatus && takenAt ? 'taken' : readStatus(cells),
-      drug: readDrugCell(cells, drugIndex),
-      strength: getValue(cells, strengthIndex),
-      inrs: readInrs(cells),
-      source: getValue(cells, sourceIndex),
-      comment: readComment(row),
-      noteUntil: getValue(cells, noteUntilIndex),
-      pauseReason: pauseReasonIndex < 0 ? '' : unescapeFormula(getText(cells, pauseReasonIndex)),
-    };
+    const fields: RowFields = { ...blankFields };
+    for (let index = 0; index < cells.length; index++) {
+      const field = cells[index] && columns[index];
+      if (!field || field === 'date' || field === 'weekdayDose') continue;
+      if (field === 'inr') addInr(fields, row, index);
+      else if (field === 'comment') addComment(fields, row, index);
+      else if (field === 'drug') fields.drug = readDrugCell(cells, index);
+      else if (field === 'pauseReason') fields.pauseReason = unescapeFormula(getText(cells, index));
+      else fields[field] = getValue(cells, index);
+    }
+    // The scheduled time is never recorded as the time taken.
+    if (takenAtIndex < 0 && dayIndex === scheduledIndex)
+      fields.takenAt = fields.time || getValue(cells, dateIndex);
+    if (isTimeStatus && fields.takenAt) fields.status = 'taken';
+    else if (isStatusNegated) fields.status = negateStatus(fields.status);
+    if (weekdayIndexes) fields.weekdayDoses = readWeekdayDoses(cells, weekdayIndexes);
+    fields.date = getText(cells, dayIndex) || getText(cells, dateIndex) || (fields.takenAt ?? '');
+    return fields;
   }
 
   // Medication apps such as Dosage head the medicine "Name", or give each row a time taken.
@@ -136,11 +112,7 @@ export function readSpreadsheet(table: Table, columns: Columns): Layout {
     drugIndex >= 0 && (takenAtIndex >= 0 || parseHeaderAt(drugIndex).field !== 'drug');
   const doseHeader = parseHeaderAt(listIndexes(...AMOUNT_FIELDS)[0] ?? -1);
   return {
-    origin: isOwnExport
-      ? 'ownExport'
-      : isAppLog && inrColumns.length === 0
-        ? 'appLog'
-        : 'spreadsheet',
+    origin: isOwnExport ? 'ownExport' : isAppLog && !hasInrColumn ? 'appLog' : 'spreadsheet',
     rows,
     readRow,
     medicineNames: listColumnValues(rows, drugIndex, Infinity, readDrugCell),

@@ -109,8 +109,9 @@ async function parseRows(
     }
     const isCutInsideQuotes = openQuoteLine === lastLine;
     if (quoteError && !isCutInsideQuotes) throw new FileError('unclosedQuote', quoteError.line);
-    for (const row of blockRows)
-      rows.push(isCutInsideQuotes && row.line === lastLine ? { ...row, isCutOff: true } : row);
+    const lastRow = blockRows.at(-1);
+    if (isCutInsideQuotes && lastRow?.line === lastLine) lastRow.isCutOff = true;
+    rows.push(...blockRows);
     if (rows.length > limitFactor * MAX_ROW_COUNT + HEADER_SEARCH_ROW_COUNT)
       throw new FileError('tooManyRows');
 
