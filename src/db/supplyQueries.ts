@@ -1,7 +1,11 @@
 import { sql, type SqlBool } from 'kysely';
 
 import type { StockEntry, SupplyRecords } from '../diary/model';
-import type { CountWithCheckpoint, StockCheckpoint } from '../diary/supply/stockUse';
+import {
+  type CountWithCheckpoint,
+  MAX_LATE_DOSE_DAYS,
+  type StockCheckpoint,
+} from '../diary/supply/stockUse';
 import { type Day, MIN_DAY } from '../diary/time/day';
 import { upsertRecords } from './saveChange';
 import type { Db } from './schema';
@@ -53,13 +57,14 @@ export async function selectCounts(
   medicineKey: string,
   today: Day,
 ): Promise<CountWithCheckpoint[]> {
+  const firstDay = sql`date(substr(createdAt, 1, 10), ${`-${MAX_LATE_DOSE_DAYS} days`})`;
   const { rows } = await sql<StockEntry & StockCheckpoint>`
     select stockEntries.*, unknownDate, coalesce(usedCount, 0) as usedCount,
-      coalesce(untilDate, substr(createdAt, 1, 10)) as untilDate
+      coalesce(untilDate, ${firstDay}) as untilDate
     from stockEntries
     left join stockCheckpoints on countId = id and untilDate = (
       select untilDate from stockCheckpoints
-      where untilDate between substr(createdAt, 1, 10) and ${today}
+      where untilDate between ${firstDay} and ${today}
         and countId = id and medicineKey = ${medicineKey}
       order by untilDate desc limit 1
     )

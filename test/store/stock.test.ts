@@ -40,6 +40,31 @@ async function createPatientWithStock(tabletCount = 28, options) {
   return app;
 }
 
+describe("a count of 28 just after midnight, with yesterday's dose unconfirmed,", () => {
+  let app;
+  beforeEach(async () => {
+    app = await createPatientWithPlan();
+    await app.returnAt('2027-03-05T00:10Z');
+    await countStock(app, 5, 28);
+    await app.returnAt('2027-03-05T00:30Z');
+  });
+
+  test('leaves 27 once that dose is taken', async () => {
+    await confirmWithAnswers(app, TODAY);
+    expect(await readBalance(app)).toBe(27);
+  });
+
+  test('stays at 28 if that dose was taken before the count', async () => {
+    await confirmWithAnswers(app, TODAY, { day: TODAY, time: '18:00' });
+    expect(await readBalance(app)).toBe(28);
+  });
+
+  test('stays at 28 if that dose is marked as taken with no time', async () => {
+    await answerQuestions((answers) => saveDoseOutcomes(app.store, [TODAY], 'taken', answers));
+    expect(await readBalance(app)).toBe(28);
+  });
+});
+
 describe('a count of 28 on 4 March, at one tablet a day,', () => {
   let app;
   beforeEach(async () => {

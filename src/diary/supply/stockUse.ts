@@ -1,8 +1,8 @@
 import type { Dose, Profile, StockEntry } from '../model';
 import { listIntakeTimes } from '../plan/dose';
 import { DAYS_PER_WEEK } from '../plan/schedule';
-import { addDays, type Day, getDayOfMonth } from '../time/day';
-import { getEpochMs, getInstantDay } from '../time/instant';
+import { addDays, type Day, daysBetween, getDayOfMonth } from '../time/day';
+import { getEpochMs, getInstantDay, type Instant } from '../time/instant';
 import { findUsedTablets, type TabletContext } from './dayTablets';
 
 /** The tablets that some days used. From `unknownDate` on, `usedCount` is incomplete. */
@@ -11,7 +11,10 @@ export type StockUse = { usedCount: number; unknownDate: Day | null };
 /** The use from a count up to the day before `untilDate`. It is a cache, never a patient's record. */
 export type StockCheckpoint = StockUse & { untilDate: Day };
 
-/** A count with its latest checkpoint, which for a recent count is an empty one on its own day. */
+/** A dose of up to this many days before a count uses its tablets, if it was taken after the count. */
+export const MAX_LATE_DOSE_DAYS = DAYS_PER_WEEK;
+
+/** A count with its latest checkpoint, or else with an empty one `MAX_LATE_DOSE_DAYS` before it. */
 export type CountWithCheckpoint = { count: StockEntry; checkpoint: StockCheckpoint };
 
 /** All that the use of a past day takes from the profile. A checkpoint holds for one such key. */
@@ -33,10 +36,12 @@ function countTablets(dose: Dose, { strength }: StockEntry, context: TabletConte
 }
 
 function wasTakenBeforeCount(dose: Dose, { doseTiming, createdAt }: StockEntry): boolean {
+  const [firstTime] = listIntakeTimes(dose);
+  const isBeforeCount = (time: Instant) => getEpochMs(time) <= getEpochMs(createdAt);
+  if (dose.date < getInstantDay(createdAt)) return !firstTime || isBeforeCount(firstTime);
   if (doseTiming !== 'afterConfirmation') return doseTiming === 'afterDose';
   // If that confirmation was undone, the dose was still among the counted tablets.
-  const [firstTime = dose.createdAt] = listIntakeTimes(dose);
-  return dose.outcome === 'taken' && getEpochMs(firstTime) <= getEpochMs(createdAt);
+  return dose.outcome === 'taken' && isBeforeCount(firstTime ?? dose.createdAt);
 }
 
 /** The tablets that `dose` takes from those of `count`. Null if that is not known. */
@@ -46,7 +51,8 @@ export function computeDayUse(
   context: TabletContext,
 ): number | null {
   const countDay = getInstantDay(count.createdAt);
-  if (dose.outcome === 'notTaken' || dose.date < countDay) return 0;
+  const isTooOld = dose.date < countDay && daysBetween(dose.date, countDay) > MAX_LATE_DOSE_DAYS;
+  if (dose.outcome === 'notTaken' || isTooOld) return 0;
   const totalCount = countTablets(dose, count, context);
   if (dose.date > countDay || !wasTakenBeforeCount(dose, count)) return totalCount;
 
