@@ -1,3 +1,4 @@
+import { startNewDiary } from '../../src/store/maintenance';
 import { writeWeeklyCopyIfDue } from '../../src/store/transfer/safetyCopies';
 import { createPatientWithPlan, openApp } from '../support/patient';
 import { createBackupText, restoreText } from '../support/transfer';
@@ -53,6 +54,22 @@ test('a restore from the recovery screen that fails at any operation never leave
         ? { phase: expect.stringMatching(/damaged|newer/) }
         : { phase: 'open', profile: { drug: 'Warfarin' } },
     );
+    if (!failedOperation) break;
+  }
+});
+
+test('a new diary from the recovery screen that fails at any operation keeps the safety copy', async () => {
+  for (let failureIndex = 0; ; failureIndex++) {
+    const app = await openApp();
+    const copyName = '1_2027-03-01_1200_weekly.json';
+    await app.device.files.safetyCopies.write(copyName, '{}');
+    await restartUntilIdle(app);
+    const { error, failedOperation } = await runWithFailure(app, { failureIndex }, () =>
+      startNewDiary(app.store),
+    );
+    await app.restart();
+    expect(app.state.phase).toBe(error ? 'damaged' : 'open');
+    expect(await app.device.files.safetyCopies.list()).toEqual([copyName]);
     if (!failedOperation) break;
   }
 });

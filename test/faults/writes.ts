@@ -134,8 +134,13 @@ export const WRITES = [
   ],
   ['undoing a dose', ({ store }) => intakes.undoDose(store, TAKEN_DATE)],
   [
-    'settling doses',
+    'marking several days',
     ({ store }) => intakes.saveDoseOutcomes(store, ['2027-03-01', '2027-03-03'], 'taken'),
+  ],
+  [
+    'undoing several marked days',
+    ({ store }) => intakes.undoDoses(store, ['2027-03-01', '2027-03-03']),
+    defineDiary((app) => app.savePlan([1], { from: '2027-03-01', pastTaken: true })),
   ],
   [
     'moving an intake',
