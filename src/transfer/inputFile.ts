@@ -19,6 +19,7 @@ export type FileErrorReason =
   | 'noRows'
   | 'unclosedQuote'
   | 'secondHeader'
+  | 'severalPatients'
   | 'notBackup'
   | 'unsupportedVersion'
   | 'invalidField'

@@ -139,6 +139,8 @@ export const fileImport = {
       `In Zeile ${line} steht ein Anführungs\u00adzeichen allein. Ergänzen Sie das zweite oder löschen Sie das erste.`,
     secondHeader: (line: string) =>
       `In Zeile ${line} beginnt eine Tabelle mit anderen Spalten. Speichern Sie jede Tabelle als eigene Datei.`,
+    severalPatients: (column: string) =>
+      `Die Spalte „${column}“ nennt mehr als eine Person. Speichern Sie eine Kopie nur mit Ihren eigenen Zeilen und ohne diese Spalte.`,
     notBackup: () => 'Die Datei ist keine Sicherung dieses Tagebuchs, oder sie ist unvollständig.',
     unsupportedVersion: (version: string) =>
       `Die Datei hat die Formatversion ${version}, die diese App nicht lesen kann. Aktualisieren Sie die App.`,

@@ -133,6 +133,8 @@ export const fileImport = {
       `A quotation mark on line ${line} is not closed. Close or remove it.`,
     secondHeader: (line: string) =>
       `Line ${line} starts a table with other headers. Save each table as its own file.`,
+    severalPatients: (column: string) =>
+      `The column “${column}” names more than one person. Save a copy with only your own rows and without that column.`,
     notBackup: () => 'The file is not a backup of this diary, or it is cut off.',
     unsupportedVersion: (version: string) =>
       `The file has format version ${version}, which this app cannot read. Update the app.`,

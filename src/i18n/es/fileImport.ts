@@ -136,6 +136,8 @@ export const fileImport = {
       `En la línea ${line} hay unas comillas sin cerrar. Ciérrelas o quítelas.`,
     secondHeader: (line: string) =>
       `En la línea ${line} empieza una tabla con otros encabezados. Guarde cada tabla en un archivo distinto.`,
+    severalPatients: (column: string) =>
+      `La columna «${column}» nombra a más de una persona. Guarde una copia solo con sus propias filas y sin esa columna.`,
     notBackup: () => 'El archivo no es una copia de seguridad de este diario o está incompleto.',
     unsupportedVersion: (version: string) =>
       `El archivo usa la versión ${version} del formato, que esta aplicación no puede leer. Actualice la aplicación.`,

@@ -141,6 +141,8 @@ export const fileImport = {
       `Un guillemet n’est pas fermé à la ligne ${line}. Fermez-le ou supprimez-le.`,
     secondHeader: (line: string) =>
       `Un tableau avec d’autres en-têtes commence à la ligne ${line}. Enregistrez chaque tableau dans son propre fichier.`,
+    severalPatients: (column: string) =>
+      `La colonne « ${column} » désigne plusieurs personnes. Enregistrez une copie avec vos seules lignes et sans cette colonne.`,
     notBackup: () => 'Le fichier n’est pas une sauvegarde de ce carnet, ou il est incomplet.',
     unsupportedVersion: (version: string) =>
       `Cette application ne peut pas lire le format du fichier (version ${version}). Mettez-la à jour.`,

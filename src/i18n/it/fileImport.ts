@@ -133,6 +133,8 @@ export const fileImport = {
       `Alla riga ${line} ci sono virgolette non chiuse. Le chiuda o le tolga.`,
     secondHeader: (line: string) =>
       `Alla riga ${line} inizia una tabella con altre intestazioni. Salvi ogni tabella in un file a parte.`,
+    severalPatients: (column: string) =>
+      `La colonna «${column}» indica più di una persona. Salvi una copia solo con le sue righe e senza quella colonna.`,
     notBackup: () => 'Il file non è un backup di questo diario, oppure è incompleto.',
     unsupportedVersion: (version: string) =>
       `Questa app non può leggere il formato del file (versione ${version}). Aggiorni l’app.`,

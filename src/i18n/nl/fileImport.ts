@@ -139,6 +139,8 @@ export const fileImport = {
       `In rij ${line} staat een los aanhalings\u00adteken. Zet het tweede erbij of haal het eerste weg.`,
     secondHeader: (line: string) =>
       `In rij ${line} begint een tabel met andere kolommen. Sla elke tabel op als apart bestand.`,
+    severalPatients: (column: string) =>
+      `De kolom ‘${column}’ noemt meer dan één persoon. Sla een kopie op met alleen uw eigen rijen en zonder die kolom.`,
     notBackup: () => 'Het bestand is geen back-up van dit dagboek, of het is onvolledig.',
     unsupportedVersion: (version: string) =>
       `Deze app kan bestands\u00adversie ${version} niet lezen. Werk de app bij.`,

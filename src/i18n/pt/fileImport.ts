@@ -136,6 +136,8 @@ export const fileImport = {
       `Na linha ${line} há aspas que não foram fechadas. Feche ou remova essas aspas.`,
     secondHeader: (line: string) =>
       `Na linha ${line} começa uma tabela com outros cabeçalhos. Guarde cada tabela num arquivo separado.`,
+    severalPatients: (column: string) =>
+      `A coluna “${column}” indica mais de uma pessoa. Guarde uma cópia só com as suas linhas e sem essa coluna.`,
     notBackup: () => 'O arquivo não é uma cópia de segurança deste diário ou está incompleto.',
     unsupportedVersion: (version: string) =>
       `O arquivo usa a versão ${version} do formato, que este diário não consegue ler. Instale a atualização do diário.`,

@@ -93,5 +93,15 @@ export const NAME_WORDS = createSet(`name med meds drug medicine medication prod
   wirkstoff produkt nom medicament produit traitement remedio medicacao produto tratamento naam
   middel medicatie medicijn`);
 
-export const PERSON_WORDS = createSet(`patient doctor nurse clinic user first last paciente medico
-  paziente arzt medecin utente arts`);
+const PATIENT_TERMS = `patient person user paciente persona paziente patientin patientenname patiente
+  personne utente pessoa persoon patientnaam`;
+
+export const PATIENT_WORDS = createSet(PATIENT_TERMS);
+
+/** Beside one of `PATIENT_WORDS`, these leave a header that only identifies the patient. */
+export const IDENTITY_WORDS =
+  createSet(`name id number no nr s nombre numero del nome nummer des nom du
+  do da naam`);
+
+export const PERSON_WORDS = createSet(`${PATIENT_TERMS} doctor nurse clinic first last medico arzt
+  medecin arts`);

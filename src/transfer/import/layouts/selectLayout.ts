@@ -16,6 +16,7 @@ import {
 import type { Layout } from './layout';
 import { isMedTimerTable, readMedTimer } from './medTimer';
 import { isMyTherapyHeader, readMyTherapy } from './myTherapy';
+import { assertSinglePatient } from './patientColumn';
 import { readSpreadsheet } from './spreadsheet';
 
 const NAME_SAMPLE_COUNT = 50;
@@ -82,6 +83,7 @@ export function selectLayout(
   table: Table,
   { answers, profile, now }: ImportContext,
 ): Layout | ImportQuestion {
+  assertSinglePatient(table);
   if (isMedTimerTable(table)) return readMedTimer(table, now.zone);
   if (isMyTherapyHeader(table.header)) return readMyTherapy(table);
   if (isAppleHealthHeader(table.header)) return readAppleHealth(table);
