@@ -64,9 +64,8 @@ export async function upsertRecords(
 async function invalidateStockCheckpoints(db: Db, { intakes = [], removedIntakes = [] }: Change) {
   const dates = intakes.map(({ date }) => date).concat(removedIntakes);
   if (dates.length === 0) return;
-  await sql`delete from stockCheckpoints where untilDate > ${dates.reduce(getEarlierDay)}`.execute(
-    db,
-  );
+  const firstDate = dates.reduce(getEarlierDay);
+  await sql`delete from stockCheckpoints where untilDate > ${firstDate}`.execute(db);
 }
 
 /** Call it inside a transaction. */

@@ -151,3 +151,32 @@ describe.each(['forgot', 'olvidada', 'dimenticata', 'Vergessen', 'oublié', 'esq
     });
   },
 );
+
+describe('a row that repeats another in all but its date and time', () => {
+  const readRepeatedRows = async (secondDate) =>
+    (
+      await readLines([
+        'date,dose (mg),status,taken_at,comment',
+        '2027-03-02,5,taken,18:05,Cold',
+        `${secondDate},5,taken,19:00,Cold`,
+      ])
+    ).entries;
+
+  test('has its own time', async () => {
+    const { doses } = await readRepeatedRows('2027-03-03');
+    expect(doses.map(({ takenAt }) => takenAt.slice(0, 16))).toEqual([
+      '2027-03-02T18:05',
+      '2027-03-03T19:00',
+    ]);
+  });
+
+  test('has the comment too', async () => {
+    const { doses } = await readRepeatedRows('2027-03-03');
+    expect(doses.map(({ note }) => note)).toEqual(['Cold', 'Cold']);
+  });
+
+  test('is skipped if it is taken on a future day', async () => {
+    const { skippedRows } = await readRepeatedRows('2027-03-05');
+    expect(skippedRows).toMatchObject([{ line: 3, reason: 'futureDay' }]);
+  });
+});

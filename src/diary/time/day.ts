@@ -22,8 +22,8 @@ export const addDays = (day: Day, count: number): Day => fromDayIndex(toDayIndex
 
 export const daysBetween = (from: Day, to: Day): number => toDayIndex(to) - toDayIndex(from);
 
-const DAY_IN_ANY_MONTH = /^\d{4}-(?:0[1-9]|1[0-2])-(?:0[1-9]|1\d|2[0-8])$/;
-const DAY_AT_MONTH_END = /^\d{4}-(?:0[1-9]|1[0-2])-(?:29|30|31)$/;
+const DAY_IN_ANY_MONTH = /^\d\d\d\d-(?:0[1-9]|1[0-2])-(?:0[1-9]|1\d|2[0-8])$/;
+const DAY_AT_MONTH_END = /^\d\d\d\d-(?:0[1-9]|1[0-2])-(?:29|30|31)$/;
 
 export const isDay = (text: string): text is Day =>
   DAY_IN_ANY_MONTH.test(text) ||

@@ -4,7 +4,7 @@ import type { NamedMedicine } from '../cells/medicineNames';
 import { CellError, createExcerpt, createSkippedRow } from '../cells/parseCells';
 import { isDateCell, type ParsedDateTime } from '../cells/parseDateTime';
 import { parseHeader } from '../cells/parseHeader';
-import type { Layout, RowFields } from '../layouts/layout';
+import type { Layout, RowFields, RowText } from '../layouts/layout';
 import type { CellExcerpt, ImportContext, ImportQuestion, Row, SkippedRow } from '../types';
 import { AmbiguousDateError, type TimeParser } from './timeParser';
 
@@ -16,9 +16,8 @@ export type RowContext = ImportContext & {
 };
 
 /** `medicine` is null if the row's dose is of another medicine. */
-export type DatedRow = {
+export type DatedRow = RowText & {
   row: Row;
-  fields: RowFields;
   date: ParsedDateTime;
   medicine: NamedMedicine | null;
   /** The number of rows above this one whose date could not be read. */
@@ -35,9 +34,7 @@ const hasAmount = (fields: RowFields): boolean =>
   !!(fields.dose || fields.plannedDose || fields.weeklyTotal || fields.weekdayDoses?.some(Boolean));
 
 const hasContent = (fields: RowFields) =>
-  hasAmount(fields) ||
-  fields.inrs.length > 0 ||
-  !!(fields.comment || fields.status || fields.takenAt);
+  hasAmount(fields) || fields.inrs.length > 0 || !!(fields.comment || fields.status);
 
 const isDateHeader = (cell: string) => !/\d/.test(cell) && parseHeader(cell).field === 'date';
 
@@ -52,21 +49,22 @@ export async function dateRows(
   let extraRecordCount = 0;
 
   function addRow(row: Row): void {
-    const fields = layout.readRow(row);
+    const { dateCell, takenAtCell, fields } = layout.readRow(row);
     const medicine = fields.drug ? (anticoagulants.get(fields.drug) ?? null) : defaultMedicine;
     if (!medicine && layout.origin !== 'appLog' && hasAmount(fields))
       throw new CellError('otherMedicine', fields.drug);
     if (!medicine && fields.inrs.length === 0) return;
-    if (!hasContent(fields)) {
+    if (!takenAtCell && !hasContent(fields)) {
       // A heading or remark typed into the date column.
-      if (fields.date && !isDateCell(fields.date))
-        result.leftOutCells.push(createExcerpt(row, fields.date));
+      if (dateCell && !isDateCell(dateCell)) result.leftOutCells.push(createExcerpt(row, dateCell));
       return;
     }
     result.datedRows.push({
       row,
+      dateCell,
+      takenAtCell,
       fields,
-      date: timeParser.parseDate(fields.date, 'dateInvalid'),
+      date: timeParser.parseDate(dateCell, 'dateInvalid'),
       medicine,
       undatedRowCount: result.skippedRows.length,
     });

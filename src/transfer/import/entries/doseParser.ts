@@ -1,130 +1,28 @@
-import { getLimits, MAX_AMOUNTS } from '../../../diary/amounts/limits';
-import type { Medicine } from '../../../diary/model';
-import type { Day } from '../../../diary/time/day';
+import { MAX_AMOUNTS } from '../../../diary/amounts/limits';
 import { getInstantDay } from '../../../diary/time/instant';
-import { memoize } from '../../../memoize';
-import { UNPLANNED } from '../../export/exportFormat';
 import type { NamedMedicine } from '../cells/medicineNames';
-import {
-  CellError,
-  createExcerpt,
-  parseDoseCell,
-  parseDoseWord,
-  parseStatus,
-  parseStrengthCell,
-  parseUnitCell,
-} from '../cells/parseCells';
+import { CellError } from '../cells/parseCells';
 import type { RowFields } from '../layouts/layout';
 import type { ImportedDose, ImportQuestion } from '../types';
 import type { DatedRow, RowContext } from './dateRows';
-
-export const createImportedDose = (
-  date: Day,
-  medicine: Medicine,
-  amount: number | null,
-): ImportedDose => ({
-  date,
-  amount,
-  drug: medicine.drug,
-  unit: medicine.unit,
-  strength: medicine.strength,
-  outcome: 'unconfirmed',
-  takenAt: null,
-  earlierTimes: null,
-  takenAmount: null,
-  late: false,
-  note: null,
-  pause: null,
-  isCycleSkip: false,
-});
-
-/** For a row whose only amount is its planned dose. Its dose cell is blank, 0 or a word such as "forgot". */
-function getPlannedOnlyOutcome(
-  { dose, status }: RowFields,
-  statusOutcome: ImportedDose['outcome'],
-) {
-  if (status && statusOutcome === 'unconfirmed') return statusOutcome;
-  return dose ? 'notTaken' : (statusOutcome ?? 'unconfirmed');
-}
+import { createTemplateParser, type DoseTemplate } from './doseTemplate';
 
 /**
  * The returned function gives a row's dose, null if it has none, or the question that it needs
  * answered first. It throws `CellError`.
  */
-export function createDoseParser({ layout, answers, profile, now, timeParser }: RowContext) {
+export function createDoseParser(context: RowContext) {
+  const { layout, now, timeParser } = context;
   const isOwnExport = layout.origin === 'ownExport';
-  // In a column of ticks, a blank is a day that was not ticked.
-  const blankStatus = layout.hasStatuses && !isOwnExport ? 'unconfirmed' : null;
-  // These columns repeat a few values thousands of times.
-  const readAmount = memoize(parseDoseCell);
-  const readWord = memoize(parseDoseWord);
-  const readUnit = memoize(parseUnitCell);
-  const readStatus = memoize(parseStatus);
-  const readStrength = memoize(parseStrengthCell);
+  const parseTemplate = createTemplateParser(context);
+  const templates = new Map<RowFields, DoseTemplate>();
 
-  function parseMedicine(
-    { row, fields }: DatedRow,
-    named: NamedMedicine,
-    amountCell: string,
-  ): Medicine | ImportQuestion {
-    const { amount, unit: inlineUnit } = readAmount(amountCell);
-    const rowUnit = fields.unit ? readUnit(fields.unit) : inlineUnit;
-    if (inlineUnit && inlineUnit !== rowUnit)
-      throw new CellError('unitInvalid', `${amountCell} ${fields.unit}`);
-    const isSkip = amount === 0;
-    const unit = rowUnit ?? layout.headerUnit ?? answers.unit ?? (isSkip ? profile.unit : null);
-    if (!unit) return { kind: 'unit', ...createExcerpt(row, amountCell) };
-    const strength = fields.strength
-      ? readStrength(fields.strength)
-      : (named.strength ?? layout.headerStrength ?? null);
-    if (strength !== null || unit === 'mg' || isSkip || isOwnExport)
-      return { drug: named.drug, unit, strength };
-    const { strengthsByName } = answers;
-    const answer = strengthsByName?.has(fields.drug)
-      ? strengthsByName.get(fields.drug)
-      : answers.strength;
-    return answer === undefined
-      ? { kind: 'strength', medicineName: fields.drug, ...createExcerpt(row, amountCell) }
-      : { drug: named.drug, unit, strength: answer };
-  }
-
-  function parseStatusCell({ status }: RowFields) {
-    if (!status) return blankStatus;
-    const parsed = readStatus(status);
-    if (!parsed) throw new CellError('statusInvalid', status);
-    return parsed;
-  }
-
-  /** Returns the cell with the row's amount: the planned dose if nothing was taken, else the dose. */
-  function selectAmountCell(
-    { dose, plannedDose }: RowFields,
-    word: ReturnType<typeof parseDoseWord>,
-  ) {
-    if (word && word !== 'forgotten') return '0';
-    const doseCell = word ? '' : dose;
-    if (!plannedDose || plannedDose === UNPLANNED) return doseCell;
-    return doseCell && readAmount(doseCell).amount > 0 ? doseCell : plannedDose;
-  }
-
-  /** Sets the planned amount of `dose`, whose `amount` is the dose cell's. */
-  function applyPlannedDose(dose: ImportedDose, { plannedDose }: RowFields): void {
-    const planned = plannedDose === UNPLANNED ? null : readAmount(plannedDose);
-    if (planned?.unit && planned.unit !== dose.unit)
-      throw new CellError('unitInvalid', plannedDose);
-    if (planned?.amount === dose.amount) return;
-    // A dose that differs from the plan can only have been taken.
-    dose.outcome ??= 'taken';
-    if (dose.outcome !== 'taken') return;
-    dose.takenAmount = dose.amount;
-    dose.amount = planned?.amount ?? null;
-  }
-
-  function validateDose(dose: ImportedDose, amountCell: string): void {
+  function validateDose(dose: ImportedDose, { amountCell, highestAmount }: DoseTemplate): void {
     const isAnswered = dose.outcome === 'taken' || dose.outcome === 'notTaken';
     if (isAnswered && dose.date > now.day) throw new CellError('futureDay', dose.date);
     // The history in the app's own export may predate the current limit.
     const isStoredHistory = isOwnExport && (isAnswered || dose.date < now.day);
-    const maxAmount = isStoredHistory ? MAX_AMOUNTS[dose.unit] : getLimits(dose, profile).highest;
+    const maxAmount = isStoredHistory ? MAX_AMOUNTS[dose.unit] : highestAmount;
     if ((dose.amount ?? 0) > maxAmount || (dose.takenAmount ?? 0) > maxAmount)
       throw new CellError('amountOverLimit', amountCell);
   }
@@ -133,48 +31,27 @@ export function createDoseParser({ layout, answers, profile, now, timeParser }: 
     datedRow: DatedRow,
     named: NamedMedicine,
   ): ImportedDose | ImportQuestion | null {
-    const { fields, date } = datedRow;
-    // With no amount anywhere, a word such as "forgot" may be in the status column.
-    const wordCell =
-      fields.dose || (fields.plannedDose || layout.origin === 'appLog' ? '' : fields.status);
-    const word = readWord(wordCell);
-    const amountCell = selectAmountCell(fields, word);
-    if (!amountCell) {
-      if (!word) return null;
-      if (date.day > now.day) throw new CellError('futureDay', date.day);
-      return {
-        ...createImportedDose(date.day, profile, null),
-        outcome: 'notTaken',
-        note: wordCell,
-      };
+    const { fields, date, takenAtCell } = datedRow;
+    let template = templates.get(fields);
+    if (!template) {
+      const parsed = parseTemplate(datedRow, named);
+      if ('kind' in parsed) return parsed;
+      template = parsed;
+      templates.set(fields, template);
     }
-
-    const medicine = parseMedicine(datedRow, named, amountCell);
-    if ('kind' in medicine) return medicine;
-    const dose = createImportedDose(date.day, medicine, readAmount(amountCell).amount);
-    if (dose.amount === 0) {
-      if (word === 'pause' || readWord(fields.status) === 'pause')
-        dose.pause = { reason: fields.pauseReason || null };
-      else if (readWord(fields.status) === 'forgotten') dose.note = fields.status;
-      else dose.isCycleSkip = !!layout.marksPauses;
-      return dose;
-    }
-
-    const status = parseStatusCell(fields);
-    dose.outcome = status === 'takenLate' ? 'taken' : status;
-    if (amountCell !== fields.dose) dose.outcome = getPlannedOnlyOutcome(fields, dose.outcome);
-    else if (fields.plannedDose) applyPlannedDose(dose, fields);
-    validateDose(dose, amountCell);
+    if (!template.dose) return null;
+    const dose = { ...template.dose, date: date.day };
+    validateDose(dose, template);
 
     const mayBeTaken = dose.outcome === 'taken' || (dose.outcome === null && date.day < now.day);
     // Like its comment, a row's only time belongs to its reading.
-    if (mayBeTaken && (fields.takenAt !== null || fields.inrs.length === 0))
-      dose.takenAt = timeParser.parseTakenAt(fields, date);
+    if (mayBeTaken && (takenAtCell !== null || fields.inrs.length === 0))
+      dose.takenAt = timeParser.parseTakenAt(takenAtCell, fields, date);
     if (dose.takenAt && fields.earlierTimes)
       dose.earlierTimes = timeParser.parseEarlierTimes(fields, date, dose.takenAt);
     const wasTakenLater =
       !isOwnExport && dose.takenAt !== null && getInstantDay(dose.takenAt) > date.day;
-    dose.late = dose.outcome !== 'notTaken' && (status === 'takenLate' || wasTakenLater);
+    dose.late = dose.outcome !== 'notTaken' && (template.isMarkedLate || wasTakenLater);
     return dose;
   };
 }

@@ -32,7 +32,8 @@ const isSameDose = (a: ImportedDose, b: ImportedDose): boolean =>
 
 /** Overlapping exports repeat rows. */
 function removeRepeats(parts: DayPart[]): DayPart[] {
-  const getKey = ({ parsedRow }: DayPart) => JSON.stringify(parsedRow.datedRow.fields);
+  const getKey = ({ parsedRow: { datedRow } }: DayPart) =>
+    JSON.stringify([datedRow.dateCell, datedRow.takenAtCell, datedRow.fields]);
   return [...new Map(parts.map((part) => [getKey(part), part])).values()];
 }
 

@@ -4,7 +4,7 @@ import type { NoteContent } from '../../../diary/notes/note';
 import { compareByDate, type Day } from '../../../diary/time/day';
 import type { ImportedDose, ImportedReading, RowLocation, SkippedRow } from '../types';
 import type { RowContext } from './dateRows';
-import { createImportedDose } from './doseParser';
+import { createImportedDose } from './doseTemplate';
 import { type DayPart, isDosePart, mergeDay } from './mergeDay';
 import type { ParsedRow } from './parseRow';
 

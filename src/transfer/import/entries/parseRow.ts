@@ -9,7 +9,8 @@ import { parseSource } from '../cells/parseHeader';
 import { BLANK_FIELDS, type RowFields } from '../layouts/layout';
 import type { ImportedDose, ImportedReading, ImportQuestion } from '../types';
 import type { DatedRow, RowContext } from './dateRows';
-import { createDoseParser, createImportedDose } from './doseParser';
+import { createDoseParser } from './doseParser';
+import { createImportedDose } from './doseTemplate';
 
 export type ParsedRow = {
   datedRow: DatedRow;
@@ -28,7 +29,7 @@ function splitWeek(datedRow: DatedRow, weekdayDoses: string[]): DatedRow[] {
     const dose = weekdayDoses[getWeekday(day) - 1];
     if (!dose) return [];
     const fields = { ...BLANK_FIELDS, dose, unit, drug, strength, status };
-    return { ...datedRow, fields, date: { day, timeOfDay: null } };
+    return { ...datedRow, takenAtCell: null, fields, date: { day, timeOfDay: null } };
   });
 }
 
@@ -111,7 +112,7 @@ export function createRowParser(
     if (doses.length === 0 && medicine) {
       if (fields.drug && fields.status && readings.length === 0)
         throw new CellError('doseMissing', fields.drug);
-      leftOutCell = [fields.status, fields.takenAt, leftOutCell].filter(Boolean).join(', ');
+      leftOutCell = [fields.status, datedRow.takenAtCell, leftOutCell].filter(Boolean).join(', ');
     }
 
     if (comment && readings.length === 0) {

@@ -46,7 +46,7 @@ export async function parseRows(
     leftOutCells.push(
       createExcerpt(datedRow.row, `${fields.drug}, ${fields.dose || fields.plannedDose}`),
     );
-    return { ...datedRow, fields: { ...BLANK_FIELDS, comment: fields.comment } };
+    return { ...datedRow, takenAtCell: null, fields: { ...BLANK_FIELDS, comment: fields.comment } };
   }
 
   function addOrSkipRow(datedRow: DatedRow): ImportQuestion | undefined {

@@ -84,14 +84,13 @@ export function createTimeParser({ answers, now }: ImportContext) {
   }
 
   /** A dose scheduled for 22:00 and taken at "00:20" was taken on the next day. */
-  function parseTakenAt(fields: RowFields, date: ParsedDateTime): Instant | null {
+  function parseTakenAt(cell: string | null, fields: RowFields, date: ParsedDateTime) {
     const scheduledCell = fields.scheduledTime || fields.time;
-    const scheduled =
-      fields.takenAt && (date.timeOfDay ?? (scheduledCell && parseTime(scheduledCell)));
-    const taken = scheduled && scheduled.time >= EVENING_START && parseTime(fields.takenAt ?? '');
+    const scheduled = cell && (date.timeOfDay ?? (scheduledCell && parseTime(scheduledCell)));
+    const taken = scheduled && scheduled.time >= EVENING_START && parseTime(cell);
     return taken && taken.time < NIGHT_END_TIME
       ? createInstant(addDays(date.day, 1), taken)
-      : parseInstant(fields.takenAt, fields, date);
+      : parseInstant(cell, fields, date);
   }
 
   const parseEarlierTimes = (

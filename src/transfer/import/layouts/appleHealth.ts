@@ -3,7 +3,7 @@ import { getText, getValue } from '../cells/parseCells';
 import { normalizeTerm } from '../cells/vocabulary';
 import type { Row, Table } from '../types';
 import { listColumnValues } from './columnCells';
-import { BLANK_FIELDS, type Layout, type RowFields } from './layout';
+import { BLANK_FIELDS, type Layout, type RowText } from './layout';
 import { createShapeValidator } from './rowShape';
 
 const REQUIRED_HEADERS = ['date', 'scheduleddate', 'medication', 'dosage', 'status'];
@@ -21,21 +21,23 @@ export function readAppleHealth(table: Table): Layout {
   const noteIndex = terms.findIndex((term) => HEADER_FIELDS.get(term) === 'comment');
   const validateShape = createShapeValidator(table, [findIndex('dosage')], noteIndex);
 
-  function readRow(row: Row): RowFields {
+  function readRow(row: Row): RowText {
     validateShape(row);
     const getCell = (term: string) => getValue(row.cells, findIndex(term));
     const unit = getCell('unit');
     return {
-      ...BLANK_FIELDS,
       // A dose logged "as needed" has no scheduled date.
-      date: getCell('scheduleddate') || getCell('date'),
-      takenAt: getCell('date'),
-      drug: getCell('medication'),
-      dose: getCell('dosage'),
-      plannedDose: getCell('scheduleddosage'),
-      unit: /^count\b/i.test(unit) ? 'tablet' : unit,
-      status: getCell('status'),
-      comment: getText(row.cells, noteIndex),
+      dateCell: getCell('scheduleddate') || getCell('date'),
+      takenAtCell: getCell('date'),
+      fields: {
+        ...BLANK_FIELDS,
+        drug: getCell('medication'),
+        dose: getCell('dosage'),
+        plannedDose: getCell('scheduleddosage'),
+        unit: /^count\b/i.test(unit) ? 'tablet' : unit,
+        status: getCell('status'),
+        comment: getText(row.cells, noteIndex),
+      },
     };
   }
 

@@ -4,12 +4,18 @@ import type { Columns, Row } from '../types';
 export type InrCell = { text: string; source: ReadingSource | null };
 
 /** The text of one row by meaning, whatever the file's layout. A blank cell is ''. */
+export type RowText = {
+  dateCell: string;
+  /** Null if the file has no such column, so that the row's own time applies. */
+  takenAtCell: string | null;
+  fields: RowFields;
+};
+
+/** Rows that agree in these cells may share one object, whose dose is then parsed once. */
 export type RowFields = {
-  date: string;
   time: string;
   scheduledTime: string;
-  /** Null if the file has no such column, so that the row's own time applies. */
-  takenAt: string | null;
+  /** Null as for `takenAtCell`. */
   measuredAt: string | null;
   /** Separated by spaces. */
   earlierTimes: string;
@@ -31,10 +37,8 @@ export type RowFields = {
 };
 
 export const BLANK_FIELDS: RowFields = {
-  date: '',
   time: '',
   scheduledTime: '',
-  takenAt: null,
   measuredAt: null,
   earlierTimes: '',
   dose: '',
@@ -58,7 +62,7 @@ export type Layout = {
   origin: 'spreadsheet' | 'appLog' | 'ownExport';
   rows: Row[];
   /** Throws `CellError` if `row` does not line up with the header. */
-  readRow: (row: Row) => RowFields;
+  readRow: (row: Row) => RowText;
   /** The different values of `RowFields.drug`, without ''. */
   medicineNames: string[];
   hasStatuses: boolean;

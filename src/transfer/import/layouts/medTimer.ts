@@ -4,7 +4,7 @@ import { CellError, getText } from '../cells/parseCells';
 import { parseHeader } from '../cells/parseHeader';
 import type { Field, Row, Table } from '../types';
 import { listColumnValues } from './columnCells';
-import { BLANK_FIELDS, type Layout, type RowFields } from './layout';
+import { BLANK_FIELDS, type Layout, type RowText } from './layout';
 import { convertDigits, parseLocalTimestamp, resolveTimestamp } from './medTimerTimes';
 
 // Headers are translated, so columns are read by position.
@@ -97,7 +97,7 @@ export function readMedTimer(table: Table, zone: string): Layout {
 
   const readName = memoize(removeCycleSuffix);
 
-  function readRow({ cells, line, isCutOff }: Row): RowFields {
+  function readRow({ cells, line, isCutOff }: Row): RowText {
     if (isCutOff || cells.length <= Math.max(utcIndex, DOSAGE_INDEX))
       throw new CellError('cutOff', cells.join(';'));
     const takenCell = getText(cells, TAKEN_INDEX);
@@ -113,14 +113,16 @@ export function readMedTimer(table: Table, zone: string): Layout {
     // A spreadsheet that opened the export made one cell of the rows between two quotation marks.
     if (EMBEDDED_UTC_CELL.test(note)) throw new FileError('unclosedQuote', line);
     return {
-      ...BLANK_FIELDS,
-      date: resolveTimestamp(getText(cells, REMINDED_INDEX), getUtcCell(0), zone),
-      takenAt: hasTakenTime ? resolveTimestamp(takenCell, getUtcCell(1), zone) : '',
-      drug: readName(getText(cells, NAME_INDEX)),
-      dose: convertDigits(dosage),
-      // An empty time means skipped or unanswered, so "not taken" would be a guess.
-      status: takenCell ? 'taken' : 'not confirmed',
-      comment: note.trim(),
+      dateCell: resolveTimestamp(getText(cells, REMINDED_INDEX), getUtcCell(0), zone),
+      takenAtCell: hasTakenTime ? resolveTimestamp(takenCell, getUtcCell(1), zone) : '',
+      fields: {
+        ...BLANK_FIELDS,
+        drug: readName(getText(cells, NAME_INDEX)),
+        dose: convertDigits(dosage),
+        // An empty time means skipped or unanswered, so "not taken" would be a guess.
+        status: takenCell ? 'taken' : 'not confirmed',
+        comment: note.trim(),
+      },
     };
   }
 

@@ -4,7 +4,7 @@ import { CellError, getText, getValue, parseStatus } from '../cells/parseCells';
 import { normalizeTerm, splitWords } from '../cells/vocabulary';
 import type { Row, Table } from '../types';
 import { listColumnValues } from './columnCells';
-import { BLANK_FIELDS, type Layout, type RowFields } from './layout';
+import { BLANK_FIELDS, type Layout, type RowText } from './layout';
 import { createShapeValidator } from './rowShape';
 
 const REQUIRED_HEADERS = ['actualdate', 'scheduleddate', 'type', 'name', 'value', 'status'];
@@ -33,7 +33,7 @@ export function readMyTherapy(table: Table): Layout {
   const isOtherRecord = (row: Row) =>
     !row.isCutOff && !isDrugRow(row) && getCell(row, 'name') !== '' && !isInr(getCell(row, 'name'));
 
-  function readRow(row: Row): RowFields {
+  function readRow(row: Row): RowText {
     validateShape(row);
     const [name, value] = [getCell(row, 'name'), getCell(row, 'value')];
     if (!name) throw new CellError('otherMedicine', row.cells.join(table.delimiter ?? ' '));
@@ -44,17 +44,20 @@ export function readMyTherapy(table: Table): Layout {
       const status = getCell(row, 'status');
       if (value && status && parseStatus(status) !== 'taken')
         throw new CellError('notMeasured', status);
-      return { ...BLANK_FIELDS, date: actualDate || scheduledDate, inrs, comment };
+      const fields = { ...BLANK_FIELDS, inrs, comment };
+      return { dateCell: actualDate || scheduledDate, takenAtCell: null, fields };
     }
     return {
-      ...BLANK_FIELDS,
-      date: scheduledDate || actualDate,
-      takenAt: actualDate,
-      drug: name,
-      dose: value,
-      unit: getCell(row, 'unit'),
-      status: getCell(row, 'status'),
-      comment,
+      dateCell: scheduledDate || actualDate,
+      takenAtCell: actualDate,
+      fields: {
+        ...BLANK_FIELDS,
+        drug: name,
+        dose: value,
+        unit: getCell(row, 'unit'),
+        status: getCell(row, 'status'),
+        comment,
+      },
     };
   }
 

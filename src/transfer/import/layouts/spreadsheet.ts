@@ -6,7 +6,7 @@ import { isNegatedStatusHeader, parseHeader } from '../cells/parseHeader';
 import type { Columns, Field, Row, Table } from '../types';
 import { isColumnFilled, listColumnValues } from './columnCells';
 import { AMOUNT_FIELDS, findDateIndex } from './detectColumns';
-import { BLANK_FIELDS, type Layout, type RowFields } from './layout';
+import { BLANK_FIELDS, type Layout, type RowFields, type RowText } from './layout';
 import { createShapeValidator } from './rowShape';
 import { findWeekdayColumns } from './weekdayColumns';
 
@@ -19,9 +19,6 @@ function hasEmbeddedRow(comment: string, { delimiter, header }: Table, dateIndex
     .map((line) => line.split(delimiter))
     .some((cells) => cells.length > header.length / 2 && isDateCell(cells[dateIndex] ?? ''));
 }
-
-const readWeekdayDoses = (cells: string[], indexes: number[]) =>
-  indexes.map((index) => getValue(cells, index));
 
 /** Reads a table in which each column holds one field: a patient's sheet, or the app's own export. */
 export function readSpreadsheet(table: Table, columns: Columns): Layout {
@@ -60,11 +57,7 @@ export function readSpreadsheet(table: Table, columns: Columns): Layout {
   );
 
   const sources = header.map((label) => parseHeader(label).source ?? null);
-  const blankFields = {
-    ...BLANK_FIELDS,
-    takenAt: takenAtIndex < 0 ? null : '',
-    measuredAt: columns.includes('measuredAt') ? '' : null,
-  };
+  const blankFields = { ...BLANK_FIELDS, measuredAt: columns.includes('measuredAt') ? '' : null };
 
   function negateStatus(cell: string): string {
     const status = parseStatus(cell);
@@ -84,27 +77,53 @@ export function readSpreadsheet(table: Table, columns: Columns): Layout {
     fields.comment = [fields.comment, text].filter(Boolean).join('; ');
   }
 
-  function readRow(row: Row): RowFields {
-    validateShape(row);
+  function readFields(row: Row, hasTimeTaken: boolean): RowFields {
     const { cells } = row;
     const fields: RowFields = { ...blankFields };
-    for (let index = 0; index < cells.length; index++) {
-      const field = cells[index] && columns[index];
-      if (!field || field === 'date' || field === 'weekdayDose') continue;
+    columns.forEach((field, index) => {
+      if (!cells[index] || !field) return;
+      if (field === 'date' || field === 'takenAt' || field === 'weekdayDose') return;
       if (field === 'inr') addInr(fields, row, index);
       else if (field === 'comment') addComment(fields, row, index);
       else if (field === 'drug') fields.drug = readDrugCell(cells, index);
       else if (field === 'pauseReason') fields.pauseReason = unescapeFormula(getText(cells, index));
       else fields[field] = getValue(cells, index);
-    }
-    // The scheduled time is never recorded as the time taken.
-    if (takenAtIndex < 0 && dayIndex === scheduledIndex)
-      fields.takenAt = fields.time || getValue(cells, dateIndex);
-    if (isTimeStatus && fields.takenAt) fields.status = 'taken';
+    });
+    if (isTimeStatus && hasTimeTaken) fields.status = 'taken';
     else if (isStatusNegated) fields.status = negateStatus(fields.status);
-    if (weekdayIndexes) fields.weekdayDoses = readWeekdayDoses(cells, weekdayIndexes);
-    fields.date = getText(cells, dayIndex) || getText(cells, dateIndex) || (fields.takenAt ?? '');
+    fields.weekdayDoses = weekdayIndexes?.map((index) => getValue(cells, index)) ?? null;
     return fields;
+  }
+
+  function readTakenAt(cells: string[]): string | null {
+    if (takenAtIndex >= 0) return getValue(cells, takenAtIndex);
+    // The scheduled time is never recorded as the time taken.
+    return dayIndex === scheduledIndex
+      ? getValue(cells, timeIndex) || getValue(cells, dateIndex)
+      : null;
+  }
+
+  const fieldsByContent = new Map<string, RowFields>();
+
+  /** Most rows of a diary repeat an earlier one in all but the date and the time taken. */
+  function readSharedFields(row: Row, hasTimeTaken: boolean): RowFields {
+    const content = row.cells.slice();
+    if (dateIndex >= 0) content[dateIndex] = '';
+    if (takenAtIndex >= 0) content[takenAtIndex] = String(hasTimeTaken);
+    const key = JSON.stringify(content);
+    const sharedFields = fieldsByContent.get(key);
+    if (sharedFields) return sharedFields;
+    const fields = readFields(row, hasTimeTaken);
+    fieldsByContent.set(key, fields);
+    return fields;
+  }
+
+  function readRow(row: Row): RowText {
+    validateShape(row);
+    const { cells } = row;
+    const takenAtCell = readTakenAt(cells);
+    const dateCell = getText(cells, dayIndex) || getText(cells, dateIndex) || (takenAtCell ?? '');
+    return { dateCell, takenAtCell, fields: readSharedFields(row, !!takenAtCell) };
   }
 
   // Medication apps such as Dosage head the medicine "Name", or give each row a time taken.
