@@ -204,6 +204,12 @@ describe('a delivered reminder that shows amounts', () => {
     expect(await countDelivered()).toBe(0);
   });
 
+  test('is removed with one of its strengths on the next day too', async () => {
+    await app.returnAt('2027-03-05T00:30Z');
+    await deleteStrength(app.store, toStoredAmount(1));
+    expect(await countDelivered()).toBe(0);
+  });
+
   test("stays when another amount's combination is edited", async () => {
     await enterCombination(app, 3.5, { 1: 3.5 });
     expect(await countDelivered()).toBe(1);

@@ -61,7 +61,7 @@ async function handleTaken(store: AppStore, date: Day, response: UnlockedRespons
         result.doseToPrompt = dose;
         result.isAmountUnseen =
           !response.data.shownUnitKey ||
-          !hasCurrentAmount(response, dose, await queryTabletContext(context, date));
+          !hasCurrentAmount(response, dose, await queryTabletContext(context));
         // The time of the response says nothing about when a missed dose was taken.
         if (result.isAmountUnseen || date < context.now.day) return {};
         const confirmedNotifications = [...keys, notificationKey].slice(-MAX_STORED_KEY_COUNT);

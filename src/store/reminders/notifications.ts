@@ -16,8 +16,10 @@ import { getEpochMs, getInstantTime } from '../../diary/time/instant';
 import { type ClockContext, findEarlierDueTime } from '../../diary/time/zoneChange';
 import type { Localization } from '../../i18n/localization';
 
+type PresentTablets = Omit<TabletContext, 'today'>;
+
 type NotificationContext = ClockContext &
-  TabletContext & {
+  PresentTablets & {
     localization: Localization;
     appointment: Appointment | undefined;
     awaitedReading: Reading | undefined;
@@ -33,6 +35,10 @@ function getNotifiedAmount(dose: Dose, profile: Profile) {
   return amount?.outdated ? null : amount;
 }
 
+/** A notification asks for its dose to be taken now, so one of a past day has the present tablets too. */
+const findNotifiedCombination = (dose: Dose, { profile, combinations }: PresentTablets) =>
+  findShownCombination(dose, { profile, combinations, today: dose.date });
+
 /** Equal for one 5 mg tablet and 5 mg. */
 function getAmountKey(dose: Dose): string {
   const mg = getMilligrams(dose.amount ?? 0, dose);
@@ -47,10 +53,10 @@ const getUnitKey = (unit: Unit, { strength }: Profile) =>
 export function hasCurrentAmount(
   { data }: DeliveredNotification,
   dose: Dose,
-  context: TabletContext,
+  context: PresentTablets,
 ): boolean {
   const { profile } = context;
-  const combination = findShownCombination(dose, context);
+  const combination = findNotifiedCombination(dose, context);
   if (data.shownUnitKey && !isSameSubstance(dose.drug, profile.drug)) return false;
   const currentUnitKeys = [undefined, getUnitKey('mg', profile)];
   if (!hasSeveralStrengths(profile)) currentUnitKeys.push(getUnitKey('tablet', profile));
@@ -92,7 +98,7 @@ function buildDoseContent(reminder: Reminder, dose: Dose, context: NotificationC
   // An amount could prompt a late intake after midnight, or a second one after a flight.
   const amount =
     at.day === date && !earlierDueAt && !openDiaryLine && getNotifiedAmount(dose, context.profile);
-  const combination = amount && findShownCombination(dose, context);
+  const combination = amount && findNotifiedCombination(dose, context);
   const lines = [
     formatRecentDoseLine(reminder, context),
     isOverdue && t.intake.alreadyDue(f.formatElapsedTime(at.epochMs - dueAtMs)),

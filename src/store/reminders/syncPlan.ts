@@ -14,12 +14,10 @@ import {
   REMINDER_WINDOW_DAYS,
 } from '../../diary/reminders/reminderPlan';
 import { addSnooze, advanceRemindedThrough } from '../../diary/reminders/reminderState';
-import type { TabletContext } from '../../diary/supply/dayTablets';
 import { isLowStock, listLastSupplyDays, type Stock } from '../../diary/supply/stock';
-import { addDays, type Day, getEnclosingSpan, indexByDate } from '../../diary/time/day';
+import { addDays, type Day, indexByDate } from '../../diary/time/day';
 import { getEpochMs } from '../../diary/time/instant';
 import type { ActionContext, AppState, SyncTrigger } from '../state';
-import { queryTabletContext } from '../supply/combinations';
 import { queryStocks } from '../supply/stock';
 import { listDeferredTakenDates } from './deferredResponses';
 import { buildNotification, hasCurrentAmount } from './notifications';
@@ -31,14 +29,11 @@ export type SyncInput = {
   delivered: DeliveredNotification[];
 };
 
-/** What the diary says now about the days of the delivered notifications. */
-type DeliveredFacts = { stocks: Stock[]; dosesByDate: Map<Day, Dose>; tablets: TabletContext };
-
 function isStale(
   delivered: DeliveredNotification,
   { now, profile }: ActionContext,
   { trigger, state: { overview } }: SyncInput,
-  { stocks, dosesByDate, tablets }: DeliveredFacts,
+  { stocks, dosesByDate }: { stocks: Stock[]; dosesByDate: Map<Day, Dose> },
 ) {
   const reminder = parseReminderId(delivered.id);
   if (!reminder) return true;
@@ -60,19 +55,15 @@ function isStale(
   // One from the first release has no data, so it is trusted only until the next save.
   if (delivered.data.amountKey === undefined) return trigger === 'save';
   if (overview.awaitedReading && delivered.data.shownUnitKey) return true;
-  return !hasCurrentAmount(delivered, dose, tablets);
+  return !hasCurrentAmount(delivered, dose, { profile, combinations: overview.combinations });
 }
 
 async function queryStaleIds(context: ActionContext, input: SyncInput, stocks: Stock[]) {
   if (input.delivered.length === 0) return [];
   const dates = input.delivered.flatMap(({ id }) => parseReminderId(id)?.date ?? []);
-  const facts = {
-    stocks,
-    dosesByDate: indexByDate(await selectDosesOnDays(context.db, dates)),
-    tablets: await queryTabletContext(context, getEnclosingSpan(dates).from),
-  };
+  const dosesByDate = indexByDate(await selectDosesOnDays(context.db, dates));
   return input.delivered
-    .filter((notification) => isStale(notification, context, input, facts))
+    .filter((notification) => isStale(notification, context, input, { stocks, dosesByDate }))
     .map(({ id }) => id);
 }
 
@@ -178,7 +169,6 @@ export async function readSyncPlan(context: ActionContext, input: SyncInput) {
     futureIntakeKeys,
     profile,
     combinations,
-    today: now.day,
     localization,
     appointment,
     awaitedReading,
