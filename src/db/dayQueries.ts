@@ -2,6 +2,7 @@ import { sql, type SqlBool } from 'kysely';
 
 import { mapInBatches } from '../batches';
 import type { DayRecords, Intake } from '../diary/model';
+import { listIntakeTimes } from '../diary/plan/dose';
 import { createDayResolver, listRecordDays, resolveDay } from '../diary/plan/resolveDay';
 import { addDays, type Day, getEnclosingSpan, MAX_DAY, type Span } from '../diary/time/day';
 import type { Instant } from '../diary/time/instant';
@@ -138,20 +139,24 @@ export const selectLastTakenByTime = (db: Db, now: Instant) =>
     .limit(1)
     .executeTakeFirst();
 
-/** Returns the intakes of `date`, yesterday and today, and the first from 12 hours before `takenAt`. */
-export function selectNearbyIntakes(db: Db, { date, takenAt }: Intake, today: Day) {
-  const datesByTime = db
-    .selectFrom('intakes')
-    .select('date')
-    .where('takenAt', 'is not', null)
-    .where(TIME_TAKEN, '>', sql<number>`julianday(${takenAt}) - 0.5`)
-    .orderBy(TIME_TAKEN)
-    .limit(NEARBY_INTAKE_COUNT);
+/** Returns the intakes of the same date, yesterday and today, and the first from 12 hours before each time. */
+export function selectNearbyIntakes(db: Db, intake: Intake, today: Day) {
+  const selectDatesNear = (time: Instant) =>
+    db
+      .selectFrom('intakes')
+      .select('date')
+      .where('takenAt', 'is not', null)
+      .where(TIME_TAKEN, '>', sql<number>`julianday(${time}) - 0.5`)
+      .orderBy(TIME_TAKEN)
+      .limit(NEARBY_INTAKE_COUNT);
   return db
     .selectFrom('intakes')
     .selectAll()
     .where((builder) =>
-      builder('date', 'in', [date, addDays(today, -1), today]).or('date', 'in', datesByTime),
+      builder.or([
+        builder('date', 'in', [intake.date, addDays(today, -1), today]),
+        ...listIntakeTimes(intake).map((time) => builder('date', 'in', selectDatesNear(time))),
+      ]),
     )
     .execute();
 }

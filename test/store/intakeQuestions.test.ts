@@ -112,3 +112,24 @@ test.each([
   const candidates = listTimeCandidates(THURSDAY, time, { now: app.state.now, zoneChanges: [] });
   expect(candidates.map((instant) => instant.slice(0, 16))).toEqual(expected);
 });
+
+describe("more of Thursday's dose, at a time before its recorded one,", () => {
+  const recordMore = (time) => saveTakenAmount(app.store, THURSDAY, app.createQuantity(2), time);
+
+  test("asks about Friday's dose after the clock was set back", async () => {
+    await app.returnAt(`${FRIDAY}T09:00Z`);
+    await confirmWithAnswers(app, THURSDAY);
+    await confirmWithAnswers(app, FRIDAY);
+    await app.returnAt(`${FRIDAY}T08:09Z`);
+    await expectQuestion(recordMore({ isJustTaken: true }), 'futureDose');
+  });
+
+  test("asks about Wednesday's dose within 12 hours of that time", async () => {
+    const wednesday = '2027-03-03';
+    await app.savePlan([1], { from: wednesday });
+    await confirmWithAnswers(app, wednesday, { day: wednesday, time: '23:00' });
+    await app.returnAt(`${THURSDAY}T20:00Z`);
+    await confirmWithAnswers(app, THURSDAY);
+    await expectQuestion(recordMore({ at: { day: THURSDAY, time: '07:00' } }), 'nearbyDose');
+  });
+});

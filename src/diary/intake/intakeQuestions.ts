@@ -92,11 +92,15 @@ function findOtherDoseQuestion(
 function listIntakeQuestions(intake: Intake, facts: IntakeFacts): IntakeQuestion[] {
   const saved = facts.intakes.find(({ date }) => date === intake.date);
   const wasTaken = saved?.outcome === 'taken';
-  if (intake.outcome !== 'taken' || (wasTaken && saved.takenAt === intake.takenAt)) return [];
+  // The added time is not the latest if it was stated, or if the clock was set back.
+  const savedTimes = saved ? listIntakeTimes(saved) : [];
+  const takenAt =
+    listIntakeTimes(intake).findLast((time) => !savedTimes.includes(time)) ?? intake.takenAt;
+  if (intake.outcome !== 'taken' || (wasTaken && saved.takenAt === takenAt)) return [];
 
   const questions = wasTaken ? [] : listDayQuestions(intake, facts);
   if (facts.isAmountUnseen) questions.unshift({ kind: 'amount' });
-  const otherDoseQuestion = findOtherDoseQuestion(intake, facts);
+  const otherDoseQuestion = findOtherDoseQuestion({ ...intake, takenAt }, facts);
   return otherDoseQuestion ? [...questions, otherDoseQuestion] : questions;
 }
 
