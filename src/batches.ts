@@ -54,7 +54,7 @@ export async function mapInBatches<Item, Result>(
   return results;
 }
 
-/** For a library call that takes a whole list. Returns one result for each batch of `items`. */
+/** For a function that takes a whole list. Returns one result for each batch of `items`. */
 export function mapBatches<Item, Result>(
   items: readonly Item[],
   transformBatch: (batch: Item[]) => Result,

@@ -15,7 +15,7 @@ const BAR_WIDTH_RATIO = 0.62;
 /** `large` draws a series as one path instead of one per point. It supports built-in symbols only. */
 const SINGLE_PATH = { large: true, largeThreshold: 0, progressive: 0 };
 
-/** Without `showSymbol`, echarts still visits every point to decide that it has no symbol. */
+/** Unless `showSymbol` is false, echarts visits every point to decide that it has no symbol. */
 export const PLAIN_LINE = { type: 'line', symbol: 'none', showSymbol: false, clip: false } as const;
 
 export function createMarkerSeries(

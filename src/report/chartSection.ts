@@ -45,19 +45,10 @@ function renderPlot(trends: Trends, localization: Localization, width: number, h
     height: Math.floor(height * PX_PER_PT),
     fontSize: FONT_SIZE_PT * PX_PER_PT,
   };
+  const layout = computeChartLayout(trends, size, localization);
+  const option = buildChartOption(trends, layout, GREYSCALE, localization);
   // The option contains only numbers and dates, so the SVG contains no patient text.
-  return raw(
-    renderChartSvg(
-      buildChartOption(
-        trends,
-        computeChartLayout(trends, size, localization),
-        GREYSCALE,
-        localization,
-      ),
-      size.width,
-      size.height,
-    ),
-  );
+  return raw(renderChartSvg(option, size.width, size.height));
 }
 
 /** `freeHeight` is what remains of page 1. The chart shrinks towards it, but stays legible. */
