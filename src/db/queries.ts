@@ -1,7 +1,8 @@
 import { sql } from 'kysely';
 
-import { getLatestCredibleDate } from '../diary/inr/appointment';
+import { getLatestCredibleDate, MAX_EARLY_DAYS } from '../diary/inr/appointment';
 import { findLastReadings } from '../diary/inr/reading';
+import type { Reading } from '../diary/model';
 import { addDays, type Day, MIN_DAY, type Span } from '../diary/time/day';
 import { isDateWithin } from './dayQueries';
 import type { Db } from './schema';
@@ -54,6 +55,9 @@ export const selectLatestReadings = (db: Db, limit: number) =>
     .limit(limit)
     .execute();
 
+/** A subquery for one row of `appointments`. */
+const EARLY_RESULTS = sql`select 1 from readings where date >= earlyResultDate and date < appointments.date`;
+
 /** The appointments that are not done, latest first. Deleting a reading can reopen an earlier one. */
 export const selectOpenAppointments = (db: Db, today: Day) =>
   db
@@ -65,10 +69,20 @@ export const selectOpenAppointments = (db: Db, today: Day) =>
       sql<Day>`coalesce((select max(date) from readings where date <= ${getLatestCredibleDate(today)}), ${MIN_DAY})`,
     )
     .where(sql<boolean>`not isClosed`)
-    .where(
-      sql<boolean>`not exists (select 1 from readings where date >= earlyResultDate and date < appointments.date)`,
-    )
+    .where(sql<boolean>`not exists (${EARLY_RESULTS})`)
     .orderBy('date', 'desc')
+    .execute();
+
+/** The appointments that no reading but `reading` answers as an early result. */
+export const selectAppointmentsAnsweredBy = (db: Db, reading: Reading) =>
+  db
+    .selectFrom('appointments')
+    .selectAll()
+    .where(
+      isDateWithin({ from: addDays(reading.date, 1), to: addDays(reading.date, MAX_EARLY_DAYS) }),
+    )
+    .where('earlyResultDate', '<=', reading.date)
+    .where(sql<boolean>`not exists (${EARLY_RESULTS} and id <> ${reading.id})`)
     .execute();
 
 export const selectLastLocation = (db: Db) =>

@@ -137,6 +137,20 @@ describe('with a check on 10 March', () => {
     expect(getOpenCheckDate()).toBe(CHECK_DATE);
   });
 
+  test.each([
+    ['deleted', (id) => deleteReading(app.store, id)],
+    ['back-dated', (id) => app.addInr('2027-02-04', 2.5, { id })],
+  ])(
+    'the answer for a %s early result does not pass to one that is moved to its day',
+    async (_name, changeReading) => {
+      const [olderReading] = (await app.addInr('2027-02-10', 2.2)).readings;
+      const [earlyResult] = (await app.addInr(TODAY, 2.5, { isEarlyResult: true })).readings;
+      await changeReading(earlyResult.id);
+      await app.addInr(TODAY, 2.2, { id: olderReading.id });
+      expect(getOpenCheckDate()).toBe(CHECK_DATE);
+    },
+  );
+
   test('a back-dated result cannot replace it without an answer', async () => {
     await expect(app.addInr('2027-02-15', 2.5, { nextCheck: '2027-03-15' })).rejects.toMatchObject(
       createExpectedError('appointmentUnanswered'),

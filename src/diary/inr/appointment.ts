@@ -11,7 +11,7 @@ import {
 } from '../time/day';
 import { assertSupportedDay, assertValid } from '../validation';
 
-const MAX_EARLY_DAYS = 7;
+export const MAX_EARLY_DAYS = 7;
 
 export const APPOINTMENT_DEFAULTS = {
   time: null,
@@ -54,6 +54,19 @@ export const mayBeEarlyResult = (
   lastReadingDate < readingDate &&
   readingDate < date &&
   daysBetween(readingDate, date) <= MAX_EARLY_DAYS;
+
+/**
+ * For the `appointments` whose early result moves to `newDate`, or is deleted if that is null.
+ * An answer that stayed would close the appointment for another reading, without a question.
+ */
+export const clearEarlyResults = (
+  appointments: readonly Appointment[],
+  newDate: Day | null,
+): Change => ({
+  appointments: appointments
+    .filter(({ earlyResultDate }) => newDate === null || newDate < (earlyResultDate ?? MIN_DAY))
+    .map((appointment) => ({ ...appointment, earlyResultDate: null })),
+});
 
 /** True if `nextCheck` comes with a back-dated reading, so that `appointment` may be the newer of the two. */
 export const replacesLaterAppointment = (

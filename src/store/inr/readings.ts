@@ -1,6 +1,11 @@
 import { selectDosesOnDays } from '../../db/dayQueries';
 import * as query from '../../db/queries';
-import { type AppointmentDetails, replaceAppointment } from '../../diary/inr/appointment';
+import { mergeChanges } from '../../diary/change';
+import {
+  type AppointmentDetails,
+  clearEarlyResults,
+  replaceAppointment,
+} from '../../diary/inr/appointment';
 import { isVisitDate, startsVisit } from '../../diary/inr/clinicAnswer';
 import { enterReading, type ReadingEntry } from '../../diary/inr/reading';
 import { type Day, indexByDate, MIN_DAY } from '../../diary/time/day';
@@ -39,7 +44,11 @@ export const saveReading = (store: AppStore, entry: ReadingEntry) =>
       entry.id === null ? undefined : await query.selectReadingById(context.db, entry.id);
     const openAppointments = await query.selectOpenAppointments(context.db, context.now.day);
     const lastReadingDate = getLastReadingDate(store);
-    const change = enterReading(entry, original, { openAppointments, lastReadingDate }, context);
+    const answered = original ? await query.selectAppointmentsAnsweredBy(context.db, original) : [];
+    const change = mergeChanges([
+      clearEarlyResults(answered, entry.date),
+      enterReading(entry, original, { openAppointments, lastReadingDate }, context),
+    ]);
     const { awaitedReadingIds: ids } = store.state.getState().deviceState;
     const savedIds = (change.readings ?? []).map(({ id }) => id);
     // Saved with the reading, so that closing the app at the question leaves the answer awaited.
@@ -54,7 +63,11 @@ export const saveReading = (store: AppStore, entry: ReadingEntry) =>
   });
 
 export const deleteReading = (store: AppStore, id: string) =>
-  store.write(() => ({ removedReadings: [id] }));
+  store.write(async ({ db }) => {
+    const reading = await query.selectReadingById(db, id);
+    const answered = reading ? await query.selectAppointmentsAnsweredBy(db, reading) : [];
+    return { ...clearEarlyResults(answered, null), removedReadings: [id] };
+  });
 
 export const setNextCheck = (store: AppStore, day: Day | null, details: AppointmentDetails = {}) =>
   store.write(async (context) => {
