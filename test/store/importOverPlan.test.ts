@@ -2,6 +2,7 @@ import { listUpcomingPauses } from '../../src/diary/plan/pause';
 import { findPlanEnd } from '../../src/diary/plan/planEnd';
 import { addDays } from '../../src/diary/time/day';
 import { confirmDose } from '../../src/store/intake/intakes';
+import { readPlanOutlook } from '../../src/store/plan/outlook';
 import { createCsvFile } from '../../src/store/transfer/exportFiles';
 import { createPatient, createPatientWithPlan } from '../support/patient';
 import { importCsv, previewCsv } from '../support/transfer';
@@ -183,4 +184,23 @@ test('every time of a dose taken in two parts survives export and import', async
     earlierTimes: ['2027-03-01T08:00:00.000+00:00'],
     takenAt: '2027-03-01T20:00:00.000+00:00',
   });
+});
+
+test('coming doses that change their unit and amount are worded as two plans', async () => {
+  const app = await createPatient({ unit: 'mg' });
+  const rows = [
+    '2027-03-05,3 mg,',
+    '2027-03-06,3 mg,',
+    '2027-03-07,1 tablet,5',
+    '2027-03-08,1 tablet,5',
+  ];
+  await importCsv(app, ['date,dose,strength_mg', ...rows].join('\n'), ALL);
+  const { localization, profile } = app.state;
+  const { plans } = await readPlanOutlook(app.store);
+  expect(
+    plans.map((plan) => [plan.startDate, ...localization.f.describePlan(plan, profile)]),
+  ).toEqual([
+    ['2027-03-05', '3\u00a0mg every day'],
+    ['2027-03-07', '5\u00a0mg every day'],
+  ]);
 });

@@ -31,12 +31,14 @@ export function findScheduledQuantity(schedules: readonly Schedule[], day: Day):
 
 const countDays = (period: Period) => daysBetween(period.startDate, toSpan(period).to) + 1;
 
+const isRepeating = (segment: Schedule) => countDays(segment) > segment.cycle.length;
+
 function createPlan(segments: Plan['segments']): Plan {
   const [firstSegment] = segments;
   const lastSegment = segments.at(-1) ?? firstSegment;
   const isSingleWeek = segments.length === 1 && firstSegment.cycle.length === DAYS_PER_WEEK;
   const isPattern = (segment: Schedule) =>
-    countDays(segment) >= (isSingleWeek ? DAYS_PER_WEEK : segment.cycle.length + 1);
+    isSingleWeek ? countDays(segment) >= DAYS_PER_WEEK : isRepeating(segment);
   const patternIndex = segments.findIndex(isPattern);
   const datedSegments = patternIndex === -1 ? segments : segments.slice(0, patternIndex);
   return {
@@ -56,14 +58,27 @@ function createPlan(segments: Plan['segments']): Plan {
   };
 }
 
-/** A plan that another one interrupts is returned once for each of its periods. */
+/** True if `next` has the amounts that `pattern` would give if it went on. */
+const continuesPattern = (next: Schedule, pattern: Schedule) =>
+  next.cycle.length === pattern.cycle.length &&
+  next.cycle.every((_, index) => {
+    const day = addDays(next.startDate, index);
+    return isSameQuantity(getScheduledQuantity(next, day), getScheduledQuantity(pattern, day));
+  });
+
+/**
+ * A plan that another one interrupts is returned once for each of its periods. So is an imported
+ * one whose amounts change after a pattern, because the wording of a plan ends with its pattern.
+ */
 export function groupPlans(sortedSchedules: readonly Schedule[]): Plan[] {
   const groups: Plan['segments'][] = [];
   for (const schedule of sortedSchedules) {
     const group = groups.at(-1);
+    const pattern = group?.find(isRepeating);
     const isContinuation =
       group?.[0].planId === schedule.planId &&
-      group.at(-1)?.endDate === addDays(schedule.startDate, -1);
+      group.at(-1)?.endDate === addDays(schedule.startDate, -1) &&
+      (!pattern || continuesPattern(schedule, pattern));
     if (isContinuation) group.push(schedule);
     else groups.push([schedule]);
   }
