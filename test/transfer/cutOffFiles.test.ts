@@ -1,6 +1,6 @@
 import { createCsvFile } from '../../src/store/transfer/exportFiles';
 import { createPatient } from '../support/patient';
-import { describeDoses, importCsv, readCsv, readImportFixture } from '../support/transfer';
+import { importCsv, readCsv, readImportFixture } from '../support/transfer';
 
 let app;
 beforeAll(async () => {

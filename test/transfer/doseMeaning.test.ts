@@ -1,5 +1,5 @@
 import { createPatient } from '../support/patient';
-import { describeDoses, readCsv, readImportFixture } from '../support/transfer';
+import { describeDoses, readCsv } from '../support/transfer';
 
 let app;
 beforeAll(async () => {

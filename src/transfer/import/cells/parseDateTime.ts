@@ -1,6 +1,6 @@
 import { normalizeSearchText } from '../../../diary/tablets/drugs';
 import { type Day, getWeekday, isDay } from '../../../diary/time/day';
-import { isTime, type Time } from '../../../diary/time/instant';
+import type { Time } from '../../../diary/time/instant';
 import type { DateOrder } from '../types';
 import { findMonthNumber, findWeekdayNumbers } from './vocabulary';
 

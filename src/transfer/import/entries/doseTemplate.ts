@@ -1,5 +1,6 @@
 import { getLimits } from '../../../diary/amounts/limits';
 import type { Medicine } from '../../../diary/model';
+import { UNCONFIRMED } from '../../../diary/plan/dose';
 import type { Day } from '../../../diary/time/day';
 import { memoize } from '../../../memoize';
 import { UNPLANNED } from '../../export/exportFormat';
@@ -27,11 +28,7 @@ export const createImportedDose = (
   drug: medicine.drug,
   unit: medicine.unit,
   strength: medicine.strength,
-  outcome: 'unconfirmed',
-  takenAt: null,
-  earlierTimes: null,
-  takenAmount: null,
-  late: false,
+  ...UNCONFIRMED,
   note: null,
   pause: null,
   isCycleSkip: false,
