@@ -71,6 +71,11 @@ describe('with a 256 MB heap', () => {
       'tooManyRows',
       () => declareFileSize((digits) => `fileSize: ${digits}\n`, CSV_START + fillFile('\n1,1')),
     ],
+    [
+      'with a million short lines after a long quoted cell',
+      'tooManyRows',
+      () => `${CSV_START}"${'a\n'.repeat(600_000)}"${'\na'.repeat(1_000_000)}`,
+    ],
     ['of one huge line', 'noRows', () => fillFile('a')],
     ['with millions of delimiters', 'tooManyCells', () => CSV_START + fillFile('ab,')],
     ['with millions of quotation marks', 'tooManyCells', () => CSV_START + fillFile('"a')],

@@ -29,7 +29,7 @@ async function collectEntries(parsedRows: readonly ParsedRow[]) {
     readings.push(...rowReadings.filter((reading) => !isCopiedReading(reading, datedRow.row)));
   }
   await visitInBatches(parsedRows, (parsedRow) => {
-    doses.push(...parsedRow.doses);
+    for (const dose of parsedRow.doses) doses.push(dose);
     if (parsedRow.readings.length > 0) addReadings(parsedRow);
     if (parsedRow.spanningNote) spanningNotes.push(parsedRow.spanningNote);
   });

@@ -111,7 +111,7 @@ async function parseRows(
     if (quoteError && !isCutInsideQuotes) throw new FileError('unclosedQuote', quoteError.line);
     const lastRow = blockRows.at(-1);
     if (isCutInsideQuotes && lastRow?.line === lastLine) lastRow.isCutOff = true;
-    rows.push(...blockRows);
+    for (const row of blockRows) rows.push(row);
     if (rows.length > limitFactor * MAX_ROW_COUNT + HEADER_SEARCH_ROW_COUNT)
       throw new FileError('tooManyRows');
 
