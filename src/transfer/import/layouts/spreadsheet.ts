@@ -6,7 +6,7 @@ import { isNegatedStatusHeader, parseHeader } from '../cells/parseHeader';
 import type { Columns, Field, Row, Table } from '../types';
 import { isColumnFilled, listColumnValues } from './columnCells';
 import { AMOUNT_FIELDS, findDateIndex } from './detectColumns';
-import { BLANK_FIELDS, type Layout, type RowFields, type RowText } from './layout';
+import type { Layout, RowFields, RowText } from './layout';
 import { createShapeValidator } from './rowShape';
 import { findWeekdayColumns } from './weekdayColumns';
 
@@ -56,43 +56,53 @@ export function readSpreadsheet(table: Table, columns: Columns): Layout {
     columns.indexOf('comment'),
   );
 
-  const sources = header.map((label) => parseHeader(label).source ?? null);
-  const blankFields = { ...BLANK_FIELDS, measuredAt: columns.includes('measuredAt') ? '' : null };
+  const commentIndexes = listIndexes('comment');
+  const inrColumns = listIndexes('inr').map((index) => ({
+    index,
+    source: parseHeaderAt(index).source ?? null,
+  }));
 
-  function negateStatus(cell: string): string {
-    const status = parseStatus(cell);
+  function readStatus(cells: string[]): string {
+    const cell = getValue(cells, statusIndex);
+    const status = isStatusNegated && parseStatus(cell);
     if (!status) return cell;
     return status === 'taken' || parseDoseWord(cell) === 'forgotten' ? 'not taken' : '';
   }
 
-  function addInr(fields: RowFields, { cells }: Row, index: number): void {
-    const text = getValue(cells, index);
-    if (text) fields.inrs = [...fields.inrs, { text, source: sources[index] ?? null }];
-  }
-
-  function addComment(fields: RowFields, { cells, line }: Row, index: number): void {
-    const text = unescapeFormula(getText(cells, index));
-    if (!isOwnExport && hasEmbeddedRow(text, table, dayIndex))
+  function readComment({ cells, line }: Row): string {
+    const comment = commentIndexes
+      .map((index) => unescapeFormula(getText(cells, index)))
+      .filter(Boolean)
+      .join('; ');
+    if (!isOwnExport && hasEmbeddedRow(comment, table, dayIndex))
       throw new FileError('unclosedQuote', line);
-    fields.comment = [fields.comment, text].filter(Boolean).join('; ');
+    return comment;
   }
 
   function readFields(row: Row, hasTimeTaken: boolean): RowFields {
     const { cells } = row;
-    const fields: RowFields = { ...blankFields };
-    columns.forEach((field, index) => {
-      if (!cells[index] || !field) return;
-      if (field === 'date' || field === 'takenAt' || field === 'weekdayDose') return;
-      if (field === 'inr') addInr(fields, row, index);
-      else if (field === 'comment') addComment(fields, row, index);
-      else if (field === 'drug') fields.drug = readDrugCell(cells, index);
-      else if (field === 'pauseReason') fields.pauseReason = unescapeFormula(getText(cells, index));
-      else fields[field] = getValue(cells, index);
-    });
-    if (isTimeStatus && hasTimeTaken) fields.status = 'taken';
-    else if (isStatusNegated) fields.status = negateStatus(fields.status);
-    fields.weekdayDoses = weekdayIndexes?.map((index) => getValue(cells, index)) ?? null;
-    return fields;
+    const readField = (field: Field) => getValue(cells, columns.indexOf(field));
+    return {
+      time: readField('time'),
+      scheduledTime: readField('scheduledTime'),
+      measuredAt: columns.includes('measuredAt') ? readField('measuredAt') : null,
+      earlierTimes: readField('earlierTimes'),
+      dose: readField('dose'),
+      plannedDose: readField('plannedDose'),
+      weekdayDoses: weekdayIndexes?.map((index) => getValue(cells, index)) ?? null,
+      weeklyTotal: readField('weeklyTotal'),
+      unit: readField('unit'),
+      status: isTimeStatus && hasTimeTaken ? 'taken' : readStatus(cells),
+      drug: readDrugCell(cells, drugIndex),
+      strength: readField('strength'),
+      inrs: inrColumns
+        .map(({ index, source }) => ({ text: getValue(cells, index), source }))
+        .filter(({ text }) => text),
+      source: readField('source'),
+      comment: readComment(row),
+      noteUntil: readField('noteUntil'),
+      pauseReason: unescapeFormula(getText(cells, pauseReasonIndex)),
+    };
   }
 
   function readTakenAt(cells: string[]): string | null {
