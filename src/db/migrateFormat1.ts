@@ -12,9 +12,10 @@ import type { Profile, Reading } from '../diary/model';
 import type { DoseFields } from '../diary/plan/dose';
 import { PROFILE_DEFAULTS } from '../diary/profile';
 import type { Day } from '../diary/time/day';
-import { saveChange, upsertRecords } from './saveChange';
+import { saveChange } from './saveChange';
 import type { Db } from './schema';
 import { VERSION_2_STATEMENTS } from './schemaVersion2';
+import { upsertRecords } from './upsertRecords';
 
 const FORMAT_1_TABLES = [
   'profile',

@@ -1,68 +1,23 @@
-import { CompiledQuery, sql } from 'kysely';
+import { sql } from 'kysely';
 
 import type { OnProgress } from '../batches';
 import { RECORD_LISTS } from '../diary/change';
-import type { Change } from '../diary/model';
-import { getEarlierDay } from '../diary/time/day';
-import { type Db, DECODERS, encodeValue } from './schema';
+import type { Change, Intake } from '../diary/model';
+import { type Day, getEarlierDay } from '../diary/time/day';
+import { type Db, encodeValue } from './schema';
+import { INTAKE_COLUMNS, SHARED_INTAKE_COLUMNS, splitIntakes } from './splitIntakes';
+import { upsertRecords } from './upsertRecords';
 
 /** SQLite allows 32,766 parameters per statement. */
 const ROWS_PER_STATEMENT = 1000;
 
-type Fields = Record<string, unknown>;
-
-// These two run for every value of a bulk save, where a callback would cost more than its body.
-function hasSeveralValues(records: readonly Fields[], column: string): boolean {
-  const firstValue = records[0]?.[column];
-  for (let index = records.length - 1; index > 0; index--) {
-    if ((records[index] as Fields)[column] !== firstValue) return true;
-  }
-  return false;
-}
-
-function listValuesByRow(records: readonly Fields[], columns: string[]): unknown[] {
-  const [rowCount, columnCount] = [records.length, columns.length];
-  const values = new Array<unknown>(rowCount * columnCount);
-  columns.forEach((column, columnIndex) => {
-    const isEncoded = column in DECODERS;
-    for (let rowIndex = 0; rowIndex < rowCount; rowIndex++) {
-      const value = (records[rowIndex] as Fields)[column];
-      values[rowIndex * columnCount + columnIndex] = isEncoded ? encodeValue(value) : value;
-    }
-  });
-  return values;
-}
-
-/**
- * The SQL is assembled as text, because Kysely's builder costs more per row than the insert.
- * A column with one value for the whole batch is bound once, which halves the cost of an import.
- */
-export async function upsertRecords(
-  db: Db,
-  table: string,
-  key: string,
-  records: readonly Fields[],
-) {
-  const firstRecord = records[0] ?? {};
-  const columns = Object.keys(firstRecord);
-  // `values` needs at least one column.
-  const rowColumns = columns.filter(
-    (column, index) => index === 0 || hasSeveralValues(records, column),
-  );
-  const batchColumns = columns.filter((column) => !rowColumns.includes(column));
-  const parameters = batchColumns
-    .map((column) => encodeValue(firstRecord[column]))
-    .concat(listValuesByRow(records, rowColumns));
-  const rowPlaceholders = `(${rowColumns.map(() => '?').join()})`;
-  const statement = `insert into "${table}" (${[...batchColumns, ...rowColumns].join()})
-    select ${'?, '.repeat(batchColumns.length)}* from (values ${records.map(() => rowPlaceholders).join()}) where true
-    on conflict (${key}) do update set ${columns.map((column) => `${column} = excluded.${column}`).join()}`;
-  await db.executeQuery(CompiledQuery.raw(statement, parameters));
-}
-
 /** Other tables do this in a trigger, which for intakes would run for each day of a history. */
-async function invalidateStockCheckpoints(db: Db, { intakes = [], removedIntakes = [] }: Change) {
-  const dates = intakes.map(({ date }) => date).concat(removedIntakes);
+async function invalidateStockCheckpoints(
+  db: Db,
+  intakes: Intake[],
+  removedDates: readonly Day[] = [],
+) {
+  const dates = intakes.map(({ date }) => date).concat(removedDates);
   if (dates.length === 0) return;
   const firstDate = dates.reduce(getEarlierDay);
   await sql`delete from stockCheckpoints where untilDate > ${firstDate}`.execute(db);
@@ -73,10 +28,24 @@ export async function saveChange(db: Db, change: Change, onProgress?: OnProgress
   const { removeAll, profile, deviceState } = change;
   if (removeAll || profile) await db.deleteFrom('profile').execute();
   if (profile) await upsertRecords(db, 'profile', 'rowid', [profile]);
-  await invalidateStockCheckpoints(db, change);
+  const { similarIntakes, otherIntakes } = splitIntakes(change.intakes ?? []);
+  await invalidateStockCheckpoints(
+    db,
+    similarIntakes.slice(0, 1).concat(otherIntakes),
+    change.removedIntakes,
+  );
 
-  const total = RECORD_LISTS.reduce((sum, { name }) => sum + (change[name]?.length ?? 0), 0);
-  let saved = 0;
+  const totalCount = RECORD_LISTS.reduce((sum, { name }) => sum + (change[name]?.length ?? 0), 0);
+  let savedCount = 0;
+  const upsertInBatches: typeof upsertRecords = async (db, table, key, records, options) => {
+    for (let startIndex = 0; startIndex < records.length; startIndex += ROWS_PER_STATEMENT) {
+      const batch = records.slice(startIndex, startIndex + ROWS_PER_STATEMENT);
+      await upsertRecords(db, table, key, batch, options);
+      savedCount += batch.length;
+      if (totalCount > ROWS_PER_STATEMENT) onProgress?.(savedCount / totalCount);
+    }
+  };
+
   for (const { name: table, key, removal } of RECORD_LISTS) {
     const removed = removal && change[removal];
     if (removeAll) await db.deleteFrom(table).execute();
@@ -84,12 +53,14 @@ export async function saveChange(db: Db, change: Change, onProgress?: OnProgress
       const keys = sql`select value from json_each(${JSON.stringify(removed)})`;
       await sql`delete from ${sql.table(table)} where ${sql.ref(key)} in (${keys})`.execute(db);
     }
-    const records = change[table] ?? [];
-    for (let start = 0; start < records.length; start += ROWS_PER_STATEMENT) {
-      const batch = records.slice(start, start + ROWS_PER_STATEMENT);
-      await upsertRecords(db, table, key, batch);
-      saved += batch.length;
-      if (total > ROWS_PER_STATEMENT) onProgress?.(saved / total);
+    if (table === 'intakes') {
+      await upsertInBatches(db, table, key, similarIntakes, {
+        columns: INTAKE_COLUMNS,
+        sharedColumns: SHARED_INTAKE_COLUMNS,
+      });
+      await upsertInBatches(db, table, key, otherIntakes, { columns: INTAKE_COLUMNS });
+    } else {
+      await upsertInBatches(db, table, key, change[table] ?? []);
     }
   }
 

@@ -7,8 +7,8 @@ import {
   type StockCheckpoint,
 } from '../diary/supply/stockUse';
 import { type Day, MIN_DAY } from '../diary/time/day';
-import { upsertRecords } from './saveChange';
 import type { Db } from './schema';
+import { upsertRecords } from './upsertRecords';
 
 /** Returns the combinations that reach `from`, in order of `startDate`. */
 export const selectCombinationsFrom = (db: Db, from: Day) =>
