@@ -11,6 +11,14 @@ test.each([
   ['2026-3-1', false],
 ])('%s is a day: %s', (text, valid) => expect(isDay(text)).toBe(valid));
 
+test('each month has only its own number of days', () => {
+  const numbers = Array.from({ length: 33 }, (_, index) => String(index).padStart(2, '0'));
+  const countDays = (month) => numbers.filter((day) => isDay(`2027-${month}-${day}`)).length;
+  expect(numbers.slice(1, 13).map(countDays)).toEqual([
+    31, 28, 31, 30, 31, 30, 31, 31, 30, 31, 30, 31,
+  ]);
+});
+
 test.each([
   ['2027-03-04', 1],
   ['2027-01-31', 2],

@@ -22,13 +22,14 @@ export const addDays = (day: Day, count: number): Day => fromDayIndex(toDayIndex
 
 export const daysBetween = (from: Day, to: Day): number => toDayIndex(to) - toDayIndex(from);
 
-const DAY_IN_ANY_MONTH = /^\d\d\d\d-(?:0[1-9]|1[0-2])-(?:0[1-9]|1\d|2[0-8])$/;
-const DAY_AT_MONTH_END = /^\d\d\d\d-(?:0[1-9]|1[0-2])-(?:29|30|31)$/;
+const DAY_IN_ANY_YEAR =
+  /^\d\d\d\d-(?:(?:0[1-9]|1[0-2])-(?:0[1-9]|1\d|2[0-8])|(?:0[13-9]|1[0-2])-(?:29|30)|(?:0[13578]|1[02])-31)$/;
+const LEAP_DAY = /^\d\d\d\d-02-29$/;
 
 export const isDay = (text: string): text is Day =>
-  DAY_IN_ANY_MONTH.test(text) ||
-  // Date parses 30 February as a day in March.
-  (DAY_AT_MONTH_END.test(text) && new Date(text).getUTCDate() === Number(text.slice(8)));
+  DAY_IN_ANY_YEAR.test(text) ||
+  // In any other year, Date parses it as a day in March.
+  (LEAP_DAY.test(text) && new Date(text).getUTCDate() === 29);
 
 export const getEarlierDay = (a: Day, b: Day): Day => (a < b ? a : b);
 

@@ -105,21 +105,7 @@ function matchDateTime(text: string, { dateOrder, currentYear }: DateOptions): D
   return null;
 }
 
-/** The form that programs write needs no search through `DATE_FORMATS`. */
-function parseIsoDateTime(cell: string): ParsedDateTime | null {
-  const day = cell.slice(0, ISO_DAY_LENGTH);
-  if (!isDay(day)) return null;
-  if (day === cell) return { day, timeOfDay: null };
-  const separator = cell[ISO_DAY_LENGTH];
-  const hasTime = separator === 'T' || separator === ' ';
-  const timeOfDay = hasTime ? parseTime(cell.slice(ISO_DAY_LENGTH + 1)) : null;
-  return timeOfDay && { day, timeOfDay };
-}
-
-/** Parses a date with an optional weekday before it and time after it. Null if it is invalid. */
-export function parseDateTime(cell: string, options: DateOptions): DateTimeResult {
-  const isoDateTime = parseIsoDateTime(cell);
-  if (isoDateTime) return isoDateTime;
+function parseAnyFormat(cell: string, options: DateOptions): DateTimeResult {
   if (cell.length > MAX_CELL_LENGTH || !/[\d０-９]/.test(cell)) return null;
   const text = normalizeSearchText(cell);
   if (text.length > MAX_CELL_LENGTH) return null;
@@ -132,6 +118,35 @@ export function parseDateTime(cell: string, options: DateOptions): DateTimeResul
   if (!dateTime || dateTime === 'dateOrderRequired') return dateTime;
   // A contradicting weekday means a typing error or the wrong day and month order.
   return weekdays.includes(getWeekday(dateTime.day)) ? dateTime : null;
+}
+
+/** The form that programs write needs no search through `DATE_FORMATS`. */
+function parseIsoDateTime(cell: string): ParsedDateTime | null {
+  const separator = cell[ISO_DAY_LENGTH];
+  if (separator !== 'T' && separator !== ' ') return null;
+  const day = cell.slice(0, ISO_DAY_LENGTH);
+  if (!isDay(day)) return null;
+  const timeOfDay = parseTime(cell.slice(ISO_DAY_LENGTH + 1));
+  return timeOfDay && { day, timeOfDay };
+}
+
+const PADDED_DATE = /^(\d\d)[./-](\d\d)[./-](\d\d\d\d)$/;
+
+/** Nor does the form that spreadsheets write. Gives "2026-03-04" for "04/03/2026". */
+function reorderPaddedDate(cell: string, dateOrder: DateOrder): string | null {
+  const match = PADDED_DATE.exec(cell);
+  const { year, month, day } = GROUP_INDEXES[dateOrder];
+  return match && `${match[year]}-${match[month]}-${match[day]}`;
+}
+
+/** Parses a date with an optional weekday before it and time after it. Null if it is invalid. */
+export function parseDateTime(cell: string, options: DateOptions): DateTimeResult {
+  if (cell.length === ISO_DAY_LENGTH) {
+    if (isDay(cell)) return { day: cell, timeOfDay: null };
+    const day = options.dateOrder && reorderPaddedDate(cell, options.dateOrder);
+    if (day && isDay(day)) return { day, timeOfDay: null };
+  }
+  return parseIsoDateTime(cell) ?? parseAnyFormat(cell, options);
 }
 
 /** True if `cell` has the form of a date, in any day and month order. */
