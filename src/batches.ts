@@ -17,12 +17,13 @@ export async function yieldIfDue(): Promise<void> {
 
 /**
  * Calls `visit` for each of `items`, yielding to the event loop between batches. Stops at the
- * first result that is not undefined, and returns it.
+ * first result that is not undefined, and returns it. If `visit` throws, `handleError` gives the result.
  */
 export async function visitInBatches<Item, Result = void>(
   items: readonly Item[],
   visit: (item: Item, index: number) => Result | undefined,
   onProgress?: OnProgress,
+  handleError?: (item: Item, error: unknown) => Result | undefined,
 ): Promise<Result | undefined> {
   // The work around a long list is usually long too, so it also yields before and after.
   const isLong = items.length > BATCH_SIZE;
@@ -31,7 +32,13 @@ export async function visitInBatches<Item, Result = void>(
     if (isLong) await yieldIfDue();
     const endIndex = Math.min(startIndex + BATCH_SIZE, items.length);
     for (let index = startIndex; index < endIndex; index++) {
-      const result = visit(items[index] as Item, index);
+      let result;
+      try {
+        result = visit(items[index] as Item, index);
+      } catch (error) {
+        if (!handleError) throw error;
+        result = handleError(items[index] as Item, error);
+      }
       if (result !== undefined) return result;
     }
   }

@@ -12,7 +12,7 @@ import {
   readTableFile,
   saveImport,
 } from '../../src/store/transfer/importFile';
-import { DEFAULT_IMPORT_OPTIONS } from '../../src/transfer/import/change/reviewImport';
+import { DEFAULT_IMPORT_OPTIONS } from '../../src/transfer/import/change/options';
 import type {
   ImportAnswers,
   ImportQuestion,

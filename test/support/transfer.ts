@@ -14,7 +14,7 @@ import {
   readRestoreTarget,
   saveRestore,
 } from '../../src/store/transfer/restore';
-import { DEFAULT_IMPORT_OPTIONS } from '../../src/transfer/import/change/reviewImport';
+import { DEFAULT_IMPORT_OPTIONS } from '../../src/transfer/import/change/options';
 import { loadFflate, loadSheetJs } from '../../src/transfer/import/table/lazyLibraries';
 import { createPickedFile } from '../stubs/files';
 

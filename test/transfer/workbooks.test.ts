@@ -56,6 +56,16 @@ describe.each([
   });
 });
 
+test('a line break in a cell reads as it does in a CSV file', async () => {
+  const rows = [
+    ['Date', 'INR', 'Comment'],
+    [DAY, 2.4, 'Cold\rand cough'],
+  ];
+  expect((await readWorkbook({ Log: rows }, { bookType: 'xls' })).readings).toMatchObject([
+    { comment: 'Cold\nand cough' },
+  ]);
+});
+
 test("a formula's floating-point noise is no error", async () => {
   expect(
     await readWorkbook({ Log: [HEADER, [DAY, 5 - 4.9 - 0.1, 1.1 + 1.2000000000000003]] }),

@@ -115,7 +115,13 @@ export const resolveDay = (records: DayRecords, day: Day): Dose | undefined =>
   createDayResolver(records)(day);
 
 /** Returns `MAX_DAY` if there is no record. */
-function getFirstRecordDate({ intakes, pauses, overrides, schedules, notes }: DayRecords): Day {
+export function getFirstRecordDate({
+  intakes,
+  pauses,
+  overrides,
+  schedules,
+  notes,
+}: DayRecords): Day {
   return [
     intakes[0]?.date,
     overrides[0]?.date,

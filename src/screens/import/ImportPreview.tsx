@@ -3,10 +3,7 @@ import { type ReactNode, useCallback, useMemo, useState } from 'react';
 import { compareByDate, groupConsecutiveDays } from '../../diary/time/day';
 import type { AppStore } from '../../store/state';
 import { type ImportRequest, previewImport, saveImport } from '../../store/transfer/importFile';
-import {
-  DEFAULT_IMPORT_OPTIONS,
-  type ImportOptions,
-} from '../../transfer/import/change/reviewImport';
+import { DEFAULT_IMPORT_OPTIONS, type ImportOptions } from '../../transfer/import/change/options';
 import type { ImportEntries, Table } from '../../transfer/import/types';
 import { Button } from '../../ui/Button';
 import { useLocalization } from '../../ui/environment';

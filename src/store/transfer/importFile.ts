@@ -3,11 +3,8 @@ import type { Measure } from '../../diary/amounts/amount';
 import type { Diary } from '../../diary/model';
 import { assertValid } from '../../diary/validation';
 import { detectFileKind } from '../../transfer/fileKind';
-import {
-  type ImportOptions,
-  type ImportReview,
-  reviewImport,
-} from '../../transfer/import/change/reviewImport';
+import { type ImportOptions } from '../../transfer/import/change/options';
+import { type ImportReview, reviewImport } from '../../transfer/import/change/reviewImport';
 import { readEntries } from '../../transfer/import/entries/readEntries';
 import { readTables } from '../../transfer/import/table/readTables';
 import type { ImportAnswers, ImportEntries, Table, Tables } from '../../transfer/import/types';

@@ -8,6 +8,7 @@ import type { ValidationReason } from '../../diary/validation';
 /** `line` is 1-based. `sheet` is set if the file has several sheets, or is a zip of several files. */
 export type RowLocation = { line: number; sheet?: string };
 
+/** A line break within a cell is always `\n`. */
 export type Row = RowLocation & { cells: string[]; isCutOff?: boolean };
 
 export type Table = {
@@ -79,12 +80,15 @@ export type ImportContext = {
 
 export type CellExcerpt = RowLocation & { value: string };
 
+/** A question that is shown with the cell that raised it. */
+export type CellQuestion =
+  { kind: 'dateOrder' | 'doseMeaning' | 'unit' } | { kind: 'strength'; medicineName: string };
+
 export type ImportQuestion =
   | { kind: 'columns'; detected: Columns }
   | { kind: 'medicineColumn' | 'amountColumn'; columnIndex: number }
   | { kind: 'medicine'; names: string[] }
-  | (CellExcerpt & { kind: 'dateOrder' | 'doseMeaning' | 'unit' })
-  | (CellExcerpt & { kind: 'strength'; medicineName: string });
+  | (CellExcerpt & CellQuestion);
 
 export type RowProblem =
   | 'dateInvalid'

@@ -33,6 +33,9 @@ export function createSkippedRow(row: RowLocation, error: unknown): SkippedRow {
 
 export const isFilled = (cell: string): boolean => cell.trim() !== '';
 
+export const normalizeLineBreaks = (text: string): string =>
+  text.includes('\r') ? text.replace(/\r\n/g, '\n').replace(/\r/g, '\n') : text;
+
 const PLACEHOLDERS = new Set(['-', '--', '---', '–', '—', 'n/a', '#n/a', 'na', 'null', 'nan']);
 const MAX_PLACEHOLDER_LENGTH = 4;
 

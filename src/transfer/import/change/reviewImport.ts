@@ -1,29 +1,11 @@
 import { type OnProgress, visitInBatches } from '../../../batches';
 import type { Change, DayRecords, Dose, Reading, RecordContext } from '../../../diary/model';
-import { hasDose, isDue, isUpcoming } from '../../../diary/plan/dose';
-import { createDayResolver } from '../../../diary/plan/resolveDay';
 import { compareByDate, type Day, groupByDate } from '../../../diary/time/day';
-import { findCoveringPeriod } from '../../../diary/time/period';
-import type { ImportedDose, ImportedReading, ImportEntries } from '../types';
-import { compareDay, type DayComparison } from './compareDay';
+import type { ImportedReading, ImportEntries } from '../types';
 import { hasSameReadings, overwriteReadings } from './compareReadings';
-import { createDayChange, type SavedDay } from './dayChange';
+import type { ImportOptions } from './options';
+import { reviewDoses } from './reviewDoses';
 import { type DatedNote, reviewSpanningNotes, toDatedNote } from './reviewNotes';
-
-export type ImportOptions = {
-  /** Applies to past doses that have no status. */
-  markPastTaken: boolean;
-  includeUpcoming: boolean;
-  /** For pauses from today on. Until the patient answers, the review includes them. */
-  includePauses?: boolean;
-  overwriteDuplicates: boolean;
-};
-
-export const DEFAULT_IMPORT_OPTIONS: ImportOptions = {
-  markPastTaken: true,
-  includeUpcoming: false,
-  overwriteDuplicates: false,
-};
 
 type ExistingRecords = DayRecords & { readings: Reading[] };
 
@@ -53,98 +35,6 @@ export type ImportReview = {
   /** `markPastTaken` applies to at least one dose. */
   hasPastWithoutStatus: boolean;
 };
-
-const ID_COUNTER_START = 100_000;
-
-/** Replaces the last six digits of one UUID with a counter, which saves a native call per dose. */
-function createIdSequence(uuid: string): () => string {
-  const prefix = uuid.slice(0, -6);
-  let counter = ID_COUNTER_START;
-  return () => prefix + counter++;
-}
-
-function createIncomingDose(
-  imported: ImportedDose,
-  markPastTaken: boolean,
-  { now, newId }: RecordContext,
-): Dose {
-  const defaultOutcome = markPastTaken && imported.date < now.day ? 'taken' : 'unconfirmed';
-  const outcome = hasDose(imported) ? (imported.outcome ?? defaultOutcome) : 'unconfirmed';
-  return {
-    id: newId(),
-    date: imported.date,
-    amount: imported.amount,
-    drug: imported.drug,
-    unit: imported.unit,
-    strength: imported.strength,
-    scheduleId: null,
-    source: imported.pause ? 'pause' : 'override',
-    outcome,
-    takenAt: outcome === 'taken' ? imported.takenAt : null,
-    earlierTimes: outcome === 'taken' ? imported.earlierTimes : null,
-    takenAmount: imported.takenAmount,
-    late: outcome === 'taken' && imported.late,
-    note: imported.note,
-    createdAt: now.instant,
-    updatedAt: now.instant,
-  };
-}
-
-/** A spreadsheet, like the first release's export, writes a coming pause as plain Skips. */
-function markImplicitPause(
-  imported: ImportedDose,
-  old: Dose | undefined,
-  today: Day,
-): ImportedDose {
-  const isPause =
-    imported.amount === 0 && !imported.isCycleSkip && imported.date >= today && old && isDue(old);
-  return isPause && !imported.pause ? { ...imported, pause: { reason: null } } : imported;
-}
-
-async function reviewDoses(
-  importedDoses: ImportedDose[],
-  existing: DayRecords,
-  options: ImportOptions,
-  context: RecordContext,
-  onProgress?: OnProgress,
-) {
-  const resolveDose = createDayResolver(existing);
-  const doseContext = { now: context.now, newId: createIdSequence(context.newId()) };
-  const savedDays: SavedDay[] = [];
-  const upcomingDoses: Dose[] = [];
-  const upcomingPauseDates: Day[] = [];
-  const differences: Record<'answered' | 'differs' | 'contradicts', Difference[]> = {
-    answered: [],
-    differs: [],
-    contradicts: [],
-  };
-  let unchangedCount = 0;
-
-  function reviewDose(fileDose: ImportedDose): void {
-    const { date } = fileDose;
-    const old = resolveDose(date);
-    const imported = markImplicitPause(fileDose, old, context.now.day);
-    const incoming = createIncomingDose(imported, options.markPastTaken, doseContext);
-    const { kind, next }: DayComparison = old
-      ? compareDay(old, incoming, imported, !!findCoveringPeriod(existing.pauses, date))
-      : { kind: 'added', next: incoming };
-    if (kind === 'unchanged') {
-      unchangedCount++;
-      return;
-    }
-    if (kind !== 'contradicts' && isUpcoming(next, context.now.day) && hasDose(next)) {
-      if (imported.pause) upcomingPauseDates.push(date);
-      else upcomingDoses.push(next);
-      if (imported.pause ? options.includePauses === false : !options.includeUpcoming) return;
-    }
-    if (old && kind !== 'added') differences[kind].push({ date, old: [old], next: [next] });
-    if (kind === 'differs' ? options.overwriteDuplicates : kind !== 'contradicts')
-      savedDays.push({ imported, old, next, isAnswer: kind === 'answered' });
-  }
-
-  await visitInBatches(importedDoses, reviewDose, onProgress);
-  return { savedDays, upcomingDoses, upcomingPauseDates, differences, unchangedCount };
-}
 
 async function reviewReadings(
   imported: ImportedReading[],
@@ -183,13 +73,11 @@ export async function reviewImport(
   context: RecordContext,
   onProgress?: OnProgress,
 ): Promise<ImportReview> {
-  const { savedDays, differences, ...doseReview } = await reviewDoses(
-    entries.doses,
-    existing,
-    options,
-    context,
-    onProgress,
-  );
+  const {
+    change: dayChange,
+    differences,
+    ...doseReview
+  } = await reviewDoses(entries.doses, existing, options, context, onProgress);
   const { readings, removedIds, ...readingReview } = await reviewReadings(
     entries.readings,
     existing.readings,
@@ -202,7 +90,6 @@ export async function reviewImport(
     options.overwriteDuplicates,
     context,
   );
-  const dayChange = await createDayChange(savedDays, existing, context);
   return {
     change: {
       ...dayChange,
@@ -210,12 +97,14 @@ export async function reviewImport(
       readings,
       removedReadings: removedIds,
     },
-    doses: savedDays.map(({ next }) => next),
+    doses: doseReview.doses,
     readings,
     spanningNotes: noteReview.notes.map(toDatedNote),
-    duplicates: differences.differs
-      .concat(readingReview.duplicates, noteReview.duplicates)
-      .sort(compareByDate),
+    duplicates: [
+      ...differences.differs,
+      ...readingReview.duplicates,
+      ...noteReview.duplicates,
+    ].sort(compareByDate),
     answeredDays: differences.answered,
     contradictions: differences.contradicts,
     upcomingDoses: doseReview.upcomingDoses,

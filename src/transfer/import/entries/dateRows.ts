@@ -6,7 +6,8 @@ import { isDateCell, type ParsedDateTime } from '../cells/parseDateTime';
 import { parseHeader } from '../cells/parseHeader';
 import type { Layout, RowFields, RowText } from '../layouts/layout';
 import type { CellExcerpt, ImportContext, ImportQuestion, Row, SkippedRow } from '../types';
-import { AmbiguousDateError, type TimeParser } from './timeParser';
+import { QuestionError } from './questionError';
+import type { TimeParser } from './timeParser';
 
 export type RowContext = ImportContext & {
   layout: Layout;
@@ -45,10 +46,12 @@ export async function dateRows(
 ): Promise<DatedRows | ImportQuestion> {
   const { layout, anticoagulants, timeParser, profile } = context;
   const defaultMedicine = { drug: layout.headerDrug ?? profile.drug, strength: null };
-  const result: DatedRows = { datedRows: [], skippedRows: [], leftOutCells: [] };
+  const datedRows: DatedRow[] = [];
+  const skippedRows: SkippedRow[] = [];
+  const leftOutCells: CellExcerpt[] = [];
   let extraRecordCount = 0;
 
-  function addRow(row: Row): void {
+  function addRow(row: Row): undefined {
     const { dateCell, takenAtCell, fields } = layout.readRow(row);
     const medicine = fields.drug ? (anticoagulants.get(fields.drug) ?? null) : defaultMedicine;
     if (!medicine && layout.origin !== 'appLog' && hasAmount(fields))
@@ -56,17 +59,17 @@ export async function dateRows(
     if (!medicine && fields.inrs.length === 0) return;
     if (!takenAtCell && !hasContent(fields)) {
       // A heading or remark typed into the date column.
-      if (dateCell && !isDateCell(dateCell)) result.leftOutCells.push(createExcerpt(row, dateCell));
+      if (dateCell && !isDateCell(dateCell)) leftOutCells.push(createExcerpt(row, dateCell));
       return;
     }
-    result.datedRows.push({
+    datedRows.push({
       row,
       dateCell,
       takenAtCell,
       fields,
       date: timeParser.parseDate(dateCell, 'dateInvalid'),
       medicine,
-      undatedRowCount: result.skippedRows.length,
+      undatedRowCount: skippedRows.length,
     });
     if (!fields.weekdayDoses && fields.inrs.length <= 1) return;
     // Weekday columns and further INR columns multiply the records that a row gives.
@@ -74,23 +77,20 @@ export async function dateRows(
     if (extraRecordCount > MAX_ROW_COUNT) throw new FileError('tooManyRows');
   }
 
-  function addOrSkipRow(row: Row): ImportQuestion | undefined {
-    try {
-      addRow(row);
-    } catch (error) {
-      if (error instanceof AmbiguousDateError) return error.toQuestion(row);
-      const skippedRow = createSkippedRow(row, error);
-      // The rows below another header may have other units or columns.
-      if (
-        skippedRow.reason === 'dateInvalid' &&
-        result.datedRows.length > 0 &&
-        isDateHeader(skippedRow.value)
-      )
-        throw new FileError('secondHeader', row.line);
-      result.skippedRows.push(skippedRow);
-    }
+  function handleError(row: Row, error: unknown): ImportQuestion | undefined {
+    if (error instanceof QuestionError) return error.toQuestion(row);
+    const skippedRow = createSkippedRow(row, error);
+    // The rows below another header may have other units or columns.
+    if (
+      skippedRow.reason === 'dateInvalid' &&
+      datedRows.length > 0 &&
+      isDateHeader(skippedRow.value)
+    )
+      throw new FileError('secondHeader', row.line);
+    skippedRows.push(skippedRow);
     return undefined;
   }
 
-  return (await visitInBatches(layout.rows, addOrSkipRow, onProgress)) ?? result;
+  const question = await visitInBatches(layout.rows, addRow, onProgress, handleError);
+  return question ?? { datedRows, skippedRows, leftOutCells };
 }

@@ -3,7 +3,7 @@ import { FileError, MAX_ROW_COUNT } from '../../inputFile';
 import { createExcerpt } from '../cells/parseCells';
 import type { ImportQuestion } from '../types';
 import type { DatedRow } from './dateRows';
-import type { ParsedRow } from './parseRow';
+import type { DayPart } from './rowEntries';
 
 const MIN_DOSE_COUNT = 3;
 
@@ -37,25 +37,21 @@ export function createDoseRepeater(datedRows: readonly DatedRow[]) {
   const nextDays = new Map<Day, Day | undefined>(days.map((day, index) => [day, days[index + 1]]));
   let repeatCount = 0;
 
-  return function repeatDose(parsedRow: ParsedRow): void {
-    const { fields, undatedRowCount } = parsedRow.datedRow;
-    const [dose] = parsedRow.doses;
-    const nextDay = dose && nextDays.get(dose.date);
-    if (!dose || dose.amount === null || !nextDay || fields.weekdayDoses) return;
-    if (rowsByDay.get(nextDay)?.undatedRowCount !== undatedRowCount) return;
+  return function repeatDose(part: DayPart): DayPart[] {
+    const { datedRow, dose } = part;
+    const nextDay = nextDays.get(dose.date);
+    if (dose.amount === null || !nextDay || datedRow.fields.weekdayDoses) return [part];
+    if (rowsByDay.get(nextDay)?.undatedRowCount !== datedRow.undatedRowCount) return [part];
     // Many rows on one day would each fill the same gap.
     repeatCount += daysBetween(dose.date, nextDay);
     if (repeatCount > MAX_ROW_COUNT) throw new FileError('tooManyRows');
+    const outcome = dose.outcome === 'notTaken' ? null : dose.outcome;
     const repeats = listDays({ from: addDays(dose.date, 1), to: addDays(nextDay, -1) }).map(
       (date) => ({
-        ...dose,
-        date,
-        outcome: dose.outcome === 'notTaken' ? null : dose.outcome,
-        takenAt: null,
-        late: false,
-        note: null,
+        datedRow,
+        dose: { ...dose, date, outcome, takenAt: null, late: false, note: null },
       }),
     );
-    parsedRow.doses = [dose, ...repeats];
+    return [part, ...repeats];
   };
 }

@@ -1,13 +1,11 @@
 import { getLimits } from '../../../diary/amounts/limits';
 import type { Medicine } from '../../../diary/model';
-import { UNCONFIRMED } from '../../../diary/plan/dose';
 import type { Day } from '../../../diary/time/day';
 import { memoize } from '../../../memoize';
 import { UNPLANNED } from '../../export/exportFormat';
 import type { NamedMedicine } from '../cells/medicineNames';
 import {
   CellError,
-  createExcerpt,
   parseDoseCell,
   parseDoseWord,
   parseStatus,
@@ -15,8 +13,9 @@ import {
   parseUnitCell,
 } from '../cells/parseCells';
 import type { RowFields } from '../layouts/layout';
-import type { ImportedDose, ImportQuestion } from '../types';
+import type { ImportedDose } from '../types';
 import type { DatedRow, RowContext } from './dateRows';
+import { QuestionError } from './questionError';
 
 export const createImportedDose = (
   date: Day,
@@ -28,7 +27,11 @@ export const createImportedDose = (
   drug: medicine.drug,
   unit: medicine.unit,
   strength: medicine.strength,
-  ...UNCONFIRMED,
+  outcome: 'unconfirmed',
+  takenAt: null,
+  earlierTimes: null,
+  takenAmount: null,
+  late: false,
   note: null,
   pause: null,
   isCycleSkip: false,
@@ -52,7 +55,7 @@ function getPlannedOnlyOutcome(
   return dose ? 'notTaken' : (statusOutcome ?? 'unconfirmed');
 }
 
-/** The returned function throws `CellError`. */
+/** The returned function throws `CellError` or `QuestionError`. */
 export function createTemplateParser({ layout, answers, profile }: RowContext) {
   const isOwnExport = layout.origin === 'ownExport';
   // In a column of ticks, a blank is a day that was not ticked.
@@ -64,18 +67,14 @@ export function createTemplateParser({ layout, answers, profile }: RowContext) {
   const readStatus = memoize(parseStatus);
   const readStrength = memoize(parseStrengthCell);
 
-  function parseMedicine(
-    { row, fields }: DatedRow,
-    named: NamedMedicine,
-    amountCell: string,
-  ): Medicine | ImportQuestion {
+  function parseMedicine(fields: RowFields, named: NamedMedicine, amountCell: string): Medicine {
     const { amount, unit: inlineUnit } = readAmount(amountCell);
     const rowUnit = fields.unit ? readUnit(fields.unit) : inlineUnit;
     if (inlineUnit && inlineUnit !== rowUnit)
       throw new CellError('unitInvalid', `${amountCell} ${fields.unit}`);
     const isSkip = amount === 0;
     const unit = rowUnit ?? layout.headerUnit ?? answers.unit ?? (isSkip ? profile.unit : null);
-    if (!unit) return { kind: 'unit', ...createExcerpt(row, amountCell) };
+    if (!unit) throw new QuestionError({ kind: 'unit' }, amountCell);
     const strength = fields.strength
       ? readStrength(fields.strength)
       : (named.strength ?? layout.headerStrength ?? null);
@@ -85,9 +84,9 @@ export function createTemplateParser({ layout, answers, profile }: RowContext) {
     const answer = strengthsByName?.has(fields.drug)
       ? strengthsByName.get(fields.drug)
       : answers.strength;
-    return answer === undefined
-      ? { kind: 'strength', medicineName: fields.drug, ...createExcerpt(row, amountCell) }
-      : { drug: named.drug, unit, strength: answer };
+    if (answer === undefined)
+      throw new QuestionError({ kind: 'strength', medicineName: fields.drug }, amountCell);
+    return { drug: named.drug, unit, strength: answer };
   }
 
   function parseStatusCell({ status }: RowFields) {
@@ -121,10 +120,7 @@ export function createTemplateParser({ layout, answers, profile }: RowContext) {
     dose.amount = planned?.amount ?? null;
   }
 
-  return function parseTemplate(
-    datedRow: DatedRow,
-    named: NamedMedicine,
-  ): DoseTemplate | ImportQuestion {
+  return function parseTemplate(datedRow: DatedRow, named: NamedMedicine): DoseTemplate {
     const { fields, date } = datedRow;
     // With no amount anywhere, a word such as "forgot" may be in the status column.
     const wordCell =
@@ -137,8 +133,7 @@ export function createTemplateParser({ layout, answers, profile }: RowContext) {
       return { ...template, dose: word && { ...dose, outcome: 'notTaken', note: wordCell } };
     }
 
-    const medicine = parseMedicine(datedRow, named, amountCell);
-    if ('kind' in medicine) return medicine;
+    const medicine = parseMedicine(fields, named, amountCell);
     const dose = createImportedDose(date.day, medicine, readAmount(amountCell).amount);
     if (dose.amount === 0) {
       if (word === 'pause' || readWord(fields.status) === 'pause')

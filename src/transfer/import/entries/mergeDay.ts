@@ -5,10 +5,7 @@ import type { Quantity } from '../../../diary/model';
 import { hasDose } from '../../../diary/plan/dose';
 import type { ImportedDose, SkippedRow } from '../types';
 import type { RowContext } from './dateRows';
-import type { ParsedRow } from './parseRow';
-
-/** One row's dose or note for a day. */
-export type DayPart = { parsedRow: ParsedRow; dose: ImportedDose };
+import type { DayPart } from './rowEntries';
 
 type MergeProblem = Extract<SkippedRow['reason'], 'conflictingDoses' | 'amountOverLimit'>;
 
@@ -21,7 +18,7 @@ const getQuantity = (dose: ImportedDose): Quantity => ({
 export const isDosePart = ({ dose }: DayPart): boolean =>
   hasDose(dose) || dose.outcome === 'notTaken';
 
-const getName = ({ parsedRow }: DayPart) => parsedRow.datedRow.fields.drug;
+const getName = ({ datedRow }: DayPart) => datedRow.fields.drug;
 
 /** Rows with equal amounts but different times or notes may be two intakes. */
 const isSameDose = (a: ImportedDose, b: ImportedDose): boolean =>
@@ -32,7 +29,7 @@ const isSameDose = (a: ImportedDose, b: ImportedDose): boolean =>
 
 /** Overlapping exports repeat rows. */
 function removeRepeats(parts: DayPart[]): DayPart[] {
-  const getKey = ({ parsedRow: { datedRow } }: DayPart) =>
+  const getKey = ({ datedRow }: DayPart) =>
     JSON.stringify([datedRow.dateCell, datedRow.takenAtCell, datedRow.fields]);
   return [...new Map(parts.map((part) => [getKey(part), part])).values()];
 }

@@ -4,22 +4,14 @@ import { appendText } from '../../../diary/text';
 import { addDays, getWeekday } from '../../../diary/time/day';
 import { getInstantDay } from '../../../diary/time/instant';
 import { ONGOING } from '../../export/exportFormat';
-import { CellError, parseInrCell, parseUnitCell } from '../cells/parseCells';
+import { CellError, createExcerpt, parseInrCell, parseUnitCell } from '../cells/parseCells';
 import { parseSource } from '../cells/parseHeader';
 import { BLANK_FIELDS, type RowFields } from '../layouts/layout';
-import type { ImportedDose, ImportedReading, ImportQuestion } from '../types';
+import type { CellExcerpt, ImportedDose, ImportedReading } from '../types';
 import type { DatedRow, RowContext } from './dateRows';
 import { createDoseParser } from './doseParser';
 import { createImportedDose } from './doseTemplate';
-
-export type ParsedRow = {
-  datedRow: DatedRow;
-  doses: ImportedDose[];
-  readings: readonly ImportedReading[];
-  spanningNote: NoteContent | null;
-  /** A filled cell that belongs to none of the row's entries, or ''. */
-  leftOutCell: string;
-};
+import type { RowEntries } from './rowEntries';
 
 /** Splits a row with weekday columns into one row for each of the seven days from its date. */
 function splitWeek(datedRow: DatedRow, weekdayDoses: string[]): DatedRow[] {
@@ -33,10 +25,25 @@ function splitWeek(datedRow: DatedRow, weekdayDoses: string[]): DatedRow[] {
   });
 }
 
-/** The returned function gives a row's entries, or the question that it needs answered first. It throws `CellError`. */
+const hasOnlyDose = (fields: RowFields): boolean =>
+  fields.inrs.length === 0 &&
+  !(
+    fields.comment ||
+    fields.noteUntil ||
+    fields.source ||
+    fields.weeklyTotal ||
+    fields.weekdayDoses
+  );
+
+/**
+ * The returned function adds a row to `entries`, and its other filled cells to `leftOutCells`.
+ * It adds nothing if it throws `CellError` or `QuestionError`.
+ */
 export function createRowParser(
   context: RowContext,
-): (row: DatedRow) => ParsedRow | ImportQuestion {
+  entries: RowEntries,
+  leftOutCells: CellExcerpt[],
+): (row: DatedRow) => undefined {
   const { layout, answers, profile, timeParser } = context;
   const parseDose = createDoseParser(context);
 
@@ -66,20 +73,11 @@ export function createRowParser(
     }));
   }
 
-  function parseDay(datedRow: DatedRow): ImportedDose[] | ImportQuestion {
-    const dose = datedRow.medicine && parseDose(datedRow, datedRow.medicine);
-    if (!dose) return [];
-    return 'kind' in dose ? dose : [dose];
-  }
-
-  function parseWeek(datedRow: DatedRow, weekdayDoses: string[]): ImportedDose[] | ImportQuestion {
-    const doses = [];
-    for (const dayRow of splitWeek(datedRow, weekdayDoses)) {
-      const dayDoses = parseDay(dayRow);
-      if (!Array.isArray(dayDoses)) return dayDoses;
-      doses.push(...dayDoses);
-    }
-    return doses;
+  function parseDoses(datedRow: DatedRow): ImportedDose[] {
+    const { fields, medicine } = datedRow;
+    if (fields.weekdayDoses) return splitWeek(datedRow, fields.weekdayDoses).flatMap(parseDoses);
+    const dose = medicine && parseDose(datedRow, medicine);
+    return dose ? [dose] : [];
   }
 
   function parseSpanningNote({
@@ -95,18 +93,35 @@ export function createRowParser(
     return endDate === date.day ? null : { startDate: date.day, endDate, text: comment };
   }
 
+  function addEntries(
+    datedRow: DatedRow,
+    doses: ImportedDose[],
+    readings: ImportedReading[],
+    note: NoteContent | null,
+  ): void {
+    for (const dose of doses) entries.dayParts.push({ datedRow, dose });
+    for (const reading of readings) entries.readings.push({ datedRow, reading });
+    if (note) entries.spanningNotes.push({ datedRow, note });
+    if (doses.length > 0 || readings.length > 0 || note) entries.rowCount++;
+  }
+
   return function parseRow(datedRow) {
     const { fields, date, medicine } = datedRow;
+    // Most rows of a long file end here, without the lists that the others need.
+    const onlyDose = medicine && hasOnlyDose(fields) && parseDose(datedRow, medicine);
+    if (onlyDose) {
+      entries.dayParts.push({ datedRow, dose: onlyDose });
+      entries.rowCount++;
+      return;
+    }
+
     const spanningNote = fields.noteUntil ? parseSpanningNote(datedRow) : null;
     const dayComment = spanningNote ? null : fields.comment || null;
     const comment = fields.weeklyTotal
       ? appendText(dayComment, describeWeeklyTotal(fields))
       : dayComment;
     const readings = fields.inrs.length > 0 ? parseReadings(datedRow, comment) : [];
-    const doses = fields.weekdayDoses
-      ? parseWeek(datedRow, fields.weekdayDoses)
-      : parseDay(datedRow);
-    if (!Array.isArray(doses)) return doses;
+    const doses = parseDoses(datedRow);
 
     let leftOutCell = fields.source && !readings[0]?.source ? fields.source : '';
     if (doses.length === 0 && medicine) {
@@ -119,6 +134,7 @@ export function createRowParser(
       if (doses[0]?.date === date.day) doses[0].note = appendText(doses[0].note, comment);
       else doses.unshift({ ...createImportedDose(date.day, profile, null), note: comment });
     }
-    return { datedRow, doses, readings, spanningNote, leftOutCell };
+    addEntries(datedRow, doses, readings, spanningNote);
+    if (leftOutCell) leftOutCells.push(createExcerpt(datedRow.row, leftOutCell));
   };
 }

@@ -1,15 +1,16 @@
-import { type OnProgress, visitInBatches } from '../../../batches';
+import { mapInBatches, type OnProgress, visitInBatches } from '../../../batches';
 import type { Day } from '../../../diary/time/day';
 import { memoize } from '../../../memoize';
 import { createExcerpt, createSkippedRow, parseStatus } from '../cells/parseCells';
 import { BLANK_FIELDS } from '../layouts/layout';
 import type { CellExcerpt, ImportQuestion, SkippedRow } from '../types';
 import type { DatedRow, RowContext } from './dateRows';
-import { createRowParser, type ParsedRow } from './parseRow';
-import { AmbiguousDateError } from './timeParser';
+import { createRowParser } from './parseRow';
+import { QuestionError } from './questionError';
+import { removeRows, type RowEntries } from './rowEntries';
 
 type ParsedRows = {
-  parsedRows: ParsedRow[];
+  entries: RowEntries;
   skippedRows: SkippedRow[];
   leftOutCells: CellExcerpt[];
 };
@@ -36,8 +37,7 @@ export async function parseRows(
 ): Promise<ParsedRows | ImportQuestion> {
   const isAppLog = context.layout.origin === 'appLog';
   const supersededRows = isAppLog ? await findSupersededRows(datedRows) : null;
-  const parseRow = createRowParser(context);
-  const parsedRows: ParsedRow[] = [];
+  const entries: RowEntries = { dayParts: [], readings: [], spanningNotes: [], rowCount: 0 };
   const skippedRows: SkippedRow[] = [];
   const leftOutCells: CellExcerpt[] = [];
   const incompleteDays = new Set<Day>();
@@ -49,32 +49,28 @@ export async function parseRows(
     return { ...datedRow, takenAtCell: null, fields: { ...BLANK_FIELDS, comment: fields.comment } };
   }
 
-  function addOrSkipRow(datedRow: DatedRow): ImportQuestion | undefined {
-    try {
-      const parsed = parseRow(supersededRows?.has(datedRow) ? keepOnlyNote(datedRow) : datedRow);
-      if ('kind' in parsed) return parsed;
-      if (parsed.doses.length > 0 || parsed.readings.length > 0 || parsed.spanningNote)
-        parsedRows.push(parsed);
-      if (parsed.leftOutCell) leftOutCells.push(createExcerpt(datedRow.row, parsed.leftOutCell));
-    } catch (error) {
-      if (error instanceof AmbiguousDateError) return error.toQuestion(datedRow.row);
-      skippedRows.push(createSkippedRow(datedRow.row, error));
-      if (isAppLog && datedRow.fields.drug) incompleteDays.add(datedRow.date.day);
-    }
+  function handleError(datedRow: DatedRow, error: unknown): ImportQuestion | undefined {
+    if (error instanceof QuestionError) return error.toQuestion(datedRow.row);
+    skippedRows.push(createSkippedRow(datedRow.row, error));
+    if (isAppLog && datedRow.fields.drug) incompleteDays.add(datedRow.date.day);
     return undefined;
   }
 
-  const question = await visitInBatches(datedRows, addOrSkipRow, onProgress);
+  const rows = supersededRows
+    ? await mapInBatches(datedRows, (row) => (supersededRows.has(row) ? keepOnlyNote(row) : row))
+    : datedRows;
+  const parseRow = createRowParser(context, entries, leftOutCells);
+  const question = await visitInBatches(rows, parseRow, onProgress, handleError);
   if (question) return question;
-  if (incompleteDays.size === 0) return { parsedRows, skippedRows, leftOutCells };
+  if (incompleteDays.size === 0) return { entries, skippedRows, leftOutCells };
 
   // The other rows of such a day would pass for its whole dose.
-  const isPartial = ({ doses }: ParsedRow) =>
-    doses.some(({ date, amount }) => amount && incompleteDays.has(date));
-  for (const { datedRow } of parsedRows.filter(isPartial))
-    skippedRows.push({
-      ...createExcerpt(datedRow.row, datedRow.date.day),
-      reason: 'doseIncomplete',
-    });
-  return { parsedRows: parsedRows.filter((row) => !isPartial(row)), skippedRows, leftOutCells };
+  const partialRows = new Set(
+    entries.dayParts
+      .filter(({ dose }) => dose.amount && incompleteDays.has(dose.date))
+      .map(({ datedRow }) => datedRow),
+  );
+  for (const { row, date } of partialRows)
+    skippedRows.push({ ...createExcerpt(row, date.day), reason: 'doseIncomplete' });
+  return { entries: removeRows(entries, partialRows), skippedRows, leftOutCells };
 }

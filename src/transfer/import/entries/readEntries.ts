@@ -1,4 +1,4 @@
-import { type OnProgress, scaleProgress, visitInBatches, yieldIfDue } from '../../../batches';
+import { mapInBatches, type OnProgress, scaleProgress, yieldIfDue } from '../../../batches';
 import { unescapeFormula } from '../../export/exportFormat';
 import { FileError } from '../../inputFile';
 import { selectAnticoagulants } from '../cells/medicineNames';
@@ -79,18 +79,19 @@ export async function readEntries(
 
   const parsed = await parseRows(datedRows, context, scaleProgress(onProgress, 0.5, 1));
   if ('kind' in parsed) return { question: parsed };
+  const { entries } = parsed;
   if (doseMeaning === 'until-next')
-    await visitInBatches(parsed.parsedRows, createDoseRepeater(datedRows));
+    entries.dayParts = (await mapInBatches(entries.dayParts, createDoseRepeater(datedRows))).flat();
 
-  const { conflictingRows, ...records } = await mergeRows(parsed.parsedRows, context);
+  const { conflictingRows, skippedWeekdays, ...records } = await mergeRows(entries, context);
   const skippedRows = dated.skippedRows.concat(parsed.skippedRows, conflictingRows);
-  if (parsed.parsedRows.length === 0 && skippedRows.length === 0) throw new FileError('noRows');
+  if (entries.rowCount === 0 && skippedRows.length === 0) throw new FileError('noRows');
   return {
     entries: {
       ...records,
       columns: layout.columns ?? null,
-      validRowCount: parsed.parsedRows.length - conflictingRows.length,
       skippedRows: sortByLocation(skippedRows, table),
+      skippedWeekdays: sortByLocation(skippedWeekdays, table),
       leftOut: listLeftOut(table, context, dated.leftOutCells.concat(parsed.leftOutCells)),
     },
   };

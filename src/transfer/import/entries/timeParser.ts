@@ -2,7 +2,7 @@ import { addDays, type Day, getSupportedSpan, isWithin } from '../../../diary/ti
 import { getEpochMs, type Instant } from '../../../diary/time/instant';
 import { NIGHT_END_TIME } from '../../../diary/time/zoneChange';
 import { createZoneConverter } from '../../../diary/time/zoneConverter';
-import { CellError, createExcerpt } from '../cells/parseCells';
+import { CellError } from '../cells/parseCells';
 import {
   parseDateTime,
   type ParsedDateTime,
@@ -10,7 +10,8 @@ import {
   parseTime,
 } from '../cells/parseDateTime';
 import type { RowFields } from '../layouts/layout';
-import type { ImportContext, ImportQuestion, RowLocation } from '../types';
+import type { ImportContext } from '../types';
+import { QuestionError } from './questionError';
 
 /** What follows the day in a stored instant, which the app's own export writes unchanged. */
 const INSTANT_SUFFIX =
@@ -18,23 +19,9 @@ const INSTANT_SUFFIX =
 
 const EVENING_START = '17:00';
 
-/** `cell` cannot be read without `answers.dateOrder`. */
-export class AmbiguousDateError extends Error {
-  readonly cell: string;
-
-  constructor(cell: string) {
-    super('answers.dateOrder is required');
-    this.cell = cell;
-  }
-
-  toQuestion(row: RowLocation): ImportQuestion {
-    return { kind: 'dateOrder', ...createExcerpt(row, this.cell) };
-  }
-}
-
 export type TimeParser = ReturnType<typeof createTimeParser>;
 
-/** The returned parsers throw `CellError` or `AmbiguousDateError`. */
+/** The returned parsers throw `CellError` or `QuestionError`. */
 export function createTimeParser({ answers, now }: ImportContext) {
   const dateOptions = { dateOrder: answers.dateOrder, currentYear: Number(now.day.slice(0, 4)) };
   const validDays = getSupportedSpan(now.day);
@@ -44,7 +31,7 @@ export function createTimeParser({ answers, now }: ImportContext) {
 
   function parseDate(cell: string, invalidReason: 'dateInvalid' | 'timeInvalid'): ParsedDateTime {
     const parsed = parseDateTime(cell, dateOptions);
-    if (parsed === 'dateOrderRequired') throw new AmbiguousDateError(cell);
+    if (parsed === 'dateOrderRequired') throw new QuestionError({ kind: 'dateOrder' }, cell);
     if (!parsed) throw new CellError(invalidReason, cell);
     if (!isWithin(parsed.day, validDays)) throw new CellError('dayOutOfReach', cell);
     return parsed;

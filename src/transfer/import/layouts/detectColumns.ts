@@ -2,6 +2,7 @@ import { parseAmount } from '../../../diary/amounts/amount';
 import { getLimits } from '../../../diary/amounts/limits';
 import { parseInr } from '../../../diary/inr/reading';
 import type { Profile } from '../../../diary/model';
+import { isExportHeader } from '../../export/exportFormat';
 import {
   DERIVED_VALUE_WORDS,
   HEADER_FIELDS,
@@ -69,7 +70,10 @@ function refineField(
   columnIndex: number,
   field: Field | undefined,
 ): Field | undefined {
-  const isPlanned = PLANNED_HEADERS.has(normalizeTerm(table.header[columnIndex] ?? ''));
+  const label = table.header[columnIndex] ?? '';
+  // In other files, only the cells tell what these two headers mean.
+  if ((label === 'status' || label === 'source') && isExportHeader(table.header)) return label;
+  const isPlanned = PLANNED_HEADERS.has(normalizeTerm(label));
   if (field === 'status' && holdsRangePositions(table, columnIndex)) return undefined;
   if (field === 'status') return holdsMostly(table, columnIndex, isTimestamp) ? 'takenAt' : field;
   if (field === 'scheduledTime' || isPlanned)

@@ -119,8 +119,9 @@ export function readSpreadsheet(table: Table, columns: Columns): Layout {
   function readSharedFields(row: Row, hasTimeTaken: boolean): RowFields {
     const content = row.cells.slice();
     if (dateIndex >= 0) content[dateIndex] = '';
-    if (takenAtIndex >= 0) content[takenAtIndex] = String(hasTimeTaken);
-    const key = JSON.stringify(content);
+    if (takenAtIndex >= 0) content[takenAtIndex] = hasTimeTaken ? '1' : '';
+    // No cell contains this separator.
+    const key = content.join('\r');
     const sharedFields = fieldsByContent.get(key);
     if (sharedFields) return sharedFields;
     const fields = readFields(row, hasTimeTaken);

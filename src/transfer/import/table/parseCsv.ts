@@ -4,7 +4,7 @@ import { type OnProgress, yieldIfDue } from '../../../batches';
 import { hasDeclaredSize } from '../../declaredSize';
 import { isExportHeader } from '../../export/exportFormat';
 import { decodeUtf8, FileError, getLimitFactor, MAX_ROW_COUNT } from '../../inputFile';
-import { isFilled } from '../cells/parseCells';
+import { isFilled, normalizeLineBreaks } from '../cells/parseCells';
 import { isMedTimerTable } from '../layouts/medTimer';
 import type { Row } from '../types';
 import { findFirstDataIndex, findKnownHeader, HEADER_SEARCH_ROW_COUNT, type Sheet } from './sheet';
@@ -24,7 +24,7 @@ type Dialect = { delimiter: string; fastMode?: true };
 /** `quoteError.isOpen` is true if `block` ends inside a quoted cell. */
 function parseBlock(block: string, firstLine: number, dialect: Dialect) {
   // Papa's own detection of the line ending is slow on Hermes.
-  const text = block.replace(/\r\n?/g, '\n');
+  const text = normalizeLineBreaks(block);
   const { data, errors } = Papa.parse<string[]>(text, { newline: '\n', ...dialect });
   const hasMultilineCells = text.includes('"') && text.split('\n').length > data.length;
   const errorIndex = errors[0]?.row;
@@ -43,9 +43,9 @@ function parseBlock(block: string, firstLine: number, dialect: Dialect) {
 /** Returns the first lines that hold more than delimiters. */
 function sampleLines(text: string): string[] {
   const firstContentIndex = Math.max(text.search(/[^\s,;"]/), 0);
-  return text
-    .slice(Math.max(firstContentIndex - SAMPLE_LENGTH, 0), firstContentIndex + SAMPLE_LENGTH)
-    .split(/[\r\n]+/)
+  const startIndex = Math.max(firstContentIndex - SAMPLE_LENGTH, 0);
+  return normalizeLineBreaks(text.slice(startIndex, firstContentIndex + SAMPLE_LENGTH))
+    .split('\n')
     .filter((line) => /[^\s,;"]/.test(line))
     .slice(0, HEADER_SEARCH_ROW_COUNT);
 }
@@ -53,10 +53,10 @@ function sampleLines(text: string): string[] {
 /** Papa's own delimiter guess is not used: title rows and decimal commas mislead it. */
 function detectDialect(text: string, delimiters: string[]): { dialect: Dialect; header: string[] } {
   const lines = sampleLines(text);
-  const samples = delimiters.map((delimiter) => ({
-    delimiter,
-    rows: parseBlock(lines.join('\n'), 1, { delimiter }).rows,
-  }));
+  const sampleText = lines.join('\n');
+  const samples = delimiters
+    .filter((delimiter) => sampleText.includes(delimiter))
+    .map((delimiter) => ({ delimiter, rows: parseBlock(sampleText, 1, { delimiter }).rows }));
   for (const { delimiter, rows } of samples) {
     const headerRow = findKnownHeader(rows);
     if (!headerRow) continue;
@@ -90,7 +90,8 @@ async function parseRows(
   limitFactor: number,
   onProgress?: OnProgress,
 ): Promise<Row[]> {
-  const rows: Row[] = [];
+  const blocks: Row[][] = [];
+  let rowCount = 0;
   let start = 0;
   let line = 1;
   let blockLength = BLOCK_LENGTH;
@@ -111,8 +112,9 @@ async function parseRows(
     if (quoteError && !isCutInsideQuotes) throw new FileError('unclosedQuote', quoteError.line);
     const lastRow = blockRows.at(-1);
     if (isCutInsideQuotes && lastRow?.line === lastLine) lastRow.isCutOff = true;
-    for (const row of blockRows) rows.push(row);
-    if (rows.length > limitFactor * MAX_ROW_COUNT + HEADER_SEARCH_ROW_COUNT)
+    blocks.push(blockRows);
+    rowCount += blockRows.length;
+    if (rowCount > limitFactor * MAX_ROW_COUNT + HEADER_SEARCH_ROW_COUNT)
       throw new FileError('tooManyRows');
 
     [start, line, blockLength] = [end, lastLine, BLOCK_LENGTH];
@@ -120,7 +122,7 @@ async function parseRows(
     onProgress?.(end / text.length);
     await yieldIfDue();
   }
-  return rows;
+  return ([] as Row[]).concat(...blocks);
 }
 
 /**
@@ -132,14 +134,13 @@ function listCutOffRows(text: string, rows: Row[], header: string[]): Row[] {
   if (!lastRow) return [];
   const lacksLineBreak = !/[\r\n]/.test(text.slice(text.trimEnd().length));
   const isShort = ({ cells }: Row) => cells.length < header.length;
+  const isOwnExport = isExportHeader(header);
+  if (!isOwnExport && !(lacksLineBreak && isShort(lastRow))) return [];
   const dataRows = rows.slice(rows.findIndex((row) => !isShort(row)) + 1);
   const shortRows = dataRows
     .filter(isShort)
     .filter((row) => row.cells.length > 1 || row === lastRow);
-  if (!isExportHeader(header)) {
-    const isOnlyShortRow = shortRows[0] === lastRow && dataRows.length > 1;
-    return lacksLineBreak && isOnlyShortRow ? [lastRow] : [];
-  }
+  if (!isOwnExport) return shortRows[0] === lastRow && dataRows.length > 1 ? [lastRow] : [];
   const isLastRowCutOff = lacksLineBreak && (isShort(lastRow) || !!lastRow.cells.at(-1));
   // Some spreadsheets drop the trailing commas of many rows.
   const isRagged = shortRows.filter(({ cells }) => cells.length > 1).length > 1;

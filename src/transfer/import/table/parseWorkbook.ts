@@ -2,7 +2,7 @@ import type { CellObject, WorkBook } from '@e965/xlsx';
 
 import { type OnProgress, visitInBatches } from '../../../batches';
 import { FileError, MAX_FILE_BYTES } from '../../inputFile';
-import { isFilled } from '../cells/parseCells';
+import { isFilled, normalizeLineBreaks } from '../cells/parseCells';
 import type { Row } from '../types';
 import { loadSheetJs } from './lazyLibraries';
 import { MAX_COLUMN_COUNT, type Sheet } from './sheet';
@@ -32,7 +32,9 @@ function formatCell(cell: CellObject | undefined): string {
   if (type === 'z') return formula ? `=${formula}` : '';
   if (type === 'e') return value === NOT_AVAILABLE_ERROR_CODE ? '#N/A' : '#ERROR';
   if (typeof value === 'number') return String(Number(value.toFixed(DECIMAL_PLACES)));
-  return typeof value === 'object' && value ? formatDate(value) : String(value ?? '');
+  return typeof value === 'object' && value
+    ? formatDate(value)
+    : normalizeLineBreaks(String(value ?? ''));
 }
 
 function formatCells(cells: CellObject[]): string[] {
