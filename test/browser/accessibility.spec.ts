@@ -3,13 +3,17 @@ import { expect } from '@playwright/test';
 
 import { en } from '../../src/i18n/en';
 import { PALETTES } from '../../src/ui/theme';
+import { THURSDAY_NOON } from '../acceptance/steps';
 import { TOURS } from '../tour';
 import { test } from './app';
 import { findSmallTargets } from './layoutProblems';
 import { runBrowserTour } from './runBrowserTour';
 
 /** The axe rules that read colours, which are all that a theme changes. */
-const COLOUR_RULE_IDS = ['color-contrast', 'color-contrast-enhanced', 'link-in-text-block'];
+const COLOUR_RULE_IDS = ['color-contrast', 'link-in-text-block'];
+
+/** WCAG's AAA ratios. Axe's own rule for them ignores what fails AA, so it would take two passes. */
+const CONTRAST_OPTIONS = { contrastRatio: { normal: { expected: 7 }, large: { expected: 4.5 } } };
 
 /**
  * These controls show symbols, such as "1½" and state marks, which their labels spell out. WCAG's
@@ -32,7 +36,7 @@ async function findAxeViolations(page, runOnly) {
     .options({
       runOnly,
       resultTypes: ['violations'],
-      rules: { 'color-contrast-enhanced': { enabled: true } },
+      checks: { 'color-contrast': { options: CONTRAST_OPTIONS } },
     })
     .analyze();
   const messages = [];
@@ -78,3 +82,13 @@ for (const [tourName, tour] of Object.entries(TOURS)) {
     await runBrowserTour(tour, { app, t: en, onScreen: checkScreen });
   });
 }
+
+test('findAxeViolations reports text with a contrast of 6:1', async ({ app, page }) => {
+  await app.install(THURSDAY_NOON);
+  await page.getByText(en.setup.tagline).evaluate((element) => {
+    element.style.cssText = 'color: #636363; background: #fff; font: 17px sans-serif';
+  });
+  expect(await findAxeViolations(page, COLOUR_RULE_IDS)).toEqual([
+    expect.stringContaining('color-contrast: '),
+  ]);
+});

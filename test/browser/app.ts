@@ -6,6 +6,11 @@ import { readPrintedPages } from './print';
 
 const ROLES = ['button', 'tab', 'radio', 'switch', 'checkbox'];
 
+// The browser evaluates XPath itself, many times faster than Playwright evaluates CSS selectors.
+const REACHABLE_ELEMENTS =
+  '//*[@role="dialog"]//* | //body[not(.//*[@role="dialog"])]//*[not(ancestor::*[@id="tray"])]';
+const UNHIDDEN_ELEMENTS = '//*[not(ancestor::*[@aria-hidden="true"])]';
+
 /** Gives access to the origin's storage without starting the app, which would hold it open. */
 async function openBlankPage(page) {
   await page.route('/blank', (route) => route.fulfill({ contentType: 'text/html', body: '' }), {
@@ -19,11 +24,11 @@ export function createBrowserDriver(page) {
   const locateControl = (name) =>
     ROLES.map((role) => page.getByRole(role, { name, exact: true, disabled: false }))
       .reduce((all, one) => all.or(one))
-      .and(page.locator('[role=dialog] *, body:not(:has([role=dialog])) :not(#tray *)'));
+      .and(page.locator(REACHABLE_ELEMENTS));
   const locateText = (matcher) =>
     page
       .getByText(matcher, { exact: true })
-      .and(page.locator(':not([aria-hidden=true] *)'))
+      .and(page.locator(UNHIDDEN_ELEMENTS))
       .filter({ visible: true });
   const setControls = (values) =>
     page.evaluate((values) => window.controls.setState(values), values);
