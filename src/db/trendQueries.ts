@@ -1,13 +1,14 @@
 import { sql } from 'kysely';
 
-import { mapBatches } from '../batches';
+import { mapInBatches, visitInBatches } from '../batches';
 import type { Dose } from '../diary/model';
+import { createRunResolver } from '../diary/plan/amountRuns';
 import { isDue } from '../diary/plan/dose';
 import { createDayResolver } from '../diary/plan/resolveDay';
 import { addDays, type Day, listDays, type Span } from '../diary/time/day';
 import {
   type AggregateOptions,
-  aggregateUnansweredDoses,
+  aggregateUnansweredDays,
   type DoseAggregate,
 } from '../diary/trends/trends';
 import { isDateWithin, selectPlanRecords } from './dayQueries';
@@ -44,7 +45,7 @@ async function selectIntakeAggregates(
 const BLOCK_DAY_COUNT = 32;
 
 /** Counts the intakes of each block of days, and reads the dates of the incomplete blocks only. */
-async function selectUnansweredDays(db: Db, span: Span): Promise<Day[]> {
+async function selectIncompleteBlocks(db: Db, span: Span) {
   const blockIntakes = sql`intakes where date between firstDay and lastDay`;
   const getBlockEnd = (dayBefore: unknown) =>
     sql`min(date(${dayBefore}, ${`+${BLOCK_DAY_COUNT} days`}), ${span.to})`;
@@ -59,42 +60,30 @@ async function selectUnansweredDays(db: Db, span: Span): Promise<Day[]> {
     from blocks
     where (select count(*) from ${blockIntakes}) <= julianday(lastDay) - julianday(firstDay)
   `.execute(db);
-  const days: Day[] = [];
-  for (const { answeredDates, ...block } of rows) {
-    const blockDays = listDays(block);
-    days.push(
-      ...(answeredDates ? blockDays.filter((day) => !answeredDates.includes(day)) : blockDays),
-    );
-  }
-  return days;
-}
-
-/** Passes the doses of `span` that have no intake to `transform`, a batch at a time. */
-async function mapUnansweredDoses<Result>(
-  db: Db,
-  span: Span,
-  transform: (doses: Dose[]) => Result[],
-): Promise<Result[]> {
-  const resolveDose = createDayResolver({
-    ...(await selectPlanRecords(db, span)),
-    intakes: [],
-    notes: [],
-  });
-  const results = await mapBatches(await selectUnansweredDays(db, span), (days) =>
-    transform(days.map(resolveDose).filter((dose) => dose !== undefined)),
-  );
-  return results.flat();
+  return rows.map(({ answeredDates, from, to }) => ({
+    from,
+    to,
+    isUnanswered: (day: Day) => !answeredDates?.includes(day),
+  }));
 }
 
 /** Reads none of the days that have an intake. */
-export const selectDueDoses = (db: Db, span: Span) =>
-  mapUnansweredDoses(db, span, (doses) => doses.filter(isDue));
+export async function selectDueDoses(db: Db, span: Span): Promise<Dose[]> {
+  const records = await selectPlanRecords(db, span);
+  const blocks = await selectIncompleteBlocks(db, span);
+  const days = blocks.flatMap((block) => listDays(block).filter(block.isUnanswered));
+  const doses = await mapInBatches(days, createDayResolver({ ...records, intakes: [], notes: [] }));
+  return doses.filter(isDue);
+}
 
 export async function selectDoseAggregates(db: Db, span: Span, options: AggregateOptions) {
-  return [
-    ...(await selectIntakeAggregates(db, span, options)),
-    ...(await mapUnansweredDoses(db, span, (doses) => aggregateUnansweredDoses(doses, options))),
-  ];
+  const aggregates = await selectIntakeAggregates(db, span, options);
+  const resolveRuns = createRunResolver(await selectPlanRecords(db, span));
+  await visitInBatches(await selectIncompleteBlocks(db, span), (block) => {
+    for (const run of resolveRuns(block))
+      aggregates.push(...aggregateUnansweredDays(run, block.isUnanswered, options));
+  });
+  return aggregates;
 }
 
 type AdjacentDays = { previousDay: Day | null; nextDay: Day | null };

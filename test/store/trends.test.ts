@@ -1,3 +1,5 @@
+import { confirmDose } from '../../src/store/intake/intakes';
+import { deleteDose } from '../../src/store/plan/doses';
 import { readNearestDay, readTrends } from '../../src/store/trends';
 import { createPatient } from '../support/patient';
 import { importCsv } from '../support/transfer';
@@ -55,6 +57,28 @@ test('a weekly bar is the average per recorded day, with unconfirmed doses apart
   const { bars } = await readTrends(app.store, 6);
   expect(bars).toMatchObject([{ start: '2027-03-01', taken: 2, unconfirmed: 1.5 }]);
 });
+
+test.each([
+  ['a pause', (app) => app.addPause('2027-03-05', '2027-03-05'), [1, 0, 3, 1, 2]],
+  ['a changed day', (app) => app.enterDose('2027-03-05', 9), [1, 9, 3, 1, 2]],
+  ['a deleted day', (app) => deleteDose(app.store, '2027-03-05'), [1, 3, 1, 2]],
+  ['a taken dose', (app) => confirmDose(app.store, '2027-03-04'), [0, 2, 3, 1, 2]],
+  [
+    'a new plan that ends',
+    (app) => app.savePlan([7, 8], { from: '2027-03-06', to: '2027-03-07' }),
+    [1, 2, 7, 8],
+  ],
+])(
+  'the unconfirmed bars of a cycle of 1, 2 and 3 mg follow %s',
+  async (_name, changeDiary, expectedAmounts) => {
+    const app = await createPatient({ unit: 'mg' });
+    await app.savePlan([1, 2, 3]);
+    await changeDiary(app);
+    await app.returnAt('2027-03-08T12:00Z');
+    const { bars } = await readTrends(app.store, 1);
+    expect(bars.map(({ unconfirmed }) => unconfirmed)).toEqual(expectedAmounts);
+  },
+);
 
 test('doses confirmed counts neither a Skip nor a dose that is still planned', async () => {
   const app = await createPatientWithRows('2027-02-28,0', ...MIXED_WEEK);

@@ -10,15 +10,21 @@ export const DAYS_PER_WEEK = 7;
 
 type Cycle = Pick<Schedule, 'startDate' | 'cycle'>;
 
-export function getCycleAmount({ startDate, cycle }: Cycle, day: Day): number {
-  const amount = cycle.at(daysBetween(startDate, day) % cycle.length);
-  if (amount === undefined) throw new Error(`cycle is empty for startDate ${startDate}`);
+/** Negative before `startDate`, where it counts from the end of `cycle`. */
+const getCycleIndex = ({ startDate, cycle }: Cycle, day: Day) =>
+  daysBetween(startDate, day) % cycle.length;
+
+export function getCycleAmount(schedule: Cycle, day: Day): number {
+  const amount = schedule.cycle.at(getCycleIndex(schedule, day));
+  if (amount === undefined) throw new Error(`cycle is empty for startDate ${schedule.startDate}`);
   return amount;
 }
 
 /** Returns the cycle rotated so that its first amount is that of `day`. */
-export const rotateCycle = (schedule: Cycle, day: Day): number[] =>
-  schedule.cycle.map((_, index) => getCycleAmount(schedule, addDays(day, index)));
+export function rotateCycle(schedule: Cycle, day: Day): number[] {
+  const index = getCycleIndex(schedule, day);
+  return schedule.cycle.slice(index).concat(schedule.cycle.slice(0, index));
+}
 
 export const listCycleQuantities = (schedule: Medicine & Pick<Schedule, 'cycle'>): Quantity[] =>
   schedule.cycle.map((amount) => ({ ...getMedicine(schedule), amount }));

@@ -1,7 +1,8 @@
 import { AMOUNT_SCALE, getMilligrams, hasSameTablets, isComparable } from '../amounts/amount';
 import { getReadingPosition, type TargetRangeHistory } from '../inr/targetRange';
 import { computeTimeInRange, type TimeInRange } from '../inr/timeInRange';
-import type { Dose, Medicine, Period, Reading, Unit } from '../model';
+import type { Medicine, Period, Reading, Unit } from '../model';
+import type { AmountRun } from '../plan/amountRuns';
 import { isSameSubstance } from '../tablets/drugs';
 import {
   addDays,
@@ -101,28 +102,28 @@ const createEmptyAggregate = (
   differentAmountCount: 0,
 });
 
-/** Gives one aggregate per run of a medicine in a bucket. `doses` must be unconfirmed and sorted. */
-export function aggregateUnansweredDoses(doses: readonly Dose[], options: AggregateOptions) {
+/** Gives one aggregate for each bucket that the unanswered days of a run reach. */
+export function aggregateUnansweredDays(
+  { days, medicine, cycle }: AmountRun,
+  isUnanswered: (day: Day) => boolean,
+  options: AggregateOptions,
+) {
   const aggregates: DoseAggregate[] = [];
   let aggregate: DoseAggregate | undefined;
-  for (const dose of doses) {
-    const { date, amount } = dose;
+  days.forEach((date, index) => {
+    if (!isUnanswered(date)) return;
     const bucketStart = getBucketStart(date, options);
-    if (
-      aggregate?.bucketStart !== bucketStart ||
-      aggregate.drug !== dose.drug ||
-      aggregate.unit !== dose.unit ||
-      aggregate.strength !== dose.strength
-    ) {
-      aggregate = createEmptyAggregate(dose, bucketStart);
+    if (aggregate?.bucketStart !== bucketStart) {
+      aggregate = createEmptyAggregate(medicine, bucketStart);
       aggregates.push(aggregate);
     }
     aggregate.dayCount++;
-    if (!amount) continue;
+    const amount = cycle[index % cycle.length];
+    if (!amount) return;
     aggregate.lastDoseDate = date;
     aggregate.unconfirmedSum += amount;
     if (date < options.today) aggregate.dueCount++;
-  }
+  });
   return aggregates;
 }
 

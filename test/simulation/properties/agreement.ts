@@ -1,5 +1,6 @@
 import Papa from 'papaparse';
 
+import { selectDoseAggregates } from '../../../src/db/trendQueries';
 import { addDays, indexByDate, listDays } from '../../../src/diary/time/day';
 import { readDoseSheetData } from '../../../src/store/doseSheet';
 import { readMonth } from '../../../src/store/plan/doses';
@@ -62,6 +63,25 @@ export const agreementProperties = {
       assertSameDoses(doses, span, after);
       const takenDoses = expectedDoses.filter(({ outcome }) => outcome === 'taken');
       assertEqual(trends.takenCount, takenDoses.length, 'takenCount');
+    },
+  },
+  'the chart has the amount of every unanswered day': {
+    interval: 10,
+    async check({ app, after }) {
+      const span = createSpanAround(after.today, 20);
+      const options = { grouping: 'day', firstWeekday: 1, today: after.today };
+      const aggregates = await app.store.read(({ db }) => selectDoseAggregates(db, span, options));
+      const aggregatesByDate = new Map(
+        aggregates.map((aggregate) => [aggregate.bucketStart, aggregate]),
+      );
+      for (const date of listDays(span)) {
+        const dose = after.days.get(date);
+        assertEqual(
+          aggregatesByDate.get(date)?.unconfirmedSum ?? 0,
+          isDue(dose) ? dose.amount : 0,
+          date,
+        );
+      }
     },
   },
   'the export agrees on every day': {
