@@ -4,6 +4,8 @@ const CSV = 'date;dose;inr\n01.01.2027;1;2,4\n30.02.2027;1;\n02.03.2027;0,75;\n0
 
 const VISITS_CSV = 'Date,Name,Amount\n2026-01-05,Ann,5\n2026-01-12,Ann,4\n2026-01-19,Ann,5';
 
+const SHARED_CSV = 'Date,Patient,Dose (mg)\n2026-01-05,Ann,5\n2026-01-05,Bob,4';
+
 const APP_LOG_CSV = [
   'Date,Name,Dose,Status,Mood',
   '2027-03-02,Warfarin,5 mg,skipped,',
@@ -25,6 +27,10 @@ export const TRANSFER_TOURS = {
     await app.tap(messages.confirm);
     await captureScreen('import-differences', messages.contradictionsHint);
     await app.tap(t.common.back);
+
+    await app.tapToPick(messages.chooseFile, { name: 'shared.csv', text: SHARED_CSV });
+    await captureScreen('import-refused', t.fileErrors.severalPatients('Patient'));
+    await app.tap(t.common.ok);
 
     await app.tapToPick(messages.chooseFile, { name: 'visits.csv', text: VISITS_CSV });
     await captureScreen('import-amount-column', messages.questions.amountColumn);
