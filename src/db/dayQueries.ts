@@ -116,7 +116,7 @@ export const selectRecordsOnDays = async (db: Db, days: readonly Day[]): Promise
 export async function selectDosesOnDays(db: Db, days: readonly Day[]) {
   if (days.length === 0) return [];
   const resolveDose = createDayResolver(await selectRecordsOnDays(db, days));
-  return days.flatMap((day) => resolveDose(day) ?? []);
+  return mapInBatches(days, resolveDose);
 }
 
 export const selectDoseByDate = async (db: Db, day: Day) =>

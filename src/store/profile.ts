@@ -1,3 +1,4 @@
+import { yieldIfDue } from '../batches';
 import { hasDoses, selectDayRecordsFrom } from '../db/dayQueries';
 import { selectSupplyRecords } from '../db/supplyQueries';
 import type { Language, Medicine, Settings } from '../diary/model';
@@ -45,8 +46,11 @@ export const previewMedicineSwitch = (store: AppStore, next: Medicine) =>
 export const saveMedicineSwitch = (store: AppStore, next: Medicine) =>
   store.write(async (context) => (await buildMedicineSwitch(context, next)).change);
 
-const buildMedicineCorrection = async (context: ActionContext, next: Medicine) =>
-  correctMedicine(next, await selectMedicineRecords(context, MIN_DAY), context);
+async function buildMedicineCorrection(context: ActionContext, next: Medicine) {
+  const change = correctMedicine(next, await selectMedicineRecords(context, MIN_DAY), context);
+  await yieldIfDue();
+  return change;
+}
 
 export const readCorrectionStart = (store: AppStore, next: Medicine) =>
   store.read(async (context) =>

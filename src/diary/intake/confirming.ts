@@ -33,13 +33,17 @@ export function confirmIntake(
   return { intakes: [toIntake(updateDose(dose, { outcome: 'taken', takenAt, late }, now))] };
 }
 
-/** Removes the intake of `day`, which then has the amount of the records beneath it. */
-export function removeIntake({ intakes, overrides }: DayRecords, day: Day, today: Day): Change {
-  const intake = intakes.find(({ date }) => date === day);
-  if (!intake) return {};
-  const needsOverride =
-    hasImplicitOverride(intake, today) && !overrides.some(({ date }) => date === day);
-  return { removedIntakes: [day], overrides: needsOverride ? [toOverride(intake)] : [] };
+/** Removes the intakes of `days`, which then have the amounts of the records beneath them. */
+export function removeIntakes(records: DayRecords, days: readonly Day[], today: Day): Change {
+  const removedDates = new Set(days);
+  const overrideDates = new Set(records.overrides.map(({ date }) => date));
+  const intakes = records.intakes.filter(({ date }) => removedDates.has(date));
+  return {
+    removedIntakes: intakes.map(({ date }) => date),
+    overrides: intakes
+      .filter((intake) => hasImplicitOverride(intake, today) && !overrideDates.has(intake.date))
+      .map(toOverride),
+  };
 }
 
 /** Sets `outcome` on the unconfirmed ones of `doses`, with no time and no `late` flag. */

@@ -19,7 +19,7 @@ import {
 } from '../time/instant';
 import type { ClockContext } from '../time/zoneChange';
 import { assertValid } from '../validation';
-import { removeIntake } from './confirming';
+import { removeIntakes } from './confirming';
 import { toTimeFields, wasAheadOfClock } from './intakeTimes';
 import { toTakenAmountFields } from './takenAmount';
 
@@ -78,5 +78,5 @@ export function moveIntake(
   assertValid(firstDay >= to, 'timeBeforeDose');
   const fields = { ...toTakenAmountFields(target, quantity), ...toTimeFields(times) };
   const intake = toIntake(updateDose(target, { ...fields, late: firstDay > to }, now));
-  return mergeChanges([removeIntake(records, from, now.day), { intakes: [intake] }]);
+  return mergeChanges([removeIntakes(records, [from], now.day), { intakes: [intake] }]);
 }

@@ -1,3 +1,4 @@
+import { mapBatches } from '../../batches';
 import {
   selectDayRecords,
   selectDoseByDate,
@@ -7,7 +8,7 @@ import {
 } from '../../db/dayQueries';
 import { selectDueDoses } from '../../db/trendQueries';
 import { mergeChanges } from '../../diary/change';
-import { confirmIntake, removeIntake, setDoseOutcomes } from '../../diary/intake/confirming';
+import { confirmIntake, removeIntakes, setDoseOutcomes } from '../../diary/intake/confirming';
 import { correctTime, getIntakeKey, type StatedTime } from '../../diary/intake/intakeTimes';
 import { type IntakeMove, moveIntake } from '../../diary/intake/moveIntake';
 import { recordTakenAmount, type TakenTime } from '../../diary/intake/takenAmount';
@@ -63,10 +64,9 @@ export const editTakenTime = (
   );
 
 export const undoDoses = (store: AppStore, days: Day[]) =>
-  store.write(async ({ db, now }) => {
-    const records = await selectRecordsOnDays(db, days);
-    return mergeChanges(days.map((day) => removeIntake(records, day, now.day)));
-  });
+  store.write(async ({ db, now }) =>
+    removeIntakes(await selectRecordsOnDays(db, days), days, now.day),
+  );
 
 export const undoDose = (store: AppStore, day: Day) => undoDoses(store, [day]);
 
@@ -76,9 +76,10 @@ export const saveDoseOutcomes = (
   outcome: 'taken' | 'notTaken',
   answers: IntakeAnswers = {},
 ) =>
-  writeIntakes(store, answers, async ({ db, now }) =>
-    setDoseOutcomes(await selectDosesOnDays(db, [...days].sort()), outcome, now),
-  );
+  writeIntakes(store, answers, async ({ db, now }) => {
+    const doses = await selectDosesOnDays(db, [...days].sort());
+    return mergeChanges(await mapBatches(doses, (batch) => setDoseOutcomes(batch, outcome, now)));
+  });
 
 export const saveIntakeMove = (store: AppStore, move: IntakeMove) =>
   store.write(async (context) => {

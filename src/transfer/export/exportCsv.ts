@@ -26,6 +26,8 @@ const EXPORTED_DAYS_AHEAD = 30;
 /** Excel decodes a CSV file as UTF-8 only if it starts with this. */
 const BYTE_ORDER_MARK = '\ufeff';
 
+const LINE_BREAK = '\r\n';
+
 type ExportRow = Partial<Record<(typeof EXPORT_HEADER)[number], string | null>> & { date: Day };
 
 const formatAmount = (amount: number | null) =>
@@ -81,11 +83,14 @@ const createSpanningNoteRow = ({ startDate, endDate, text }: Note): ExportRow =>
   note_until: endDate ?? ONGOING,
 });
 
-const serializeRows = (data: ExportRow[]) =>
-  Papa.unparse(
+function serializeRows(data: ExportRow[]): string {
+  const text = Papa.unparse(
     { fields: [...EXPORT_HEADER], data },
     { header: false, escapeFormulae: FORMULA_PATTERN },
   );
+  // `join` copies Papa's concatenated cells now. With `+`, the last step would copy all at once.
+  return [text, LINE_BREAK].join('');
+}
 
 /** Writes one row per record, so that a dose's note and a reading's comment never share a cell. */
 export async function serializeCsv(
@@ -101,7 +106,7 @@ export async function serializeCsv(
     ...diary.notes.filter((note) => !isDayNote(note)).map(createSpanningNoteRow),
   ].sort(compareByDate);
   const blocks = await mapBatches(data, serializeRows, onProgress);
-  const body = [EXPORT_HEADER.join(), ...blocks, ''].join('\r\n');
+  const body = [EXPORT_HEADER.join(), LINE_BREAK, ...blocks].join('');
   if (!mayExceedImportLimits(data, body)) return BYTE_ORDER_MARK + body;
-  return declareFileSize((digits) => `${BYTE_ORDER_MARK}fileSize: ${digits}\r\n`, body);
+  return declareFileSize((digits) => `${BYTE_ORDER_MARK}fileSize: ${digits}${LINE_BREAK}`, body);
 }
