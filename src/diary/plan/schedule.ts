@@ -2,7 +2,7 @@ import { getMedicine, type Measure, sumQuantities } from '../amounts/amount';
 import { mergeChanges } from '../change';
 import { deriveId } from '../ids';
 import type { Change, Medicine, Period, Quantity, Schedule } from '../model';
-import { addDays, type Day, daysBetween } from '../time/day';
+import { type Day, daysBetween } from '../time/day';
 import { hasOverlap, intersectPeriods, subtractPeriods } from '../time/period';
 
 export const MAX_CYCLE_LENGTH = 28;
