@@ -2,6 +2,7 @@ import { REPORT_SECTIONS } from '../../src/diary/model';
 import { deleteDose } from '../../src/store/plan/doses';
 import { createPatientWithPlan } from '../support/patient';
 import { createReport, extractText } from '../support/report';
+import { createTabletPlanCsv, importCsv } from '../support/transfer';
 
 let app;
 beforeEach(async () => {
@@ -31,6 +32,20 @@ describe('with a new plan from tomorrow', () => {
   test("today's amount is named too", async () => {
     expect(await createReportText()).toContain('4 Mar 2027 | 1 tablet on Thu 4 Mar');
   });
+});
+
+test.each([
+  ['the current plan', '2027-03-05'],
+  ['a later plan', '2027-03-15'],
+])('if %s is of other tablets, no count of them is printed', async (_name, from) => {
+  await app.stopPlan(from);
+  await importCsv(app, createTabletPlanCsv(from), {
+    answers: { strength: null },
+    includeUpcoming: true,
+  });
+  const text = await createReportText();
+  expect(text).toContain('Enter again');
+  expect(text).not.toMatch(/\b(2|14) tablets|Enter again every day/);
 });
 
 test('every coming pause is named', async () => {

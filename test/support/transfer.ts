@@ -1,6 +1,7 @@
 import { readFileSync } from 'node:fs';
 
 import { hasDose } from '../../src/diary/plan/dose';
+import { addDays, listDays } from '../../src/diary/time/day';
 import { createBackupFile } from '../../src/store/transfer/exportFiles';
 import {
   previewImport,
@@ -35,6 +36,12 @@ export const previewCsv = async (app, content, options) =>
 
 export const importCsv = async (app, content, options, onProgress) =>
   saveImport(app.store, await previewCsv(app, content, options), onProgress);
+
+/** Two tablets a day, of no stated strength, for two weeks. */
+export function createTabletPlanCsv(from) {
+  const rows = listDays({ from, to: addDays(from, 13) }).map((day) => `${day},2,tablet`);
+  return ['date,dose,unit', ...rows].join('\n');
+}
 
 export const createBackupText = async (app) => (await createBackupFile(app.store)).text;
 

@@ -1,8 +1,15 @@
 import { getMedicine, isSameQuantity } from '../amounts/amount';
+import { showUpcomingQuantity } from '../amounts/shownAmount';
 import type { Medicine, Period, Quantity, Schedule } from '../model';
 import { addDays, type Day, daysBetween, listDays, type Span } from '../time/day';
 import { findCoveringPeriod, toSpan } from '../time/period';
-import { computeWeeklyTotal, DAYS_PER_WEEK, getCycleAmount, type WeeklyTotal } from './schedule';
+import {
+  computeWeeklyTotal,
+  DAYS_PER_WEEK,
+  getCycleAmount,
+  listCycleQuantities,
+  type WeeklyTotal,
+} from './schedule';
 
 /** A null `quantity` is a day with no dose. */
 export type DatedQuantity = { date: Day; quantity: Quantity | null };
@@ -88,6 +95,16 @@ export function groupPlans(sortedSchedules: readonly Schedule[]): Plan[] {
 /** Returns null unless the plan has a pattern that lasts a week. */
 export const computePlanWeeklyTotal = ({ pattern }: Plan): WeeklyTotal | null =>
   pattern && countDays(pattern) >= DAYS_PER_WEEK ? computeWeeklyTotal(pattern) : null;
+
+/** True if `plan` has doses of other tablets than `current`, of which no figure is safe to show. */
+export const isOutdatedPlan = ({ segments }: Plan, current: Medicine): boolean =>
+  segments
+    .flatMap(listCycleQuantities)
+    .some((quantity) => showUpcomingQuantity(quantity, current).outdated);
+
+/** An outdated plan has no total, from which its daily amount could be worked out. */
+export const showPlanWeeklyTotal = (plan: Plan, current: Medicine): WeeklyTotal | null =>
+  isOutdatedPlan(plan, current) ? null : computePlanWeeklyTotal(plan);
 
 export type QuantityRun = Span & Pick<DatedQuantity, 'quantity'>;
 

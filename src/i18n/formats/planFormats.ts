@@ -1,11 +1,12 @@
 import { getMedicine } from '../../diary/amounts/amount';
-import { showUpcomingQuantity } from '../../diary/amounts/shownAmount';
+import { showQuantity, showUpcomingQuantity } from '../../diary/amounts/shownAmount';
 import type { Medicine, Quantity, Schedule } from '../../diary/model';
 import type { PlanException } from '../../diary/plan/outlook';
 import {
   type DatedQuantity,
   getScheduledQuantity,
   groupQuantityRuns,
+  isOutdatedPlan,
   type Plan,
   reduceCycle,
 } from '../../diary/plan/plan';
@@ -89,15 +90,11 @@ export function createPlanFormats(t: Catalogue, f: Formats) {
     return phrases.map((phrase, index) => (index === 0 ? phrase : messages.afterwards(phrase)));
   }
 
-  /** Returns one line for each stage of `plan`. For a past plan, pass `showQuantity` as `show`. */
-  function describePlan(
-    { firstDays, pattern }: Plan,
-    current: Medicine,
-    show = showUpcomingQuantity,
-  ): string[] {
+  /** Returns one line for each stage of a plan, as it was. */
+  function describePastPlan({ firstDays, pattern }: Plan, current: Medicine): string[] {
     const formatQuantity: FormatQuantity = (quantity) => {
       if (!quantity?.amount) return messages.noDose;
-      const shown = show(quantity, current);
+      const shown = showQuantity(quantity, current);
       return shown.formerDrug
         ? `${f.formatAmount(shown)} (${shown.formerDrug})`
         : f.formatAmount(shown);
@@ -106,6 +103,9 @@ export function createPlanFormats(t: Catalogue, f: Formats) {
     if (pattern) phrases.push(describePattern(pattern, formatQuantity));
     return chainPhrases(phrases).map(capitalize);
   }
+
+  const describePlan = (plan: Plan, current: Medicine): string[] =>
+    isOutdatedPlan(plan, current) ? [t.amounts.outdated] : describePastPlan(plan, current);
 
   const formatDays = (span: Span) =>
     span.from === span.to ? f.formatDay(span.from, 'full') : f.formatSpan(span);
@@ -145,5 +145,5 @@ export function createPlanFormats(t: Catalogue, f: Formats) {
     }
   }
 
-  return { describePlan, describePause, describePlanException };
+  return { describePlan, describePastPlan, describePause, describePlanException };
 }

@@ -1,7 +1,7 @@
 import { showDose } from '../../diary/amounts/shownAmount';
 import { getActualQuantity } from '../../diary/plan/dose';
 import { getPlanPreviewSpan } from '../../diary/plan/outlook';
-import { computePlanWeeklyTotal, type Plan } from '../../diary/plan/plan';
+import { type Plan, showPlanWeeklyTotal } from '../../diary/plan/plan';
 import { DAYS_PER_WEEK } from '../../diary/plan/schedule';
 import { addDays, compareByDate, type Day, listDays } from '../../diary/time/day';
 import { reachesDay } from '../../diary/time/period';
@@ -41,7 +41,7 @@ function createWeekTables(
     value: formatDayCell(day, data, localization),
   }));
   const name = plan.startDate > addDays(today, 1) ? t.plan.later : t.plan.title;
-  const total = computePlanWeeklyTotal(plan);
+  const total = showPlanWeeklyTotal(plan, profile);
   const title = total ? t.common.labelled(name, f.describeWeeklyTotal(total)) : name;
   const description = [...f.describePlan(plan, profile), f.formatPlanPeriod(plan)].join(' · ');
   const footnote = formatAmountsTitle(description, profile, localization);
@@ -84,7 +84,7 @@ function createExceptionTable(
   const planRows = outlook.plans
     .filter((plan) => plan !== mainPlan)
     .map((plan) => {
-      const total = computePlanWeeklyTotal(plan);
+      const total = showPlanWeeklyTotal(plan, profile);
       const parts = [...f.describePlan(plan, profile), total && f.describeWeeklyTotal(total)];
       const text = parts.filter(Boolean).join(' · ');
       const value = plan.startDate > today ? t.common.labelled(t.plan.later, text) : text;

@@ -3,7 +3,7 @@ import Equal from 'lucide-react-native/icons/equal';
 import Pill from 'lucide-react-native/icons/pill';
 
 import type { Medicine } from '../../diary/model';
-import { computePlanWeeklyTotal, type Plan } from '../../diary/plan/plan';
+import { isOutdatedPlan, type Plan, showPlanWeeklyTotal } from '../../diary/plan/plan';
 import { useEnvironment, useLocalization } from '../../ui/environment';
 import { type Glyph, Icon } from '../../ui/Icon';
 import { Box, Column, Row } from '../../ui/layout';
@@ -29,20 +29,22 @@ function PlanFact({ glyph, text }: { glyph: Glyph; text: string }) {
 
 /** A plan in words, with its tablets, period and weekly total. */
 export function PlanSummary({ plan, label, medicine }: Props) {
-  const { f } = useLocalization();
+  const { t, f } = useLocalization();
   const profile = useAppState((state) => state.profile);
-  const total = computePlanWeeklyTotal(plan);
+  const currentMedicine = medicine ?? profile ?? plan;
+  const total = showPlanWeeklyTotal(plan, currentMedicine);
   return (
     <Box>
       {label ? <Hint>{label}</Hint> : null}
-      {f.describePlan(plan, medicine ?? profile ?? plan).map((line) => (
+      {f.describePlan(plan, currentMedicine).map((line) => (
         <Text key={line} variant="heading">
           {line}
         </Text>
       ))}
+      {isOutdatedPlan(plan, currentMedicine) && <Text>{t.amounts.outdatedWhy}</Text>}
       <Column gap="xs">
         <PlanFact glyph={CalendarDays} text={f.formatPlanPeriod(plan)} />
-        <PlanFact glyph={Pill} text={f.describeDoseMedicine(plan, medicine ?? profile ?? plan)} />
+        <PlanFact glyph={Pill} text={f.describeDoseMedicine(plan, currentMedicine)} />
         {total && <PlanFact glyph={Equal} text={f.describeWeeklyTotal(total)} />}
       </Column>
     </Box>

@@ -1,5 +1,4 @@
-import { computePlanWeeklyTotal, type Plan } from '../../diary/plan/plan';
-import { isSameSubstance } from '../../diary/tablets/drugs';
+import { type Plan, showPlanWeeklyTotal } from '../../diary/plan/plan';
 import { useLocalization } from '../../ui/environment';
 import { Box, Row } from '../../ui/layout';
 import { Hint, Text } from '../../ui/Text';
@@ -11,11 +10,8 @@ type Props = { plan: Plan; previousPlan: Plan | undefined };
 export function DraftSummary({ plan, previousPlan }: Props) {
   const { t, f } = useLocalization();
   const profile = useProfile();
-  const total = computePlanWeeklyTotal(plan);
-  const previousTotal =
-    previousPlan &&
-    isSameSubstance(previousPlan.drug, plan.drug) &&
-    computePlanWeeklyTotal(previousPlan);
+  const total = showPlanWeeklyTotal(plan, profile);
+  const previousTotal = previousPlan && showPlanWeeklyTotal(previousPlan, profile);
   return (
     <Box gap="xs">
       <Text variant="strong">{f.describePlan(plan, profile).join('\n')}</Text>

@@ -1,5 +1,6 @@
 import { deleteDose } from '../../../src/store/plan/doses';
 import { createPatient, createPatientWithPlan } from '../../support/patient';
+import { createTabletPlanCsv } from '../../support/transfer';
 import { app } from '../app';
 
 async function openCurrentPlan(diary) {
@@ -7,6 +8,28 @@ async function openCurrentPlan(diary) {
   await app.tap('More');
   await app.tap('Current plan');
 }
+
+describe('an imported plan of other tablets', () => {
+  beforeEach(async () => {
+    await app.launch(await createPatient());
+    await app.tap('More');
+    await app.tap('Import');
+    const text = createTabletPlanCsv('2027-03-04');
+    await app.tapToPick('Choose a file', { name: 'plan.csv', text });
+    await app.tap('Unknown');
+    await app.tap('Add these as planned doses');
+    await app.tap('Import');
+    await app.tap('Current plan');
+  });
+
+  test('says why it must be entered again', () => {
+    app.see('This was planned for different tablets from the ones you have now.');
+  });
+
+  test('shows no daily or weekly count of tablets', () => {
+    app.dontSee(/\b(2|14) tablets/);
+  });
+});
 
 describe('a plan with an edited day, a deleted day and a pause', () => {
   beforeEach(async () => {
