@@ -132,7 +132,7 @@ function parseIsoDateTime(cell: string): ParsedDateTime | null {
 
 const PADDED_DATE = /^(\d\d)[./-](\d\d)[./-](\d\d\d\d)$/;
 
-/** Nor does the form that spreadsheets write. Gives "2026-03-04" for "04/03/2026". */
+/** Gives "2026-03-04" for "04/03/2026", the form that spreadsheets write, without `DATE_FORMATS`. */
 function reorderPaddedDate(cell: string, dateOrder: DateOrder): string | null {
   const match = PADDED_DATE.exec(cell);
   const { year, month, day } = GROUP_INDEXES[dateOrder];

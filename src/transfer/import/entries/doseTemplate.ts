@@ -17,6 +17,7 @@ import type { ImportedDose } from '../types';
 import type { DatedRow, RowContext } from './dateRows';
 import { QuestionError } from './questionError';
 
+/** Each row copies such a dose, which is quicker if it was built without a spread. */
 export const createImportedDose = (
   date: Day,
   medicine: Medicine,
