@@ -1,5 +1,7 @@
 import { THURSDAY_NOON } from '../acceptance/steps';
 
+const OTHER_DRUG_CSV = 'date,dose,drug\n2027-03-04,5 mg,Warfarin\n2027-03-05,5 mg,Warfarin';
+
 export const SETUP_TOURS = {
   async 'setup and empty states'({ app, t, textScale, captureScreen }) {
     await app.install(THURSDAY_NOON, { textScale, denyNotifications: true });
@@ -31,6 +33,13 @@ export const SETUP_TOURS = {
     await app.tap(t.common.back);
     await app.tap(t.unconfirmed.title);
     await captureScreen('unconfirmed-empty', t.unconfirmed.empty);
+    await app.tap(t.common.back);
+    await app.tap(t.csvImport.title);
+    await app.tapToPick(t.csvImport.chooseFile, { name: 'plan.csv', text: OTHER_DRUG_CSV });
+    await app.tap(t.csvImport.includeUpcoming);
+    await app.tap(t.csvImport.confirm);
+    await app.tap(t.plan.title);
+    await captureScreen('plan-outdated', t.amounts.outdatedWhy);
     await app.corruptDatabase();
     await captureScreen('recovery', t.recovery.damaged);
   },
