@@ -6,7 +6,7 @@ import type { Change, Intake } from '../diary/model';
 import { type Day, getEarlierDay } from '../diary/time/day';
 import { type Db, encodeValue } from './schema';
 import { INTAKE_COLUMNS, SHARED_INTAKE_COLUMNS, splitIntakes } from './splitIntakes';
-import { upsertRecords } from './upsertRecords';
+import { type ColumnOptions, type Fields, upsertRecords } from './upsertRecords';
 
 /** SQLite allows 32,766 parameters per statement. */
 const ROWS_PER_STATEMENT = 1000;
@@ -37,14 +37,19 @@ export async function saveChange(db: Db, change: Change, onProgress?: OnProgress
 
   const totalCount = RECORD_LISTS.reduce((sum, { name }) => sum + (change[name]?.length ?? 0), 0);
   let savedCount = 0;
-  const upsertInBatches: typeof upsertRecords = async (db, table, key, records, options) => {
+  async function upsertInBatches(
+    table: string,
+    key: string,
+    records: readonly Fields[],
+    options?: ColumnOptions,
+  ) {
     for (let startIndex = 0; startIndex < records.length; startIndex += ROWS_PER_STATEMENT) {
       const batch = records.slice(startIndex, startIndex + ROWS_PER_STATEMENT);
       await upsertRecords(db, table, key, batch, options);
       savedCount += batch.length;
       if (totalCount > ROWS_PER_STATEMENT) onProgress?.(savedCount / totalCount);
     }
-  };
+  }
 
   for (const { name: table, key, removal } of RECORD_LISTS) {
     const removed = removal && change[removal];
@@ -54,13 +59,13 @@ export async function saveChange(db: Db, change: Change, onProgress?: OnProgress
       await sql`delete from ${sql.table(table)} where ${sql.ref(key)} in (${keys})`.execute(db);
     }
     if (table === 'intakes') {
-      await upsertInBatches(db, table, key, similarIntakes, {
+      await upsertInBatches(table, key, similarIntakes, {
         columns: INTAKE_COLUMNS,
         sharedColumns: SHARED_INTAKE_COLUMNS,
       });
-      await upsertInBatches(db, table, key, otherIntakes, { columns: INTAKE_COLUMNS });
+      await upsertInBatches(table, key, otherIntakes, { columns: INTAKE_COLUMNS });
     } else {
-      await upsertInBatches(db, table, key, change[table] ?? []);
+      await upsertInBatches(table, key, change[table] ?? []);
     }
   }
 

@@ -17,7 +17,7 @@ export const SHARED_INTAKE_COLUMNS = [
   'late',
 ];
 
-/** An answered `Dose` is an `Intake` too, but has fields that are no columns. */
+/** An answered `Dose` is an `Intake` too, but has fields that are not columns. */
 export const INTAKE_COLUMNS = [...DAILY_COLUMNS, ...SHARED_INTAKE_COLUMNS];
 
 /** A loop over `SHARED_INTAKE_COLUMNS` costs three times as much. */

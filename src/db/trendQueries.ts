@@ -4,7 +4,7 @@ import { mapInBatches, visitInBatches } from '../batches';
 import type { Dose } from '../diary/model';
 import { createRunResolver } from '../diary/plan/amountRuns';
 import { isDue } from '../diary/plan/dose';
-import { createDayResolver } from '../diary/plan/resolveDay';
+import { createPlanResolver } from '../diary/plan/resolveDay';
 import { addDays, type Day, listDays, type Span } from '../diary/time/day';
 import {
   type AggregateOptions,
@@ -72,7 +72,7 @@ export async function selectDueDoses(db: Db, span: Span): Promise<Dose[]> {
   const records = await selectPlanRecords(db, span);
   const blocks = await selectIncompleteBlocks(db, span);
   const days = blocks.flatMap((block) => listDays(block).filter(block.isUnanswered));
-  const doses = await mapInBatches(days, createDayResolver({ ...records, intakes: [], notes: [] }));
+  const doses = await mapInBatches(days, createPlanResolver(records));
   return doses.filter(isDue);
 }
 

@@ -2,7 +2,7 @@ import { CompiledQuery } from 'kysely';
 
 import { type Db, DECODERS, encodeValue } from './schema';
 
-type Fields = Record<string, unknown>;
+export type Fields = Record<string, unknown>;
 
 export type ColumnOptions = {
   /** By default, the fields of the first record. */

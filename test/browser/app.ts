@@ -6,7 +6,7 @@ import { readPrintedPages } from './print';
 
 const ROLES = ['button', 'tab', 'radio', 'switch', 'checkbox'];
 
-// The browser evaluates XPath itself, many times faster than Playwright evaluates CSS selectors.
+// The browser evaluates XPath natively. Playwright evaluates CSS selectors in JavaScript.
 const REACHABLE_ELEMENTS =
   '//*[@role="dialog"]//* | //body[not(.//*[@role="dialog"])]//*[not(ancestor::*[@id="tray"])]';
 const UNHIDDEN_ELEMENTS = '//*[not(ancestor::*[@aria-hidden="true"])]';

@@ -1,7 +1,7 @@
-import type { DayRecords, Medicine } from '../model';
+import type { Medicine } from '../model';
 import { type Day, listDays, type Span } from '../time/day';
 import { findCoveringPeriod } from '../time/period';
-import { createDayResolver } from './resolveDay';
+import { createPlanResolver, type PlanRecords } from './resolveDay';
 import { rotateCycle } from './schedule';
 
 /** Consecutive days that one record decides. Their amounts repeat `cycle` from its start. */
@@ -11,8 +11,8 @@ export type AmountRun = { days: Day[]; medicine: Medicine; cycle: number[] };
  * The returned function gives the planned amounts of a span, ignoring intakes. It calls `resolveDay`
  * only where a record starts or has ended, which a chart of many unanswered years needs.
  */
-export function createRunResolver(records: Omit<DayRecords, 'intakes' | 'notes'>) {
-  const resolveDose = createDayResolver({ ...records, intakes: [], notes: [] });
+export function createRunResolver(records: PlanRecords) {
+  const resolveDose = createPlanResolver(records);
   const periods = [
     ...records.schedules,
     ...records.pauses,

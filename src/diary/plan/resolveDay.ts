@@ -101,6 +101,12 @@ export function createDayResolver(records: DayRecords): (day: Day) => Dose | und
   };
 }
 
+export type PlanRecords = Omit<DayRecords, 'intakes' | 'notes'>;
+
+/** `createDayResolver` for days that have no intake. The doses have no notes. */
+export const createPlanResolver = (records: PlanRecords) =>
+  createDayResolver({ ...records, intakes: [], notes: [] });
+
 /** `createDayResolver` for the days from `firstDay` on. It does not index the intakes before that. */
 export function createDayResolverFrom(records: DayRecords, firstDay: Day) {
   const startIndex = records.intakes.findLastIndex(({ date }) => date < firstDay) + 1;

@@ -90,8 +90,8 @@ export function createPlanFormats(t: Catalogue, f: Formats) {
     return phrases.map((phrase, index) => (index === 0 ? phrase : messages.afterwards(phrase)));
   }
 
-  /** Returns one line for each stage of a plan, as it was. */
-  function describePastPlan({ firstDays, pattern }: Plan, current: Medicine): string[] {
+  /** Returns one line for each stage. For a plan that is still to be taken, call `describePlan`. */
+  function describePlanStages({ firstDays, pattern }: Plan, current: Medicine): string[] {
     const formatQuantity: FormatQuantity = (quantity) => {
       if (!quantity?.amount) return messages.noDose;
       const shown = showQuantity(quantity, current);
@@ -105,7 +105,7 @@ export function createPlanFormats(t: Catalogue, f: Formats) {
   }
 
   const describePlan = (plan: Plan, current: Medicine): string[] =>
-    isOutdatedPlan(plan, current) ? [t.amounts.outdated] : describePastPlan(plan, current);
+    isOutdatedPlan(plan, current) ? [t.amounts.outdated] : describePlanStages(plan, current);
 
   const formatDays = (span: Span) =>
     span.from === span.to ? f.formatDay(span.from, 'full') : f.formatSpan(span);
@@ -145,5 +145,5 @@ export function createPlanFormats(t: Catalogue, f: Formats) {
     }
   }
 
-  return { describePlan, describePastPlan, describePause, describePlanException };
+  return { describePlan, describePlanStages, describePause, describePlanException };
 }

@@ -84,7 +84,7 @@ export function formatDeviations(
 
 function describeNewPlan(plan: Plan, current: Medicine, { t, f }: Localization): string {
   const total = computePlanWeeklyTotal(plan);
-  const parts = [...f.describePastPlan(plan, current), total && f.describeWeeklyTotal(total)];
+  const parts = [...f.describePlanStages(plan, current), total && f.describeWeeklyTotal(total)];
   return t.common.labelled(t.sinceInr.newPlan, parts.filter(Boolean).join(' · '));
 }
 

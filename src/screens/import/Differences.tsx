@@ -1,8 +1,5 @@
-import type {
-  Difference,
-  ImportRecord,
-  ImportReview,
-} from '../../transfer/import/change/reviewImport';
+import type { Difference, ImportRecord } from '../../transfer/import/change/difference';
+import type { ImportReview } from '../../transfer/import/change/reviewImport';
 import { CappedList } from '../../ui/CappedList';
 import { useLocalization } from '../../ui/environment';
 import { Choice } from '../../ui/inputs/chips';

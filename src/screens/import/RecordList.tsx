@@ -1,4 +1,4 @@
-import type { ImportRecord } from '../../transfer/import/change/reviewImport';
+import type { ImportRecord } from '../../transfer/import/change/difference';
 import { CappedList } from '../../ui/CappedList';
 import { useLocalization } from '../../ui/environment';
 import { FactRow } from '../../ui/rows';

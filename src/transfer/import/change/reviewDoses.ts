@@ -8,9 +8,8 @@ import { findCoveringPeriod } from '../../../diary/time/period';
 import type { ImportedDose } from '../types';
 import { compareDay, type DayComparison } from './compareDay';
 import { createDayChange, type SavedDay } from './dayChange';
+import type { Difference } from './difference';
 import type { ImportOptions } from './options';
-
-type DoseDifference = { date: Day; old: Dose[]; next: Dose[] };
 
 const ID_COUNTER_START = 100_000;
 
@@ -71,7 +70,7 @@ export async function reviewDoses(
   const savedDays: SavedDay[] = [];
   const upcomingDoses: Dose[] = [];
   const upcomingPauseDates: Day[] = [];
-  const differences: Record<'answered' | 'differs' | 'contradicts', DoseDifference[]> = {
+  const differences: Record<'answered' | 'differs' | 'contradicts', Difference[]> = {
     answered: [],
     differs: [],
     contradicts: [],

@@ -3,16 +3,12 @@ import type { Change, DayRecords, Dose, Reading, RecordContext } from '../../../
 import { compareByDate, type Day, groupByDate } from '../../../diary/time/day';
 import type { ImportedReading, ImportEntries } from '../types';
 import { hasSameReadings, overwriteReadings } from './compareReadings';
+import type { Difference } from './difference';
 import type { ImportOptions } from './options';
 import { reviewDoses } from './reviewDoses';
 import { type DatedNote, reviewSpanningNotes, toDatedNote } from './reviewNotes';
 
 type ExistingRecords = DayRecords & { readings: Reading[] };
-
-export type ImportRecord = Dose | Reading | DatedNote;
-
-/** One date, as the diary has it and as the file would have it. */
-export type Difference = { date: Day; old: ImportRecord[]; next: ImportRecord[] };
 
 export type ImportReview = {
   change: Change;

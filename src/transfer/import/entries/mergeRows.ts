@@ -81,8 +81,8 @@ function removeConflicts(entries: RowEntries, conflicts: Map<DatedRow, Conflict>
     if (!dose.note) return [];
     return { datedRow, dose: { ...createImportedDose(dose.date, dose, null), note: dose.note } };
   });
-  const skippedRows = [...conflicts.keys()].filter((datedRow) => !isWeekRow(datedRow));
-  return removeRows({ ...entries, dayParts }, new Set(skippedRows));
+  const removedRows = [...conflicts.keys()].filter((datedRow) => !isWeekRow(datedRow));
+  return removeRows({ ...entries, dayParts }, new Set(removedRows));
 }
 
 /** Gives one dose per date. Rows whose doses disagree are skipped. */
